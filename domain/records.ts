@@ -1,0 +1,124 @@
+import { z } from 'zod';
+
+import { calendarDate, instant, limitedText, requiredText, wholeNumberBetween } from './field-rules';
+import { PHASES } from './phases';
+import { durationSeconds, type Timed } from './session-measures';
+
+export const PROJECT_STATUSES = ['active', 'paused', 'complete', 'archived'] as const;
+export const LONGEST_SESSION_SECONDS = 24 * 3600;
+export const MOST_NOTE_CHARACTERS = 5000;
+const MOST_SESSION_WORDS = 100_000;
+const LARGEST_WORD_COUNT = 1_000_000_000;
+
+const id = z.guid('The id must be a UUID.');
+const projectId = z.guid('Choose a project.');
+const phase = z.enum(PHASES, 'Choose a phase.');
+const stamps = {
+  updatedAt: instant('The time of the change'),
+  deletedAt: instant('The time of deletion').nullable(),
+};
+
+export const projectSchema = z.object({
+  id,
+  title: requiredText('Title', 80),
+  targetWords: wholeNumberBetween('Target word count', 1, 10_000_000).nullable(),
+  startCount: wholeNumberBetween('Start count', 0, LARGEST_WORD_COUNT),
+  dailyGoalWords: wholeNumberBetween('Daily word goal', 1, MOST_SESSION_WORDS).nullable(),
+  deadline: calendarDate('Deadline').nullable(),
+  status: z.enum(PROJECT_STATUSES, 'Choose a status.'),
+  createdAt: instant('The time of creation'),
+  ...stamps,
+});
+
+export const taskSchema = z.object({
+  id,
+  projectId,
+  title: requiredText('Title', 200),
+  phase,
+  dueDate: calendarDate('Due date'),
+  targetWords: wholeNumberBetween('Target words', 1, MOST_SESSION_WORDS).nullable(),
+  targetMinutes: wholeNumberBetween('Target minutes', 1, LONGEST_SESSION_SECONDS / 60).nullable(),
+  done: z.boolean('Done must be true or false.'),
+  doneAt: instant('The time of completion').nullable(),
+  ...stamps,
+});
+
+export const sessionFields = z.object({
+  id,
+  projectId,
+  taskId: id.nullable(),
+  phase,
+  startAt: instant('Start'),
+  endAt: instant('End'),
+  pausedSeconds: z.int('Paused time must be whole seconds.').min(0, 'Paused time cannot be negative.'),
+  wordsStart: wholeNumberBetween('Words at start', 0, LARGEST_WORD_COUNT).nullable(),
+  wordsEnd: wholeNumberBetween('Words at end', 0, LARGEST_WORD_COUNT).nullable(),
+  wordsAdded: wholeNumberBetween('The change in words', -MOST_SESSION_WORDS, MOST_SESSION_WORDS),
+  notes: limitedText('Notes', MOST_NOTE_CHARACTERS),
+  latitude: z.number().min(-90).max(90).nullable(),
+  longitude: z.number().min(-180).max(180).nullable(),
+  placeName: requiredText('Place name', 120).nullable(),
+  timeZone: limitedText('Time zone', 64).nullable().default(null),
+  source: z.enum(['timer', 'manual']),
+  ...stamps,
+});
+
+export function timingProblem(times: Timed): { field: keyof Timed; message: string } | null {
+  const seconds = durationSeconds(times);
+  if (times.endAt <= times.startAt) return { field: 'endAt', message: 'End must be after the start.' };
+  if (seconds <= 0) return { field: 'pausedSeconds', message: 'The pause must be shorter than the session.' };
+  if (seconds > LONGEST_SESSION_SECONDS) {
+    return {
+      field: 'endAt',
+      message: 'A session can last at most 24 hours. Set the time you really stopped.',
+    };
+  }
+  return null;
+}
+
+export const sessionSchema = sessionFields.superRefine((session, context) => {
+  const complain = (field: string, message: string) =>
+    context.addIssue({ code: 'custom', path: [field], message });
+  const timing = timingProblem(session);
+  if (timing) complain(timing.field, timing.message);
+  const { wordsStart, wordsEnd, wordsAdded } = session;
+  if (wordsStart !== null && wordsEnd !== null && wordsEnd - wordsStart !== wordsAdded) {
+    complain('wordsAdded', 'Words added must equal words at end minus words at start.');
+  }
+  if ((session.latitude === null) !== (session.longitude === null)) {
+    complain('latitude', 'A location needs both a latitude and a longitude.');
+  }
+});
+
+export type Project = z.output<typeof projectSchema>;
+export type Task = z.output<typeof taskSchema>;
+export type Session = z.output<typeof sessionSchema>;
+
+export interface Records {
+  projects: Project;
+  tasks: Task;
+  sessions: Session;
+}
+export type Kind = keyof Records;
+
+/** Parents first. */
+export const KINDS = ['projects', 'tasks', 'sessions'] as const;
+export const CHILD_KINDS = ['tasks', 'sessions'] as const;
+
+export const RECORD_SCHEMAS: { [K in Kind]: z.ZodType<Records[K]> } = {
+  projects: projectSchema,
+  tasks: taskSchema,
+  sessions: sessionSchema,
+};
+
+/** A record as the writer states it; the write path adds the stamps. */
+export type Unstamped<R> = Omit<R, 'updatedAt' | 'deletedAt'>;
+
+/** What statistics need of a session that is not deleted. */
+export type SessionFacts = Pick<
+  Session,
+  'phase' | 'startAt' | 'endAt' | 'pausedSeconds' | 'wordsAdded' | 'placeName' | 'latitude' | 'longitude'
+>;
+
+/** A session as lists show it. */
+export type LoggedSession = SessionFacts & Pick<Session, 'id' | 'projectId'> & { noteStart: string };

@@ -1,0 +1,15 @@
+export interface Timed {
+  startAt: number;
+  endAt: number;
+  pausedSeconds: number;
+}
+
+export const SHORTEST_SECONDS_WITH_SPEED = 60;
+
+export function durationSeconds({ startAt, endAt, pausedSeconds }: Timed): number {
+  return (endAt - startAt - pausedSeconds * 1000) / 1000;
+}
+
+export function wordsPerHour(words: number, seconds: number): number | null {
+  return seconds < SHORTEST_SECONDS_WITH_SPEED ? null : (words * 3600) / seconds;
+}

@@ -1,0 +1,45 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'sonner-native',
+  'moti',
+  '@shopify/flash-list',
+  'd3-',
+  'internmap',
+];
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
+  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.scratch/'],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/**/*.phone.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/testing/phone-setup.js'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testEnvironment: '<rootDir>/testing/zoned-environment.js',
+      testMatch: ['<rootDir>/**/*.test.ts', '!**/*.phone.test.ts'],
+      setupFiles: ['<rootDir>/testing/seed-properties.js'],
+      transform: {
+        '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+      },
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,1 @@
+require('fast-check').configureGlobal({ seed: Number(process.env.PROPERTY_SEED ?? 2027) });
