@@ -35,6 +35,27 @@ export function wallTime(instant: number): number {
   return instant + zoneOffsetMs(instant);
 }
 
+/** Since 1970 no zone has changed its clocks and changed them back within this time. */
+const STEADY_OFFSET_MS = 6 * DAY_MS;
+
+/**
+ * `wallTime` for a long run of instants, with far fewer look-ups when they come in order. It remembers an
+ * offset, so make a new one for each run: the device may have moved since the last.
+ */
+export function wallTimeReader(): (instant: number) => number {
+  let offset = 0;
+  let from = Infinity;
+  let until = -Infinity;
+  return (instant) => {
+    if (instant < from || instant > until) {
+      offset = zoneOffsetMs(instant);
+      from = instant;
+      until = zoneOffsetMs(instant + STEADY_OFFSET_MS) === offset ? instant + STEADY_OFFSET_MS : instant;
+    }
+    return instant + offset;
+  };
+}
+
 /**
  * The instant at which the device's clock reads `wall`. When clocks go back, a reading comes twice and
  * the one closer to `near` is taken; one that they skip lands after the gap.
@@ -47,8 +68,20 @@ export function instantOfWallTime(wall: number, near: number): number {
   return Math.abs(before - near) <= Math.abs(after - near) ? before : after;
 }
 
+export function dayOfWallTime(wall: number): Day {
+  return Math.floor(wall / DAY_MS);
+}
+
 export function dayOf(instant: number): Day {
-  return Math.floor(wallTime(instant) / DAY_MS);
+  return dayOfWallTime(wallTime(instant));
+}
+
+export function calendarAt(now: number, weekStart: WeekStart): Calendar {
+  return { today: dayOf(now), weekStart, timeZone: deviceTimeZone() };
+}
+
+export function dayCount({ first, last }: DayRange): number {
+  return last - first + 1;
 }
 
 export function isoOfDay(day: Day): string {
@@ -62,6 +95,11 @@ export function dayOfIso(date: string): Day {
 /** 0 is Sunday. */
 export function weekdayOf(day: Day): number {
   return (((day + 4) % 7) + 7) % 7;
+}
+
+/** The seven weekdays in the order of the writer's week. */
+export function weekdaysFrom(weekStart: WeekStart): number[] {
+  return weekStart === 'mon' ? [1, 2, 3, 4, 5, 6, 0] : [0, 1, 2, 3, 4, 5, 6];
 }
 
 export function weekOf(day: Day, weekStart: WeekStart): DayRange {

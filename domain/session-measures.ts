@@ -6,8 +6,12 @@ export interface Timed {
 
 export const SHORTEST_SECONDS_WITH_SPEED = 60;
 
-export function durationSeconds({ startAt, endAt, pausedSeconds }: Timed): number {
-  return (endAt - startAt - pausedSeconds * 1000) / 1000;
+export function durationMs({ startAt, endAt, pausedSeconds }: Timed): number {
+  return endAt - startAt - pausedSeconds * 1000;
+}
+
+export function durationSeconds(times: Timed): number {
+  return durationMs(times) / 1000;
 }
 
 export function wordsPerHour(words: number, seconds: number): number | null {

@@ -1,0 +1,116 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  dayOfWallTime,
+  wallTime,
+  wallTimeReader,
+  weekdayOf,
+  type Calendar,
+} from '../calendar';
+import { PHASES, byPhase, type Phase, type PhaseFilter } from '../phases';
+import type { SessionFacts } from '../records';
+import { durationMs } from '../session-measures';
+import { noteVisit, type PlaceLog } from './places';
+import {
+  SHORTEST_MS_WITH_SPEED,
+  addSession,
+  noDayTotals,
+  noTotals,
+  type DayTotals,
+  type Totals,
+} from './totals';
+
+export const HOURS_IN_WEEK = 7 * 24;
+
+export interface PhaseTally {
+  /** The active days, in order. */
+  days: DayTotals[];
+  /** From Sunday 0:00 on, so that it gives both the weekdays and the hours. */
+  hoursOfWeek: Totals[];
+  durationsMs: number[];
+  /** Words per hour; infinite while no session has a speed. */
+  fastest: number;
+  slowest: number;
+  places: PlaceLog;
+}
+
+/** What one pass over the sessions learns. Every figure and chart is read from this. */
+export interface Tally {
+  /** In the order of their days. */
+  sessions: readonly SessionFacts[];
+  /** The active days of all phases together, in order. */
+  days: DayTotals[];
+  phases: Record<Phase, PhaseTally>;
+}
+
+function emptyPhaseTally(): PhaseTally {
+  const hoursOfWeek = Array.from({ length: HOURS_IN_WEEK }, noTotals);
+  return { days: [], hoursOfWeek, durationsMs: [], fastest: -Infinity, slowest: Infinity, places: new Map() };
+}
+
+/** Sorting by start is not enough: where clocks go back past midnight, a later start has an earlier day. */
+function inDayOrder(sessions: readonly SessionFacts[]): SessionFacts[] {
+  return sessions
+    .map((session) => ({ session, wall: wallTime(session.startAt) }))
+    .sort((a, b) => a.wall - b.wall)
+    .map(({ session }) => session);
+}
+
+/** Takes sessions in any order, and is quickest when they are oldest first. */
+export function tallySessions(sessions: readonly SessionFacts[]): Tally {
+  const wallTimeOf = wallTimeReader();
+  const phases = byPhase(emptyPhaseTally);
+  const days: DayTotals[] = [];
+  let wholeDay = noDayTotals(0);
+  let midnight = -Infinity;
+  let firstHourOfDay = 0;
+
+  for (let index = 0; index < sessions.length; index++) {
+    const session = sessions[index]!;
+    const wall = wallTimeOf(session.startAt);
+    if (wall < midnight) return tallySessions(inDayOrder(sessions));
+    if (wall >= midnight + DAY_MS) {
+      wholeDay = noDayTotals(dayOfWallTime(wall));
+      days.push(wholeDay);
+      midnight = wholeDay.day * DAY_MS;
+      firstHourOfDay = weekdayOf(wholeDay.day) * 24;
+    }
+
+    const phase = phases[session.phase];
+    let phaseDay = phase.days[phase.days.length - 1];
+    if (phaseDay?.day !== wholeDay.day) phase.days.push((phaseDay = noDayTotals(wholeDay.day)));
+
+    const words = session.wordsAdded;
+    const ms = durationMs(session);
+    addSession(wholeDay, words, ms);
+    addSession(phaseDay, words, ms);
+    addSession(phase.hoursOfWeek[firstHourOfDay + Math.floor((wall - midnight) / HOUR_MS)]!, words, ms);
+    phase.durationsMs.push(ms);
+    noteVisit(phase.places, session);
+    if (ms >= SHORTEST_MS_WITH_SPEED) {
+      const speed = (words * HOUR_MS) / ms;
+      if (speed > phase.fastest) phase.fastest = speed;
+      if (speed < phase.slowest) phase.slowest = speed;
+    }
+  }
+  return { sessions, days, phases };
+}
+
+const tallies = new WeakMap<readonly SessionFacts[], { timeZone: string; tally: Tally }>();
+
+/** A list of sessions is never changed in place, so its tally holds until the device changes zone. */
+export function tallyOf(sessions: readonly SessionFacts[], { timeZone }: Calendar): Tally {
+  const known = tallies.get(sessions);
+  if (known?.timeZone === timeZone) return known.tally;
+  const tally = tallySessions(sessions);
+  tallies.set(sessions, { timeZone, tally });
+  return tally;
+}
+
+export function phasesOf(filter: PhaseFilter): readonly Phase[] {
+  return filter === 'all' ? PHASES : [filter];
+}
+
+export function activeDaysOf(tally: Tally, filter: PhaseFilter): readonly DayTotals[] {
+  return filter === 'all' ? tally.days : tally.phases[filter].days;
+}

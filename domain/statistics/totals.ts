@@ -1,0 +1,86 @@
+import { SECOND_MS, type Day, type DayRange } from '../calendar';
+import { SHORTEST_SECONDS_WITH_SPEED, wordsPerHour } from '../session-measures';
+
+export const SHORTEST_MS_WITH_SPEED = SHORTEST_SECONDS_WITH_SPEED * SECOND_MS;
+
+/** Sums over some sessions. All are whole numbers, so the order of adding cannot change them. */
+export interface Totals {
+  /** Net of cuts. */
+  words: number;
+  cut: number;
+  ms: number;
+  sessions: number;
+  /** The part of `words` and `ms` from sessions too short to have a speed. */
+  briefWords: number;
+  briefMs: number;
+}
+
+export interface DayTotals extends Totals {
+  day: Day;
+}
+
+export function noTotals(): Totals {
+  return { words: 0, cut: 0, ms: 0, sessions: 0, briefWords: 0, briefMs: 0 };
+}
+
+export function noDayTotals(day: Day): DayTotals {
+  return { words: 0, cut: 0, ms: 0, sessions: 0, briefWords: 0, briefMs: 0, day };
+}
+
+export function addSession(totals: Totals, words: number, ms: number): void {
+  totals.words += words;
+  totals.ms += ms;
+  totals.sessions += 1;
+  if (words < 0) totals.cut -= words;
+  if (ms < SHORTEST_MS_WITH_SPEED) {
+    totals.briefWords += words;
+    totals.briefMs += ms;
+  }
+}
+
+export function sumOf(parts: readonly Totals[]): Totals {
+  const sum = noTotals();
+  for (const part of parts) {
+    sum.words += part.words;
+    sum.cut += part.cut;
+    sum.ms += part.ms;
+    sum.sessions += part.sessions;
+    sum.briefWords += part.briefWords;
+    sum.briefMs += part.briefMs;
+  }
+  return sum;
+}
+
+export const secondsOf = (totals: Totals) => totals.ms / SECOND_MS;
+export const gainedOf = (totals: Totals) => totals.words + totals.cut;
+
+/** False when nothing was added or cut, as in most research. */
+export const hasWords = (totals: Totals) => totals.words !== 0 || totals.cut > 0;
+
+export function speedOf(totals: Totals): number | null {
+  return wordsPerHour(totals.words - totals.briefWords, (totals.ms - totals.briefMs) / SECOND_MS);
+}
+
+export function averageSecondsOf(totals: Totals): number | null {
+  return totals.sessions === 0 ? null : secondsOf(totals) / totals.sessions;
+}
+
+/** How many of `days`, which are in order, come before `day`. */
+export function countBefore(days: readonly DayTotals[], day: Day): number {
+  let low = 0;
+  let high = days.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (days[middle]!.day < day) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function daysWithin(days: readonly DayTotals[], { first, last }: DayRange): DayTotals[] {
+  return days.slice(countBefore(days, first), countBefore(days, last + 1));
+}
+
+export function totalsWithin(days: readonly DayTotals[], range: DayRange): Totals {
+  return sumOf(daysWithin(days, range));
+}

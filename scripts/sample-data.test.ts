@@ -1,0 +1,36 @@
+import { dayOf } from '../domain/calendar';
+import { PHASES } from '../domain/phases';
+import { KINDS, RECORD_SCHEMAS } from '../domain/records';
+import { projectTotal } from '../domain/statistics/progress';
+import { sampleHistory, sampleNovel } from './sample-data';
+
+const NOW = Date.parse('2027-01-06T18:00Z');
+
+test.each([
+  ['novel', () => sampleNovel(NOW)],
+  ['history', () => sampleHistory(2000, NOW)],
+])('the sample %s is valid, repeatable and has no id twice', (_, make) => {
+  const sample = make();
+  for (const kind of KINDS) {
+    expect(sample[kind].map((record) => RECORD_SCHEMAS[kind].parse(record))).toEqual(sample[kind]);
+  }
+  const ids = KINDS.flatMap((kind) => sample[kind].map(({ id }) => id));
+  expect(new Set(ids).size).toBe(ids.length);
+  expect(make()).toEqual(sample);
+});
+
+test.each(['2027-01-06T05:00:10Z', '2027-01-06T18:00Z', '2027-03-15T03:59Z'])(
+  'at %s the novel has every phase, ends today and is most of the way to its target',
+  (time) => {
+    setTimeZone('America/New_York');
+    const now = Date.parse(time);
+    const sample = sampleNovel(now);
+    const [novel] = sample.projects;
+    const sessions = sample.sessions.filter(({ projectId }) => projectId === novel.id);
+    expect(new Set(sessions.map(({ phase }) => phase))).toEqual(new Set(PHASES));
+    expect(dayOf(sessions.at(-1).startAt)).toBe(dayOf(now));
+    expect(sessions.at(-1).startAt).toBeLessThanOrEqual(now);
+    expect(projectTotal(novel, sessions)).toBeGreaterThan(60_000);
+    expect(projectTotal(novel, sessions)).toBeLessThan(85_000);
+  },
+);
