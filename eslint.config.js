@@ -35,7 +35,11 @@ module.exports = defineConfig([
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },
-    rules: { ...banImports(secondHttpClient, rawText), 'no-console': 'error' },
+    rules: {
+      ...banImports(secondHttpClient, rawText),
+      'no-console': 'error',
+      'import/no-named-as-default-member': 'off',
+    },
   },
   {
     ignores: TESTS,

@@ -1,0 +1,37 @@
+import type { Kind, Project, Records, Task } from '@/domain/records';
+
+import { findRecord, recordOfRow } from './rows';
+import type { Scope } from './store';
+
+export async function readProjects({ db, userId }: Scope): Promise<Project[]> {
+  const rows = await db
+    .selectFrom('projects')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('deletedAt', 'is', null)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  return rows.map(recordOfRow<'projects'>);
+}
+
+/** The open tasks, and those ticked since `doneSince`, soonest due first. */
+export async function readCurrentTasks({ db, userId }: Scope, doneSince: number): Promise<Task[]> {
+  const live = db.selectFrom('tasks').selectAll().where('userId', '=', userId).where('deletedAt', 'is', null);
+  const rows = await live
+    .where('doneAt', 'is', null)
+    .unionAll(live.where('doneAt', '>=', doneSince))
+    .orderBy('dueDate')
+    .orderBy('title')
+    .execute();
+  return rows.map(recordOfRow<'tasks'>);
+}
+
+export async function readLiveRecord<K extends Kind>(
+  scope: Scope,
+  kind: K,
+  id: string,
+): Promise<Records[K] | null> {
+  const record = await findRecord(scope, kind, id);
+  return record?.deletedAt === null ? record : null;
+}

@@ -1,0 +1,32 @@
+import type { Kind, Records } from '@/domain/records';
+
+import type { Scope } from './store';
+import type { Tables } from './tables';
+
+export function recordOfRow<K extends Kind>({ userId: _owner, ...row }: Tables[K]): Records[K] {
+  return ('done' in row ? { ...row, done: row.done === 1 } : row) as unknown as Records[K];
+}
+
+function rowOfRecord(userId: string, record: Records[Kind]): Tables[Kind] {
+  return 'done' in record ? { ...record, userId, done: record.done ? 1 : 0 } : { ...record, userId };
+}
+
+/** Finds tombstones too. */
+export async function findRecord<K extends Kind>({ db, userId }: Scope, kind: K, id: string) {
+  const row = await db
+    .selectFrom(kind as Kind)
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row && recordOfRow<K>(row as Tables[K]);
+}
+
+/** Stores up to 500 records as they are. Only the write path and sync may call this. */
+export async function putRecords<K extends Kind>({ db, userId }: Scope, kind: K, records: Records[K][]) {
+  if (records.length === 0) return;
+  await db
+    .replaceInto(kind as Kind)
+    .values(records.map((record) => rowOfRecord(userId, record)))
+    .execute();
+}

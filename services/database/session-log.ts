@@ -1,0 +1,105 @@
+import { sql } from 'kysely';
+
+import type { LoggedSession } from '@/domain/records';
+
+import { inTransaction, type Scope } from './store';
+import type { Database } from './tables';
+
+/**
+ * Every live session of an account, by project and in order of start. It is read once and then patched,
+ * so no screen waits for the database, and a project's array keeps its identity until it changes.
+ */
+export interface SessionLog {
+  byProject: ReadonlyMap<string, readonly LoggedSession[]>;
+  serial: number;
+}
+
+/** Triggers see every write, whether it comes from the writer, from sync or from a purge. */
+export async function trackTouchedSessions(db: Database): Promise<void> {
+  const note = (event: string, row: string) =>
+    `create temp trigger "session ${event}" after ${event} on sessions begin
+       insert into touchedSessions (userId, id) values (${row}.userId, ${row}.id);
+     end`;
+  for (const statement of [
+    'pragma temp_store = memory',
+    'create temp table touchedSessions (serial integer primary key autoincrement, userId text, id text)',
+    note('insert', 'new'),
+    note('update', 'new'),
+    note('delete', 'old'),
+  ]) {
+    await sql.raw(statement).execute(db);
+  }
+}
+
+export function readSessionLog(scope: Scope, previous?: SessionLog): Promise<SessionLog> {
+  return inTransaction(scope, async (transaction) => {
+    const touched = await transaction.db
+      .selectFrom('touchedSessions')
+      .select(['serial', 'id'])
+      .where('serial', '>', previous?.serial ?? 0)
+      .where('userId', '=', scope.userId)
+      .orderBy('serial')
+      .execute();
+    const serial = touched.at(-1)?.serial ?? previous?.serial ?? 0;
+    if (!previous) return { serial, byProject: groupByProject(await readSessions(transaction)) };
+    if (touched.length === 0) return previous;
+    const fresh = await readSessions(transaction, previous.serial);
+    return { serial, byProject: patch(previous.byProject, new Set(touched.map(({ id }) => id)), fresh) };
+  });
+}
+
+type Packed = [string, string, LoggedSession['phase'], number, number, number, number, ...PackedPlaceAndNote];
+type PackedPlaceAndNote = [string | null, number | null, number | null, string];
+
+/** One JSON text crosses from SQLite several times quicker than thousands of row objects do. */
+async function readSessions({ db, userId }: Scope, touchedAfter?: number): Promise<LoggedSession[]> {
+  const chosen =
+    touchedAfter === undefined
+      ? sql`deletedAt is null`
+      : // The plus keeps SQLite on the primary key, instead of scanning the whole log.
+        sql`+deletedAt is null and id in (select id from touchedSessions where serial > ${touchedAfter})`;
+  const { rows } = await sql<{ packed: string }>`
+    select json_group_array(json_array(id, projectId, phase, startAt, endAt, pausedSeconds, wordsAdded,
+      placeName, latitude, longitude, substr(notes, 1, 100))) as packed
+    from sessions where userId = ${userId} and ${chosen}`.execute(db);
+  return (JSON.parse(rows[0]?.packed ?? '[]') as Packed[]).map((row) => ({
+    id: row[0],
+    projectId: row[1],
+    phase: row[2],
+    startAt: row[3],
+    endAt: row[4],
+    pausedSeconds: row[5],
+    wordsAdded: row[6],
+    placeName: row[7],
+    latitude: row[8],
+    longitude: row[9],
+    noteStart: row[10],
+  }));
+}
+
+function groupByProject(sessions: LoggedSession[]): Map<string, LoggedSession[]> {
+  const groups = new Map<string, LoggedSession[]>();
+  for (const session of sessions) {
+    const group = groups.get(session.projectId);
+    if (group) group.push(session);
+    else groups.set(session.projectId, [session]);
+  }
+  for (const group of groups.values()) group.sort(byStart);
+  return groups;
+}
+
+function patch(log: SessionLog['byProject'], touched: Set<string>, fresh: LoggedSession[]) {
+  const patched = new Map(log);
+  for (const [projectId, sessions] of log) {
+    const kept = sessions.filter(({ id }) => !touched.has(id));
+    if (kept.length < sessions.length) patched.set(projectId, kept);
+  }
+  for (const [projectId, added] of groupByProject(fresh)) {
+    patched.set(projectId, (patched.get(projectId) ?? []).concat(added).sort(byStart));
+  }
+  return patched;
+}
+
+function byStart(a: LoggedSession, b: LoggedSession): number {
+  return a.startAt - b.startAt || (a.id < b.id ? -1 : 1);
+}

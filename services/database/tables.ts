@@ -1,0 +1,21 @@
+import type { Kysely } from 'kysely';
+
+import type { Kind, Project, Session, Task } from '@/domain/records';
+
+interface Owned {
+  userId: string;
+}
+
+export interface Tables {
+  projects: Project & Owned;
+  tasks: Omit<Task, 'done'> & Owned & { done: 0 | 1 };
+  sessions: Session & Owned;
+  /** The records that the server has yet to accept. `serverCopy` is its last known version, as JSON. */
+  pendingChanges: Owned & { kind: Kind; id: string; failure: string | null; serverCopy: string | null };
+  settings: Owned & { key: string; value: string };
+  /** Temporary, and filled by triggers: see session-log.ts. */
+  touchedSessions: Owned & { serial: number; id: string };
+}
+
+/** The database, or a transaction on it. */
+export type Database = Kysely<Tables>;

@@ -1,0 +1,96 @@
+import { firstMessage } from '@/domain/field-rules';
+import { CHILD_KINDS, RECORD_SCHEMAS, type Kind, type Records, type Unstamped } from '@/domain/records';
+
+import { findRecord, putRecords, recordOfRow } from './rows';
+import { inTransaction, type Store } from './store';
+
+/** Creates, edits or restores a record. `alongside` joins the transaction, and may change settings. */
+export function writeRecord<K extends Kind>(
+  store: Store,
+  kind: K,
+  input: Unstamped<Records[K]>,
+  alongside?: (store: Store) => Promise<void>,
+): Promise<void> {
+  return changeRecord(store, kind, input.id, async (transaction, updatedAt) => {
+    const checked = RECORD_SCHEMAS[kind].safeParse({ ...input, updatedAt, deletedAt: null });
+    if (!checked.success) throw new Error(firstMessage(checked.error));
+    if ('projectId' in checked.data) {
+      const project = await findRecord(transaction, 'projects', checked.data.projectId);
+      if (project?.deletedAt !== null) throw new Error('That project has been deleted. Choose another.');
+    }
+    await alongside?.(transaction);
+    return checked.data;
+  });
+}
+
+export function deleteRecord(store: Store, kind: Kind, id: string): Promise<void> {
+  return changeRecord(store, kind, id, async (transaction, earliest, stored) => {
+    if (stored?.deletedAt !== null) return undefined;
+    const updatedAt = kind === 'projects' ? await buryChildren(transaction, id, earliest) : earliest;
+    return { ...stored, updatedAt, deletedAt: updatedAt };
+  });
+}
+
+/** The one write path: stamps the change, stores it and queues it for the server, in one transaction. */
+async function changeRecord<K extends Kind>(
+  store: Store,
+  kind: K,
+  id: string,
+  change: (store: Store, updatedAt: number, stored?: Records[K]) => Promise<Records[K] | undefined>,
+): Promise<void> {
+  await inTransaction(store, async (transaction) => {
+    const stored = await findRecord(transaction, kind, id);
+    const record = await change(transaction, Math.max(store.now(), (stored?.updatedAt ?? 0) + 1), stored);
+    if (record) await putAndQueue(transaction, kind, record, stored);
+  });
+  await store.announce('records', 'settings');
+}
+
+async function putAndQueue<K extends Kind>(store: Store, kind: K, record: Records[K], stored?: Records[K]) {
+  await putRecords(store, kind, [record]);
+  // A record that was not in the queue was the server's version.
+  const serverCopy = stored ? JSON.stringify(stored) : null;
+  await store.db
+    .insertInto('pendingChanges')
+    .values({ userId: store.userId, kind, id: record.id, failure: null, serverCopy })
+    .onConflict((conflict) => conflict.doUpdateSet({ failure: null }))
+    .execute();
+}
+
+/**
+ * Tombstones the project's unsent tasks and sessions; the server sees to the rest, which are hidden with
+ * their project. Returns a stamp later than every child's, so that none of them outranks the deletion.
+ */
+async function buryChildren(store: Store, projectId: string, earliest: number): Promise<number> {
+  const { db, userId } = store;
+  const childrenOf = (kind: (typeof CHILD_KINDS)[number]) =>
+    db.selectFrom(kind).where('userId', '=', userId).where('projectId', '=', projectId);
+
+  let stamp = earliest;
+  for (const kind of CHILD_KINDS) {
+    const { latest } = await childrenOf(kind)
+      .select(({ fn }) => fn.max<number | null>('updatedAt').as('latest'))
+      .executeTakeFirstOrThrow();
+    stamp = Math.max(stamp, (latest ?? 0) + 1);
+  }
+  for (const kind of CHILD_KINDS) {
+    const queued = db
+      .selectFrom('pendingChanges')
+      .select('id')
+      .where('userId', '=', userId)
+      .where('kind', '=', kind);
+    const unsent = await childrenOf(kind)
+      .selectAll()
+      .where('deletedAt', 'is', null)
+      .where('id', 'in', queued)
+      .execute();
+    for (const row of unsent) {
+      await putAndQueue(store, kind, {
+        ...recordOfRow<typeof kind>(row),
+        updatedAt: stamp,
+        deletedAt: stamp,
+      });
+    }
+  }
+  return stamp;
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Project, Session, Task } from '@/domain/records';
+
+const MORNING = Date.parse('2027-01-06T09:00:00Z');
+const stamps = { updatedAt: MORNING, deletedAt: null };
+
+export const aProject = (fields: Partial<Project> = {}): Project => ({
+  id: randomUUID(),
+  title: 'Novel',
+  targetWords: 80_000,
+  startCount: 1000,
+  dailyGoalWords: null,
+  deadline: null,
+  status: 'active',
+  createdAt: MORNING,
+  ...stamps,
+  ...fields,
+});
+
+export const aTask = (project: { id: string }, fields: Partial<Task> = {}): Task => ({
+  id: randomUUID(),
+  projectId: project.id,
+  title: 'Draft the harbour scene',
+  phase: 'writing',
+  dueDate: '2027-01-06',
+  targetWords: null,
+  targetMinutes: null,
+  done: false,
+  doneAt: null,
+  ...stamps,
+  ...fields,
+});
+
+export const aSession = (project: { id: string }, fields: Partial<Session> = {}): Session => ({
+  id: randomUUID(),
+  projectId: project.id,
+  taskId: null,
+  phase: 'writing',
+  startAt: MORNING,
+  endAt: (fields.startAt ?? MORNING) + 30 * 60_000,
+  pausedSeconds: 0,
+  wordsStart: null,
+  wordsEnd: null,
+  wordsAdded: 600,
+  notes: '',
+  latitude: null,
+  longitude: null,
+  placeName: null,
+  timeZone: null,
+  source: 'manual',
+  ...stamps,
+  ...fields,
+});
