@@ -1,0 +1,17 @@
+export const PAGE_ROWS = 500;
+/** One page up and one down take about ten seconds at 400 kbit/s, inside the 15 s limit of a call. */
+export const PAGE_BYTES = 256 * 1024;
+
+const utf8 = new TextEncoder();
+
+/** As many leading rows as one page holds, and always at least one. */
+export function firstPage<Row>(rows: readonly Row[], jsonOf: (row: Row) => string): Row[] {
+  const page: Row[] = [];
+  let bytes = 0;
+  for (const row of rows) {
+    bytes += utf8.encode(jsonOf(row)).length;
+    if (page.length === PAGE_ROWS || (page.length > 0 && bytes > PAGE_BYTES)) break;
+    page.push(row);
+  }
+  return page;
+}

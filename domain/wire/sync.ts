@@ -1,0 +1,92 @@
+import { z } from 'zod';
+
+import type { Preferences } from '../account';
+import { instant } from '../field-rules';
+import { KINDS, RECORD_SCHEMAS, type Kind, type Records } from '../records';
+import { PAGE_ROWS } from './pages';
+import { fromWire } from './times';
+import { wirePreferencesSchema, wireUserSchema } from './user';
+
+export type Changes = { [K in Kind]: Records[K][] };
+
+export interface Change {
+  kind: Kind;
+  record: Records[Kind];
+}
+
+export function groupChanges(list: readonly Change[]): Changes {
+  const changes: Record<Kind, Records[Kind][]> = { projects: [], tasks: [], sessions: [] };
+  for (const { kind, record } of list) changes[kind].push(record);
+  return changes as Changes;
+}
+
+/** Parents first. */
+export function listChanges(changes: Partial<Changes>): Change[] {
+  return KINDS.flatMap((kind) => (changes[kind] ?? []).map((record) => ({ kind, record })));
+}
+
+export interface Cursor {
+  lastPulledAt: number | null;
+  purgedThrough: number | null;
+}
+
+export interface SyncRequest extends Cursor {
+  changes: Changes;
+  user?: Preferences;
+}
+
+const cursorFields = {
+  lastPulledAt: instant('lastPulledAt').nullable(),
+  purgedThrough: instant('purgedThrough').nullable().default(null),
+};
+
+/** Only what settles a conflict. The other fields are checked row by row, so that one bad row blocks nothing. */
+const pushedRowSchema = fromWire(
+  z.looseObject({
+    id: z.guid('The id must be a UUID.'),
+    updatedAt: instant('The time of the change'),
+    deletedAt: instant('The time of deletion').nullable(),
+  }),
+);
+export type PushedRow = z.output<typeof pushedRowSchema>;
+
+const TOO_MANY_ROWS = `A sync can carry at most ${PAGE_ROWS} changes.`;
+// Counted before any row is read, so that a huge list is refused quickly.
+const pushedRows = z
+  .array(z.unknown())
+  .max(PAGE_ROWS, TOO_MANY_ROWS)
+  .pipe(z.array(pushedRowSchema))
+  .default([]);
+
+export const syncRequestSchema = fromWire(
+  z.object({
+    ...cursorFields,
+    changes: z
+      .object({ projects: pushedRows, tasks: pushedRows, sessions: pushedRows })
+      .refine(
+        (changes) => KINDS.reduce((sum, kind) => sum + changes[kind].length, 0) <= PAGE_ROWS,
+        TOO_MANY_ROWS,
+      ),
+    user: wirePreferencesSchema.optional(),
+  }),
+);
+export type ReceivedSync = z.output<typeof syncRequestSchema>;
+
+export const syncAnswerSchema = fromWire(
+  z.object({
+    ...cursorFields,
+    changes: z.object({
+      projects: z.array(fromWire(RECORD_SCHEMAS.projects)),
+      tasks: z.array(fromWire(RECORD_SCHEMAS.tasks)),
+      sessions: z.array(fromWire(RECORD_SCHEMAS.sessions)),
+    }),
+    hasMore: z.boolean(),
+    /** The device missed purged tombstones, so this is the first page of everything. */
+    startOver: z.boolean(),
+    user: wireUserSchema,
+  }),
+);
+export type SyncAnswer = z.output<typeof syncAnswerSchema>;
+
+export const refusalSchema = z.object({ id: z.string(), reason: z.string() });
+export type Refusal = z.output<typeof refusalSchema>;

@@ -1,0 +1,42 @@
+import { FIRST_PREFERENCES, type Credentials } from '@/domain/account';
+import type { Entitlement } from '@/domain/entitlement';
+import { LATEST_DATE } from '@/domain/field-rules';
+import { PAGE_ROWS } from '@/domain/wire/pages';
+import { groupChanges, listChanges, type Changes } from '@/domain/wire/sync';
+import { toWireJson } from '@/domain/wire/times';
+import { flattenUser } from '@/domain/wire/user';
+
+export interface Seed extends Credentials {
+  records?: Partial<Changes>;
+  /** Left out, the account has never subscribed. `{}` is a purchase that never ends; `{ expiresAt }` ends it. */
+  entitlement?: Partial<Entitlement>;
+}
+
+const PURCHASE: Entitlement = {
+  active: true,
+  expiresAt: null,
+  trialUsed: true,
+  source: 'purchase',
+  updatedAt: 1,
+};
+
+/** Signs up and loads the records through `/sync`, as a device would. Returns the token. */
+export async function seedAccount(url: string, { email, password, records = {}, entitlement }: Seed) {
+  async function post(path: string, body: object, token = '') {
+    const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` };
+    const response = await fetch(url + path, { method: 'POST', headers, body: toWireJson(body) });
+    if (!response.ok) throw new Error(`${path} answered ${response.status}: ${await response.text()}`);
+    return response.json();
+  }
+
+  const { token }: { token: string } = await post('/auth/signup', { email, password });
+  const user =
+    entitlement && flattenUser({ ...FIRST_PREFERENCES, entitlement: { ...PURCHASE, ...entitlement } });
+  // A cursor at the end of time, so that nothing is sent back.
+  const lastPulledAt = Date.parse(LATEST_DATE);
+  const unsent = listChanges(records);
+  do {
+    await post('/sync', { lastPulledAt, changes: groupChanges(unsent.splice(0, PAGE_ROWS)), user }, token);
+  } while (unsent.length > 0);
+  return token;
+}

@@ -1,0 +1,14 @@
+import { hash, verify } from '@node-rs/argon2';
+
+// Keyboards spell "é" in two ways, and a password must match from every device.
+const canonical = (secret: string) => secret.normalize('NFKC');
+
+/** Argon2id, at the library's default cost. */
+export const hashSecret = (secret: string) => hash(canonical(secret));
+
+/** Takes as long without a stored hash as with one, so that timing does not tell who has an account. */
+export async function matchesSecret(stored: string | undefined, secret: string): Promise<boolean> {
+  if (stored !== undefined) return verify(stored, canonical(secret));
+  await hashSecret(secret);
+  return false;
+}

@@ -1,0 +1,52 @@
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import { z } from 'zod';
+
+import { emailSchema } from '@/domain/account';
+import { DEFAULT_BACKEND_PORT } from '@/domain/wire/address';
+
+const NOT_A_PORT = 'must be a whole number from 0 to 65535';
+
+const settingsSchema = z
+  .object({
+    PORT: z.coerce
+      .number(NOT_A_PORT)
+      .int(NOT_A_PORT)
+      .min(0, NOT_A_PORT)
+      .max(65535, NOT_A_PORT)
+      .default(DEFAULT_BACKEND_PORT),
+    HOST: z.string().default('localhost'),
+    DATA_DIR: z
+      .string()
+      .default(join(homedir(), '.writing-statistics-tracker'))
+      .transform((folder) => resolve(folder)),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+      .optional(),
+    SMTP_URL: z
+      .string()
+      .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+      .optional(),
+    SUPPORT_EMAIL: z
+      .string()
+      .refine((text) => emailSchema.safeParse(text).success, 'must be an e-mail address')
+      .optional(),
+    TRUST_PROXY: z.string().optional(),
+  })
+  .refine(({ SMTP_URL, SUPPORT_EMAIL }) => !SMTP_URL || SUPPORT_EMAIL, {
+    path: ['SUPPORT_EMAIL'],
+    error: 'must be set together with SMTP_URL',
+  });
+
+export type Settings = z.output<typeof settingsSchema>;
+
+/** An empty variable counts as unset. Errors name the setting but never its value, which may hold a password. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const result = settingsSchema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
+  if (result.success) return result.data;
+  throw new Error(result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}.`).join(' '));
+}

@@ -1,0 +1,76 @@
+import { MINUTE_MS } from '@/domain/calendar';
+import type { SupportRequest } from '@/domain/support';
+
+import { withUserLocked } from '../accounts/users';
+import type { Context } from '../context';
+import type { TicketRow } from '../database/tables';
+import { logFailure } from '../log';
+
+/** Long enough for the first attempt to have ended. */
+const MAIL_AGAIN_AFTER_MS = 15 * MINUTE_MS;
+
+const ticketIdOf = ({ number }: TicketRow) => `WS-${number}`;
+
+export async function openTicket(context: Context, userId: string, request: SupportRequest) {
+  const stored = await withUserLocked(context.db, userId, async (transaction, { email }) => {
+    const { id, category, body, includeDiagnostics, diagnostics } = request;
+    const earlier = await transaction
+      .selectFrom('tickets')
+      .selectAll()
+      .where('userId', '=', userId)
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (earlier) return { ticket: earlier, email, isNew: false };
+
+    const { lastNumber } = await transaction
+      .updateTable('ticketCounter')
+      .set((row) => ({ lastNumber: row('lastNumber', '+', 1) }))
+      .returning('lastNumber')
+      .executeTakeFirstOrThrow();
+    const ticket: TicketRow = {
+      userId,
+      id,
+      number: lastNumber,
+      category,
+      body,
+      diagnostics:
+        includeDiagnostics && diagnostics
+          ? `Device: ${diagnostics.device}\nApp version: ${diagnostics.appVersion}`
+          : null,
+      createdAt: context.now(),
+      mailedAt: null,
+    };
+    await transaction.insertInto('tickets').values(ticket).execute();
+    return { ticket, email, isNew: true };
+  });
+  // The ticket is safe in the database, so a slow mail server need not hold up the answer.
+  if (stored.isNew) void mailTicket(context, stored.ticket, stored.email);
+  return { ticketId: ticketIdOf(stored.ticket) };
+}
+
+async function mailTicket({ db, now, sendMail, supportEmail }: Context, ticket: TicketRow, email: string) {
+  try {
+    await sendMail({
+      to: supportEmail,
+      replyTo: email,
+      subject: `Ticket ${ticketIdOf(ticket)}: ${ticket.category}`,
+      text: [ticket.body, ticket.diagnostics].filter(Boolean).join('\n\n'),
+    });
+    await db.updateTable('tickets').set({ mailedAt: now() }).where('number', '=', ticket.number).execute();
+  } catch (error) {
+    logFailure(`Mailing ticket ${ticketIdOf(ticket)}`, error);
+  }
+}
+
+export async function mailOverdueTickets(context: Context): Promise<void> {
+  const overdue = await context.db
+    .selectFrom('tickets')
+    .innerJoin('users', 'users.id', 'tickets.userId')
+    .selectAll('tickets')
+    .select('users.email')
+    .where('mailedAt', 'is', null)
+    .where('tickets.createdAt', '<', context.now() - MAIL_AGAIN_AFTER_MS)
+    .orderBy('number')
+    .execute();
+  for (const { email, ...ticket } of overdue) await mailTicket(context, ticket, email);
+}

@@ -1,0 +1,256 @@
+import { FIRST_PREFERENCES } from '@/domain/account';
+import { DAY_MS } from '@/domain/calendar';
+import { flattenUser } from '@/domain/wire/user';
+import { NOON } from '@/testing/device';
+import { aProject, aSession, aTask } from '@/testing/records';
+import { ENGINES, iso, onWire, serverForSuite } from '@/testing/server';
+
+const edited = (record, by, fields = {}) => ({ ...record, updatedAt: record.updatedAt + by, ...fields });
+const deleted = (record, by) => edited(record, by, { deletedAt: record.updatedAt + by });
+const many = (count, make) => Array.from({ length: count }, make);
+const NOTHING = { projects: [], tasks: [], sessions: [] };
+
+describe.each(ENGINES)('POST /sync on %s', (engine) => {
+  const server = serverForSuite(engine);
+  let account, project, task, session, cursor;
+
+  beforeEach(async () => {
+    account = await server.signUp();
+    project = aProject();
+    task = aTask(project);
+    session = aSession(project);
+    const { body } = await account.sync({ projects: [project], tasks: [task], sessions: [session] });
+    cursor = { lastPulledAt: body.lastPulledAt };
+  });
+
+  test('returns every field as it was sent, with times in ISO 8601', async () => {
+    const notes = `'); drop table records; -- "é" 🖋\n\\u0000 $1 ?`;
+    const full = edited(session, 1, { notes, latitude: -33.123456789, longitude: 151.2, placeName: 'Café' });
+    const { body } = await account.sync({ sessions: [full] }, cursor);
+    expect(body.changes.sessions).toEqual([onWire(full)]);
+    expect(body.changes.sessions[0].startAt).toBe('2027-01-06T09:00:00.000Z');
+  });
+
+  describe('rule 1: the cursor is the server’s', () => {
+    test('each row gets its own stamp, even when the clock stands still or goes back', async () => {
+      expect(cursor.lastPulledAt).toBe(iso(NOON + 2));
+      server.clock.now -= DAY_MS;
+      expect((await account.sync({ tasks: [aTask(project)] }, cursor)).body.lastPulledAt).toBe(iso(NOON + 3));
+      server.clock.now = NOON + DAY_MS;
+      expect((await account.sync({ tasks: [aTask(project)] })).body.lastPulledAt).toBe(iso(NOON + DAY_MS));
+    });
+
+    test('a row with an old updatedAt is still pulled', async () => {
+      const late = aSession(project, { updatedAt: 5 });
+      await account.sync({ sessions: [late] });
+      expect((await account.sync({}, cursor)).body.changes).toEqual({ ...NOTHING, sessions: [onWire(late)] });
+    });
+
+    test('two devices syncing at the same moment miss nothing', async () => {
+      async function device() {
+        const seen = new Set();
+        let { lastPulledAt } = cursor;
+        const sync = async (sessions) => {
+          const { body } = await account.sync({ sessions }, { lastPulledAt });
+          for (const { id } of body.changes.sessions) seen.add(id);
+          lastPulledAt = body.lastPulledAt;
+        };
+        for (let round = 0; round < 25; round++) await sync(many(4, () => aSession(project)));
+        return () => sync([]).then(() => seen.size);
+      }
+      const finishes = await Promise.all([device(), device()]);
+      expect(await Promise.all(finishes.map((finish) => finish()))).toEqual([200, 200]);
+    });
+  });
+
+  describe('rule 2: last write wins', () => {
+    test.each([
+      ['an older write', -1],
+      ['a tie', 0],
+    ])('%s gets the winner back and does not move the cursor', async (_, by) => {
+      const { body } = await account.sync({ sessions: [edited(session, by, { notes: 'lost' })] }, cursor);
+      expect(body).toMatchObject({ ...cursor, changes: { sessions: [onWire(session)] } });
+    });
+
+    test('a losing write is settled before it could be refused', async () => {
+      const { status, body } = await account.sync({ tasks: [edited(task, -1, { title: '' })] }, cursor);
+      expect([status, body.changes.tasks]).toEqual([200, [onWire(task)]]);
+    });
+
+    test('the later of two versions in one push is kept', async () => {
+      const versions = [2, 3, 1].map((by) => edited(task, by, { title: `Version ${by}` }));
+      expect((await account.sync({ tasks: versions })).body.changes.tasks).toEqual([onWire(versions[1])]);
+    });
+  });
+
+  describe('rule 4: refusals', () => {
+    test('name every bad row with its reason, and nothing is applied', async () => {
+      const [untitled, backwards] = [aProject({ title: ' ' }), aSession(project, { endAt: 1 })];
+      const { status, body } = await account.sync(
+        { projects: [untitled], tasks: [aTask(project)], sessions: [backwards] },
+        { user: flattenUser({ ...FIRST_PREFERENCES, weekStart: 'sun', weekStartUpdatedAt: NOON }) },
+      );
+      expect(status).toBe(422);
+      expect(body.refused).toEqual([
+        { id: untitled.id, reason: 'Title is required.' },
+        { id: backwards.id, reason: 'End must be after the start.' },
+      ]);
+      expect((await account.sync({}, cursor)).body).toMatchObject({
+        changes: NOTHING,
+        user: { weekStart: 'mon' },
+      });
+    });
+
+    test('never include a tombstone', async () => {
+      const tasks = [{ ...deleted(task, 1), title: '' }, deleted(aTask(project, { title: '' }), 1)];
+      const { status, body } = await account.sync(
+        { tasks, sessions: [deleted(aSession(aProject()), 1)] },
+        cursor,
+      );
+      expect([status, body.changes.tasks]).toEqual([200, [onWire(deleted(task, 1))]]);
+    });
+
+    test('include an id that another kind of record has', async () => {
+      const { body } = await account.sync({ tasks: [edited(aTask(project, { id: session.id }), 1)] });
+      expect(body.refused).toEqual([{ id: session.id, reason: 'Its id belongs to another kind of record.' }]);
+    });
+  });
+
+  describe('rule 5: deleting a project', () => {
+    test('tombstones its children with new stamps and their own updatedAt', async () => {
+      const tombstone = deleted(project, 9);
+      const { body } = await account.sync({ projects: [tombstone] }, cursor);
+      const { deletedAt } = tombstone;
+      expect(body.changes).toEqual(
+        onWire({
+          projects: [tombstone],
+          tasks: [{ ...task, deletedAt }],
+          sessions: [{ ...session, deletedAt }],
+        }),
+      );
+      expect(body.lastPulledAt).toBe(iso(NOON + 5));
+    });
+
+    test('loses to a child with a later updatedAt', async () => {
+      await account.sync({ sessions: [edited(session, 10)] });
+      const { body } = await account.sync({ projects: [deleted(project, 9)] }, cursor);
+      expect(body.changes).toEqual(
+        onWire({ projects: [project], tasks: [], sessions: [edited(session, 10)] }),
+      );
+    });
+
+    test('loses to a later edit, which brings back only the children that went with it', async () => {
+      await account.sync({ tasks: [deleted(task, 1)] });
+      await account.sync({ projects: [deleted(project, 2)] });
+      await account.sync({ projects: [edited(project, 3)] });
+      expect(await account.everything()).toEqual(
+        onWire({ projects: [edited(project, 3)], tasks: [deleted(task, 1)], sessions: [session] }),
+      );
+    });
+
+    test('spares a session that the same push moves to another project', async () => {
+      const other = aProject();
+      const moved = edited(session, 1, { projectId: other.id });
+      await account.sync({ projects: [deleted(project, 2), other], sessions: [moved] });
+      expect((await account.everything()).sessions).toEqual([onWire(moved)]);
+    });
+
+    test('refuses live children from then on, as for a project it has never seen', async () => {
+      await account.sync({ projects: [deleted(project, 1)] });
+      const sessions = [aSession(project), aSession(aProject()), aSession(task)];
+      const { body } = await account.sync({ sessions });
+      expect(body.refused.map(({ id }) => id)).toEqual(sessions.map(({ id }) => id));
+    });
+  });
+
+  describe('rule 6: pages', () => {
+    test('hold 500 rows', async () => {
+      await account.sync({ tasks: many(500, () => aTask(project)) });
+      const first = (await account.sync()).body;
+      const second = (await account.sync({}, { lastPulledAt: first.lastPulledAt })).body;
+      expect(
+        [first, second].map(({ changes, hasMore }) => [Object.values(changes).flat().length, hasMore]),
+      ).toEqual([
+        [500, true],
+        [3, false],
+      ]);
+    });
+
+    test('take 500 of the longest notes up, and bring them down a few at a time', async () => {
+      const sessions = many(500, () => aSession(project, { notes: '\u0001'.repeat(5000) }));
+      const { status, body } = await account.sync({ sessions }, cursor);
+      expect([status, body.hasMore]).toEqual([200, true]);
+      expect(JSON.stringify(body).length).toBeLessThan(300_000);
+    });
+
+    test('refuse a 501st change', async () => {
+      const { status, body } = await account.sync({
+        projects: [project],
+        tasks: many(500, () => aTask(project)),
+      });
+      expect([status, body.message]).toEqual([400, 'A sync can carry at most 500 changes.']);
+    });
+  });
+
+  describe('rule 7: purging', () => {
+    let stamp;
+    beforeEach(async () => {
+      stamp = (await account.sync({ tasks: [deleted(task, 1)] })).body.lastPulledAt;
+    });
+    const purgeAfter = (ms) => {
+      server.clock.now = Date.parse(stamp) + ms;
+      return server.keepHouse();
+    };
+
+    test('waits 30 days by the server’s stamp', async () => {
+      await purgeAfter(30 * DAY_MS);
+      expect((await account.sync()).body).toMatchObject({
+        purgedThrough: null,
+        changes: { tasks: [{ id: task.id }] },
+      });
+      await purgeAfter(30 * DAY_MS + 1);
+      expect((await account.sync()).body.purgedThrough).toBe(stamp);
+      expect(await account.everything()).toEqual(
+        onWire({ projects: [project], tasks: [], sessions: [session] }),
+      );
+    });
+
+    test('keeps the id: a live push is refused and a tombstone ignored', async () => {
+      await purgeAfter(31 * DAY_MS);
+      expect((await account.sync({ tasks: [edited(task, 99)] })).body.refused).toEqual([
+        { id: task.id, reason: 'It was deleted on another device more than 30 days ago.' },
+      ]);
+      expect((await account.sync({ tasks: [deleted(task, 99)] })).body.changes.tasks).toEqual([]);
+    });
+
+    test('makes only a device that missed the tombstone start over', async () => {
+      await purgeAfter(31 * DAY_MS);
+      const answerTo = async (sent) => (await account.sync({}, sent)).body;
+      expect(await answerTo(cursor)).toMatchObject({
+        startOver: true,
+        changes: { sessions: [{ id: session.id }] },
+      });
+      for (const sent of [
+        { lastPulledAt: stamp },
+        { ...cursor, purgedThrough: stamp },
+        { lastPulledAt: null },
+      ]) {
+        expect((await answerTo(sent)).startOver).toBe(false);
+      }
+    });
+  });
+
+  test('one account can neither read nor change another’s rows, even with their ids', async () => {
+    const before = await account.everything();
+    const other = await server.signUp();
+    expect((await other.sync({ tasks: [edited(task, -1)] })).status).toBe(422);
+    expect((await other.sync({ sessions: [deleted(session, -1)] })).body.changes.projects).toEqual([]);
+    const own = edited(project, -1, { title: 'Mine', userId: account.user.id });
+    expect((await other.sync({ projects: [own] })).body.changes.projects).toMatchObject([{ title: 'Mine' }]);
+    await other.sync({ projects: [deleted(project, 5)], tasks: [deleted(task, 5)] });
+    server.clock.now += 31 * DAY_MS;
+    await server.keepHouse();
+    expect(await account.everything()).toEqual(before);
+    expect((await account.sync({ tasks: [edited(task, 1)] })).status).toBe(200);
+  });
+});
