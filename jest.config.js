@@ -36,7 +36,7 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.ts', '!**/*.phone.test.ts'],
       setupFiles: ['<rootDir>/testing/seed-properties.js'],
       transform: {
-        '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+        '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
       },
     },
     phone('ios'),

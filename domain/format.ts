@@ -13,12 +13,12 @@ const wholeNumber = lazily(() => new Intl.NumberFormat(undefined, { maximumFract
 const twoDecimals = lazily(() => new Intl.NumberFormat(undefined, { maximumFractionDigits: 2 }));
 
 /** Formats wall times, so that text and statistics share one idea of the time zone. */
-function wallFormatter(options: Intl.DateTimeFormatOptions): (wall: number) => string {
+export function wallFormatter(options: Intl.DateTimeFormatOptions): (wall: number) => string {
   const formatter = lazily(() => new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' }));
   return (wall) => formatter().format(wall);
 }
 
-function dayFormatter(options: Intl.DateTimeFormatOptions): (day: Day) => string {
+export function dayFormatter(options: Intl.DateTimeFormatOptions): (day: Day) => string {
   const format = wallFormatter(options);
   return (day) => format(day * DAY_MS);
 }
@@ -26,6 +26,10 @@ function dayFormatter(options: Intl.DateTimeFormatOptions): (day: Day) => string
 export function formatNumber(value: number): string {
   const size = Math.round(Math.abs(value));
   return (value < 0 && size > 0 ? MINUS : '') + wholeNumber().format(size);
+}
+
+export function formatDecimal(value: number): string {
+  return (value < 0 ? MINUS : '') + twoDecimals().format(Math.abs(value));
 }
 
 export function formatSigned(value: number): string {

@@ -21,6 +21,10 @@ export function byPhase<T>(make: (phase: Phase) => T): Record<Phase, T> {
   };
 }
 
+export function byFilter<T>(make: (filter: PhaseFilter) => T): Record<PhaseFilter, T> {
+  return { all: make('all'), ...byPhase(make) };
+}
+
 export function readPhaseFilter(text: string | undefined): PhaseFilter {
   return PHASES.find((phase) => phase === text) ?? 'all';
 }

@@ -2,7 +2,7 @@ import type { Calendar, Day } from '../calendar';
 import type { PhaseFilter } from '../phases';
 import type { SessionFacts } from '../records';
 import { activeDaysOf, tallyOf } from './tally';
-import { countBefore, secondsOf } from './totals';
+import { daysWithin, secondsOf } from './totals';
 
 export interface DaySummary {
   words: number;
@@ -19,9 +19,8 @@ export function totalsByDay(
   const days = activeDaysOf(tallyOf(sessions, calendar), filter);
   return {
     get(day) {
-      const found = days[countBefore(days, day)];
-      if (found?.day !== day) return undefined;
-      return { words: found.words, seconds: secondsOf(found), sessions: found.sessions };
+      const [found] = daysWithin(days, { first: day, last: day });
+      return found && { words: found.words, seconds: secondsOf(found), sessions: found.sessions };
     },
   };
 }

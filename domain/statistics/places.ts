@@ -26,7 +26,7 @@ function mapSquare({ latitude, longitude }: SessionFacts): number | null {
 }
 
 export function noteVisit(log: PlaceLog, session: SessionFacts): void {
-  const key = session.placeName?.trim() || mapSquare(session);
+  const key = session.placeName ?? mapSquare(session);
   if (key === null) return;
   const visits = log.get(key);
   if (!visits) {
@@ -39,7 +39,7 @@ export function noteVisit(log: PlaceLog, session: SessionFacts): void {
 
 function labelOf({ placeName, latitude, longitude }: SessionFacts): string {
   const name = placeName?.normalize('NFC').trim().replace(/\s+/g, ' ');
-  return name || formatCoordinates(latitude ?? 0, longitude ?? 0);
+  return name ?? formatCoordinates(latitude ?? 0, longitude ?? 0);
 }
 
 /** Sessions that start together are told apart by name, so that their order does not matter. */

@@ -20,11 +20,12 @@ import {
   type Totals,
 } from './totals';
 
-export const HOURS_IN_WEEK = 7 * 24;
+const HOURS_IN_WEEK = 7 * 24;
 
 export interface PhaseTally {
   /** The active days, in order. */
   days: DayTotals[];
+  latestDay: DayTotals | null;
   /** From Sunday 0:00 on, so that it gives both the weekdays and the hours. */
   hoursOfWeek: Totals[];
   durationsMs: number[];
@@ -45,7 +46,15 @@ export interface Tally {
 
 function emptyPhaseTally(): PhaseTally {
   const hoursOfWeek = Array.from({ length: HOURS_IN_WEEK }, noTotals);
-  return { days: [], hoursOfWeek, durationsMs: [], fastest: -Infinity, slowest: Infinity, places: new Map() };
+  return {
+    days: [],
+    latestDay: null,
+    hoursOfWeek,
+    durationsMs: [],
+    fastest: -Infinity,
+    slowest: Infinity,
+    places: new Map(),
+  };
 }
 
 /** Sorting by start is not enough: where clocks go back past midnight, a later start has an earlier day. */
@@ -62,29 +71,36 @@ export function tallySessions(sessions: readonly SessionFacts[]): Tally {
   const phases = byPhase(emptyPhaseTally);
   const days: DayTotals[] = [];
   let wholeDay = noDayTotals(0);
-  let midnight = -Infinity;
+  let day = NaN;
+  let dayStart = -Infinity;
+  let dayEnd = -Infinity;
   let firstHourOfDay = 0;
 
-  for (let index = 0; index < sessions.length; index++) {
+  // Phones interpret this loop, so it counts by index and keeps what it can in local variables.
+  for (let index = 0, count = sessions.length; index < count; index++) {
     const session = sessions[index]!;
     const wall = wallTimeOf(session.startAt);
-    if (wall < midnight) return tallySessions(inDayOrder(sessions));
-    if (wall >= midnight + DAY_MS) {
-      wholeDay = noDayTotals(dayOfWallTime(wall));
-      days.push(wholeDay);
-      midnight = wholeDay.day * DAY_MS;
-      firstHourOfDay = weekdayOf(wholeDay.day) * 24;
+    if (wall < dayStart) return tallySessions(inDayOrder(sessions));
+    if (wall >= dayEnd) {
+      day = dayOfWallTime(wall);
+      dayStart = day * DAY_MS;
+      dayEnd = dayStart + DAY_MS;
+      firstHourOfDay = weekdayOf(day) * 24;
+      days.push((wholeDay = noDayTotals(day)));
     }
 
     const phase = phases[session.phase];
-    let phaseDay = phase.days[phase.days.length - 1];
-    if (phaseDay?.day !== wholeDay.day) phase.days.push((phaseDay = noDayTotals(wholeDay.day)));
+    let phaseDay = phase.latestDay;
+    if (phaseDay === null || phaseDay.day !== day)
+      phase.days.push((phaseDay = phase.latestDay = noDayTotals(day)));
 
     const words = session.wordsAdded;
-    const ms = durationMs(session);
+    // `| 0` makes small integers, which engines add without allocating. A session lasts a day at most.
+    const ms = durationMs(session) | 0;
+    const hour = ((wall - dayStart) / HOUR_MS) | 0;
     addSession(wholeDay, words, ms);
     addSession(phaseDay, words, ms);
-    addSession(phase.hoursOfWeek[firstHourOfDay + Math.floor((wall - midnight) / HOUR_MS)]!, words, ms);
+    addSession(phase.hoursOfWeek[firstHourOfDay + hour]!, words, ms);
     phase.durationsMs.push(ms);
     noteVisit(phase.places, session);
     if (ms >= SHORTEST_MS_WITH_SPEED) {

@@ -65,20 +65,27 @@ export function averageSecondsOf(totals: Totals): number | null {
   return totals.sessions === 0 ? null : secondsOf(totals) / totals.sessions;
 }
 
-/** How many of `days`, which are in order, come before `day`. */
-export function countBefore(days: readonly DayTotals[], day: Day): number {
+/** How many of `items`, which are in the order of their days, come before `day`. */
+function countBefore<T>(items: readonly T[], day: Day, dayOfItem: (item: T) => Day): number {
   let low = 0;
-  let high = days.length;
+  let high = items.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (days[middle]!.day < day) low = middle + 1;
+    if (dayOfItem(items[middle]!) < day) low = middle + 1;
     else high = middle;
   }
   return low;
 }
 
-export function daysWithin(days: readonly DayTotals[], { first, last }: DayRange): DayTotals[] {
-  return days.slice(countBefore(days, first), countBefore(days, last + 1));
+export function itemsWithin<T>(items: readonly T[], range: DayRange, dayOfItem: (item: T) => Day): T[] {
+  return items.slice(
+    countBefore(items, range.first, dayOfItem),
+    countBefore(items, range.last + 1, dayOfItem),
+  );
+}
+
+export function daysWithin(days: readonly DayTotals[], range: DayRange): DayTotals[] {
+  return itemsWithin(days, range, ({ day }) => day);
 }
 
 export function totalsWithin(days: readonly DayTotals[], range: DayRange): Totals {

@@ -1,0 +1,56 @@
+import { dayOf, type Calendar, type DayRange } from '../calendar';
+import { PHASES, byFilter, byPhase, type PhaseFilter } from '../phases';
+import { barUnitFor, rangeBefore, rangeOf, splitRange, type BarUnit, type Period } from './periods';
+import { rhythmOf, type Rhythm } from './rhythm';
+import { tallySessions, type Tally } from './tally';
+import { itemsWithin, sumOf, totalsWithin, type Totals } from './totals';
+
+export type TotalsByFilter = Record<PhaseFilter, Totals>;
+
+export interface Bar {
+  range: DayRange;
+  totals: TotalsByFilter;
+}
+
+/** All that the charts draw for one period, under every filter. */
+export interface PeriodReport {
+  period: Period;
+  range: DayRange;
+  hasEarlierWork: boolean;
+  totals: TotalsByFilter;
+  /** The period of the same length just before this one. */
+  totalsBefore: TotalsByFilter;
+  barUnit: BarUnit;
+  bars: Bar[];
+  rhythms: Record<PhaseFilter, Rhythm>;
+}
+
+export function totalsByFilter(tally: Tally, range: DayRange): TotalsByFilter {
+  const phases = byPhase((phase) => totalsWithin(tally.phases[phase].days, range));
+  return { all: sumOf(PHASES.map((phase) => phases[phase])), ...phases };
+}
+
+/** Day totals have lost the hour, so a shorter period tallies its own sessions again. */
+function tallyWithin(tally: Tally, range: DayRange): Tally {
+  return tallySessions(itemsWithin(tally.sessions, range, ({ startAt }) => dayOf(startAt)));
+}
+
+export function periodReportOf(tally: Tally, period: Period, { today, weekStart }: Calendar): PeriodReport {
+  const range = rangeOf(period, tally.days, today);
+  const ownTally = period.length === 'all' ? tally : tallyWithin(tally, range);
+  const rhythms = byFilter((filter) => rhythmOf(ownTally, filter, weekStart));
+  const barUnit = barUnitFor(range);
+  return {
+    period,
+    range,
+    hasEarlierWork: (tally.days[0]?.day ?? Infinity) < range.first,
+    totals: byFilter((filter) => rhythms[filter].totals),
+    totalsBefore: totalsByFilter(tally, rangeBefore(range)),
+    barUnit,
+    bars: splitRange(range, barUnit, weekStart).map((piece) => ({
+      range: piece,
+      totals: totalsByFilter(tally, piece),
+    })),
+    rhythms,
+  };
+}

@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+
+import { answerCase, caseSchema } from '../../scripts/statistics-case';
+import { naiveAnswer } from '../../testing/naive-statistics';
+import { CASE_FILES, anyCase, nearly, readCase } from '../../testing/statistics-cases';
+import { PHASES } from '../phases';
+
+function answer(input) {
+  setTimeZone(input.timeZone);
+  return answerCase(input);
+}
+
+describe.each(CASE_FILES)('%s', (file) => {
+  const { expected, ...input } = readCase(file);
+
+  test('gives its expected answer', () => {
+    expect(answer(caseSchema.parse(input))).toEqual(nearly(expected));
+  });
+
+  test('is also passed by the naive statistics', () => {
+    expect(naiveAnswer(caseSchema.parse(input))).toEqual(nearly(expected));
+  });
+});
+
+test('agrees with the naive statistics around awkward clock changes', () => {
+  fc.assert(
+    fc.property(anyCase(), (input) => {
+      expect(answer(input)).toEqual(nearly(naiveAnswer(input)));
+    }),
+    { numRuns: 300 },
+  );
+});
+
+test('the four phases and the start count add up to All', () => {
+  fc.assert(
+    fc.property(anyCase(), (input) => {
+      const figures = answer(input);
+      const overPhases = (key) => PHASES.reduce((sum, phase) => sum + figures[phase][key], 0);
+      expect(overPhases('totalWords') + input.project.startCount).toBe(figures.all.totalWords);
+      for (const key of Object.keys(figures.all).filter((key) =>
+        /^(words|seconds|totalSeconds|sessionCount)/.test(key),
+      )) {
+        expect(overPhases(key)).toBeCloseTo(figures.all[key], 6);
+      }
+    }),
+  );
+});
+
+test('the order of the sessions changes nothing, even when some start together', () => {
+  fc.assert(
+    fc.property(anyCase(), (input) => {
+      const twins = input.sessions.map((session, index) => ({
+        ...session,
+        placeName: ['Desk', 'desk', 'Attic'][index % 3],
+      }));
+      const sessions = [...input.sessions, ...twins];
+      const inOrder = answer({ ...input, sessions: sessions.toSorted((a, b) => a.startAt - b.startAt) });
+      expect(answer({ ...input, sessions })).toEqual(inOrder);
+      expect(answer({ ...input, sessions: sessions.toReversed() })).toEqual(inOrder);
+    }),
+  );
+});

@@ -1,0 +1,80 @@
+import { readFileSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import fc from 'fast-check';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS, WEEK_STARTS, isoOfDay } from '../domain/calendar';
+import { PHASES } from '../domain/phases';
+
+export const CASES_FOLDER = join(__dirname, '../fixtures/statistics');
+export const CASE_FILES = readdirSync(CASES_FOLDER);
+export const readCase = (file) => JSON.parse(readFileSync(join(CASES_FOLDER, file), 'utf8'));
+
+/** Lets fractions differ in their last digits. Whole numbers, and the sign of zero, must match exactly. */
+export function nearly(expected) {
+  if (typeof expected === 'number') return expected === 0 ? 0 : expect.closeTo(expected, 6);
+  if (expected === null || typeof expected !== 'object') return expected;
+  return Object.fromEntries(Object.entries(expected).map(([key, value]) => [key, nearly(value)]));
+}
+
+/** Each instant is a change of the clocks, or the turn of a year, that is awkward in its own way. */
+export const AWKWARD_TIMES = [
+  ['America/New_York', '2026-03-08T07:00Z'],
+  ['Europe/Berlin', '2025-10-26T01:00Z'],
+  ['Australia/Lord_Howe', '2026-04-04T15:00Z'], // by half an hour
+  ['America/Santiago', '2026-09-06T04:00Z'], // midnight is skipped
+  ['America/St_Johns', '2010-11-07T02:31Z'], // back into the day before
+  ['America/Boa_Vista', '2000-10-08T04:00Z'], // and back again within a week
+  ['Africa/Casablanca', '2024-03-10T02:00Z'],
+  ['Pacific/Apia', '2011-12-30T10:00Z'], // a whole day is skipped
+  ['Asia/Kathmandu', '2026-12-31T18:15Z'],
+  ['Pacific/Kiritimati', '2028-02-29T10:00Z'],
+];
+
+const within = (span) =>
+  fc.integer({ min: -span / MINUTE_MS, max: span / MINUTE_MS }).map((minutes) => minutes * MINUTE_MS);
+
+/** Small sets of round values make ties common. */
+const anySession = (centre, span) =>
+  fc
+    .record({
+      phase: fc.constantFrom(...PHASES),
+      offset: fc.oneof(within(2 * HOUR_MS), within(9 * DAY_MS), within(span)),
+      ms: fc.oneof(fc.constantFrom(59_999, MINUTE_MS, HOUR_MS), fc.integer({ min: 1, max: DAY_MS })),
+      pausedSeconds: fc.constantFrom(0, 120),
+      wordsAdded: fc.oneof(fc.constantFrom(0, 500, -500), fc.integer({ min: -100_000, max: 100_000 })),
+      placeName: fc.constantFrom(null, null, 'Home', 'home', 'Corner Café', 'corner  cafe\u0301'),
+      fix: fc.constantFrom([null, null], [51.5305, -0.0004], [51.5301, 0.0004], [-33.8685, 151.2095], [0, 0]),
+      deletedAt: fc.constantFrom(null, null, null, null, centre),
+    })
+    .map(({ offset, ms, fix: [latitude, longitude], ...session }) => ({
+      ...session,
+      startAt: centre + offset,
+      endAt: centre + offset + ms + session.pausedSeconds * 1000,
+      latitude,
+      longitude,
+    }));
+
+/** A parsed case whose sessions lie up to `spanDays` either side of an awkward time. */
+export const anyCase = (spanDays = 400) =>
+  fc.constantFrom(...AWKWARD_TIMES).chain(([timeZone, time]) => {
+    const centre = Date.parse(time);
+    return fc.record({
+      timeZone: fc.constant(timeZone),
+      now: within(9 * DAY_MS).map((offset) => centre + offset),
+      weekStart: fc.constantFrom(...WEEK_STARTS),
+      project: fc.record({
+        startCount: fc.nat(5000),
+        targetWords: fc.option(fc.integer({ min: 1, max: 1_000_000 })),
+        dailyGoalWords: fc.option(fc.integer({ min: 1, max: 5000 })),
+        deadline: fc.option(
+          within(30 * DAY_MS).map((offset) => isoOfDay(Math.floor((centre + offset) / DAY_MS))),
+        ),
+      }),
+      sessions: fc.uniqueArray(anySession(centre, spanDays * DAY_MS), {
+        maxLength: 40,
+        size: 'max',
+        selector: ({ startAt }) => startAt,
+      }),
+    });
+  });
