@@ -1,0 +1,172 @@
+import fc from 'fast-check';
+
+import { dayOfIso, isoOfDay } from '../calendar';
+import { formatFullDate } from '../format';
+import { runningTotalOf } from '../statistics/running-total';
+import { noDayTotals } from '../statistics/totals';
+import { columnAt, layOutColumns, pathsByColour } from './columns';
+import { cellOf, dayAt, heatLevelsOf, layOutHeatGrid } from './heat-grid';
+import { layOutRing, sliceAt } from './ring';
+import { layOutRoad, nearestPoint } from './road';
+
+const TODAY = dayOfIso('2027-01-06');
+const PHONE = { width: 300, height: 200, fontSize: 11 };
+const anyCanvas = fc.record({
+  width: fc.integer({ min: 240, max: 900 }),
+  height: fc.constant(200),
+  fontSize: fc.constantFrom(11, 15),
+});
+const anyWords = fc.oneof(fc.integer({ min: -3, max: 3 }), fc.integer({ min: -3_000_000, max: 3_000_000 }));
+const labelling = { steps: [1, 2, 7, 14], anchor: 0, textOf: (index) => formatFullDate(TODAY + index) };
+const columnsOf = (...stacks) =>
+  stacks.map((values) => values.map((value, index) => ({ colour: `c${index}`, value })));
+
+function expectReadable({ labels, ticks }, { width, height, fontSize }) {
+  expect(labels.length).toBeGreaterThan(0);
+  const edges = labels
+    .toSorted((a, b) => a.x - b.x)
+    .flatMap((label) => [label.x - label.width / 2, label.x + label.width / 2]);
+  const across = [-1e-6, ...edges, width + 1e-6];
+  expect(across).toEqual(across.toSorted((a, b) => a - b));
+  const down = [0, ...ticks.toReversed().flatMap(({ y }) => [y - fontSize / 2, y + fontSize / 2]), height];
+  expect(down).toEqual(down.toSorted((a, b) => a - b));
+  expect(new Set(ticks.map(({ text }) => text)).size).toBe(ticks.length);
+  expect(ticks.map(({ text }) => text)).toContain('0');
+}
+
+describe('columns', () => {
+  test('any data stays inside the canvas, with labels that neither touch nor clip', () => {
+    const anyStacks = fc.array(fc.array(anyWords, { maxLength: 4 }), { minLength: 1, maxLength: 180 });
+    fc.assert(
+      fc.property(anyStacks, fc.option(fc.nat(100_000)), anyCanvas, (stacks, guide, canvas) => {
+        const layout = layOutColumns({ columns: columnsOf(...stacks), labelling, guide }, canvas);
+        expectReadable(layout, canvas);
+        const strays = layout.boxes.filter(
+          ({ x, y, width, height }) =>
+            !(
+              x >= layout.plot.x &&
+              x + width <= canvas.width &&
+              y >= -1e-6 &&
+              height >= 1 &&
+              y + height < canvas.height - canvas.fontSize
+            ),
+        );
+        expect(strays).toEqual([]);
+        expect(pathsByColour(layout.boxes).join()).not.toMatch(/NaN|Infinity/);
+      }),
+      { numRuns: 300 },
+    );
+  });
+
+  test('gains stack above zero and cuts hang below, in proportion', () => {
+    const { boxes, yOf } = layOutColumns({ columns: columnsOf([600, -200, 400]), labelling }, PHONE);
+    const [first, cut, second] = boxes;
+    expect([first.y, first.y + first.height, second.y, cut.y, cut.y + cut.height]).toEqual(
+      [600, 0, 1000, 0, -200].map((value) => expect.closeTo(yOf(value))),
+    );
+  });
+
+  test('with only cuts, zero is the top of the axis', () => {
+    const { ticks } = layOutColumns({ columns: columnsOf([-900], [-300]), labelling }, PHONE);
+    expect(ticks.at(-1).text).toBe('0');
+  });
+
+  test('a touch picks the column under it, or the nearest end', () => {
+    const layout = layOutColumns({ columns: columnsOf([1], [2], [3]), labelling }, PHONE);
+    expect([-20, layout.boxes[1].x, 900].map((x) => columnAt(x, layout))).toEqual([0, 1, 2]);
+  });
+});
+
+describe('ring', () => {
+  const ringOf = (sizes) => layOutRing(Object.keys(sizes), (key) => sizes[key], 50);
+
+  test('slices go clockwise from the top, and an empty one is left out', () => {
+    const slices = ringOf({ a: 1, b: 0, c: 3 });
+    expect(slices.map(({ key, endAngle }) => [key, endAngle / Math.PI])).toEqual([
+      ['a', 0.5],
+      ['c', 2],
+    ]);
+    const touched = [
+      { x: 80, y: 20 },
+      { x: 5, y: 50 },
+      { x: 50, y: 50 },
+    ];
+    expect(touched.map((point) => sliceAt(point, slices, 50))).toEqual(['a', 'c', undefined]);
+  });
+
+  test('a tiny share is wide enough to see, and no time draws nothing', () => {
+    expect(ringOf({ a: 1, b: 1e9 })[0].endAngle).toBeGreaterThan(0.05);
+    expect(ringOf({ a: 0 })).toEqual([]);
+  });
+});
+
+describe('heat grid', () => {
+  const grid = layOutHeatGrid({ today: TODAY, weekStart: 'mon' }, 11);
+
+  test('covers a year of whole weeks up to today, and a touch finds each day', () => {
+    expect(Object.values(grid.range).map(isoOfDay)).toEqual(['2026-01-05', '2027-01-06']);
+    for (let day = grid.range.first; day <= TODAY; day++) expect(dayAt(cellOf(day, grid), grid)).toBe(day);
+    expect(dayAt({ x: grid.width, y: grid.height }, grid)).toBe(TODAY);
+  });
+
+  test('one marathon leaves the other days their shades, and equal days share one', () => {
+    const levelsOf = (...times) =>
+      heatLevelsOf(
+        times.map((ms, day) => ({ ...noDayTotals(day), ms })),
+        { first: 0, last: 9 },
+      );
+    expect(levelsOf(10, 86_400_000, 30, 20)).toEqual([[0], [3], [2], [1]]);
+    expect(levelsOf(5, 5, 5)).toEqual([[], [], [], [0, 1, 2]]);
+  });
+});
+
+describe('road', () => {
+  test('any history, deadline and projection stays inside the canvas', () => {
+    const anyDay = fc.integer({ min: TODAY - 3650, max: TODAY + 3 });
+    const anyRoad = fc.record({
+      days: fc.uniqueArray(fc.record({ day: anyDay, words: anyWords }), { selector: ({ day }) => day }),
+      startCount: fc.nat(100_000),
+      target: fc.option(fc.integer({ min: 1, max: 10_000_000 })),
+      deadline: fc.option(fc.integer({ min: TODAY - 4000, max: TODAY + 60_000 })),
+      projectedFinish: fc.option(fc.integer({ min: TODAY, max: TODAY + 36_500 })),
+    });
+    fc.assert(
+      fc.property(anyRoad, anyCanvas, ({ days, ...goals }, canvas) => {
+        const milestones = runningTotalOf(
+          days.toSorted((a, b) => a.day - b.day),
+          goals.startCount,
+          TODAY,
+        );
+        const road = layOutRoad({ ...goals, milestones, today: TODAY }, canvas);
+        expectReadable(road, canvas);
+        const drawn = [road.linePath, road.areaPath, road.pacePath, road.projectionPath].join('');
+        const points = drawn
+          .split(/[MLZ]/)
+          .filter(Boolean)
+          .map((pair) => pair.split(',').map(Number));
+        expect(
+          points.filter(([x, y]) => !(x >= 0 && x <= canvas.width && y >= 0 && y <= canvas.height)),
+        ).toEqual([]);
+      }),
+      { numRuns: 300 },
+    );
+  });
+
+  test('the even pace and the projection each meet the target on their own day', () => {
+    const milestones = [
+      { day: TODAY - 1, total: 300 },
+      { day: TODAY, total: 600 },
+    ];
+    const goals = { startCount: 0, target: 1200, deadline: TODAY + 6, projectedFinish: TODAY + 2 };
+    const road = layOutRoad({ ...goals, milestones, today: TODAY }, PHONE);
+    const dayWidth = road.points[1].x - road.points[0].x;
+    const endOf = (path) => path.split('L')[1].split(',').map(Number);
+    const arrival = (daysAhead) => [
+      expect.closeTo(road.points[1].x + daysAhead * dayWidth),
+      expect.closeTo(road.yOf(1200)),
+    ];
+    expect(endOf(road.pacePath)).toEqual(arrival(6));
+    expect(endOf(road.projectionPath)).toEqual(arrival(2));
+    expect(nearestPoint(PHONE.width, road.points)).toBe(1);
+  });
+});

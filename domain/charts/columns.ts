@@ -1,0 +1,72 @@
+import { evenLabels, type Label, type Labelling } from './labels';
+import { boxPath, clamp, type Box, type Canvas } from './shapes';
+import { valueAxisFor, type ValueAxis } from './value-axis';
+
+/** Part of a column. Gains stack up from zero and losses down; a zero is drawn as a sliver. */
+export interface Segment {
+  colour: string;
+  value: number;
+}
+
+export interface ColumnData {
+  columns: readonly (readonly Segment[])[];
+  labelling: Labelling;
+  /** A value to mark with a line, such as a goal. */
+  guide?: number | null;
+  hasTicks?: boolean;
+}
+
+export interface ColumnLayout extends ValueAxis {
+  boxes: (Box & { colour: string })[];
+  labels: Label[];
+  slotWidth: number;
+}
+
+/** Beside one huge day, an ordinary one must still show. */
+const THINNEST = 2;
+const WIDEST = 56;
+const SEAM = 1;
+
+function reach(column: readonly Segment[], sign: 1 | -1): number {
+  return column.reduce((sum, { value }) => (value * sign > 0 ? sum + value : sum), 0);
+}
+
+export function layOutColumns(
+  { columns, labelling, guide, hasTicks }: ColumnData,
+  canvas: Canvas,
+): ColumnLayout {
+  const extremes = columns.flatMap((column) => [reach(column, 1), reach(column, -1)]);
+  const axis = valueAxisFor([...extremes, guide ?? 0], canvas, hasTicks);
+  const slotWidth = axis.plot.width / columns.length;
+  const width = Math.min(WIDEST, slotWidth - Math.min(6, slotWidth * 0.24));
+  const centres = columns.map((_, index) => axis.plot.x + (index + 0.5) * slotWidth);
+  const zero = axis.yOf(0);
+
+  const boxes = columns.flatMap((column, index) => {
+    const x = centres[index]! - width / 2;
+    let top = zero;
+    let bottom = zero;
+    return column.map(({ colour, value }) => {
+      const length = Math.max(THINNEST, Math.abs(axis.yOf(value) - zero));
+      // A seam parts a segment from the one before it, for eyes that cannot tell their colours apart.
+      const seam = (value < 0 ? bottom : top) === zero ? 0 : SEAM;
+      const y = value < 0 ? bottom + seam : top - length;
+      if (value < 0) bottom += length;
+      else top -= length;
+      return { colour, x, y, width, height: length - seam };
+    });
+  });
+  return { ...axis, boxes, slotWidth, labels: evenLabels(centres, labelling, canvas) };
+}
+
+export function pathsByColour(boxes: ColumnLayout['boxes']): [colour: string, path: string][] {
+  const paths = new Map<string, string>();
+  for (const box of boxes) {
+    paths.set(box.colour, (paths.get(box.colour) ?? '') + boxPath(box, Math.min(4, box.width / 4)));
+  }
+  return [...paths];
+}
+
+export function columnAt(x: number, { plot, slotWidth }: ColumnLayout): number {
+  return Math.floor(clamp(x - plot.x, 0, plot.width - slotWidth / 2) / slotWidth);
+}

@@ -1,0 +1,48 @@
+import { scaleLinear } from 'd3-scale';
+
+import { formatAxisNumber } from '../statistics/format';
+import { textWidth } from './labels';
+import type { Box, Canvas } from './shapes';
+
+export interface Tick {
+  text: string;
+  y: number;
+}
+
+export interface ValueAxis {
+  /** Where the data goes: right of the ticks and above the labels. */
+  plot: Box;
+  ticks: Tick[];
+  yOf: (value: number) => number;
+}
+
+export const AXIS_GAP = 8;
+
+/** Rounds an end out to its tick, unless that would give a whole step to a sliver. */
+function roundOut(size: number, step: number): number {
+  return size > 0 && size < step / 4 ? step / 4 : Math.ceil(size / step) * step;
+}
+
+/** Always includes zero, so that a bar's length can be trusted. */
+export function valueAxisFor(values: readonly number[], canvas: Canvas, hasTicks = true): ValueAxis {
+  const top = AXIS_GAP;
+  const bottom = canvas.height - AXIS_GAP - canvas.fontSize * 1.3;
+  const low = Math.min(0, ...values);
+  const high = Math.max(low < 0 ? 0 : 1, ...values);
+  const scale = scaleLinear([low, high], [bottom, top]);
+
+  const ticks: Tick[] = [];
+  if (hasTicks) {
+    const [first = 0, second = 1] = scale.ticks(
+      Math.max(3, Math.floor((bottom - top) / (canvas.fontSize * 3.2))),
+    );
+    const step = Math.max(1, second - first);
+    const [floor, ceiling] = [-roundOut(-low, step), roundOut(high, step)];
+    scale.domain([floor, ceiling]);
+    for (let value = Math.ceil(floor / step) * step; value <= ceiling; value += step) {
+      ticks.push({ text: formatAxisNumber(value, Math.max(-floor, ceiling)), y: scale(value) });
+    }
+  }
+  const x = Math.max(0, ...ticks.map(({ text }) => textWidth(text, canvas.fontSize) + AXIS_GAP));
+  return { plot: { x, y: top, width: canvas.width - x, height: bottom - top }, ticks, yOf: scale };
+}
