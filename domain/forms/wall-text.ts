@@ -1,0 +1,16 @@
+import { wallTime } from '../calendar';
+
+/** Date fields hold clock readings with no zone: `2027-01-06`, or `2027-01-06T09:30`. */
+export function textOfWallTime(wall: number, mode: 'date' | 'datetime'): string {
+  return new Date(wall).toISOString().slice(0, mode === 'date' ? 10 : 16);
+}
+
+export function textOfInstant(instant: number): string {
+  return textOfWallTime(wallTime(instant), 'datetime');
+}
+
+/** NaN for a reading that is not complete. */
+export function wallTimeOfText(text: string): number {
+  if (!/^\d{4}-\d\d-\d\d(T\d\d:\d\d)?$/.test(text)) return NaN;
+  return Date.parse(text.includes('T') ? `${text}:00Z` : text);
+}
