@@ -1,0 +1,39 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { typeScale } from '@/constants/tokens';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  color?: string;
+  centred?: boolean;
+  /** Equal-width digits, for clocks and columns. */
+  tabular?: boolean;
+  /** Takes the rest of its row, and wraps within it. */
+  fill?: boolean;
+}
+
+/** All the app's text. */
+export function Copy({ variant = 'body', color, centred, tabular, fill, style, ...props }: Props) {
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        variants[variant],
+        centred && styles.centred,
+        tabular && styles.tabular,
+        fill && styles.fill,
+        color !== undefined && { color },
+        style,
+      ]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(typeScale);
+
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+  fill: { flex: 1, minWidth: 0 },
+});

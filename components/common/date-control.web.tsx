@@ -1,0 +1,33 @@
+import { color, size, typeScale } from '@/constants/tokens';
+import { EARLIEST_DATE, LATEST_DATE } from '@/domain/field-rules';
+
+import type { DateControlProps } from './date-props';
+
+/** A half-typed date reads as empty, which an optional field would take for "none". */
+const HALF_TYPED = 'half-typed';
+
+export function DateControl({ label, mode, value, onChange }: DateControlProps) {
+  const time = mode === 'date' ? '' : 'T00:00';
+  return (
+    <input
+      aria-label={label}
+      type={mode === 'date' ? 'date' : 'datetime-local'}
+      min={EARLIEST_DATE + time}
+      max={LATEST_DATE + time}
+      value={value === HALF_TYPED ? '' : value}
+      onChange={({ target }) => onChange(target.validity.badInput ? HALF_TYPED : target.value)}
+      style={style}
+    />
+  );
+}
+
+const style = {
+  ...typeScale.input,
+  flex: 1,
+  minWidth: 0,
+  height: size.control - 2,
+  padding: 0,
+  border: 0,
+  background: color.clear,
+  outlineColor: color.brand,
+};

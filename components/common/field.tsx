@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { color, radius, size, space } from '@/constants/tokens';
+
+import { Copy } from './copy';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A control with its label above, and its error or hint below. */
+export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  return (
+    <View style={styles.field}>
+      <Copy variant="label" aria-hidden>
+        {label}
+      </Copy>
+      {children}
+      {error !== undefined ? (
+        <Copy variant="caption" color={color.danger} role="alert" aria-live="polite">
+          {error}
+        </Copy>
+      ) : (
+        hint !== undefined && <Copy variant="caption">{hint}</Copy>
+      )}
+    </View>
+  );
+}
+
+/** Two fields side by side, or stacked where each cannot have `least` points. */
+export function FieldPair({ least = 120, children }: { least?: number; children: [ReactNode, ReactNode] }) {
+  return (
+    <View style={styles.pair}>
+      <View style={[styles.half, { flexBasis: least }]}>{children[0]}</View>
+      <View style={[styles.half, { flexBasis: least }]}>{children[1]}</View>
+    </View>
+  );
+}
+
+export const fieldBox = StyleSheet.create({
+  box: {
+    minHeight: size.control,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: color.border,
+    borderRadius: radius.field,
+    backgroundColor: color.page,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  invalid: { borderColor: color.danger },
+});
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs + 2 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  half: { flexGrow: 1 },
+});

@@ -1,0 +1,45 @@
+import { useController } from 'react-hook-form';
+
+import { ChoiceField } from './choice-field';
+import type { ChoiceFieldProps } from './choice-props';
+import { DateField, type DateFieldProps } from './date-field';
+import { TextField, type TextFieldProps } from './text-field';
+
+/** A field that takes its value and error from the surrounding `FormProvider`. */
+type Bound<Props> = Omit<Props, 'value' | 'onChange' | 'error'> & { name: string };
+
+export function useBoundField(name: string) {
+  const { field, fieldState } = useController({ name });
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+}
+
+export function FormText({ name, onChangeText, ...props }: Bound<TextFieldProps>) {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ name });
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={(text) => {
+        onChangeText?.(text);
+        onChange(text);
+      }}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+export function FormCount(props: Bound<TextFieldProps>) {
+  return <FormText inputMode="numeric" autoComplete="off" selectTextOnFocus {...props} />;
+}
+
+export function FormChoice<T extends string>({ name, ...props }: Bound<ChoiceFieldProps<T>>) {
+  return <ChoiceField {...props} {...useBoundField(name)} />;
+}
+
+export function FormDate({ name, ...props }: Bound<DateFieldProps>) {
+  return <DateField {...props} {...useBoundField(name)} />;
+}

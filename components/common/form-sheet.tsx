@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { color, space } from '@/constants/tokens';
+import { goBack } from '@/hooks/navigation';
+
+import { Button } from './button';
+import { Callout } from './callout';
+import { column, Page } from './page';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  action: string;
+  submission: { submit: () => void; busy: boolean; failure?: string };
+  /** Stays in view above the main button. */
+  summary?: ReactNode;
+  children: ReactNode;
+}
+
+/** A form whose main button stays at the foot, clear of the keyboard. */
+export function FormSheet({ title, subtitle, action, submission, summary, children }: Props) {
+  const insets = useSafeAreaInsets();
+  const [footHeight, setFootHeight] = useState(0);
+  // An iOS sheet already starts below the status bar.
+  const topInset = Platform.OS === 'ios' ? 0 : insets.top;
+  return (
+    <Page title={title} subtitle={subtitle} onBack={goBack} sheet={{ topInset }}>
+      <KeyboardAwareScrollView
+        bottomOffset={footHeight + space.xl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
+        contentContainerStyle={[column.centred, column.cards, styles.fields]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View
+          onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
+          style={[styles.foot, { paddingBottom: insets.bottom + space.md }]}
+        >
+          <View style={[column.centred, styles.footColumn]}>
+            {summary}
+            {submission.failure !== undefined && <Callout tone="error" message={submission.failure} />}
+            <Button label={action} busy={submission.busy} onPress={submission.submit} />
+          </View>
+        </View>
+      </KeyboardStickyView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { paddingBottom: space.xl },
+  foot: { paddingTop: space.md, borderTopWidth: 1, borderColor: color.border, backgroundColor: color.card },
+  footColumn: { gap: space.sm },
+});

@@ -1,0 +1,33 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { color, space, typeScale } from '@/constants/tokens';
+
+import { Field, fieldBox, type FieldProps } from './field';
+
+export type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
+
+export function TextField({ label, hint, error, ...input }: TextFieldProps) {
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={color.secondary}
+        {...input}
+        style={[
+          fieldBox.box,
+          styles.input,
+          input.multiline && styles.lines,
+          error !== undefined && fieldBox.invalid,
+        ]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { ...typeScale.input, outlineColor: color.brand },
+  lines: { minHeight: 112, paddingVertical: space.md, textAlignVertical: 'top' },
+});

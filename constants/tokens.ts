@@ -1,0 +1,75 @@
+import type { TextStyle } from 'react-native';
+
+import type { PhaseFilter } from '@/domain/phases';
+
+export const color = {
+  brand: '#3A78B5',
+  /** Also for brand-coloured text, which needs the contrast. */
+  brandDark: '#295E94',
+  brandTint: '#DCEEFF',
+  page: '#F8FAFC',
+  card: '#FFFFFF',
+  well: '#F1F5F9',
+  border: '#E2E8F0',
+  outline: '#CBD5E1',
+  figure: '#0F172A',
+  text: '#1E293B',
+  secondary: '#64748B',
+  secondaryOnGrey: '#475569',
+  onFill: '#FFFFFF',
+  danger: '#DC2626',
+  dangerDark: '#B91C1C',
+  dangerTint: '#FEF2F2',
+  caution: '#92400E',
+  cautionTint: '#FEF3C7',
+  success: '#047857',
+  successTint: '#D1FAE5',
+  scrim: 'rgba(15, 23, 42, 0.45)',
+  clear: 'transparent',
+} as const;
+
+export const phaseLook = {
+  all: { chart: color.brand, tint: color.brandTint, text: color.brandDark, icon: 'layers' },
+  research: { chart: '#7C3AED', tint: '#EDE9FE', text: '#5B21B6', icon: 'search' },
+  outlining: { chart: '#D97706', tint: '#FEF3C7', text: '#B45309', icon: 'list' },
+  writing: { chart: color.brand, tint: color.brandTint, text: color.brandDark, icon: 'create' },
+  editing: { chart: '#059669', tint: '#D1FAE5', text: '#047857', icon: 'cut' },
+} as const satisfies Record<PhaseFilter, object>;
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const radius = { chip: 8, field: 12, tile: 16, card: 20, bar: 24, round: 999 } as const;
+export const size = { target: 44, control: 48, content: 720, form: 560 } as const;
+
+export const shadow = {
+  card: '0 2px 8px rgba(30, 41, 59, 0.06)',
+  bar: '0 -4px 16px rgba(30, 41, 59, 0.07)',
+  raised: '0 6px 12px rgba(58, 120, 181, 0.3)',
+} as const;
+
+export const font = {
+  medium: 'Inter-Medium',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+  heavy: 'Inter-ExtraBold',
+} as const;
+
+export const typeScale = {
+  clock: { fontFamily: font.heavy, fontSize: 64, letterSpacing: -2, color: color.figure },
+  figure: { fontFamily: font.heavy, fontSize: 22, lineHeight: 28, letterSpacing: -0.4, color: color.figure },
+  title: { fontFamily: font.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3, color: color.text },
+  heading: { fontFamily: font.bold, fontSize: 16, lineHeight: 22, color: color.text },
+  strong: { fontFamily: font.semibold, fontSize: 15, lineHeight: 20, color: color.text },
+  body: { fontFamily: font.medium, fontSize: 15, lineHeight: 22, color: color.text },
+  input: { fontFamily: font.medium, fontSize: 16, color: color.text },
+  small: { fontFamily: font.semibold, fontSize: 13, lineHeight: 18, color: color.text },
+  caption: { fontFamily: font.medium, fontSize: 12, lineHeight: 17, color: color.secondary },
+  tag: { fontFamily: font.semibold, fontSize: 11, lineHeight: 15, color: color.secondary },
+  label: {
+    fontFamily: font.semibold,
+    fontSize: 11,
+    lineHeight: 15,
+    letterSpacing: 0.4,
+    textTransform: 'uppercase',
+    color: color.secondary,
+  },
+} as const satisfies Record<string, TextStyle>;
