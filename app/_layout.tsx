@@ -1,0 +1,2 @@
+export { TroubleScreen as ErrorBoundary } from '@/components/common/trouble-screen';
+export { AppRoot as default } from '@/components/shell/app-root';

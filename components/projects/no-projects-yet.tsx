@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+
+import { BlankSlate } from '@/components/common/blank-slate';
+import { Button } from '@/components/common/button';
+import { useProjects } from '@/hooks/records';
+import { useAccessGate } from '@/hooks/use-access-gate';
+
+export function NoProjectsYet({ message }: { message: string }) {
+  const allArchived = useProjects().length > 0;
+  return (
+    <BlankSlate
+      icon="library"
+      title={allArchived ? 'Every project is archived' : 'No projects yet'}
+      message={message}
+    >
+      <CreateProjectButton />
+    </BlankSlate>
+  );
+}
+
+export function CreateProjectButton() {
+  const gated = useAccessGate();
+  const label = useProjects().length > 0 ? 'Create a project' : 'Create a first project';
+  return <Button label={label} icon="add" onPress={gated(() => router.push('/project-form'))} />;
+}

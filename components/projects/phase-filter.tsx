@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { Glyph } from '@/components/common/glyph';
+import { column } from '@/components/common/page';
+import { Tappable } from '@/components/common/tappable';
+import { color, phaseLook, radius, size, space } from '@/constants/tokens';
+import { PHASE_FILTERS, PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
+
+interface Props {
+  value: PhaseFilter;
+  onChange: (filter: PhaseFilter) => void;
+}
+
+export function PhaseFilterBar({ value, onChange }: Props) {
+  return (
+    <View role="radiogroup" aria-label="Phase filter" style={[column.centred, styles.bar]}>
+      {PHASE_FILTERS.map((filter) => {
+        const chosen = filter === value;
+        const look =
+          filter === 'all' ? { ...phaseLook.all, text: color.text, chart: color.text } : phaseLook[filter];
+        return (
+          <Tappable
+            key={filter}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(filter)}
+            style={[styles.choice, chosen && { backgroundColor: look.text, borderColor: look.text }]}
+          >
+            <Glyph name={look.icon} size={15} color={chosen ? color.onFill : look.chart} />
+            <Copy variant="tag" color={chosen ? color.onFill : color.text}>
+              {PHASE_NAMES[filter]}
+            </Copy>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
+  choice: {
+    flexGrow: 1,
+    minHeight: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 3,
+    borderWidth: 1,
+    borderColor: color.border,
+    borderRadius: radius.field,
+    backgroundColor: color.card,
+  },
+});

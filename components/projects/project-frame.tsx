@@ -1,0 +1,95 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GlyphButton } from '@/components/common/button';
+import { Copy } from '@/components/common/copy';
+import { DeadEnd } from '@/components/common/dead-end';
+import { Page } from '@/components/common/page';
+import { Tappable } from '@/components/common/tappable';
+import { color } from '@/constants/tokens';
+import { useCalendar } from '@/contexts/calendar-context';
+import { dayOfIso } from '@/domain/calendar';
+import { capitalise, formatDate } from '@/domain/format';
+import type { PhaseFilter } from '@/domain/phases';
+import type { Project } from '@/domain/records';
+import { goBack } from '@/hooks/navigation';
+import { useProject } from '@/hooks/records';
+import { useAccessGate } from '@/hooks/use-access-gate';
+import { phaseParam, usePhaseFilter } from '@/hooks/use-project-route';
+
+import { PhaseFilterBar } from './phase-filter';
+
+const TABS = [
+  { label: 'Overview', pathname: '/project/[id]' },
+  { label: 'Sessions', pathname: '/project/[id]/sessions' },
+  { label: 'Statistics', pathname: '/project/[id]/statistics' },
+] as const;
+
+export interface ProjectTabProps {
+  project: Project;
+  filter: PhaseFilter;
+  onFilter: (filter: PhaseFilter) => void;
+}
+
+interface Props {
+  tab: (typeof TABS)[number]['label'];
+  content: ComponentType<ProjectTabProps>;
+}
+
+/** What a project's three tabs share: the header, the tabs and the phase filter. */
+export function ProjectFrame({ tab, content: Content }: Props) {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const project = useProject(id);
+  const [filter, setFilter] = usePhaseFilter();
+  const { today } = useCalendar();
+  const gated = useAccessGate();
+  if (!project) return <DeadEnd what="project" />;
+
+  const due = project.deadline === null ? '' : ` · due ${formatDate(dayOfIso(project.deadline), today)}`;
+  const edit = gated(() => router.push({ pathname: '/project-form', params: { id } }));
+  const tabs = (
+    <View role="tablist" style={styles.tabs}>
+      {TABS.map(({ label, pathname }) => (
+        <Tappable
+          key={label}
+          role="tab"
+          aria-selected={label === tab}
+          onPress={() =>
+            label !== tab && router.replace({ pathname, params: { id, phase: phaseParam(filter) } })
+          }
+          style={[styles.tab, label === tab && styles.currentTab]}
+        >
+          <Copy variant="strong" color={label === tab ? color.brandDark : color.secondary}>
+            {label}
+          </Copy>
+        </Tappable>
+      ))}
+    </View>
+  );
+
+  return (
+    <Page
+      title={project.title}
+      subtitle={capitalise(project.status) + due}
+      onBack={goBack}
+      actions={<GlyphButton label="Edit project" icon="create-outline" onPress={edit} />}
+      tabs={tabs}
+    >
+      <PhaseFilterBar value={filter} onChange={setFilter} />
+      <Content project={project} filter={filter} onFilter={setFilter} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', flexWrap: 'wrap' },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderColor: color.clear,
+  },
+  currentTab: { borderColor: color.brand },
+});

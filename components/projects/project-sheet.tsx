@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
+
+import { Button } from '@/components/common/button';
+import { confirm } from '@/components/common/confirm';
+import { DeadEnd } from '@/components/common/dead-end';
+import { FieldPair } from '@/components/common/field';
+import { FormChoice, FormCount, FormDate, FormText } from '@/components/common/form-fields';
+import { FormSheet } from '@/components/common/form-sheet';
+import { Panel } from '@/components/common/panel';
+import { useLeaveGuard } from '@/components/common/use-leave-guard';
+import { useCalendar } from '@/contexts/calendar-context';
+import { useStore } from '@/contexts/store-context';
+import { isoOfDay } from '@/domain/calendar';
+import { capitalise, formatCount } from '@/domain/format';
+import { projectForm, projectFormValues } from '@/domain/forms/project-form';
+import { PROJECT_STATUSES, type Project } from '@/domain/records';
+import { reportFailure } from '@/hooks/failures';
+import { useProject, useSessionLog } from '@/hooks/records';
+import { useSubmission } from '@/hooks/use-submission';
+import { deleteRecord, writeRecord } from '@/services/database/write';
+
+const STATUS_CHOICES = PROJECT_STATUSES.map((value) => ({ value, label: capitalise(value) }));
+
+export function ProjectSheet({ id }: { id?: string }) {
+  // Read once, so that a change from another device cannot take the form away while it is typed in.
+  const [saved] = useState(useProject(id));
+  return id !== undefined && !saved ? <DeadEnd what="project" /> : <ProjectFields saved={saved} />;
+}
+
+function ProjectFields({ saved }: { saved?: Project }) {
+  const store = useStore();
+  const { today } = useCalendar();
+  const [id] = useState(() => saved?.id ?? store.newId());
+  const sessionCount = useSessionLog()(id).length;
+  const form = useForm({
+    resolver: zodResolver(projectForm(today, saved)),
+    defaultValues: projectFormValues(saved),
+  });
+  const leave = useLeaveGuard(useFormState({ control: form.control }).isDirty);
+
+  const submission = useSubmission(form, async (fields) => {
+    await writeRecord(store, 'projects', { ...fields, id, createdAt: saved?.createdAt ?? store.now() });
+    leave();
+  });
+
+  const remove = async (title: string) => {
+    const message = `Its ${formatCount(sessionCount, 'session')} and its tasks go too, on all your devices. This cannot be undone.`;
+    if (!(await confirm({ title: `Delete “${title}”?`, message, accept: 'Delete' }))) return;
+    leave(() => router.dismissTo('/projects'));
+    reportFailure(deleteRecord(store, 'projects', id));
+  };
+
+  return (
+    <FormProvider {...form}>
+      <FormSheet title={saved ? 'Edit project' : 'New project'} action="Save project" submission={submission}>
+        <Panel>
+          <FormText name="title" label="Title" autoFocus={!saved} autoCapitalize="words" />
+          <FormCount
+            name="startCount"
+            label="Start count"
+            placeholder="0"
+            hint="Words you had before your first session."
+          />
+          <FormChoice name="status" label="Status" choices={STATUS_CHOICES} />
+        </Panel>
+        <Panel>
+          <FieldPair least={140}>
+            <FormCount name="targetWords" label="Target word count" placeholder="Optional" />
+            <FormCount name="dailyGoalWords" label="Daily word goal" placeholder="Optional" />
+          </FieldPair>
+          <FormDate name="deadline" label="Deadline" mode="date" suggestion={isoOfDay(today + 30)} />
+        </Panel>
+        {saved && (
+          <Button
+            label="Delete project"
+            icon="trash-outline"
+            tone="danger"
+            onPress={() => remove(saved.title)}
+          />
+        )}
+      </FormSheet>
+    </FormProvider>
+  );
+}

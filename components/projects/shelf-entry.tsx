@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { surface } from '@/components/common/panel';
+import { Pill } from '@/components/common/pill';
+import { Row } from '@/components/common/row';
+import { Tappable } from '@/components/common/tappable';
+import { color, space } from '@/constants/tokens';
+import { useCalendar } from '@/contexts/calendar-context';
+import { dayOf, dayOfIso } from '@/domain/calendar';
+import { capitalise, formatDate, nearDayName } from '@/domain/format';
+import type { Project } from '@/domain/records';
+import { useSessionLog } from '@/hooks/records';
+
+import { ProgressLine } from './progress-line';
+
+const STATUS_LOOK = {
+  active: { accent: color.brand, text: color.brandDark, tint: color.brandTint },
+  paused: { accent: color.caution, text: color.caution, tint: color.cautionTint },
+  complete: { accent: color.success, text: color.success, tint: color.successTint },
+  archived: { accent: color.outline, text: color.secondaryOnGrey, tint: color.well },
+};
+
+export function ShelfEntry({ project }: { project: Project }) {
+  const { today } = useCalendar();
+  const latest = useSessionLog()(project.id).at(-1);
+  const { accent, text, tint } = STATUS_LOOK[project.status];
+  const named = (day: number) => nearDayName(day, today) ?? formatDate(day, today);
+
+  return (
+    <Tappable
+      onPress={() => router.push({ pathname: '/project/[id]', params: { id: project.id } })}
+      style={[surface.panel, styles.entry]}
+    >
+      <View style={[styles.accent, { backgroundColor: accent }]} />
+      <Row>
+        <Copy variant="heading" fill>
+          {project.title}
+        </Copy>
+        <Pill label={capitalise(project.status)} text={text} tint={tint} />
+      </Row>
+      <ProgressLine project={project} />
+      <Row wrap style={styles.dates}>
+        <Copy variant="caption">
+          {latest ? `Last session ${named(dayOf(latest.startAt))}` : 'No sessions yet'}
+        </Copy>
+        {project.deadline !== null && <Copy variant="caption">Due {named(dayOfIso(project.deadline))}</Copy>}
+      </Row>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { overflow: 'hidden', paddingTop: space.lg + space.xs },
+  accent: { position: 'absolute', top: 0, left: 0, right: 0, height: space.xs },
+  dates: { justifyContent: 'space-between' },
+});

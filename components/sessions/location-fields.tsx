@@ -1,0 +1,50 @@
+import { useRef, useState } from 'react';
+
+import { useBoundField } from '@/components/common/form-fields';
+import { Panel } from '@/components/common/panel';
+import { Toggle } from '@/components/common/toggle';
+import { useStore } from '@/contexts/store-context';
+import { formatCoordinates } from '@/domain/format';
+import { chosenFix, type SessionInput } from '@/domain/forms/session-form';
+import { useSetting } from '@/hooks/records';
+import { LOCATION_DENIED, takeFix } from '@/services/location';
+
+import { PlaceNameField } from './place-name-field';
+
+const SEARCH_HINTS = {
+  idle: undefined,
+  searching: 'Finding you…',
+  failed: 'No location found. Name the place instead.',
+};
+
+export function LocationFields({ session }: { session: SessionInput }) {
+  const store = useStore();
+  const denied = useSetting(LOCATION_DENIED);
+  const field = useBoundField('fix');
+  const fix = chosenFix(field.value, session);
+  const [search, setSearch] = useState<keyof typeof SEARCH_HINTS>('idle');
+  const latestToggle = useRef(0);
+
+  const toggle = async (on: boolean) => {
+    const turn = ++latestToggle.current;
+    setSearch(on ? 'searching' : 'idle');
+    const found = on ? await takeFix(store) : null;
+    if (turn !== latestToggle.current) return;
+    setSearch(on && !found ? 'failed' : 'idle');
+    field.onChange(found);
+  };
+
+  return (
+    <Panel>
+      {(fix || !denied) && (
+        <Toggle
+          label="Use current location"
+          hint={fix ? formatCoordinates(fix.latitude, fix.longitude) : SEARCH_HINTS[search]}
+          value={fix !== null || search === 'searching'}
+          onChange={toggle}
+        />
+      )}
+      <PlaceNameField {...useBoundField('placeName')} />
+    </Panel>
+  );
+}

@@ -1,0 +1,57 @@
+import { StyleSheet } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { Row } from '@/components/common/row';
+import { Tappable } from '@/components/common/tappable';
+import { TextField } from '@/components/common/text-field';
+import { color, radius, space } from '@/constants/tokens';
+import { recentPlaces } from '@/domain/recent-places';
+import { useProjects, useSessionLog } from '@/hooks/records';
+
+interface Props {
+  value: string;
+  onChange: (name: string) => void;
+  error?: string;
+}
+
+export function PlaceNameField({ value, onChange, error }: Props) {
+  const sessionsOf = useSessionLog();
+  const recent = recentPlaces(useProjects().map(({ id }) => sessionsOf(id)));
+  return (
+    <>
+      <TextField
+        label="Place name"
+        placeholder="Optional"
+        value={value}
+        onChangeText={onChange}
+        error={error}
+      />
+      {recent.length > 0 && (
+        <Row wrap>
+          {recent.map((name) => (
+            <Tappable
+              key={name}
+              onPress={() => onChange(name)}
+              style={[styles.choice, name === value && styles.chosen]}
+            >
+              <Copy variant="small" color={name === value ? color.brandDark : color.text} numberOfLines={1}>
+                {name}
+              </Copy>
+            </Tappable>
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.round,
+    backgroundColor: color.well,
+  },
+  chosen: { backgroundColor: color.brandTint },
+});

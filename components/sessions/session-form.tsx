@@ -1,0 +1,90 @@
+import { FormProvider } from 'react-hook-form';
+
+import { Button } from '@/components/common/button';
+import { confirm } from '@/components/common/confirm';
+import { FieldPair } from '@/components/common/field';
+import { FormCount, FormDate, FormText } from '@/components/common/form-fields';
+import { FormSheet } from '@/components/common/form-sheet';
+import { Panel } from '@/components/common/panel';
+import { useLeaveGuard } from '@/components/common/use-leave-guard';
+import { SubjectFields } from '@/components/projects/subject-choices';
+import { useStore } from '@/contexts/store-context';
+import type { Draft, SessionInput } from '@/domain/forms/session-form';
+import { reportFailure } from '@/hooks/failures';
+import { useSessionSaved } from '@/hooks/use-session-saved';
+import { useSessionForm, type SessionOrigin } from '@/hooks/use-session-form';
+import { useSubmission } from '@/hooks/use-submission';
+import { writeRecord } from '@/services/database/write';
+import { discardDraft, saveNewSession } from '@/services/timer';
+
+import { LocationFields } from './location-fields';
+import { SessionPreview } from './session-preview';
+import { WordFields } from './word-fields';
+
+const TITLES = { timed: 'Save your session', 'by hand': 'Log a session', saved: 'Edit session' };
+
+interface Props {
+  origin: SessionOrigin;
+  session: SessionInput;
+  typed?: Draft['typed'];
+}
+
+export function SessionForm({ origin, session, typed }: Props) {
+  const store = useStore();
+  const { form, touched } = useSessionForm(origin, session, typed);
+  // A draft keeps what is typed, so leaving it loses nothing.
+  const leave = useLeaveGuard(touched && origin !== 'timed');
+  const announceSaved = useSessionSaved();
+
+  const submission = useSubmission(form, async (input) => {
+    await (origin === 'saved' ? writeRecord(store, 'sessions', input) : saveNewSession(store, input));
+    leave();
+    if (origin !== 'saved') announceSaved(input);
+  });
+
+  const discard = async () => {
+    const message = 'The time on the clock will not be saved.';
+    if (!(await confirm({ title: 'Discard this session?', message, accept: 'Discard', decline: 'Keep it' })))
+      return;
+    leave();
+    reportFailure(discardDraft(store, session.id));
+  };
+
+  return (
+    <FormProvider {...form}>
+      <FormSheet
+        title={TITLES[origin]}
+        action="Save session"
+        submission={submission}
+        summary={<SessionPreview session={session} />}
+      >
+        <Panel>
+          <SubjectFields />
+        </Panel>
+        <WordFields
+          autoFocus={origin === 'timed' && session.phase !== 'research'}
+          onSubmit={submission.submit}
+        />
+        <Panel>
+          <FieldPair least={240}>
+            <FormDate name="startAt" label="Start" mode="datetime" />
+            <FormDate name="endAt" label="End" mode="datetime" />
+          </FieldPair>
+          <FormCount name="pausedMinutes" label="Paused minutes" placeholder="0" />
+        </Panel>
+        <Panel>
+          <FormText
+            name="notes"
+            label="Notes"
+            placeholder="What did you work on? What comes next?"
+            multiline
+          />
+        </Panel>
+        <LocationFields session={session} />
+        {origin === 'timed' && (
+          <Button label="Discard session" icon="trash-outline" tone="danger" onPress={discard} />
+        )}
+      </FormSheet>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,79 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { Row } from '@/components/common/row';
+import { color } from '@/constants/tokens';
+import { useStore } from '@/contexts/store-context';
+import { firstMessage } from '@/domain/field-rules';
+import { formatDuration, formatNumber, formatSpeed, NO_VALUE } from '@/domain/format';
+import type { SessionFormValues, SessionInput } from '@/domain/forms/session-form';
+import { sessionTimes } from '@/domain/forms/session-times';
+import { sessionWords } from '@/domain/forms/session-words';
+import { sessionDoubts } from '@/domain/session-doubts';
+import { durationSeconds, wordsPerHour } from '@/domain/session-measures';
+import { projectTotal } from '@/domain/statistics/progress';
+import { useProject, useProjects, useSessionLog } from '@/hooks/records';
+
+/** What saving would record, renewed as the form is typed in. */
+export function SessionPreview({ session }: { session: SessionInput }) {
+  const values = useWatch<SessionFormValues>();
+  const project = useProject(values.projectId);
+  const sessionsOf = useSessionLog();
+  const others = useProjects()
+    .flatMap(({ id }) => sessionsOf(id))
+    .filter(({ id }) => id !== session.id);
+
+  const times = sessionTimes(session, useStore().now).safeParse(values);
+  const words = sessionWords.safeParse(values).data?.wordsAdded;
+  const seconds = times.data && durationSeconds(times.data);
+  const speed = seconds === undefined || words === undefined ? null : wordsPerHour(words, seconds);
+
+  const sessions = project ? sessionsOf(project.id) : [];
+  const total = project && projectTotal(project, sessions);
+  const counted = sessions.find(({ id }) => id === session.id)?.wordsAdded ?? 0;
+  const totals =
+    total === undefined
+      ? NO_VALUE
+      : `${formatNumber(total)} → ${words === undefined ? NO_VALUE : formatNumber(total - counted + words)}`;
+
+  const remarks = times.success ? sessionDoubts(times.data, words ?? 0, others) : [firstMessage(times.error)];
+  return (
+    <>
+      <Row wrap gap="md" style={styles.readings}>
+        <Reading
+          label="Duration"
+          id="duration"
+          value={seconds === undefined ? NO_VALUE : formatDuration(seconds)}
+        />
+        <Reading label="Words/hour" id="speed" value={formatSpeed(speed)} />
+        <Reading label="Project total" id="total" value={totals} />
+      </Row>
+      {remarks.map((remark) => (
+        <Copy
+          key={remark}
+          variant="caption"
+          color={times.success ? color.caution : color.danger}
+          aria-live="polite"
+        >
+          {remark}
+        </Copy>
+      ))}
+    </>
+  );
+}
+
+function Reading({ label, id, value }: { label: string; id: string; value: string }) {
+  return (
+    <View accessible>
+      <Copy variant="tag">{label}</Copy>
+      <Copy variant="strong" color={color.figure} testID={`preview-${id}`}>
+        {value}
+      </Copy>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readings: { justifyContent: 'space-between' },
+});

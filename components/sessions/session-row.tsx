@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { surface } from '@/components/common/panel';
+import { PhaseChip } from '@/components/common/pill';
+import { Row } from '@/components/common/row';
+import { Tappable } from '@/components/common/tappable';
+import { color, radius, space } from '@/constants/tokens';
+import { useCalendar } from '@/contexts/calendar-context';
+import type { Day } from '@/domain/calendar';
+import {
+  capitalise,
+  formatClockTime,
+  formatCoordinates,
+  formatCount,
+  formatDateWithWeekday,
+  formatDuration,
+  formatSpeed,
+  nearDayName,
+} from '@/domain/format';
+import type { LoggedSession } from '@/domain/records';
+import { durationSeconds, wordsPerHour } from '@/domain/session-measures';
+import type { DaySummary } from '@/domain/statistics/day-totals';
+
+const wordChange = (words: number) => (words > 0 ? '+' : '') + formatCount(words, 'word');
+
+export function DayHeading({ day, totals }: { day: Day; totals?: DaySummary }) {
+  const { today } = useCalendar();
+  return (
+    <Row wrap style={styles.heading}>
+      <Copy variant="strong" role="heading">
+        {capitalise(nearDayName(day, today) ?? formatDateWithWeekday(day, today))}
+      </Copy>
+      {totals && (
+        <Copy variant="caption">
+          {totals.words !== 0 && `${wordChange(totals.words)} · `}
+          {formatDuration(totals.seconds)}
+        </Copy>
+      )}
+    </Row>
+  );
+}
+
+export function SessionRow({ session }: { session: LoggedSession }) {
+  const { id, wordsAdded, latitude, longitude, noteStart } = session;
+  const seconds = durationSeconds(session);
+  const place =
+    session.placeName ?? (latitude !== null && longitude !== null && formatCoordinates(latitude, longitude));
+  const details = [
+    formatClockTime(session.startAt),
+    wordsAdded !== 0 && formatDuration(seconds),
+    wordsAdded !== 0 && `${formatSpeed(wordsPerHour(wordsAdded, seconds))} words/h`,
+    place,
+  ];
+  return (
+    <Tappable
+      testID="session-row"
+      onPress={() => router.push({ pathname: '/session/[id]', params: { id } })}
+      style={[surface.panel, styles.row]}
+    >
+      <Row wrap style={styles.top}>
+        <PhaseChip phase={session.phase} />
+        <Copy variant="heading" color={color.figure}>
+          {wordsAdded === 0 ? formatDuration(seconds) : wordChange(wordsAdded)}
+        </Copy>
+      </Row>
+      <Copy variant="caption" numberOfLines={2}>
+        {details.filter(Boolean).join(' · ')}
+      </Copy>
+      {noteStart.trim() !== '' && (
+        <Copy variant="caption" color={color.text} numberOfLines={1}>
+          {noteStart.trim().replace(/\s+/g, ' ')}
+        </Copy>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between', alignItems: 'baseline', paddingTop: space.lg },
+  row: { gap: space.xs + 2, marginTop: space.sm, paddingVertical: space.md, borderRadius: radius.tile },
+  top: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,47 @@
+import { FieldPair } from '@/components/common/field';
+import { FormCount, useBoundField } from '@/components/common/form-fields';
+import { Panel } from '@/components/common/panel';
+import { Segments } from '@/components/common/segments';
+
+const WAYS = [
+  { value: 'totals', label: 'Start and end' },
+  { value: 'change', label: 'Added or cut' },
+];
+
+// A switch, because the iOS number pad has no minus key.
+const DIRECTIONS = [
+  { value: 'added', label: 'Added' },
+  { value: 'cut', label: 'Cut' },
+];
+
+export function WordFields({ autoFocus, onSubmit }: { autoFocus: boolean; onSubmit: () => void }) {
+  const countBy = useBoundField('countBy');
+  const direction = useBoundField('direction');
+  return (
+    <Panel>
+      <Segments label="How to count words" choices={WAYS} {...countBy} />
+      {countBy.value === 'totals' ? (
+        <FieldPair>
+          <FormCount name="wordsStart" label="Words at start" />
+          <FormCount
+            name="wordsEnd"
+            label="Words at end"
+            placeholder="Same"
+            autoFocus={autoFocus}
+            onSubmitEditing={onSubmit}
+          />
+        </FieldPair>
+      ) : (
+        <>
+          <Segments label="Added or cut" choices={DIRECTIONS} {...direction} />
+          <FormCount
+            name="change"
+            label={`Words ${direction.value}`}
+            placeholder="0"
+            onSubmitEditing={onSubmit}
+          />
+        </>
+      )}
+    </Panel>
+  );
+}

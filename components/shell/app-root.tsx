@@ -1,0 +1,71 @@
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { Slot } from 'expo-router';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { BlankSlate } from '@/components/common/blank-slate';
+import { ConfirmHost } from '@/components/common/confirm';
+import { LoadingCards } from '@/components/common/loading-cards';
+import { color, font } from '@/constants/tokens';
+import { CalendarProvider } from '@/contexts/calendar-context';
+import { StoreProvider } from '@/contexts/store-context';
+import { useDatabase } from '@/hooks/use-database';
+
+import { Toasts } from './toasts';
+
+void preventAutoHideAsync();
+
+const FONTS = {
+  [font.medium]: Inter_500Medium,
+  [font.semibold]: Inter_600SemiBold,
+  [font.bold]: Inter_700Bold,
+  [font.heavy]: Inter_800ExtraBold,
+  ...Ionicons.font,
+};
+
+export function AppRoot() {
+  const [fontsLoaded, fontFailure] = useFonts(FONTS);
+  const database = useDatabase();
+  const fontsSettled = fontsLoaded || fontFailure !== null;
+  useEffect(() => {
+    if (fontsSettled) hide();
+  }, [fontsSettled]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <KeyboardProvider>
+        <StatusBar style="dark" />
+        {!fontsSettled || database === 'opening' ? (
+          <LoadingCards />
+        ) : database === 'open elsewhere' ? (
+          <BlankSlate
+            icon="browsers"
+            title="Open in another tab"
+            message="Carry on there, or close that tab and the app will open here."
+          />
+        ) : (
+          <StoreProvider scope={{ db: database, userId: 'local' }} fallback={<LoadingCards />}>
+            <CalendarProvider weekStart="mon">
+              <Slot />
+            </CalendarProvider>
+          </StoreProvider>
+        )}
+        <Toasts />
+        <ConfirmHost />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: color.page },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toaster } from 'sonner-native';
+
+import { color, radius, size, space, typeScale } from '@/constants/tokens';
+
+const ABOVE_TAB_BAR = 92;
+
+export function Toasts() {
+  return (
+    <Toaster
+      position="bottom-center"
+      theme="light"
+      offset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
+      visibleToasts={2}
+      toastOptions={{
+        style: styles.toast,
+        titleStyle: typeScale.strong,
+        descriptionStyle: typeScale.caption,
+        actionButtonStyle: styles.action,
+        actionButtonTextStyle: styles.actionLabel,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { borderWidth: 1, borderColor: color.border, borderRadius: radius.tile },
+  action: {
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderWidth: 0,
+    backgroundColor: color.brandTint,
+  },
+  actionLabel: { ...typeScale.strong, color: color.brandDark },
+});

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { PlaceNameField } from '@/components/sessions/place-name-field';
+import { SECOND_MS } from '@/domain/calendar';
+import type { ActiveTimer } from '@/domain/timer';
+import { useSetting } from '@/hooks/records';
+import { useNow } from '@/hooks/use-now';
+import { useTimerActions } from '@/hooks/use-timer';
+import { FIX_LIMIT_SECONDS, LOCATION_DENIED } from '@/services/location';
+
+/** Appears once it is clear that no fix is coming. */
+export function TimerPlace({ timer }: { timer: ActiveTimer }) {
+  const [name, setName] = useState(timer.placeName);
+  const { namePlace } = useTimerActions();
+  const denied = useSetting(LOCATION_DENIED);
+  const timedOut = useNow() - timer.startedAt > FIX_LIMIT_SECONDS * SECOND_MS;
+  if (name === '' && (timer.fix || !(denied || timedOut))) return null;
+
+  return (
+    <PlaceNameField
+      value={name}
+      onChange={(typed) => {
+        setName(typed);
+        namePlace(typed);
+      }}
+    />
+  );
+}

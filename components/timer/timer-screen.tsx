@@ -1,0 +1,52 @@
+import { Page, PageBody } from '@/components/common/page';
+import { Panel } from '@/components/common/panel';
+import { NoProjectsYet } from '@/components/projects/no-projects-yet';
+import { PhaseChoice, ProjectChoice } from '@/components/projects/subject-choices';
+import { LogSessionButton } from '@/components/sessions/log-session-button';
+import { useCalendar } from '@/contexts/calendar-context';
+import { dayOf } from '@/domain/calendar';
+import { formatClockTime, formatDate } from '@/domain/format';
+import type { TimerState } from '@/domain/timer';
+import { useSetting } from '@/hooks/records';
+import { useLastSubject, useTimerActions } from '@/hooks/use-timer';
+import { TIMER } from '@/services/timer';
+
+import { ActiveClock, IdleClock } from './clock-panel';
+import { TimerPlace } from './timer-place';
+import { WaitingDrafts } from './waiting-drafts';
+
+export function TimerScreen() {
+  const timer = useSetting(TIMER);
+  const last = useLastSubject();
+  const { choose } = useTimerActions();
+  const { projectId, phase } = timer.status === 'idle' ? last : timer;
+
+  return (
+    <Page title="Timer" subtitle={useStatusLine(timer)}>
+      <PageBody automaticallyAdjustKeyboardInsets>
+        <WaitingDrafts />
+        {projectId === null ? (
+          <NoProjectsYet message="Every session belongs to a project. Create one, then start the clock." />
+        ) : (
+          <>
+            <Panel>
+              <ProjectChoice value={projectId} onChange={(chosen) => choose({ projectId: chosen })} />
+              <PhaseChoice value={phase} onChange={(chosen) => choose({ phase: chosen })} />
+              {timer.status !== 'idle' && <TimerPlace key={timer.sessionId} timer={timer} />}
+            </Panel>
+            {timer.status === 'idle' ? <IdleClock projectId={projectId} /> : <ActiveClock timer={timer} />}
+            <LogSessionButton tone="plain" />
+          </>
+        )}
+      </PageBody>
+    </Page>
+  );
+}
+
+function useStatusLine(timer: TimerState): string {
+  const { today } = useCalendar();
+  if (timer.status === 'idle') return 'Ready when you are';
+  const since = timer.pauseStartedAt ?? timer.startedAt;
+  const date = dayOf(since) === today ? '' : `${formatDate(dayOf(since), today)}, `;
+  return `${timer.status === 'paused' ? 'Paused' : 'Running'} since ${date}${formatClockTime(since)}`;
+}

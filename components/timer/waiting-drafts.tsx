@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+
+import { Callout } from '@/components/common/callout';
+import { useCalendar } from '@/contexts/calendar-context';
+import { dayOf } from '@/domain/calendar';
+import { formatClockTime, formatDate, formatDuration, nearDayName } from '@/domain/format';
+import { PHASE_NAMES } from '@/domain/phases';
+import { durationSeconds } from '@/domain/session-measures';
+import { useSetting } from '@/hooks/records';
+import { DRAFTS } from '@/services/timer';
+
+/** Offers finished work again until it is saved or discarded. */
+export function WaitingDrafts() {
+  const { today } = useCalendar();
+  return useSetting(DRAFTS).map(({ session }) => {
+    const day = dayOf(session.startAt);
+    const work = `${formatDuration(durationSeconds(session))} of ${PHASE_NAMES[session.phase].toLowerCase()}`;
+    const when = `${nearDayName(day, today) ?? formatDate(day, today)} at ${formatClockTime(session.startAt)}`;
+    return (
+      <Callout
+        key={session.id}
+        tone="caution"
+        message={`Not saved yet: ${work} from ${when}`}
+        onPress={() => router.push({ pathname: '/session-form', params: { draft: session.id } })}
+      />
+    );
+  });
+}

@@ -1,0 +1,3 @@
+export function useAccessGate() {
+  return (action: () => void) => () => action();
+}

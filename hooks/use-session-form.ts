@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { useStore } from '@/contexts/store-context';
+import { instantOfWallTime } from '@/domain/calendar';
+import {
+  sessionForm,
+  sessionFormValues,
+  type Draft,
+  type SessionFormValues,
+  type SessionInput,
+} from '@/domain/forms/session-form';
+import { suggestedEnd } from '@/domain/forms/session-times';
+import { textOfInstant, wallTimeOfText } from '@/domain/forms/wall-text';
+import { projectTotal } from '@/domain/statistics/progress';
+import { keepTyping } from '@/services/timer';
+
+import { reportFailure } from './failures';
+import { useProject, useSessionLog } from './records';
+
+export type SessionOrigin = 'timed' | 'by hand' | 'saved';
+
+/** The session form's state. Some fields follow others until the writer types in them. */
+export function useSessionForm(
+  origin: SessionOrigin,
+  session: SessionInput,
+  typedBefore: Draft['typed'] = {},
+) {
+  const store = useStore();
+  const form = useForm({
+    resolver: zodResolver(sessionForm(session, store.now)),
+    defaultValues: { ...sessionFormValues(session), ...typedBefore },
+  });
+  const [typed, setTyped] = useState(typedBefore);
+  const typedSoFar = useRef(typedBefore);
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values, name, type }) => {
+          if (type !== 'change' || !name) return;
+          const field = name as keyof SessionFormValues;
+          const next = (typedSoFar.current = { ...typedSoFar.current, [field]: values[field] });
+          setTyped(next);
+          if (origin === 'timed') reportFailure(keepTyping(store, session.id, next));
+          if (origin === 'by hand' && field === 'startAt' && next.endAt === undefined) {
+            form.setValue('endAt', suggestedEnd(values.startAt, session.endAt));
+          }
+          // Fixing one field can fix another's error, such as an end before the start.
+          if (Object.keys(form.formState.errors).length > 0) void form.trigger();
+        },
+      }),
+    [form, origin, session.id, session.endAt, store],
+  );
+
+  // A timer left on for over a day has to say so before Save is pressed.
+  useEffect(() => {
+    if (origin === 'timed') void form.trigger();
+  }, [form, origin]);
+
+  const [projectId, startText] = useWatch({ control: form.control, name: ['projectId', 'startAt'] });
+  const totalAtStart = useTotalAtStart(session, projectId, startText);
+  const follows = session.wordsStart === null && typed.wordsStart === undefined;
+  useEffect(() => {
+    if (follows && totalAtStart !== undefined) form.setValue('wordsStart', String(totalAtStart));
+  }, [follows, form, totalAtStart]);
+
+  return { form, touched: Object.keys(typed).length > 0 };
+}
+
+function useTotalAtStart(session: SessionInput, projectId: string, startText: string): number | undefined {
+  const project = useProject(projectId);
+  const sessions = useSessionLog()(projectId);
+  const untouched = startText === textOfInstant(session.startAt);
+  const startAt = untouched ? session.startAt : instantOfWallTime(wallTimeOfText(startText), session.startAt);
+  if (!project || Number.isNaN(startAt)) return undefined;
+  const others = sessions.filter(({ id }) => id !== session.id);
+  return Math.max(0, projectTotal(project, others, startAt));
+}
