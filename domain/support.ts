@@ -5,6 +5,7 @@ import { characterCount, limitedText, requiredText } from './field-rules';
 export const SUPPORT_CATEGORIES = ['problem', 'suggestion', 'other'] as const;
 export type SupportCategory = (typeof SUPPORT_CATEGORIES)[number];
 export const MOST_MESSAGE_CHARACTERS = 2000;
+export const MOST_DEVICE_CHARACTERS = 300;
 
 export const supportFormSchema = z.object({
   category: z.enum(SUPPORT_CATEGORIES, 'Choose a category.'),
@@ -16,7 +17,7 @@ export const supportFormSchema = z.object({
 });
 
 export const diagnosticsSchema = z.object({
-  device: limitedText('The device', 300),
+  device: limitedText('The device', MOST_DEVICE_CHARACTERS),
   appVersion: limitedText('The app version', 64),
 });
 

@@ -1,8 +1,7 @@
 import { FIRST_PREFERENCES, type Credentials } from '@/domain/account';
 import type { Entitlement } from '@/domain/entitlement';
-import { LATEST_DATE } from '@/domain/field-rules';
 import { PAGE_ROWS } from '@/domain/wire/pages';
-import { groupChanges, listChanges, type Changes } from '@/domain/wire/sync';
+import { AFTER_EVERYTHING, groupChanges, listChanges, type Changes } from '@/domain/wire/sync';
 import { toWireJson } from '@/domain/wire/times';
 import { flattenUser } from '@/domain/wire/user';
 
@@ -32,11 +31,13 @@ export async function seedAccount(url: string, { email, password, records = {}, 
   const { token }: { token: string } = await post('/auth/signup', { email, password });
   const user =
     entitlement && flattenUser({ ...FIRST_PREFERENCES, entitlement: { ...PURCHASE, ...entitlement } });
-  // A cursor at the end of time, so that nothing is sent back.
-  const lastPulledAt = Date.parse(LATEST_DATE);
   const unsent = listChanges(records);
   do {
-    await post('/sync', { lastPulledAt, changes: groupChanges(unsent.splice(0, PAGE_ROWS)), user }, token);
+    await post(
+      '/sync',
+      { ...AFTER_EVERYTHING, changes: groupChanges(unsent.splice(0, PAGE_ROWS)), user },
+      token,
+    );
   } while (unsent.length > 0);
   return token;
 }

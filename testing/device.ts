@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import Sqlite from 'libsql';
 
+import { PROFILE } from '@/services/account/profile';
 import { connectDatabase } from '@/services/database/connect';
+import { writeSetting } from '@/services/database/settings';
 import type { Store } from '@/services/database/store';
 
 export const NOON = Date.parse('2027-01-06T12:00:00Z');
@@ -18,8 +20,9 @@ export function openTestDatabase(path = ':memory:') {
   });
 }
 
+/** A store whose account has a subscription that never ends. */
 export async function openTestStore(overrides: Partial<Store> = {}): Promise<Store> {
-  return {
+  const store = {
     db: overrides.db ?? (await openTestDatabase()),
     userId: 'writer',
     now: () => NOON,
@@ -27,4 +30,7 @@ export async function openTestStore(overrides: Partial<Store> = {}): Promise<Sto
     announce: async () => {},
     ...overrides,
   };
+  const { entitlement } = PROFILE.initial;
+  await writeSetting(store, PROFILE, { ...PROFILE.initial, entitlement: { ...entitlement, active: true } });
+  return store;
 }

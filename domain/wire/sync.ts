@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Preferences } from '../account';
-import { instant } from '../field-rules';
+import { instant, LATEST_DATE } from '../field-rules';
 import { KINDS, RECORD_SCHEMAS, type Kind, type Records } from '../records';
 import { PAGE_ROWS } from './pages';
 import { fromWire } from './times';
@@ -29,6 +29,9 @@ export interface Cursor {
   lastPulledAt: number | null;
   purgedThrough: number | null;
 }
+
+/** A cursor that pulls nothing, for a call that only pushes or only wants the user. */
+export const AFTER_EVERYTHING: Cursor = { lastPulledAt: Date.parse(LATEST_DATE), purgedThrough: null };
 
 export interface SyncRequest extends Cursor {
   changes: Changes;

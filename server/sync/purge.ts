@@ -1,6 +1,6 @@
 import type { ExpressionBuilder } from 'kysely';
 
-import { TOMBSTONE_MS } from '@/domain/tombstones';
+import { TOMBSTONE_MS } from '@/domain/stamps';
 
 import { withUserLocked } from '../accounts/users';
 import type { Context } from '../context';

@@ -1,6 +1,6 @@
 import { firstMessage } from '@/domain/field-rules';
 import { RECORD_SCHEMAS, type Kind } from '@/domain/records';
-import { TOMBSTONE_DAYS } from '@/domain/tombstones';
+import { TOMBSTONE_DAYS } from '@/domain/stamps';
 import type { PushedRow } from '@/domain/wire/sync';
 
 import type { UnstampedRow } from './ledger';

@@ -30,6 +30,9 @@ const MIGRATIONS: string[][] = [
     `create table pendingChanges (
       userId text not null, kind text not null, id text not null, failure text, serverCopy text,
       primary key (userId, kind, id))`,
+    `create table unconfirmedRecords (
+      userId text not null, kind text not null, id text not null,
+      primary key (userId, kind, id))`,
     `create table settings (
       userId text not null, key text not null, value text not null,
       primary key (userId, key))`,

@@ -4,7 +4,8 @@ import { claimStorage } from './claim-storage';
 import { connectDatabase } from './connect';
 import type { Database } from './tables';
 
-const FILE_NAME = 'writing.db';
+// The demo names its own, to stay apart from real work.
+const FILE_NAME = process.env.EXPO_PUBLIC_DATABASE_NAME ?? 'writing.db';
 
 let opening: Promise<Database> | undefined;
 

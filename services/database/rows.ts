@@ -12,17 +12,22 @@ function rowOfRecord(userId: string, record: Records[Kind]): Tables[Kind] {
 }
 
 /** Finds tombstones too. */
-export async function findRecord<K extends Kind>({ db, userId }: Scope, kind: K, id: string) {
-  const row = await db
+export async function findRecords<K extends Kind>({ db, userId }: Scope, kind: K, ids: string[]) {
+  if (ids.length === 0) return [];
+  const rows = await db
     .selectFrom(kind as Kind)
     .selectAll()
     .where('userId', '=', userId)
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return row && recordOfRow<K>(row as Tables[K]);
+    .where('id', 'in', ids)
+    .execute();
+  return rows.map((row) => recordOfRow<K>(row as Tables[K]));
 }
 
-/** Stores up to 500 records as they are. Only the write path and sync may call this. */
+export async function findRecord<K extends Kind>(scope: Scope, kind: K, id: string) {
+  return (await findRecords(scope, kind, [id]))[0];
+}
+
+/** Stores up to 1,000 records as they are. Only the write path and sync may call this. */
 export async function putRecords<K extends Kind>({ db, userId }: Scope, kind: K, records: Records[K][]) {
   if (records.length === 0) return;
   await db

@@ -12,6 +12,8 @@ export interface Tables {
   sessions: Session & Owned;
   /** The records that the server has yet to accept. `serverCopy` is its last known version, as JSON. */
   pendingChanges: Owned & { kind: Kind; id: string; failure: string | null; serverCopy: string | null };
+  /** Empty except while sync is starting over: see sync/start-over.ts. */
+  unconfirmedRecords: Owned & { kind: Kind; id: string };
   settings: Owned & { key: string; value: string };
   /** Temporary, and filled by triggers: see session-log.ts. */
   touchedSessions: Owned & { serial: number; id: string };

@@ -1,6 +1,8 @@
 import { firstMessage } from '@/domain/field-rules';
 import { CHILD_KINDS, RECORD_SCHEMAS, type Kind, type Records, type Unstamped } from '@/domain/records';
+import { nextStamp } from '@/domain/stamps';
 
+import { requireSubscription } from '../account/access';
 import { findRecord, putRecords, recordOfRow } from './rows';
 import { inTransaction, type Store } from './store';
 
@@ -31,7 +33,7 @@ export function deleteRecord(store: Store, kind: Kind, id: string): Promise<void
   });
 }
 
-/** The one write path: stamps the change, stores it and queues it for the server, in one transaction. */
+/** The one write path: checks access, then stamps, stores and queues the change, in one transaction. */
 async function changeRecord<K extends Kind>(
   store: Store,
   kind: K,
@@ -39,8 +41,9 @@ async function changeRecord<K extends Kind>(
   change: (store: Store, updatedAt: number, stored?: Records[K]) => Promise<Records[K] | undefined>,
 ): Promise<void> {
   await inTransaction(store, async (transaction) => {
+    await requireSubscription(transaction);
     const stored = await findRecord(transaction, kind, id);
-    const record = await change(transaction, Math.max(store.now(), (stored?.updatedAt ?? 0) + 1), stored);
+    const record = await change(transaction, nextStamp(store.now(), stored?.updatedAt), stored);
     if (record) await putAndQueue(transaction, kind, record, stored);
   });
   await store.announce('records', 'settings');
@@ -71,7 +74,7 @@ async function buryChildren(store: Store, projectId: string, earliest: number): 
     const { latest } = await childrenOf(kind)
       .select(({ fn }) => fn.max<number | null>('updatedAt').as('latest'))
       .executeTakeFirstOrThrow();
-    stamp = Math.max(stamp, (latest ?? 0) + 1);
+    stamp = nextStamp(stamp, latest ?? undefined);
   }
   for (const kind of CHILD_KINDS) {
     const queued = db

@@ -1,0 +1,41 @@
+import { FIRST_PREFERENCES, mergePreferences, type Preferences, type Profile } from '@/domain/account';
+import type { WeekStart } from '@/domain/calendar';
+import { nextStamp } from '@/domain/stamps';
+
+import { defineSetting, readSetting, writeSetting } from '../database/settings';
+import { inTransaction, type Scope, type Store } from '../database/store';
+
+/** Written at sign-in, so the initial value is only ever seen for an account that has never signed in here. */
+export const PROFILE = defineSetting<Profile>('profile', {
+  id: '',
+  email: '',
+  createdAt: 0,
+  ...FIRST_PREFERENCES,
+});
+
+export const readProfile = (scope: Scope) => readSetting(scope, PROFILE);
+
+/** Takes the server's profile, keeping whatever of the device's the server will accept. True if it changed. */
+export async function absorbProfile(transaction: Scope, fromServer: Profile): Promise<boolean> {
+  const own = await readProfile(transaction);
+  const merged = { ...fromServer, ...mergePreferences(fromServer, own) };
+  const changed = JSON.stringify(merged) !== JSON.stringify(own);
+  if (changed) await writeSetting(transaction, PROFILE, merged);
+  return changed;
+}
+
+/** Every sync carries the preferences, so there is nothing to queue. */
+export async function changePreferences(store: Store, change: (now: Preferences) => Partial<Preferences>) {
+  await inTransaction(store, async (transaction) => {
+    const profile = await readProfile(transaction);
+    await writeSetting(transaction, PROFILE, { ...profile, ...change(profile) });
+  });
+  await store.announce('settings');
+}
+
+export function setWeekStart(store: Store, weekStart: WeekStart): Promise<void> {
+  return changePreferences(store, ({ weekStartUpdatedAt }) => ({
+    weekStart,
+    weekStartUpdatedAt: nextStamp(store.now(), weekStartUpdatedAt),
+  }));
+}

@@ -1,0 +1,57 @@
+import { create, isAxiosError } from 'axios';
+import { z } from 'zod';
+
+import { refusalSchema } from '@/domain/wire/sync';
+import { toWireJson } from '@/domain/wire/times';
+
+import { BackendError } from './failure';
+
+export const CALL_LIMIT_MS = 15_000;
+
+const REFUSING_STATUSES = [400, 403, 409, 413, 422];
+const errorAnswerSchema = z.object({ message: z.string(), refused: z.array(refusalSchema).default([]) });
+
+const unavailable = (message = 'The server is not available. Try again in a moment.') =>
+  new BackendError({ kind: 'unavailable' }, message);
+
+function explain(error: unknown): unknown {
+  if (!isAxiosError(error)) return error;
+  if (error.code === 'ETIMEDOUT') {
+    return new BackendError({ kind: 'timeout' }, 'The server took too long to answer.');
+  }
+  if (!error.response) {
+    return new BackendError({ kind: 'unreachable' }, 'The server cannot be reached. Check your connection.');
+  }
+  const { status, data } = error.response;
+  const answer = errorAnswerSchema.safeParse(data).data;
+  if (!answer) return unavailable();
+  if (status === 401) return new BackendError({ kind: 'unauthorised' }, answer.message);
+  if (!REFUSING_STATUSES.includes(status)) return unavailable(answer.message);
+  return new BackendError({ kind: 'refused', status, rows: answer.refused }, answer.message);
+}
+
+export function createClient(baseURL: string, timeout: number) {
+  const http = create({
+    baseURL,
+    timeout,
+    // Only read under Node, where the tests' server must not be sought through a proxy.
+    proxy: false,
+    transitional: { clarifyTimeoutError: true },
+    headers: { 'Content-Type': 'application/json' },
+    transformRequest: toWireJson,
+  });
+
+  return async function call<Answer>(
+    route: `${'POST' | 'DELETE'} /${string}`,
+    { token, body = {}, answer }: { token?: string; body?: object; answer: z.ZodType<Answer> },
+  ): Promise<Answer> {
+    const [method, url] = route.split(' ');
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const response = await http.request({ method, url, headers, data: body }).catch((error: unknown) => {
+      throw explain(error);
+    });
+    const read = answer.safeParse(response.data);
+    if (!read.success) throw unavailable('The server’s answer could not be read.');
+    return read.data;
+  };
+}

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+
+import { KINDS } from '@/domain/records';
+import { accountActions } from '@/services/account/account';
+import { connectBackend, type Backend } from '@/services/backend/backend';
+import { sandboxBilling } from '@/services/billing/sandbox';
+import { findRecord, recordOfRow } from '@/services/database/rows';
+import type { Store } from '@/services/database/store';
+import type { Database } from '@/services/database/tables';
+import { deleteRecord, writeRecord } from '@/services/database/write';
+import { countQueue } from '@/services/sync/queue';
+import { syncRound } from '@/services/sync/round';
+
+import { openTestDatabase } from './device';
+import { newEmail, PASSWORD } from './server';
+
+export const byId = (rows) => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
+
+/** The app without its screens: the real services over a real SQLite, calling `server` over HTTP. */
+export async function openDevice(server, { db, limitMs }: { db?: Database; limitMs?: number } = {}) {
+  db ??= await openTestDatabase();
+  const real = connectBackend(server.url, limitMs);
+  const backend: Backend = {
+    ...real,
+    sync: (token, request) => device.aroundSync(() => real.sync(token, request), request),
+  };
+  const account = accountActions(db, backend);
+
+  function adopt({ userId }, email) {
+    const now = () => server.clock.now + device.skew;
+    device.store = {
+      db,
+      userId,
+      now,
+      newId: randomUUID,
+      announce: async (...topics) => void device.announced.push(...topics),
+    };
+    device.billing = sandboxBilling(device.store, backend, async () => true);
+    device.email = email;
+    return device;
+  }
+
+  const device = {
+    db,
+    backend,
+    account,
+    store: undefined as Store,
+    billing: undefined,
+    email: '',
+    skew: 0,
+    announced: [],
+    /** Replace it to watch, delay or break this device's calls to /sync. */
+    aroundSync: (send, _request) => send(),
+    /** Runs `work` once, after the server has handled the next sync and before the device hears of it. */
+    duringNextSync(work) {
+      const before = device.aroundSync;
+      device.aroundSync = (send) => {
+        device.aroundSync = before;
+        return send().finally(work);
+      };
+    },
+    signUp: async (email = newEmail()) => adopt(await account.signUp({ email, password: PASSWORD }), email),
+    signIn: async (email) => adopt(await account.signIn({ email, password: PASSWORD }), email),
+    /** The trial, then a year. */
+    async subscribe() {
+      await device.billing.purchase('yearly');
+      await device.billing.purchase('yearly');
+      return device;
+    },
+    sync: () => syncRound(device.store, backend),
+    save: (kind, record) => writeRecord(device.store, kind, record),
+    remove: (kind, { id }) => deleteRecord(device.store, kind, id),
+    find: (kind, { id }) => findRecord(device.store, kind, id),
+    queue: () => countQueue(device.store),
+    async records() {
+      const all = {};
+      for (const kind of KINDS) {
+        const rows = await db
+          .selectFrom(kind)
+          .selectAll()
+          .where('userId', '=', device.store.userId)
+          .execute();
+        all[kind] = byId(rows.map(recordOfRow));
+      }
+      return all;
+    },
+  };
+  return device;
+}
+
+/** Devices of one new, subscribed account. */
+export async function openDevices(server, count: number) {
+  const first = await (await (await openDevice(server)).signUp()).subscribe();
+  await first.sync();
+  const devices = [first];
+  while (devices.length < count) devices.push(await (await openDevice(server)).signIn(first.email));
+  return devices;
+}
