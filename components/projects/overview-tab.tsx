@@ -5,7 +5,11 @@ import { Copy } from '@/components/common/copy';
 import { PageBody } from '@/components/common/page';
 import { Panel } from '@/components/common/panel';
 import { OverviewFigures } from '@/components/statistics/overview-figures';
+import { TaskGroup } from '@/components/today/task-group';
 import { space } from '@/constants/tokens';
+import { useCalendar } from '@/contexts/calendar-context';
+import { laterTasks } from '@/domain/agenda';
+import { useTasks } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
 import { useTimerActions } from '@/hooks/use-timer';
 
@@ -15,6 +19,7 @@ import type { ProjectTabProps } from './project-frame';
 export function OverviewTab({ project, filter }: ProjectTabProps) {
   const gated = useAccessGate();
   const timer = useTimerActions();
+  const later = laterTasks(project.id, useTasks(), useCalendar().today);
   const subject = { projectId: project.id, ...(filter !== 'all' && { phase: filter }) };
   return (
     <PageBody contentContainerStyle={styles.body}>
@@ -26,6 +31,7 @@ export function OverviewTab({ project, filter }: ProjectTabProps) {
         )}
       </Panel>
       <OverviewFigures project={project} filter={filter} />
+      {later.length > 0 && <TaskGroup title="Tasks due later" tasks={later} />}
     </PageBody>
   );
 }

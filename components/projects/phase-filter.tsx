@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
   },
   choice: {
     flexGrow: 1,
+    minWidth: '17%',
     minHeight: size.control,
     alignItems: 'center',
     justifyContent: 'center',

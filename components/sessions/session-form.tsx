@@ -50,6 +50,13 @@ export function SessionForm({ origin, session, typed }: Props) {
     reportFailure(discardDraft(store, session.id));
   };
 
+  // After the timer these are known already, so the words come first.
+  const subject = (
+    <Panel>
+      <SubjectFields />
+    </Panel>
+  );
+
   return (
     <FormProvider {...form}>
       <FormSheet
@@ -58,13 +65,12 @@ export function SessionForm({ origin, session, typed }: Props) {
         submission={submission}
         summary={<SessionPreview session={session} />}
       >
-        <Panel>
-          <SubjectFields />
-        </Panel>
+        {origin !== 'timed' && subject}
         <WordFields
           autoFocus={origin === 'timed' && session.phase !== 'research'}
           onSubmit={submission.submit}
         />
+        {origin === 'timed' && subject}
         <Panel>
           <FieldPair least={240}>
             <FormDate name="startAt" label="Start" mode="datetime" />

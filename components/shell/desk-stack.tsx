@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 
 import { KeepAwakeWhileTiming } from '@/components/timer/keep-awake';
 
-const SHEETS = ['project-form', 'session-form'];
+const SHEETS = ['project-form', 'session-form', 'task-form'];
 
 export function DeskStack() {
   return (

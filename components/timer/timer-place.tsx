@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Panel } from '@/components/common/panel';
 import { PlaceNameField } from '@/components/sessions/place-name-field';
 import { SECOND_MS } from '@/domain/calendar';
 import type { ActiveTimer } from '@/domain/timer';
@@ -17,12 +18,14 @@ export function TimerPlace({ timer }: { timer: ActiveTimer }) {
   if (name === '' && (timer.fix || !(denied || timedOut))) return null;
 
   return (
-    <PlaceNameField
-      value={name}
-      onChange={(typed) => {
-        setName(typed);
-        namePlace(typed);
-      }}
-    />
+    <Panel>
+      <PlaceNameField
+        value={name}
+        onChange={(typed) => {
+          setName(typed);
+          namePlace(typed);
+        }}
+      />
+    </Panel>
   );
 }

@@ -32,9 +32,9 @@ export function TimerScreen() {
             <Panel>
               <ProjectChoice value={projectId} onChange={(chosen) => choose({ projectId: chosen })} />
               <PhaseChoice value={phase} onChange={(chosen) => choose({ phase: chosen })} />
-              {timer.status !== 'idle' && <TimerPlace key={timer.sessionId} timer={timer} />}
             </Panel>
             {timer.status === 'idle' ? <IdleClock projectId={projectId} /> : <ActiveClock timer={timer} />}
+            {timer.status !== 'idle' && <TimerPlace key={timer.sessionId} timer={timer} />}
             <LogSessionButton tone="plain" />
           </>
         )}

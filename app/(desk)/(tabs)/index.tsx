@@ -1,1 +1,1 @@
-export { ShelfScreen as default } from '@/components/projects/shelf-screen';
+export { TodayScreen as default } from '@/components/today/today-screen';

@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
+
+import { Button } from '@/components/common/button';
+import { DeadEnd } from '@/components/common/dead-end';
+import { FieldPair } from '@/components/common/field';
+import { FormCount, FormDate, FormText } from '@/components/common/form-fields';
+import { FormSheet } from '@/components/common/form-sheet';
+import { Panel } from '@/components/common/panel';
+import { useLeaveGuard } from '@/components/common/use-leave-guard';
+import { CreateProjectButton } from '@/components/projects/no-projects-yet';
+import { SubjectFields } from '@/components/projects/subject-choices';
+import { useCalendar } from '@/contexts/calendar-context';
+import { useStore } from '@/contexts/store-context';
+import { isoOfDay } from '@/domain/calendar';
+import { taskForm, taskFormValues } from '@/domain/forms/task-form';
+import type { Task } from '@/domain/records';
+import { useTasks } from '@/hooks/records';
+import { useSubmission } from '@/hooks/use-submission';
+import { useTaskActions } from '@/hooks/use-task-actions';
+import { useLastSubject } from '@/hooks/use-timer';
+import { writeRecord } from '@/services/database/write';
+
+export function TaskSheet({ id }: { id?: string }) {
+  const [saved] = useState(useTasks().find((task) => task.id === id));
+  return id !== undefined && !saved ? <DeadEnd what="task" /> : <TaskFields saved={saved} />;
+}
+
+function TaskFields({ saved }: { saved?: Task }) {
+  const store = useStore();
+  const { today } = useCalendar();
+  const { projectId, phase } = useLastSubject();
+  const { remove } = useTaskActions();
+  const [id] = useState(() => saved?.id ?? store.newId());
+  const blank = {
+    title: '',
+    projectId: projectId ?? '',
+    phase,
+    dueDate: isoOfDay(today),
+    targetWords: null,
+    targetMinutes: null,
+  };
+  const form = useForm({
+    resolver: zodResolver(taskForm),
+    // Follows a first project that is created from here, and keeps what is typed.
+    values: taskFormValues(saved ?? blank),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const leave = useLeaveGuard(useFormState({ control: form.control }).isDirty);
+
+  const submission = useSubmission(form, async (fields) => {
+    await writeRecord(store, 'tasks', { done: false, doneAt: null, ...saved, ...fields, id });
+    leave();
+  });
+
+  return (
+    <FormProvider {...form}>
+      <FormSheet title={saved ? 'Edit task' : 'New task'} action="Save task" submission={submission}>
+        <Panel>
+          <FormText name="title" label="Title" autoFocus={!saved} />
+          <SubjectFields />
+          {!saved && projectId === null && <CreateProjectButton />}
+          <FormDate name="dueDate" label="Due date" mode="date" />
+          <FieldPair>
+            <FormCount name="targetWords" label="Target words" placeholder="Optional" />
+            <FormCount name="targetMinutes" label="Target minutes" placeholder="Optional" />
+          </FieldPair>
+        </Panel>
+        {saved && (
+          <Button
+            label="Delete task"
+            icon="trash-outline"
+            tone="danger"
+            onPress={() => {
+              leave();
+              remove(saved);
+            }}
+          />
+        )}
+      </FormSheet>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,33 @@
+import { exportCsv } from '@/domain/export-csv';
+import type { Kind } from '@/domain/records';
+
+import { readProjects } from '../database/reads';
+import { recordOfRow } from '../database/rows';
+import { inTransaction, type Scope } from '../database/store';
+
+/** Every live record. A task or session whose project is gone is included while it is unsent, and so only here. */
+export function readExport(scope: Scope): Promise<string> {
+  return inTransaction(scope, async (transaction) => {
+    const { db, userId } = transaction;
+    const owned = (table: Kind | 'pendingChanges') => db.selectFrom(table).where('userId', '=', userId);
+    const children = (kind: 'tasks' | 'sessions') =>
+      db
+        .selectFrom(kind)
+        .selectAll()
+        .where('userId', '=', userId)
+        .where('deletedAt', 'is', null)
+        .where((is) =>
+          is('projectId', 'in', owned('projects').select('id').where('deletedAt', 'is', null)).or(
+            'id',
+            'in',
+            owned('pendingChanges').select('id'),
+          ),
+        );
+
+    return exportCsv({
+      projects: await readProjects(transaction),
+      tasks: (await children('tasks').orderBy('dueDate').execute()).map(recordOfRow<'tasks'>),
+      sessions: (await children('sessions').orderBy('startAt').execute()).map(recordOfRow<'sessions'>),
+    });
+  });
+}
