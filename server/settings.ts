@@ -6,6 +6,14 @@ import { z } from 'zod';
 import { emailSchema } from '@/domain/account';
 import { DEFAULT_BACKEND_PORT } from '@/domain/wire/address';
 
+export const SETTINGS_HELP = `  PORT           Default ${DEFAULT_BACKEND_PORT}
+  HOST           Default localhost; 0.0.0.0 lets other machines in
+  DATA_DIR       Default ~/.writing-statistics-tracker
+  DATABASE_URL   postgres://… in place of SQLite under DATA_DIR
+  SMTP_URL       smtp://… or smtps://… in place of mail files under DATA_DIR
+  SUPPORT_EMAIL  Gets the support tickets, and is the sender of all mail
+  TRUST_PROXY    The addresses of your reverse proxies, separated by commas`;
+
 const NOT_A_PORT = 'must be a whole number from 0 to 65535';
 
 const settingsSchema = z

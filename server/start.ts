@@ -13,7 +13,8 @@ import type { Settings } from './settings';
 function chooseStorage({ DATABASE_URL, DATA_DIR }: Settings) {
   if (DATABASE_URL) return { dialect: postgresDialect(DATABASE_URL), place: 'PostgreSQL' };
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
-  const file = join(DATA_DIR, 'server.db');
+  // Not ".db": in a checkout, Expo's development server would hand such a file out as an asset.
+  const file = join(DATA_DIR, 'server.sqlite');
   return { dialect: sqliteDialect(file), place: file };
 }
 
@@ -35,6 +36,7 @@ export async function startServer(settings: Settings, webRoot?: string) {
   const url = `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 
   return {
+    port,
     summary: `${webRoot ? 'App and backend' : 'Backend'} at ${url}\nData is kept in ${place}\nMail is ${way}`,
     async close() {
       stopHousekeeping();

@@ -1,11 +1,11 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { DEMO_PORT } from '../demo';
 import { claimStorage } from './claim-storage';
 import { connectDatabase } from './connect';
 import type { Database } from './tables';
 
-// The demo names its own, to stay apart from real work.
-const FILE_NAME = process.env.EXPO_PUBLIC_DATABASE_NAME ?? 'writing.db';
+const FILE_NAME = DEMO_PORT ? 'demo.db' : 'writing.db';
 
 let opening: Promise<Database> | undefined;
 
