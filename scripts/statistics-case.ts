@@ -12,10 +12,13 @@ import { secondsOf } from '../domain/statistics/totals';
 
 const WEEKDAY_KEYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 
-const isoTime = z.iso.datetime({ offset: true });
-const isoTimeToTheMinute = z.iso.datetime({ offset: true, precision: -1 });
+const TIME_HINT = 'Give a time with its offset, such as 2027-01-06T09:00:00Z.';
 const time = z
-  .union([isoTime, isoTimeToTheMinute], 'Give a time with its offset, such as 2027-01-06T09:00:00Z.')
+  .string(TIME_HINT)
+  .overwrite((text) => text.replace(' ', 'T'))
+  .pipe(
+    z.union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], TIME_HINT),
+  )
   .transform(Date.parse)
   .pipe(instant('The time'));
 

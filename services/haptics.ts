@@ -1,4 +1,10 @@
-import { ImpactFeedbackStyle, impactAsync, NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import {
+  ImpactFeedbackStyle,
+  impactAsync,
+  NotificationFeedbackType,
+  notificationAsync,
+  selectionAsync,
+} from 'expo-haptics';
 
 // A device that cannot vibrate is no reason to fail what the writer did.
 const ignore = () => {};
@@ -9,4 +15,8 @@ export function feelTap(): void {
 
 export function feelSuccess(): void {
   notificationAsync(NotificationFeedbackType.Success).catch(ignore);
+}
+
+export function feelStep(): void {
+  selectionAsync().catch(ignore);
 }

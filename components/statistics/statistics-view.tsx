@@ -1,12 +1,85 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Callout } from '@/components/common/callout';
 import { PageBody } from '@/components/common/page';
 import type { ProjectTabProps } from '@/components/projects/project-frame';
+import { space } from '@/constants/tokens';
+import { useCalendar } from '@/contexts/calendar-context';
+import { PHASE_NAMES } from '@/domain/phases';
+import type { Project } from '@/domain/records';
+import { formatRange } from '@/domain/statistics/format';
+import { periodReportOf } from '@/domain/statistics/period-report';
+import { ALL_TIME, openingPeriod } from '@/domain/statistics/periods';
+import { activeDaysOf } from '@/domain/statistics/tally';
+import { useContentWidth } from '@/hooks/use-content-width';
+import { usePeriod } from '@/hooks/use-period';
+import { useTally } from '@/hooks/use-statistics';
 
-import { OverviewFigures } from './overview-figures';
+import { CalendarCard } from './cards/calendar-card';
+import { CARD_INSET } from './cards/chart-card';
+import { DailyCard } from './cards/daily-card';
+import { RhythmCard } from './cards/rhythm-card';
+import { RoadCard } from './cards/road-card';
+import { SideBySideCard } from './cards/side-by-side-card';
+import { TimeShareCard } from './cards/time-share-card';
+import { FigureGrid } from './figure-grid';
+import { headlineFigures } from './figures/headline-figures';
+import { GroupHeading } from './group-heading';
+import { PeriodControl } from './period-control';
 
-export function StatisticsView({ project, filter }: ProjectTabProps) {
+interface Props extends Omit<ProjectTabProps, 'project'> {
+  /** Null for all projects together. */
+  project: Project | null;
+}
+
+export function StatisticsView({ project, filter, onFilter }: Props) {
+  const calendar = useCalendar();
+  const tally = useTally(project);
+  const days = activeDaysOf(tally, filter);
+  const [period, setPeriod] = usePeriod(() => openingPeriod(days, calendar.today));
+  // It holds all five filters, so a change of phase only redraws.
+  const report = useMemo(() => periodReportOf(tally, period, calendar), [tally, period, calendar]);
+  const [columnWidth, onLayout] = useContentWidth();
+
+  const width = columnWidth - 2 * CARD_INSET;
+  const scope = period.length === 'all' ? 'All time' : formatRange(report.range, calendar.today);
+  const card = { report, filter, scope, width };
+  const sessions = filter === 'all' ? 'sessions' : `${PHASE_NAMES[filter]} sessions`;
+
   return (
-    <PageBody>
-      <OverviewFigures project={project} filter={filter} />
+    <PageBody contentContainerStyle={styles.body}>
+      <View onLayout={onLayout}>
+        <PeriodControl report={report} onChange={setPeriod} />
+        <View testID="card-headline" style={styles.cards}>
+          {days.length === 0 && (
+            <Callout message={`No ${sessions} yet. Time or log one, and it will show here.`} />
+          )}
+          {days.length > 0 && report.totals[filter].sessions === 0 && (
+            <Callout
+              message={`No ${sessions} in this period. Show all time`}
+              onPress={() => setPeriod(ALL_TIME)}
+            />
+          )}
+          <FigureGrid figures={headlineFigures(report, filter)} filter={filter} width={columnWidth} />
+        </View>
+      </View>
+      <DailyCard {...card} project={project} />
+      <TimeShareCard {...card} onFilter={onFilter} />
+      <SideBySideCard {...card} />
+      <RhythmCard {...card} />
+      <CalendarCard days={days} filter={filter} width={width} />
+      {project && (
+        <>
+          <GroupHeading title="Whole project" scope="All time, whatever the filter" />
+          <RoadCard project={project} width={width} />
+        </>
+      )}
     </PageBody>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { paddingTop: space.xs },
+  cards: { gap: space.md },
+});

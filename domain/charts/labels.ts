@@ -19,6 +19,11 @@ export function textWidth(text: string, fontSize: number): number {
   return ems * fontSize;
 }
 
+/** The largest size, up to `fontSize`, at which the text stays on one line. */
+export function fittedFontSize(text: string, width: number, fontSize: number): number {
+  return Math.min(fontSize, Math.floor(width / textWidth(text, 1)));
+}
+
 /** Moves the label in from the edge where it would be cut off. */
 export function labelAt(text: string, x: number, canvas: Pick<Canvas, 'width' | 'fontSize'>): Label {
   const width = textWidth(text, canvas.fontSize);

@@ -10,7 +10,15 @@ export interface Period {
   stepsBack: number;
 }
 
+export const ALL_TIME: Period = { length: 'all', stepsBack: 0 };
+
 const SHORTEST_RANGE_DAYS = 7;
+
+export function readPeriod(lengthText: string | undefined, stepsText = ''): Period | undefined {
+  const length = PERIOD_LENGTHS.find((known) => known === lengthText);
+  if (length === 'all') return ALL_TIME;
+  return length && { length, stepsBack: /^\d{1,4}$/.test(stepsText) ? Number(stepsText) : 0 };
+}
 
 export function rangeOf({ length, stepsBack }: Period, days: readonly DayTotals[], today: Day): DayRange {
   if (length === 'all') {
@@ -31,7 +39,7 @@ export function rangeBefore(range: DayRange): DayRange {
 export function openingPeriod(days: readonly DayTotals[], today: Day): Period {
   const recent: Period = { length: '30', stepsBack: 0 };
   const idle = days.length > 0 && totalsWithin(days, rangeOf(recent, days, today)).sessions === 0;
-  return idle ? { length: 'all', stepsBack: 0 } : recent;
+  return idle ? ALL_TIME : recent;
 }
 
 export type BarUnit = 'day' | 'week' | 'month' | 'year';

@@ -1,0 +1,45 @@
+import Svg, { Path } from 'react-native-svg';
+
+import { Copy } from '@/components/common/copy';
+import { Glyph } from '@/components/common/glyph';
+import { Row } from '@/components/common/row';
+import { color, phaseLook } from '@/constants/tokens';
+import { PHASE_NAMES, type Phase } from '@/domain/phases';
+
+/** Each kind of line has its own pattern, so that none depends on its colour. */
+export const STROKES = {
+  total: { fill: 'none', stroke: color.brand, strokeWidth: 2.5, strokeLinejoin: 'round' },
+  projection: {
+    fill: 'none',
+    stroke: color.brand,
+    strokeWidth: 2.5,
+    strokeDasharray: [0.1, 5],
+    strokeLinecap: 'round',
+  },
+  pace: { fill: 'none', stroke: color.secondary, strokeWidth: 1 },
+  goal: { fill: 'none', stroke: color.text, strokeWidth: 1, strokeDasharray: [4, 3] },
+} satisfies Record<string, React.ComponentProps<typeof Path>>;
+
+export function LineKey({ line, label }: { line: keyof typeof STROKES; label: string }) {
+  return (
+    <Row gap="xs">
+      <Svg width={20} height={9} aria-hidden>
+        <Path d="M2 4.5h18" {...STROKES[line]} />
+      </Svg>
+      <Copy variant="caption">{label}</Copy>
+    </Row>
+  );
+}
+
+export function PhaseMark({ phase }: { phase: Phase }) {
+  return <Glyph name={phaseLook[phase].icon} size={14} color={phaseLook[phase].chart} />;
+}
+
+export function PhaseKey({ phase }: { phase: Phase }) {
+  return (
+    <Row gap="xs">
+      <PhaseMark phase={phase} />
+      <Copy variant="caption">{PHASE_NAMES[phase]}</Copy>
+    </Row>
+  );
+}

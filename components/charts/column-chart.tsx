@@ -1,0 +1,44 @@
+import Svg, { Path, Rect } from 'react-native-svg';
+
+import { color } from '@/constants/tokens';
+import { columnAt, layOutColumns, pathsByColour, type ColumnData } from '@/domain/charts/columns';
+
+import { Axes, levelPath, useLabelSize } from './axes';
+import { STROKES } from './chart-key';
+import { Scrubber, type Stepping } from './scrubber';
+
+interface Props extends Stepping {
+  data: ColumnData;
+  width: number;
+  height: number;
+}
+
+const NARROWEST_HIGHLIGHT = 5;
+
+export function ColumnChart({ data, width, height, ...stepping }: Props) {
+  const canvas = { width, height, fontSize: useLabelSize() };
+  const layout = layOutColumns(data, canvas);
+  const { plot, slotWidth } = layout;
+  const bars = pathsByColour(layout.boxes).map(([fill, path], index) => (
+    <Path key={index} d={path} fill={fill} />
+  ));
+  const highlight = Math.max(slotWidth, NARROWEST_HIGHLIGHT);
+  return (
+    <Scrubber {...stepping} count={data.columns.length} indexAt={({ x }) => columnAt(x, layout)}>
+      <Svg width={width} height={height}>
+        <Rect
+          x={Math.min(plot.x + (stepping.selected + 0.5) * slotWidth - highlight / 2, width - highlight)}
+          y={plot.y - 4}
+          width={highlight}
+          height={plot.height + 8}
+          rx={Math.min(6, highlight / 3)}
+          fill={color.border}
+          opacity={0.7}
+        />
+        <Axes layout={layout} canvas={canvas} />
+        {bars}
+        {data.guide ? <Path d={levelPath(layout, layout.yOf(data.guide))} {...STROKES.goal} /> : null}
+      </Svg>
+    </Scrubber>
+  );
+}

@@ -1,0 +1,114 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Svg, { G, Path, Rect } from 'react-native-svg';
+
+import { Copy } from '@/components/common/copy';
+import { Row } from '@/components/common/row';
+import { color, space } from '@/constants/tokens';
+import { dayCount, weekdaysFrom, type Calendar, type Day } from '@/domain/calendar';
+import { CELL_PITCH, cellOf, dayAt, heatPathsOf, layOutHeatGrid } from '@/domain/charts/heat-grid';
+import { textWidth } from '@/domain/charts/labels';
+import { clamp } from '@/domain/charts/shapes';
+import { formatShortWeekday } from '@/domain/statistics/format';
+import type { DayTotals } from '@/domain/statistics/totals';
+
+import { ChartText, useLabelSize } from './axes';
+import { Scrubber, type Stepping } from './scrubber';
+
+/** `selected` and `onSelect` deal in days. */
+interface Props extends Stepping {
+  days: readonly DayTotals[];
+  calendar: Calendar;
+  fill: string;
+  width: number;
+}
+
+const SHADES = [0.25, 0.48, 0.73, 1];
+
+export function HeatMap({ days, calendar, fill, width, selected, onSelect, ...spoken }: Props) {
+  const fontSize = useLabelSize();
+  const grid = layOutHeatGrid(calendar, fontSize);
+  const weekdays = weekdaysFrom(calendar.weekStart).map(formatShortWeekday);
+  const namesWidth = Math.max(...weekdays.map((name) => textWidth(name, fontSize))) + space.xs;
+  // Whole weeks only, so that no column starts out cut in half.
+  const viewWidth = Math.floor((width - namesWidth) / CELL_PITCH) * CELL_PITCH;
+  const cell = cellOf(selected, grid);
+  const indexOf = (day: Day) => day - grid.range.first;
+
+  const scroller = useRef<ScrollView>(null);
+  const scrolledTo = useRef(0);
+  useEffect(() => {
+    // Keeps the selection in view when a key or a screen reader moves it.
+    const x = clamp(scrolledTo.current, cell.x + CELL_PITCH - viewWidth, cell.x - 2);
+    scroller.current?.scrollTo({ x, animated: false });
+  }, [cell.x, viewWidth]);
+
+  return (
+    <View style={styles.map}>
+      <Svg width={width - viewWidth} height={grid.height} aria-hidden>
+        {weekdays.map((name, row) => (
+          <ChartText
+            key={row}
+            x={0}
+            y={grid.top + (row + 0.5) * CELL_PITCH}
+            fontSize={fontSize}
+            textAnchor="start"
+          >
+            {name}
+          </ChartText>
+        ))}
+      </Svg>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+        onScroll={({ nativeEvent }) => (scrolledTo.current = nativeEvent.contentOffset.x)}
+        scrollEventThrottle={100}
+      >
+        <Scrubber
+          {...spoken}
+          rows={7}
+          count={dayCount(grid.range)}
+          selected={indexOf(selected)}
+          indexAt={(point) => indexOf(dayAt(point, grid))}
+          onSelect={(index) => onSelect(grid.range.first + index)}
+        >
+          <Svg width={grid.width} height={grid.height}>
+            <G>
+              {grid.months.map(({ text, x }) => (
+                <ChartText key={x} x={x} y={fontSize * 0.7} fontSize={fontSize}>
+                  {text}
+                </ChartText>
+              ))}
+            </G>
+            <Path d={grid.blankPath} fill={color.well} />
+            <G fill={fill}>
+              {heatPathsOf(days, grid).map((path, level) => (
+                <Path key={level} d={path} fillOpacity={SHADES[level]} />
+              ))}
+            </G>
+            <Rect {...cell} rx={5} fill="none" stroke={color.text} strokeWidth={2} />
+          </Svg>
+        </Scrubber>
+      </ScrollView>
+    </View>
+  );
+}
+
+export function HeatKey({ fill }: { fill: string }) {
+  return (
+    <Row gap="xs" aria-hidden>
+      <Copy variant="caption">Less</Copy>
+      {SHADES.map((opacity) => (
+        <View key={opacity} style={[styles.swatch, { backgroundColor: fill, opacity }]} />
+      ))}
+      <Copy variant="caption">More</Copy>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flexDirection: 'row' },
+  swatch: { width: space.md, height: space.md, borderRadius: space.xs },
+});

@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { PhaseMark } from '@/components/charts/chart-key';
+import { Copy } from '@/components/common/copy';
+import { Glyph } from '@/components/common/glyph';
+import { Row } from '@/components/common/row';
+import { Tappable } from '@/components/common/tappable';
+import { color, size, space } from '@/constants/tokens';
+import { useCalendar } from '@/contexts/calendar-context';
+import { isoOfDay } from '@/domain/calendar';
+import { formatCount, formatDuration } from '@/domain/format';
+import { PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
+import type { Project } from '@/domain/records';
+import { formatRange } from '@/domain/statistics/format';
+import type { Bar } from '@/domain/statistics/period-report';
+import { activeDaysOf, phasesOf, tallyOf } from '@/domain/statistics/tally';
+import { secondsOf, totalsWithin, type Totals } from '@/domain/statistics/totals';
+import { useProjects, useSessionLog } from '@/hooks/records';
+import { phaseParam } from '@/hooks/use-project-route';
+
+import { shownSpeedOf } from '../figures/headline-figures';
+import { readout } from './chart-card';
+import type { Measure } from './daily-columns';
+import { wordsAndTime } from './wording';
+
+export function barReading(totals: Totals, measure: Measure): string {
+  const speed = measure === 'speed' ? shownSpeedOf(totals) : null;
+  if (speed === null) return wordsAndTime(totals);
+  return `${formatCount(speed, 'word')} an hour · ${formatDuration(secondsOf(totals))}`;
+}
+
+interface Props {
+  bar: Bar;
+  filter: PhaseFilter;
+  measure: Measure;
+  project: Project | null;
+}
+
+/** The selected bar by phase, and the way to its sessions: with all projects shown, one way for each. */
+export function BarBreakdown({ bar, filter, measure, project }: Props) {
+  const { today } = useCalendar();
+  const projects = useProjects();
+  const phases = phasesOf(filter).filter((phase) => bar.totals[phase].sessions > 0);
+  return (
+    <View testID="readout" style={[readout.box, styles.box]}>
+      <Row wrap style={[readout.line, styles.heading]}>
+        <View style={readout.detail}>
+          <Copy variant="small">{formatRange(bar.range, today)}</Copy>
+          {phases.length !== 1 && <Copy variant="caption">{barReading(bar.totals[filter], measure)}</Copy>}
+        </View>
+        {project && <SessionsLink project={project} bar={bar} filter={filter} />}
+      </Row>
+      {phases.map((phase) => (
+        <Row key={phase} wrap>
+          <PhaseMark phase={phase} />
+          <Copy variant="caption" color={color.text} style={styles.phase}>
+            {PHASE_NAMES[phase]}
+          </Copy>
+          <Copy variant="caption" color={color.text} style={readout.detail}>
+            {barReading(bar.totals[phase], measure)}
+          </Copy>
+        </Row>
+      ))}
+      {!project &&
+        projects.map((each) => <SessionsLink key={each.id} project={each} bar={bar} filter={filter} named />)}
+    </View>
+  );
+}
+
+interface LinkProps extends Pick<Props, 'bar' | 'filter'> {
+  project: Project;
+  named?: boolean;
+}
+
+function SessionsLink({ project: { id, title }, bar: { range }, filter, named }: LinkProps) {
+  const tally = tallyOf(useSessionLog()(id), useCalendar());
+  const { sessions } = totalsWithin(activeDaysOf(tally, filter), range);
+  if (sessions === 0) return null;
+  const params = { id, phase: phaseParam(filter), from: isoOfDay(range.first), to: isoOfDay(range.last) };
+  return (
+    <Tappable
+      role="link"
+      onPress={() => router.push({ pathname: '/project/[id]/sessions', params })}
+      style={styles.link}
+    >
+      {named && (
+        <Copy variant="small" fill>
+          {title}
+        </Copy>
+      )}
+      <Copy variant="small" color={color.brandDark}>
+        {formatCount(sessions, 'session')}
+      </Copy>
+      <Glyph name="chevron-forward" size={15} color={color.brandDark} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { gap: space.xs, paddingTop: space.xs },
+  heading: { minHeight: size.target },
+  phase: { flexGrow: 1 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

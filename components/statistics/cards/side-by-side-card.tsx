@@ -1,0 +1,110 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
+import { textWidth } from '@/domain/charts/labels';
+import { NO_VALUE, formatDuration, formatNumber, formatSpeed } from '@/domain/format';
+import { PHASES, PHASE_NAMES } from '@/domain/phases';
+import { averageSecondsOf, secondsOf, type Totals } from '@/domain/statistics/totals';
+import { useTextScale } from '@/hooks/use-text-scale';
+
+import { shownSpeedOf } from '../figures/headline-figures';
+import { ChartCard, type PeriodCardProps } from './chart-card';
+
+const MEASURES: Record<string, (totals: Totals) => string> = {
+  Words: ({ words }) => formatNumber(words),
+  Time: (totals) => formatDuration(secondsOf(totals)),
+  Sessions: ({ sessions }) => formatNumber(sessions),
+  Average: (totals) => {
+    const seconds = averageSecondsOf(totals);
+    return seconds === null ? NO_VALUE : formatDuration(seconds);
+  },
+  'Per hour': (totals) => formatSpeed(shownSpeedOf(totals)),
+};
+
+const NAME_COLUMN = 56;
+const NARROWEST_COLUMN = 60;
+
+export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps) {
+  const textScale = useTextScale();
+  const rows = Object.entries(MEASURES).map(([name, read]) => ({
+    name,
+    cells: PHASES.map((phase) => ({ phase, text: read(report.totals[phase]) })),
+  }));
+  const cellWidths = rows.flatMap(({ cells }) =>
+    cells.map(({ text }) => textWidth(text, typeScale.caption.fontSize)),
+  );
+  const needed = Math.max(NARROWEST_COLUMN, ...cellWidths) * textScale;
+  // When room runs short, each name moves above its row; after that, the table scrolls.
+  const namesBeside = width >= NAME_COLUMN * textScale + PHASES.length * needed;
+  const nameWidth = namesBeside ? NAME_COLUMN * textScale : 0;
+  const tableWidth = Math.max(width, PHASES.length * needed);
+  const cellWidth = Math.floor((tableWidth - nameWidth) / PHASES.length);
+
+  return (
+    <ChartCard testID="card-side-by-side" title="Phases side by side" subtitle={scope}>
+      <ScrollView horizontal scrollEnabled={tableWidth > width} tabIndex={tableWidth > width ? 0 : undefined}>
+        <View style={{ width: tableWidth }}>
+          {filter !== 'all' && (
+            <View
+              style={[
+                styles.band,
+                { left: nameWidth + PHASES.indexOf(filter) * cellWidth, width: cellWidth },
+                { backgroundColor: phaseLook[filter].tint },
+              ]}
+            />
+          )}
+          <View role="table" aria-label={`Phases side by side, ${scope}`}>
+            <View role="row" style={styles.row}>
+              <View role="cell" style={{ width: nameWidth }} />
+              {PHASES.map((phase) => (
+                <Copy
+                  key={phase}
+                  role="columnheader"
+                  variant="tag"
+                  color={phaseLook[phase].text}
+                  centred
+                  style={{ width: cellWidth }}
+                >
+                  {PHASE_NAMES[phase]}
+                </Copy>
+              ))}
+            </View>
+            {rows.map(({ name, cells }) => (
+              <View key={name} role="row" style={[styles.row, styles.ruled]}>
+                <Copy
+                  role="rowheader"
+                  variant="caption"
+                  color={color.secondaryOnGrey}
+                  style={namesBeside ? { width: nameWidth } : styles.nameAbove}
+                >
+                  {name}
+                </Copy>
+                {cells.map(({ phase, text }) => (
+                  <Copy
+                    key={phase}
+                    role="cell"
+                    aria-label={`${PHASE_NAMES[phase]}: ${text}`}
+                    variant="small"
+                    centred
+                    style={[styles.cell, { width: cellWidth }]}
+                  >
+                    {text}
+                  </Copy>
+                ))}
+              </View>
+            ))}
+          </View>
+        </View>
+      </ScrollView>
+    </ChartCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.chip },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: space.sm },
+  ruled: { borderTopWidth: 1, borderColor: color.well },
+  nameAbove: { width: '100%', paddingLeft: space.xs },
+  cell: { fontSize: typeScale.caption.fontSize },
+});

@@ -1,0 +1,104 @@
+import { StyleSheet, View } from 'react-native';
+
+import { PhaseMark } from '@/components/charts/chart-key';
+import { PhaseRing } from '@/components/charts/phase-ring';
+import { Copy } from '@/components/common/copy';
+import { Tappable } from '@/components/common/tappable';
+import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
+import { fittedFontSize } from '@/domain/charts/labels';
+import { HOLE_SHARE } from '@/domain/charts/ring';
+import { NO_VALUE, formatDuration } from '@/domain/format';
+import { PHASES, PHASE_NAMES, type Phase, type PhaseFilter } from '@/domain/phases';
+import { timeShareOf, wholePercents } from '@/domain/statistics/time-share';
+import { secondsOf } from '@/domain/statistics/totals';
+import { useTextScale } from '@/hooks/use-text-scale';
+
+import { formatShare } from '../figures/project-figures';
+import { ChartCard, type PeriodCardProps } from './chart-card';
+
+const LARGEST_RING = 176;
+const SMALLEST_RING = 104;
+const NARROWEST_LEGEND = 150;
+
+interface Props extends PeriodCardProps {
+  onFilter: (filter: PhaseFilter) => void;
+}
+
+export function TimeShareCard({ report, filter, scope, width, onFilter }: Props) {
+  const secondsIn = (some: PhaseFilter) => secondsOf(report.totals[some]);
+  const share = timeShareOf(secondsIn);
+  const percents = share && wholePercents(share);
+  const shareIn = (phase: Phase) => (percents ? formatShare(percents[phase], secondsIn(phase)) : NO_VALUE);
+  const toggle = (phase: Phase) => onFilter(phase === filter ? 'all' : phase);
+
+  const besideLegend = Math.min(width * 0.44, width - NARROWEST_LEGEND * useTextScale());
+  const stacked = besideLegend < SMALLEST_RING;
+  const diameter = Math.floor(stacked ? LARGEST_RING : Math.min(besideLegend, LARGEST_RING));
+  const total = formatDuration(secondsIn(filter));
+  const fontSize = fittedFontSize(total, diameter * HOLE_SHARE - space.sm, typeScale.title.fontSize);
+  const spoken = share
+    ? PHASES.map((phase) => `${PHASE_NAMES[phase]} ${shareIn(phase)}`).join(', ')
+    : 'No sessions';
+
+  return (
+    <ChartCard
+      testID="card-time-share"
+      title="Minutes per phase"
+      subtitle={`${scope} · tap a phase to filter`}
+    >
+      <View style={[styles.chart, !stacked && styles.beside]}>
+        <PhaseRing
+          diameter={diameter}
+          sizeOf={secondsIn}
+          standsOut={filter}
+          summary={`Share of time, ${scope}: ${spoken}`}
+          onPress={toggle}
+        >
+          <Copy variant="heading" color={color.figure} allowFontScaling={false} style={{ fontSize }}>
+            {total}
+          </Copy>
+          <Copy variant="tag" maxFontSizeMultiplier={1.3}>
+            {filter === 'all' ? 'in all' : PHASE_NAMES[filter]}
+          </Copy>
+        </PhaseRing>
+        <View style={stacked ? styles.legendBelow : styles.legendBeside}>
+          {PHASES.map((phase) => (
+            <Tappable
+              key={phase}
+              aria-label={`${PHASE_NAMES[phase]}, ${formatDuration(secondsIn(phase))}, ${shareIn(phase)}`}
+              accessibilityHint={phase === filter ? 'Shows all phases' : 'Shows only this phase'}
+              onPress={() => toggle(phase)}
+              style={[styles.entry, phase === filter && { backgroundColor: phaseLook[phase].tint }]}
+            >
+              <PhaseMark phase={phase} />
+              <View style={styles.names}>
+                <Copy variant="small">{PHASE_NAMES[phase]}</Copy>
+                <Copy variant="caption" color={color.secondaryOnGrey}>
+                  {formatDuration(secondsIn(phase))}
+                </Copy>
+              </View>
+              <Copy variant="small" tabular>
+                {shareIn(phase)}
+              </Copy>
+            </Tappable>
+          ))}
+        </View>
+      </View>
+    </ChartCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { alignItems: 'center', gap: space.sm },
+  beside: { flexDirection: 'row', justifyContent: 'space-around' },
+  legendBeside: { flex: 1, maxWidth: 300 },
+  legendBelow: { alignSelf: 'stretch' },
+  entry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 6,
+    borderRadius: radius.chip,
+  },
+  names: { flex: 1 },
+});

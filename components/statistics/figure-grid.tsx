@@ -1,0 +1,75 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { phaseLook, radius, space } from '@/constants/tokens';
+import type { PhaseFilter } from '@/domain/phases';
+import { useTextScale } from '@/hooks/use-text-scale';
+
+import { FigureTile } from './figure-tile';
+import type { Figures } from './figures/figure';
+
+interface Props {
+  figures: Figures;
+  filter: PhaseFilter;
+  width: number;
+}
+
+const NARROWEST_TILE = 130;
+
+/** As many columns as fit, less any that would only leave the last row short. */
+function rowsOf<T>(items: T[], mostColumns: number): T[][] {
+  const rowCount = Math.ceil(items.length / mostColumns);
+  const columns = Math.ceil(items.length / rowCount);
+  return Array.from({ length: rowCount }, (_, row) => items.slice(row * columns, (row + 1) * columns));
+}
+
+/** Tiles that each open an explanation under their row. */
+export function FigureGrid({ figures, filter, width }: Props) {
+  const [openKey, setOpenKey] = useState<string | null>(null);
+  const textScale = useTextScale();
+  const mostColumns = Math.max(1, Math.floor((width + space.md) / (NARROWEST_TILE * textScale + space.md)));
+  const toggle = (key: string) => setOpenKey((current) => (current === key ? null : key));
+
+  return rowsOf(Object.entries(figures), mostColumns).map((row, rowIndex) => {
+    const room = (width - (row.length - 1) * space.md) / row.length / textScale;
+    const opened = row.find(([key]) => key === openKey)?.[1];
+    return (
+      <View key={rowIndex}>
+        <View style={styles.row}>
+          {row.map(([key, figure], column) => (
+            <FigureTile
+              key={column}
+              {...figure}
+              figureKey={key}
+              filter={filter}
+              room={room}
+              open={key === openKey}
+              onToggle={toggle}
+            />
+          ))}
+        </View>
+        <View aria-live="polite">
+          {opened && <Explanation text={opened.explanation} filter={opened.phase ?? filter} />}
+        </View>
+      </View>
+    );
+  });
+}
+
+function Explanation({ text, filter }: { text: string; filter: PhaseFilter }) {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+  return (
+    <View style={[styles.explanation, { backgroundColor: phaseLook[filter].tint }]}>
+      <Copy variant="small">{text}</Copy>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md },
+  explanation: { marginTop: space.sm, padding: space.md, borderRadius: radius.field },
+});

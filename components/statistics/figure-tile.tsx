@@ -1,0 +1,71 @@
+import { StyleSheet } from 'react-native';
+
+import { Copy } from '@/components/common/copy';
+import { GlyphBadge } from '@/components/common/glyph';
+import { surface } from '@/components/common/panel';
+import { Row } from '@/components/common/row';
+import { Tappable } from '@/components/common/tappable';
+import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
+import { fittedFontSize } from '@/domain/charts/labels';
+import { NO_VALUE } from '@/domain/format';
+import type { PhaseFilter } from '@/domain/phases';
+
+import type { Figure } from './figures/figure';
+
+interface Props extends Figure {
+  figureKey: string;
+  filter: PhaseFilter;
+  /** In text points: the tile's width divided by the text scale. */
+  room: number;
+  open: boolean;
+  onToggle: (figureKey: string) => void;
+}
+
+export function FigureTile({
+  figureKey,
+  label,
+  icon,
+  value,
+  caption,
+  change,
+  phase,
+  filter,
+  room,
+  open,
+  onToggle,
+}: Props) {
+  const look = phaseLook[phase ?? filter];
+  const fitted = fittedFontSize(value, room - 2 * space.md, typeScale.figure.fontSize);
+  return (
+    <Tappable
+      testID={`stat-${figureKey}`}
+      aria-expanded={open}
+      accessibilityHint="Says how this is worked out"
+      onPress={() => onToggle(figureKey)}
+      style={[surface.panel, styles.tile, open && { borderColor: look.chart }]}
+    >
+      <Row style={styles.heading}>
+        <GlyphBadge name={icon} size={26} color={look.text} tint={look.tint} />
+        <Copy variant="label" fill>
+          {label}
+        </Copy>
+      </Row>
+      <Copy
+        testID="value"
+        variant="figure"
+        color={value === NO_VALUE ? color.secondary : undefined}
+        style={fitted < typeScale.strong.fontSize ? typeScale.strong : { fontSize: fitted }}
+      >
+        {value}
+      </Copy>
+      <Copy variant="caption">{caption}</Copy>
+      {change !== undefined && <Copy variant="caption">{change}</Copy>}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: 0, padding: space.md, borderRadius: radius.tile },
+  // As tall as a label of two lines, so that neighbouring values line up.
+  heading: { minHeight: 2 * typeScale.label.lineHeight, marginBottom: space.xs },
+});

@@ -1,0 +1,88 @@
+import { formatDuration, formatNumber, formatSigned } from '@/domain/format';
+import type { PhaseFilter } from '@/domain/phases';
+import type { PeriodReport } from '@/domain/statistics/period-report';
+import {
+  averageSecondsOf,
+  gainedOf,
+  hasWords,
+  secondsOf,
+  speedOf,
+  type Totals,
+} from '@/domain/statistics/totals';
+
+import { NO_WORDS, TOO_BRIEF, missing, readingOf, type Figures } from './figure';
+
+const NONE_IN_PERIOD = 'No sessions';
+
+/** Work without words has no speed worth showing, rather than a speed of zero. */
+export const shownSpeedOf = (totals: Totals) => (hasWords(totals) ? speedOf(totals) : null);
+
+const signedDuration = (minutes: number) =>
+  (minutes < 0 ? '−' : '+') + formatDuration(Math.abs(minutes) * 60);
+
+function addedAndCut(totals: Totals): string {
+  const parts = [`${formatNumber(gainedOf(totals))}\u00a0added`, `${formatNumber(totals.cut)}\u00a0cut`];
+  return (totals.words < 0 ? parts.reverse() : parts).join(' · ');
+}
+
+export function headlineFigures(report: PeriodReport, filter: PhaseFilter): Figures {
+  const totals = report.totals[filter];
+  const before = report.totalsBefore[filter];
+  const noWords = totals.sessions > 0 ? NO_WORDS : NONE_IN_PERIOD;
+  const averageSeconds = averageSecondsOf(totals);
+  const drafting = filter === 'all' ? shownSpeedOf(report.totals.writing) : null;
+  const prior = `prior\u00a0${report.period.length === '365' ? 'year' : `${report.period.length}\u00a0days`}`;
+
+  const change = (measure: (totals: Totals) => number | null, format = formatSigned) => {
+    const [now, then] = [measure(totals), measure(before)];
+    if (before.sessions === 0 || now === null || then === null) return undefined;
+    return Math.abs(now - then) < 0.5 ? `Same as ${prior}` : `${format(now - then)} on ${prior}`;
+  };
+
+  const words: Figures = {
+    periodWords: {
+      label: 'Words',
+      icon: 'document-text',
+      value: formatNumber(totals.words),
+      caption: hasWords(totals) ? addedAndCut(totals) : noWords,
+      change: hasWords(totals) || hasWords(before) ? change(({ words }) => words) : undefined,
+      explanation: 'Words added less words cut, in the sessions that started in this period.',
+    },
+    periodWordsPerHour: {
+      label: 'Words / hour',
+      icon: 'speedometer',
+      ...(hasWords(totals)
+        ? readingOf(
+            speedOf(totals),
+            (speed) => ({
+              value: formatNumber(speed),
+              caption: drafting === null ? 'On average' : `${formatNumber(drafting)} in Writing alone`,
+            }),
+            TOO_BRIEF,
+          )
+        : missing(noWords)),
+      change: change(shownSpeedOf),
+      explanation: 'This period’s words divided by its hours. Sessions under a minute are left out.',
+    },
+  };
+  const time: Figures = {
+    periodSeconds: {
+      label: 'Time',
+      icon: 'time',
+      value: formatDuration(secondsOf(totals)),
+      caption: totals.sessions > 0 ? 'Without pauses' : NONE_IN_PERIOD,
+      change: change((some) => secondsOf(some) / 60, signedDuration),
+      explanation: 'The length of this period’s sessions added up, leaving out pauses.',
+    },
+    periodSessions: {
+      label: 'Sessions',
+      icon: 'albums',
+      value: formatNumber(totals.sessions),
+      caption:
+        averageSeconds === null ? 'None in this period' : `${formatDuration(averageSeconds)} on average`,
+      change: change(({ sessions }) => sessions),
+      explanation: 'The sessions that started in this period, however short.',
+    },
+  };
+  return totals.sessions > 0 && !hasWords(totals) ? { ...time, ...words } : { ...words, ...time };
+}

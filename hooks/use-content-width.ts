@@ -1,0 +1,18 @@
+import { useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+
+import { size, space } from '@/constants/tokens';
+
+/**
+ * The width of a page's column. It starts from the window's, so that the first frame is already drawn
+ * right; `onLayout` corrects it for a notch or a scroll bar.
+ */
+export function useContentWidth(): [width: number, onLayout: (event: LayoutChangeEvent) => void] {
+  const expected = Math.min(useWindowDimensions().width, size.content) - 2 * space.lg;
+  const [shortfall, setShortfall] = useState(0);
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A screen that is out of sight measures zero.
+    if (layout.width > 0) setShortfall(Math.round(expected - layout.width));
+  };
+  return [expected - shortfall, onLayout];
+}

@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+
+import { useCalendar } from '@/contexts/calendar-context';
+import type { Project } from '@/domain/records';
+import { projectStatisticsOf, type ProjectStatistics } from '@/domain/statistics/project-statistics';
+import { tallyOf, type Tally } from '@/domain/statistics/tally';
+
+import { useProjects, useSessionLog } from './records';
+
+/** With null, of all projects together, archived ones too. */
+export function useTally(project: Project | null): Tally {
+  const projects = useProjects();
+  const sessionsOf = useSessionLog();
+  const sessions = useMemo(
+    () =>
+      project
+        ? sessionsOf(project.id)
+        : projects.flatMap(({ id }) => sessionsOf(id)).sort((a, b) => a.startAt - b.startAt),
+    [project, projects, sessionsOf],
+  );
+  return tallyOf(sessions, useCalendar());
+}
+
+export function useProjectStatistics(project: Project): ProjectStatistics {
+  const calendar = useCalendar();
+  const tally = useTally(project);
+  return useMemo(() => projectStatisticsOf(tally, project, calendar), [tally, project, calendar]);
+}
