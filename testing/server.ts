@@ -103,3 +103,11 @@ export function serverForSuite(engine?: string, options?: StandInOptions) {
   afterAll(() => server.close());
   return server;
 }
+
+export const aSupportRequest = (fields = {}) => ({
+  id: randomUUID(),
+  category: 'problem',
+  body: 'The timer stopped overnight.',
+  includeDiagnostics: false,
+  ...fields,
+});

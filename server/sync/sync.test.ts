@@ -4,6 +4,7 @@ import { flattenUser } from '@/domain/wire/user';
 import { NOON } from '@/testing/device';
 import { aProject, aSession, aTask } from '@/testing/records';
 import { ENGINES, iso, onWire, serverForSuite } from '@/testing/server';
+import { syncSideBySide } from '@/testing/side-by-side';
 
 const edited = (record, by, fields = {}) => ({ ...record, updatedAt: record.updatedAt + by, ...fields });
 const deleted = (record, by) => edited(record, by, { deletedAt: record.updatedAt + by });
@@ -47,19 +48,10 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
     });
 
     test('two devices syncing at the same moment miss nothing', async () => {
-      async function device() {
-        const seen = new Set();
-        let { lastPulledAt } = cursor;
-        const sync = async (sessions) => {
-          const { body } = await account.sync({ sessions }, { lastPulledAt });
-          for (const { id } of body.changes.sessions) seen.add(id);
-          lastPulledAt = body.lastPulledAt;
-        };
-        for (let round = 0; round < 25; round++) await sync(many(4, () => aSession(project)));
-        return () => sync([]).then(() => seen.size);
-      }
-      const finishes = await Promise.all([device(), device()]);
-      expect(await Promise.all(finishes.map((finish) => finish()))).toEqual([200, 200]);
+      // The 201st is the session that was there before.
+      expect(await syncSideBySide([account, await server.signIn(account.email)], project)).toEqual([
+        201, 201,
+      ]);
     });
   });
 

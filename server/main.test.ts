@@ -1,0 +1,168 @@
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { AFTER_EVERYTHING } from '@/domain/wire/sync';
+import { bundleServer } from '@/scripts/bundle-server';
+import { temporaryFolders } from '@/testing/folders';
+import { aProject, aSession } from '@/testing/records';
+import {
+  aSupportRequest,
+  callerOf,
+  createPostgresDatabase,
+  ENGINES,
+  PASSWORD,
+  runOnPostgres,
+} from '@/testing/server';
+import { spawnServer } from '@/testing/server-process';
+import { syncSideBySide } from '@/testing/side-by-side';
+import { startSmtpListener } from '@/testing/smtp-listener';
+
+import { dependencies } from '../package.json';
+
+// Inside the checkout, where the bundle finds its libraries.
+const BUNDLE = join(__dirname, `../.scratch/server-${process.pid}.js`);
+const newFolder = temporaryFolders();
+const cleanUps = [];
+let metafile;
+
+beforeAll(async () => ({ metafile } = await bundleServer(BUNDLE)));
+afterAll(() => rmSync(BUNDLE));
+afterEach(async () => {
+  while (cleanUps.length > 0) await cleanUps.pop()();
+});
+
+async function start(settings = {}) {
+  const server = await spawnServer([BUNDLE], { DATA_DIR: newFolder(), ...settings });
+  cleanUps.push(server.kill);
+  return { ...server, ...callerOf(server.url) };
+}
+
+async function storageOn(engine) {
+  const database = engine === 'PostgreSQL' ? await createPostgresDatabase() : undefined;
+  if (database) cleanUps.push(database.drop);
+  return { DATA_DIR: newFolder(), DATABASE_URL: database?.url ?? '' };
+}
+
+async function eventually(read) {
+  for (let tries = 0; tries < 400; tries++) {
+    const value = await Promise.resolve()
+      .then(read)
+      .catch(() => undefined);
+    if (value) return value;
+    await sleep(25);
+  }
+  throw new Error(`Never came true: ${read}`);
+}
+
+test('the shipped server has no fault switch, and imports exactly the package’s dependencies', () => {
+  expect(Object.keys(metafile.inputs)).not.toContain('server/stand-in.ts');
+  const imported = Object.values(metafile.outputs)[0].imports.map(({ path }) => path);
+  expect(new Set(imported.filter((name) => !name.startsWith('node:')))).toEqual(
+    new Set(Object.keys(dependencies)),
+  );
+});
+
+test.each([
+  [{ PORT: 'eighty' }, 'PORT must be a whole number from 0 to 65535.'],
+  [{ DATABASE_URL: 'mysql://me:secret@localhost' }, 'DATABASE_URL must start with postgres://.'],
+  [{ SMTP_URL: 'smtp://127.0.0.1' }, 'SUPPORT_EMAIL must be set together with SMTP_URL.'],
+])('a bad setting stops it with one line: %j', async (settings, line) => {
+  await expect(start(settings)).rejects.toThrow(new Error(`Exit 1: The server did not start: ${line}\n`));
+});
+
+test('a port that is in use is named', async () => {
+  const { port } = new URL((await start()).url);
+  await expect(start({ PORT: port })).rejects.toThrow(`Port ${port} is in use.`);
+});
+
+test('without SMTP, mail goes to the folder that it names, and nothing personal is logged', async () => {
+  const server = await start();
+  const { email, token } = await server.signUp();
+  await server.call('POST /auth/forgot', { email });
+  const folder = server.output().match(/Mail is written to (.+)/)[1];
+  const [code] = await eventually(() =>
+    readFileSync(join(folder, readdirSync(folder)[0]), 'utf8').match(/(?<=code is )\d{8}/),
+  );
+  expect((await server.call('POST /auth/reset', { email, code, password: PASSWORD })).status).toBe(204);
+  for (const secret of [email, token, code, PASSWORD]) expect(server.output()).not.toContain(secret);
+});
+
+test('with SMTP, codes and tickets are sent, and a message cannot add headers or recipients', async () => {
+  const smtp = await startSmtpListener();
+  cleanUps.push(smtp.close);
+  const server = await start({ SMTP_URL: smtp.url, SUPPORT_EMAIL: 'help@example.com' });
+  const { email, token } = await server.signUp();
+
+  const [reset] = await Promise.all([smtp.nextMail(), server.call('POST /auth/forgot', { email })]);
+  expect(reset).toMatchObject({ recipients: [`<${email}>`], body: expect.stringMatching(/code is \d{8}/) });
+
+  const request = aSupportRequest({
+    body: 'Bcc: other@example.com\r\n.\r\nRCPT TO:<other@example.com>\r\nThe end',
+  });
+  const [ticket] = await Promise.all([smtp.nextMail(), server.call('POST /support', request, token)]);
+  expect(ticket).toMatchObject({
+    recipients: ['<help@example.com>'],
+    body: expect.stringContaining('The end'),
+  });
+  expect(ticket.headers).toEqual(
+    expect.arrayContaining([
+      `Reply-To: ${email}`,
+      'Subject: Ticket WS-1001: problem',
+      'From: Writing Statistics Tracker <help@example.com>',
+    ]),
+  );
+  expect(ticket.headers.join()).not.toContain('other@');
+});
+
+describe.each(ENGINES)('on %s', (engine) => {
+  test('after kill -9 in the middle of syncing, every acknowledged row is there, and no half page', async () => {
+    const storage = await storageOn(engine);
+    const project = aProject();
+    const acknowledged = [];
+    let server = await start(storage);
+    let account = await server.signUp();
+    await account.sync({ projects: [project] });
+
+    async function pushUntilKilled() {
+      for (let pushes = 0; pushes < 500; pushes++) {
+        const sessions = Array.from({ length: 20 }, () => aSession(project));
+        const answer = await account.sync({ sessions }, AFTER_EVERYTHING).catch(() => undefined);
+        if (answer?.status !== 200) return;
+        acknowledged.push(...sessions.map(({ id }) => id));
+      }
+    }
+
+    for (const atLeast of [100, 400, 900]) {
+      const pushers = [pushUntilKilled(), pushUntilKilled(), pushUntilKilled()];
+      await eventually(() => acknowledged.length >= atLeast);
+      await server.kill('SIGKILL');
+      await Promise.all(pushers);
+      server = await start(storage);
+      account = await server.signIn(account.email);
+      const stored = new Set((await account.everything()).sessions.map(({ id }) => id));
+      expect([acknowledged.filter((id) => !stored.has(id)), stored.size % 20]).toEqual([[], 0]);
+    }
+  });
+});
+
+(ENGINES.includes('PostgreSQL') ? describe : describe.skip)('sharing one PostgreSQL', () => {
+  test('two instances start together and serve one account without missing a row', async () => {
+    const storage = await storageOn('PostgreSQL');
+    const servers = await Promise.all([start(storage), start(storage)]);
+    const first = await servers[0].signUp();
+    const project = aProject();
+    await first.sync({ projects: [project] });
+    expect(await syncSideBySide([first, await servers[1].signIn(first.email)], project)).toEqual([200, 200]);
+  });
+
+  test('the server outlives the loss of its connections', async () => {
+    const storage = await storageOn('PostgreSQL');
+    const account = await (await start(storage)).signUp();
+    await runOnPostgres(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
+      storage.DATABASE_URL,
+    );
+    expect(await eventually(async () => (await account.sync()).status === 200)).toBe(true);
+  });
+});
