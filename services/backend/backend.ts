@@ -5,7 +5,7 @@ import type { SupportRequest } from '@/domain/support';
 import { syncAnswerSchema, type SyncRequest } from '@/domain/wire/sync';
 import { flattenUser, signInAnswerSchema } from '@/domain/wire/user';
 
-import { CALL_LIMIT_MS, createClient } from './client';
+import { createClient } from './client';
 
 // Strict, so that some network's "200 OK" page is never taken for a deleted account or a changed password.
 const emptyAnswer = z.literal('').transform((): void => undefined);
@@ -14,8 +14,8 @@ const ticketAnswer = z.object({ ticketId: z.string() });
 export type Backend = ReturnType<typeof connectBackend>;
 
 /** Every call of the backend. Each rejects with a `BackendError`. */
-export function connectBackend(address: string, limitMs = CALL_LIMIT_MS) {
-  const call = createClient(address, limitMs);
+export function connectBackend(address: string) {
+  const call = createClient(address);
   return {
     signUp: (body: Credentials) => call('POST /auth/signup', { body, answer: signInAnswerSchema }),
     signIn: (body: Credentials) => call('POST /auth/login', { body, answer: signInAnswerSchema }),

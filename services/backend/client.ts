@@ -6,7 +6,7 @@ import { toWireJson } from '@/domain/wire/times';
 
 import { BackendError } from './failure';
 
-export const CALL_LIMIT_MS = 15_000;
+const CALL_LIMIT_MS = 15_000;
 
 const REFUSING_STATUSES = [400, 403, 409, 413, 422];
 const errorAnswerSchema = z.object({ message: z.string(), refused: z.array(refusalSchema).default([]) });
@@ -30,10 +30,10 @@ function explain(error: unknown): unknown {
   return new BackendError({ kind: 'refused', status, rows: answer.refused }, answer.message);
 }
 
-export function createClient(baseURL: string, timeout: number) {
+export function createClient(baseURL: string) {
   const http = create({
     baseURL,
-    timeout,
+    timeout: CALL_LIMIT_MS,
     // Only read under Node, where the tests' server must not be sought through a proxy.
     proxy: false,
     transitional: { clarifyTimeoutError: true },

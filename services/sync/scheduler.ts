@@ -17,10 +17,16 @@ export function retryDelay(failures: number): number {
   return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * (1 - Math.random() / 2);
 }
 
+type Timers = Pick<typeof globalThis, 'setTimeout' | 'clearTimeout'>;
 export type SyncScheduler = ReturnType<typeof createSyncScheduler>;
 
 /** Syncs one account in the background. `onSignedOut` is called after a 401 has ended the stored sign-in. */
-export function createSyncScheduler(store: Store, backend: Backend, onSignedOut: () => void) {
+export function createSyncScheduler(
+  store: Store,
+  backend: Backend,
+  onSignedOut: () => void,
+  timers: Timers = globalThis,
+) {
   const { getStatus, subscribe, report } = trackStatus();
   const reportProblem = (error: Error) => report({ problem: error.message });
   const recount = () => countQueue(store).then(report, reportProblem);
@@ -39,7 +45,7 @@ export function createSyncScheduler(store: Store, backend: Backend, onSignedOut:
   }
 
   async function run(): Promise<void> {
-    clearTimeout(timer);
+    timers.clearTimeout(timer);
     pokedWhileRunning = running;
     if (running) return;
     running = true;
@@ -59,8 +65,8 @@ export function createSyncScheduler(store: Store, backend: Backend, onSignedOut:
   }
 
   function runAfter(delay: number): void {
-    clearTimeout(timer);
-    if (started) timer = setTimeout(run, delay);
+    timers.clearTimeout(timer);
+    if (started) timer = timers.setTimeout(run, delay);
   }
 
   function syncNow(): void {
@@ -83,7 +89,7 @@ export function createSyncScheduler(store: Store, backend: Backend, onSignedOut:
     /** For going to the background and for leaving the account. An edit made a moment ago is sent first. */
     stop(): void {
       started = false;
-      clearTimeout(timer);
+      timers.clearTimeout(timer);
       if (unsentEdit) void run();
     },
 

@@ -1,0 +1,49 @@
+import { serverForSuite } from '@/testing/server';
+import { openDevice } from '@/testing/synced-device';
+
+import { readSetting } from '../database/settings';
+import { queueSupportMessage, SUPPORT_MESSAGES } from './messages';
+
+const server = serverForSuite();
+const FORM = { category: 'problem', body: 'The timer stopped overnight.', includeDiagnostics: false };
+let phone;
+
+beforeEach(async () => (phone = await (await openDevice(server)).signUp()));
+const queue = (fields = {}) =>
+  queueSupportMessage(phone.store, { ...FORM, ...fields }, { device: 'Pixel 8', appVersion: '1.0.0' });
+const messages = () => readSetting(phone.store, SUPPORT_MESSAGES);
+const mailed = () => server.mail.filter(({ replyTo }) => replyTo === phone.email);
+
+test.each([{ loseAnswer: true }, { fail: 503 }, { fail: 429 }])(
+  'a message stays queued through %j, then gets one ticket',
+  async (fault) => {
+    await queue();
+    server.setFault(fault);
+    await expect(phone.sync()).rejects.toThrow();
+    expect(await messages()).toMatchObject([{ status: 'queued', ticketId: null }]);
+    server.setFault();
+    await phone.sync();
+    expect(await messages()).toMatchObject([{ status: 'sent', ticketId: expect.stringMatching(/^WS-\d+$/) }]);
+    expect(mailed()).toHaveLength(1);
+  },
+);
+
+test('a refused message keeps its text and shows the reason', async () => {
+  await queue();
+  server.setFault({ refuse: 'Not today.' });
+  await phone.sync();
+  expect(await messages()).toMatchObject([{ status: 'failed', reason: 'Not today.', body: FORM.body }]);
+});
+
+test('diagnostics leave the device only when asked for', async () => {
+  const sent = jest.spyOn(phone.backend, 'contactSupport');
+  await queue();
+  await queue({ includeDiagnostics: true });
+  await phone.sync();
+  expect(sent.mock.calls.map(([, { diagnostics }]) => diagnostics?.device)).toEqual([undefined, 'Pixel 8']);
+});
+
+test('a message that is too short is not queued', async () => {
+  await expect(queue({ body: 'Help' })).rejects.toThrow('The message needs at least 10 characters.');
+  expect(await messages()).toEqual([]);
+});
