@@ -2,47 +2,59 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
-import type { Scope, Store } from '@/services/database/store';
+import type { Backend } from '@/services/backend/backend';
+import type { Scope, Store, Topic } from '@/services/database/store';
+import { syncWhileInUse } from '@/services/sync/device-events';
+import { createSyncScheduler, type SyncScheduler } from '@/services/sync/scheduler';
 
+import { useSignIn } from './sign-in-context';
 import { logQuery, projectsQuery, settingsQuery, tasksQuery } from './store-queries';
 
-const StoreContext = createContext<Store | null>(null);
+const StoreContext = createContext<{ store: Store; scheduler: SyncScheduler } | null>(null);
 
-export function useStore(): Store {
-  const store = use(StoreContext);
-  if (!store) throw new Error('useStore needs a StoreProvider above it.');
-  return store;
+function useOpenAccount() {
+  const account = use(StoreContext);
+  if (!account) throw new Error('This hook needs a StoreProvider above it.');
+  return account;
 }
 
-function createCachedStore(scope: Scope) {
+export const useStore = () => useOpenAccount().store;
+export const useSyncScheduler = () => useOpenAccount().scheduler;
+
+function openAccount(scope: Scope, backend: Backend, onSignedOut: () => void) {
   // The database is local: it needs no network, and nothing changes without being announced.
   const cache = new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true },
     },
   });
+  const refresh = async (...topics: Topic[]) => {
+    const keys = topics.map((topic) => (topic === 'timer' ? 'settings' : topic));
+    await Promise.all(keys.map((key) => cache.invalidateQueries({ queryKey: [key], refetchType: 'all' })));
+  };
+  const syncStore: Store = { ...scope, now: () => Date.now(), newId: randomUUID, announce: refresh };
+  const scheduler = createSyncScheduler(syncStore, backend, onSignedOut);
   const store: Store = {
-    ...scope,
-    now: () => Date.now(),
-    newId: randomUUID,
-    announce: async (...topics) => {
-      await Promise.all(
-        topics.map((topic) => cache.invalidateQueries({ queryKey: [topic], refetchType: 'all' })),
-      );
+    ...syncStore,
+    async announce(...topics) {
+      await refresh(...topics);
+      if (topics.some((topic) => topic !== 'timer')) scheduler.poke('edit');
     },
   };
-  return { cache, store };
+  return { cache, store, scheduler };
 }
 
 interface Props {
-  scope: Scope;
+  userId: string;
   fallback: ReactNode;
   children: ReactNode;
 }
 
-/** Reads what every screen needs once, before the first, so that none of them waits. Key it by account. */
-export function StoreProvider({ scope, fallback, children }: Props) {
-  const [{ cache, store }] = useState(() => createCachedStore(scope));
+/** Opens one account: reads what every screen needs, so that none of them waits, then keeps it in sync. */
+export function StoreProvider({ userId, fallback, children }: Props) {
+  const { db, backend, onEndedByServer } = useSignIn();
+  const [account] = useState(() => openAccount({ db, userId }, backend, onEndedByServer));
+  const { cache, store, scheduler } = account;
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
@@ -54,9 +66,11 @@ export function StoreProvider({ scope, fallback, children }: Props) {
     ]).then(() => setReady(true));
   }, [cache, store]);
 
+  useEffect(() => (ready ? syncWhileInUse(scheduler) : undefined), [ready, scheduler]);
+
   return (
     <QueryClientProvider client={cache}>
-      <StoreContext value={store}>{ready ? children : fallback}</StoreContext>
+      <StoreContext value={account}>{ready ? children : fallback}</StoreContext>
     </QueryClientProvider>
   );
 }

@@ -1,3 +1,14 @@
-export function useAccessGate() {
-  return (action: () => void) => () => action();
+import { router } from 'expo-router';
+
+import { useStore } from '@/contexts/store-context';
+import { isEntitled } from '@/domain/entitlement';
+import { PROFILE } from '@/services/account/profile';
+
+import { useSetting } from './records';
+
+/** The one gate on buttons that create or change: without a subscription they lead to the Paywall. */
+export function useAccessGate(): (action: () => void) => () => void {
+  const store = useStore();
+  const { entitlement } = useSetting(PROFILE);
+  return (action) => () => (isEntitled(entitlement, store.now()) ? action() : router.push('/paywall'));
 }

@@ -2,17 +2,22 @@ import { useEffect, useState } from 'react';
 
 import { SECOND_MS } from '@/domain/calendar';
 
-/** The time, renewed as each second turns. */
-export function useNow(): number {
+/** The time, renewed as each second, or each longer `period`, turns. */
+export function useNow(period = SECOND_MS): number {
   const [now, setNow] = useState(() => Date.now());
   useEffect(() => {
     let next: ReturnType<typeof setTimeout>;
-    const tick = () => {
-      setNow(Date.now());
-      next = setTimeout(tick, SECOND_MS - (Date.now() % SECOND_MS));
+    const wait = () => {
+      next = setTimeout(
+        () => {
+          setNow(Date.now());
+          wait();
+        },
+        period - (Date.now() % period),
+      );
     };
-    tick();
+    wait();
     return () => clearTimeout(next);
-  }, []);
+  }, [period]);
   return now;
 }

@@ -1,22 +1,34 @@
+import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
+import { SubscriptionNeeded } from '@/services/account/access';
+
 import { messageOf } from './failures';
+
+export interface Submission {
+  submit: () => void;
+  busy: boolean;
+  failure?: string;
+}
 
 /** Submits a form once at a time. A failure is shown beside the button, and the input stays. */
 export function useSubmission<Typed extends FieldValues, Read>(
   form: UseFormReturn<Typed, unknown, Read>,
   save: (value: Read) => Promise<void>,
-) {
+): Submission {
   const { isSubmitting, errors } = useFormState({ control: form.control });
   const underWay = useRef(false);
+
+  const fail = (error: unknown) => {
+    if (error instanceof SubscriptionNeeded) router.push({ pathname: '/paywall', params: { over: 'form' } });
+    else form.setError('root', { message: messageOf(error) });
+  };
 
   const submit = async () => {
     if (underWay.current) return;
     underWay.current = true;
-    await form.handleSubmit((value) =>
-      save(value).catch((error: unknown) => form.setError('root', { message: messageOf(error) })),
-    )();
+    await form.handleSubmit((value) => save(value).catch(fail))();
     underWay.current = false;
   };
 

@@ -19,7 +19,7 @@ async function amend<T>(store: Store, setting: Setting<T>, change: (value: T) =>
 
 async function persist<T>(store: Store, work: (store: Store) => Promise<T>): Promise<T> {
   const result = await inTransaction(store, work);
-  await store.announce('settings');
+  await store.announce('timer');
   return result;
 }
 

@@ -4,6 +4,7 @@ import { ChoiceField } from './choice-field';
 import type { ChoiceFieldProps } from './choice-props';
 import { DateField, type DateFieldProps } from './date-field';
 import { TextField, type TextFieldProps } from './text-field';
+import { Toggle } from './toggle';
 
 /** A field that takes its value and error from the surrounding `FormProvider`. */
 type Bound<Props> = Omit<Props, 'value' | 'onChange' | 'error'> & { name: string };
@@ -13,22 +14,13 @@ export function useBoundField(name: string) {
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }
 
-export function FormText({ name, onChangeText, ...props }: Bound<TextFieldProps>) {
+export function FormText({ name, ...props }: Bound<TextFieldProps>) {
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ name });
   return (
-    <TextField
-      {...props}
-      ref={ref}
-      value={value}
-      onChangeText={(text) => {
-        onChangeText?.(text);
-        onChange(text);
-      }}
-      error={fieldState.error?.message}
-    />
+    <TextField {...props} ref={ref} value={value} onChangeText={onChange} error={fieldState.error?.message} />
   );
 }
 
@@ -42,4 +34,8 @@ export function FormChoice<T extends string>({ name, ...props }: Bound<ChoiceFie
 
 export function FormDate({ name, ...props }: Bound<DateFieldProps>) {
   return <DateField {...props} {...useBoundField(name)} />;
+}
+
+export function FormToggle({ name, ...props }: { name: string; label: string; hint?: string }) {
+  return <Toggle {...props} {...useBoundField(name)} />;
 }

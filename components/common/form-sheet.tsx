@@ -6,22 +6,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space } from '@/constants/tokens';
 import { goBack } from '@/hooks/navigation';
 
-import { Button } from './button';
-import { Callout } from './callout';
 import { column, Page } from './page';
+import { SubmitButton, type SubmitProps } from './submit-button';
 
-interface Props {
+interface Props extends SubmitProps {
   title: string;
   subtitle?: string;
-  action: string;
-  submission: { submit: () => void; busy: boolean; failure?: string };
   /** Stays in view above the main button. */
   summary?: ReactNode;
   children: ReactNode;
 }
 
 /** A form whose main button stays at the foot, clear of the keyboard. */
-export function FormSheet({ title, subtitle, action, submission, summary, children }: Props) {
+export function FormSheet({ title, subtitle, summary, children, ...submit }: Props) {
   const insets = useSafeAreaInsets();
   const [footHeight, setFootHeight] = useState(0);
   // An iOS sheet already starts below the status bar.
@@ -43,8 +40,7 @@ export function FormSheet({ title, subtitle, action, submission, summary, childr
         >
           <View style={[column.centred, styles.footColumn]}>
             {summary}
-            {submission.failure !== undefined && <Callout tone="error" message={submission.failure} />}
-            <Button label={action} busy={submission.busy} onPress={submission.submit} />
+            <SubmitButton {...submit} />
           </View>
         </View>
       </KeyboardStickyView>

@@ -1,4 +1,5 @@
 import { Skeleton } from 'moti/skeleton';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,8 +10,17 @@ import { column } from './page';
 const SHIMMER = [color.border, color.well, color.border];
 const HEIGHTS = [56, 120, 120];
 
+/** Most reads end sooner than this, and a skeleton that only flashes looks like a fault. */
+const GRACE_MS = 200;
+
 export function LoadingCards() {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const grace = setTimeout(() => setSlow(true), GRACE_MS);
+    return () => clearTimeout(grace);
+  }, []);
   const paddingTop = useSafeAreaInsets().top + space.lg;
+  if (!slow) return null;
   return (
     <View role="progressbar" aria-label="Loading" style={[column.centred, styles.cards, { paddingTop }]}>
       {HEIGHTS.map((height, index) => (

@@ -5,12 +5,12 @@ import { FormProvider, useForm, useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/common/button';
 import { confirm } from '@/components/common/confirm';
-import { DeadEnd } from '@/components/common/dead-end';
 import { FieldPair } from '@/components/common/field';
 import { FormChoice, FormCount, FormDate, FormText } from '@/components/common/form-fields';
 import { FormSheet } from '@/components/common/form-sheet';
 import { Panel } from '@/components/common/panel';
 import { useLeaveGuard } from '@/components/common/use-leave-guard';
+import { WithRecord } from '@/components/common/with-record';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
 import { isoOfDay } from '@/domain/calendar';
@@ -18,16 +18,19 @@ import { capitalise, formatCount } from '@/domain/format';
 import { projectForm, projectFormValues } from '@/domain/forms/project-form';
 import { PROJECT_STATUSES, type Project } from '@/domain/records';
 import { reportFailure } from '@/hooks/failures';
-import { useProject, useSessionLog } from '@/hooks/records';
+import { useSessionLog } from '@/hooks/records';
 import { useSubmission } from '@/hooks/use-submission';
 import { deleteRecord, writeRecord } from '@/services/database/write';
 
 const STATUS_CHOICES = PROJECT_STATUSES.map((value) => ({ value, label: capitalise(value) }));
 
 export function ProjectSheet({ id }: { id?: string }) {
-  // Read once, so that a change from another device cannot take the form away while it is typed in.
-  const [saved] = useState(useProject(id));
-  return id !== undefined && !saved ? <DeadEnd what="project" /> : <ProjectFields saved={saved} />;
+  if (id === undefined) return <ProjectFields />;
+  return (
+    <WithRecord kind="projects" id={id}>
+      {(saved) => <ProjectFields saved={saved} />}
+    </WithRecord>
+  );
 }
 
 function ProjectFields({ saved }: { saved?: Project }) {

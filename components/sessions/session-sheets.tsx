@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
 import { DeadEnd } from '@/components/common/dead-end';
-import { LoadingCards } from '@/components/common/loading-cards';
+import { WithRecord } from '@/components/common/with-record';
 import { useStore } from '@/contexts/store-context';
 import { deviceTimeZone } from '@/domain/calendar';
 import type { SessionInput } from '@/domain/forms/session-form';
 import { lastHalfHour } from '@/domain/forms/session-times';
 import { PHASES } from '@/domain/phases';
 import { blankSession } from '@/domain/timer';
-import { useRecord, useSetting } from '@/hooks/records';
+import { useSetting } from '@/hooks/records';
 import { useLastSubject } from '@/hooks/use-timer';
 import { DRAFTS } from '@/services/timer';
 
@@ -19,28 +19,20 @@ export type SessionSheetParams = { draft?: string; id?: string; projectId?: stri
 /** Finds what the session form starts from: a timer's draft, a saved session, or the last half hour. */
 export function SessionSheet({ draft, id, projectId, phase }: SessionSheetParams) {
   if (draft !== undefined) return <DraftSheet id={draft} />;
-  if (id !== undefined) return <SavedSheet id={id} />;
-  return <ManualSheet projectId={projectId} phase={phase} />;
-}
-
-/** Keeps the last value that was there, so that a save or a deletion elsewhere cannot pull the form away. */
-function useLastKnown<T>(value: T | null | undefined): T | undefined {
-  const [known, setKnown] = useState(value ?? undefined);
-  if (value && value !== known) setKnown(value);
-  return value ?? known;
+  if (id === undefined) return <ManualSheet projectId={projectId} phase={phase} />;
+  return (
+    <WithRecord kind="sessions" id={id}>
+      {(session) => <SessionForm origin="saved" session={session} />}
+    </WithRecord>
+  );
 }
 
 function DraftSheet({ id }: { id: string }) {
-  const draft = useLastKnown(useSetting(DRAFTS).find(({ session }) => session.id === id));
+  const stored = useSetting(DRAFTS).find(({ session }) => session.id === id);
+  // Saving removes the draft while the form is still on its way out.
+  const [first] = useState(stored);
+  const draft = stored ?? first;
   return draft ? <SessionForm origin="timed" {...draft} /> : <DeadEnd what="session" />;
-}
-
-function SavedSheet({ id }: { id: string }) {
-  const stored = useRecord('sessions', id);
-  const [session, setSession] = useState(stored);
-  if (session === undefined && stored !== undefined) setSession(stored);
-  if (session === undefined) return <LoadingCards />;
-  return session ? <SessionForm origin="saved" session={session} /> : <DeadEnd what="session" />;
 }
 
 function ManualSheet({ projectId, phase }: SessionSheetParams) {

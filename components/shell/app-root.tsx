@@ -4,7 +4,6 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { Slot } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -16,10 +15,10 @@ import { BlankSlate } from '@/components/common/blank-slate';
 import { ConfirmHost } from '@/components/common/confirm';
 import { LoadingCards } from '@/components/common/loading-cards';
 import { color, font } from '@/constants/tokens';
-import { CalendarProvider } from '@/contexts/calendar-context';
-import { StoreProvider } from '@/contexts/store-context';
+import { SignInProvider } from '@/contexts/sign-in-context';
 import { useDatabase } from '@/hooks/use-database';
 
+import { RootStack } from './root-stack';
 import { Toasts } from './toasts';
 
 void preventAutoHideAsync();
@@ -53,11 +52,9 @@ export function AppRoot() {
             message="Carry on there, or close that tab and the app will open here."
           />
         ) : (
-          <StoreProvider scope={{ db: database, userId: 'local' }} fallback={<LoadingCards />}>
-            <CalendarProvider weekStart="mon">
-              <Slot />
-            </CalendarProvider>
-          </StoreProvider>
+          <SignInProvider db={database}>
+            <RootStack />
+          </SignInProvider>
         )}
         <Toasts />
         <ConfirmHost />

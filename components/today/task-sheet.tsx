@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/common/button';
-import { DeadEnd } from '@/components/common/dead-end';
 import { FieldPair } from '@/components/common/field';
 import { FormCount, FormDate, FormText } from '@/components/common/form-fields';
 import { FormSheet } from '@/components/common/form-sheet';
 import { Panel } from '@/components/common/panel';
 import { useLeaveGuard } from '@/components/common/use-leave-guard';
+import { WithRecord } from '@/components/common/with-record';
 import { CreateProjectButton } from '@/components/projects/no-projects-yet';
 import { SubjectFields } from '@/components/projects/subject-choices';
 import { useCalendar } from '@/contexts/calendar-context';
@@ -16,15 +16,18 @@ import { useStore } from '@/contexts/store-context';
 import { isoOfDay } from '@/domain/calendar';
 import { taskForm, taskFormValues } from '@/domain/forms/task-form';
 import type { Task } from '@/domain/records';
-import { useTasks } from '@/hooks/records';
 import { useSubmission } from '@/hooks/use-submission';
 import { useTaskActions } from '@/hooks/use-task-actions';
 import { useLastSubject } from '@/hooks/use-timer';
 import { writeRecord } from '@/services/database/write';
 
 export function TaskSheet({ id }: { id?: string }) {
-  const [saved] = useState(useTasks().find((task) => task.id === id));
-  return id !== undefined && !saved ? <DeadEnd what="task" /> : <TaskFields saved={saved} />;
+  if (id === undefined) return <TaskFields />;
+  return (
+    <WithRecord kind="tasks" id={id}>
+      {(saved) => <TaskFields saved={saved} />}
+    </WithRecord>
+  );
 }
 
 function TaskFields({ saved }: { saved?: Task }) {

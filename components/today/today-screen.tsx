@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { AccountNotices } from '@/components/account/account-notices';
 import { BlankSlate } from '@/components/common/blank-slate';
 import { Button, GlyphButton } from '@/components/common/button';
 import { FigureStrip } from '@/components/common/figure-strip';
@@ -34,6 +35,7 @@ export function TodayScreen() {
       actions={<GlyphButton label="New task" icon="add" tone="primary" onPress={addTask} />}
     >
       <PageBody>
+        <AccountNotices />
         <WaitingDrafts />
         <FigureStrip
           figures={[

@@ -6,7 +6,8 @@ export interface Scope {
   userId: string;
 }
 
-export type Topic = 'records' | 'settings';
+/** `timer` is for the settings that never leave the device, so that changing them starts no sync. */
+export type Topic = 'records' | 'settings' | 'timer';
 
 /** One account's part of the device database, with what writing to it needs. */
 export interface Store extends Scope {

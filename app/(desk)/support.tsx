@@ -1,0 +1,1 @@
+export { SupportSheet as default } from '@/components/support/support-sheet';

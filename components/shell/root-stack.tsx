@@ -1,0 +1,23 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+
+import { color } from '@/constants/tokens';
+import { useSignIn } from '@/contexts/sign-in-context';
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: color.page } };
+
+export function RootStack() {
+  const signedIn = useSignIn().signIn !== null;
+  return (
+    <ThemeProvider value={THEME}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={signedIn}>
+          <Stack.Screen name="(desk)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="welcome" />
+          <Stack.Screen name="forgot-password" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

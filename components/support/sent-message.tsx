@@ -1,0 +1,25 @@
+import { Callout } from '@/components/common/callout';
+import { Copy } from '@/components/common/copy';
+import { Panel } from '@/components/common/panel';
+import { dayOf } from '@/domain/calendar';
+import { formatFullDate } from '@/domain/format';
+import type { SupportMessage } from '@/domain/support';
+import { useSyncStatus } from '@/hooks/use-sync-status';
+
+export function SentMessage({ message }: { message: SupportMessage }) {
+  const { status, category, createdAt, body, ticketId, reason } = message;
+  const stuck = useSyncStatus().problem !== null;
+  return (
+    <Panel aria-live="polite">
+      {status === 'sent' && <Callout tone="success" message={`Sent. Your ticket number is ${ticketId}.`} />}
+      {status === 'queued' && <Callout message={stuck ? 'Queued: will send when online.' : 'Sending…'} />}
+      {status === 'failed' && <Callout tone="error" message={`Not sent. ${reason}`} />}
+      <Copy variant="label">
+        {category} · {formatFullDate(dayOf(createdAt))}
+      </Copy>
+      <Copy selectable numberOfLines={status === 'failed' ? undefined : 2}>
+        {body}
+      </Copy>
+    </Panel>
+  );
+}
