@@ -3,7 +3,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { color } from '@/constants/tokens';
 import { columnAt, layOutColumns, pathsByColour, type ColumnData } from '@/domain/charts/columns';
 
-import { Axes, levelPath, useLabelSize } from './axes';
+import { Axes, ChartText, levelPath, useLabelSize } from './axes';
 import { STROKES } from './chart-key';
 import { Scrubber, type Stepping } from './scrubber';
 
@@ -11,11 +11,13 @@ interface Props extends Stepping {
   data: ColumnData;
   width: number;
   height: number;
+  /** Written across the chart when it has no bars. */
+  whenEmpty?: string;
 }
 
 const NARROWEST_HIGHLIGHT = 5;
 
-export function ColumnChart({ data, width, height, ...stepping }: Props) {
+export function ColumnChart({ data, width, height, whenEmpty, ...stepping }: Props) {
   const canvas = { width, height, fontSize: useLabelSize() };
   const layout = layOutColumns(data, canvas);
   const { plot, slotWidth } = layout;
@@ -33,11 +35,20 @@ export function ColumnChart({ data, width, height, ...stepping }: Props) {
           height={plot.height + 8}
           rx={Math.min(6, highlight / 3)}
           fill={color.border}
-          opacity={0.7}
+          opacity={bars.length > 0 ? 0.7 : 0}
         />
         <Axes layout={layout} canvas={canvas} />
         {bars}
         {data.guide ? <Path d={levelPath(layout, layout.yOf(data.guide))} {...STROKES.goal} /> : null}
+        {bars.length === 0 && (
+          <ChartText
+            x={plot.x + plot.width / 2}
+            y={plot.y + plot.height * 0.4}
+            fontSize={canvas.fontSize + 2}
+          >
+            {whenEmpty}
+          </ChartText>
+        )}
       </Svg>
     </Scrubber>
   );

@@ -45,7 +45,7 @@ export function HeatMap({ days, calendar, fill, width, selected, onSelect, ...sp
 
   return (
     <View style={styles.map}>
-      <Svg width={width - viewWidth} height={grid.height} aria-hidden>
+      <Svg width={width - viewWidth} height={grid.height} aria-hidden style={styles.weekdays}>
         {weekdays.map((name, row) => (
           <ChartText
             key={row}
@@ -110,5 +110,6 @@ export function HeatKey({ fill }: { fill: string }) {
 
 const styles = StyleSheet.create({
   map: { flexDirection: 'row' },
+  weekdays: { flexShrink: 0 },
   swatch: { width: space.md, height: space.md, borderRadius: space.xs },
 });

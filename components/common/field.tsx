@@ -7,17 +7,21 @@ import { Copy } from './copy';
 
 export interface FieldProps {
   label: string;
+  /** For a control whose value says what it is. The label is still spoken. */
+  labelHidden?: boolean;
   hint?: string;
   error?: string;
 }
 
 /** A control with its label above, and its error or hint below. */
-export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+export function Field({ label, labelHidden, hint, error, children }: FieldProps & { children: ReactNode }) {
   return (
     <View style={styles.field}>
-      <Copy variant="label" aria-hidden>
-        {label}
-      </Copy>
+      {!labelHidden && (
+        <Copy variant="label" aria-hidden>
+          {label}
+        </Copy>
+      )}
       {children}
       {error !== undefined ? (
         <Copy variant="caption" color={color.danger} role="alert" aria-live="polite">

@@ -59,13 +59,18 @@ export function FigureTile({
         {value}
       </Copy>
       <Copy variant="caption">{caption}</Copy>
-      {change !== undefined && <Copy variant="caption">{change}</Copy>}
+      {change !== undefined && (
+        <Copy variant="tag" color={look.text} style={styles.change}>
+          {change}
+        </Copy>
+      )}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: 0, padding: space.md, borderRadius: radius.tile },
+  change: { marginTop: 'auto', paddingTop: space.xs },
   // As tall as a label of two lines, so that neighbouring values line up.
   heading: { minHeight: 2 * typeScale.label.lineHeight, marginBottom: space.xs },
 });

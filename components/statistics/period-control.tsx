@@ -42,7 +42,7 @@ export function PeriodControl({
           disabled={!report.hasEarlierWork}
           onPress={() => onChange({ length, stepsBack: stepsBack + 1 })}
         />
-        <Copy testID="period-range" variant="strong" aria-live="polite" centred fill>
+        <Copy testID="period-range" variant="small" aria-live="polite" centred fill>
           {formatRange(report.range, today)}
         </Copy>
         <GlyphButton

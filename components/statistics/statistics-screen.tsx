@@ -38,6 +38,7 @@ export function StatisticsScreen() {
     <View style={styles.picker}>
       <ChoiceField
         label="Project"
+        labelHidden
         choices={[ALL_PROJECTS, ...projects.map(({ id, title }) => ({ value: id, label: title }))]}
         value={project?.id ?? ALL_PROJECTS.value}
         onChange={choose}
@@ -54,5 +55,5 @@ export function StatisticsScreen() {
 }
 
 const styles = StyleSheet.create({
-  picker: { paddingBottom: space.md },
+  picker: { marginTop: -space.sm, paddingBottom: space.md },
 });

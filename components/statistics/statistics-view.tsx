@@ -8,7 +8,7 @@ import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { PHASE_NAMES } from '@/domain/phases';
 import type { Project } from '@/domain/records';
-import { formatRange } from '@/domain/statistics/format';
+
 import { periodReportOf } from '@/domain/statistics/period-report';
 import { ALL_TIME, openingPeriod } from '@/domain/statistics/periods';
 import { activeDaysOf } from '@/domain/statistics/tally';
@@ -23,6 +23,7 @@ import { RhythmCard } from './cards/rhythm-card';
 import { RoadCard } from './cards/road-card';
 import { SideBySideCard } from './cards/side-by-side-card';
 import { TimeShareCard } from './cards/time-share-card';
+import { periodName } from './cards/wording';
 import { FigureGrid } from './figure-grid';
 import { headlineFigures } from './figures/headline-figures';
 import { GroupHeading } from './group-heading';
@@ -43,7 +44,7 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
   const [columnWidth, onLayout] = useContentWidth();
 
   const width = columnWidth - 2 * CARD_INSET;
-  const scope = period.length === 'all' ? 'All time' : formatRange(report.range, calendar.today);
+  const scope = periodName(report, calendar.today);
   const card = { report, filter, scope, width };
   const sessions = filter === 'all' ? 'sessions' : `${PHASE_NAMES[filter]} sessions`;
 

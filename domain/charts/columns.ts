@@ -38,7 +38,9 @@ export function layOutColumns(
   const extremes = columns.flatMap((column) => [reach(column, 1), reach(column, -1)]);
   const axis = valueAxisFor([...extremes, guide ?? 0], canvas, hasTicks);
   const slotWidth = axis.plot.width / columns.length;
-  const width = Math.min(WIDEST, slotWidth - Math.min(6, slotWidth * 0.24));
+  // Gaps finer than a pixel would only shimmer.
+  const hasGaps = slotWidth >= 3;
+  const width = Math.min(WIDEST, slotWidth - (hasGaps ? Math.min(6, slotWidth * 0.24) : 0));
   const centres = columns.map((_, index) => axis.plot.x + (index + 0.5) * slotWidth);
   const zero = axis.yOf(0);
 
@@ -49,7 +51,7 @@ export function layOutColumns(
     return column.map(({ colour, value }) => {
       const length = Math.max(THINNEST, Math.abs(axis.yOf(value) - zero));
       // A seam parts a segment from the one before it, for eyes that cannot tell their colours apart.
-      const seam = (value < 0 ? bottom : top) === zero ? 0 : SEAM;
+      const seam = hasGaps && (value < 0 ? bottom : top) !== zero ? SEAM : 0;
       const y = value < 0 ? bottom + seam : top - length;
       if (value < 0) bottom += length;
       else top -= length;
@@ -62,7 +64,10 @@ export function layOutColumns(
 export function pathsByColour(boxes: ColumnLayout['boxes']): [colour: string, path: string][] {
   const paths = new Map<string, string>();
   for (const box of boxes) {
-    paths.set(box.colour, (paths.get(box.colour) ?? '') + boxPath(box, Math.min(4, box.width / 4)));
+    paths.set(
+      box.colour,
+      (paths.get(box.colour) ?? '') + boxPath(box, box.width < 3 ? 0 : Math.min(4, box.width / 4)),
+    );
   }
   return [...paths];
 }

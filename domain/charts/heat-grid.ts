@@ -66,10 +66,14 @@ export function layOutHeatGrid({ today, weekStart }: Calendar, fontSize: number)
 export function heatLevelsOf(days: readonly DayTotals[], range: DayRange): Day[][] {
   const ranked = daysWithin(days, range).sort((a, b) => b.ms - a.ms);
   const levels = Array.from({ length: HEAT_LEVELS }, (): Day[] => []);
+  const lastRanks = new Map(ranked.map(({ ms }, rank) => [ms, rank]));
   let level = 0;
   ranked.forEach(({ day, ms }, rank) => {
-    if (ms !== ranked[rank - 1]?.ms)
-      level = HEAT_LEVELS - 1 - Math.floor((rank * HEAT_LEVELS) / ranked.length);
+    // Equal days all take the rank in the middle of theirs.
+    if (ms !== ranked[rank - 1]?.ms) {
+      const middle = (rank + lastRanks.get(ms)!) / 2;
+      level = HEAT_LEVELS - 1 - Math.floor((middle * HEAT_LEVELS) / ranked.length);
+    }
     levels[level]!.push(day);
   });
   return levels;

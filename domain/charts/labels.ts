@@ -14,7 +14,8 @@ export function textWidth(text: string, fontSize: number): number {
   let ems = 0;
   for (const character of text) {
     if (' ,.:\u00a0\u202fil'.includes(character)) ems += 0.32;
-    else ems += 'MWmw%'.includes(character) || character >= '\u2e80' ? 1 : 0.66;
+    else if ('MWmw%'.includes(character) || character >= '\u2e80') ems += 1;
+    else ems += character >= 'a' && character <= 'z' ? 0.59 : 0.66;
   }
   return ems * fontSize;
 }

@@ -29,7 +29,7 @@ export interface RoadLayout extends ValueAxis {
 
 /** Keeps the marker on the last point inside the chart. */
 const MARKER_ROOM = 7;
-const FEWEST_DAYS_AHEAD = 90;
+const FEWEST_DAYS_AHEAD = 366;
 
 /** The far future is cut off, or a finish decades away would squeeze the work so far into a corner. */
 function lastDayShown({ deadline, projectedFinish, target }: RoadData, first: Day, latest: Day): Day {

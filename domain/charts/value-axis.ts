@@ -17,10 +17,12 @@ export interface ValueAxis {
 }
 
 export const AXIS_GAP = 8;
+const EMPTY_AXIS_TOP = 100;
 
-/** Rounds an end out to its tick, unless that would give a whole step to a sliver. */
+/** Rounds an end out to its tick, unless that would leave most of a step empty. */
 function roundOut(size: number, step: number): number {
-  return size > 0 && size < step / 4 ? step / 4 : Math.ceil(size / step) * step;
+  const unit = size % step < step / 2 ? step / 4 : step;
+  return Math.ceil(size / unit) * unit;
 }
 
 /** Always includes zero, so that a bar's length can be trusted. */
@@ -28,7 +30,7 @@ export function valueAxisFor(values: readonly number[], canvas: Canvas, hasTicks
   const top = AXIS_GAP;
   const bottom = canvas.height - AXIS_GAP - canvas.fontSize * 1.3;
   const low = Math.min(0, ...values);
-  const high = Math.max(low < 0 ? 0 : 1, ...values);
+  const high = Math.max(0, ...values) || (low < 0 ? 0 : EMPTY_AXIS_TOP);
   const scale = scaleLinear([low, high], [bottom, top]);
 
   const ticks: Tick[] = [];

@@ -5,6 +5,7 @@ import {
   formatDateWithWeekday,
   formatDayMonth,
   formatDecimal,
+  formatDuration,
   formatFullDate,
   formatNumber,
   wallFormatter,
@@ -34,6 +35,11 @@ export function formatHour(hour: number): string {
 export function formatAxisNumber(value: number, largest: number): string {
   if (value === 0 || largest < 10_000) return formatNumber(value);
   return largest < 1_000_000 ? `${formatDecimal(value / 1000)}k` : `${formatDecimal(value / 1_000_000)}M`;
+}
+
+/** For tight spots: past a thousand hours, the minutes are dropped. */
+export function formatShortDuration(seconds: number): string {
+  return seconds < 1000 * 3600 ? formatDuration(seconds) : `${formatNumber(seconds / 3600)}h`;
 }
 
 export function formatRange(range: DayRange, today: Day): string {

@@ -44,8 +44,8 @@ export function BarBreakdown({ bar, filter, measure, project }: Props) {
   const phases = phasesOf(filter).filter((phase) => bar.totals[phase].sessions > 0);
   return (
     <View testID="readout" style={[readout.box, styles.box]}>
-      <Row wrap style={[readout.line, styles.heading]}>
-        <View style={readout.detail}>
+      <Row style={styles.heading}>
+        <View style={styles.dates}>
           <Copy variant="small">{formatRange(bar.range, today)}</Copy>
           {phases.length !== 1 && <Copy variant="caption">{barReading(bar.totals[filter], measure)}</Copy>}
         </View>
@@ -100,6 +100,7 @@ function SessionsLink({ project: { id, title }, bar: { range }, filter, named }:
 const styles = StyleSheet.create({
   box: { gap: space.xs, paddingTop: space.xs },
   heading: { minHeight: size.target },
+  dates: { flex: 1 },
   phase: { flexGrow: 1 },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

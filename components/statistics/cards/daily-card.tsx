@@ -38,7 +38,7 @@ export function DailyCard(props: Props) {
   const data = dailyColumns(report, filter, measure, project?.dailyGoalWords ?? null);
   const title = `${capitalise(measure)} per ${report.barUnit}`;
   const notes = {
-    words: totals.cut > 0 ? ' · cuts fall below the line' : '',
+    words: totals.cut > 0 ? ' · cuts below 0' : '',
     minutes: '',
     speed: ' · words per hour',
   };
@@ -92,6 +92,7 @@ function Bars({ report, filter, width, project, data, measure, summary }: BarsPr
         width={width}
         height={width > 500 ? 250 : 200}
         summary={summary}
+        whenEmpty={report.totals[filter].sessions > 0 ? 'No speed to show' : 'No sessions in this period'}
         selected={selected}
         reading={`${formatRange(bar.range, today)}: ${barReading(bar.totals[filter], measure)}`}
         onSelect={(index) => pickDay(bars[index]!.range.last)}

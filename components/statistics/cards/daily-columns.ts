@@ -8,7 +8,7 @@ import { formatShortMonthYear, formatYear } from '@/domain/statistics/format';
 import type { Bar, PeriodReport } from '@/domain/statistics/period-report';
 import type { BarUnit } from '@/domain/statistics/periods';
 import { phasesOf } from '@/domain/statistics/tally';
-import { gainedOf, secondsOf, type Totals } from '@/domain/statistics/totals';
+import { gainedOf, secondsOf } from '@/domain/statistics/totals';
 
 import { shownSpeedOf } from '../figures/headline-figures';
 
@@ -17,23 +17,22 @@ export type Measure = 'words' | 'minutes' | 'speed';
 export const DAYS_IN_UNIT: Record<BarUnit, number> = { day: 1, week: 7, month: 30, year: 365 };
 const MOST_BARS_WITH_MONTH_NAMES = 30;
 
-/** Gains and cuts are drawn apart, so that a day of both does not look like a day of nothing. */
-function wordValues(totals: Totals): number[] {
-  const values = [gainedOf(totals), -totals.cut].filter((value) => value !== 0);
-  return values.length > 0 ? values : [0];
-}
-
 function segmentsOf({ totals }: Bar, filter: PhaseFilter, measure: Measure): Segment[] {
   if (measure === 'speed') {
     const value = shownSpeedOf(totals[filter]);
     return value === null ? [] : [{ colour: phaseLook[filter].chart, value }];
   }
-  return phasesOf(filter)
+  const segments = phasesOf(filter)
     .filter((phase) => totals[phase].sessions > 0)
     .flatMap((phase) => {
-      const values = measure === 'words' ? wordValues(totals[phase]) : [secondsOf(totals[phase]) / 60];
+      const work = totals[phase];
+      // Gains and cuts are drawn apart, so that a day of both does not look like a day of nothing.
+      const values = measure === 'words' ? [gainedOf(work), -work.cut] : [secondsOf(work) / 60];
       return values.map((value) => ({ colour: phaseLook[phase].chart, value }));
     });
+  const sized = segments.filter(({ value }) => value !== 0);
+  // Work without words keeps one sliver, to tell it from a day off.
+  return sized.length > 0 ? sized : segments.slice(0, 1);
 }
 
 function labellingOf({ bars, barUnit }: PeriodReport): Labelling {

@@ -21,13 +21,15 @@ const HOURS = {
 };
 
 function findingOf({ bestWeekday, bestHour, by }: Rhythm): string {
-  if (!bestWeekday || !bestHour) return 'There are no sessions to go by.';
+  if (!bestWeekday || !bestHour)
+    return 'Your best weekday and hour will show once this period has a session.';
   const verb = by === 'words' ? 'add the most words' : 'put in the most time';
   return `You ${verb} on a ${formatWeekday(bestWeekday.value)}, and when you start around ${formatHour(bestHour.value)}.`;
 }
 
 export function RhythmCard({ report, filter, scope, width }: PeriodCardProps) {
   const rhythm = report.rhythms[filter];
+  const { bestWeekday, bestHour } = rhythm;
   const chart = { by: rhythm.by, colour: phaseLook[filter].chart, width };
   return (
     <ChartCard
@@ -36,8 +38,8 @@ export function RhythmCard({ report, filter, scope, width }: PeriodCardProps) {
       subtitle={`${scope} · ${filterName(filter)} · by ${rhythm.by}`}
     >
       <Copy variant="small">{findingOf(rhythm)}</Copy>
-      <SlotChart {...chart} kind={WEEKDAYS} slots={rhythm.weekdays} best={rhythm.bestWeekday} />
-      <SlotChart {...chart} kind={HOURS} slots={rhythm.hours} best={rhythm.bestHour} />
+      {bestWeekday && <SlotChart {...chart} kind={WEEKDAYS} slots={rhythm.weekdays} best={bestWeekday} />}
+      {bestHour && <SlotChart {...chart} kind={HOURS} slots={rhythm.hours} best={bestHour} />}
     </ChartCard>
   );
 }
@@ -45,7 +47,7 @@ export function RhythmCard({ report, filter, scope, width }: PeriodCardProps) {
 interface SlotChartProps {
   kind: typeof WEEKDAYS;
   slots: Slot[];
-  best: Slot | null;
+  best: Slot;
   by: RankedBy;
   colour: string;
   width: number;
@@ -54,7 +56,7 @@ interface SlotChartProps {
 function SlotChart({ kind, slots, best, by, colour, width }: SlotChartProps) {
   // A pick belongs to the slots that it was made among; new ones start again from their best.
   const [picked, pick] = useState<Slot>();
-  const slot = slots.find((each) => each === picked) ?? best ?? slots[0]!;
+  const slot = slots.find((each) => each === picked) ?? best;
   const data = {
     columns: slots.map((each) =>
       each.totals.sessions === 0
@@ -76,7 +78,7 @@ function SlotChart({ kind, slots, best, by, colour, width }: SlotChartProps) {
         data={data}
         width={width}
         height={96}
-        summary={`Your ${by} by ${kind.name}. ${best ? `Best: ${kind.nameOf(best.value)}` : 'No sessions'}`}
+        summary={`Your ${by} by ${kind.name}. Best: ${kind.nameOf(best.value)}`}
         selected={slots.indexOf(slot)}
         reading={`${name}: ${wordsAndTime(slot.totals)}`}
         onSelect={(index) => pick(slots[index])}

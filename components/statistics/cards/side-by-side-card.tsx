@@ -5,6 +5,7 @@ import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
 import { textWidth } from '@/domain/charts/labels';
 import { NO_VALUE, formatDuration, formatNumber, formatSpeed } from '@/domain/format';
 import { PHASES, PHASE_NAMES } from '@/domain/phases';
+import { formatShortDuration } from '@/domain/statistics/format';
 import { averageSecondsOf, secondsOf, type Totals } from '@/domain/statistics/totals';
 import { useTextScale } from '@/hooks/use-text-scale';
 
@@ -13,7 +14,7 @@ import { ChartCard, type PeriodCardProps } from './chart-card';
 
 const MEASURES: Record<string, (totals: Totals) => string> = {
   Words: ({ words }) => formatNumber(words),
-  Time: (totals) => formatDuration(secondsOf(totals)),
+  Time: (totals) => formatShortDuration(secondsOf(totals)),
   Sessions: ({ sessions }) => formatNumber(sessions),
   Average: (totals) => {
     const seconds = averageSecondsOf(totals);
@@ -105,6 +106,6 @@ const styles = StyleSheet.create({
   band: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.chip },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: space.sm },
   ruled: { borderTopWidth: 1, borderColor: color.well },
-  nameAbove: { width: '100%', paddingLeft: space.xs },
+  nameAbove: { ...typeScale.label, width: '100%', textAlign: 'center', color: color.secondaryOnGrey },
   cell: { fontSize: typeScale.caption.fontSize },
 });

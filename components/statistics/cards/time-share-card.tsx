@@ -9,6 +9,7 @@ import { fittedFontSize } from '@/domain/charts/labels';
 import { HOLE_SHARE } from '@/domain/charts/ring';
 import { NO_VALUE, formatDuration } from '@/domain/format';
 import { PHASES, PHASE_NAMES, type Phase, type PhaseFilter } from '@/domain/phases';
+import { formatShortDuration } from '@/domain/statistics/format';
 import { timeShareOf, wholePercents } from '@/domain/statistics/time-share';
 import { secondsOf } from '@/domain/statistics/totals';
 import { useTextScale } from '@/hooks/use-text-scale';
@@ -31,11 +32,11 @@ export function TimeShareCard({ report, filter, scope, width, onFilter }: Props)
   const shareIn = (phase: Phase) => (percents ? formatShare(percents[phase], secondsIn(phase)) : NO_VALUE);
   const toggle = (phase: Phase) => onFilter(phase === filter ? 'all' : phase);
 
-  const besideLegend = Math.min(width * 0.44, width - NARROWEST_LEGEND * useTextScale());
+  const besideLegend = Math.min(width * 0.42, width - NARROWEST_LEGEND * useTextScale());
   const stacked = besideLegend < SMALLEST_RING;
   const diameter = Math.floor(stacked ? LARGEST_RING : Math.min(besideLegend, LARGEST_RING));
-  const total = formatDuration(secondsIn(filter));
-  const fontSize = fittedFontSize(total, diameter * HOLE_SHARE - space.sm, typeScale.title.fontSize);
+  const total = formatShortDuration(secondsIn(filter));
+  const fontSize = fittedFontSize(total, diameter * HOLE_SHARE - space.md, typeScale.title.fontSize);
   const spoken = share
     ? PHASES.map((phase) => `${PHASE_NAMES[phase]} ${shareIn(phase)}`).join(', ')
     : 'No sessions';
@@ -89,7 +90,7 @@ export function TimeShareCard({ report, filter, scope, width, onFilter }: Props)
 }
 
 const styles = StyleSheet.create({
-  chart: { alignItems: 'center', gap: space.sm },
+  chart: { alignItems: 'center', gap: space.md },
   beside: { flexDirection: 'row', justifyContent: 'space-around' },
   legendBeside: { flex: 1, maxWidth: 300 },
   legendBelow: { alignSelf: 'stretch' },

@@ -5,7 +5,7 @@ import type { BestSlot, PhaseFigures } from '@/domain/statistics/phase-figures';
 import { NO_SESSIONS, readingOf, type FigureSource, type Figures } from './figure';
 
 function streakCaption({ currentStreak, secondsToday }: PhaseFigures): string {
-  if (currentStreak === 0) return 'A session starts one';
+  if (currentStreak === 0) return 'Start one today';
   return secondsToday > 0 ? 'Including today' : 'Keep it going today';
 }
 
@@ -25,14 +25,14 @@ export function habitFigures({ statistics, filter, calendar }: FigureSource) {
   const [firstDay] = figures.days;
   return {
     currentStreak: {
-      label: 'Streak',
+      label: 'Current streak',
       icon: 'flame',
       value: formatCount(figures.currentStreak, 'day'),
       caption: streakCaption(figures),
       explanation: 'Days in a row with a session, up to today. Yesterday’s streak stands until midnight.',
     },
     longestStreak: {
-      label: 'Best streak',
+      label: 'Longest streak',
       icon: 'ribbon',
       value: formatCount(figures.longestStreak, 'day'),
       caption: longestStreakCaption(figures),

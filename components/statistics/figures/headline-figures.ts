@@ -1,3 +1,4 @@
+import { dayCount } from '@/domain/calendar';
 import { formatDuration, formatNumber, formatSigned } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
 import type { PeriodReport } from '@/domain/statistics/period-report';
@@ -70,9 +71,13 @@ export function headlineFigures(report: PeriodReport, filter: PhaseFilter): Figu
       label: 'Time',
       icon: 'time',
       value: formatDuration(secondsOf(totals)),
-      caption: totals.sessions > 0 ? 'Without pauses' : NONE_IN_PERIOD,
+      caption:
+        totals.sessions > 0
+          ? `${formatDuration(secondsOf(totals) / dayCount(report.range))} a day`
+          : NONE_IN_PERIOD,
       change: change((some) => secondsOf(some) / 60, signedDuration),
-      explanation: 'The length of this period’s sessions added up, leaving out pauses.',
+      explanation:
+        'The length of this period’s sessions added up, without pauses. The time a day counts idle days too.',
     },
     periodSessions: {
       label: 'Sessions',

@@ -26,10 +26,10 @@ export function phaseGroups(source: FigureSource): FigureGroup[] {
 
   if (isWordless(statistics[filter])) return [group('Time', time), habit, group('Words', words), speed];
   if (!isMostlyCutting(statistics[filter])) return [group('Words', words), group('Time', time), speed, habit];
-  const { wordsCut, wordsGained, ...otherWords } = words;
+  const { wordsCut, totalWords, ...otherWords } = words;
   const { totalSeconds, sessionCount, ...otherTime } = time;
   return [
-    group('Cutting', { wordsCut, totalSeconds, wordsGained, sessionCount }),
+    group('Cutting', { wordsCut, totalSeconds, totalWords, sessionCount }),
     group('Words', otherWords),
     group('Time', otherTime),
     speed,

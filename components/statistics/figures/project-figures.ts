@@ -76,11 +76,11 @@ export function goalFigures({ statistics: { project }, goals, calendar: { today 
       explanation: 'The days until the deadline, counting both today and the day itself.',
     },
     requiredPerDay: {
-      label: 'Daily need',
+      label: 'Needed per day',
       icon: 'footsteps',
       ...readingOf(
         project.requiredPerDay,
-        (words) => ({ value: formatNumber(words), caption: reached ? REACHED : 'Words a day from now' }),
+        (words) => ({ value: formatNumber(words), caption: reached ? REACHED : 'To finish on time' }),
         whyNothingRequired(project),
       ),
       explanation: 'The words to go divided by the days left, rounded up.',
@@ -90,7 +90,10 @@ export function goalFigures({ statistics: { project }, goals, calendar: { today 
       icon: 'flag',
       ...readingOf(
         project.projectedFinish,
-        (day) => ({ value: capitalise(finishDayName(day, today)), caption: 'If you write daily' }),
+        (day) => ({
+          value: capitalise(finishDayName(day, today)),
+          caption: `If you write daily, at ${formatCount(Math.max(1, project.recentPace ?? 0), 'word')} a day`,
+        }),
         whyNoProjection(project),
       ),
       explanation: `When you reach the target if every day from now matches the average of your last ${PACE_DAYS} active days. Days of research and of cutting count in that average.`,

@@ -42,13 +42,13 @@ export function speedFigures({ statistics, filter }: FigureSource) {
     bestWordsPerHour: {
       label: 'Top speed',
       icon: 'flash',
-      ...rate(best, best !== null && best < 0 ? 'Gentlest cut, per hour' : 'Words per hour'),
+      ...rate(best, best !== null && best < 0 ? 'Your gentlest cut' : 'Words per hour'),
       explanation: 'The highest words per hour of any session that lasted a minute or more.',
     },
     worstWordsPerHour: {
       label: 'Lowest speed',
       icon: worstIsCut ? 'cut' : 'leaf',
-      ...rate(worst, worstIsCut ? 'Fastest cut, per hour' : 'Words per hour'),
+      ...rate(worst, worstIsCut ? 'Your fastest cut' : 'Words per hour'),
       explanation:
         'The lowest words per hour of any session that lasted a minute or more. Below zero, you were cutting.',
     },
