@@ -2,7 +2,7 @@ import { deviceTimeZone } from '@/domain/calendar';
 import type { Draft, SessionInput } from '@/domain/forms/session-form';
 import { IDLE_TIMER, stop, timedSession, type Fix, type Subject, type TimerState } from '@/domain/timer';
 
-import { defineSetting, readSetting, writeSetting, type Setting } from './database/settings';
+import { amendSetting, defineSetting, readSetting, writeSetting } from './database/settings';
 import { inTransaction, type Store } from './database/store';
 import { writeRecord } from './database/write';
 
@@ -10,12 +10,6 @@ export const TIMER = defineSetting<TimerState>('timer', IDLE_TIMER);
 
 /** A list, so that finishing a second timer cannot replace the first one's draft. */
 export const DRAFTS = defineSetting<Draft[]>('drafts', []);
-
-async function amend<T>(store: Store, setting: Setting<T>, change: (value: T) => T): Promise<T> {
-  const value = change(await readSetting(store, setting));
-  await writeSetting(store, setting, value);
-  return value;
-}
 
 async function persist<T>(store: Store, work: (store: Store) => Promise<T>): Promise<T> {
   const result = await inTransaction(store, work);
@@ -26,7 +20,7 @@ async function persist<T>(store: Store, work: (store: Store) => Promise<T>): Pro
 /** Applies a transition to the stored timer, at the time of the tap. */
 export function changeTimer(store: Store, change: (timer: TimerState, now: number) => TimerState) {
   const now = store.now();
-  return persist(store, (transaction) => amend(transaction, TIMER, (timer) => change(timer, now)));
+  return persist(store, (transaction) => amendSetting(transaction, TIMER, (timer) => change(timer, now)));
 }
 
 /** A timer that is already counting stays as it is. */
@@ -44,22 +38,24 @@ export function finishTimer(store: Store): Promise<SessionInput | undefined> {
     const timer = await readSetting(transaction, TIMER);
     if (timer.status === 'idle') return undefined;
     const session = timedSession(timer, now, deviceTimeZone());
-    await amend(transaction, DRAFTS, (drafts) => [...drafts, { session, typed: {} }]);
+    await amendSetting(transaction, DRAFTS, (drafts) => [...drafts, { session, typed: {} }]);
     await writeSetting(transaction, TIMER, stop(timer));
     return session;
   });
 }
 
 const amendDraft = (store: Store, id: string, change: (draft: Draft) => Draft) =>
-  amend(store, DRAFTS, (drafts) => drafts.map((draft) => (draft.session.id === id ? change(draft) : draft)));
+  amendSetting(store, DRAFTS, (drafts) =>
+    drafts.map((draft) => (draft.session.id === id ? change(draft) : draft)),
+  );
 
 const dropDraft = (store: Store, id: string) =>
-  amend(store, DRAFTS, (drafts) => drafts.filter(({ session }) => session.id !== id));
+  amendSetting(store, DRAFTS, (drafts) => drafts.filter(({ session }) => session.id !== id));
 
 /** The timer may have finished while the fix was on its way. The first fix to arrive stays. */
 export function attachFix(store: Store, sessionId: string, fix: Fix) {
   return persist(store, async (transaction) => {
-    await amend(transaction, TIMER, (timer) =>
+    await amendSetting(transaction, TIMER, (timer) =>
       timer.status !== 'idle' && timer.sessionId === sessionId ? { ...timer, fix: timer.fix ?? fix } : timer,
     );
     await amendDraft(transaction, sessionId, (draft) =>
@@ -80,6 +76,6 @@ export function discardDraft(store: Store, id: string) {
 export function saveNewSession(store: Store, session: SessionInput): Promise<void> {
   return writeRecord(store, 'sessions', session, async (transaction) => {
     await dropDraft(transaction, session.id);
-    await amend(transaction, TIMER, preset({ projectId: session.projectId, phase: session.phase }));
+    await amendSetting(transaction, TIMER, preset({ projectId: session.projectId, phase: session.phase }));
   });
 }

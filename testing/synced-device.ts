@@ -44,6 +44,7 @@ export async function openDevice(server, { db }: { db?: Database } = {}) {
     db,
     backend,
     account,
+    adopt,
     store: undefined as Store,
     billing: undefined,
     email: '',

@@ -2,7 +2,7 @@ import { FIRST_PREFERENCES, mergePreferences, type Preferences, type Profile } f
 import type { WeekStart } from '@/domain/calendar';
 import { nextStamp } from '@/domain/stamps';
 
-import { defineSetting, readSetting, writeSetting } from '../database/settings';
+import { amendSetting, defineSetting, readSetting, writeSetting } from '../database/settings';
 import { inTransaction, type Scope, type Store } from '../database/store';
 
 /** Written at sign-in, so the initial value is only ever seen for an account that has never signed in here. */
@@ -25,11 +25,13 @@ export async function absorbProfile(transaction: Scope, fromServer: Profile): Pr
 }
 
 /** Every sync carries the preferences, so there is nothing to queue. */
-export async function changePreferences(store: Store, change: (now: Preferences) => Partial<Preferences>) {
-  await inTransaction(store, async (transaction) => {
-    const profile = await readProfile(transaction);
-    await writeSetting(transaction, PROFILE, { ...profile, ...change(profile) });
-  });
+export async function changePreferences(
+  store: Store,
+  change: (current: Preferences) => Partial<Preferences>,
+) {
+  await inTransaction(store, (transaction) =>
+    amendSetting(transaction, PROFILE, (profile) => ({ ...profile, ...change(profile) })),
+  );
   await store.announce('settings');
 }
 

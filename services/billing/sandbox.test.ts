@@ -102,7 +102,7 @@ describe('rule 9: a later trial on another device never replaces', () => {
   });
 });
 
-test('rule 9: otherwise the last write wins, and trialUsed never returns to false', async () => {
+test('rule 9: between a purchase and an expiry, the last write wins', async () => {
   await phone.subscribe();
   server.clock.now += DAY_MS;
   await tablet.billing.expireNow();

@@ -35,3 +35,14 @@ export async function writeSetting<T>({ db, userId }: Scope, { key }: Setting<T>
     .values({ userId, key, value: JSON.stringify(value) })
     .execute();
 }
+
+/** Call it in a transaction, so that nothing is written between the read and the write. */
+export async function amendSetting<T>(
+  scope: Scope,
+  setting: Setting<T>,
+  change: (value: T) => T,
+): Promise<T> {
+  const value = change(await readSetting(scope, setting));
+  await writeSetting(scope, setting, value);
+  return value;
+}

@@ -10,17 +10,13 @@ import {
 import { whileSignedIn } from '../account/sign-in';
 import type { Backend } from '../backend/backend';
 import { BackendError } from '../backend/failure';
-import { defineSetting, readSetting, writeSetting } from '../database/settings';
-import { inTransaction, type Scope, type Store } from '../database/store';
+import { amendSetting, defineSetting, readSetting } from '../database/settings';
+import { inTransaction, type Store } from '../database/store';
 
 type StoredMessage = SupportMessage & SupportRequest;
 
 /** The account's messages, oldest first. */
 export const SUPPORT_MESSAGES = defineSetting<StoredMessage[]>('supportMessages', []);
-
-async function changeMessages(transaction: Scope, change: (messages: StoredMessage[]) => StoredMessage[]) {
-  await writeSetting(transaction, SUPPORT_MESSAGES, change(await readSetting(transaction, SUPPORT_MESSAGES)));
-}
 
 /** Stores the message for the next sync to send, and returns its id. Needs no subscription. */
 export async function queueSupportMessage(store: Store, form: SupportForm, diagnostics: Diagnostics) {
@@ -38,7 +34,7 @@ export async function queueSupportMessage(store: Store, form: SupportForm, diagn
     createdAt: store.now(),
   };
   await inTransaction(store, (transaction) =>
-    changeMessages(transaction, (messages) => [...messages, message]),
+    amendSetting(transaction, SUPPORT_MESSAGES, (messages) => [...messages, message]),
   );
   await store.announce('settings');
   return message.id;
@@ -60,7 +56,7 @@ export async function sendQueuedMessages(store: Store, backend: Backend, token: 
   for (const message of queued) {
     const settled = await deliver(backend, token, message);
     await whileSignedIn(store, token, (transaction) =>
-      changeMessages(transaction, (messages) =>
+      amendSetting(transaction, SUPPORT_MESSAGES, (messages) =>
         messages.map((each) => (each.id === settled.id ? settled : each)),
       ),
     );
