@@ -1,4 +1,4 @@
-import { groupChanges, type Change, type SyncAnswer } from '@/domain/wire/sync';
+import { groupChanges, type Change } from '@/domain/wire/sync';
 
 import { readProfile } from '../account/profile';
 import { whileSignedIn } from '../account/sign-in';
@@ -7,39 +7,45 @@ import { failureOf } from '../backend/failure';
 import { readSetting } from '../database/settings';
 import type { Store } from '../database/store';
 import { absorbAnswer, CURSOR } from './absorb';
-import { markAccepted, markRefused, nextPage, queueOf } from './queue';
+import { markAccepted, markRefused, nextPage } from './queue';
 
-/** Sends one page and stores the answer. Returns whether there is more to do. */
-async function exchangePage(store: Store, backend: Backend, token: string): Promise<boolean> {
-  const outgoing = await whileSignedIn(store, token, async (transaction) => ({
-    sent: await nextPage(transaction),
-    cursor: await readSetting(transaction, CURSOR),
-    profile: await readProfile(transaction),
-  }));
-  if (!outgoing) return false;
-  const { sent, cursor, profile } = outgoing;
-  const { weekStart, weekStartUpdatedAt, entitlement } = profile;
+async function readOutgoing(transaction: Store) {
+  const sent = await nextPage(transaction);
+  const { weekStart, weekStartUpdatedAt, entitlement } = await readProfile(transaction);
+  const user = { weekStart, weekStartUpdatedAt, entitlement };
+  return {
+    sent,
+    request: { ...(await readSetting(transaction, CURSOR)), changes: groupChanges(sent), user },
+  };
+}
 
-  let answer: SyncAnswer;
-  try {
-    const user = { weekStart, weekStartUpdatedAt, entitlement };
-    answer = await backend.sync(token, { ...cursor, changes: groupChanges(sent), user });
-  } catch (error) {
-    await setRefusedAside(store, token, sent, error);
-    return true;
+async function exchangePages(store: Store, backend: Backend, token: string): Promise<void> {
+  for (let pulledAll = false; ;) {
+    const outgoing = await whileSignedIn(store, token, readOutgoing);
+    if (!outgoing || (pulledAll && outgoing.sent.length === 0)) return;
+    const { sent, request } = outgoing;
+
+    const answer = await backend
+      .sync(token, request)
+      .catch((error) => setRefusedAside(store, token, sent, error));
+    pulledAll = answer?.hasMore === false;
+    if (!answer) continue;
+
+    const topics = await whileSignedIn(store, token, async (transaction) => {
+      await markAccepted(transaction, sent);
+      return absorbAnswer(transaction, answer);
+    });
+    if (topics?.length) await store.announce(...topics);
   }
-
-  const topics = await whileSignedIn(store, token, async (transaction) => {
-    await markAccepted(transaction, sent);
-    return absorbAnswer(transaction, answer);
-  });
-  if (topics?.length) await store.announce(...topics);
-  const waiting = queueOf(store).select('id').where('failure', 'is', null).limit(1);
-  return answer.hasMore || (await waiting.executeTakeFirst()) !== undefined;
 }
 
 /** Rethrows any failure that blames none of the rows sent, as sending the rest at once would only repeat it. */
-async function setRefusedAside(store: Store, token: string, sent: Change[], error: unknown): Promise<void> {
+async function setRefusedAside(
+  store: Store,
+  token: string,
+  sent: Change[],
+  error: unknown,
+): Promise<undefined> {
   const failure = failureOf(error);
   const refusals = failure?.kind === 'refused' ? failure.rows : [];
   if (!refusals.some(({ id }) => sent.some(({ record }) => record.id === id))) throw error;
@@ -52,9 +58,7 @@ const lastSyncs = new Map<string, Promise<unknown>>();
 
 /** Pushes and pulls until nothing is left, after any sync that is already under way. */
 export function syncRecords(store: Store, backend: Backend, token: string): Promise<void> {
-  const sync = Promise.resolve(lastSyncs.get(token)).then(async () => {
-    while (await exchangePage(store, backend, token));
-  });
+  const sync = Promise.resolve(lastSyncs.get(token)).then(() => exchangePages(store, backend, token));
   lastSyncs.set(
     token,
     sync.catch(() => {}),

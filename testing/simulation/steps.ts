@@ -62,6 +62,11 @@ async function syncWith(world, device, callsBefore, mishap) {
   device.fuse.queriesLeft = Infinity;
 }
 
+const otherThan = (device, { devices }, pick) =>
+  choose(
+    devices.filter((other) => other !== device),
+    pick,
+  );
 const kill = () => Promise.reject(new Killed());
 const unlessRefused = (error) => failureOf(error)?.kind === 'refused' || Promise.reject(error);
 
@@ -77,19 +82,21 @@ const EVENTS = {
   timeOut: (world, device) =>
     syncWith(world, device, 0, (deliver) => world.inTransit.push(deliver) && kill()),
   arriveLate: (world) => world.inTransit.shift()?.().catch(unlessRefused),
-  editDuringSync: (world, device, pick) =>
-    syncWith(world, device, 0, (deliver) =>
-      deliver().finally(() => edit(world, device, pick, choose(Object.keys(EDITS), pick >> 4))),
-    ),
+  async editDuringSync(world, device, pick) {
+    // Both times with one `pick`, so that the second edit is often to the very row being sent.
+    const name = choose(['editChild', 'editProject', ...Object.keys(EDITS)], pick >> 4);
+    await edit(world, device, pick, name);
+    await syncWith(world, device, 0, (deliver) => deliver().finally(() => edit(world, device, pick, name)));
+  },
   otherSyncsMeanwhile: (world, device, pick) =>
-    syncWith(world, device, 0, (deliver) =>
-      deliver().finally(
-        choose(
-          world.devices.filter((other) => other !== device),
-          pick,
-        ).sync,
-      ),
-    ),
+    syncWith(world, device, 0, (deliver) => deliver().finally(otherThan(device, world, pick).sync)),
+  async deleteWhileOtherWorks(world, device, pick) {
+    const other = otherThan(device, world, pick);
+    await edit(world, device, pick, 'deleteProject');
+    world.server.clock.now += MINUTE_MS;
+    await edit(world, other, pick, choose(['addSession', 'editProject'], pick >> 4));
+    for (const each of pick & 32 ? [device, other] : [other, device]) await each.sync();
+  },
   async discard(world, device, pick) {
     const change = choose(await readFailedChanges(device.store), pick);
     if (!change) return;
@@ -105,13 +112,15 @@ const EVENTS = {
 };
 
 const WEIGHTS = {
-  sync: 9,
+  sync: 3,
+  editProject: 3,
+  editDuringSync: 2,
   addSession: 2,
   editChild: 3,
-  addProject: 2,
+  addProject: 3,
   deleteChild: 2,
   discard: 3,
-  deleteProject: 2,
+  deleteWhileOtherWorks: 2,
   monthPasses: 2,
 };
 
@@ -121,6 +130,7 @@ export const stepArbitrary = fc.record({
   ),
   device: fc.nat(2),
   pick: fc.nat(1023),
+  online: fc.boolean(),
   // No wait at all makes ties.
   wait: fc.constantFrom(0, 0, 1, MINUTE_MS),
 });
@@ -136,8 +146,9 @@ export const OPENING_STEPS = [
   ...[0, 1, 2].map((device) => ({ name: 'sync', device, pick: 0, wait: 1 })),
 ];
 
-export async function takeStep(world, { name, device, pick, wait }) {
+export async function takeStep(world, { name, device, pick, wait, online }) {
   world.server.clock.now += wait;
-  if (name in EDITS) await edit(world, world.devices[device], pick, name);
-  else await EVENTS[name](world, world.devices[device], pick);
+  if (name in EVENTS) return EVENTS[name](world, world.devices[device], pick);
+  await edit(world, world.devices[device], pick, name);
+  if (online) await world.devices[device].sync();
 }
