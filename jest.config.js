@@ -22,6 +22,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.phone.test.{ts,tsx}'],
+  transform: { '\\.mjs$': 'babel-jest' },
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/testing/phone-setup.js'],
 });

@@ -5,14 +5,14 @@ import { size, space } from '@/constants/tokens';
 
 /**
  * The width of a page's column. It starts from the window's, so that the first frame is already drawn
- * right; `onLayout` corrects it for a notch or a scroll bar.
+ * right; `onLayout` corrects it for a notch or a scroll bar, and follows a turn of the device.
  */
 export function useContentWidth(): [width: number, onLayout: (event: LayoutChangeEvent) => void] {
   const expected = Math.min(useWindowDimensions().width, size.content) - 2 * space.lg;
-  const [shortfall, setShortfall] = useState(0);
+  const [width, setWidth] = useState(expected);
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     // A screen that is out of sight measures zero.
-    if (layout.width > 0) setShortfall(Math.round(expected - layout.width));
+    if (layout.width > 0) setWidth(Math.round(layout.width));
   };
-  return [expected - shortfall, onLayout];
+  return [width, onLayout];
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
@@ -27,7 +27,9 @@ const SHADES = [0.25, 0.48, 0.73, 1];
 
 export function HeatMap({ days, calendar, fill, width, selected, onSelect, ...spoken }: Props) {
   const fontSize = useLabelSize();
-  const grid = layOutHeatGrid(calendar, fontSize);
+  // The compiler cannot tell that these are only read, and would work them out on every tap.
+  const grid = useMemo(() => layOutHeatGrid(calendar, fontSize), [calendar, fontSize]);
+  const paths = useMemo(() => heatPathsOf(days, grid), [days, grid]);
   const weekdays = weekdaysFrom(calendar.weekStart).map(formatShortWeekday);
   const namesWidth = Math.max(...weekdays.map((name) => textWidth(name, fontSize))) + space.xs;
   // Whole weeks only, so that no column starts out cut in half.
@@ -84,7 +86,7 @@ export function HeatMap({ days, calendar, fill, width, selected, onSelect, ...sp
             </G>
             <Path d={grid.blankPath} fill={color.well} />
             <G fill={fill}>
-              {heatPathsOf(days, grid).map((path, level) => (
+              {paths.map((path, level) => (
                 <Path key={level} d={path} fillOpacity={SHADES[level]} />
               ))}
             </G>

@@ -31,7 +31,12 @@ export function PhaseRing({ diameter, sizeOf, standsOut, summary, onPress, child
   return (
     <GestureDetector gesture={tap} touchAction="manipulation">
       <View accessible role="img" aria-label={summary}>
-        <Svg width={diameter} height={diameter} viewBox={`${-radius} ${-radius} ${diameter} ${diameter}`}>
+        <Svg
+          aria-hidden
+          width={diameter}
+          height={diameter}
+          viewBox={`${-radius} ${-radius} ${diameter} ${diameter}`}
+        >
           {slices.length === 0 && (
             <Circle r={radius - thickness / 2} fill="none" stroke={color.well} strokeWidth={thickness} />
           )}

@@ -36,7 +36,7 @@ export function FigureGrid({ figures, filter, width }: Props) {
     const opened = row.find(([key]) => key === openKey)?.[1];
     return (
       <View key={rowIndex}>
-        <View style={styles.row}>
+        <View testID="tile-row" style={styles.row}>
           {row.map(([key, figure], column) => (
             <FigureTile
               key={column}

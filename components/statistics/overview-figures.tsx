@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/tokens';
@@ -13,7 +13,9 @@ import { phaseGroups, wholeProjectGroups, type FigureGroup } from './figures/ove
 import { GroupHeading } from './group-heading';
 
 export function OverviewFigures({ project, filter }: { project: Project; filter: PhaseFilter }) {
-  const source = { statistics: useProjectStatistics(project), goals: project, calendar: useCalendar() };
+  const statistics = useProjectStatistics(project);
+  const calendar = useCalendar();
+  const source = useMemo(() => ({ statistics, goals: project, calendar }), [statistics, project, calendar]);
   const [width, onLayout] = useContentWidth();
   return (
     <View onLayout={onLayout} style={styles.groups}>

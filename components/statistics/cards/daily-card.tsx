@@ -4,6 +4,7 @@ import { LineKey, PhaseKey } from '@/components/charts/chart-key';
 import { ColumnChart } from '@/components/charts/column-chart';
 import { Row } from '@/components/common/row';
 import { Segments } from '@/components/common/segments';
+import { phaseLook } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import type { Day } from '@/domain/calendar';
 import type { ColumnData } from '@/domain/charts/columns';
@@ -83,7 +84,8 @@ function Bars({ report, filter, width, project, data, measure, summary }: BarsPr
   const bar = bars[selected]!;
 
   const stacked = filter === 'all' && measure !== 'speed';
-  const phases = stacked ? PHASES.filter((phase) => report.totals[phase].sessions > 0) : [];
+  const colours = new Set(data.columns.flat().map(({ colour }) => colour));
+  const phases = stacked ? PHASES.filter((phase) => colours.has(phaseLook[phase].chart)) : [];
   const times = barUnit === 'day' ? '' : ` × ${DAYS_IN_UNIT[barUnit]}`;
   return (
     <>

@@ -1,23 +1,18 @@
-import { randomUUID } from 'node:crypto';
-
-import { DAY_MS, MINUTE_MS } from '../domain/calendar';
-import { sampleHistory } from '../scripts/sample-data';
-import { caseSchema } from '../scripts/statistics-case';
-import novel from '../fixtures/statistics/novel.json';
+import { DAY_MS, MINUTE_MS } from '@/domain/calendar';
+import novel from '@/fixtures/statistics/novel.json';
+import { sampleHistory } from '@/scripts/sample-data';
+import { caseSchema } from '@/scripts/statistics-case';
+import { aProject, aSession } from '@/testing/records';
 
 export const NOVEL_CASE = novel;
 export const NOW = Date.parse(novel.now);
 
-/** A project and its sessions as an account's records; the sample generator fills in the other fields. */
 export function recordsOf(goals, sessions) {
-  const sample = sampleHistory(1, NOW);
-  const noGoals = { targetWords: null, dailyGoalWords: null, deadline: null };
-  const project = { ...sample.projects[0], id: randomUUID(), title: 'Novel', ...noGoals, ...goals };
-  const blank = { ...sample.sessions[0], projectId: project.id, notes: '', pausedSeconds: 0 };
-  const nowhere = { placeName: null, latitude: null, longitude: null };
+  const project = aProject({ title: 'Novel', startCount: 0, targetWords: null, ...goals });
+
   return {
     projects: [project],
-    sessions: sessions.map((facts) => ({ ...blank, ...nowhere, id: randomUUID(), ...facts })),
+    sessions: sessions.map((facts) => aSession(project, facts)),
   };
 }
 
@@ -25,6 +20,13 @@ export function novelRecords() {
   const { project, sessions } = caseSchema.parse(novel);
   return recordsOf(project, sessions);
 }
+
+/** What `openApp` needs to show a page of the first project, at the time of the novel case. */
+export const opening = (records, page = '') => ({
+  ...records,
+  now: NOW,
+  path: `/project/${records.projects[0].id}${page}`,
+});
 
 export function session(phase, daysAgo, wordsAdded, minutes = 40) {
   const startAt = NOW - daysAgo * DAY_MS - 8 * 60 * MINUTE_MS;

@@ -1,0 +1,70 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { CalendarProvider } from '@/contexts/calendar-context';
+import { calendarAt } from '@/domain/calendar';
+import { periodReportOf } from '@/domain/statistics/period-report';
+import { ALL_TIME } from '@/domain/statistics/periods';
+import { tallySessions } from '@/domain/statistics/tally';
+import { NOW, recordsOf, session } from '@/testing/hard-histories';
+
+import { CalendarCard } from './cards/calendar-card';
+import { RhythmCard } from './cards/rhythm-card';
+import { SideBySideCard } from './cards/side-by-side-card';
+import { TimeShareCard } from './cards/time-share-card';
+import { FigureGrid } from './figure-grid';
+import { headlineFigures } from './figures/headline-figures';
+
+jest.useFakeTimers({ now: NOW });
+
+const tally = tallySessions(
+  recordsOf({}, [session('editing', 1, -200, 20), session('writing', 0, 600, 60)]).sessions,
+);
+const report = periodReportOf(tally, ALL_TIME, calendarAt(NOW, 'mon'));
+const card = { report, filter: 'all', scope: 'All time', width: 254 };
+
+async function show(element) {
+  render(<CalendarProvider weekStart="mon">{element}</CalendarProvider>);
+  // Lets the icon font finish loading.
+  await act(async () => {});
+}
+
+const swipe = (chart, actionName) => fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName } });
+
+test('a screen reader hears a chart’s summary and steps through its bars', async () => {
+  await show(<RhythmCard {...card} />);
+  const weekdays = screen.getByRole('adjustable', { name: /words by weekday. Best: Wednesday/ });
+  expect(weekdays).toHaveAccessibilityValue({ text: 'Wednesday: 600 words · 1h 00m' });
+  swipe(weekdays, 'decrement');
+  expect(weekdays).toHaveAccessibilityValue({ text: 'Tuesday: −200 words · 20m' });
+});
+
+test('the calendar steps by day and stops at today', async () => {
+  await show(<CalendarCard days={tally.days} filter="all" width={254} />);
+  const days = screen.getByRole('adjustable', { name: /Streak 2 days/ });
+  swipe(days, 'increment');
+  swipe(days, 'decrement');
+  expect(days).toHaveAccessibilityValue({ text: /−200 words · 20m · 1 session/ });
+});
+
+test('the legend filters, and table cells name their phase', async () => {
+  const onFilter = jest.fn();
+  await show(
+    <>
+      <TimeShareCard {...card} onFilter={onFilter} />
+      <SideBySideCard {...card} />
+    </>,
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Editing, 20m, 25%' }));
+  expect(onFilter).toHaveBeenCalledWith('editing');
+  expect(screen.getByLabelText('Editing: −600')).toBeOnTheScreen();
+});
+
+test.each([
+  [1, 2],
+  [2, 1],
+])('with text at %i times its size, a small phone has %i tiles to a row', async (fontScale, columns) => {
+  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
+  await show(<FigureGrid figures={headlineFigures(report, 'all')} filter="all" width={288} />);
+  expect(screen.getAllByTestId('tile-row')).toHaveLength(4 / columns);
+});

@@ -1,0 +1,158 @@
+import { NOVEL_CASE, novelRecords, opening, recordsOf, session } from '@/testing/hard-histories';
+
+import { expect, test } from './support/fixtures';
+import { answer, choose, figure, fill, openTab, press, text } from './support/steps';
+
+test.use({ timezoneId: NOVEL_CASE.timeZone });
+
+const valueOf = (page, key) => figure(page, `stat-${key}`).getByTestId('value');
+
+async function expectValues(page, values) {
+  for (const [key, value] of Object.entries(values)) await expect(valueOf(page, key), key).toHaveText(value);
+}
+
+// Written apart from the app's own formatting, so that a fault there cannot hide itself.
+const number = (value) => Math.round(value).toLocaleString('en-GB').replace('-', '−');
+const days = (count) => `${count} ${count === 1 ? 'day' : 'days'}`;
+function duration(seconds) {
+  const minutes = Math.round(seconds / 60);
+  return minutes < 60
+    ? `${minutes}m`
+    : `${Math.floor(minutes / 60)}h ${String(minutes % 60).padStart(2, '0')}m`;
+}
+
+function shownValues({ days: _, ...expected }) {
+  const plain = Object.entries(expected).map(([key, value]) => [
+    key,
+    /seconds/i.test(key) ? duration(value) : number(value),
+  ]);
+  const wordless = expected.wordsGained + expected.wordsCut === 0;
+  const dashes = Object.keys(expected).filter((key) => wordless && /WordsPer|ByWords/.test(key));
+  return {
+    ...Object.fromEntries(plain),
+    currentStreak: days(expected.currentStreak),
+    longestStreak: days(expected.longestStreak),
+    bestDayByWords: number(expected.bestDayByWords.words),
+    bestDayByTime: duration(expected.bestDayByTime.seconds),
+    mostProductiveWeekday: new RegExp(`^${expected.mostProductiveWeekday.value}[a-z]*day$`, 'i'),
+    mostProductiveHour: `${expected.mostProductiveHour.value}:00`,
+    mostFrequentPlace: expected.mostFrequentPlace.place,
+    ...Object.fromEntries(dashes.map((key) => [key, '—'])),
+  };
+}
+
+const WHOLE_NOVEL = {
+  progressPercent: '90.33%',
+  wordsRemaining: '8,703',
+  daysToDeadline: '54',
+  requiredPerDay: '162',
+  projectedFinish: '28 Jan',
+  'timeShare-research': '20%',
+  'timeShare-outlining': '8%',
+  'timeShare-writing': '63%',
+  'timeShare-editing': '9%',
+};
+
+test('every tile of the novel is right under every filter', async ({ page, openApp }) => {
+  await openApp(opening(novelRecords()));
+  const leaders = {
+    All: 'totalWords',
+    Research: 'totalSeconds',
+    Outlining: 'totalWords',
+    Writing: 'totalWords',
+    Editing: 'wordsCut',
+  };
+  for (const [filter, leader] of Object.entries(leaders)) {
+    await choose(page, filter);
+    const expected = NOVEL_CASE.expected[filter.toLowerCase()];
+    await expectValues(page, { ...shownValues(expected), ...WHOLE_NOVEL });
+    await expect(figure(page, 'stat-mostProductiveHour')).toContainText(
+      `By ${expected.mostProductiveHour.by}`,
+    );
+    // The 33, with words added and words cut.
+    await expect(figure(page, /^stat-/)).toHaveCount(35);
+    await expect(figure(page, /^stat-/).first()).toHaveAttribute('data-testid', `stat-${leader}`);
+  }
+});
+
+test('a tile explains itself on a tap, and the filter lasts across tabs and a reload', async ({
+  page,
+  openApp,
+}) => {
+  await openApp(opening(novelRecords()));
+  await choose(page, 'Editing');
+  await figure(page, 'stat-medianSessionSeconds').click();
+  await expect(text(page, /Half of your sessions are shorter/)).toBeVisible();
+  await figure(page, 'stat-medianSessionSeconds').click();
+  await expect(text(page, /Half of your sessions are shorter/)).toBeHidden();
+
+  await openTab(page, 'Statistics');
+  await expectValues(page, { periodWords: '−3,091' });
+  await page.reload();
+  await expectValues(page, { periodWords: '−3,091' });
+});
+
+test('left open over midnight, figures and charts move on to the new day', async ({ page, openApp }) => {
+  const records = recordsOf({ targetWords: 5000, deadline: '2027-01-07' }, [session('writing', 0, 600)]);
+  await openApp(opening(records));
+  await page.clock.setSystemTime(Date.parse('2027-01-06T23:59:00-05:00'));
+  await page.reload();
+  await expectValues(page, {
+    wordsToday: '600',
+    daysToDeadline: '2',
+    requiredPerDay: '2,200',
+    currentStreak: '1 day',
+  });
+  await page.clock.fastForward('02:00');
+  await expectValues(page, {
+    wordsToday: '0',
+    daysToDeadline: '1',
+    requiredPerDay: '4,400',
+    currentStreak: '1 day',
+  });
+
+  await openTab(page, 'Statistics');
+  await expect(figure(page, 'period-range')).toHaveText('9 Dec 2026 – 7 Jan 2027');
+  await page.clock.fastForward('24:00:00');
+  await expect(figure(page, 'period-range')).toHaveText('10 Dec 2026 – 8 Jan 2027');
+  await expect(figure(page, 'card-calendar')).toContainText('Streak 0 days');
+});
+
+test('editing and deleting a session update figures and charts', async ({ page, openApp }) => {
+  const records = recordsOf({ targetWords: 2000 }, [
+    session('writing', 1, 400, 30),
+    session('writing', 0, 600, 60),
+  ]);
+  await openApp(opening(records));
+  await expectValues(page, { totalWords: '1,000', bestWordsPerHour: '800', progressPercent: '50%' });
+
+  await openTab(page, 'Sessions');
+  await figure(page, 'session-row').first().click();
+  await press(page, 'Edit session');
+  await fill(page, { 'Words added': '900' });
+  await press(page, 'Save session');
+  await expect(figure(page, 'session-words')).toHaveText('+900');
+  await press(page, 'Back');
+  await openTab(page, 'Overview');
+  await expectValues(page, {
+    totalWords: '1,300',
+    bestWordsPerHour: '900',
+    progressPercent: '65%',
+    currentStreak: '2 days',
+  });
+
+  await openTab(page, 'Sessions');
+  await figure(page, 'session-row').first().click();
+  await press(page, 'Delete session');
+  await answer(page, 'Delete');
+  await openTab(page, 'Overview');
+  await expectValues(page, {
+    totalWords: '400',
+    wordsToday: '0',
+    totalSeconds: '30m',
+    currentStreak: '1 day',
+  });
+  await openTab(page, 'Statistics');
+  await expectValues(page, { periodWords: '400', periodSessions: '1' });
+  await expect(figure(page, 'card-road')).toContainText('400 words in all');
+});
