@@ -1,5 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 import { temporaryFolders } from '@/testing/folders';
 import { aSupportRequest, newEmail, PASSWORD, serverForSuite } from '@/testing/server';
@@ -13,6 +14,7 @@ describe('the web app', () => {
   mkdirSync(webRoot);
   writeFileSync(join(webRoot, 'index.html'), 'the page');
   writeFileSync(join(webRoot, HASHED), 'the script');
+  writeFileSync(join(webRoot, `${HASHED}.gz`), gzipSync('the script'));
   writeFileSync(join(outside, 'private.txt'), 'private');
   const server = serverForSuite('SQLite', { webRoot });
   const get = (path, accept = '*/*') => fetch(server.url + path, { headers: { accept } });
@@ -29,10 +31,14 @@ describe('the web app', () => {
     },
   );
 
-  test('a file with a hash in its name is cached for a year', async () => {
-    expect((await get(`/${HASHED}`)).headers.get('cache-control')).toBe(
-      'public, max-age=31536000, immutable',
-    );
+  test('a file with a hash in its name is sent compressed, and cached for a year', async () => {
+    const response = await get(`/${HASHED}`);
+    expect(await response.text()).toBe('the script');
+    expect(Object.fromEntries(response.headers)).toMatchObject({
+      'content-encoding': 'gzip',
+      'content-type': expect.stringContaining('javascript'),
+      'cache-control': 'public, max-age=31536000, immutable',
+    });
   });
 
   test.each(['/missing.js', '/..%2fprivate.txt', '/%00', '/%zz', `/${'x'.repeat(300)}`])(

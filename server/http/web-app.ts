@@ -5,13 +5,14 @@ import type { FastifyInstance } from 'fastify';
 
 import { Rejection } from './errors';
 
-const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.gz)?$/;
 
 /** Serves the web build, if there is one, and answers every address that no call has. */
 export function serveWebApp(app: FastifyInstance, webRoot: string | undefined): void {
   if (webRoot) {
     app.register(fastifyStatic, {
       root: resolve(webRoot),
+      preCompressed: true,
       cacheControl: false,
       setHeaders(response, path) {
         const policy = CONTENT_HASH.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
