@@ -27,6 +27,7 @@ test.each(AWKWARD_TIMES)('in %s around %s, the day and the clock are those that 
   }
 });
 
+// Compared with `Date`, not with Intl: on Node 26, `Date` itself can overlook a summer time this short.
 test('a summer time of under a week is noticed wherever the reader starts', () => {
   setTimeZone('America/Boa_Vista');
   const change = Date.parse('2000-10-08T04:00Z');
