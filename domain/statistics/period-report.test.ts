@@ -5,7 +5,7 @@ import { anyCase } from '../../testing/statistics-cases';
 import { calendarAt, dayOfIso, isoOfDay } from '../calendar';
 import { PHASE_FILTERS } from '../phases';
 import { periodReportOf } from './period-report';
-import { PERIOD_LENGTHS, barUnitFor, openingPeriod, rangeOf, splitRange } from './periods';
+import { PERIOD_LENGTHS, barUnitFor, openingPeriod, rangeOf, readPeriod, splitRange } from './periods';
 import { runningTotalOf } from './running-total';
 import { tallySessions } from './tally';
 import { noDayTotals, sumOf } from './totals';
@@ -92,4 +92,11 @@ test('the running total starts from the start count and keeps its ends when thin
     { day: TODAY - 3650, total: 100 },
     { day: TODAY, total: 200 },
   ]);
+});
+
+test('a period from an address is read with care', () => {
+  expect(readPeriod('90', '2')).toEqual({ length: '90', stepsBack: 2 });
+  expect(readPeriod('all', '2')).toEqual({ length: 'all', stepsBack: 0 });
+  for (const steps of ['-1', '1.5', 'soon', '9'.repeat(20)]) expect(readPeriod('7', steps).stepsBack).toBe(0);
+  expect(readPeriod('8')).toBeUndefined();
 });

@@ -25,7 +25,7 @@ export interface PeriodReport {
   rhythms: Record<PhaseFilter, Rhythm>;
 }
 
-export function totalsByFilter(tally: Tally, range: DayRange): TotalsByFilter {
+function totalsByFilter(tally: Tally, range: DayRange): TotalsByFilter {
   const phases = byPhase((phase) => totalsWithin(tally.phases[phase].days, range));
   return { all: sumOf(PHASES.map((phase) => phases[phase])), ...phases };
 }

@@ -57,9 +57,14 @@ export const gainedOf = (totals: Totals) => totals.words + totals.cut;
 /** False when nothing was added or cut, as in most research. */
 export const hasWords = (totals: Totals) => totals.words !== 0 || totals.cut > 0;
 
+export const isOnlyTime = (totals: Totals) => totals.sessions > 0 && !hasWords(totals);
+
 export function speedOf(totals: Totals): number | null {
   return wordsPerHour(totals.words - totals.briefWords, (totals.ms - totals.briefMs) / SECOND_MS);
 }
+
+/** Work without words has no speed worth showing, rather than a speed of zero. */
+export const shownSpeedOf = (totals: Totals) => (hasWords(totals) ? speedOf(totals) : null);
 
 export function averageSecondsOf(totals: Totals): number | null {
   return totals.sessions === 0 ? null : secondsOf(totals) / totals.sessions;

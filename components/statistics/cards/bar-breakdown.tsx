@@ -15,11 +15,10 @@ import type { Project } from '@/domain/records';
 import { formatRange } from '@/domain/statistics/format';
 import type { Bar } from '@/domain/statistics/period-report';
 import { activeDaysOf, phasesOf, tallyOf } from '@/domain/statistics/tally';
-import { secondsOf, totalsWithin, type Totals } from '@/domain/statistics/totals';
+import { secondsOf, shownSpeedOf, totalsWithin, type Totals } from '@/domain/statistics/totals';
 import { useProjects, useSessionLog } from '@/hooks/records';
 import { phaseParam } from '@/hooks/use-project-route';
 
-import { shownSpeedOf } from '../figures/headline-figures';
 import { readout } from './chart-card';
 import type { Measure } from './daily-columns';
 import { wordsAndTime } from './wording';

@@ -12,7 +12,7 @@ import { capitalise, formatNumber } from '@/domain/format';
 import { PHASES, type PhaseFilter } from '@/domain/phases';
 import type { Project } from '@/domain/records';
 import { formatRange } from '@/domain/statistics/format';
-import { hasWords } from '@/domain/statistics/totals';
+import { isOnlyTime } from '@/domain/statistics/totals';
 
 import { BarBreakdown, barReading } from './bar-breakdown';
 import { ChartCard, type PeriodCardProps } from './chart-card';
@@ -33,8 +33,8 @@ export function DailyCard(props: Props) {
   const { report, filter, scope, project } = props;
   const [picked, pick] = useState<{ measure: Measure; under: PhaseFilter }>();
   const totals = report.totals[filter];
-  const wordless = totals.sessions > 0 && !hasWords(totals);
-  const measure = wordless && picked?.under !== filter ? 'minutes' : (picked?.measure ?? 'words');
+
+  const measure = isOnlyTime(totals) && picked?.under !== filter ? 'minutes' : (picked?.measure ?? 'words');
 
   const data = dailyColumns(report, filter, measure, project?.dailyGoalWords ?? null);
   const title = `${capitalise(measure)} per ${report.barUnit}`;

@@ -8,9 +8,7 @@ import { formatShortMonthYear, formatYear } from '@/domain/statistics/format';
 import type { Bar, PeriodReport } from '@/domain/statistics/period-report';
 import type { BarUnit } from '@/domain/statistics/periods';
 import { phasesOf } from '@/domain/statistics/tally';
-import { gainedOf, secondsOf } from '@/domain/statistics/totals';
-
-import { shownSpeedOf } from '../figures/headline-figures';
+import { gainedOf, secondsOf, shownSpeedOf } from '@/domain/statistics/totals';
 
 export type Measure = 'words' | 'minutes' | 'speed';
 

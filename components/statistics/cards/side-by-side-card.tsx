@@ -6,10 +6,9 @@ import { textWidth } from '@/domain/charts/labels';
 import { NO_VALUE, formatDuration, formatNumber, formatSpeed } from '@/domain/format';
 import { PHASES, PHASE_NAMES } from '@/domain/phases';
 import { formatShortDuration } from '@/domain/statistics/format';
-import { averageSecondsOf, secondsOf, type Totals } from '@/domain/statistics/totals';
+import { averageSecondsOf, secondsOf, shownSpeedOf, type Totals } from '@/domain/statistics/totals';
 import { useTextScale } from '@/hooks/use-text-scale';
 
-import { shownSpeedOf } from '../figures/headline-figures';
 import { ChartCard, type PeriodCardProps } from './chart-card';
 
 const MEASURES: Record<string, (totals: Totals) => string> = {

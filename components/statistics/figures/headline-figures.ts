@@ -6,17 +6,17 @@ import {
   averageSecondsOf,
   gainedOf,
   hasWords,
+  isOnlyTime,
   secondsOf,
+  shownSpeedOf,
   speedOf,
   type Totals,
 } from '@/domain/statistics/totals';
 
-import { NO_WORDS, TOO_BRIEF, missing, readingOf, type Figures } from './figure';
+import { NO_WORDS, TOO_BRIEF, readingOf, type Figures } from './figure';
+import { speedCaption } from './speed-figures';
 
 const NONE_IN_PERIOD = 'No sessions';
-
-/** Work without words has no speed worth showing, rather than a speed of zero. */
-export const shownSpeedOf = (totals: Totals) => (hasWords(totals) ? speedOf(totals) : null);
 
 const signedDuration = (minutes: number) =>
   (minutes < 0 ? '−' : '+') + formatDuration(Math.abs(minutes) * 60);
@@ -31,7 +31,7 @@ export function headlineFigures(report: PeriodReport, filter: PhaseFilter): Figu
   const before = report.totalsBefore[filter];
   const noWords = totals.sessions > 0 ? NO_WORDS : NONE_IN_PERIOD;
   const averageSeconds = averageSecondsOf(totals);
-  const drafting = filter === 'all' ? shownSpeedOf(report.totals.writing) : null;
+
   const prior = `prior\u00a0${report.period.length === '365' ? 'year' : `${report.period.length}\u00a0days`}`;
 
   const change = (measure: (totals: Totals) => number | null, format = formatSigned) => {
@@ -52,16 +52,14 @@ export function headlineFigures(report: PeriodReport, filter: PhaseFilter): Figu
     periodWordsPerHour: {
       label: 'Words / hour',
       icon: 'speedometer',
-      ...(hasWords(totals)
-        ? readingOf(
-            speedOf(totals),
-            (speed) => ({
-              value: formatNumber(speed),
-              caption: drafting === null ? 'On average' : `${formatNumber(drafting)} in Writing alone`,
-            }),
-            TOO_BRIEF,
-          )
-        : missing(noWords)),
+      ...readingOf(
+        shownSpeedOf(totals),
+        (speed) => ({
+          value: formatNumber(speed),
+          caption: speedCaption(filter, speedOf(report.totals.writing)),
+        }),
+        hasWords(totals) ? TOO_BRIEF : noWords,
+      ),
       change: change(shownSpeedOf),
       explanation: 'This period’s words divided by its hours. Sessions under a minute are left out.',
     },
@@ -89,5 +87,5 @@ export function headlineFigures(report: PeriodReport, filter: PhaseFilter): Figu
       explanation: 'The sessions that started in this period, however short.',
     },
   };
-  return totals.sessions > 0 && !hasWords(totals) ? { ...time, ...words } : { ...words, ...time };
+  return isOnlyTime(totals) ? { ...time, ...words } : { ...words, ...time };
 }

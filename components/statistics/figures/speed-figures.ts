@@ -1,4 +1,5 @@
 import { formatNumber } from '@/domain/format';
+import type { PhaseFilter } from '@/domain/phases';
 
 import {
   NO_SESSIONS,
@@ -11,6 +12,13 @@ import {
   type Figures,
 } from './figure';
 
+/** Hours of research pull the overall speed down, which is no news about the drafting. */
+export function speedCaption(filter: PhaseFilter, writingSpeed: number | null): string {
+  return filter === 'all' && writingSpeed !== null
+    ? `${formatNumber(writingSpeed)} in Writing alone`
+    : 'On average';
+}
+
 export function speedFigures({ statistics, filter }: FigureSource) {
   const figures = statistics[filter];
   const { averageWordsPerHour: average, bestWordsPerHour: best, worstWordsPerHour: worst } = figures;
@@ -22,14 +30,13 @@ export function speedFigures({ statistics, filter }: FigureSource) {
           (known) => ({ value: formatNumber(known), caption }),
           figures.sessionCount > 0 ? TOO_BRIEF : NO_SESSIONS,
         );
-  // Hours of research pull the overall speed down, which is no news about the drafting.
-  const drafting = filter === 'all' ? statistics.writing.averageWordsPerHour : null;
+
   const worstIsCut = worst !== null && worst < 0;
   return {
     averageWordsPerHour: {
       label: 'Words / hour',
       icon: 'speedometer',
-      ...rate(average, drafting === null ? 'On average' : `${formatNumber(drafting)} in Writing alone`),
+      ...rate(average, speedCaption(filter, statistics.writing.averageWordsPerHour)),
       explanation:
         'Words after cuts, divided by the hours that they took. Sessions under a minute are left out.',
     },
