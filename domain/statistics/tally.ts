@@ -98,9 +98,7 @@ export function tallySessions(sessions: readonly SessionFacts[]): Tally {
     // `| 0` makes small integers, which engines add without allocating. A session lasts a day at most.
     const ms = durationMs(session) | 0;
     const hour = ((wall - dayStart) / HOUR_MS) | 0;
-    addSession(wholeDay, words, ms);
-    addSession(phaseDay, words, ms);
-    addSession(phase.hoursOfWeek[firstHourOfDay + hour]!, words, ms);
+    addSession(words, ms, wholeDay, phaseDay, phase.hoursOfWeek[firstHourOfDay + hour]!);
     phase.durationsMs.push(ms);
     noteVisit(phase.places, session);
     if (ms >= SHORTEST_MS_WITH_SPEED) {

@@ -27,12 +27,24 @@ export function noDayTotals(day: Day): DayTotals {
   return { words: 0, cut: 0, ms: 0, sessions: 0, briefWords: 0, briefMs: 0, day };
 }
 
-export function addSession(totals: Totals, words: number, ms: number): void {
-  totals.words += words;
-  totals.ms += ms;
-  totals.sessions += 1;
-  if (words < 0) totals.cut -= words;
-  if (ms < SHORTEST_MS_WITH_SPEED) {
+/** Adds to a session's day, its phase's day and its hour in one call: calls are dear on a phone. */
+export function addSession(words: number, ms: number, day: Totals, phaseDay: Totals, hour: Totals): void {
+  day.words += words;
+  day.ms += ms;
+  day.sessions += 1;
+  phaseDay.words += words;
+  phaseDay.ms += ms;
+  phaseDay.sessions += 1;
+  hour.words += words;
+  hour.ms += ms;
+  hour.sessions += 1;
+  if (words < 0) {
+    day.cut -= words;
+    phaseDay.cut -= words;
+    hour.cut -= words;
+  }
+  if (ms >= SHORTEST_MS_WITH_SPEED) return;
+  for (const totals of [day, phaseDay, hour]) {
     totals.briefWords += words;
     totals.briefMs += ms;
   }
