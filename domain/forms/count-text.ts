@@ -4,8 +4,8 @@ const PLAIN = /^\d+$/;
 const GROUPED = /^[1-9]\d{0,2}([,.' ])\d{3}(\1\d{3})*$/;
 const GROUPED_IN_LAKHS = /^[1-9]\d?(,\d\d)+,\d{3}$/;
 
-/** The zero of Arabic, Persian, Devanagari and Bengali digits, which those number pads type. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
+/** The zero of Arabic, Persian, Devanagari, Bengali and full-width digits, which those keyboards type. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
 
 function westernDigit(character: string): string {
   const code = character.charCodeAt(0);
@@ -16,7 +16,8 @@ function westernDigit(character: string): string {
 /** Reads a whole number as people type or paste it. Gives null for nothing, and NaN when it cannot be sure. */
 export function readCount(typed: string): number | null {
   const text = typed
-    .normalize('NFKC')
+    .replace(/\s/g, ' ')
+    .replace(/，/g, ',')
     .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069\u061C]/g, '')
     .replace(/[’‘\u066C]/g, "'")
     .replace(/[−–—]/g, '-')

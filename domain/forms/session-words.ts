@@ -44,7 +44,7 @@ const byTotals = z
     wordsEnd: z
       .string()
       .refine(
-        (text) => !/^\s*\+/.test(text),
+        (text) => !/^\s*[-+−–]/.test(text),
         'This is the total at the end. To give a change, choose “Added or cut”.',
       )
       .pipe(countText.pipe(rules.wordsEnd)),

@@ -1,0 +1,50 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+import { writeSignIn } from '@/services/account/sign-in';
+import { openDatabase } from '@/services/database/open';
+import { writeRecord } from '@/services/database/write';
+import { nodeSqlite, NOON, openTestStore } from '@/testing/device';
+import { aProject, aTask } from '@/testing/records';
+
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock('@/services/backend/address', () => ({ backendAddress: () => '' }));
+jest.mock('@/services/backend/client', () => ({ createClient: () => () => Promise.reject(new Error('Offline')) }));
+
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+
+test('offline, with the phone’s own components, a task is timed, saved and counted', async () => {
+  openDatabaseAsync.mockResolvedValue({ getAllAsync: nodeSqlite() });
+  const store = await openTestStore({ db: await openDatabase(() => {}) });
+  const project = aProject();
+  await writeSignIn(store.db, { userId: store.userId, token: 'token' });
+  await writeRecord(store, 'projects', project);
+  await writeRecord(store, 'tasks', aTask(project));
+  jest.useFakeTimers({ now: NOON });
+  renderRouter('./app');
+
+  await press('button', 'Start Draft the harbour scene');
+  await press('button', 'Start');
+  await screen.findByRole('button', { name: 'Pause' });
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  await act(async () => jest.setSystemTime(Date.now() + 30 * 60_000));
+  await press('button', 'Finish');
+  fireEvent.changeText(await screen.findByLabelText('Words at end'), '1,600');
+  await press('button', 'Save session');
+  await screen.findByText('Session saved');
+  expect(deactivateKeepAwake).toHaveBeenCalled();
+
+  await press('tab', 'Settings');
+  await screen.findByText('3 changes waiting to sync');
+  await press('tab', 'Projects');
+  await press('button', /^Novel/);
+  expect(await screen.findByTestId('stat-totalWords')).toHaveTextContent(/1,600/);
+  await press('tab', 'Statistics');
+  expect(await screen.findByText('Minutes per phase')).toBeTruthy();
+});

@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+import { parse } from 'papaparse';
+
+import { NOON, openTestStore } from '@/testing/device';
+import { aProject, aSession, aTask } from '@/testing/records';
+
+import { putRecords } from '../database/rows';
+import { writeRecord } from '../database/write';
+import { readExport } from './read-export';
+
+const rowsOf = async (store) => parse(await readExport(store), { header: true }).data;
+
+async function storeWith(project, sessions = [], tasks = []) {
+  const store = await openTestStore();
+  await putRecords(store, 'projects', [project]);
+  await putRecords(store, 'sessions', sessions);
+  await putRecords(store, 'tasks', tasks);
+  return store;
+}
+
+test('every field of every record is there, with local times', async () => {
+  setTimeZone('America/St_Johns');
+  const project = aProject({ deadline: '2027-02-28', dailyGoalWords: 750 });
+  const task = aTask(project, { done: true, doneAt: NOON + 250, targetWords: 800, targetMinutes: 45 });
+  const session = aSession(project, {
+    taskId: task.id,
+    pausedSeconds: 600,
+    wordsStart: 1600,
+    wordsEnd: 1400,
+    wordsAdded: -200,
+    latitude: 47.56,
+    longitude: -52.71,
+    placeName: 'Café',
+    timeZone: 'Europe/London',
+  });
+  const store = await storeWith(project, [session], [task]);
+  const rows = await rowsOf(store);
+
+  [project, task, session].forEach(({ deletedAt: _live, ...record }, index) => {
+    expect(rows[index].projectTitle).toBe('Novel');
+    for (const [field, value] of Object.entries(record)) {
+      const cell = rows[index][field];
+      expect([field, field.endsWith('At') ? Date.parse(cell) : cell]).toEqual([
+        field,
+        field.endsWith('At') ? value : String(value),
+      ]);
+    }
+  });
+  expect(rows.map(({ type }) => type)).toEqual(['project', 'task', 'session']);
+  expect(rows[2]).toMatchObject({
+    startAt: '2027-01-06T05:30:00-03:30',
+    durationSeconds: '1200',
+    wordsPerHour: '-600',
+  });
+  expect(await readExport(store)).toMatch(/^\uFEFFtype,.*,-200,/s);
+});
+
+test('any note comes back whole, and none can run as a formula', async () => {
+  const unit = fc.constantFrom('=1+1', '+', '-', '@', "'", '"', ',', ';', '\n', '\r\n', '\t', ' ', '📚', 'é');
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit, maxLength: 6 }), async (notes) => {
+      const project = aProject();
+      const [, row] = await rowsOf(await storeWith(project, [aSession(project, { notes })]));
+      expect(row.notes).not.toMatch(/^\s*[=+\-@]/);
+      expect(row.notes.replace(/^'(?='*(\s*[=+\-@]|[\t\r]))/, '')).toBe(notes);
+    }),
+  );
+});
+
+test('deleted work and other accounts stay out, and unsent work whose project is gone stays in', async () => {
+  const project = aProject();
+  const unsent = aSession(project);
+  const store = await storeWith(project, [aSession(project), aSession(project, { deletedAt: NOON })]);
+  await putRecords({ ...store, userId: 'other' }, 'sessions', [aSession(project)]);
+  await writeRecord(store, 'sessions', unsent);
+  expect(await rowsOf(store)).toHaveLength(3);
+
+  await putRecords(store, 'projects', [{ ...project, deletedAt: NOON }]);
+  expect(await rowsOf(store)).toMatchObject([{ id: unsent.id }]);
+});
