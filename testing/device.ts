@@ -9,16 +9,18 @@ import type { Store } from '@/services/database/store';
 
 export const NOON = Date.parse('2027-01-06T12:00:00Z');
 
-/** The device's database on a real SQLite, as expo-sqlite does not load in Node. */
-export function openTestDatabase(path = ':memory:') {
+/** A real SQLite for the device's queries, as expo-sqlite does not load in Node. */
+export function nodeSqlite(path = ':memory:') {
   const file = new Sqlite(path);
-  return connectDatabase(async (sql, parameters) => {
+  return async (sql, parameters) => {
     const statement = file.prepare(sql);
     if (statement.columns().length > 0) return statement.all(parameters);
     statement.run(parameters);
     return [];
-  });
+  };
 }
+
+export const openTestDatabase = (path?: string) => connectDatabase(nodeSqlite(path));
 
 /** A store whose account has a subscription that never ends. */
 export async function openTestStore(overrides: Partial<Store> = {}): Promise<Store> {

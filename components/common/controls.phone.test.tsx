@@ -35,7 +35,9 @@ test('a date and time is one picker on iOS, and two dialogs on Android', () => {
 
 test('an optional date can be added, changed and removed', () => {
   const onChange = jest.fn();
-  const deadline = (value) => <DateField label="Deadline" mode="date" suggestion="2027-02-05" value={value} onChange={onChange} />;
+  const deadline = (value) => (
+    <DateField label="Deadline" mode="date" suggestion="2027-02-05" value={value} onChange={onChange} />
+  );
   render(deadline(null));
   fireEvent.press(screen.getByText('Add a deadline'));
   screen.rerender(deadline('2027-02-05'));
@@ -46,7 +48,10 @@ test('an optional date can be added, changed and removed', () => {
 
 test('a choice is a dropdown on Android, and a wheel that unfolds on iOS', () => {
   const onChange = jest.fn();
-  const choices = [{ value: 'mon', label: 'Monday' }, { value: 'sun', label: 'Sunday' }];
+  const choices = [
+    { value: 'mon', label: 'Monday' },
+    { value: 'sun', label: 'Sunday' },
+  ];
   render(<ChoiceField label="Week start" choices={choices} value="mon" onChange={onChange} />);
   expect(screen.UNSAFE_queryAllByType(Picker)).toHaveLength(onAndroid ? 1 : 0);
   if (!onAndroid) fireEvent.press(screen.getByText('Monday'));
@@ -60,6 +65,8 @@ test.each([
   ['Cancel', false, (buttons) => buttons[0].onPress()],
   ['a tap outside', false, (_, options) => options.onDismiss()],
 ])('a confirmation answered with %s gives %p', async (_, expected, respond) => {
-  jest.spyOn(Alert, 'alert').mockImplementation((_title, _message, buttons, options) => respond(buttons, options));
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _message, buttons, options) => respond(buttons, options));
   expect(await confirm({ title: 'Delete?', message: 'For good.', accept: 'Delete' })).toBe(expected);
 });

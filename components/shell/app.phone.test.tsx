@@ -15,7 +15,9 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 jest.mock('@/services/backend/address', () => ({ backendAddress: () => '' }));
-jest.mock('@/services/backend/client', () => ({ createClient: () => () => Promise.reject(new Error('Offline')) }));
+jest.mock('@/services/backend/client', () => ({
+  createClient: () => () => Promise.reject(new Error('Offline')),
+}));
 
 const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 

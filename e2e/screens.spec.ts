@@ -1,0 +1,71 @@
+import { sampleNovel } from '@/scripts/sample-data';
+import { aProject } from '@/testing/records';
+
+import { expect, NOW, test } from './support/fixtures';
+import { answer, button, expectAccessible, figure, fill, openTab, press, text } from './support/steps';
+
+const sample = sampleNovel(NOW);
+const title = 'An Uncommonly Long Account of the Lighthouse Keeper’s Daughter and Her Sea';
+sample.projects.push(aProject({ title, status: 'paused', targetWords: 10_000_000, startCount: 9_876_543 }));
+
+for (const width of [320, 390, 768]) {
+  test(`every screen is accessible and fits ${width} px`, async ({ page, openApp, server }, testInfo) => {
+    test.slow();
+    await page.setViewportSize({ width, height: 780 });
+    const inspect = async (name: string) => {
+      await expect(page.getByRole('heading').first()).toBeVisible();
+      await expectAccessible(page);
+      expect(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(width);
+      await page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
+    };
+
+    for (const name of ['forgot-password', 'welcome']) {
+      await page.goto(`/${name}`);
+      await inspect(name);
+    }
+    await openApp(sample);
+    for (const tab of ['Today', 'Projects', 'Statistics', 'Settings', 'Timer']) {
+      await openTab(page, tab);
+      await inspect(tab);
+    }
+
+    await press(page, 'Start');
+    await expect(button(page, 'Pause')).toBeVisible();
+    await page.clock.setFixedTime(NOW + 11 * 3_600_000);
+    await expect(page.getByRole('timer')).toHaveText('11:00:00');
+    await inspect('running');
+    await press(page, 'Discard');
+    await inspect('dialog');
+    await answer(page, 'Keep it');
+    await press(page, 'Finish');
+    await fill(page, { 'Words at end': '12k' });
+    await press(page, 'Save session');
+    await inspect('session-form');
+    await fill(page, { 'Words at end': '' });
+    server.setFault({ refuse: 'The server refused this.' });
+    await press(page, 'Save session');
+    await openTab(page, 'Today');
+    await press(page, '1 change failed to sync');
+    await expect(text(page, 'Session saved')).toBeHidden();
+    await inspect('unsynced');
+
+    await page.goto(`/project/${sample.projects[0].id}/sessions`);
+    await inspect('sessions');
+    await figure(page, 'session-row').nth(1).click();
+    await inspect('session');
+    await page.goto(`/project/${sample.projects.at(-1).id}`);
+    await inspect('overview');
+    await press(page, 'Edit project');
+    await inspect('project-form');
+    for (const name of ['task-form', 'support', 'delete-account', 'nowhere']) {
+      await page.goto(`/${name}`);
+      await inspect(name);
+    }
+
+    await page.goto('/settings');
+    await press(page, /^Expire now/);
+    await answer(page, 'Expire');
+    await press(page, /^Ended/);
+    await inspect('paywall');
+  });
+}
