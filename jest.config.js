@@ -23,6 +23,12 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.phone.test.{ts,tsx}'],
   transform: { '\\.mjs$': 'babel-jest' },
+  // Metro takes this from its source, where the gesture callbacks become worklets.
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    'handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
+  },
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/testing/phone-setup.js'],
 });

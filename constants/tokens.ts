@@ -21,6 +21,7 @@ export const color = {
   dangerDark: '#B91C1C',
   dangerTint: '#FEF2F2',
   caution: '#92400E',
+  cautionMark: '#F59E0B',
   cautionTint: '#FEF3C7',
   success: '#047857',
   successTint: '#D1FAE5',

@@ -88,7 +88,7 @@ test('check 4: 32 minutes with a 2-minute pause make a 30-minute session', async
 test('check 5: words 1,000 to 1,600 give 1,200 an hour and a total of 1,600', async ({ page, openApp }) => {
   await openApp({ projects: [novel] });
   await timeThirtyMinutes(page);
-  await expect(field(page, 'Words at start')).toHaveValue('1000');
+  await expect(field(page, 'Words at start')).toHaveValue('1,000');
   await expect(field(page, 'Words at end')).toBeFocused();
   await page.keyboard.type('1,600');
   await expect(figure(page, 'preview-total')).toHaveText('1,000 → 1,600');

@@ -25,9 +25,9 @@ test('back-filling last Tuesday with its closing count adds words, and records n
   const since = aSession(novel, { wordsAdded: 5000, placeName: 'Library' });
   await openApp({ projects: [novel], sessions: [since] });
   await press(page, 'Log a session');
-  await expect(field(page, 'Words at start')).toHaveValue('6000');
+  await expect(field(page, 'Words at start')).toHaveValue('6,000');
   await fill(page, { 'Words at end': '1,400', Start: '2026-12-29T19:00' });
-  await expect(field(page, 'Words at start')).toHaveValue('1000');
+  await expect(field(page, 'Words at start')).toHaveValue('1,000');
   await expect(field(page, 'End')).toHaveValue('2026-12-29T19:30');
   await expect(figure(page, 'preview-total')).toHaveText('6,000 → 6,400');
   await press(page, 'Library');

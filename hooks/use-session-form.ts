@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useStore } from '@/contexts/store-context';
 import { instantOfWallTime } from '@/domain/calendar';
+import { textOfCount } from '@/domain/forms/count-text';
 import {
   sessionForm,
   sessionFormValues,
@@ -38,8 +39,8 @@ export function useSessionForm(
   useEffect(
     () =>
       form.subscribe({
-        formState: { values: true },
-        callback: ({ values, name, type }) => {
+        formState: { values: true, errors: true },
+        callback: ({ values, errors = {}, name, type }) => {
           if (type !== 'change' || !name) return;
           const field = name as keyof SessionFormValues;
           const next = (typedSoFar.current = { ...typedSoFar.current, [field]: values[field] });
@@ -49,7 +50,7 @@ export function useSessionForm(
             form.setValue('endAt', suggestedEnd(values.startAt, session.endAt));
           }
           // Fixing one field can fix another's error, such as an end before the start.
-          if (Object.keys(form.formState.errors).length > 0) void form.trigger();
+          if (Object.keys(errors).length > 0) void form.trigger();
         },
       }),
     [form, origin, session.id, session.endAt, store],
@@ -64,7 +65,7 @@ export function useSessionForm(
   const totalAtStart = useTotalAtStart(session, projectId, startText);
   const follows = session.wordsStart === null && typed.wordsStart === undefined;
   useEffect(() => {
-    if (follows && totalAtStart !== undefined) form.setValue('wordsStart', String(totalAtStart));
+    if (follows && totalAtStart !== undefined) form.setValue('wordsStart', textOfCount(totalAtStart));
   }, [follows, form, totalAtStart]);
 
   return { form, touched: Object.keys(typed).length > 0 };

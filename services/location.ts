@@ -41,7 +41,7 @@ async function hasPermission(store: Store): Promise<boolean> {
 
 async function currentFix(): Promise<Fix> {
   // `maximumAge` is for browsers, which would otherwise hand back a fix from anywhere they have been.
-  const options = { accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false, maximumAge: 60_000 };
+  const options = { accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false, maximumAge: 0 };
   const { coords } = await getCurrentPositionAsync(options);
   return { latitude: coords.latitude, longitude: coords.longitude };
 }

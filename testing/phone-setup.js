@@ -2,3 +2,11 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+
+// Android's date dialogs are native modules that jest-expo has no stand-in for.
+Object.assign(require('react-native').NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});

@@ -19,7 +19,7 @@ export function ChoiceField<T extends string>({
       <View style={[fieldBox.box, fieldBox.row, styles.box, field.error !== undefined && fieldBox.invalid]}>
         {badge}
         <Picker
-          aria-label={field.label}
+          accessibilityLabel={field.label}
           mode="dropdown"
           dropdownIconColor={color.page}
           selectedValue={value}

@@ -17,7 +17,7 @@ import { ProgressLine } from './progress-line';
 
 const STATUS_LOOK = {
   active: { accent: color.brand, text: color.brandDark, tint: color.brandTint },
-  paused: { accent: color.caution, text: color.caution, tint: color.cautionTint },
+  paused: { accent: color.cautionMark, text: color.caution, tint: color.cautionTint },
   complete: { accent: color.success, text: color.success, tint: color.successTint },
   archived: { accent: color.outline, text: color.secondaryOnGrey, tint: color.well },
 };

@@ -49,7 +49,7 @@ export function SessionRow({ session }: { session: LoggedSession }) {
     session.placeName ?? (latitude !== null && longitude !== null && formatCoordinates(latitude, longitude));
   const details = [
     formatClockTime(session.startAt),
-    wordsAdded !== 0 && formatDuration(seconds),
+    wordsAdded === 0 ? 'No words logged' : formatDuration(seconds),
     wordsAdded !== 0 && `${formatSpeed(wordsPerHour(wordsAdded, seconds))} words/h`,
     place,
   ];

@@ -21,6 +21,7 @@ jest.mock('@/services/backend/client', () => ({
 
 const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
+// The long limit is for the first run, which compiles every screen from inside the test.
 test('offline, with the phone’s own components, a task is timed, saved and counted', async () => {
   openDatabaseAsync.mockResolvedValue({ getAllAsync: nodeSqlite() });
   const store = await openTestStore({ db: await openDatabase(() => {}) });
@@ -32,6 +33,7 @@ test('offline, with the phone’s own components, a task is timed, saved and cou
   renderRouter('./app');
 
   await press('button', 'Start Draft the harbour scene');
+  await screen.findByText('Ready when you are');
   await press('button', 'Start');
   await screen.findByRole('button', { name: 'Pause' });
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
@@ -49,4 +51,4 @@ test('offline, with the phone’s own components, a task is timed, saved and cou
   expect(await screen.findByTestId('stat-totalWords')).toHaveTextContent(/1,600/);
   await press('tab', 'Statistics');
   expect(await screen.findByText('Minutes per phase')).toBeTruthy();
-});
+}, 300_000);

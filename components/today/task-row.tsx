@@ -38,7 +38,7 @@ export function TaskRow({ task }: { task: Task }) {
     <Swipeable
       ref={swipeable}
       rightThreshold={SWIPE_TO_DELETE}
-      renderRightActions={DeleteBackdrop}
+      renderRightActions={() => <DeleteBackdrop />}
       onSwipeableOpenStartDrag={() => (dragging.current = true)}
       onSwipeableClose={() => (dragging.current = false)}
       onSwipeableWillOpen={() => {

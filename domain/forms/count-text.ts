@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { formatNumber } from '../format';
+
 const PLAIN = /^\d+$/;
 const GROUPED = /^[1-9]\d{0,2}([,.' ])\d{3}(\1\d{3})*$/;
 const GROUPED_IN_LAKHS = /^[1-9]\d?(,\d\d)+,\d{3}$/;
@@ -39,6 +41,9 @@ export const countText = z.string().transform((typed, context) => {
 
 export const countTextOrZero = countText.transform((count) => count ?? 0);
 
+/** Grouped as the device's locale does it, unless that could not be read back. */
 export function textOfCount(count: number | null): string {
-  return count === null ? '' : String(count);
+  if (count === null) return '';
+  const grouped = formatNumber(count);
+  return readCount(grouped) === count ? grouped : String(count);
 }
