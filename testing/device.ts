@@ -4,13 +4,14 @@ import Sqlite from 'libsql';
 
 import { PROFILE } from '@/services/account/profile';
 import { connectDatabase } from '@/services/database/connect';
+import type { RunSql } from '@/services/database/dialect';
 import { writeSetting } from '@/services/database/settings';
 import type { Store } from '@/services/database/store';
 
 export const NOON = Date.parse('2027-01-06T12:00:00Z');
 
 /** A real SQLite for the device's queries, as expo-sqlite does not load in Node. */
-export function nodeSqlite(path = ':memory:') {
+export function nodeSqlite(path = ':memory:'): RunSql {
   const file = new Sqlite(path);
   return async (sql, parameters) => {
     const statement = file.prepare(sql);

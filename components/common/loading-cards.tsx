@@ -1,11 +1,14 @@
 import { Skeleton } from 'moti/skeleton';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { LogBox, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, radius, space } from '@/constants/tokens';
 
 import { column } from './page';
+
+// moti touches this on import, and the warning would cover the tab bar in development.
+LogBox.ignoreLogs(['SafeAreaView has been deprecated']);
 
 const SHIMMER = [color.border, color.well, color.border];
 const HEIGHTS = [56, 120, 120];

@@ -8,6 +8,11 @@ import { writeRecord } from '@/services/database/write';
 import { nodeSqlite, NOON, openTestStore } from '@/testing/device';
 import { aProject, aTask } from '@/testing/records';
 
+// The router's test library swaps in Reanimated's mock, which lacks a hook that the toasts use.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-keep-awake', () => ({
@@ -19,7 +24,13 @@ jest.mock('@/services/backend/client', () => ({
   createClient: () => () => Promise.reject(new Error('Offline')),
 }));
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+async function press(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(control);
+    await jest.advanceTimersByTimeAsync(50);
+  });
+}
 
 // The long limit is for the first run, which compiles every screen from inside the test.
 test('offline, with the phone’s own components, a task is timed, saved and counted', async () => {
@@ -39,7 +50,8 @@ test('offline, with the phone’s own components, a task is timed, saved and cou
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   await act(async () => jest.setSystemTime(Date.now() + 30 * 60_000));
   await press('button', 'Finish');
-  fireEvent.changeText(await screen.findByLabelText('Words at end'), '1,600');
+  const wordsAtEnd = await screen.findByLabelText('Words at end');
+  await act(async () => fireEvent.changeText(wordsAtEnd, '1,600'));
   await press('button', 'Save session');
   await screen.findByText('Session saved');
   expect(deactivateKeepAwake).toHaveBeenCalled();
