@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Copy } from '@/components/common/copy';
@@ -22,11 +23,13 @@ export const STROKES = {
 
 export function LineKey({ line, label }: { line: keyof typeof STROKES; label: string }) {
   return (
-    <Row gap="xs">
-      <Svg width={20} height={9} aria-hidden>
+    <Row gap="xs" style={styles.wraps}>
+      <Svg width={20} height={9} aria-hidden style={styles.sample}>
         <Path d="M2 4.5h18" {...STROKES[line]} />
       </Svg>
-      <Copy variant="caption">{label}</Copy>
+      <Copy variant="caption" style={styles.wraps}>
+        {label}
+      </Copy>
     </Row>
   );
 }
@@ -43,3 +46,8 @@ export function PhaseKey({ phase }: { phase: Phase }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  wraps: { flexShrink: 1 },
+  sample: { flexShrink: 0 },
+});

@@ -18,10 +18,13 @@ import { activeDaysOf, phasesOf, tallyOf } from '@/domain/statistics/tally';
 import { secondsOf, shownSpeedOf, totalsWithin, type Totals } from '@/domain/statistics/totals';
 import { useProjects, useSessionLog } from '@/hooks/records';
 import { phaseParam } from '@/hooks/use-project-route';
+import { useTextScale } from '@/hooks/use-text-scale';
 
 import { readout } from './chart-card';
 import type { Measure } from './daily-columns';
 import { wordsAndTime } from './wording';
+
+const NARROWEST_DATES = 110;
 
 export function barReading(totals: Totals, measure: Measure): string {
   const speed = measure === 'speed' ? shownSpeedOf(totals) : null;
@@ -40,11 +43,12 @@ interface Props {
 export function BarBreakdown({ bar, filter, measure, project }: Props) {
   const { today } = useCalendar();
   const projects = useProjects();
+  const flexBasis = NARROWEST_DATES * useTextScale();
   const phases = phasesOf(filter).filter((phase) => bar.totals[phase].sessions > 0);
   return (
     <View testID="readout" style={[readout.box, styles.box]}>
-      <Row style={styles.heading}>
-        <View style={styles.dates}>
+      <Row wrap style={styles.heading}>
+        <View style={[styles.dates, { flexBasis }]}>
           <Copy variant="small">{formatRange(bar.range, today)}</Copy>
           {phases.length !== 1 && <Copy variant="caption">{barReading(bar.totals[filter], measure)}</Copy>}
         </View>
@@ -99,7 +103,7 @@ function SessionsLink({ project: { id, title }, bar: { range }, filter, named }:
 const styles = StyleSheet.create({
   box: { gap: space.xs, paddingTop: space.xs },
   heading: { minHeight: size.target },
-  dates: { flex: 1 },
+  dates: { flexGrow: 1 },
   phase: { flexGrow: 1 },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -49,9 +49,11 @@ export function CalendarCard({ days, filter, width }: Props) {
         onSelect={pick}
       />
       <Row wrap style={styles.foot}>
-        <Row gap="xs">
+        <Row gap="xs" style={styles.wraps}>
           <Glyph name="flame" size={14} color={text} />
-          <Copy variant="small">{streaks}</Copy>
+          <Copy variant="small" style={styles.wraps}>
+            {streaks}
+          </Copy>
         </Row>
         <HeatKey fill={fill} />
       </Row>
@@ -62,4 +64,5 @@ export function CalendarCard({ days, filter, width }: Props) {
 
 const styles = StyleSheet.create({
   foot: { justifyContent: 'space-between' },
+  wraps: { flexShrink: 1 },
 });

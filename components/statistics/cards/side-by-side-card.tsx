@@ -34,11 +34,11 @@ export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps
   const cellWidths = rows.flatMap(({ cells }) =>
     cells.map(({ text }) => textWidth(text, typeScale.caption.fontSize)),
   );
-  const needed = Math.max(NARROWEST_COLUMN, ...cellWidths) * textScale;
-  // When room runs short, each name moves above its row; after that, the table scrolls.
-  const namesBeside = width >= NAME_COLUMN * textScale + PHASES.length * needed;
+  const cellsWidth = PHASES.length * Math.max(NARROWEST_COLUMN, ...cellWidths) * textScale;
+  // Each name moves above its row if that makes the table fit. If nothing does, the table scrolls.
+  const namesBeside = cellsWidth > width || cellsWidth + NAME_COLUMN * textScale <= width;
   const nameWidth = namesBeside ? NAME_COLUMN * textScale : 0;
-  const tableWidth = Math.max(width, PHASES.length * needed);
+  const tableWidth = Math.max(width, nameWidth + cellsWidth);
   const cellWidth = Math.floor((tableWidth - nameWidth) / PHASES.length);
 
   return (
