@@ -66,6 +66,7 @@ test('the shipped server has no fault switch, and imports exactly the package’
 test.each([
   [{ PORT: 'eighty' }, 'PORT must be a whole number from 0 to 65535.'],
   [{ DATABASE_URL: 'mysql://me:secret@localhost' }, 'DATABASE_URL must start with postgres://.'],
+  [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY must be IP addresses or CIDR ranges, separated by commas.'],
   [{ SMTP_URL: 'smtp://127.0.0.1' }, 'SUPPORT_EMAIL must be set together with SMTP_URL.'],
 ])('a bad setting stops it with one line: %j', async (settings, line) => {
   await expect(start(settings)).rejects.toThrow(new Error(`Exit 1: The server did not start: ${line}\n`));

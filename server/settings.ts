@@ -16,6 +16,8 @@ export const SETTINGS_HELP = `  PORT           Default ${DEFAULT_BACKEND_PORT}
 
 const NOT_A_PORT = 'must be a whole number from 0 to 65535';
 
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const settingsSchema = z
   .object({
     PORT: z.coerce
@@ -41,7 +43,13 @@ const settingsSchema = z
       .string()
       .refine((text) => emailSchema.safeParse(text).success, 'must be an e-mail address')
       .optional(),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: z
+      .string()
+      .refine(
+        (list) => list.split(',').every((entry) => proxySchema.safeParse(entry.trim()).success),
+        'must be IP addresses or CIDR ranges, separated by commas',
+      )
+      .optional(),
   })
   .refine(({ SMTP_URL, SUPPORT_EMAIL }) => !SMTP_URL || SUPPORT_EMAIL, {
     path: ['SUPPORT_EMAIL'],
