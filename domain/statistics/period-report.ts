@@ -2,7 +2,7 @@ import { dayOf, type Calendar, type DayRange } from '../calendar';
 import { PHASES, byFilter, byPhase, type PhaseFilter } from '../phases';
 import { barUnitFor, rangeBefore, rangeOf, splitRange, type BarUnit, type Period } from './periods';
 import { rhythmOf, type Rhythm } from './rhythm';
-import { tallySessions, type Tally } from './tally';
+import { activeDaysOf, tallySessions, type Tally } from './tally';
 import { itemsWithin, sumOf, totalsWithin, type Totals } from './totals';
 
 export type TotalsByFilter = Record<PhaseFilter, Totals>;
@@ -20,6 +20,7 @@ export interface PeriodReport {
   totals: TotalsByFilter;
   /** The period of the same length just before this one. */
   totalsBefore: TotalsByFilter;
+  activeDays: Record<PhaseFilter, number>;
   barUnit: BarUnit;
   bars: Bar[];
   rhythms: Record<PhaseFilter, Rhythm>;
@@ -46,6 +47,7 @@ export function periodReportOf(tally: Tally, period: Period, { today, weekStart 
     hasEarlierWork: (tally.days[0]?.day ?? Infinity) < range.first,
     totals: byFilter((filter) => rhythms[filter].totals),
     totalsBefore: totalsByFilter(tally, rangeBefore(range)),
+    activeDays: byFilter((filter) => activeDaysOf(ownTally, filter).length),
     barUnit,
     bars: splitRange(range, barUnit, weekStart).map((piece) => ({
       range: piece,

@@ -95,6 +95,11 @@ describe('each phase on its own terms', () => {
     expect(screenOf(mixed, 'editing').tiles.periodWords.change).toBeUndefined();
   });
 
+  test('the headline counts the active days of the period and phase', () => {
+    expect(screenOf(mixed).tiles.periodSeconds.caption).toBe('On 2 of 7 days');
+    expect(screenOf(mixed, 'writing').tiles.periodSeconds.caption).toBe('On 1 of 7 days');
+  });
+
   test('a day’s gains and cuts are drawn apart, research is a sliver, and speed has gaps', () => {
     const { report } = screenOf(mixed);
     const lastThreeDays = (measure) =>

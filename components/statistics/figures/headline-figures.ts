@@ -71,11 +71,10 @@ export function headlineFigures(report: PeriodReport, filter: PhaseFilter): Figu
       value: formatDuration(secondsOf(totals)),
       caption:
         totals.sessions > 0
-          ? `${formatDuration(secondsOf(totals) / dayCount(report.range))} a day`
+          ? `On ${formatNumber(report.activeDays[filter])} of ${formatNumber(dayCount(report.range))} days`
           : NONE_IN_PERIOD,
       change: change((some) => secondsOf(some) / 60, signedDuration),
-      explanation:
-        'The length of this period’s sessions added up, without pauses. The time a day counts idle days too.',
+      explanation: 'The length of this period’s sessions added up, without pauses. ',
     },
     periodSessions: {
       label: 'Sessions',
