@@ -14,7 +14,7 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => true,
 }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
-jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
