@@ -39,6 +39,18 @@ test('back-filling last Tuesday with its closing count adds words, and records n
   );
 });
 
+test('two sessions logged one after the other end on the count last typed', async ({ page, openApp }) => {
+  await openApp({ projects: [novel] });
+  await openProject(page, 'Novel', 'Sessions');
+  for (const count of ['1600', '1900']) {
+    await press(page, 'Log a session');
+    await fill(page, { 'Words at end': count });
+    await press(page, 'Save session');
+  }
+  await openTab(page, 'Overview');
+  await expect(figure(page, 'project-total')).toHaveText('1,900');
+});
+
 test('words at start follow the project until they are typed in', async ({ page, openApp }) => {
   const essay = aProject({ title: 'Essay', startCount: 50 });
   await openApp({ projects: [novel, essay] });
@@ -107,7 +119,8 @@ test('10,000 sessions scroll to the oldest, with only the visible rows mounted',
 });
 
 test('an archived project sits behind a toggle, and is left out of pickers', async ({ page, openApp }) => {
-  await openApp({ projects: [novel, aProject({ title: 'Essay' })] });
+  const essay = aProject({ title: 'Essay' });
+  await openApp({ projects: [novel, essay], tasks: [aTask(essay, { title: 'Send it off' })] });
   await openProject(page, 'Essay');
   await press(page, 'Edit project');
   await field(page, 'Status').selectOption('archived');
@@ -118,6 +131,9 @@ test('an archived project sits behind a toggle, and is left out of pickers', asy
   await expect(button(page, /^Essay Archived/)).toBeVisible();
   await openTab(page, 'Timer');
   await expect(field(page, 'Project').locator('option')).toHaveText(['Novel']);
+  await openTab(page, 'Today');
+  await press(page, 'Start Send it off');
+  await expect(field(page, 'Project')).toHaveValue(essay.id);
 });
 
 test('deleting a project takes its sessions and tasks, and old links get a way back', async ({

@@ -37,7 +37,7 @@ test('a tick and a swipe can each be undone', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Tighten chapter 11' }).click();
   await expect(figure(page, 'today-tasks')).toHaveText('1 of 2');
   await expect(figure(page, 'task-row')).toHaveCount(1);
-  await text(page, 'Undo').click();
+  await press(page, 'Undo');
   await expect(figure(page, 'today-tasks')).toHaveText('0 of 2');
   await expect(text(page, 'Undo')).toBeHidden();
 
@@ -47,7 +47,7 @@ test('a tick and a swipe can each be undone', async ({ page }) => {
   await page.mouse.move(70, y + height / 2, { steps: 10 });
   await page.mouse.up();
   await expect(figure(page, 'today-tasks')).toHaveText('0 of 1');
-  await text(page, 'Undo').click();
+  await press(page, 'Undo');
   await expect(figure(page, 'today-tasks')).toHaveText('0 of 2');
 });
 
@@ -75,7 +75,7 @@ test('Start presets the timer, and saving offers to tick the task', async ({ pag
   await page.clock.setFixedTime(NOW + 20 * 60_000);
   await press(page, 'Finish');
   await press(page, 'Save session');
-  await text(page, 'Tick the task').click();
+  await press(page, 'Tick the task');
   await openTab(page, 'Today');
   await expect(figure(page, 'today-tasks')).toHaveText('1 of 2');
   await expect(figure(page, 'today-minutes')).toHaveText('50');

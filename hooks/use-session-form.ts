@@ -3,8 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useStore } from '@/contexts/store-context';
-import { instantOfWallTime } from '@/domain/calendar';
 import { textOfCount } from '@/domain/forms/count-text';
+import { openingCount } from '@/domain/forms/opening-count';
 import {
   sessionForm,
   sessionFormValues,
@@ -13,8 +13,6 @@ import {
   type SessionInput,
 } from '@/domain/forms/session-form';
 import { suggestedEnd } from '@/domain/forms/session-times';
-import { textOfInstant, wallTimeOfText } from '@/domain/forms/wall-text';
-import { projectTotal } from '@/domain/statistics/progress';
 import { keepTyping } from '@/services/timer';
 
 import { reportFailure } from './failures';
@@ -61,22 +59,17 @@ export function useSessionForm(
     if (origin === 'timed') void form.trigger();
   }, [form, origin]);
 
-  const [projectId, startText] = useWatch({ control: form.control, name: ['projectId', 'startAt'] });
-  const totalAtStart = useTotalAtStart(session, projectId, startText);
+  const [projectId, startAt, endAt] = useWatch({
+    control: form.control,
+    name: ['projectId', 'startAt', 'endAt'],
+  });
+  const project = useProject(projectId);
+  const sessions = useSessionLog()(projectId);
+  const totalAtStart = project && openingCount(project, sessions, session, { startAt, endAt });
   const follows = session.wordsStart === null && typed.wordsStart === undefined;
   useEffect(() => {
     if (follows && totalAtStart !== undefined) form.setValue('wordsStart', textOfCount(totalAtStart));
   }, [follows, form, totalAtStart]);
 
   return { form, touched: Object.keys(typed).length > 0 };
-}
-
-function useTotalAtStart(session: SessionInput, projectId: string, startText: string): number | undefined {
-  const project = useProject(projectId);
-  const sessions = useSessionLog()(projectId);
-  const untouched = startText === textOfInstant(session.startAt);
-  const startAt = untouched ? session.startAt : instantOfWallTime(wallTimeOfText(startText), session.startAt);
-  if (!project || Number.isNaN(startAt)) return undefined;
-  const others = sessions.filter(({ id }) => id !== session.id);
-  return Math.max(0, projectTotal(project, others, startAt));
 }

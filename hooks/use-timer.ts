@@ -13,7 +13,8 @@ import { usePickableProjects, useSetting } from './records';
 /** The last project and phase. The first project stands in for one that is gone or was never chosen. */
 export function useLastSubject(): Subject {
   const timer = useSetting(TIMER);
-  const projects = usePickableProjects();
+  // A task may be started from an archived project, and must not be timed into another.
+  const projects = usePickableProjects(timer.taskId && timer.projectId);
   const project = projects.find(({ id }) => id === timer.projectId) ?? projects[0];
   const { phase, taskId } = about(timer, { projectId: project?.id });
   return { projectId: project?.id ?? null, phase, taskId };

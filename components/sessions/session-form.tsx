@@ -11,7 +11,6 @@ import { SubjectFields } from '@/components/projects/subject-choices';
 import { useStore } from '@/contexts/store-context';
 import type { Draft, SessionInput } from '@/domain/forms/session-form';
 import { reportFailure } from '@/hooks/failures';
-import { useSessionSaved } from '@/hooks/use-session-saved';
 import { useSessionForm, type SessionOrigin } from '@/hooks/use-session-form';
 import { useSubmission } from '@/hooks/use-submission';
 import { writeRecord } from '@/services/database/write';
@@ -19,6 +18,7 @@ import { discardDraft, saveNewSession } from '@/services/timer';
 
 import { LocationFields } from './location-fields';
 import { SessionPreview } from './session-preview';
+import { useSessionSaved } from './use-session-saved';
 import { WordFields } from './word-fields';
 
 const TITLES = { timed: 'Save your session', 'by hand': 'Log a session', saved: 'Edit session' };

@@ -1,12 +1,12 @@
 import { toast } from 'sonner-native';
 
+import { offer } from '@/components/common/offer';
+import { useTaskActions } from '@/components/today/use-task-actions';
 import { formatCount, formatDuration } from '@/domain/format';
 import type { SessionInput } from '@/domain/forms/session-form';
 import { durationSeconds, wordsPerHour } from '@/domain/session-measures';
+import { useTasks } from '@/hooks/records';
 import { feelSuccess } from '@/services/haptics';
-
-import { useTasks } from './records';
-import { OFFER_MS, useTaskActions } from './use-task-actions';
 
 /** Confirms a new session, and offers to tick the task that it was started from. */
 export function useSessionSaved() {
@@ -19,18 +19,13 @@ export function useSessionSaved() {
     const description =
       formatDuration(seconds) + (speed === null ? '' : ` at ${formatCount(speed, 'word')} per hour`);
     const task = tasks.find(({ id, done }) => id === session.taskId && !done);
-    const offer = task && {
-      description: `Is “${task.title}” done?`,
-      duration: 2 * OFFER_MS,
-      action: {
-        label: 'Tick the task',
-        onClick() {
-          toast.dismiss(session.id);
-          tick(task);
-        },
-      },
-    };
     feelSuccess();
-    toast.success('Session saved', { id: session.id, description, ...offer });
+    if (!task) return void toast.success('Session saved', { description });
+    offer({
+      message: 'Session saved',
+      description: `${description}. Is “${task.title}” done?`,
+      action: 'Tick the task',
+      onAccept: () => tick(task),
+    });
   };
 }

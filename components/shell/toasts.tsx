@@ -3,7 +3,7 @@ import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
-import { color, radius, size, space, typeScale } from '@/constants/tokens';
+import { color, radius, typeScale } from '@/constants/tokens';
 
 const ABOVE_TAB_BAR = 92;
 
@@ -22,8 +22,6 @@ export function Toasts() {
         style: styles.toast,
         titleStyle: typeScale.strong,
         descriptionStyle: typeScale.caption,
-        actionButtonStyle: styles.action,
-        actionButtonTextStyle: styles.actionLabel,
       }}
     />
   );
@@ -31,12 +29,4 @@ export function Toasts() {
 
 const styles = StyleSheet.create({
   toast: { borderWidth: 1, borderColor: color.border, borderRadius: radius.tile },
-  action: {
-    minHeight: size.target,
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
-    borderWidth: 0,
-    backgroundColor: color.brandTint,
-  },
-  actionLabel: { ...typeScale.strong, color: color.brandDark },
 });

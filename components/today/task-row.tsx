@@ -14,8 +14,9 @@ import { describeTask } from '@/domain/agenda';
 import { dayOfIso } from '@/domain/calendar';
 import type { Task } from '@/domain/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
-import { useTaskActions } from '@/hooks/use-task-actions';
 import { useTimerActions } from '@/hooks/use-timer';
+
+import { useTaskActions } from './use-task-actions';
 
 const SWIPE_TO_DELETE = 96;
 

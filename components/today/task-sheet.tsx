@@ -17,9 +17,10 @@ import { isoOfDay } from '@/domain/calendar';
 import { taskForm, taskFormValues } from '@/domain/forms/task-form';
 import type { Task } from '@/domain/records';
 import { useSubmission } from '@/hooks/use-submission';
-import { useTaskActions } from '@/hooks/use-task-actions';
 import { useLastSubject } from '@/hooks/use-timer';
 import { writeRecord } from '@/services/database/write';
+
+import { useTaskActions } from './use-task-actions';
 
 export function TaskSheet({ id }: { id?: string }) {
   if (id === undefined) return <TaskFields />;

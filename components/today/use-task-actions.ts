@@ -1,23 +1,14 @@
-import { toast } from 'sonner-native';
-
+import { offer } from '@/components/common/offer';
 import { useStore } from '@/contexts/store-context';
 import type { Task } from '@/domain/records';
+import { reportFailure } from '@/hooks/failures';
 import { deleteRecord, writeRecord } from '@/services/database/write';
 import { feelSuccess, feelTap } from '@/services/haptics';
 
-import { reportFailure } from './failures';
-
-export const OFFER_MS = 8000;
-
 export function useTaskActions() {
   const store = useStore();
-  const offerUndo = (message: string, before: Task) => () => {
-    const undo = () => {
-      toast.dismiss(id);
-      reportFailure(writeRecord(store, 'tasks', before));
-    };
-    const id = toast(message, { duration: OFFER_MS, action: { label: 'Undo', onClick: undo } });
-  };
+  const offerUndo = (message: string, before: Task) => () =>
+    offer({ message, action: 'Undo', onAccept: () => reportFailure(writeRecord(store, 'tasks', before)) });
 
   return {
     tick(task: Task) {

@@ -4,7 +4,7 @@ import { DAY_MS, dayOf, HOUR_MS, instantOfWallTime, MINUTE_MS, wallTime } from '
 import { sessionFields, timingProblem } from '../records';
 import type { Timed } from '../session-measures';
 import { countTextOrZero } from './count-text';
-import { textOfInstant, wallTimeOfText } from './wall-text';
+import { instantOfText, textOfInstant } from './wall-text';
 
 const rules = sessionFields.shape;
 
@@ -19,16 +19,13 @@ export function timeTexts({ startAt, endAt, pausedSeconds }: Timed): TimeTexts {
   return { startAt: textOfInstant(startAt), endAt: textOfInstant(endAt), pausedMinutes };
 }
 
-/** An untouched field keeps its exact instant: its seconds, and its side of a clock change. */
 function instantText(original: number, rule: z.ZodType<number, number>) {
   return z
     .string()
     .transform((text, context) => {
-      if (text === textOfInstant(original)) return original;
-      const wall = wallTimeOfText(text);
-      const instant = instantOfWallTime(wall, original);
-      if (Number.isNaN(wall)) context.addIssue('Enter a full date and time.');
-      else if (wallTime(instant) !== wall)
+      const instant = instantOfText(text, original);
+      if (Number.isNaN(instant)) context.addIssue('Enter a full date and time.');
+      else if (textOfInstant(instant) !== text)
         context.addIssue('That time was skipped when the clocks went forward.');
       return instant;
     })
@@ -68,7 +65,7 @@ function typedEnd(endAt: number, startAt: number, originalEnd: number): number {
   return likeliest > startAt ? likeliest : instantOfWallTime(wall, startAt + DAY_MS);
 }
 
-export const MANUAL_SESSION_MS = 30 * MINUTE_MS;
+const MANUAL_SESSION_MS = 30 * MINUTE_MS;
 
 export function lastHalfHour(now: number): Pick<Timed, 'startAt' | 'endAt'> {
   const endAt = Math.floor(now / MINUTE_MS) * MINUTE_MS;
@@ -77,6 +74,6 @@ export function lastHalfHour(now: number): Pick<Timed, 'startAt' | 'endAt'> {
 
 /** A session logged by hand ends now, unless its start is moved so far back that it must be another sitting. */
 export function suggestedEnd(startText: string, originalEnd: number): string {
-  const startAt = instantOfWallTime(wallTimeOfText(startText), originalEnd);
+  const startAt = instantOfText(startText, originalEnd);
   return textOfInstant(originalEnd - startAt > 12 * HOUR_MS ? startAt + MANUAL_SESSION_MS : originalEnd);
 }

@@ -1,4 +1,4 @@
-import { wallTime } from '../calendar';
+import { instantOfWallTime, wallTime } from '../calendar';
 
 /** Date fields hold clock readings with no zone: `2027-01-06`, or `2027-01-06T09:30`. */
 export function textOfWallTime(wall: number, mode: 'date' | 'datetime'): string {
@@ -13,4 +13,9 @@ export function textOfInstant(instant: number): string {
 export function wallTimeOfText(text: string): number {
   if (!/^\d{4}-\d\d-\d\d(T\d\d:\d\d)?$/.test(text)) return NaN;
   return Date.parse(text.includes('T') ? `${text}:00Z` : text);
+}
+
+/** An untouched field keeps its exact instant: its seconds, and its side of a clock change. */
+export function instantOfText(text: string, original: number): number {
+  return text === textOfInstant(original) ? original : instantOfWallTime(wallTimeOfText(text), original);
 }

@@ -1,0 +1,25 @@
+import { toast } from 'sonner-native';
+
+import { Button } from './button';
+
+const OFFER_MS = 10_000;
+
+interface Offer {
+  message: string;
+  description?: string;
+  action: string;
+  onAccept: () => void;
+}
+
+/** A toast with a button of our own, as the library's has no role for screen readers. */
+export function offer({ message, description, action, onAccept }: Offer): void {
+  const accept = () => {
+    toast.dismiss(id);
+    onAccept();
+  };
+  const id = toast.success(message, {
+    description,
+    duration: OFFER_MS,
+    action: <Button label={action} tone="soft" onPress={accept} />,
+  });
+}
