@@ -17,7 +17,7 @@ export const emailSchema = z
   .pipe(z.email({ pattern: z.regexes.html5Email, error: NOT_AN_ADDRESS }))
   .refine((address) => /@.+\./.test(address), NOT_AN_ADDRESS);
 
-export const passwordSchema = z
+const passwordSchema = z
   .string('Enter a password.')
   .refine((text) => characterCount(text) >= 8, 'A password needs at least 8 characters.')
   .refine((text) => characterCount(text) <= 256, 'A password can have at most 256 characters.');

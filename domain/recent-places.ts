@@ -1,4 +1,5 @@
 import type { SessionFacts } from './records';
+import { tidyPlaceName } from './statistics/places';
 
 const SESSIONS_TO_SCAN = 50;
 const PLACES_TO_OFFER = 4;
@@ -10,7 +11,7 @@ export function recentPlaces(projects: (readonly SessionFacts[])[]): string[] {
     .sort((a, b) => b.startAt - a.startAt);
   const names = new Map<string, string>();
   for (const { placeName } of latest) {
-    const key = placeName?.normalize('NFC').replace(/\s+/g, ' ').toLowerCase();
+    const key = placeName && tidyPlaceName(placeName).toLowerCase();
     if (placeName && key && !names.has(key)) names.set(key, placeName);
   }
   return [...names.values()].slice(0, PLACES_TO_OFFER);

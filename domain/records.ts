@@ -5,8 +5,8 @@ import { PHASES } from './phases';
 import { durationSeconds, type Timed } from './session-measures';
 
 export const PROJECT_STATUSES = ['active', 'paused', 'complete', 'archived'] as const;
-export const LONGEST_SESSION_SECONDS = 24 * 3600;
-export const MOST_NOTE_CHARACTERS = 5000;
+const LONGEST_SESSION_SECONDS = 24 * 3600;
+const MOST_NOTE_CHARACTERS = 5000;
 const MOST_SESSION_WORDS = 100_000;
 const LARGEST_WORD_COUNT = 1_000_000_000;
 

@@ -4,7 +4,7 @@ import { characterCount, limitedText, requiredText } from './field-rules';
 
 export const SUPPORT_CATEGORIES = ['problem', 'suggestion', 'other'] as const;
 export type SupportCategory = (typeof SUPPORT_CATEGORIES)[number];
-export const MOST_MESSAGE_CHARACTERS = 2000;
+const MOST_MESSAGE_CHARACTERS = 2000;
 export const MOST_DEVICE_CHARACTERS = 300;
 
 export const supportFormSchema = z.object({

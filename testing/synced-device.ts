@@ -14,7 +14,7 @@ import { syncRound } from '@/services/sync/round';
 import { openTestDatabase } from './device';
 import { newEmail, PASSWORD } from './server';
 
-export const byId = (rows) => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
+const byId = (rows) => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
 
 /** The app without its screens: the real services over a real SQLite, calling `server` over HTTP. */
 export async function openDevice(server, { db }: { db?: Database } = {}) {

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, space } from '@/constants/tokens';
 import { goBack } from '@/hooks/navigation';
 
-import { column, Page } from './page';
+import { column, Page, PageBody } from './page';
 import { SubmitButton, type SubmitProps } from './submit-button';
 
 interface Props extends SubmitProps {
@@ -25,14 +25,12 @@ export function FormSheet({ title, subtitle, summary, children, ...submit }: Pro
   const topInset = Platform.OS === 'ios' ? 0 : insets.top;
   return (
     <Page title={title} subtitle={subtitle} onBack={goBack} sheet={{ topInset }}>
-      <KeyboardAwareScrollView
-        bottomOffset={footHeight + space.xl}
-        keyboardShouldPersistTaps="handled"
+      <PageBody
+        keyboardGap={footHeight + space.xl}
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
-        contentContainerStyle={[column.centred, column.cards, styles.fields]}
       >
         {children}
-      </KeyboardAwareScrollView>
+      </PageBody>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <View
           onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
@@ -49,7 +47,6 @@ export function FormSheet({ title, subtitle, summary, children, ...submit }: Pro
 }
 
 const styles = StyleSheet.create({
-  fields: { paddingBottom: space.xl },
   foot: { paddingTop: space.md, borderTopWidth: 1, borderColor: color.border, backgroundColor: color.card },
   footColumn: { gap: space.sm },
 });

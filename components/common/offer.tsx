@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
+
+import { space } from '@/constants/tokens';
 
 import { Button } from './button';
 
@@ -20,6 +23,14 @@ export function offer({ message, description, action, onAccept }: Offer): void {
   const id = toast.success(message, {
     description,
     duration: OFFER_MS,
+    styles: description === undefined ? oneLine : undefined,
     action: <Button label={action} tone="soft" onPress={accept} />,
   });
 }
+
+const oneLine = StyleSheet.create({
+  toast: { paddingVertical: space.sm, paddingRight: space.sm },
+  textContainer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  title: { flexShrink: 1 },
+  buttons: { marginTop: 0 },
+});

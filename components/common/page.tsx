@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, size, space } from '@/constants/tokens';
@@ -49,26 +50,34 @@ export function Page({ title, subtitle, onBack, actions, tabs, sheet, children }
   );
 }
 
+interface BodyProps extends ScrollViewProps {
+  /** For a page with fields: how far above the keyboard the focused one is kept. */
+  keyboardGap?: number;
+}
+
 /** A page's scrolling column of cards. */
-export function PageBody({ contentContainerStyle, ...props }: ScrollViewProps) {
+export function PageBody({ keyboardGap, contentContainerStyle, ...rest }: BodyProps) {
   const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      {...props}
-      contentContainerStyle={[column.centred, column.cards, { paddingBottom }, contentContainerStyle]}
-    />
+  const props: ScrollViewProps = {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: [column.centred, styles.cards, { paddingBottom }, contentContainerStyle],
+    ...rest,
+  };
+  return keyboardGap === undefined ? (
+    <ScrollView {...props} />
+  ) : (
+    <KeyboardAwareScrollView {...props} bottomOffset={keyboardGap} />
   );
 }
 
 export const column = StyleSheet.create({
   centred: { width: '100%', maxWidth: size.content, alignSelf: 'center', paddingHorizontal: space.lg },
-  cards: { gap: space.md, paddingTop: space.lg },
 });
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: color.page },
   header: { backgroundColor: color.card, borderBottomWidth: 1, borderColor: color.border },
   bar: { paddingVertical: space.md, minHeight: size.target + 2 * space.md },
+  cards: { gap: space.md, paddingTop: space.lg },
   titles: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { Panel } from '@/components/common/panel';
 import { NoProjectsYet } from '@/components/projects/no-projects-yet';
 import { PhaseChoice, ProjectChoice } from '@/components/projects/subject-choices';
 import { LogSessionButton } from '@/components/sessions/log-session-button';
+import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { dayOf } from '@/domain/calendar';
 import { formatClockTime, formatDate } from '@/domain/format';
@@ -23,7 +24,7 @@ export function TimerScreen() {
 
   return (
     <Page title="Timer" subtitle={useStatusLine(timer)}>
-      <PageBody automaticallyAdjustKeyboardInsets>
+      <PageBody keyboardGap={space.xl}>
         <WaitingDrafts />
         {projectId === null ? (
           <NoProjectsYet message="Every session belongs to a project. Create one, then start the clock." />

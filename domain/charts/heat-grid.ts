@@ -4,7 +4,7 @@ import { daysWithin, type DayTotals } from '../statistics/totals';
 import { labelAt, textWidth, withoutCollisions, type Label } from './labels';
 import { boxPath, clamp, type Box, type Point } from './shapes';
 
-export const HEAT_LEVELS = 4;
+const HEAT_LEVELS = 4;
 export const CELL_PITCH = 24;
 const CELL_GAP = 4;
 const WEEKS = 53;

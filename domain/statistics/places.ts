@@ -37,9 +37,11 @@ export function noteVisit(log: PlaceLog, session: SessionFacts): void {
   if (session.startAt > visits.latest.startAt) visits.latest = session;
 }
 
+/** Names that differ only in case after this are one place. */
+export const tidyPlaceName = (name: string) => name.normalize('NFC').trim().replace(/\s+/g, ' ');
+
 function labelOf({ placeName, latitude, longitude }: SessionFacts): string {
-  const name = placeName?.normalize('NFC').trim().replace(/\s+/g, ' ');
-  return name ?? formatCoordinates(latitude ?? 0, longitude ?? 0);
+  return placeName === null ? formatCoordinates(latitude ?? 0, longitude ?? 0) : tidyPlaceName(placeName);
 }
 
 /** Sessions that start together are told apart by name, so that their order does not matter. */

@@ -1,6 +1,6 @@
 export const PAGE_ROWS = 500;
 /** One page up and one down take about ten seconds at 400 kbit/s, inside the 15 s limit of a call. */
-export const PAGE_BYTES = 256 * 1024;
+const PAGE_BYTES = 256 * 1024;
 
 const utf8 = new TextEncoder();
 
