@@ -31,7 +31,7 @@ const banImports = (...paths) => ({ 'no-restricted-imports': ['error', { paths }
 const TESTS = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**'];
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.expo', 'test-results', 'expo-env.d.ts'] },
+  { ignores: ['dist', '.expo', '.scratch', 'test-results', 'expo-env.d.ts'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

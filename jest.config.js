@@ -14,7 +14,7 @@ const ESM_PACKAGES = [
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
-  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.scratch/'],
 };
 
 const phone = (platform) => ({

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { formatNumber } from './format';
 
+// zod would compile its parsers with `eval`, which the web app's content policy forbids and Hermes runs slowly.
+z.config({ jitless: true });
+
 /** NUL truncates text in SQLite and fails in PostgreSQL; half a surrogate pair has no UTF-8 form. */
 function storable(text: string): string {
   return text.replaceAll('\0', '').replace(/[\uD800-\uDFFF]/gu, '\uFFFD');

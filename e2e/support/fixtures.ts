@@ -44,6 +44,11 @@ export const test = base.extend<Fixtures>({
   watch: async ({ server }, use) => {
     const complaints: string[] = [];
     await use((context) => {
+      void context.addInitScript(() =>
+        addEventListener('securitypolicyviolation', ({ blockedURI }) =>
+          console.error(`Blocked: ${blockedURI}`),
+        ),
+      );
       context.on('weberror', (error) => complaints.push(error.error().message));
       context.on('console', (message) => {
         if (['warning', 'error', 'log'].includes(message.type()) && !FAILED_REQUEST.test(message.text())) {
