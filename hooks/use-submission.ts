@@ -17,7 +17,7 @@ export function useSubmission<Typed extends FieldValues, Read>(
   form: UseFormReturn<Typed, unknown, Read>,
   save: (value: Read) => Promise<void>,
 ): Submission {
-  const { isSubmitting, errors } = useFormState({ control: form.control });
+  const { isSubmitting, isSubmitted, errors } = useFormState({ control: form.control });
   const underWay = useRef(false);
 
   const fail = (error: unknown) => {
@@ -32,7 +32,7 @@ export function useSubmission<Typed extends FieldValues, Read>(
     underWay.current = false;
   };
 
-  const hasMistakes = Object.keys(errors).some((field) => field !== 'root');
+  const hasMistakes = isSubmitted && Object.keys(errors).some((field) => field !== 'root');
   const failure = errors.root?.message ?? (hasMistakes ? 'Check the fields marked in red.' : undefined);
   return { submit, busy: isSubmitting, failure };
 }

@@ -2,10 +2,13 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Alert, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { ChoiceField } from './choice-field';
 import { confirm } from './confirm';
+import { Copy } from './copy';
 import { DateField } from './date-field';
+import { Page } from './page';
 
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
 
@@ -69,4 +72,17 @@ test.each([
     .spyOn(Alert, 'alert')
     .mockImplementation((_title, _message, buttons, options) => respond(buttons, options));
   expect(await confirm({ title: 'Delete?', message: 'For good.', accept: 'Delete' })).toBe(expected);
+});
+
+test('content grows to double size, while the header above it leaves it room', () => {
+  render(
+    <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
+      <Page title="Novel">
+        <Copy>Notes</Copy>
+      </Page>
+    </SafeAreaInsetsContext>,
+  );
+  expect(['Novel', 'Notes'].map((text) => screen.getByText(text).props.maxFontSizeMultiplier)).toEqual([
+    1.3, 2,
+  ]);
 });

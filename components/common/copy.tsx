@@ -1,3 +1,4 @@
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { typeScale } from '@/constants/tokens';
@@ -12,11 +13,18 @@ interface Props extends TextProps {
   fill?: boolean;
 }
 
+const LargestScale = createContext(2);
+
+/** For bars that do not scroll. At double size they would leave no room for the content, which does grow. */
+export function PinnedText({ children }: { children: ReactNode }) {
+  return <LargestScale value={1.3}>{children}</LargestScale>;
+}
+
 /** All the app's text. */
 export function Copy({ variant = 'body', color, centred, tabular, fill, style, ...props }: Props) {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={use(LargestScale)}
       {...props}
       style={[
         variants[variant],

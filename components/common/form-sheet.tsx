@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space } from '@/constants/tokens';
 import { goBack } from '@/hooks/navigation';
 
+import { PinnedText } from './copy';
 import { column, Page, PageBody } from './page';
 import { SubmitButton, type SubmitProps } from './submit-button';
 
@@ -31,17 +32,19 @@ export function FormSheet({ title, subtitle, summary, children, ...submit }: Pro
       >
         {children}
       </PageBody>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View
-          onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
-          style={[styles.foot, { paddingBottom: insets.bottom + space.md }]}
-        >
-          <View style={[column.centred, styles.footColumn]}>
-            {summary}
-            <SubmitButton {...submit} />
+      <PinnedText>
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
+            style={[styles.foot, { paddingBottom: insets.bottom + space.md }]}
+          >
+            <View style={[column.centred, styles.footColumn]}>
+              {summary}
+              <SubmitButton {...submit} />
+            </View>
           </View>
-        </View>
-      </KeyboardStickyView>
+        </KeyboardStickyView>
+      </PinnedText>
     </Page>
   );
 }

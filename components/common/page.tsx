@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, size, space } from '@/constants/tokens';
 
 import { GlyphButton } from './button';
-import { Copy } from './copy';
+import { Copy, PinnedText } from './copy';
 import { Row } from './row';
 
 interface Props {
@@ -26,25 +26,27 @@ export function Page({ title, subtitle, onBack, actions, tabs, sheet, children }
   const insets = useSafeAreaInsets();
   return (
     <View role="main" style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <View style={[styles.header, { paddingTop: sheet?.topInset ?? insets.top }]}>
-        <Row gap="md" style={[column.centred, styles.bar]}>
-          {onBack && (
-            <GlyphButton
-              label={sheet ? 'Close' : 'Back'}
-              icon={sheet ? 'close' : 'arrow-back'}
-              onPress={onBack}
-            />
-          )}
-          <View style={styles.titles}>
-            <Copy variant="title" role="heading" numberOfLines={2}>
-              {title}
-            </Copy>
-            {subtitle !== undefined && <Copy variant="caption">{subtitle}</Copy>}
-          </View>
-          {actions}
-        </Row>
-        {tabs && <View style={column.centred}>{tabs}</View>}
-      </View>
+      <PinnedText>
+        <View style={[styles.header, { paddingTop: sheet?.topInset ?? insets.top }]}>
+          <Row gap="md" style={[column.centred, styles.bar]}>
+            {onBack && (
+              <GlyphButton
+                label={sheet ? 'Close' : 'Back'}
+                icon={sheet ? 'close' : 'arrow-back'}
+                onPress={onBack}
+              />
+            )}
+            <View style={styles.titles}>
+              <Copy variant="title" role="heading" numberOfLines={2}>
+                {title}
+              </Copy>
+              {subtitle !== undefined && <Copy variant="caption">{subtitle}</Copy>}
+            </View>
+            {actions}
+          </Row>
+          {tabs && <View style={column.centred}>{tabs}</View>}
+        </View>
+      </PinnedText>
       {children}
     </View>
   );

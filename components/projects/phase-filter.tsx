@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { Copy, PinnedText } from '@/components/common/copy';
 import { Glyph } from '@/components/common/glyph';
 import { column } from '@/components/common/page';
 import { Tappable } from '@/components/common/tappable';
@@ -14,27 +14,29 @@ interface Props {
 
 export function PhaseFilterBar({ value, onChange }: Props) {
   return (
-    <View role="radiogroup" aria-label="Phase filter" style={[column.centred, styles.bar]}>
-      {PHASE_FILTERS.map((filter) => {
-        const chosen = filter === value;
-        const look =
-          filter === 'all' ? { ...phaseLook.all, text: color.text, chart: color.text } : phaseLook[filter];
-        return (
-          <Tappable
-            key={filter}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(filter)}
-            style={[styles.choice, chosen && { backgroundColor: look.text, borderColor: look.text }]}
-          >
-            <Glyph name={look.icon} size={15} color={chosen ? color.onFill : look.chart} />
-            <Copy variant="tag" color={chosen ? color.onFill : color.text}>
-              {PHASE_NAMES[filter]}
-            </Copy>
-          </Tappable>
-        );
-      })}
-    </View>
+    <PinnedText>
+      <View role="radiogroup" aria-label="Phase filter" style={[column.centred, styles.bar]}>
+        {PHASE_FILTERS.map((filter) => {
+          const chosen = filter === value;
+          const look =
+            filter === 'all' ? { ...phaseLook.all, text: color.text, chart: color.text } : phaseLook[filter];
+          return (
+            <Tappable
+              key={filter}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(filter)}
+              style={[styles.choice, chosen && { backgroundColor: look.text, borderColor: look.text }]}
+            >
+              <Glyph name={look.icon} size={15} color={chosen ? color.onFill : look.chart} />
+              <Copy variant="tag" color={chosen ? color.onFill : color.text}>
+                {PHASE_NAMES[filter]}
+              </Copy>
+            </Tappable>
+          );
+        })}
+      </View>
+    </PinnedText>
   );
 }
 

@@ -1,7 +1,7 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { Copy, PinnedText } from '@/components/common/copy';
 import { Glyph } from '@/components/common/glyph';
 import { Tappable } from '@/components/common/tappable';
 import { TimerKnob } from '@/components/timer/timer-knob';
@@ -16,7 +16,16 @@ const SLOTS = [
 ] as const;
 
 export function MainTabs() {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <Dock {...props} />} />;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <PinnedText>
+          <Dock {...props} />
+        </PinnedText>
+      )}
+    />
+  );
 }
 
 function Dock({ state, navigation, insets }: BottomTabBarProps) {
