@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,20 +19,13 @@ import { useProject, useProjects, useSessionLog } from '@/hooks/records';
 /** What saving would record, renewed as the form is typed in. */
 export function SessionPreview({ session }: { session: SessionInput }) {
   const values = useWatch<SessionFormValues>();
-  const project = useProject(values.projectId);
-  const sessionsOf = useSessionLog();
-  const others = useProjects()
-    .flatMap(({ id }) => sessionsOf(id))
-    .filter(({ id }) => id !== session.id);
+  const { others, total, counted } = useLoggedSoFar(values.projectId, session.id);
 
   const times = sessionTimes(session, useStore().now).safeParse(values);
   const words = sessionWords.safeParse(values).data?.wordsAdded;
   const seconds = times.data && durationSeconds(times.data);
   const speed = seconds === undefined || words === undefined ? null : wordsPerHour(words, seconds);
 
-  const sessions = project ? sessionsOf(project.id) : [];
-  const total = project && projectTotal(project, sessions);
-  const counted = sessions.find(({ id }) => id === session.id)?.wordsAdded ?? 0;
   const totals =
     total === undefined
       ? NO_VALUE
@@ -61,6 +55,21 @@ export function SessionPreview({ session }: { session: SessionInput }) {
       ))}
     </>
   );
+}
+
+/** Each of these walks the whole history, so they are kept from one keystroke to the next. */
+function useLoggedSoFar(projectId: string | undefined, sessionId: string) {
+  const projects = useProjects();
+  const project = useProject(projectId);
+  const sessionsOf = useSessionLog();
+  return useMemo(() => {
+    const sessions = project ? sessionsOf(project.id) : [];
+    return {
+      others: projects.flatMap(({ id }) => sessionsOf(id)).filter(({ id }) => id !== sessionId),
+      total: project && projectTotal(project, sessions),
+      counted: sessions.find(({ id }) => id === sessionId)?.wordsAdded ?? 0,
+    };
+  }, [project, projects, sessionId, sessionsOf]);
 }
 
 function Reading({ label, id, value }: { label: string; id: string; value: string }) {
