@@ -1,5 +1,5 @@
 import { dayOf, dayOfIso, type Day } from './calendar';
-import { formatCount, formatDate, formatNumber, nearDayName } from './format';
+import { formatCount, formatNearDate, formatNumber } from './format';
 import type { Project, Task } from './records';
 
 export interface Agenda {
@@ -32,7 +32,7 @@ export function laterTasks(projectId: string, tasks: Task[], today: Day): Task[]
 export function describeTask({ dueDate, targetWords, targetMinutes }: Task, today: Day): string {
   const due = dayOfIso(dueDate);
   return [
-    due !== today && `Due ${nearDayName(due, today) ?? formatDate(due, today)}`,
+    due !== today && `Due ${formatNearDate(due, today)}`,
     targetWords !== null && formatCount(targetWords, 'word'),
     targetMinutes !== null && `${formatNumber(targetMinutes)}\u00A0min`,
   ]

@@ -99,6 +99,11 @@ export function nearDayName(day: Day, today: Day): string | undefined {
   return ['yesterday', 'today', 'tomorrow'][day - today + 1];
 }
 
+/** "yesterday", "today" or "tomorrow", and otherwise the date. */
+export function formatNearDate(day: Day, today: Day): string {
+  return nearDayName(day, today) ?? formatDate(day, today);
+}
+
 export function formatCoordinates(latitude: number, longitude: number): string {
   return [latitude, longitude].map((degrees) => degrees.toFixed(3).replace('-0.000', '0.000')).join(', ');
 }

@@ -7,6 +7,10 @@ export interface Fix {
   longitude: number;
 }
 
+export function fixOf({ latitude, longitude }: Pick<Session, 'latitude' | 'longitude'>): Fix | null {
+  return latitude === null || longitude === null ? null : { latitude, longitude };
+}
+
 /** What is being worked on. An idle timer keeps the last choice. */
 export interface Subject {
   projectId: string | null;

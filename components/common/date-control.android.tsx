@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { StyleSheet } from 'react-native';
 
-import { DAY_MS } from '@/domain/calendar';
+import { dayOfWallTime, HOUR_MS } from '@/domain/calendar';
 import { formatFullDate, formatWallClock } from '@/domain/format';
 import { textOfWallTime, wallTimeOfText } from '@/domain/forms/wall-text';
 
@@ -14,7 +14,7 @@ function openDialog(mode: 'date' | 'time', wall: number, onPick: (wall: number) 
   DateTimePickerAndroid.open({
     mode,
     timeZoneName: 'UTC',
-    is24Hour: formatWallClock(13 * 3_600_000).includes('13'),
+    is24Hour: formatWallClock(13 * HOUR_MS).includes('13'),
     value: new Date(wall),
     onValueChange: (_, picked) => onPick(picked.getTime()),
   });
@@ -23,7 +23,7 @@ function openDialog(mode: 'date' | 'time', wall: number, onPick: (wall: number) 
 /** Android has no combined dialog, so the time follows the date. */
 export function DateControl({ label, mode, value, onChange }: DateControlProps) {
   const wall = wallTimeOfText(value);
-  const date = formatFullDate(Math.floor(wall / DAY_MS));
+  const date = formatFullDate(dayOfWallTime(wall));
   const shown = mode === 'date' ? date : `${date}, ${formatWallClock(wall)}`;
   const report = (picked: number) => onChange(textOfWallTime(picked, mode));
   const pick = () =>

@@ -9,7 +9,7 @@ import { Tappable } from '@/components/common/tappable';
 import { color, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { dayOf, dayOfIso } from '@/domain/calendar';
-import { capitalise, formatDate, nearDayName } from '@/domain/format';
+import { capitalise, formatNearDate } from '@/domain/format';
 import type { Project } from '@/domain/records';
 import { useSessionLog } from '@/hooks/records';
 
@@ -26,7 +26,6 @@ export function ShelfEntry({ project }: { project: Project }) {
   const { today } = useCalendar();
   const latest = useSessionLog()(project.id).at(-1);
   const { accent, text, tint } = STATUS_LOOK[project.status];
-  const named = (day: number) => nearDayName(day, today) ?? formatDate(day, today);
 
   return (
     <Tappable
@@ -43,9 +42,11 @@ export function ShelfEntry({ project }: { project: Project }) {
       <ProgressLine project={project} />
       <Row wrap style={styles.dates}>
         <Copy variant="caption">
-          {latest ? `Last session ${named(dayOf(latest.startAt))}` : 'No sessions yet'}
+          {latest ? `Last session ${formatNearDate(dayOf(latest.startAt), today)}` : 'No sessions yet'}
         </Copy>
-        {project.deadline !== null && <Copy variant="caption">Due {named(dayOfIso(project.deadline))}</Copy>}
+        {project.deadline !== null && (
+          <Copy variant="caption">Due {formatNearDate(dayOfIso(project.deadline), today)}</Copy>
+        )}
       </Row>
     </Tappable>
   );

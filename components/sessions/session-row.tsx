@@ -22,6 +22,7 @@ import {
 import type { LoggedSession } from '@/domain/records';
 import { durationSeconds, wordsPerHour } from '@/domain/session-measures';
 import type { DaySummary } from '@/domain/statistics/day-totals';
+import { fixOf } from '@/domain/timer';
 
 const wordChange = (words: number) => (words > 0 ? '+' : '') + formatCount(words, 'word');
 
@@ -43,10 +44,10 @@ export function DayHeading({ day, totals }: { day: Day; totals?: DaySummary }) {
 }
 
 export function SessionRow({ session }: { session: LoggedSession }) {
-  const { id, wordsAdded, latitude, longitude, noteStart } = session;
+  const { id, wordsAdded, noteStart } = session;
+  const fix = fixOf(session);
   const seconds = durationSeconds(session);
-  const place =
-    session.placeName ?? (latitude !== null && longitude !== null && formatCoordinates(latitude, longitude));
+  const place = session.placeName ?? (fix && formatCoordinates(fix.latitude, fix.longitude));
   const details = [
     formatClockTime(session.startAt),
     wordsAdded === 0 ? 'No words logged' : formatDuration(seconds),

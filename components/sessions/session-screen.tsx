@@ -26,6 +26,7 @@ import {
 } from '@/domain/format';
 import type { Session } from '@/domain/records';
 import { durationSeconds, wordsPerHour } from '@/domain/session-measures';
+import { fixOf } from '@/domain/timer';
 import { reportFailure } from '@/hooks/failures';
 import { goBack } from '@/hooks/navigation';
 import { useProject, useRecord } from '@/hooks/records';
@@ -97,7 +98,8 @@ export function SessionScreen({ id }: { id: string }) {
 }
 
 function factsOf(session: Session, { today, timeZone }: Calendar, taskTitle?: string) {
-  const { wordsStart, wordsEnd, latitude, longitude } = session;
+  const { wordsStart, wordsEnd } = session;
+  const fix = fixOf(session);
   const moment = (instant: number) =>
     `${formatDateWithWeekday(dayOf(instant), today)}, ${formatClockTime(instant)}`;
   return Object.entries({
@@ -108,7 +110,7 @@ function factsOf(session: Session, { today, timeZone }: Calendar, taskTitle?: st
     'Words at start': wordsStart !== null && formatNumber(wordsStart),
     'Words at end': wordsEnd !== null && formatNumber(wordsEnd),
     Place: session.placeName,
-    Location: latitude !== null && longitude !== null && formatCoordinates(latitude, longitude),
+    Location: fix && formatCoordinates(fix.latitude, fix.longitude),
     'Logged in time zone': session.timeZone !== timeZone && session.timeZone,
     Recorded: session.source === 'timer' ? 'With the timer' : 'By hand',
   }).filter(([, value]) => value);

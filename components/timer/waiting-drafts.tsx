@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Callout } from '@/components/common/callout';
 import { useCalendar } from '@/contexts/calendar-context';
 import { dayOf } from '@/domain/calendar';
-import { formatClockTime, formatDate, formatDuration, nearDayName } from '@/domain/format';
+import { formatClockTime, formatDuration, formatNearDate } from '@/domain/format';
 import { PHASE_NAMES } from '@/domain/phases';
 import { durationSeconds } from '@/domain/session-measures';
 import { useSetting } from '@/hooks/records';
@@ -13,9 +13,8 @@ import { DRAFTS } from '@/services/timer';
 export function WaitingDrafts() {
   const { today } = useCalendar();
   return useSetting(DRAFTS).map(({ session }) => {
-    const day = dayOf(session.startAt);
     const work = `${formatDuration(durationSeconds(session))} of ${PHASE_NAMES[session.phase].toLowerCase()}`;
-    const when = `${nearDayName(day, today) ?? formatDate(day, today)} at ${formatClockTime(session.startAt)}`;
+    const when = `${formatNearDate(dayOf(session.startAt), today)} at ${formatClockTime(session.startAt)}`;
     return (
       <Callout
         key={session.id}

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Phase } from '../phases';
 import { sessionFields, type Session, type Unstamped } from '../records';
-import type { Fix } from '../timer';
+import { fixOf, type Fix } from '../timer';
 import { sessionTimes, timeTexts, type TimeTexts } from './session-times';
 import { sessionWords, wordTexts, type WordTexts } from './session-words';
 
@@ -31,9 +31,8 @@ export function sessionFormValues(session: SessionInput): SessionFormValues {
   return { ...timeTexts(session), ...wordTexts(session), projectId, phase, notes, placeName, fix: 'kept' };
 }
 
-export function chosenFix(fix: SessionFormValues['fix'], { latitude, longitude }: SessionInput): Fix | null {
-  if (fix !== 'kept') return fix;
-  return latitude === null || longitude === null ? null : { latitude, longitude };
+export function chosenFix(fix: SessionFormValues['fix'], session: SessionInput): Fix | null {
+  return fix === 'kept' ? fixOf(session) : fix;
 }
 
 /** The three parts are read apart, so that every mistake shows at once. */

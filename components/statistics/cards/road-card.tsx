@@ -4,13 +4,13 @@ import { RoadChart } from '@/components/charts/road-chart';
 import { useCalendar } from '@/contexts/calendar-context';
 import { dayOfIso, type Day } from '@/domain/calendar';
 import type { RoadData } from '@/domain/charts/road';
-import { formatCount, formatDateWithWeekday, formatNumber } from '@/domain/format';
+import { formatCount, formatDateWithWeekday, formatNearDate, formatNumber } from '@/domain/format';
 import type { Project } from '@/domain/records';
 import { goalFiguresOf, type GoalFigures } from '@/domain/statistics/goal-figures';
 import { runningTotalOf, type Milestone } from '@/domain/statistics/running-total';
 import { useTally } from '@/hooks/use-statistics';
 
-import { finishDayName, whyNoProjection } from '../figures/project-figures';
+import { whyNoProjection } from '../figures/project-figures';
 import { ChartCard, Readout } from './chart-card';
 
 function againstDeadline(finish: Day, deadline: Day | null): string {
@@ -23,7 +23,7 @@ function outlookOf(figures: GoalFigures, deadline: Day | null, today: Day): stri
   const finish = figures.projectedFinish;
   if (figures.wordsRemaining === null) return 'Set a target to see when you would finish';
   if (finish === null) return whyNoProjection(figures);
-  return `Finishes ${finishDayName(finish, today)} if you write daily${againstDeadline(finish, deadline)}`;
+  return `Finishes ${formatNearDate(finish, today)} if you write daily${againstDeadline(finish, deadline)}`;
 }
 
 export function RoadCard({ project, width }: { project: Project; width: number }) {

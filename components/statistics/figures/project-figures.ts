@@ -1,13 +1,12 @@
 import { phaseLook } from '@/constants/tokens';
-import { dayOfIso, type Day } from '@/domain/calendar';
+import { dayOfIso } from '@/domain/calendar';
 import {
   capitalise,
   formatCount,
-  formatDate,
   formatDuration,
+  formatNearDate,
   formatNumber,
   formatProgress,
-  nearDayName,
 } from '@/domain/format';
 import { PHASES, PHASE_NAMES } from '@/domain/phases';
 import { PACE_DAYS, type GoalFigures } from '@/domain/statistics/goal-figures';
@@ -31,8 +30,6 @@ function whyNothingRequired({ wordsRemaining, daysToDeadline }: GoalFigures): st
   if (wordsRemaining === null) return NO_TARGET;
   return daysToDeadline === null ? NO_DEADLINE : DEADLINE_PASSED;
 }
-
-export const finishDayName = (day: Day, today: Day) => nearDayName(day, today) ?? formatDate(day, today);
 
 export function goalFigures({ statistics: { project }, goals, calendar: { today } }: ProjectSource) {
   const reached = project.wordsRemaining === 0;
@@ -68,7 +65,7 @@ export function goalFigures({ statistics: { project }, goals, calendar: { today 
         (deadline) => ({
           value: formatNumber(project.daysToDeadline ?? 0),
           caption: project.daysToDeadline
-            ? `Due ${finishDayName(dayOfIso(deadline), today)}`
+            ? `Due ${formatNearDate(dayOfIso(deadline), today)}`
             : DEADLINE_PASSED,
         }),
         NO_DEADLINE,
@@ -91,7 +88,7 @@ export function goalFigures({ statistics: { project }, goals, calendar: { today 
       ...readingOf(
         project.projectedFinish,
         (day) => ({
-          value: capitalise(finishDayName(day, today)),
+          value: capitalise(formatNearDate(day, today)),
           caption: `If you write daily, at ${formatCount(Math.max(1, project.recentPace ?? 0), 'word')} a day`,
         }),
         whyNoProjection(project),
