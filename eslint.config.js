@@ -25,7 +25,7 @@ const secondHttpClient = { name: 'axios', message: 'Call the backend through ser
 const rawText = {
   name: 'react-native',
   importNames: ['Text', 'TextInput'],
-  message: 'Use Copy or TextField from components/common.',
+  message: 'Use AppText or TextField.',
 };
 const banImports = (...paths) => ({ 'no-restricted-imports': ['error', { paths }] });
 const TESTS = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**'];
@@ -48,7 +48,10 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
-  { files: ['components/common/{copy,text-field}.tsx'], rules: banImports(secondHttpClient) },
+  {
+    files: ['components/common/app-text.tsx', 'components/forms/text-field.tsx'],
+    rules: banImports(secondHttpClient),
+  },
   { files: ['services/backend/client.ts'], rules: banImports(rawText) },
   {
     files: ['domain/**'],

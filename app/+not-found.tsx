@@ -1,5 +1,5 @@
-import { DeadEnd } from '@/components/common/dead-end';
+import { NotFoundScreen } from '@/components/common/not-found-screen';
 
 export default function NotFound() {
-  return <DeadEnd what="page" />;
+  return <NotFoundScreen what="page" />;
 }

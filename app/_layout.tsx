@@ -1,2 +1,2 @@
-export { TroubleScreen as ErrorBoundary } from '@/components/common/trouble-screen';
+export { ErrorScreen as ErrorBoundary } from '@/components/common/error-screen';
 export { AppRoot as default } from '@/components/shell/app-root';

@@ -1,1 +1,1 @@
-export { ForgotPasswordScreen as default } from '@/components/account/forgot-password-screen';
+export { ForgotPasswordScreen as default } from '@/components/auth/forgot-password-screen';

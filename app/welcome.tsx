@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from '@/components/account/welcome-screen';
+export { WelcomeScreen as default } from '@/components/auth/welcome-screen';

@@ -9,10 +9,10 @@ export const color = {
   brandTint: '#DCEEFF',
   page: '#F8FAFC',
   card: '#FFFFFF',
-  well: '#F1F5F9',
+  greyFill: '#F1F5F9',
   border: '#E2E8F0',
   outline: '#CBD5E1',
-  figure: '#0F172A',
+  textStrong: '#0F172A',
   text: '#1E293B',
   secondary: '#64748B',
   secondaryOnGrey: '#475569',
@@ -55,8 +55,14 @@ export const font = {
 } as const;
 
 export const typeScale = {
-  clock: { fontFamily: font.heavy, fontSize: 64, letterSpacing: -2, color: color.figure },
-  figure: { fontFamily: font.heavy, fontSize: 22, lineHeight: 28, letterSpacing: -0.4, color: color.figure },
+  clock: { fontFamily: font.heavy, fontSize: 64, letterSpacing: -2, color: color.textStrong },
+  largeNumber: {
+    fontFamily: font.heavy,
+    fontSize: 22,
+    lineHeight: 28,
+    letterSpacing: -0.4,
+    color: color.textStrong,
+  },
   title: { fontFamily: font.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3, color: color.text },
   heading: { fontFamily: font.bold, fontSize: 16, lineHeight: 22, color: color.text },
   strong: { fontFamily: font.semibold, fontSize: 15, lineHeight: 20, color: color.text },

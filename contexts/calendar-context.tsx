@@ -1,7 +1,8 @@
-import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { createContext, use, useMemo, type ReactNode } from 'react';
 
-import { dayOf, deviceTimeZone, MINUTE_MS, type Calendar, type WeekStart } from '@/domain/calendar';
+import { calendarAt, MINUTE_MS, type Calendar, type WeekStart } from '@/domain/calendar';
+
+import { useNow } from './use-now';
 
 const CalendarContext = createContext<Calendar | null>(null);
 
@@ -13,26 +14,8 @@ export function useCalendar(): Calendar {
 }
 
 export function CalendarProvider({ weekStart, children }: { weekStart: WeekStart; children: ReactNode }) {
-  const [today, setToday] = useState(() => dayOf(Date.now()));
-  const [timeZone, setTimeZone] = useState(deviceTimeZone);
-
-  useEffect(() => {
-    let nextLook: ReturnType<typeof setTimeout>;
-    // Looking on each minute catches midnight, and also a clock or zone that is changed under us.
-    const look = () => {
-      clearTimeout(nextLook);
-      setToday(dayOf(Date.now()));
-      setTimeZone(deviceTimeZone());
-      nextLook = setTimeout(look, MINUTE_MS - (Date.now() % MINUTE_MS));
-    };
-    look();
-    const foreground = AppState.addEventListener('change', look);
-    return () => {
-      clearTimeout(nextLook);
-      foreground.remove();
-    };
-  }, []);
-
+  // Looking on each minute catches midnight, and also a clock or zone that is changed under us.
+  const { today, timeZone } = calendarAt(useNow(MINUTE_MS), weekStart);
   const calendar = useMemo(() => ({ today, weekStart, timeZone }), [today, weekStart, timeZone]);
   return <CalendarContext value={calendar}>{children}</CalendarContext>;
 }

@@ -22,7 +22,7 @@ export const useStore = () => useOpenAccount().store;
 export const useSyncScheduler = () => useOpenAccount().scheduler;
 
 function openAccount(scope: Scope, backend: Backend, onSignedOut: () => void) {
-  // The database is local: it needs no network, and nothing changes without being announced.
+  // The database is local: it needs no network, and nothing changes without invalidating its topic.
   const cache = new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true },
@@ -32,13 +32,13 @@ function openAccount(scope: Scope, backend: Backend, onSignedOut: () => void) {
     const keys = topics.map((topic) => (topic === 'timer' ? 'settings' : topic));
     await Promise.all(keys.map((key) => cache.invalidateQueries({ queryKey: [key], refetchType: 'all' })));
   };
-  const syncStore: Store = { ...scope, now: () => Date.now(), newId: randomUUID, announce: refresh };
+  const syncStore: Store = { ...scope, now: () => Date.now(), newId: randomUUID, invalidate: refresh };
   const scheduler = createSyncScheduler(syncStore, backend, onSignedOut);
   const store: Store = {
     ...syncStore,
-    async announce(...topics) {
+    async invalidate(...topics) {
       await refresh(...topics);
-      if (topics.some((topic) => topic !== 'timer')) scheduler.poke('edit');
+      if (topics.some((topic) => topic !== 'timer')) scheduler.requestSync('edit');
     },
   };
   return { cache, store, scheduler };

@@ -6,7 +6,7 @@ import { readSessionLog, type SessionLog } from '@/services/database/session-log
 import { readAllSettings } from '@/services/database/settings';
 import type { Store } from '@/services/database/store';
 
-// Each key starts with the topic whose announcement refreshes it.
+// Each key starts with the topic that invalidates it.
 
 export const settingsQuery = (store: Store) =>
   queryOptions({ queryKey: ['settings'], queryFn: () => readAllSettings(store), gcTime: Infinity });

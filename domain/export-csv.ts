@@ -3,7 +3,7 @@ import { unparse } from 'papaparse';
 import { MINUTE_MS, zoneOffsetMs } from './calendar';
 import { twoDigits } from './format';
 import type { Project, Session, Task } from './records';
-import { durationSeconds, wordsPerHour } from './session-measures';
+import { durationSeconds, wordsPerHour } from './sessions/measures';
 
 const COLUMNS = [
   'type',

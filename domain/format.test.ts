@@ -8,7 +8,7 @@ import {
   formatSpeed,
   formatStopwatch,
 } from './format';
-import { wordsPerHour } from './session-measures';
+import { wordsPerHour } from './sessions/measures';
 
 test.each([
   [0, '0m'],

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calendarDate, instant, limitedText, requiredText, wholeNumberBetween } from './field-rules';
 import { PHASES } from './phases';
-import { durationSeconds, type Timed } from './session-measures';
+import { durationSeconds, type Timed } from './sessions/measures';
 
 export const PROJECT_STATUSES = ['active', 'paused', 'complete', 'archived'] as const;
 const LONGEST_SESSION_SECONDS = 24 * 3600;
@@ -13,7 +13,7 @@ const LARGEST_WORD_COUNT = 1_000_000_000;
 const id = z.guid('The id must be a UUID.');
 const projectId = z.guid('Choose a project.');
 const phase = z.enum(PHASES, 'Choose a phase.');
-const stamps = {
+const changeTimes = {
   updatedAt: instant('The time of the change'),
   deletedAt: instant('The time of deletion').nullable(),
 };
@@ -27,7 +27,7 @@ export const projectSchema = z.object({
   deadline: calendarDate('Deadline').nullable(),
   status: z.enum(PROJECT_STATUSES, 'Choose a status.'),
   createdAt: instant('The time of creation'),
-  ...stamps,
+  ...changeTimes,
 });
 
 export const taskSchema = z.object({
@@ -40,7 +40,7 @@ export const taskSchema = z.object({
   targetMinutes: wholeNumberBetween('Target minutes', 1, LONGEST_SESSION_SECONDS / 60).nullable(),
   done: z.boolean('Done must be true or false.'),
   doneAt: instant('The time of completion').nullable(),
-  ...stamps,
+  ...changeTimes,
 });
 
 export const sessionFields = z.object({
@@ -60,7 +60,7 @@ export const sessionFields = z.object({
   placeName: requiredText('Place name', 120).nullable(),
   timeZone: limitedText('Time zone', 64).nullable().default(null),
   source: z.enum(['timer', 'manual']),
-  ...stamps,
+  ...changeTimes,
 });
 
 export function timingProblem(times: Timed): { field: keyof Timed; message: string } | null {
@@ -111,8 +111,8 @@ export const RECORD_SCHEMAS: { [K in Kind]: z.ZodType<Records[K]> } = {
   sessions: sessionSchema,
 };
 
-/** A record as the writer states it; the write path adds the stamps. */
-export type Unstamped<R> = Omit<R, 'updatedAt' | 'deletedAt'>;
+/** A record as the writer states it; the write path adds the times of change. */
+export type RecordInput<R> = Omit<R, 'updatedAt' | 'deletedAt'>;
 
 /** What statistics need of a session that is not deleted. */
 export type SessionFacts = Pick<

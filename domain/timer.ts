@@ -1,15 +1,8 @@
 import { SECOND_MS } from './calendar';
 import type { Phase } from './phases';
-import type { Session, Unstamped } from './records';
-
-export interface Fix {
-  latitude: number;
-  longitude: number;
-}
-
-export function fixOf({ latitude, longitude }: Pick<Session, 'latitude' | 'longitude'>): Fix | null {
-  return latitude === null || longitude === null ? null : { latitude, longitude };
-}
+import type { Session, RecordInput } from './records';
+import { blankSession } from './sessions/blank-session';
+import type { Fix } from './sessions/fix';
 
 /** What is being worked on. An idle timer keeps the last choice. */
 export interface Subject {
@@ -54,7 +47,7 @@ export function start(timer: TimerState, projectId: string, sessionId: string, n
   if (timer.status !== 'idle') return timer;
   const startedAt = wholeSecond(now);
   return {
-    ...about(timer, { projectId }),
+    ...withChoice(timer, { projectId }),
     status: 'running',
     projectId,
     sessionId,
@@ -89,12 +82,12 @@ export function stop({ projectId, phase }: TimerState): TimerState {
 }
 
 /** A task belongs to one project, so choosing another lets go of it. */
-export function about<T extends Subject>(subject: T, choice: { projectId?: string; phase?: Phase }): T {
+export function withChoice<T extends Subject>(subject: T, choice: { projectId?: string; phase?: Phase }): T {
   const moved = choice.projectId !== undefined && choice.projectId !== subject.projectId;
   return { ...subject, ...choice, taskId: moved ? null : subject.taskId };
 }
 
-export function timedSession(timer: ActiveTimer, now: number, timeZone: string): Unstamped<Session> {
+export function timedSession(timer: ActiveTimer, now: number, timeZone: string): RecordInput<Session> {
   return {
     ...blankSession(timer.sessionId, timer.projectId, timer.phase, timeZone),
     ...timer.fix,
@@ -104,23 +97,5 @@ export function timedSession(timer: ActiveTimer, now: number, timeZone: string):
     pausedSeconds: pausedSeconds(timer, now),
     placeName: timer.placeName.trim() || null,
     source: 'timer',
-  };
-}
-
-export function blankSession(id: string, projectId: string, phase: Phase, timeZone: string) {
-  return {
-    id,
-    projectId,
-    taskId: null,
-    phase,
-    pausedSeconds: 0,
-    wordsStart: null,
-    wordsEnd: null,
-    wordsAdded: 0,
-    notes: '',
-    latitude: null,
-    longitude: null,
-    placeName: null,
-    timeZone,
   };
 }

@@ -13,7 +13,7 @@ import {
   button,
   choose,
   field,
-  figure,
+  byTestId,
   fill,
   heading,
   openProject,
@@ -81,7 +81,7 @@ test('check 3: a new project is listed with its progress', async ({ page, openAp
 test('check 4: 32 minutes with a 2-minute pause make a 30-minute session', async ({ page, openApp }) => {
   await openApp({ projects: [novel] });
   await timeThirtyMinutes(page);
-  await expect(figure(page, 'preview-duration')).toHaveText('30m');
+  await expect(byTestId(page, 'preview-duration')).toHaveText('30m');
   await expect(field(page, 'Paused minutes')).toHaveValue('2');
 });
 
@@ -91,15 +91,15 @@ test('check 5: words 1,000 to 1,600 give 1,200 an hour and a total of 1,600', as
   await expect(field(page, 'Words at start')).toHaveValue('1,000');
   await expect(field(page, 'Words at end')).toBeFocused();
   await page.keyboard.type('1,600');
-  await expect(figure(page, 'preview-total')).toHaveText('1,000 → 1,600');
+  await expect(byTestId(page, 'preview-total')).toHaveText('1,000 → 1,600');
   await press(page, 'Save session');
 
   await openProject(page, 'Novel');
-  await expect(figure(page, 'project-total')).toHaveText('1,600');
+  await expect(byTestId(page, 'project-total')).toHaveText('1,600');
   await openTab(page, 'Sessions');
-  await figure(page, 'session-row').click();
-  await expect(figure(page, 'session-speed')).toHaveText('1,200');
-  await expect(figure(page, 'session-words')).toHaveText('+600');
+  await byTestId(page, 'session-row').click();
+  await expect(byTestId(page, 'session-speed')).toHaveText('1,200');
+  await expect(byTestId(page, 'session-words')).toHaveText('+600');
 });
 
 test('check 6: cutting 200 words drops the total, and shows under Editing', async ({ page, openApp }) => {
@@ -111,9 +111,9 @@ test('check 6: cutting 200 words drops the total, and shows under Editing', asyn
   await press(page, 'Save session');
 
   await openProject(page, 'Novel');
-  await expect(figure(page, 'project-total')).toHaveText('1,400');
+  await expect(byTestId(page, 'project-total')).toHaveText('1,400');
   await choose(page, 'Editing');
-  await expect(figure(page, 'stat-totalWords')).toContainText('−200');
+  await expect(byTestId(page, 'stat-totalWords')).toContainText('−200');
 });
 
 test('check 7: under Research, only Research sessions count', async ({ page, openApp }) => {
@@ -125,13 +125,13 @@ test('check 7: under Research, only Research sessions count', async ({ page, ope
   });
   await openApp({ projects: [novel], sessions: [aSession(novel), reading] });
   await openProject(page, 'Novel');
-  await expect(figure(page, 'stat-totalSeconds')).toContainText('1h 15m');
+  await expect(byTestId(page, 'stat-totalSeconds')).toContainText('1h 15m');
   await choose(page, 'Research');
-  await expect(figure(page, 'stat-totalSeconds')).toContainText('45m');
-  await expect(figure(page, 'stat-sessionCount').getByText('1', { exact: true })).toBeVisible();
-  await expect(figure(page, 'stat-totalWords').getByText('0', { exact: true })).toBeVisible();
+  await expect(byTestId(page, 'stat-totalSeconds')).toContainText('45m');
+  await expect(byTestId(page, 'stat-sessionCount').getByText('1', { exact: true })).toBeVisible();
+  await expect(byTestId(page, 'stat-totalWords').getByText('0', { exact: true })).toBeVisible();
   await openTab(page, 'Sessions');
-  await expect(figure(page, 'session-row')).toHaveText([/Research/]);
+  await expect(byTestId(page, 'session-row')).toHaveText([/Research/]);
 });
 
 test('check 8: the timer is still running five minutes after the browser was closed', async ({
@@ -202,7 +202,7 @@ test('check 10: a task made offline reaches a second device after reconnecting',
 
   await context.setOffline(false);
   await waitForSync(page);
-  await expect(figure(await secondDevice(), 'task-row')).toContainText('Draft the harbour scene');
+  await expect(byTestId(await secondDevice(), 'task-row')).toContainText('Draft the harbour scene');
 });
 
 test('check 11: after a lapse New project opens the Paywall, and sessions can still be read', async ({
@@ -217,8 +217,8 @@ test('check 11: after a lapse New project opens the Paywall, and sessions can st
 
   await press(page, 'Continue read-only');
   await openProject(page, 'Novel', 'Sessions');
-  await figure(page, 'session-row').click();
-  await expect(figure(page, 'session-words')).toHaveText('+600');
+  await byTestId(page, 'session-row').click();
+  await expect(byTestId(page, 'session-words')).toHaveText('+600');
 });
 
 test('check 12: an offline support message is queued, then sent with a ticket number', async ({

@@ -10,7 +10,7 @@ import {
   answer,
   button,
   field,
-  figure,
+  byTestId,
   fill,
   heading,
   openTab,
@@ -88,7 +88,7 @@ test('a trial and a session logged offline reach a second device, which buys not
   await waitForSync(page);
 
   const second = await secondDevice();
-  await expect(figure(second, 'today-words')).toHaveText('600');
+  await expect(byTestId(second, 'today-words')).toHaveText('600');
   await openTab(second, 'Settings');
   await expect(text(second, 'Until 13 Jan 2027')).toBeVisible();
 });
@@ -110,7 +110,7 @@ test('a refused change is listed with its reason, to fix or discard', async ({ p
   await expect(heading(page, 'No failed changes')).toBeVisible();
   await press(page, 'Back');
   await waitForSync(page);
-  await expect(figure(page, 'today-minutes')).toHaveText('30');
+  await expect(byTestId(page, 'today-minutes')).toHaveText('30');
 });
 
 test('a 401 leads to Sign-in, and unsent work waits for its own account', async ({
@@ -129,12 +129,12 @@ test('a 401 leads to Sign-in, and unsent work waits for its own account', async 
 
   server.setFault();
   await signIn(page, other);
-  await expect(figure(page, 'today-words')).toHaveText('0');
+  await expect(byTestId(page, 'today-words')).toHaveText('0');
   await openTab(page, 'Settings');
   await press(page, 'Sign out');
   await signIn(page);
   await waitForSync(page);
-  await expect(figure(page, 'today-words')).toHaveText('600');
+  await expect(byTestId(page, 'today-words')).toHaveText('600');
 });
 
 test('deleting the account needs the password, and leaves nothing to sign in to', async ({
@@ -159,7 +159,7 @@ test('the week start is kept and moves the weekly figures', async ({ page, openA
   await field(page, 'Week starts on').selectOption('sun');
   await expect(field(page, 'Week starts on')).toHaveValue('sun');
   await page.goto(`/project/${novel.id}`);
-  await expect(figure(page, 'stat-wordsThisWeek')).toContainText('600');
+  await expect(byTestId(page, 'stat-wordsThisWeek')).toContainText('600');
 });
 
 test('after a lapse the export still downloads, and reads back as it was written', async ({

@@ -2,7 +2,7 @@ import { sampleNovel } from '@/scripts/sample-data';
 import { aProject } from '@/testing/records';
 
 import { expect, NOW, test } from './support/fixtures';
-import { answer, button, expectAccessible, figure, fill, openTab, press, text } from './support/steps';
+import { answer, button, expectAccessible, byTestId, fill, openTab, press, text } from './support/steps';
 
 const sample = sampleNovel(NOW);
 const title = 'An Uncommonly Long Account of the Lighthouse Keeper’s Daughter and Her Sea';
@@ -51,7 +51,7 @@ for (const width of [320, 390, 768]) {
 
     await page.goto(`/project/${sample.projects[0].id}/sessions`);
     await inspect('sessions');
-    await figure(page, 'session-row').nth(1).click();
+    await byTestId(page, 'session-row').nth(1).click();
     await inspect('session');
     await page.goto(`/project/${sample.projects.at(-1).id}`);
     await inspect('overview');

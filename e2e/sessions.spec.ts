@@ -7,7 +7,7 @@ import {
   button,
   choose,
   field,
-  figure,
+  byTestId,
   fill,
   heading,
   openProject,
@@ -29,12 +29,12 @@ test('back-filling last Tuesday with its closing count adds words, and records n
   await fill(page, { 'Words at end': '1,400', Start: '2026-12-29T19:00' });
   await expect(field(page, 'Words at start')).toHaveValue('1,000');
   await expect(field(page, 'End')).toHaveValue('2026-12-29T19:30');
-  await expect(figure(page, 'preview-total')).toHaveText('6,000 → 6,400');
+  await expect(byTestId(page, 'preview-total')).toHaveText('6,000 → 6,400');
   await press(page, 'Library');
   await press(page, 'Save session');
 
   await openProject(page, 'Novel', 'Sessions');
-  await expect(figure(page, 'session-row').filter({ hasText: '+400 words' })).toContainText(
+  await expect(byTestId(page, 'session-row').filter({ hasText: '+400 words' })).toContainText(
     '19:00 · 30m · 800 words/h · Library',
   );
 });
@@ -48,7 +48,7 @@ test('two sessions logged one after the other end on the count last typed', asyn
     await press(page, 'Save session');
   }
   await openTab(page, 'Overview');
-  await expect(figure(page, 'project-total')).toHaveText('1,900');
+  await expect(byTestId(page, 'project-total')).toHaveText('1,900');
 });
 
 test('words at start follow the project until they are typed in', async ({ page, openApp }) => {
@@ -59,7 +59,7 @@ test('words at start follow the project until they are typed in', async ({ page,
   await expect(field(page, 'Words at start')).toHaveValue('50');
   await fill(page, { 'Words at start': '75' });
   await field(page, 'Project').selectOption(novel.id);
-  await expect(figure(page, 'preview-total')).toHaveText('1,000 → 1,000');
+  await expect(byTestId(page, 'preview-total')).toHaveText('1,000 → 1,000');
   await expect(field(page, 'Words at start')).toHaveValue('75');
 });
 
@@ -80,27 +80,27 @@ test('bad input gets a message beside its field, and nothing typed is lost', asy
   await expect(field(page, 'Notes')).toHaveValue('Keep me');
   await press(page, 'Close');
   await answer(page, 'Discard');
-  await expect(figure(page, 'today-minutes')).toHaveText('0');
+  await expect(byTestId(page, 'today-minutes')).toHaveText('0');
 });
 
 test('a session is edited and deleted from its detail', async ({ page, openApp }) => {
   const session = aSession(novel, { notes: '<b>Chapter</b> 3', timeZone: 'Asia/Tokyo' });
   await openApp({ projects: [novel], sessions: [session] });
   await openProject(page, 'Novel', 'Sessions');
-  await figure(page, 'session-row').click();
+  await byTestId(page, 'session-row').click();
   await expect(text(page, 'Asia/Tokyo')).toBeVisible();
   await expect(text(page, '<b>Chapter</b> 3')).toBeVisible();
 
   await press(page, 'Edit session');
   await choose(page, 'Cut');
-  await expect(figure(page, 'preview-total')).toHaveText('1,600 → 400');
+  await expect(byTestId(page, 'preview-total')).toHaveText('1,600 → 400');
   await press(page, 'Save session');
-  await expect(figure(page, 'session-words')).toHaveText('−600');
+  await expect(byTestId(page, 'session-words')).toHaveText('−600');
   await press(page, 'Delete session');
   await answer(page, 'Delete');
   await expect(heading(page, 'No sessions yet')).toBeVisible();
   await press(page, 'Back');
-  await expect(figure(page, 'project-total')).toHaveText('1,000');
+  await expect(byTestId(page, 'project-total')).toHaveText('1,000');
 });
 
 test('10,000 sessions scroll to the oldest, with only the visible rows mounted', async ({
@@ -110,7 +110,7 @@ test('10,000 sessions scroll to the oldest, with only the visible rows mounted',
   const history = sampleHistory(10_000, NOW);
   history.sessions.reduce((a, b) => (a.startAt <= b.startAt ? a : b)).notes = 'The very first session';
   await openApp({ ...history, path: `/project/${history.projects[0].id}/sessions` });
-  await figure(page, 'session-row').first().hover();
+  await byTestId(page, 'session-row').first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2_000_000);
     expect(await page.getByTestId('session-row').count()).toBeLessThan(40);
@@ -153,7 +153,7 @@ test('deleting a project takes its sessions and tasks, and old links get a way b
     await press(page, 'Go back');
     await expect(heading(page, 'No tasks for today')).toBeVisible();
   }
-  await expect(figure(page, 'today-words')).toHaveText('0');
+  await expect(byTestId(page, 'today-words')).toHaveText('0');
 });
 
 test('a half-typed deadline is an error, not "no deadline"', async ({ page, openApp }) => {

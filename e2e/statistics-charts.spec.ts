@@ -1,13 +1,13 @@
 import { NOVEL_CASE, NOW, novelRecords, opening, recordsOf, session } from '@/testing/hard-histories';
 
 import { expect, test } from './support/fixtures';
-import { button, choose, field, figure, heading, openTab, press, text } from './support/steps';
+import { button, choose, field, byTestId, heading, openTab, press, text } from './support/steps';
 
 test.use({ timezoneId: NOVEL_CASE.timeZone, hasTouch: true });
 
-const chartIn = (page, card) => figure(page, `card-${card}`).getByRole('slider').first();
-const readoutIn = (page, card) => figure(page, `card-${card}`).getByTestId('readout').first();
-const headline = (page) => figure(page, 'card-headline').getByTestId('value');
+const chartIn = (page, card) => byTestId(page, `card-${card}`).getByRole('slider').first();
+const readoutIn = (page, card) => byTestId(page, `card-${card}`).getByTestId('readout').first();
+const headline = (page) => byTestId(page, 'card-headline').getByTestId('value');
 
 /** A real finger, which the page may take for scrolling. */
 async function swipe(page, locator, from, to) {
@@ -27,14 +27,14 @@ test.describe('the novel', () => {
 
   test('opens on 30 days against the 30 before, and steps through periods', async ({ page }) => {
     await expect(headline(page)).toHaveText(['16,801', '459', '36h 34m', '40']);
-    await expect(figure(page, 'stat-periodWords')).toContainText('20,342 added · 3,541 cut');
-    await expect(figure(page, 'stat-periodSeconds')).toContainText('+4h 57m on prior 30 days');
+    await expect(byTestId(page, 'stat-periodWords')).toContainText('20,342 added · 3,541 cut');
+    await expect(byTestId(page, 'stat-periodSeconds')).toContainText('+4h 57m on prior 30 days');
     await expect(text(page, /most words on a Tuesday, and when you start around 9:00/)).toBeVisible();
     await expect(text(page, 'Finishes 28 Jan if you write daily, 31 days early')).toBeVisible();
     await expect(button(page, 'Later period')).toBeDisabled();
 
     await press(page, 'Earlier period');
-    await expect(figure(page, 'period-range')).toHaveText('8 Nov – 7 Dec 2026');
+    await expect(byTestId(page, 'period-range')).toHaveText('8 Nov – 7 Dec 2026');
     await expect(headline(page).first()).toHaveText('16,903');
     await choose(page, 'All time');
     await expect(headline(page)).toHaveText(['80,297', '467', '171h 49m', '191']);
@@ -47,7 +47,7 @@ test.describe('the novel', () => {
     await expect(heading(page, 'Minutes per day')).toBeVisible();
     await expect(headline(page)).toHaveText(['1h 49m', '2', '0', '—']);
 
-    const ring = figure(page, 'card-time-share').getByRole('img');
+    const ring = byTestId(page, 'card-time-share').getByRole('img');
     await ring.tap({ position: { x: 12, y: 45 } });
     await expect(page.getByRole('radio', { name: 'Editing' })).toBeChecked();
     await expect(heading(page, 'Words per day')).toBeVisible();
@@ -68,7 +68,7 @@ test.describe('the novel', () => {
 
     await choose(page, '7 days');
     await page.getByRole('link', { name: '1 session' }).click();
-    await expect(figure(page, 'session-row')).toHaveText([/705/]);
+    await expect(byTestId(page, 'session-row')).toHaveText([/705/]);
     await press(page, 'Back');
     await expect(page.getByRole('radio', { name: '7 days' })).toBeChecked();
   });
@@ -101,7 +101,7 @@ test('with nothing in the last 30 days it opens on all time', async ({ page, ope
   await expect(headline(page).first()).toHaveText('500');
 });
 
-test('the bottom bar’s tab shows the latest project, or all of them with no goal or road', async ({
+test('the bottom bar’s tab shows the latest project, or all of them with no goal or progress chart', async ({
   page,
   openApp,
 }) => {
@@ -118,9 +118,9 @@ test('the bottom bar’s tab shows the latest project, or all of them with no go
 
   await field(page, 'Project').selectOption({ label: 'All projects' });
   await expect(headline(page).first()).toHaveText('680');
-  await expect(figure(page, 'card-road')).toBeHidden();
+  await expect(byTestId(page, 'card-progress')).toBeHidden();
   await expect(text(page, /Daily goal/)).toBeHidden();
   await choose(page, 'Editing');
   await page.getByRole('link', { name: /Essay/ }).click();
-  await expect(figure(page, 'session-row')).toHaveText([/−120/]);
+  await expect(byTestId(page, 'session-row')).toHaveText([/−120/]);
 });

@@ -1,11 +1,11 @@
 import { NOVEL_CASE, novelRecords, opening, recordsOf, session } from '@/testing/hard-histories';
 
 import { expect, test } from './support/fixtures';
-import { answer, choose, figure, fill, openTab, press, text } from './support/steps';
+import { answer, choose, byTestId, fill, openTab, press, text } from './support/steps';
 
 test.use({ timezoneId: NOVEL_CASE.timeZone });
 
-const valueOf = (page, key) => figure(page, `stat-${key}`).getByTestId('value');
+const valueOf = (page, key) => byTestId(page, `stat-${key}`).getByTestId('value');
 
 async function expectValues(page, values) {
   for (const [key, value] of Object.entries(values)) await expect(valueOf(page, key), key).toHaveText(value);
@@ -66,12 +66,12 @@ test('every tile of the novel is right under every filter', async ({ page, openA
     await choose(page, filter);
     const expected = NOVEL_CASE.expected[filter.toLowerCase()];
     await expectValues(page, { ...shownValues(expected), ...WHOLE_NOVEL });
-    await expect(figure(page, 'stat-mostProductiveHour')).toContainText(
+    await expect(byTestId(page, 'stat-mostProductiveHour')).toContainText(
       `By ${expected.mostProductiveHour.by}`,
     );
     // The 33, with words added and words cut.
-    await expect(figure(page, /^stat-/)).toHaveCount(35);
-    await expect(figure(page, /^stat-/).first()).toHaveAttribute('data-testid', `stat-${leader}`);
+    await expect(byTestId(page, /^stat-/)).toHaveCount(35);
+    await expect(byTestId(page, /^stat-/).first()).toHaveAttribute('data-testid', `stat-${leader}`);
   }
 });
 
@@ -81,9 +81,9 @@ test('a tile explains itself on a tap, and the filter lasts across tabs and a re
 }) => {
   await openApp(opening(novelRecords()));
   await choose(page, 'Editing');
-  await figure(page, 'stat-medianSessionSeconds').click();
+  await byTestId(page, 'stat-medianSessionSeconds').click();
   await expect(text(page, /Half of your sessions are shorter/)).toBeVisible();
-  await figure(page, 'stat-medianSessionSeconds').click();
+  await byTestId(page, 'stat-medianSessionSeconds').click();
   await expect(text(page, /Half of your sessions are shorter/)).toBeHidden();
 
   await openTab(page, 'Statistics');
@@ -112,10 +112,10 @@ test('left open over midnight, figures and charts move on to the new day', async
   });
 
   await openTab(page, 'Statistics');
-  await expect(figure(page, 'period-range')).toHaveText('9 Dec 2026 – 7 Jan 2027');
+  await expect(byTestId(page, 'period-range')).toHaveText('9 Dec 2026 – 7 Jan 2027');
   await page.clock.fastForward('24:00:00');
-  await expect(figure(page, 'period-range')).toHaveText('10 Dec 2026 – 8 Jan 2027');
-  await expect(figure(page, 'card-calendar')).toContainText('Streak 0 days');
+  await expect(byTestId(page, 'period-range')).toHaveText('10 Dec 2026 – 8 Jan 2027');
+  await expect(byTestId(page, 'card-calendar')).toContainText('Streak 0 days');
 });
 
 test('editing and deleting a session update figures and charts', async ({ page, openApp }) => {
@@ -127,11 +127,11 @@ test('editing and deleting a session update figures and charts', async ({ page, 
   await expectValues(page, { totalWords: '1,000', bestWordsPerHour: '800', progressPercent: '50%' });
 
   await openTab(page, 'Sessions');
-  await figure(page, 'session-row').first().click();
+  await byTestId(page, 'session-row').first().click();
   await press(page, 'Edit session');
   await fill(page, { 'Words added': '900' });
   await press(page, 'Save session');
-  await expect(figure(page, 'session-words')).toHaveText('+900');
+  await expect(byTestId(page, 'session-words')).toHaveText('+900');
   await press(page, 'Back');
   await openTab(page, 'Overview');
   await expectValues(page, {
@@ -142,7 +142,7 @@ test('editing and deleting a session update figures and charts', async ({ page, 
   });
 
   await openTab(page, 'Sessions');
-  await figure(page, 'session-row').first().click();
+  await byTestId(page, 'session-row').first().click();
   await press(page, 'Delete session');
   await answer(page, 'Delete');
   await openTab(page, 'Overview');
@@ -154,5 +154,5 @@ test('editing and deleting a session update figures and charts', async ({ page, 
   });
   await openTab(page, 'Statistics');
   await expectValues(page, { periodWords: '400', periodSessions: '1' });
-  await expect(figure(page, 'card-road')).toContainText('400 words in all');
+  await expect(byTestId(page, 'card-progress')).toContainText('400 words in all');
 });

@@ -1,7 +1,7 @@
 import { HARD_RECORDS, NOVEL_CASE, novelRecords, opening } from '@/testing/hard-histories';
 
 import { expect, test } from './support/fixtures';
-import { choose, expectAccessible, figure, openTab } from './support/steps';
+import { choose, expectAccessible, byTestId, openTab } from './support/steps';
 
 // American dates and hours make the widest labels.
 test.use({ timezoneId: NOVEL_CASE.timeZone, locale: 'en-US' });
@@ -54,16 +54,16 @@ const VIEWS = [
 for (const [name, records] of Object.entries({ ...HARD_RECORDS, 'the novel': novelRecords })) {
   test(`${name}: nothing is clipped or overlaps, and axe finds no fault`, async ({ page, openApp }) => {
     await openApp(opening(records()));
-    await expect(figure(page, /^stat-/)).toHaveCount(35);
+    await expect(byTestId(page, /^stat-/)).toHaveCount(35);
     for (const width of WIDTHS) {
       await page.setViewportSize({ width, height: 800 });
       await expectTidy(page, `Overview at ${width} px`);
     }
-    await figure(page, 'stat-totalWords').click();
+    await byTestId(page, 'stat-totalWords').click();
     await expectAccessible(page);
 
     await openTab(page, 'Statistics');
-    await expect(figure(page, /^card-/)).toHaveCount(7);
+    await expect(byTestId(page, /^card-/)).toHaveCount(7);
     for (const width of WIDTHS) {
       await page.setViewportSize({ width, height: 800 });
       for (const view of VIEWS) {
@@ -77,7 +77,7 @@ for (const [name, records] of Object.entries({ ...HARD_RECORDS, 'the novel': nov
 
 test('each phase’s colours pass axe', async ({ page, openApp }) => {
   await openApp(opening(novelRecords(), '/statistics?period=90'));
-  await figure(page, 'stat-periodSeconds').click();
+  await byTestId(page, 'stat-periodSeconds').click();
   for (const phase of ['Research', 'Outlining', 'Writing', 'Editing']) {
     await choose(page, phase);
     await expectAccessible(page);

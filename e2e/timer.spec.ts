@@ -1,7 +1,7 @@
 import { aProject } from '@/testing/records';
 
 import { expect, NOW, test } from './support/fixtures';
-import { answer, button, field, figure, fill, heading, openTab, press, text } from './support/steps';
+import { answer, button, field, byTestId, fill, heading, openTab, press, text } from './support/steps';
 
 const MINUTE = 60_000;
 const novel = aProject();
@@ -27,8 +27,8 @@ test('a draft and its typing survive going back and a reload, until saved', asyn
   await expect(field(page, 'Words at end')).toHaveValue('1,250');
   await expect(field(page, 'Notes')).toHaveValue('The storm arrives');
   await button(page, 'Save session').dblclick();
-  await expect(figure(page, 'today-words')).toHaveText('250');
-  await expect(figure(page, 'today-minutes')).toHaveText('25');
+  await expect(byTestId(page, 'today-words')).toHaveText('250');
+  await expect(byTestId(page, 'today-minutes')).toHaveText('25');
   await expect(button(page, /^Not saved yet/)).toBeHidden();
 });
 

@@ -1,7 +1,7 @@
 import { aProject, aSession, aTask } from '@/testing/records';
 
 import { expect, NOW, test } from './support/fixtures';
-import { button, field, figure, fill, heading, openProject, openTab, press, text } from './support/steps';
+import { button, field, byTestId, fill, heading, openProject, openTab, press, text } from './support/steps';
 
 const novel = aProject();
 const essay = aProject({ title: 'Essay', createdAt: NOW });
@@ -16,39 +16,39 @@ test.beforeEach(({ openApp }) => openApp({ projects: [novel, essay], tasks, sess
 test('due tasks are listed, overdue in red, and later ones wait on their project until midnight', async ({
   page,
 }) => {
-  await expect(figure(page, 'task-row')).toHaveText([
+  await expect(byTestId(page, 'task-row')).toHaveText([
     /Tighten chapter 11.*Editing.*Due yesterday · 45\smin/,
     /Read the tide/,
   ]);
   await expect(text(page, 'Tighten chapter 11')).toHaveCSS('color', 'rgb(220, 38, 38)');
-  await expect(figure(page, 'today-words')).toHaveText('600');
+  await expect(byTestId(page, 'today-words')).toHaveText('600');
   await openProject(page, 'Novel');
-  await expect(figure(page, 'task-row')).toHaveText([/Draft the ending.*Due tomorrow · 800 words/]);
+  await expect(byTestId(page, 'task-row')).toHaveText([/Draft the ending.*Due tomorrow · 800 words/]);
 
   await press(page, 'Back');
   await openTab(page, 'Today');
   await page.clock.setFixedTime(Date.parse('2027-01-07T00:00:01Z'));
   await page.clock.fastForward('01:00');
-  await expect(figure(page, 'today-tasks')).toHaveText('0 of 3');
-  await expect(figure(page, 'today-words')).toHaveText('0');
+  await expect(byTestId(page, 'today-tasks')).toHaveText('0 of 3');
+  await expect(byTestId(page, 'today-words')).toHaveText('0');
 });
 
 test('a tick and a swipe can each be undone', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Tighten chapter 11' }).click();
-  await expect(figure(page, 'today-tasks')).toHaveText('1 of 2');
-  await expect(figure(page, 'task-row')).toHaveCount(1);
+  await expect(byTestId(page, 'today-tasks')).toHaveText('1 of 2');
+  await expect(byTestId(page, 'task-row')).toHaveCount(1);
   await press(page, 'Undo');
-  await expect(figure(page, 'today-tasks')).toHaveText('0 of 2');
+  await expect(byTestId(page, 'today-tasks')).toHaveText('0 of 2');
   await expect(text(page, 'Undo')).toBeHidden();
 
-  const { y, height } = await figure(page, 'task-row').last().boundingBox();
+  const { y, height } = await byTestId(page, 'task-row').last().boundingBox();
   await page.mouse.move(270, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(70, y + height / 2, { steps: 10 });
   await page.mouse.up();
-  await expect(figure(page, 'today-tasks')).toHaveText('0 of 1');
+  await expect(byTestId(page, 'today-tasks')).toHaveText('0 of 1');
   await press(page, 'Undo');
-  await expect(figure(page, 'today-tasks')).toHaveText('0 of 2');
+  await expect(byTestId(page, 'today-tasks')).toHaveText('0 of 2');
 });
 
 test('a task is edited, and deleted without a swipe', async ({ page }) => {
@@ -57,7 +57,7 @@ test('a task is edited, and deleted without a swipe', async ({ page }) => {
   await press(page, 'Save task');
   await press(page, /^Read the tide tables Research 30\smin/);
   await press(page, 'Delete task');
-  await expect(figure(page, 'today-tasks')).toHaveText('0 of 1');
+  await expect(byTestId(page, 'today-tasks')).toHaveText('0 of 1');
 });
 
 test('Start presets the timer, and saving offers to tick the task', async ({ page }) => {
@@ -77,6 +77,6 @@ test('Start presets the timer, and saving offers to tick the task', async ({ pag
   await press(page, 'Save session');
   await press(page, 'Tick the task');
   await openTab(page, 'Today');
-  await expect(figure(page, 'today-tasks')).toHaveText('1 of 2');
-  await expect(figure(page, 'today-minutes')).toHaveText('50');
+  await expect(byTestId(page, 'today-tasks')).toHaveText('1 of 2');
+  await expect(byTestId(page, 'today-minutes')).toHaveText('50');
 });

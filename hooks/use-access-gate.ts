@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useStore } from '@/contexts/store-context';
-import { isEntitled } from '@/domain/entitlement';
+import { isEntitled } from '@/domain/account/entitlement';
 import { PROFILE } from '@/services/account/profile';
 
 import { useSetting } from './records';

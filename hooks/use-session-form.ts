@@ -18,7 +18,7 @@ import { keepTyping } from '@/services/timer';
 import { reportFailure } from './failures';
 import { useProject, useSessionLog } from './records';
 
-export type SessionOrigin = 'timed' | 'by hand' | 'saved';
+export type SessionOrigin = 'timer' | 'manual' | 'saved';
 
 /** The session form's state. Some fields follow others until the writer types in them. */
 export function useSessionForm(
@@ -43,8 +43,8 @@ export function useSessionForm(
           const field = name as keyof SessionFormValues;
           const next = (typedSoFar.current = { ...typedSoFar.current, [field]: values[field] });
           setTyped(next);
-          if (origin === 'timed') reportFailure(keepTyping(store, session.id, next));
-          if (origin === 'by hand' && field === 'startAt' && next.endAt === undefined) {
+          if (origin === 'timer') reportFailure(keepTyping(store, session.id, next));
+          if (origin === 'manual' && field === 'startAt' && next.endAt === undefined) {
             form.setValue('endAt', suggestedEnd(values.startAt, session.endAt));
           }
           // Fixing one field can fix another's error, such as an end before the start.
@@ -56,7 +56,7 @@ export function useSessionForm(
 
   // A timer left on for over a day has to say so before Save is pressed.
   useEffect(() => {
-    if (origin === 'timed') void form.trigger();
+    if (origin === 'timer') void form.trigger();
   }, [form, origin]);
 
   const [projectId, startAt, endAt] = useWatch({

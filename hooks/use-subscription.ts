@@ -1,9 +1,9 @@
+import { useNow } from '@/contexts/use-now';
+import { isEntitled } from '@/domain/account/entitlement';
 import { MINUTE_MS } from '@/domain/calendar';
-import { isEntitled } from '@/domain/entitlement';
 import { PROFILE } from '@/services/account/profile';
 
 import { useSetting } from './records';
-import { useNow } from './use-now';
 
 /** The entitlement as screens show it. It lapses on the minute; the gate and the write path go to the instant. */
 export function useSubscription() {

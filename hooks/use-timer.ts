@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { useStore } from '@/contexts/store-context';
 import type { Phase } from '@/domain/phases';
-import { about, pause, resume, start, stop, type Subject, type TimerState } from '@/domain/timer';
-import { feelTap } from '@/services/haptics';
+import { withChoice, pause, resume, start, stop, type Subject, type TimerState } from '@/domain/timer';
+import { hapticTap } from '@/services/haptics';
 import { takeFix } from '@/services/location';
 import { attachFix, changeTimer, finishTimer, presetTimer, TIMER } from '@/services/timer';
 
@@ -16,7 +16,7 @@ export function useLastSubject(): Subject {
   // A task may be started from an archived project, and must not be timed into another.
   const projects = usePickableProjects(timer.taskId && timer.projectId);
   const project = projects.find(({ id }) => id === timer.projectId) ?? projects[0];
-  const { phase, taskId } = about(timer, { projectId: project?.id });
+  const { phase, taskId } = withChoice(timer, { projectId: project?.id });
   return { projectId: project?.id ?? null, phase, taskId };
 }
 
@@ -25,7 +25,7 @@ export function useTimerActions() {
   const change = (transition: (timer: TimerState, now: number) => TimerState) =>
     reportFailure(changeTimer(store, transition));
   const press = (transition: (timer: TimerState, now: number) => TimerState) => () => {
-    feelTap();
+    hapticTap();
     change(transition);
   };
   const locate = async (sessionId: string) => {
@@ -37,7 +37,7 @@ export function useTimerActions() {
     pause: press(pause),
     resume: press(resume),
     discard: press(stop),
-    choose: (choice: { projectId?: string; phase?: Phase }) => change((timer) => about(timer, choice)),
+    choose: (choice: { projectId?: string; phase?: Phase }) => change((timer) => withChoice(timer, choice)),
     namePlace: (placeName: string) =>
       change((timer) => (timer.status === 'idle' ? timer : { ...timer, placeName })),
     open(subject: Partial<Subject>) {
@@ -45,7 +45,7 @@ export function useTimerActions() {
     },
     start(projectId: string) {
       const sessionId = store.newId();
-      feelTap();
+      hapticTap();
       reportFailure(
         changeTimer(store, (timer, now) => start(timer, projectId, sessionId, now)).then((timer) =>
           timer.status !== 'idle' && timer.sessionId === sessionId ? locate(sessionId) : undefined,
@@ -53,7 +53,7 @@ export function useTimerActions() {
       );
     },
     finish() {
-      feelTap();
+      hapticTap();
       reportFailure(
         finishTimer(store).then(async (session) => {
           if (!session) return;

@@ -1,5 +1,6 @@
-import { FIRST_PREFERENCES, type Credentials } from '@/domain/account';
-import type { Entitlement } from '@/domain/entitlement';
+import { type Credentials } from '@/domain/account/credentials';
+import type { Entitlement } from '@/domain/account/entitlement';
+import { FIRST_PREFERENCES } from '@/domain/account/preferences';
 import { PAGE_ROWS } from '@/domain/wire/pages';
 import { AFTER_EVERYTHING, groupChanges, listChanges, type Changes } from '@/domain/wire/sync';
 import { toWireJson } from '@/domain/wire/times';

@@ -5,7 +5,7 @@ import { WEEK_STARTS, calendarAt, isoOfDay } from '../domain/calendar';
 import { instant } from '../domain/field-rules';
 import { byFilter } from '../domain/phases';
 import { projectSchema, sessionFields, timingProblem } from '../domain/records';
-import type { PhaseFigures } from '../domain/statistics/phase-figures';
+import type { PhaseStatistics } from '../domain/statistics/phase-statistics';
 import { projectStatisticsOf } from '../domain/statistics/project-statistics';
 import { tallySessions } from '../domain/statistics/tally';
 import { secondsOf } from '../domain/statistics/totals';
@@ -73,7 +73,7 @@ export const caseSchema = z.object({
 
 export type StatisticsCase = z.output<typeof caseSchema>;
 
-function withDatesAndNames(figures: PhaseFigures) {
+function withDatesAndNames(figures: PhaseStatistics) {
   const { bestDayByWords: byWords, bestDayByTime: byTime, mostProductiveWeekday: weekday } = figures;
   return {
     ...figures,

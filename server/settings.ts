@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 
 import { z } from 'zod';
 
-import { emailSchema } from '@/domain/account';
+import { emailSchema } from '@/domain/account/credentials';
 import { DEFAULT_BACKEND_PORT } from '@/domain/wire/address';
 
 export const SETTINGS_HELP = `  PORT           Default ${DEFAULT_BACKEND_PORT}

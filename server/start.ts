@@ -5,9 +5,9 @@ import type { Context } from './context';
 import { openDatabase } from './database/open';
 import { postgresDialect } from './database/postgres';
 import { sqliteDialect } from './database/sqlite';
-import { scheduleHousekeeping } from './housekeeping';
 import { buildApp, listen } from './http/app';
 import { mailBySmtp, mailToFiles } from './mail/mail';
+import { scheduleMaintenance } from './maintenance';
 import type { Settings } from './settings';
 
 function chooseStorage({ DATABASE_URL, DATA_DIR }: Settings) {
@@ -30,7 +30,7 @@ export async function startServer(settings: Settings, webRoot?: string) {
   const context: Context = { db: await openDatabase(dialect), now: Date.now, ...mail };
   const app = await buildApp(context, { webRoot, trustProxy: settings.TRUST_PROXY });
   const port = await listen(app, settings.HOST, settings.PORT);
-  const stopHousekeeping = scheduleHousekeeping(context);
+  const stopMaintenance = scheduleMaintenance(context);
   // One name for the web app: a browser keeps separate data for "localhost" and "127.0.0.1".
   const host = ['0.0.0.0', '::'].includes(settings.HOST) ? 'localhost' : settings.HOST;
   const url = `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
@@ -39,7 +39,7 @@ export async function startServer(settings: Settings, webRoot?: string) {
     port,
     summary: `${webRoot ? 'App and backend' : 'Backend'} at ${url}\nData is kept in ${place}\nMail is ${way}`,
     async close() {
-      stopHousekeeping();
+      stopMaintenance();
       await app.close();
       await context.db.destroy();
     },

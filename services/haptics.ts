@@ -9,14 +9,14 @@ import {
 // A device that cannot vibrate is no reason to fail what the writer did.
 const ignore = () => {};
 
-export function feelTap(): void {
+export function hapticTap(): void {
   impactAsync(ImpactFeedbackStyle.Light).catch(ignore);
 }
 
-export function feelSuccess(): void {
+export function hapticSuccess(): void {
   notificationAsync(NotificationFeedbackType.Success).catch(ignore);
 }
 
-export function feelStep(): void {
+export function hapticStep(): void {
   selectionAsync().catch(ignore);
 }

@@ -6,7 +6,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
-import type { Fix } from '@/domain/timer';
+import type { Fix } from '@/domain/sessions/fix';
 
 import { defineSetting, readSetting, writeSetting } from './database/settings';
 import type { Store } from './database/store';
@@ -34,7 +34,7 @@ async function hasPermission(store: Store): Promise<boolean> {
   const denied = status !== PermissionStatus.GRANTED;
   if (denied !== deniedBefore) {
     await writeSetting(store, LOCATION_DENIED, denied);
-    await store.announce('timer');
+    await store.invalidate('timer');
   }
   return !denied;
 }

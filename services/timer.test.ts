@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { durationSeconds } from '@/domain/session-measures';
+import { durationSeconds } from '@/domain/sessions/measures';
 import { elapsedSeconds, pause, resume, start } from '@/domain/timer';
 import { NOON, openTestStore } from '@/testing/device';
 import { aProject } from '@/testing/records';

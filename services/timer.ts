@@ -1,6 +1,7 @@
 import { deviceTimeZone } from '@/domain/calendar';
 import type { Draft, SessionInput } from '@/domain/forms/session-form';
-import { IDLE_TIMER, stop, timedSession, type Fix, type Subject, type TimerState } from '@/domain/timer';
+import { type Fix } from '@/domain/sessions/fix';
+import { IDLE_TIMER, stop, timedSession, type Subject, type TimerState } from '@/domain/timer';
 
 import { amendSetting, defineSetting, readSetting, writeSetting } from './database/settings';
 import { inTransaction, type Store } from './database/store';
@@ -13,7 +14,7 @@ export const DRAFTS = defineSetting<Draft[]>('drafts', []);
 
 async function persist<T>(store: Store, work: (store: Store) => Promise<T>): Promise<T> {
   const result = await inTransaction(store, work);
-  await store.announce('timer');
+  await store.invalidate('timer');
   return result;
 }
 

@@ -30,7 +30,7 @@ export async function openTestStore(overrides: Partial<Store> = {}): Promise<Sto
     userId: 'writer',
     now: () => NOON,
     newId: randomUUID,
-    announce: async () => {},
+    invalidate: async () => {},
     ...overrides,
   };
   const { entitlement } = PROFILE.initial;

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Project, Session, Task } from '@/domain/records';
 
 const MORNING = Date.parse('2027-01-06T09:00:00Z');
-const stamps = { updatedAt: MORNING, deletedAt: null };
+const changeTimes = { updatedAt: MORNING, deletedAt: null };
 
 export const aProject = (fields: Partial<Project> = {}): Project => ({
   id: randomUUID(),
@@ -14,7 +14,7 @@ export const aProject = (fields: Partial<Project> = {}): Project => ({
   deadline: null,
   status: 'active',
   createdAt: MORNING,
-  ...stamps,
+  ...changeTimes,
   ...fields,
 });
 
@@ -28,7 +28,7 @@ export const aTask = (project: { id: string }, fields: Partial<Task> = {}): Task
   targetMinutes: null,
   done: false,
   doneAt: null,
-  ...stamps,
+  ...changeTimes,
   ...fields,
 });
 
@@ -49,6 +49,6 @@ export const aSession = (project: { id: string }, fields: Partial<Session> = {})
   placeName: null,
   timeZone: null,
   source: 'manual',
-  ...stamps,
+  ...changeTimes,
   ...fields,
 });

@@ -33,7 +33,7 @@ export async function openDevice(server, { db }: { db?: Database } = {}) {
       userId,
       now,
       newId: randomUUID,
-      announce: async (...topics) => void device.announced.push(...topics),
+      invalidate: async (...topics) => void device.invalidated.push(...topics),
     };
     device.billing = sandboxBilling(device.store, backend, async () => true);
     device.email = email;
@@ -49,7 +49,7 @@ export async function openDevice(server, { db }: { db?: Database } = {}) {
     billing: undefined,
     email: '',
     skew: 0,
-    announced: [],
+    invalidated: [],
     /** Replace it to watch, delay or break this device's calls to /sync. */
     aroundSync: (send, _request) => send(),
     /** Runs `work` once, after the server has handled the next sync and before the device hears of it. */

@@ -32,7 +32,7 @@ export function Axes({ layout, canvas }: { layout: ValueAxis & { labels: Label[]
   const { plot, ticks, labels, yOf } = layout;
   return (
     <G>
-      <Path d={ticks.map(({ y }) => levelPath(layout, y)).join('')} stroke={color.well} />
+      <Path d={ticks.map(({ y }) => levelPath(layout, y)).join('')} stroke={color.greyFill} />
       <Path d={levelPath(layout, yOf(0))} stroke={color.outline} />
       {ticks.map(({ text, y }, index) => (
         <ChartText key={index} x={plot.x - AXIS_GAP} y={y} fontSize={fontSize} textAnchor="end">

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Copy } from '@/components/common/copy';
-import { Glyph } from '@/components/common/glyph';
+import { AppText } from '@/components/common/app-text';
+import { Icon } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
 import { color, phaseLook } from '@/constants/tokens';
 import { PHASE_NAMES, type Phase } from '@/domain/phases';
@@ -27,22 +27,22 @@ export function LineKey({ line, label }: { line: keyof typeof STROKES; label: st
       <Svg width={20} height={9} aria-hidden style={styles.sample}>
         <Path d="M2 4.5h18" {...STROKES[line]} />
       </Svg>
-      <Copy variant="caption" style={styles.wraps}>
+      <AppText variant="caption" style={styles.wraps}>
         {label}
-      </Copy>
+      </AppText>
     </Row>
   );
 }
 
 export function PhaseMark({ phase }: { phase: Phase }) {
-  return <Glyph name={phaseLook[phase].icon} size={14} color={phaseLook[phase].chart} />;
+  return <Icon name={phaseLook[phase].icon} size={14} color={phaseLook[phase].chart} />;
 }
 
 export function PhaseKey({ phase }: { phase: Phase }) {
   return (
     <Row gap="xs">
       <PhaseMark phase={phase} />
-      <Copy variant="caption">{PHASE_NAMES[phase]}</Copy>
+      <AppText variant="caption">{PHASE_NAMES[phase]}</AppText>
     </Row>
   );
 }

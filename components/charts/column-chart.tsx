@@ -1,7 +1,7 @@
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { color } from '@/constants/tokens';
-import { columnAt, layOutColumns, pathsByColour, type ColumnData } from '@/domain/charts/columns';
+import { color, phaseLook } from '@/constants/tokens';
+import { columnAt, layOutColumns, pathsByPhase, type ColumnData } from '@/domain/charts/columns';
 
 import { Axes, ChartText, levelPath, useLabelSize } from './axes';
 import { STROKES } from './chart-key';
@@ -15,14 +15,15 @@ interface Props extends Stepping {
   whenEmpty?: string;
 }
 
+const FADED = 0.45;
 const NARROWEST_HIGHLIGHT = 5;
 
 export function ColumnChart({ data, width, height, whenEmpty, ...stepping }: Props) {
   const canvas = { width, height, fontSize: useLabelSize() };
   const layout = layOutColumns(data, canvas);
   const { plot, slotWidth } = layout;
-  const bars = pathsByColour(layout.boxes).map(([fill, path], index) => (
-    <Path key={index} d={path} fill={fill} />
+  const bars = pathsByPhase(layout.boxes).map(({ phase, faded, path }, index) => (
+    <Path key={index} d={path} fill={phaseLook[phase].chart} fillOpacity={faded ? FADED : 1} />
   ));
   const highlight = Math.max(slotWidth, NARROWEST_HIGHLIGHT);
   return (

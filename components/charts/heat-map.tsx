@@ -2,7 +2,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Row } from '@/components/common/row';
 import { color, space } from '@/constants/tokens';
 import { dayCount, weekdaysFrom, type Calendar, type Day } from '@/domain/calendar';
@@ -84,7 +84,7 @@ export function HeatMap({ days, calendar, fill, width, selected, onSelect, ...sp
                 </ChartText>
               ))}
             </G>
-            <Path d={grid.blankPath} fill={color.well} />
+            <Path d={grid.blankPath} fill={color.greyFill} />
             <G fill={fill}>
               {paths.map((path, level) => (
                 <Path key={level} d={path} fillOpacity={SHADES[level]} />
@@ -101,11 +101,11 @@ export function HeatMap({ days, calendar, fill, width, selected, onSelect, ...sp
 export function HeatKey({ fill }: { fill: string }) {
   return (
     <Row gap="xs" aria-hidden>
-      <Copy variant="caption">Less</Copy>
+      <AppText variant="caption">Less</AppText>
       {SHADES.map((opacity) => (
         <View key={opacity} style={[styles.swatch, { backgroundColor: fill, opacity }]} />
       ))}
-      <Copy variant="caption">More</Copy>
+      <AppText variant="caption">More</AppText>
     </Row>
   );
 }

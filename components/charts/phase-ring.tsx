@@ -38,7 +38,7 @@ export function PhaseRing({ diameter, sizeOf, standsOut, summary, onPress, child
           viewBox={`${-radius} ${-radius} ${diameter} ${diameter}`}
         >
           {slices.length === 0 && (
-            <Circle r={radius - thickness / 2} fill="none" stroke={color.well} strokeWidth={thickness} />
+            <Circle r={radius - thickness / 2} fill="none" stroke={color.greyFill} strokeWidth={thickness} />
           )}
           {slices.map(({ key, path }) => (
             <Path

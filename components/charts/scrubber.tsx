@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { color, radius } from '@/constants/tokens';
 import { clamp, type Point } from '@/domain/charts/shapes';
-import { feelStep } from '@/services/haptics';
+import { hapticStep } from '@/services/haptics';
 
 /** What a chart needs in order to be read one item at a time. */
 export interface Stepping {
@@ -54,7 +54,7 @@ export function Scrubber({
       const index = indexAt(touch);
       if (index === selected) return;
       onSelect(index);
-      feelStep();
+      hapticStep();
     });
 
   const onKeyDown = (event: KeyboardEvent) => {

@@ -2,47 +2,47 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { color, radius, size, space } from '@/constants/tokens';
 
-import { Copy } from './copy';
-import { Glyph, type GlyphName } from './glyph';
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
 import { Tappable, type TappableProps } from './tappable';
 
 const TONES = {
-  primary: { fill: color.brand, ink: color.onFill },
-  soft: { fill: color.brandTint, ink: color.brandDark },
-  quiet: { fill: color.well, ink: color.text },
-  plain: { fill: color.clear, ink: color.brandDark },
-  danger: { fill: color.clear, ink: color.danger },
-  destructive: { fill: color.danger, ink: color.onFill },
+  primary: { fill: color.brand, textColor: color.onFill },
+  soft: { fill: color.brandTint, textColor: color.brandDark },
+  quiet: { fill: color.greyFill, textColor: color.text },
+  plain: { fill: color.clear, textColor: color.brandDark },
+  danger: { fill: color.clear, textColor: color.danger },
+  destructive: { fill: color.danger, textColor: color.onFill },
 };
 
 interface Props extends TappableProps {
   label: string;
   tone?: keyof typeof TONES;
-  icon?: GlyphName;
+  icon?: IconName;
 }
 
 export function Button({ label, tone = 'primary', icon, busy, style, ...props }: Props & { busy?: boolean }) {
-  const { fill, ink } = TONES[tone];
+  const { fill, textColor } = TONES[tone];
   return (
     <Tappable disabled={busy} {...props} style={[styles.button, { backgroundColor: fill }, style]}>
       {busy ? (
-        <ActivityIndicator color={ink} aria-hidden />
+        <ActivityIndicator color={textColor} aria-hidden />
       ) : (
-        icon && <Glyph name={icon} size={17} color={ink} />
+        icon && <Icon name={icon} size={17} color={textColor} />
       )}
-      <Copy variant="strong" color={ink} centred style={styles.label}>
+      <AppText variant="strong" color={textColor} centred style={styles.label}>
         {label}
-      </Copy>
+      </AppText>
     </Tappable>
   );
 }
 
 /** A square button whose label is only spoken. */
-export function GlyphButton({ label, tone = 'quiet', icon, style, ...props }: Props & { icon: GlyphName }) {
-  const { fill, ink } = TONES[tone];
+export function IconButton({ label, tone = 'quiet', icon, style, ...props }: Props & { icon: IconName }) {
+  const { fill, textColor } = TONES[tone];
   return (
     <Tappable aria-label={label} {...props} style={[styles.square, { backgroundColor: fill }, style]}>
-      <Glyph name={icon} size={22} color={ink} />
+      <Icon name={icon} size={22} color={textColor} />
     </Tappable>
   );
 }

@@ -2,16 +2,16 @@ import { StyleSheet } from 'react-native';
 
 import { color, radius, space } from '@/constants/tokens';
 
-import { Copy } from './copy';
-import { Glyph } from './glyph';
+import { AppText } from './app-text';
+import { Icon } from './icon';
 import { Row } from './row';
 import { Tappable } from './tappable';
 
 const TONES = {
-  info: { ink: color.brandDark, fill: color.brandTint, icon: 'information-circle' },
-  success: { ink: color.success, fill: color.successTint, icon: 'checkmark-circle' },
-  caution: { ink: color.caution, fill: color.cautionTint, icon: 'help-circle' },
-  error: { ink: color.dangerDark, fill: color.dangerTint, icon: 'alert-circle' },
+  info: { textColor: color.brandDark, fill: color.brandTint, icon: 'information-circle' },
+  success: { textColor: color.success, fill: color.successTint, icon: 'checkmark-circle' },
+  caution: { textColor: color.caution, fill: color.cautionTint, icon: 'help-circle' },
+  error: { textColor: color.dangerDark, fill: color.dangerTint, icon: 'alert-circle' },
 } as const;
 
 interface Props {
@@ -21,17 +21,17 @@ interface Props {
 }
 
 export function Callout({ tone = 'info', message, onPress }: Props) {
-  const { ink, fill, icon } = TONES[tone];
+  const { textColor, fill, icon } = TONES[tone];
   const body = (
     <Row
       role={tone === 'error' && !onPress ? 'alert' : undefined}
       style={[styles.box, { backgroundColor: fill }]}
     >
-      <Glyph name={icon} size={18} color={ink} />
-      <Copy variant="small" color={ink} fill>
+      <Icon name={icon} size={18} color={textColor} />
+      <AppText variant="small" color={textColor} fill>
         {message}
-      </Copy>
-      {onPress && <Glyph name="chevron-forward" size={16} color={ink} />}
+      </AppText>
+      {onPress && <Icon name="chevron-forward" size={16} color={textColor} />}
     </Row>
   );
   return onPress ? <Tappable onPress={onPress}>{body}</Tappable> : body;

@@ -3,9 +3,9 @@ import { Modal, StyleSheet, View } from 'react-native';
 
 import { color, space } from '@/constants/tokens';
 
+import { AppText } from './app-text';
 import { Button } from './button';
-import { Copy } from './copy';
-import { Panel } from './panel';
+import { Card } from './card';
 import type { Question } from './question';
 import { Row } from './row';
 
@@ -32,11 +32,11 @@ export function ConfirmHost() {
   return (
     <Modal transparent aria-label={asked.title} onRequestClose={answer(false)}>
       <View style={styles.scrim}>
-        <Panel style={styles.dialog}>
-          <Copy variant="title" role="heading">
+        <Card style={styles.dialog}>
+          <AppText variant="title" role="heading">
             {asked.title}
-          </Copy>
-          <Copy color={color.secondary}>{asked.message}</Copy>
+          </AppText>
+          <AppText color={color.secondary}>{asked.message}</AppText>
           <Row wrap>
             <Button
               label={asked.decline ?? 'Cancel'}
@@ -51,7 +51,7 @@ export function ConfirmHost() {
               style={styles.button}
             />
           </Row>
-        </Panel>
+        </Card>
       </View>
     </Modal>
   );

@@ -10,7 +10,7 @@ import { column } from './page';
 // moti touches this on import, and the warning would cover the tab bar in development.
 LogBox.ignoreLogs(['SafeAreaView has been deprecated']);
 
-const SHIMMER = [color.border, color.well, color.border];
+const SHIMMER = [color.border, color.greyFill, color.border];
 const HEIGHTS = [56, 120, 120];
 
 /** Most reads end sooner than this, and a skeleton that only flashes looks like a fault. */
@@ -30,7 +30,7 @@ export function LoadingCards() {
         <Skeleton
           key={index}
           colors={SHIMMER}
-          backgroundColor={color.well}
+          backgroundColor={color.greyFill}
           width="100%"
           height={height}
           radius={radius.card}

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, size, space } from '@/constants/tokens';
 
-import { GlyphButton } from './button';
-import { Copy, PinnedText } from './copy';
+import { AppText, PinnedText } from './app-text';
+import { IconButton } from './button';
 import { Row } from './row';
 
 interface Props {
@@ -30,17 +30,17 @@ export function Page({ title, subtitle, onBack, actions, tabs, sheet, children }
         <View style={[styles.header, { paddingTop: sheet?.topInset ?? insets.top }]}>
           <Row gap="md" style={[column.centred, styles.bar]}>
             {onBack && (
-              <GlyphButton
+              <IconButton
                 label={sheet ? 'Close' : 'Back'}
                 icon={sheet ? 'close' : 'arrow-back'}
                 onPress={onBack}
               />
             )}
             <View style={styles.titles}>
-              <Copy variant="title" role="heading" numberOfLines={2}>
+              <AppText variant="title" role="heading" numberOfLines={2}>
                 {title}
-              </Copy>
-              {subtitle !== undefined && <Copy variant="caption">{subtitle}</Copy>}
+              </AppText>
+              {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
             </View>
             {actions}
           </Row>

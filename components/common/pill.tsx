@@ -3,24 +3,24 @@ import { StyleSheet } from 'react-native';
 import { phaseLook, radius, space } from '@/constants/tokens';
 import { PHASE_NAMES, type Phase } from '@/domain/phases';
 
-import { Copy } from './copy';
-import { Glyph, type GlyphName } from './glyph';
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
 import { Row } from './row';
 
 interface Props {
   label: string;
   text: string;
   tint: string;
-  icon?: GlyphName;
+  icon?: IconName;
 }
 
 export function Pill({ label, text, tint, icon }: Props) {
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: tint }]}>
-      {icon && <Glyph name={icon} size={12} color={text} />}
-      <Copy variant="tag" color={text}>
+      {icon && <Icon name={icon} size={12} color={text} />}
+      <AppText variant="tag" color={text}>
         {label}
-      </Copy>
+      </AppText>
     </Row>
   );
 }

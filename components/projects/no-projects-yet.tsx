@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 
-import { BlankSlate } from '@/components/common/blank-slate';
 import { Button } from '@/components/common/button';
+import { EmptyNotice } from '@/components/common/empty-notice';
 import { useProjects } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
 
 export function NoProjectsYet({ message }: { message: string }) {
   const allArchived = useProjects().length > 0;
   return (
-    <BlankSlate
+    <EmptyNotice
       icon="library"
       title={allArchived ? 'Every project is archived' : 'No projects yet'}
       message={message}
     >
       <CreateProjectButton />
-    </BlankSlate>
+    </EmptyNotice>
   );
 }
 

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/common/app-text';
 import { Button } from '@/components/common/button';
-import { Copy } from '@/components/common/copy';
+import { Card } from '@/components/common/card';
 import { PageBody } from '@/components/common/page';
-import { Panel } from '@/components/common/panel';
 import { OverviewFigures } from '@/components/statistics/overview-figures';
-import { TaskGroup } from '@/components/today/task-group';
+import { TaskGroup } from '@/components/tasks/task-group';
 import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { laterTasks } from '@/domain/agenda';
@@ -23,13 +23,13 @@ export function OverviewTab({ project, filter }: ProjectTabProps) {
   const subject = { projectId: project.id, ...(filter !== 'all' && { phase: filter }) };
   return (
     <PageBody contentContainerStyle={styles.body}>
-      <Panel>
-        <Copy variant="label">Progress · whole project</Copy>
+      <Card>
+        <AppText variant="label">Progress · whole project</AppText>
         <ProgressLine project={project} />
         {project.status !== 'archived' && (
           <Button label="Start a session" icon="play" onPress={gated(() => timer.open(subject))} />
         )}
-      </Panel>
+      </Card>
       <OverviewFigures project={project} filter={filter} />
       {later.length > 0 && <TaskGroup title="Tasks due later" tasks={later} />}
     </PageBody>

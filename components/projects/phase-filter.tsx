@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Copy, PinnedText } from '@/components/common/copy';
-import { Glyph } from '@/components/common/glyph';
+import { AppText, PinnedText } from '@/components/common/app-text';
+import { Icon } from '@/components/common/icon';
 import { column } from '@/components/common/page';
 import { Tappable } from '@/components/common/tappable';
 import { color, phaseLook, radius, size, space } from '@/constants/tokens';
@@ -28,10 +28,10 @@ export function PhaseFilterBar({ value, onChange }: Props) {
               onPress={() => onChange(filter)}
               style={[styles.choice, chosen && { backgroundColor: look.text, borderColor: look.text }]}
             >
-              <Glyph name={look.icon} size={15} color={chosen ? color.onFill : look.chart} />
-              <Copy variant="tag" color={chosen ? color.onFill : color.text}>
+              <Icon name={look.icon} size={15} color={chosen ? color.onFill : look.chart} />
+              <AppText variant="tag" color={chosen ? color.onFill : color.text}>
                 {PHASE_NAMES[filter]}
-              </Copy>
+              </AppText>
             </Tappable>
           );
         })}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Row } from '@/components/common/row';
 import { color, radius, space } from '@/constants/tokens';
 import { formatNumber, formatProgress } from '@/domain/format';
@@ -17,16 +17,16 @@ export function ProgressLine({ project }: { project: Project }) {
   return (
     <View style={styles.line}>
       <Row wrap gap="xs" style={styles.figures}>
-        <Copy variant="figure" testID="project-total">
+        <AppText variant="largeNumber" testID="project-total">
           {formatNumber(total)}
-        </Copy>
-        <Copy variant="caption" style={styles.target}>
+        </AppText>
+        <AppText variant="caption" style={styles.target}>
           {targetWords === null ? `word${total === 1 ? '' : 's'}` : `of ${formatNumber(targetWords)} words`}
-        </Copy>
+        </AppText>
         {percent !== null && (
-          <Copy variant="strong" color={reached ? color.success : color.brandDark}>
+          <AppText variant="strong" color={reached ? color.success : color.brandDark}>
             {formatProgress(percent)}
-          </Copy>
+          </AppText>
         )}
       </Row>
       {percent !== null && (

@@ -2,9 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GlyphButton } from '@/components/common/button';
-import { Copy } from '@/components/common/copy';
-import { DeadEnd } from '@/components/common/dead-end';
+import { AppText } from '@/components/common/app-text';
+import { IconButton } from '@/components/common/button';
+import { NotFoundScreen } from '@/components/common/not-found-screen';
 import { Page } from '@/components/common/page';
 import { Tappable } from '@/components/common/tappable';
 import { color } from '@/constants/tokens';
@@ -44,7 +44,7 @@ export function ProjectFrame({ tab, content: Content }: Props) {
   const [filter, setFilter] = usePhaseFilter();
   const { today } = useCalendar();
   const gated = useAccessGate();
-  if (!project) return <DeadEnd what="project" />;
+  if (!project) return <NotFoundScreen what="project" />;
 
   const due = project.deadline === null ? '' : ` · due ${formatDate(dayOfIso(project.deadline), today)}`;
   const edit = gated(() => router.push({ pathname: '/project-form', params: { id } }));
@@ -60,9 +60,9 @@ export function ProjectFrame({ tab, content: Content }: Props) {
           }
           style={[styles.tab, label === tab && styles.currentTab]}
         >
-          <Copy variant="strong" color={label === tab ? color.brandDark : color.secondary}>
+          <AppText variant="strong" color={label === tab ? color.brandDark : color.secondary}>
             {label}
-          </Copy>
+          </AppText>
         </Tappable>
       ))}
     </View>
@@ -73,7 +73,7 @@ export function ProjectFrame({ tab, content: Content }: Props) {
       title={project.title}
       subtitle={capitalise(project.status) + due}
       onBack={goBack}
-      actions={<GlyphButton label="Edit project" icon="create-outline" onPress={edit} />}
+      actions={<IconButton label="Edit project" icon="create-outline" onPress={edit} />}
       tabs={tabs}
     >
       <PhaseFilterBar value={filter} onChange={setFilter} />

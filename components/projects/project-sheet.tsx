@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/common/button';
+import { Card } from '@/components/common/card';
 import { confirm } from '@/components/common/confirm';
-import { FieldPair } from '@/components/common/field';
-import { FormChoice, FormCount, FormDate, FormText } from '@/components/common/form-fields';
-import { FormSheet } from '@/components/common/form-sheet';
-import { Panel } from '@/components/common/panel';
-import { useLeaveGuard } from '@/components/common/use-leave-guard';
-import { WithRecord } from '@/components/common/with-record';
+import { FieldPair } from '@/components/forms/field';
+import { FormChoice, FormCount, FormDate, FormText } from '@/components/forms/form-fields';
+import { FormSheet } from '@/components/forms/form-sheet';
+import { useLeaveGuard } from '@/components/forms/use-leave-guard';
+import { WithRecord } from '@/components/forms/with-record';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
 import { isoOfDay } from '@/domain/calendar';
@@ -59,7 +59,7 @@ function ProjectFields({ saved }: { saved?: Project }) {
   return (
     <FormProvider {...form}>
       <FormSheet title={saved ? 'Edit project' : 'New project'} action="Save project" submission={submission}>
-        <Panel>
+        <Card>
           <FormText name="title" label="Title" autoFocus={!saved} autoCapitalize="words" />
           <FormCount
             name="startCount"
@@ -68,14 +68,14 @@ function ProjectFields({ saved }: { saved?: Project }) {
             hint="Words you had before your first session."
           />
           <FormChoice name="status" label="Status" choices={STATUS_CHOICES} />
-        </Panel>
-        <Panel>
+        </Card>
+        <Card>
           <FieldPair least={140}>
             <FormCount name="targetWords" label="Target word count" placeholder="Optional" />
             <FormCount name="dailyGoalWords" label="Daily word goal" placeholder="Optional" />
           </FieldPair>
           <FormDate name="deadline" label="Deadline" mode="date" suggestion={isoOfDay(today + 30)} />
-        </Panel>
+        </Card>
         {saved && (
           <Button
             label="Delete project"

@@ -1,7 +1,7 @@
-import { ChoiceField } from '@/components/common/choice-field';
-import { FieldPair } from '@/components/common/field';
-import { useBoundField } from '@/components/common/form-fields';
-import { GlyphBadge } from '@/components/common/glyph';
+import { IconBadge } from '@/components/common/icon';
+import { ChoiceField } from '@/components/forms/choice-field';
+import { FieldPair } from '@/components/forms/field';
+import { useBoundField } from '@/components/forms/form-fields';
 import { phaseLook } from '@/constants/tokens';
 import { PHASE_NAMES, PHASES, type Phase } from '@/domain/phases';
 import { usePickableProjects } from '@/hooks/records';
@@ -23,7 +23,7 @@ const PHASE_CHOICES = PHASES.map((value) => ({ value, label: PHASE_NAMES[value] 
 
 export function PhaseChoice(props: Props<Phase>) {
   const { icon, text, tint } = phaseLook[props.value];
-  const badge = <GlyphBadge name={icon} color={text} tint={tint} />;
+  const badge = <IconBadge name={icon} color={text} tint={tint} />;
   return <ChoiceField label="Phase" choices={PHASE_CHOICES} badge={badge} {...props} />;
 }
 

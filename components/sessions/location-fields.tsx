@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 
-import { useBoundField } from '@/components/common/form-fields';
-import { Panel } from '@/components/common/panel';
-import { Toggle } from '@/components/common/toggle';
+import { Card } from '@/components/common/card';
+import { useBoundField } from '@/components/forms/form-fields';
+import { Toggle } from '@/components/forms/toggle';
 import { useStore } from '@/contexts/store-context';
 import { formatCoordinates } from '@/domain/format';
 import { chosenFix, type SessionInput } from '@/domain/forms/session-form';
@@ -35,7 +35,7 @@ export function LocationFields({ session }: { session: SessionInput }) {
   };
 
   return (
-    <Panel>
+    <Card>
       {(fix || !denied) && (
         <Toggle
           label="Use current location"
@@ -45,6 +45,6 @@ export function LocationFields({ session }: { session: SessionInput }) {
         />
       )}
       <PlaceNameField {...useBoundField('placeName')} />
-    </Panel>
+    </Card>
   );
 }

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Row } from '@/components/common/row';
 import { Tappable } from '@/components/common/tappable';
-import { TextField } from '@/components/common/text-field';
+import { TextField } from '@/components/forms/text-field';
 import { color, radius, space } from '@/constants/tokens';
-import { recentPlaces } from '@/domain/recent-places';
+import { recentPlaces } from '@/domain/sessions/recent-places';
 import { useProjects, useSessionLog } from '@/hooks/records';
 
 interface Props {
@@ -34,9 +34,13 @@ export function PlaceNameField({ value, onChange, error }: Props) {
               onPress={() => onChange(name)}
               style={[styles.choice, name === value && styles.chosen]}
             >
-              <Copy variant="small" color={name === value ? color.brandDark : color.text} numberOfLines={1}>
+              <AppText
+                variant="small"
+                color={name === value ? color.brandDark : color.text}
+                numberOfLines={1}
+              >
                 {name}
-              </Copy>
+              </AppText>
             </Tappable>
           ))}
         </Row>
@@ -51,7 +55,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.lg,
     borderRadius: radius.round,
-    backgroundColor: color.well,
+    backgroundColor: color.greyFill,
   },
   chosen: { backgroundColor: color.brandTint },
 });

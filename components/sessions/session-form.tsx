@@ -1,12 +1,12 @@
 import { FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/common/button';
+import { Card } from '@/components/common/card';
 import { confirm } from '@/components/common/confirm';
-import { FieldPair } from '@/components/common/field';
-import { FormCount, FormDate, FormText } from '@/components/common/form-fields';
-import { FormSheet } from '@/components/common/form-sheet';
-import { Panel } from '@/components/common/panel';
-import { useLeaveGuard } from '@/components/common/use-leave-guard';
+import { FieldPair } from '@/components/forms/field';
+import { FormCount, FormDate, FormText } from '@/components/forms/form-fields';
+import { FormSheet } from '@/components/forms/form-sheet';
+import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { SubjectFields } from '@/components/projects/subject-choices';
 import { useStore } from '@/contexts/store-context';
 import type { Draft, SessionInput } from '@/domain/forms/session-form';
@@ -21,7 +21,7 @@ import { SessionPreview } from './session-preview';
 import { useSessionSaved } from './use-session-saved';
 import { WordFields } from './word-fields';
 
-const TITLES = { timed: 'Save your session', 'by hand': 'Log a session', saved: 'Edit session' };
+const TITLES = { timer: 'Save your session', manual: 'Log a session', saved: 'Edit session' };
 
 interface Props {
   origin: SessionOrigin;
@@ -33,13 +33,13 @@ export function SessionForm({ origin, session, typed }: Props) {
   const store = useStore();
   const { form, touched } = useSessionForm(origin, session, typed);
   // A draft keeps what is typed, so leaving it loses nothing.
-  const leave = useLeaveGuard(touched && origin !== 'timed');
-  const announceSaved = useSessionSaved();
+  const leave = useLeaveGuard(touched && origin !== 'timer');
+  const confirmSaved = useSessionSaved();
 
   const submission = useSubmission(form, async (input) => {
     await (origin === 'saved' ? writeRecord(store, 'sessions', input) : saveNewSession(store, input));
     leave();
-    if (origin !== 'saved') announceSaved(input);
+    if (origin !== 'saved') confirmSaved(input);
   });
 
   const discard = async () => {
@@ -52,9 +52,9 @@ export function SessionForm({ origin, session, typed }: Props) {
 
   // After the timer these are known already, so the words come first.
   const subject = (
-    <Panel>
+    <Card>
       <SubjectFields />
-    </Panel>
+    </Card>
   );
 
   return (
@@ -65,29 +65,29 @@ export function SessionForm({ origin, session, typed }: Props) {
         submission={submission}
         summary={<SessionPreview session={session} />}
       >
-        {origin !== 'timed' && subject}
+        {origin !== 'timer' && subject}
         <WordFields
-          autoFocus={origin === 'timed' && session.phase !== 'research'}
+          autoFocus={origin === 'timer' && session.phase !== 'research'}
           onSubmit={submission.submit}
         />
-        {origin === 'timed' && subject}
-        <Panel>
+        {origin === 'timer' && subject}
+        <Card>
           <FieldPair least={240}>
             <FormDate name="startAt" label="Start" mode="datetime" />
             <FormDate name="endAt" label="End" mode="datetime" />
           </FieldPair>
           <FormCount name="pausedMinutes" label="Paused minutes" placeholder="0" />
-        </Panel>
-        <Panel>
+        </Card>
+        <Card>
           <FormText
             name="notes"
             label="Notes"
             placeholder="What did you work on? What comes next?"
             multiline
           />
-        </Panel>
+        </Card>
         <LocationFields session={session} />
-        {origin === 'timed' && (
+        {origin === 'timer' && (
           <Button label="Discard session" icon="trash-outline" tone="danger" onPress={discard} />
         )}
       </FormSheet>

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Row } from '@/components/common/row';
 import { color } from '@/constants/tokens';
 import { useStore } from '@/contexts/store-context';
@@ -11,8 +11,8 @@ import { formatDuration, formatNumber, formatSpeed, NO_VALUE } from '@/domain/fo
 import type { SessionFormValues, SessionInput } from '@/domain/forms/session-form';
 import { sessionTimes } from '@/domain/forms/session-times';
 import { sessionWords } from '@/domain/forms/session-words';
-import { sessionDoubts } from '@/domain/session-doubts';
-import { durationSeconds, wordsPerHour } from '@/domain/session-measures';
+import { durationSeconds, wordsPerHour } from '@/domain/sessions/measures';
+import { sessionWarnings } from '@/domain/sessions/warnings';
 import { projectTotal } from '@/domain/statistics/progress';
 import { useProject, useProjects, useSessionLog } from '@/hooks/records';
 
@@ -31,7 +31,9 @@ export function SessionPreview({ session }: { session: SessionInput }) {
       ? NO_VALUE
       : `${formatNumber(total)} → ${words === undefined ? NO_VALUE : formatNumber(total - counted + words)}`;
 
-  const remarks = times.success ? sessionDoubts(times.data, words ?? 0, others) : [firstMessage(times.error)];
+  const remarks = times.success
+    ? sessionWarnings(times.data, words ?? 0, others)
+    : [firstMessage(times.error)];
   return (
     <>
       <Row wrap gap="md" style={styles.readings}>
@@ -44,14 +46,14 @@ export function SessionPreview({ session }: { session: SessionInput }) {
         <Reading label="Project total" id="total" value={totals} />
       </Row>
       {remarks.map((remark) => (
-        <Copy
+        <AppText
           key={remark}
           variant="caption"
           color={times.success ? color.caution : color.danger}
           aria-live="polite"
         >
           {remark}
-        </Copy>
+        </AppText>
       ))}
     </>
   );
@@ -75,10 +77,10 @@ function useLoggedSoFar(projectId: string | undefined, sessionId: string) {
 function Reading({ label, id, value }: { label: string; id: string; value: string }) {
   return (
     <View accessible>
-      <Copy variant="tag">{label}</Copy>
-      <Copy variant="strong" color={color.figure} testID={`preview-${id}`}>
+      <AppText variant="tag">{label}</AppText>
+      <AppText variant="strong" color={color.textStrong} testID={`preview-${id}`}>
         {value}
-      </Copy>
+      </AppText>
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
-import { surface } from '@/components/common/panel';
+import { AppText } from '@/components/common/app-text';
+import { cardStyle } from '@/components/common/card';
 import { PhaseChip } from '@/components/common/pill';
 import { Row } from '@/components/common/row';
 import { Tappable } from '@/components/common/tappable';
@@ -20,9 +20,9 @@ import {
   nearDayName,
 } from '@/domain/format';
 import type { LoggedSession } from '@/domain/records';
-import { durationSeconds, wordsPerHour } from '@/domain/session-measures';
+import { fixOf } from '@/domain/sessions/fix';
+import { durationSeconds, wordsPerHour } from '@/domain/sessions/measures';
 import type { DaySummary } from '@/domain/statistics/day-totals';
-import { fixOf } from '@/domain/timer';
 
 const wordChange = (words: number) => (words > 0 ? '+' : '') + formatCount(words, 'word');
 
@@ -30,14 +30,14 @@ export function DayHeading({ day, totals }: { day: Day; totals?: DaySummary }) {
   const { today } = useCalendar();
   return (
     <Row wrap style={styles.heading}>
-      <Copy variant="strong" role="heading">
+      <AppText variant="strong" role="heading">
         {capitalise(nearDayName(day, today) ?? formatDateWithWeekday(day, today))}
-      </Copy>
+      </AppText>
       {totals && (
-        <Copy variant="caption">
+        <AppText variant="caption">
           {totals.words !== 0 && `${wordChange(totals.words)} · `}
           {formatDuration(totals.seconds)}
-        </Copy>
+        </AppText>
       )}
     </Row>
   );
@@ -58,21 +58,21 @@ export function SessionRow({ session }: { session: LoggedSession }) {
     <Tappable
       testID="session-row"
       onPress={() => router.push({ pathname: '/session/[id]', params: { id } })}
-      style={[surface.panel, styles.row]}
+      style={[cardStyle.card, styles.row]}
     >
       <Row wrap style={styles.top}>
         <PhaseChip phase={session.phase} />
-        <Copy variant="heading" color={color.figure}>
+        <AppText variant="heading" color={color.textStrong}>
           {wordsAdded === 0 ? formatDuration(seconds) : wordChange(wordsAdded)}
-        </Copy>
+        </AppText>
       </Row>
-      <Copy variant="caption" numberOfLines={2}>
+      <AppText variant="caption" numberOfLines={2}>
         {details.filter(Boolean).join(' · ')}
-      </Copy>
+      </AppText>
       {noteStart.trim() !== '' && (
-        <Copy variant="caption" color={color.text} numberOfLines={1}>
+        <AppText variant="caption" color={color.text} numberOfLines={1}>
           {noteStart.trim().replace(/\s+/g, ' ')}
-        </Copy>
+        </AppText>
       )}
     </Tappable>
   );

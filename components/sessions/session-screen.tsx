@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Button, GlyphButton } from '@/components/common/button';
+import { AppText } from '@/components/common/app-text';
+import { Button, IconButton } from '@/components/common/button';
+import { Card } from '@/components/common/card';
 import { confirm } from '@/components/common/confirm';
-import { Copy } from '@/components/common/copy';
-import { DeadEnd } from '@/components/common/dead-end';
-import { FigureStrip } from '@/components/common/figure-strip';
 import { LoadingCards } from '@/components/common/loading-cards';
+import { NotFoundScreen } from '@/components/common/not-found-screen';
 import { Page, PageBody } from '@/components/common/page';
-import { Panel } from '@/components/common/panel';
 import { PhaseChip } from '@/components/common/pill';
 import { Row } from '@/components/common/row';
+import { SummaryTiles } from '@/components/common/summary-tiles';
 import { color } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
@@ -25,8 +25,8 @@ import {
   formatSpeed,
 } from '@/domain/format';
 import type { Session } from '@/domain/records';
-import { durationSeconds, wordsPerHour } from '@/domain/session-measures';
-import { fixOf } from '@/domain/timer';
+import { fixOf } from '@/domain/sessions/fix';
+import { durationSeconds, wordsPerHour } from '@/domain/sessions/measures';
 import { reportFailure } from '@/hooks/failures';
 import { goBack } from '@/hooks/navigation';
 import { useProject, useRecord } from '@/hooks/records';
@@ -41,7 +41,7 @@ export function SessionScreen({ id }: { id: string }) {
   const project = useProject(session?.projectId);
   const task = useRecord('tasks', session?.taskId ?? '');
   if (session === undefined) return <LoadingCards />;
-  if (!session || !project) return <DeadEnd what="session" />;
+  if (!session || !project) return <NotFoundScreen what="session" />;
 
   const seconds = durationSeconds(session);
   const edit = () => router.push({ pathname: '/session-form', params: { id } });
@@ -57,11 +57,11 @@ export function SessionScreen({ id }: { id: string }) {
       title="Session"
       subtitle={project.title}
       onBack={goBack}
-      actions={<GlyphButton label="Edit session" icon="create-outline" onPress={gated(edit)} />}
+      actions={<IconButton label="Edit session" icon="create-outline" onPress={gated(edit)} />}
     >
       <PageBody>
-        <FigureStrip
-          figures={[
+        <SummaryTiles
+          tiles={[
             { label: 'Words', value: formatSigned(session.wordsAdded), testID: 'session-words' },
             { label: 'Duration', value: formatDuration(seconds), testID: 'session-duration' },
             {
@@ -71,25 +71,25 @@ export function SessionScreen({ id }: { id: string }) {
             },
           ]}
         />
-        <Panel>
+        <Card>
           <Row style={styles.fact}>
-            <Copy color={color.secondary}>Phase</Copy>
+            <AppText color={color.secondary}>Phase</AppText>
             <PhaseChip phase={session.phase} />
           </Row>
           {factsOf(session, calendar, task?.title).map(([label, value]) => (
             <Row key={label} accessible wrap gap="lg" style={styles.fact}>
-              <Copy color={color.secondary}>{label}</Copy>
-              <Copy variant="strong" style={styles.value}>
+              <AppText color={color.secondary}>{label}</AppText>
+              <AppText variant="strong" style={styles.value}>
                 {value}
-              </Copy>
+              </AppText>
             </Row>
           ))}
-        </Panel>
+        </Card>
         {session.notes !== '' && (
-          <Panel>
-            <Copy variant="label">Notes</Copy>
-            <Copy selectable>{session.notes}</Copy>
-          </Panel>
+          <Card>
+            <AppText variant="label">Notes</AppText>
+            <AppText selectable>{session.notes}</AppText>
+          </Card>
         )}
         <Button label="Delete session" icon="trash-outline" tone="danger" onPress={gated(remove)} />
       </PageBody>

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { DeadEnd } from '@/components/common/dead-end';
-import { WithRecord } from '@/components/common/with-record';
+import { NotFoundScreen } from '@/components/common/not-found-screen';
+import { WithRecord } from '@/components/forms/with-record';
 import { useStore } from '@/contexts/store-context';
 import { deviceTimeZone } from '@/domain/calendar';
 import type { SessionInput } from '@/domain/forms/session-form';
 import { lastHalfHour } from '@/domain/forms/session-times';
 import { PHASES } from '@/domain/phases';
-import { blankSession } from '@/domain/timer';
+import { blankSession } from '@/domain/sessions/blank-session';
 import { useSetting } from '@/hooks/records';
 import { useLastSubject } from '@/hooks/use-timer';
 import { DRAFTS } from '@/services/timer';
@@ -32,7 +32,7 @@ function DraftSheet({ id }: { id: string }) {
   // Saving removes the draft while the form is still on its way out.
   const [first] = useState(stored);
   const draft = stored ?? first;
-  return draft ? <SessionForm origin="timed" {...draft} /> : <DeadEnd what="session" />;
+  return draft ? <SessionForm origin="timer" {...draft} /> : <NotFoundScreen what="session" />;
 }
 
 function ManualSheet({ projectId, phase }: SessionSheetParams) {
@@ -46,5 +46,5 @@ function ManualSheet({ projectId, phase }: SessionSheetParams) {
       source: 'manual',
     };
   });
-  return <SessionForm origin="by hand" session={session} />;
+  return <SessionForm origin="manual" session={session} />;
 }

@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BlankSlate } from '@/components/common/blank-slate';
 import { Button } from '@/components/common/button';
+import { EmptyNotice } from '@/components/common/empty-notice';
 import { column } from '@/components/common/page';
 import type { ProjectTabProps } from '@/components/projects/project-frame';
 import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { formatDate } from '@/domain/format';
 import { PHASE_NAMES } from '@/domain/phases';
-import { sessionRows, type SessionListRow } from '@/domain/session-rows';
+import { sessionRows, type SessionListRow } from '@/domain/sessions/list-rows';
 import { totalsByDay } from '@/domain/statistics/day-totals';
 import { useSessionLog } from '@/hooks/records';
 import { phaseParam, useDayRange } from '@/hooks/use-project-route';
@@ -62,7 +62,7 @@ function SessionList({ project, filter }: ProjectTabProps) {
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <BlankSlate
+        <EmptyNotice
           icon="hourglass"
           title={`No ${filter === 'all' ? '' : `${PHASE_NAMES[filter]} `}sessions ${range ? 'then' : 'yet'}`}
           message="Time your next one, or log one that you have already done."

@@ -1,12 +1,12 @@
 import { toast } from 'sonner-native';
 
-import { offer } from '@/components/common/offer';
-import { useTaskActions } from '@/components/today/use-task-actions';
+import { showActionToast } from '@/components/common/action-toast';
+import { useTaskActions } from '@/components/tasks/use-task-actions';
 import { formatCount, formatDuration } from '@/domain/format';
 import type { SessionInput } from '@/domain/forms/session-form';
-import { durationSeconds, wordsPerHour } from '@/domain/session-measures';
+import { durationSeconds, wordsPerHour } from '@/domain/sessions/measures';
 import { useTasks } from '@/hooks/records';
-import { feelSuccess } from '@/services/haptics';
+import { hapticSuccess } from '@/services/haptics';
 
 /** Confirms a new session, and offers to tick the task that it was started from. */
 export function useSessionSaved() {
@@ -19,9 +19,9 @@ export function useSessionSaved() {
     const description =
       formatDuration(seconds) + (speed === null ? '' : ` at ${formatCount(speed, 'word')} per hour`);
     const task = tasks.find(({ id, done }) => id === session.taskId && !done);
-    feelSuccess();
+    hapticSuccess();
     if (!task) return void toast.success('Session saved', { description });
-    offer({
+    showActionToast({
       message: 'Session saved',
       description: `${description}. Is “${task.title}” done?`,
       action: 'Tick the task',

@@ -1,7 +1,7 @@
-import { FieldPair } from '@/components/common/field';
-import { FormCount, useBoundField } from '@/components/common/form-fields';
-import { Panel } from '@/components/common/panel';
-import { Segments } from '@/components/common/segments';
+import { Card } from '@/components/common/card';
+import { SegmentedControl } from '@/components/common/segmented-control';
+import { FieldPair } from '@/components/forms/field';
+import { FormCount, useBoundField } from '@/components/forms/form-fields';
 
 const WAYS = [
   { value: 'totals', label: 'Start and end' },
@@ -18,8 +18,8 @@ export function WordFields({ autoFocus, onSubmit }: { autoFocus: boolean; onSubm
   const countBy = useBoundField('countBy');
   const direction = useBoundField('direction');
   return (
-    <Panel>
-      <Segments label="How to count words" choices={WAYS} {...countBy} />
+    <Card>
+      <SegmentedControl label="How to count words" choices={WAYS} {...countBy} />
       {countBy.value === 'totals' ? (
         <FieldPair>
           <FormCount name="wordsStart" label="Words at start" />
@@ -33,7 +33,7 @@ export function WordFields({ autoFocus, onSubmit }: { autoFocus: boolean; onSubm
         </FieldPair>
       ) : (
         <>
-          <Segments label="Added or cut" choices={DIRECTIONS} {...direction} />
+          <SegmentedControl label="Added or cut" choices={DIRECTIONS} {...direction} />
           <FormCount
             name="change"
             label={`Words ${direction.value}`}
@@ -42,6 +42,6 @@ export function WordFields({ autoFocus, onSubmit }: { autoFocus: boolean; onSubm
           />
         </>
       )}
-    </Panel>
+    </Card>
   );
 }

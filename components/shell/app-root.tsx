@@ -1,8 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -11,8 +11,8 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { BlankSlate } from '@/components/common/blank-slate';
 import { ConfirmHost } from '@/components/common/confirm';
+import { EmptyNotice } from '@/components/common/empty-notice';
 import { LoadingCards } from '@/components/common/loading-cards';
 import { color, font } from '@/constants/tokens';
 import { SignInProvider } from '@/contexts/sign-in-context';
@@ -46,7 +46,7 @@ export function AppRoot() {
         {!fontsSettled || database === 'opening' ? (
           <LoadingCards />
         ) : database === 'open elsewhere' ? (
-          <BlankSlate
+          <EmptyNotice
             icon="browsers"
             title="Open in another tab"
             message="Carry on there, or close that tab and the app will open here."

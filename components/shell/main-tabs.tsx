@@ -1,10 +1,10 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy, PinnedText } from '@/components/common/copy';
-import { Glyph } from '@/components/common/glyph';
+import { AppText, PinnedText } from '@/components/common/app-text';
+import { Icon } from '@/components/common/icon';
 import { Tappable } from '@/components/common/tappable';
-import { TimerKnob } from '@/components/timer/timer-knob';
+import { TimerTabButton } from '@/components/timer/timer-tab-button';
 import { color, radius, shadow, size, space } from '@/constants/tokens';
 
 const SLOTS = [
@@ -21,20 +21,20 @@ export function MainTabs() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (
         <PinnedText>
-          <Dock {...props} />
+          <MainTabBar {...props} />
         </PinnedText>
       )}
     />
   );
 }
 
-function Dock({ state, navigation, insets }: BottomTabBarProps) {
+function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
-    <View role="navigation" style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
+    <View role="navigation" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
       <View role="tablist" style={styles.slots}>
         {SLOTS.map(({ route, label, icon }) => {
           const current = state.routes[state.index]?.name === route;
-          const ink = current ? color.brandDark : color.secondary;
+          const textColor = current ? color.brandDark : color.secondary;
           return (
             <Tappable
               key={route}
@@ -44,15 +44,15 @@ function Dock({ state, navigation, insets }: BottomTabBarProps) {
               style={styles.slot}
             >
               {route === 'timer' ? (
-                <TimerKnob ink={ink} />
+                <TimerTabButton textColor={textColor} />
               ) : (
                 <>
                   <View style={[styles.pill, current && styles.currentPill]}>
-                    <Glyph name={current ? icon : `${icon}-outline`} size={22} color={ink} />
+                    <Icon name={current ? icon : `${icon}-outline`} size={22} color={textColor} />
                   </View>
-                  <Copy variant="tag" color={ink} numberOfLines={1} adjustsFontSizeToFit>
+                  <AppText variant="tag" color={textColor} numberOfLines={1} adjustsFontSizeToFit>
                     {label}
-                  </Copy>
+                  </AppText>
                 </>
               )}
             </Tappable>
@@ -64,7 +64,7 @@ function Dock({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  dock: {
+  bar: {
     borderTopLeftRadius: radius.bar,
     borderTopRightRadius: radius.bar,
     backgroundColor: color.card,

@@ -11,7 +11,7 @@ export function RootStack() {
     <ThemeProvider value={THEME}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={signedIn}>
-          <Stack.Screen name="(desk)" />
+          <Stack.Screen name="(signed-in)" />
         </Stack.Protected>
         <Stack.Protected guard={!signedIn}>
           <Stack.Screen name="welcome" />

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { phaseLook, radius, space } from '@/constants/tokens';
 import type { PhaseFilter } from '@/domain/phases';
 import { useTextScale } from '@/hooks/use-text-scale';
@@ -64,7 +64,7 @@ function Explanation({ text, filter }: { text: string; filter: PhaseFilter }) {
   }, [text]);
   return (
     <View style={[styles.explanation, { backgroundColor: phaseLook[filter].tint }]}>
-      <Copy variant="small">{text}</Copy>
+      <AppText variant="small">{text}</AppText>
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
-import { GlyphBadge } from '@/components/common/glyph';
-import { surface } from '@/components/common/panel';
+import { AppText } from '@/components/common/app-text';
+import { cardStyle } from '@/components/common/card';
+import { IconBadge } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
 import { Tappable } from '@/components/common/tappable';
 import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
@@ -35,34 +35,34 @@ export function FigureTile({
   onToggle,
 }: Props) {
   const look = phaseLook[phase ?? filter];
-  const fitted = fittedFontSize(value, room - 2 * space.md, typeScale.figure.fontSize);
+  const fitted = fittedFontSize(value, room - 2 * space.md, typeScale.largeNumber.fontSize);
   return (
     <Tappable
       testID={`stat-${figureKey}`}
       aria-expanded={open}
       accessibilityHint="Says how this is worked out"
       onPress={() => onToggle(figureKey)}
-      style={[surface.panel, styles.tile, open && { borderColor: look.chart }]}
+      style={[cardStyle.card, styles.tile, open && { borderColor: look.chart }]}
     >
       <Row style={styles.heading}>
-        <GlyphBadge name={icon} size={26} color={look.text} tint={look.tint} />
-        <Copy variant="label" fill>
+        <IconBadge name={icon} size={26} color={look.text} tint={look.tint} />
+        <AppText variant="label" fill>
           {label}
-        </Copy>
+        </AppText>
       </Row>
-      <Copy
+      <AppText
         testID="value"
-        variant="figure"
+        variant="largeNumber"
         color={value === NO_VALUE ? color.secondary : undefined}
         style={fitted < typeScale.strong.fontSize ? typeScale.strong : { fontSize: fitted }}
       >
         {value}
-      </Copy>
-      <Copy variant="caption">{caption}</Copy>
+      </AppText>
+      <AppText variant="caption">{caption}</AppText>
       {change !== undefined && (
-        <Copy variant="tag" color={look.text} style={styles.change}>
+        <AppText variant="tag" color={look.text} style={styles.change}>
           {change}
-        </Copy>
+        </AppText>
       )}
     </Tappable>
   );

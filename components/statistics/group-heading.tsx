@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Row } from '@/components/common/row';
 import { space } from '@/constants/tokens';
 
 export function GroupHeading({ title, scope }: { title: string; scope: string }) {
   return (
     <Row wrap style={styles.heading}>
-      <Copy variant="heading" role="heading" aria-level={2}>
+      <AppText variant="heading" role="heading" aria-level={2}>
         {title}
-      </Copy>
-      <Copy variant="caption">{scope}</Copy>
+      </AppText>
+      <AppText variant="caption">{scope}</AppText>
     </Row>
   );
 }

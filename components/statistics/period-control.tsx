@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { GlyphButton } from '@/components/common/button';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
+import { IconButton } from '@/components/common/button';
 import { Row } from '@/components/common/row';
-import { Segments } from '@/components/common/segments';
+import { SegmentedControl } from '@/components/common/segmented-control';
 import { useCalendar } from '@/contexts/calendar-context';
 import { formatRange } from '@/domain/statistics/format';
 import type { PeriodReport } from '@/domain/statistics/period-report';
@@ -28,24 +28,24 @@ export function PeriodControl({
   const { length, stepsBack } = report.period;
   return (
     <View>
-      <Segments
+      <SegmentedControl
         label="Period"
         choices={LENGTHS}
         value={length}
         onChange={(chosen) => onChange({ length: chosen, stepsBack: 0 })}
       />
       <Row>
-        <GlyphButton
+        <IconButton
           label="Earlier period"
           icon="chevron-back"
           tone="plain"
           disabled={!report.hasEarlierWork}
           onPress={() => onChange({ length, stepsBack: stepsBack + 1 })}
         />
-        <Copy testID="period-range" variant="small" aria-live="polite" centred fill>
+        <AppText testID="period-range" variant="small" aria-live="polite" centred fill>
           {formatRange(report.range, today)}
-        </Copy>
-        <GlyphButton
+        </AppText>
+        <IconButton
           label="Later period"
           icon="chevron-forward"
           tone="plain"

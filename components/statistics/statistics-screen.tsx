@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceField } from '@/components/common/choice-field';
 import { Page, PageBody } from '@/components/common/page';
+import { ChoiceField } from '@/components/forms/choice-field';
 import { NoProjectsYet } from '@/components/projects/no-projects-yet';
 import { PhaseFilterBar } from '@/components/projects/phase-filter';
 import { space } from '@/constants/tokens';

@@ -8,7 +8,6 @@ import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { PHASE_NAMES } from '@/domain/phases';
 import type { Project } from '@/domain/records';
-
 import { periodReportOf } from '@/domain/statistics/period-report';
 import { ALL_TIME, openingPeriod } from '@/domain/statistics/periods';
 import { activeDaysOf } from '@/domain/statistics/tally';
@@ -19,11 +18,11 @@ import { useTally } from '@/hooks/use-statistics';
 import { CalendarCard } from './cards/calendar-card';
 import { CARD_INSET } from './cards/chart-card';
 import { DailyCard } from './cards/daily-card';
-import { RhythmCard } from './cards/rhythm-card';
-import { RoadCard } from './cards/road-card';
+import { ProgressChartCard } from './cards/progress-chart-card';
 import { SideBySideCard } from './cards/side-by-side-card';
 import { TimeShareCard } from './cards/time-share-card';
 import { periodName } from './cards/wording';
+import { WorkTimesCard } from './cards/work-times-card';
 import { FigureGrid } from './figure-grid';
 import { headlineFigures } from './figures/headline-figures';
 import { GroupHeading } from './group-heading';
@@ -68,12 +67,12 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
       <DailyCard {...card} project={project} />
       <TimeShareCard {...card} onFilter={onFilter} />
       <SideBySideCard {...card} />
-      <RhythmCard {...card} />
+      <WorkTimesCard {...card} />
       <CalendarCard days={days} filter={filter} width={width} />
       {project && (
         <>
           <GroupHeading title="Whole project" scope="All time, whatever the filter" />
-          <RoadCard project={project} width={width} />
+          <ProgressChartCard project={project} width={width} />
         </>
       )}
     </PageBody>

@@ -9,9 +9,9 @@ import { tallySessions } from '@/domain/statistics/tally';
 import { NOW, recordsOf, session } from '@/testing/hard-histories';
 
 import { CalendarCard } from './cards/calendar-card';
-import { RhythmCard } from './cards/rhythm-card';
 import { SideBySideCard } from './cards/side-by-side-card';
 import { TimeShareCard } from './cards/time-share-card';
+import { WorkTimesCard } from './cards/work-times-card';
 import { FigureGrid } from './figure-grid';
 import { headlineFigures } from './figures/headline-figures';
 
@@ -32,7 +32,7 @@ async function show(element) {
 const swipe = (chart, actionName) => fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName } });
 
 test('a screen reader hears a chart’s summary and steps through its bars', async () => {
-  await show(<RhythmCard {...card} />);
+  await show(<WorkTimesCard {...card} />);
   const weekdays = screen.getByRole('adjustable', { name: /words by weekday. Best: Wednesday/ });
   expect(weekdays).toHaveAccessibilityValue({ text: 'Wednesday: 600 words · 1h 00m' });
   swipe(weekdays, 'decrement');

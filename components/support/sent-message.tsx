@@ -1,6 +1,6 @@
+import { AppText } from '@/components/common/app-text';
 import { Callout } from '@/components/common/callout';
-import { Copy } from '@/components/common/copy';
-import { Panel } from '@/components/common/panel';
+import { Card } from '@/components/common/card';
 import { dayOf } from '@/domain/calendar';
 import { formatFullDate } from '@/domain/format';
 import type { SupportMessage } from '@/domain/support';
@@ -10,16 +10,16 @@ export function SentMessage({ message }: { message: SupportMessage }) {
   const { status, category, createdAt, body, ticketId, reason } = message;
   const stuck = useSyncStatus().problem !== null;
   return (
-    <Panel aria-live="polite">
+    <Card aria-live="polite">
       {status === 'sent' && <Callout tone="success" message={`Sent. Your ticket number is ${ticketId}.`} />}
       {status === 'queued' && <Callout message={stuck ? 'Queued: will send when online.' : 'Sending…'} />}
       {status === 'failed' && <Callout tone="error" message={`Not sent. ${reason}`} />}
-      <Copy variant="label">
+      <AppText variant="label">
         {category} · {formatFullDate(dayOf(createdAt))}
-      </Copy>
-      <Copy selectable numberOfLines={status === 'failed' ? undefined : 2}>
+      </AppText>
+      <AppText selectable numberOfLines={status === 'failed' ? undefined : 2}>
         {body}
-      </Copy>
-    </Panel>
+      </AppText>
+    </Card>
   );
 }

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { FormChoice, FormText, FormToggle } from '@/components/common/form-fields';
-import { FormSheet } from '@/components/common/form-sheet';
-import { Panel } from '@/components/common/panel';
-import { useLeaveGuard } from '@/components/common/use-leave-guard';
+import { Card } from '@/components/common/card';
+import { FormChoice, FormText, FormToggle } from '@/components/forms/form-fields';
+import { FormSheet } from '@/components/forms/form-sheet';
+import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { useStore, useSyncScheduler } from '@/contexts/store-context';
 import { capitalise } from '@/domain/format';
 import { SUPPORT_CATEGORIES, supportFormSchema, type SupportForm } from '@/domain/support';
@@ -28,7 +28,7 @@ export function SupportSheet() {
 
   const submission = useSubmission(form, async (message) => {
     await queueSupportMessage(store, message, describeDevice());
-    scheduler.poke('now');
+    scheduler.requestSync('now');
     form.reset(BLANK);
     Keyboard.dismiss();
   });
@@ -38,7 +38,7 @@ export function SupportSheet() {
     <FormProvider {...form}>
       <FormSheet title="Contact support" subtitle="We answer by e-mail" action="Send" submission={submission}>
         {latest && <SentMessage message={latest} />}
-        <Panel>
+        <Card>
           <FormChoice name="category" label="Category" choices={CATEGORIES} />
           <FormText name="body" label="Message" hint="10 to 2,000 characters." multiline />
           <FormToggle
@@ -46,7 +46,7 @@ export function SupportSheet() {
             label="Attach device and app version"
             hint={`${device} · ${appVersion}`}
           />
-        </Panel>
+        </Card>
         {earlier.map((message) => (
           <SentMessage key={message.id} message={message} />
         ))}

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { Panel } from '@/components/common/panel';
+import { Card } from '@/components/common/card';
 import { PlaceNameField } from '@/components/sessions/place-name-field';
+import { useNow } from '@/contexts/use-now';
 import { SECOND_MS } from '@/domain/calendar';
 import type { ActiveTimer } from '@/domain/timer';
 import { useSetting } from '@/hooks/records';
-import { useNow } from '@/hooks/use-now';
 import { useTimerActions } from '@/hooks/use-timer';
 import { FIX_LIMIT_SECONDS, LOCATION_DENIED } from '@/services/location';
 
@@ -18,7 +18,7 @@ export function TimerPlace({ timer }: { timer: ActiveTimer }) {
   if (name === '' && (timer.fix || !(denied || timedOut))) return null;
 
   return (
-    <Panel>
+    <Card>
       <PlaceNameField
         value={name}
         onChange={(typed) => {
@@ -26,6 +26,6 @@ export function TimerPlace({ timer }: { timer: ActiveTimer }) {
           namePlace(typed);
         }}
       />
-    </Panel>
+    </Card>
   );
 }

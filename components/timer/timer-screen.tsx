@@ -1,5 +1,5 @@
+import { Card } from '@/components/common/card';
 import { Page, PageBody } from '@/components/common/page';
-import { Panel } from '@/components/common/panel';
 import { NoProjectsYet } from '@/components/projects/no-projects-yet';
 import { PhaseChoice, ProjectChoice } from '@/components/projects/subject-choices';
 import { LogSessionButton } from '@/components/sessions/log-session-button';
@@ -12,7 +12,7 @@ import { useSetting } from '@/hooks/records';
 import { useLastSubject, useTimerActions } from '@/hooks/use-timer';
 import { TIMER } from '@/services/timer';
 
-import { ActiveClock, IdleClock } from './clock-panel';
+import { ActiveClock, IdleClock } from './clock-card';
 import { TimerPlace } from './timer-place';
 import { WaitingDrafts } from './waiting-drafts';
 
@@ -30,10 +30,10 @@ export function TimerScreen() {
           <NoProjectsYet message="Every session belongs to a project. Create one, then start the clock." />
         ) : (
           <>
-            <Panel>
+            <Card>
               <ProjectChoice value={projectId} onChange={(chosen) => choose({ projectId: chosen })} />
               <PhaseChoice value={phase} onChange={(chosen) => choose({ phase: chosen })} />
-            </Panel>
+            </Card>
             {timer.status === 'idle' ? <IdleClock projectId={projectId} /> : <ActiveClock timer={timer} />}
             {timer.status !== 'idle' && <TimerPlace key={timer.sessionId} timer={timer} />}
             <LogSessionButton tone="plain" />

@@ -5,7 +5,7 @@ import { useCalendar } from '@/contexts/calendar-context';
 import { dayOf } from '@/domain/calendar';
 import { formatClockTime, formatDuration, formatNearDate } from '@/domain/format';
 import { PHASE_NAMES } from '@/domain/phases';
-import { durationSeconds } from '@/domain/session-measures';
+import { durationSeconds } from '@/domain/sessions/measures';
 import { useSetting } from '@/hooks/records';
 import { DRAFTS } from '@/services/timer';
 

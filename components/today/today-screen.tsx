@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
-import { AccountNotices } from '@/components/account/account-notices';
-import { BlankSlate } from '@/components/common/blank-slate';
-import { Button, GlyphButton } from '@/components/common/button';
-import { FigureStrip } from '@/components/common/figure-strip';
+import { Button, IconButton } from '@/components/common/button';
+import { EmptyNotice } from '@/components/common/empty-notice';
 import { Page, PageBody } from '@/components/common/page';
+import { SummaryTiles } from '@/components/common/summary-tiles';
 import { CreateProjectButton } from '@/components/projects/no-projects-yet';
 import { LogSessionButton } from '@/components/sessions/log-session-button';
+import { TaskGroup } from '@/components/tasks/task-group';
 import { WaitingDrafts } from '@/components/timer/waiting-drafts';
 import { useCalendar } from '@/contexts/calendar-context';
 import { agendaOf } from '@/domain/agenda';
@@ -15,7 +15,7 @@ import { totalsByDay } from '@/domain/statistics/day-totals';
 import { usePickableProjects, useProjects, useSessionLog, useTasks } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
 
-import { TaskGroup } from './task-group';
+import { AccountNotices } from './account-notices';
 
 export function TodayScreen() {
   const calendar = useCalendar();
@@ -32,13 +32,13 @@ export function TodayScreen() {
     <Page
       title="Today"
       subtitle={formatLongDay(calendar.today)}
-      actions={<GlyphButton label="New task" icon="add" tone="primary" onPress={addTask} />}
+      actions={<IconButton label="New task" icon="add" tone="primary" onPress={addTask} />}
     >
       <PageBody>
         <AccountNotices />
         <WaitingDrafts />
-        <FigureStrip
-          figures={[
+        <SummaryTiles
+          tiles={[
             { label: 'Words', value: formatNumber(sum('words')), testID: 'today-words' },
             { label: 'Minutes', value: formatNumber(sum('seconds') / 60), testID: 'today-minutes' },
             {
@@ -52,7 +52,7 @@ export function TodayScreen() {
           <TaskGroup key={project.id} title={project.title} tasks={tasks} />
         ))}
         {groups.length === 0 && (
-          <BlankSlate icon="sunny" title="No tasks for today" message={emptyMessage(hasProject, doneToday)}>
+          <EmptyNotice icon="sunny" title="No tasks for today" message={emptyMessage(hasProject, doneToday)}>
             {!hasProject && <CreateProjectButton />}
             <Button
               label="Add a task"
@@ -61,7 +61,7 @@ export function TodayScreen() {
               onPress={addTask}
             />
             {hasProject && <LogSessionButton tone="soft" />}
-          </BlankSlate>
+          </EmptyNotice>
         )}
         {groups.length > 0 && <LogSessionButton tone="soft" />}
       </PageBody>

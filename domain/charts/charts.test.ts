@@ -2,12 +2,13 @@ import fc from 'fast-check';
 
 import { dayOfIso, isoOfDay } from '../calendar';
 import { formatFullDate } from '../format';
+import { PHASES } from '../phases';
 import { runningTotalOf } from '../statistics/running-total';
 import { noDayTotals } from '../statistics/totals';
-import { columnAt, layOutColumns, pathsByColour } from './columns';
+import { columnAt, layOutColumns, pathsByPhase } from './columns';
 import { cellOf, dayAt, heatLevelsOf, layOutHeatGrid } from './heat-grid';
+import { layOutProgressChart, nearestPoint } from './progress-chart';
 import { layOutRing, sliceAt } from './ring';
-import { layOutRoad, nearestPoint } from './road';
 
 const TODAY = dayOfIso('2027-01-06');
 const PHONE = { width: 300, height: 200, fontSize: 11 };
@@ -19,7 +20,7 @@ const anyCanvas = fc.record({
 const anyWords = fc.oneof(fc.integer({ min: -3, max: 3 }), fc.integer({ min: -3_000_000, max: 3_000_000 }));
 const labelling = { steps: [1, 2, 7, 14], anchor: 0, textOf: (index) => formatFullDate(TODAY + index) };
 const columnsOf = (...stacks) =>
-  stacks.map((values) => values.map((value, index) => ({ colour: `c${index}`, value })));
+  stacks.map((values) => values.map((value, index) => ({ phase: PHASES[index % PHASES.length], value })));
 
 function expectReadable({ labels, ticks }, { width, height, fontSize }) {
   expect(labels.length).toBeGreaterThan(0);
@@ -52,7 +53,7 @@ describe('columns', () => {
             ),
         );
         expect(strays).toEqual([]);
-        expect(pathsByColour(layout.boxes).join()).not.toMatch(/NaN|Infinity/);
+        expect(JSON.stringify(pathsByPhase(layout.boxes))).not.toMatch(/NaN|Infinity/);
       }),
       { numRuns: 300 },
     );
@@ -120,7 +121,7 @@ describe('heat grid', () => {
   });
 });
 
-describe('road', () => {
+describe('layout', () => {
   test('any history, deadline and projection stays inside the canvas', () => {
     const anyDay = fc.integer({ min: TODAY - 3650, max: TODAY + 3 });
     const anyRoad = fc.record({
@@ -132,14 +133,14 @@ describe('road', () => {
     });
     fc.assert(
       fc.property(anyRoad, anyCanvas, ({ days, ...goals }, canvas) => {
-        const milestones = runningTotalOf(
+        const totals = runningTotalOf(
           days.toSorted((a, b) => a.day - b.day),
           goals.startCount,
           TODAY,
         );
-        const road = layOutRoad({ ...goals, milestones, today: TODAY }, canvas);
-        expectReadable(road, canvas);
-        const drawn = [road.linePath, road.areaPath, road.pacePath, road.projectionPath].join('');
+        const layout = layOutProgressChart({ ...goals, totals, today: TODAY }, canvas);
+        expectReadable(layout, canvas);
+        const drawn = [layout.linePath, layout.areaPath, layout.pacePath, layout.projectionPath].join('');
         const points = drawn
           .split(/[MLZ]/)
           .filter(Boolean)
@@ -153,20 +154,20 @@ describe('road', () => {
   });
 
   test('the even pace and the projection each meet the target on their own day', () => {
-    const milestones = [
+    const totals = [
       { day: TODAY - 1, total: 300 },
       { day: TODAY, total: 600 },
     ];
     const goals = { startCount: 0, target: 1200, deadline: TODAY + 6, projectedFinish: TODAY + 2 };
-    const road = layOutRoad({ ...goals, milestones, today: TODAY }, PHONE);
-    const dayWidth = road.points[1].x - road.points[0].x;
+    const layout = layOutProgressChart({ ...goals, totals, today: TODAY }, PHONE);
+    const dayWidth = layout.points[1].x - layout.points[0].x;
     const endOf = (path) => path.split('L')[1].split(',').map(Number);
     const arrival = (daysAhead) => [
-      expect.closeTo(road.points[1].x + daysAhead * dayWidth),
-      expect.closeTo(road.yOf(1200)),
+      expect.closeTo(layout.points[1].x + daysAhead * dayWidth),
+      expect.closeTo(layout.yOf(1200)),
     ];
-    expect(endOf(road.pacePath)).toEqual(arrival(6));
-    expect(endOf(road.projectionPath)).toEqual(arrival(2));
-    expect(nearestPoint(PHONE.width, road.points)).toBe(1);
+    expect(endOf(layout.pacePath)).toEqual(arrival(6));
+    expect(endOf(layout.projectionPath)).toEqual(arrival(2));
+    expect(nearestPoint(PHONE.width, layout.points)).toBe(1);
   });
 });

@@ -1,10 +1,13 @@
+import type { PhaseFilter } from '../phases';
 import { evenLabels, type Label, type Labelling } from './labels';
 import { boxPath, clamp, type Box, type Canvas } from './shapes';
 import { valueAxisFor, type ValueAxis } from './value-axis';
 
 /** Part of a column. Gains stack up from zero and losses down; a zero is drawn as a sliver. */
 export interface Segment {
-  colour: string;
+  phase: PhaseFilter;
+  /** Drawn paler, to let the others stand out. */
+  faded?: boolean;
   value: number;
 }
 
@@ -17,7 +20,7 @@ export interface ColumnData {
 }
 
 export interface ColumnLayout extends ValueAxis {
-  boxes: (Box & { colour: string })[];
+  boxes: (Box & Omit<Segment, 'value'>)[];
   labels: Label[];
   slotWidth: number;
 }
@@ -48,28 +51,29 @@ export function layOutColumns(
     const x = centres[index]! - width / 2;
     let top = zero;
     let bottom = zero;
-    return column.map(({ colour, value }) => {
+    return column.map(({ value, ...look }) => {
       const length = Math.max(THINNEST, Math.abs(axis.yOf(value) - zero));
       // A seam parts a segment from the one before it, for eyes that cannot tell their colours apart.
       const seam = hasGaps && (value < 0 ? bottom : top) !== zero ? SEAM : 0;
       const y = value < 0 ? bottom + seam : top - length;
       if (value < 0) bottom += length;
       else top -= length;
-      return { colour, x, y, width, height: length - seam };
+      return { ...look, x, y, width, height: length - seam };
     });
   });
   return { ...axis, boxes, slotWidth, labels: evenLabels(centres, labelling, canvas) };
 }
 
-export function pathsByColour(boxes: ColumnLayout['boxes']): [colour: string, path: string][] {
-  const paths = new Map<string, string>();
+/** One path for each phase and shade, however many boxes there are. */
+export function pathsByPhase(boxes: ColumnLayout['boxes']): (Omit<Segment, 'value'> & { path: string })[] {
+  const paths = new Map<string, ReturnType<typeof pathsByPhase>[number]>();
   for (const box of boxes) {
-    paths.set(
-      box.colour,
-      (paths.get(box.colour) ?? '') + boxPath(box, box.width < 3 ? 0 : Math.min(4, box.width / 4)),
-    );
+    const { phase, faded } = box;
+    const key = faded ? `faded ${phase}` : phase;
+    const shape = boxPath(box, box.width < 3 ? 0 : Math.min(4, box.width / 4));
+    paths.set(key, { phase, faded, path: (paths.get(key)?.path ?? '') + shape });
   }
-  return [...paths];
+  return [...paths.values()];
 }
 
 export function columnAt(x: number, { plot, slotWidth }: ColumnLayout): number {

@@ -1,7 +1,7 @@
 import { mistakesIn } from '@/testing/forms';
 import { aProject, aSession } from '@/testing/records';
 
-import { durationSeconds } from '../session-measures';
+import { durationSeconds } from '../sessions/measures';
 import { sessionForm, sessionFormValues } from './session-form';
 import { suggestedEnd } from './session-times';
 

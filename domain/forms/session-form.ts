@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import type { Phase } from '../phases';
-import { sessionFields, type Session, type Unstamped } from '../records';
-import { fixOf, type Fix } from '../timer';
+import { sessionFields, type Session, type RecordInput } from '../records';
+import { fixOf, type Fix } from '../sessions/fix';
 import { sessionTimes, timeTexts, type TimeTexts } from './session-times';
 import { sessionWords, wordTexts, type WordTexts } from './session-words';
 
 const rules = sessionFields.shape;
 
-export type SessionInput = Unstamped<Session>;
+export type SessionInput = RecordInput<Session>;
 
 export interface SessionFormValues extends TimeTexts, WordTexts {
   projectId: string;

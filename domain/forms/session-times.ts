@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { DAY_MS, dayOf, HOUR_MS, instantOfWallTime, MINUTE_MS, wallTime } from '../calendar';
 import { sessionFields, timingProblem } from '../records';
-import type { Timed } from '../session-measures';
+import type { Timed } from '../sessions/measures';
 import { countTextOrZero } from './count-text';
 import { instantOfText, textOfInstant } from './wall-text';
 

@@ -48,7 +48,7 @@ test.each([
             );
             expect(report.totalsBefore[filter]).toMatchObject(naive(2 * first - last - 1, first - 1));
             expect(sumOf(report.bars.map(({ totals }) => totals[filter]))).toEqual(headline);
-            expect(sumOf(report.rhythms[filter].hours.map(({ totals }) => totals))).toEqual(headline);
+            expect(sumOf(report.workTimes[filter].hours.map(({ totals }) => totals))).toEqual(headline);
           }
         }
       }),

@@ -1,9 +1,9 @@
 import { dayOf, type Calendar, type DayRange } from '../calendar';
 import { PHASES, byFilter, byPhase, type PhaseFilter } from '../phases';
 import { barUnitFor, rangeBefore, rangeOf, splitRange, type BarUnit, type Period } from './periods';
-import { rhythmOf, type Rhythm } from './rhythm';
 import { activeDaysOf, tallySessions, type Tally } from './tally';
 import { itemsWithin, sumOf, totalsWithin, type Totals } from './totals';
+import { workTimesOf, type WorkTimes } from './work-times';
 
 export type TotalsByFilter = Record<PhaseFilter, Totals>;
 
@@ -23,7 +23,7 @@ export interface PeriodReport {
   activeDays: Record<PhaseFilter, number>;
   barUnit: BarUnit;
   bars: Bar[];
-  rhythms: Record<PhaseFilter, Rhythm>;
+  workTimes: Record<PhaseFilter, WorkTimes>;
 }
 
 function totalsByFilter(tally: Tally, range: DayRange): TotalsByFilter {
@@ -39,13 +39,13 @@ function tallyWithin(tally: Tally, range: DayRange): Tally {
 export function periodReportOf(tally: Tally, period: Period, { today, weekStart }: Calendar): PeriodReport {
   const range = rangeOf(period, tally.days, today);
   const ownTally = period.length === 'all' ? tally : tallyWithin(tally, range);
-  const rhythms = byFilter((filter) => rhythmOf(ownTally, filter, weekStart));
+  const workTimes = byFilter((filter) => workTimesOf(ownTally, filter, weekStart));
   const barUnit = barUnitFor(range);
   return {
     period,
     range,
     hasEarlierWork: (tally.days[0]?.day ?? Infinity) < range.first,
-    totals: byFilter((filter) => rhythms[filter].totals),
+    totals: byFilter((filter) => workTimes[filter].totals),
     totalsBefore: totalsByFilter(tally, rangeBefore(range)),
     activeDays: byFilter((filter) => activeDaysOf(ownTally, filter).length),
     barUnit,
@@ -53,6 +53,6 @@ export function periodReportOf(tally: Tally, period: Period, { today, weekStart 
       range: piece,
       totals: totalsByFilter(tally, piece),
     })),
-    rhythms,
+    workTimes,
   };
 }

@@ -1,22 +1,22 @@
 import type { Calendar } from '../calendar';
 import { byFilter, type PhaseFilter } from '../phases';
-import { goalFiguresOf, type GoalFigures, type Goals } from './goal-figures';
-import { phaseFiguresOf, type PhaseFigures } from './phase-figures';
+import { goalStatisticsOf, type GoalStatistics, type Goals } from './goal-statistics';
+import { phaseStatisticsOf, type PhaseStatistics } from './phase-statistics';
 import type { Tally } from './tally';
 import { timeShareOf, type TimeShare } from './time-share';
 
-export interface ProjectStatistics extends Record<PhaseFilter, PhaseFigures> {
+export interface ProjectStatistics extends Record<PhaseFilter, PhaseStatistics> {
   /** These ignore the phase filter. */
-  project: GoalFigures & { timeShare: TimeShare | null };
+  project: GoalStatistics & { timeShare: TimeShare | null };
 }
 
 /** Every figure under all five filters at once, so that changing the filter computes nothing. */
 export function projectStatisticsOf(tally: Tally, goals: Goals, calendar: Calendar): ProjectStatistics {
-  const figures = byFilter((filter) => phaseFiguresOf(tally, filter, goals.startCount, calendar));
+  const figures = byFilter((filter) => phaseStatisticsOf(tally, filter, goals.startCount, calendar));
   return {
     project: {
       timeShare: timeShareOf((phase) => figures[phase].totalSeconds),
-      ...goalFiguresOf(goals, figures.all.totalWords, tally.days, calendar.today),
+      ...goalStatisticsOf(goals, figures.all.totalWords, tally.days, calendar.today),
     },
     ...figures,
   };

@@ -9,7 +9,7 @@ import {
 } from '../calendar';
 import { PHASES, byPhase, type Phase, type PhaseFilter } from '../phases';
 import type { SessionFacts } from '../records';
-import { durationMs } from '../session-measures';
+import { durationMs } from '../sessions/measures';
 import { noteVisit, type PlaceLog } from './places';
 import {
   SHORTEST_MS_WITH_SPEED,

@@ -1,5 +1,5 @@
 import { SECOND_MS, type Day, type DayRange } from '../calendar';
-import { SHORTEST_SECONDS_WITH_SPEED, wordsPerHour } from '../session-measures';
+import { SHORTEST_SECONDS_WITH_SPEED, wordsPerHour } from '../sessions/measures';
 
 export const SHORTEST_MS_WITH_SPEED = SHORTEST_SECONDS_WITH_SPEED * SECOND_MS;
 

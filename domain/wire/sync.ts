@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Preferences } from '../account';
+import type { Preferences } from '../account/preferences';
 import { instant, LATEST_DATE } from '../field-rules';
 import { KINDS, RECORD_SCHEMAS, type Kind, type Records } from '../records';
 import { PAGE_ROWS } from './pages';
@@ -75,7 +75,7 @@ export const syncRequestSchema = fromWire(
 );
 export type ReceivedSync = z.output<typeof syncRequestSchema>;
 
-export const syncAnswerSchema = fromWire(
+export const syncResponseSchema = fromWire(
   z.object({
     ...cursorFields,
     changes: z.object({
@@ -89,7 +89,7 @@ export const syncAnswerSchema = fromWire(
     user: wireUserSchema,
   }),
 );
-export type SyncAnswer = z.output<typeof syncAnswerSchema>;
+export type SyncResponse = z.output<typeof syncResponseSchema>;
 
 export const refusalSchema = z.object({ id: z.string(), reason: z.string() });
 export type Refusal = z.output<typeof refusalSchema>;

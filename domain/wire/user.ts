@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { Preferences, Profile } from '../account';
+import { ENTITLEMENT_SOURCES } from '../account/entitlement';
+import type { Preferences, Profile } from '../account/preferences';
 import { WEEK_STARTS } from '../calendar';
-import { ENTITLEMENT_SOURCES } from '../entitlement';
 import { instant } from '../field-rules';
 import { fromWire } from './times';
 
@@ -54,5 +54,5 @@ export const wireUserSchema = fromWire(
   ...nestPreferences(flat),
 }));
 
-export const signInAnswerSchema = z.object({ token: z.string().min(1), user: wireUserSchema });
-export type SignInAnswer = z.output<typeof signInAnswerSchema>;
+export const signInResponseSchema = z.object({ token: z.string().min(1), user: wireUserSchema });
+export type SignInResponse = z.output<typeof signInResponseSchema>;

@@ -9,7 +9,7 @@ export const button = (page: Page, name: string | RegExp) => page.getByRole('but
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter(shown).last();
 export const text = (page: Page, content: string | RegExp) => page.getByText(content).filter(shown).first();
-export const figure = (page: Page, testId: string) => page.getByTestId(testId).filter(shown);
+export const byTestId = (page: Page, testId: string) => page.getByTestId(testId).filter(shown);
 export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 export const press = (page: Page, name: string | RegExp) => button(page, name).click();

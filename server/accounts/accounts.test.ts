@@ -140,7 +140,7 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     const project = aProject();
     await account.sync({ projects: [project], tasks: [aTask(project, { deletedAt: NOON })] });
     server.clock.now += 31 * DAY_MS;
-    await server.keepHouse();
+    await server.runMaintenance();
     await server.call('POST /support', aSupportRequest(), account.token);
     await askForCode();
     const other = await server.signUp();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { FIRST_PREFERENCES, type Credentials } from '@/domain/account';
+import { type Credentials } from '@/domain/account/credentials';
+import { FIRST_PREFERENCES } from '@/domain/account/preferences';
 
 import type { Context } from '../context';
 import { Rejection } from '../http/errors';

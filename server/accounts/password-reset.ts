@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { RESET_CODE_DIGITS, RESET_CODE_MINUTES, type PasswordReset } from '@/domain/account';
+import { RESET_CODE_DIGITS, RESET_CODE_MINUTES, type PasswordReset } from '@/domain/account/credentials';
 import { MINUTE_MS } from '@/domain/calendar';
 
 import type { Context } from '../context';

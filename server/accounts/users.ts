@@ -1,4 +1,4 @@
-import type { Preferences } from '@/domain/account';
+import type { Preferences } from '@/domain/account/preferences';
 import { flattenUser } from '@/domain/wire/user';
 
 import type { Database, UserRow } from '../database/tables';

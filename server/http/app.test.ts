@@ -71,7 +71,7 @@ describe('rate limits', () => {
   beforeAll(async () => ({ token } = await server.signUp()));
   const guess = { email: newEmail(), password: PASSWORD, code: '12345678' };
 
-  async function thirdAnswer(route, body) {
+  async function thirdResponse(route, body) {
     await server.call(route, body, token);
     await server.call(route, body, token);
     return server.call(route, body, token);
@@ -85,14 +85,14 @@ describe('rate limits', () => {
     ['DELETE /auth/account', { password: 'not the password' }],
     ['POST /support', aSupportRequest()],
   ])('stop %s and say when to try again', async (route, body) => {
-    expect(await thirdAnswer(route, body)).toMatchObject({
+    expect(await thirdResponse(route, body)).toMatchObject({
       status: 429,
       body: { message: expect.stringMatching(/^Too many tries. Try again in \d/) },
     });
   });
 
   test('leave sync alone', async () => {
-    expect((await thirdAnswer('POST /sync', { lastPulledAt: null, changes: {} })).status).toBe(200);
+    expect((await thirdResponse('POST /sync', { lastPulledAt: null, changes: {} })).status).toBe(200);
   });
 });
 

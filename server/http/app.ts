@@ -9,7 +9,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { toWireJson } from '@/domain/wire/times';
 
 import type { Context } from '../context';
-import { answerError, Rejection } from './errors';
+import { sendError, Rejection } from './errors';
 import { addRoutes } from './routes';
 import { serveWebApp } from './web-app';
 
@@ -39,11 +39,11 @@ export async function buildApp(
     bodyLimit: 64 * 1024,
     requestTimeout: 60_000,
     trustProxy,
-    frameworkErrors: answerError,
+    frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setReplySerializer(toWireJson);
-  app.setErrorHandler(answerError);
+  app.setErrorHandler(sendError);
   // Whoever ends TLS decides on HSTS, which binds a whole domain.
   await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY }, hsts: false });
   // Any origin may call: a sign-in is a bearer token, which a browser never adds by itself.

@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 
 import fc from 'fast-check';
 
-import { FIRST_PREFERENCES } from '@/domain/account';
+import { FIRST_PREFERENCES } from '@/domain/account/preferences';
 import { flattenUser } from '@/domain/wire/user';
 import { aProject, aSession, aTask } from '@/testing/records';
 import { aSupportRequest, ENGINES, newEmail, onWire, PASSWORD, serverForSuite } from '@/testing/server';

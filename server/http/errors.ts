@@ -29,7 +29,7 @@ function rejectionOf(error: FastifyError, request: FastifyRequest): Rejection {
   return new Rejection(500, 'The server had a problem. Try again in a moment.');
 }
 
-export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, message, details } = rejectionOf(error, request);
   reply.code(statusCode).send({ error: STATUS_CODES[statusCode], message, ...details });
 }

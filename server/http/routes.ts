@@ -7,7 +7,7 @@ import {
   credentialsSchema,
   forgotPasswordSchema,
   passwordResetSchema,
-} from '@/domain/account';
+} from '@/domain/account/credentials';
 import { supportRequestSchema } from '@/domain/support';
 import { syncRequestSchema } from '@/domain/wire/sync';
 

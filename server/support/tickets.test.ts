@@ -46,8 +46,8 @@ describe.each(ENGINES)('POST /support on %s', (engine) => {
     log.mockRestore();
 
     server.clock.now += HOUR_MS;
-    await server.keepHouse();
-    await server.keepHouse();
+    await server.runMaintenance();
+    await server.runMaintenance();
     expect(mailed()).toHaveLength(1);
   });
 });

@@ -1,6 +1,6 @@
 import type { ExpressionBuilder } from 'kysely';
 
-import { TOMBSTONE_MS } from '@/domain/stamps';
+import { TOMBSTONE_MS } from '@/domain/versions';
 
 import { withUserLocked } from '../accounts/users';
 import type { Context } from '../context';

@@ -1,8 +1,8 @@
 import type { Kind } from '@/domain/records';
 import type { PushedRow, Refusal } from '@/domain/wire/sync';
 
-import type { Ledger, UnstampedRow } from './ledger';
-import { judge } from './verdict';
+import { resolvePush } from './push-outcome';
+import type { RecordStore, UnstampedRow } from './record-store';
 
 export interface PushResult {
   /** The device is sent the server's copy of each of these. */
@@ -15,39 +15,39 @@ interface Winner {
   replaced: UnstampedRow | undefined;
 }
 
-/** Judges rows of one kind, notes those that lost or were refused in `result`, and returns the rest. */
-async function winnersAmong(ledger: Ledger, kind: Kind, pushed: PushedRow[], result: PushResult) {
+/** Resolves rows of one kind, notes those that lost or were refused in `result`, and returns the rest. */
+async function winnersAmong(store: RecordStore, kind: Kind, pushed: PushedRow[], result: PushResult) {
   if (pushed.length === 0) return [];
   const ids = pushed.map(({ id }) => id);
-  const stored = new Map<string, UnstampedRow>((await ledger.find(ids)).map((row) => [row.id, row]));
-  const purged = await ledger.purgedAmong(ids);
+  const stored = new Map<string, UnstampedRow>((await store.find(ids)).map((row) => [row.id, row]));
+  const purged = await store.purgedAmong(ids);
   const winners = new Map<string, Winner>();
   for (const row of pushed) {
     const { id } = row;
-    const verdict = judge(kind, row, winners.get(id)?.row ?? stored.get(id), purged.has(id));
-    if (verdict.outcome === 'wins') winners.set(id, { row: verdict.row, replaced: stored.get(id) });
-    if (verdict.outcome === 'loses') result.lostIds.push(id);
-    if (verdict.outcome === 'refused') result.refused.push({ id, reason: verdict.reason });
+    const resolved = resolvePush(kind, row, winners.get(id)?.row ?? stored.get(id), purged.has(id));
+    if (resolved.outcome === 'wins') winners.set(id, { row: resolved.row, replaced: stored.get(id) });
+    if (resolved.outcome === 'loses') result.lostIds.push(id);
+    if (resolved.outcome === 'refused') result.refused.push({ id, reason: resolved.reason });
   }
   return [...winners.values()];
 }
 
-async function writeProjects(ledger: Ledger, winners: Winner[], result: PushResult): Promise<void> {
+async function writeProjects(store: RecordStore, winners: Winner[], result: PushResult): Promise<void> {
   for (const { row, replaced } of winners) {
-    if (row.deletedAt !== null && (await ledger.hasLiveChildAfter(row.id, row.updatedAt))) {
+    if (row.deletedAt !== null && (await store.hasLiveChildAfter(row.id, row.updatedAt))) {
       result.lostIds.push(row.id);
       continue;
     }
     // The project is stamped before its children, so that no purge takes them while it can still come back.
-    await ledger.write([row]);
-    if (row.deletedAt !== null) await ledger.deleteChildren(row.id, row.deletedAt);
-    else if (replaced && replaced.deletedAt !== null) await ledger.reviveChildren(row.id);
+    await store.write([row]);
+    if (row.deletedAt !== null) await store.deleteChildren(row.id, row.deletedAt);
+    else if (replaced && replaced.deletedAt !== null) await store.reviveChildren(row.id);
   }
 }
 
-async function writeChildren(ledger: Ledger, winners: Winner[], result: PushResult): Promise<void> {
+async function writeChildren(store: RecordStore, winners: Winner[], result: PushResult): Promise<void> {
   const rows = winners.map(({ row }) => row);
-  const parents = await ledger.find([...new Set(rows.flatMap(({ projectId }) => projectId ?? []))]);
+  const parents = await store.find([...new Set(rows.flatMap(({ projectId }) => projectId ?? []))]);
   const live = new Set<string | null>(
     parents.filter(({ kind, deletedAt }) => kind === 'projects' && deletedAt === null).map(({ id }) => id),
   );
@@ -56,15 +56,15 @@ async function writeChildren(ledger: Ledger, winners: Winner[], result: PushResu
       result.refused.push({ id, reason: 'Its project has been deleted, or has not reached the server.' });
     }
   }
-  await ledger.write(rows);
+  await store.write(rows);
 }
 
 /** Applies a push. If anything was refused, the caller must roll the transaction back. */
-export async function applyPush(ledger: Ledger, changes: Record<Kind, PushedRow[]>): Promise<PushResult> {
+export async function applyPush(store: RecordStore, changes: Record<Kind, PushedRow[]>): Promise<PushResult> {
   const result: PushResult = { lostIds: [], refused: [] };
-  const winners = (kind: Kind) => winnersAmong(ledger, kind, changes[kind], result);
-  await writeProjects(ledger, await winners('projects'), result);
-  await writeChildren(ledger, await winners('tasks'), result);
-  await writeChildren(ledger, await winners('sessions'), result);
+  const winners = (kind: Kind) => winnersAmong(store, kind, changes[kind], result);
+  await writeProjects(store, await winners('projects'), result);
+  await writeChildren(store, await winners('tasks'), result);
+  await writeChildren(store, await winners('sessions'), result);
   return result;
 }

@@ -1,7 +1,7 @@
 import type { Kind, Records } from '@/domain/records';
 import type { Change } from '@/domain/wire/sync';
 
-import type { UnstampedRow } from './ledger';
+import type { UnstampedRow } from './record-store';
 
 export function rowOfRecord(kind: Kind, { updatedAt, deletedAt, ...fields }: Records[Kind]): UnstampedRow {
   return {

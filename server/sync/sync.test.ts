@@ -1,4 +1,4 @@
-import { FIRST_PREFERENCES } from '@/domain/account';
+import { FIRST_PREFERENCES } from '@/domain/account/preferences';
 import { DAY_MS } from '@/domain/calendar';
 import { flattenUser } from '@/domain/wire/user';
 import { NOON } from '@/testing/device';
@@ -191,7 +191,7 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
     });
     const purgeAfter = (ms) => {
       server.clock.now = Date.parse(stamp) + ms;
-      return server.keepHouse();
+      return server.runMaintenance();
     };
 
     test('waits 30 days by the server’s stamp', async () => {
@@ -241,7 +241,7 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
     expect((await other.sync({ projects: [own] })).body.changes.projects).toMatchObject([{ title: 'Mine' }]);
     await other.sync({ projects: [deleted(project, 5)], tasks: [deleted(task, 5)] });
     server.clock.now += 31 * DAY_MS;
-    await server.keepHouse();
+    await server.runMaintenance();
     expect(await account.everything()).toEqual(before);
     expect((await account.sync({ tasks: [edited(task, 1)] })).status).toBe(200);
   });

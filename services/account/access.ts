@@ -1,4 +1,4 @@
-import { isEntitled } from '@/domain/entitlement';
+import { isEntitled } from '@/domain/account/entitlement';
 
 import type { Store } from '../database/store';
 import { readProfile } from './profile';

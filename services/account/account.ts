@@ -1,11 +1,11 @@
-import type { Credentials, PasswordReset } from '@/domain/account';
+import type { Credentials, PasswordReset } from '@/domain/account/credentials';
 import { KINDS } from '@/domain/records';
-import type { SignInAnswer } from '@/domain/wire/user';
+import type { SignInResponse } from '@/domain/wire/user';
 
 import type { Backend } from '../backend/backend';
 import { inTransaction } from '../database/store';
 import type { Database } from '../database/tables';
-import { absorbProfile } from './profile';
+import { applyServerProfile } from './profile';
 import { endSignIn, readSignIn, writeSignIn, type SignIn } from './sign-in';
 
 const ACCOUNT_TABLES = [...KINDS, 'pendingChanges', 'unconfirmedRecords', 'settings'] as const;
@@ -14,10 +14,10 @@ export type AccountActions = ReturnType<typeof accountActions>;
 
 /** What a writer can do with an account. A failure rejects with a message that is fit to show. */
 export function accountActions(db: Database, backend: Backend) {
-  async function enter({ token, user }: SignInAnswer): Promise<SignIn> {
+  async function enter({ token, user }: SignInResponse): Promise<SignIn> {
     const signIn = { userId: user.id, token };
     await inTransaction({ db, userId: user.id }, async (transaction) => {
-      await absorbProfile(transaction, user);
+      await applyServerProfile(transaction, user);
       await writeSignIn(transaction.db, signIn);
     });
     return signIn;

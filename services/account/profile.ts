@@ -1,6 +1,11 @@
-import { FIRST_PREFERENCES, mergePreferences, type Preferences, type Profile } from '@/domain/account';
+import {
+  FIRST_PREFERENCES,
+  mergePreferences,
+  type Preferences,
+  type Profile,
+} from '@/domain/account/preferences';
 import type { WeekStart } from '@/domain/calendar';
-import { nextStamp } from '@/domain/stamps';
+import { nextUpdatedAt } from '@/domain/versions';
 
 import { amendSetting, defineSetting, readSetting, writeSetting } from '../database/settings';
 import { inTransaction, type Scope, type Store } from '../database/store';
@@ -16,7 +21,7 @@ export const PROFILE = defineSetting<Profile>('profile', {
 export const readProfile = (scope: Scope) => readSetting(scope, PROFILE);
 
 /** Takes the server's profile, keeping whatever of the device's the server will accept. True if it changed. */
-export async function absorbProfile(transaction: Scope, fromServer: Profile): Promise<boolean> {
+export async function applyServerProfile(transaction: Scope, fromServer: Profile): Promise<boolean> {
   const own = await readProfile(transaction);
   const merged = { ...fromServer, ...mergePreferences(fromServer, own) };
   const changed = JSON.stringify(merged) !== JSON.stringify(own);
@@ -32,12 +37,12 @@ export async function changePreferences(
   await inTransaction(store, (transaction) =>
     amendSetting(transaction, PROFILE, (profile) => ({ ...profile, ...change(profile) })),
   );
-  await store.announce('settings');
+  await store.invalidate('settings');
 }
 
 export function setWeekStart(store: Store, weekStart: WeekStart): Promise<void> {
   return changePreferences(store, ({ weekStartUpdatedAt }) => ({
     weekStart,
-    weekStartUpdatedAt: nextStamp(store.now(), weekStartUpdatedAt),
+    weekStartUpdatedAt: nextUpdatedAt(store.now(), weekStartUpdatedAt),
   }));
 }

@@ -9,7 +9,7 @@ import { BackendError } from './failure';
 const CALL_LIMIT_MS = 15_000;
 
 const REFUSING_STATUSES = [400, 403, 409, 413, 422];
-const errorAnswerSchema = z.object({ message: z.string(), refused: z.array(refusalSchema).default([]) });
+const errorResponseSchema = z.object({ message: z.string(), refused: z.array(refusalSchema).default([]) });
 
 const unavailable = (message = 'The server is not available. Try again in a moment.') =>
   new BackendError({ kind: 'unavailable' }, message);
@@ -23,11 +23,11 @@ function explain(error: unknown): unknown {
     return new BackendError({ kind: 'unreachable' }, 'The server cannot be reached. Check your connection.');
   }
   const { status, data } = error.response;
-  const answer = errorAnswerSchema.safeParse(data).data;
-  if (!answer) return unavailable();
-  if (status === 401) return new BackendError({ kind: 'unauthorised' }, answer.message);
-  if (!REFUSING_STATUSES.includes(status)) return unavailable(answer.message);
-  return new BackendError({ kind: 'refused', status, rows: answer.refused }, answer.message);
+  const body = errorResponseSchema.safeParse(data).data;
+  if (!body) return unavailable();
+  if (status === 401) return new BackendError({ kind: 'unauthorised' }, body.message);
+  if (!REFUSING_STATUSES.includes(status)) return unavailable(body.message);
+  return new BackendError({ kind: 'refused', status, rows: body.refused }, body.message);
 }
 
 export function createClient(baseURL: string) {
@@ -41,16 +41,16 @@ export function createClient(baseURL: string) {
     transformRequest: toWireJson,
   });
 
-  return async function call<Answer>(
+  return async function call<Body>(
     route: `${'POST' | 'DELETE'} /${string}`,
-    { token, body = {}, answer }: { token?: string; body?: object; answer: z.ZodType<Answer> },
-  ): Promise<Answer> {
+    { token, body = {}, responseSchema }: { token?: string; body?: object; responseSchema: z.ZodType<Body> },
+  ): Promise<Body> {
     const [method, url] = route.split(' ');
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
     const response = await http.request({ method, url, headers, data: body }).catch((error: unknown) => {
       throw explain(error);
     });
-    const read = answer.safeParse(response.data);
+    const read = responseSchema.safeParse(response.data);
     if (!read.success) throw unavailable('The server’s answer could not be read.');
     return read.data;
   };

@@ -1,4 +1,4 @@
-import type { Entitlement } from '@/domain/entitlement';
+import type { Entitlement } from '@/domain/account/entitlement';
 
 export type PlanId = 'monthly' | 'yearly';
 

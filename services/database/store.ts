@@ -14,7 +14,7 @@ export interface Store extends Scope {
   now(): number;
   newId(): string;
   /** Tells the screens what has changed. Resolves once they have read it again. */
-  announce(...topics: Topic[]): Promise<void>;
+  invalidate(...topics: Topic[]): Promise<void>;
 }
 
 /** Runs `work` with a store whose queries share one transaction. */

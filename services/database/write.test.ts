@@ -14,13 +14,13 @@ async function storeWithProject() {
   return { store, project };
 }
 
-test('a write is stamped, stored and queued', async () => {
+test('a write is dated, stored and queued', async () => {
   const { store, project } = await storeWithProject();
   expect(await readProjects(store)).toEqual([{ ...project, updatedAt: NOON }]);
   expect(await queue(store)).toMatchObject([{ kind: 'projects', id: project.id, serverCopy: null }]);
 });
 
-test('each edit is stamped later than the last, even when the clock has gone back', async () => {
+test('each edit is dated later than the last, even when the clock has gone back', async () => {
   const { store, project } = await storeWithProject();
   await writeRecord({ ...store, now: () => NOON - 5000 }, 'projects', { ...project, title: 'Saga' });
   expect(await findRecord(store, 'projects', project.id)).toMatchObject({

@@ -1,6 +1,6 @@
 import { firstMessage } from '@/domain/field-rules';
-import { CHILD_KINDS, RECORD_SCHEMAS, type Kind, type Records, type Unstamped } from '@/domain/records';
-import { nextStamp } from '@/domain/stamps';
+import { CHILD_KINDS, RECORD_SCHEMAS, type Kind, type Records, type RecordInput } from '@/domain/records';
+import { nextUpdatedAt } from '@/domain/versions';
 
 import { requireSubscription } from '../account/access';
 import { findRecord, putRecords, recordOfRow } from './rows';
@@ -10,7 +10,7 @@ import { inTransaction, type Store } from './store';
 export function writeRecord<K extends Kind>(
   store: Store,
   kind: K,
-  input: Unstamped<Records[K]>,
+  input: RecordInput<Records[K]>,
   alongside?: (store: Store) => Promise<void>,
 ): Promise<void> {
   return changeRecord(store, kind, input.id, async (transaction, updatedAt) => {
@@ -28,12 +28,12 @@ export function writeRecord<K extends Kind>(
 export function deleteRecord(store: Store, kind: Kind, id: string): Promise<void> {
   return changeRecord(store, kind, id, async (transaction, earliest, stored) => {
     if (stored?.deletedAt !== null) return undefined;
-    const updatedAt = kind === 'projects' ? await buryChildren(transaction, id, earliest) : earliest;
+    const updatedAt = kind === 'projects' ? await tombstoneChildren(transaction, id, earliest) : earliest;
     return { ...stored, updatedAt, deletedAt: updatedAt };
   });
 }
 
-/** The one write path: checks access, then stamps, stores and queues the change, in one transaction. */
+/** The one write path: checks access, then dates, stores and queues the change, in one transaction. */
 async function changeRecord<K extends Kind>(
   store: Store,
   kind: K,
@@ -43,10 +43,10 @@ async function changeRecord<K extends Kind>(
   await inTransaction(store, async (transaction) => {
     await requireSubscription(transaction);
     const stored = await findRecord(transaction, kind, id);
-    const record = await change(transaction, nextStamp(store.now(), stored?.updatedAt), stored);
+    const record = await change(transaction, nextUpdatedAt(store.now(), stored?.updatedAt), stored);
     if (record) await putAndQueue(transaction, kind, record, stored);
   });
-  await store.announce('records', 'settings');
+  await store.invalidate('records', 'settings');
 }
 
 async function putAndQueue<K extends Kind>(store: Store, kind: K, record: Records[K], stored?: Records[K]) {
@@ -62,19 +62,19 @@ async function putAndQueue<K extends Kind>(store: Store, kind: K, record: Record
 
 /**
  * Tombstones the project's unsent tasks and sessions; the server sees to the rest, which are hidden with
- * their project. Returns a stamp later than every child's, so that none of them outranks the deletion.
+ * their project. Returns a time later than every child's, so that none of them outranks the deletion.
  */
-async function buryChildren(store: Store, projectId: string, earliest: number): Promise<number> {
+async function tombstoneChildren(store: Store, projectId: string, earliest: number): Promise<number> {
   const { db, userId } = store;
   const childrenOf = (kind: (typeof CHILD_KINDS)[number]) =>
     db.selectFrom(kind).where('userId', '=', userId).where('projectId', '=', projectId);
 
-  let stamp = earliest;
+  let updatedAt = earliest;
   for (const kind of CHILD_KINDS) {
     const { latest } = await childrenOf(kind)
       .select(({ fn }) => fn.max<number | null>('updatedAt').as('latest'))
       .executeTakeFirstOrThrow();
-    stamp = nextStamp(stamp, latest ?? undefined);
+    updatedAt = nextUpdatedAt(updatedAt, latest ?? undefined);
   }
   for (const kind of CHILD_KINDS) {
     const queued = db
@@ -90,10 +90,10 @@ async function buryChildren(store: Store, projectId: string, earliest: number): 
     for (const row of unsent) {
       await putAndQueue(store, kind, {
         ...recordOfRow<typeof kind>(row),
-        updatedAt: stamp,
-        deletedAt: stamp,
+        updatedAt: updatedAt,
+        deletedAt: updatedAt,
       });
     }
   }
-  return stamp;
+  return updatedAt;
 }

@@ -36,7 +36,7 @@ export async function queueSupportMessage(store: Store, form: SupportForm, diagn
   await inTransaction(store, (transaction) =>
     amendSetting(transaction, SUPPORT_MESSAGES, (messages) => [...messages, message]),
   );
-  await store.announce('settings');
+  await store.invalidate('settings');
   return message.id;
 }
 
@@ -60,6 +60,6 @@ export async function sendQueuedMessages(store: Store, backend: Backend, token: 
         messages.map((each) => (each.id === settled.id ? settled : each)),
       ),
     );
-    await store.announce('settings');
+    await store.invalidate('settings');
   }
 }

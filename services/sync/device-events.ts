@@ -10,7 +10,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export function syncWhileInUse(scheduler: SyncScheduler): () => void {
   let connected = true;
   const stopListening = NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected && !connected) scheduler.poke('now');
+    if (isConnected && !connected) scheduler.requestSync('now');
     connected = isConnected !== false;
   });
   const foreground = AppState.addEventListener('change', (state) => {

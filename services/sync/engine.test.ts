@@ -5,7 +5,7 @@ import { serverForSuite } from '@/testing/server';
 import { openDevices } from '@/testing/synced-device';
 
 import { readSetting } from '../database/settings';
-import { CURSOR } from './absorb';
+import { CURSOR } from './apply-response';
 import { discardFailedChange, readFailedChanges, retryFailedChanges } from './failed-changes';
 import { purgeOldTombstones } from './purge';
 
@@ -41,10 +41,10 @@ beforeEach(async () => {
 
 test('the screens hear of a sync only when it changed something', async () => {
   await phone.save('tasks', aTask(project, { done: true, doneAt: NOON }));
-  phone.announced = [];
-  tablet.announced = [];
+  phone.invalidated = [];
+  tablet.invalidated = [];
   await inTurn(phone, tablet, tablet);
-  expect([phone.announced, tablet.announced]).toEqual([[], ['records']]);
+  expect([phone.invalidated, tablet.invalidated]).toEqual([[], ['records']]);
   expect(await tablet.records()).toEqual(await phone.records());
 });
 
@@ -263,7 +263,7 @@ describe('rule 7: tombstones are purged after 30 days', () => {
     await phone.remove('sessions', session);
     await phone.sync();
     later(31 * DAY_MS);
-    await server.keepHouse();
+    await server.runMaintenance();
     await purgeOldTombstones(phone.store);
   }
 

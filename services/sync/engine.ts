@@ -6,7 +6,7 @@ import type { Backend } from '../backend/backend';
 import { failureOf } from '../backend/failure';
 import { readSetting } from '../database/settings';
 import type { Store } from '../database/store';
-import { absorbAnswer, CURSOR } from './absorb';
+import { applySyncResponse, CURSOR } from './apply-response';
 import { markAccepted, markRefused, nextPage } from './queue';
 
 async function readOutgoing(transaction: Store) {
@@ -25,17 +25,17 @@ async function exchangePages(store: Store, backend: Backend, token: string): Pro
     if (!outgoing || (pulledAll && outgoing.sent.length === 0)) return;
     const { sent, request } = outgoing;
 
-    const answer = await backend
+    const response = await backend
       .sync(token, request)
       .catch((error) => setRefusedAside(store, token, sent, error));
-    pulledAll = answer?.hasMore === false;
-    if (!answer) continue;
+    pulledAll = response?.hasMore === false;
+    if (!response) continue;
 
     const topics = await whileSignedIn(store, token, async (transaction) => {
       await markAccepted(transaction, sent);
-      return absorbAnswer(transaction, answer);
+      return applySyncResponse(transaction, response);
     });
-    if (topics?.length) await store.announce(...topics);
+    if (topics?.length) await store.invalidate(...topics);
   }
 }
 
@@ -50,7 +50,7 @@ async function setRefusedAside(
   const refusals = failure?.kind === 'refused' ? failure.rows : [];
   if (!refusals.some(({ id }) => sent.some(({ record }) => record.id === id))) throw error;
   await whileSignedIn(store, token, (transaction) => markRefused(transaction, sent, refusals));
-  await store.announce('records');
+  await store.invalidate('records');
 }
 
 /** By token: an earlier sign-in's sync need not be waited for, because its answers are dropped. */

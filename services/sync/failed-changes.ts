@@ -39,7 +39,7 @@ export async function discardFailedChange(store: Store, kind: Kind, id: string):
     else await db.deleteFrom(kind).where('userId', '=', userId).where('id', '=', id).execute();
     await dequeue(transaction, kind, [id]);
   });
-  await store.announce('records');
+  await store.invalidate('records');
 }
 
 /** Queues every failed change again as it is, for when the fault was the server's. */
@@ -49,5 +49,5 @@ export async function retryFailedChanges(store: Store): Promise<void> {
     .set({ failure: null })
     .where('userId', '=', store.userId)
     .execute();
-  await store.announce('records');
+  await store.invalidate('records');
 }

@@ -1,5 +1,5 @@
 import { KINDS } from '@/domain/records';
-import { TOMBSTONE_MS } from '@/domain/stamps';
+import { TOMBSTONE_MS } from '@/domain/versions';
 
 import type { Store } from '../database/store';
 import { queueOf } from './queue';

@@ -57,7 +57,7 @@ describe('rule 10: retrying', () => {
     scheduler.start();
     await nextDelay();
     await phone.save('projects', aProject());
-    scheduler.poke('edit');
+    scheduler.requestSync('edit');
     await until(() => scheduler.getStatus().state === 'waiting');
     expect(await nextDelay()).toBe(AFTER_EDIT_MS);
     await fireTimer();
@@ -68,7 +68,7 @@ describe('rule 10: retrying', () => {
     scheduler.start();
     await nextDelay();
     await phone.save('projects', aProject());
-    scheduler.poke('edit');
+    scheduler.requestSync('edit');
     scheduler.stop();
     await until(() => scheduler.getStatus().waiting === 1);
     await until(() => scheduler.getStatus().waiting === 0);
@@ -81,7 +81,7 @@ describe('rule 10: retrying', () => {
     const delays = [await nextDelay(), await fireTimer(), await fireTimer(), await fireTimer()];
     expect(delays.map((delay) => Math.ceil(Math.log2(delay / 1000)))).toEqual([1, 2, 3, 4]);
     server.setFault();
-    scheduler.poke();
+    scheduler.requestSync();
     expect([await nextDelay(), scheduler.getStatus().state]).toEqual([PULL_EVERY_MS, 'synced']);
   });
 
@@ -89,7 +89,7 @@ describe('rule 10: retrying', () => {
     server.setFault({ fail: 503 });
     phone.duringNextSync(() => {
       server.setFault();
-      scheduler.poke();
+      scheduler.requestSync();
     });
     scheduler.start();
     expect(await nextDelay()).toBe(PULL_EVERY_MS);

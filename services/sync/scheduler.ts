@@ -32,7 +32,7 @@ export function createSyncScheduler(
   const recount = () => countQueue(store).then(report, reportProblem);
   let started = false;
   let running = false;
-  let pokedWhileRunning = false;
+  let requestedWhileRunning = false;
   let unsentEdit = false;
   let failures = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -46,7 +46,7 @@ export function createSyncScheduler(
 
   async function run(): Promise<void> {
     timers.clearTimeout(timer);
-    pokedWhileRunning = running;
+    requestedWhileRunning = running;
     if (running) return;
     running = true;
     unsentEdit = false;
@@ -59,7 +59,7 @@ export function createSyncScheduler(
       await recount();
     }
     running = false;
-    if (pokedWhileRunning) void run();
+    if (requestedWhileRunning) void run();
     else if (unsentEdit) runAfter(AFTER_EDIT_MS);
     else runAfter(failures > 0 ? retryDelay(failures) : PULL_EVERY_MS);
   }
@@ -95,9 +95,9 @@ export function createSyncScheduler(
 
     /**
      * `now` is for a reconnection or a "Sync now" button. `edit` is for any write to records, preferences or
-     * support messages; calling it on every `store.announce` is safe.
+     * support messages; calling it on every `store.invalidate` is safe.
      */
-    poke(reason: 'now' | 'edit' = 'now'): void {
+    requestSync(reason: 'now' | 'edit' = 'now'): void {
       if (reason === 'now') return syncNow();
       unsentEdit = true;
       void recount();

@@ -10,7 +10,7 @@ import { queueOf, updateQueue } from './queue';
 
 const forget = ({ db, userId }: Scope) => db.deleteFrom('unconfirmedRecords').where('userId', '=', userId);
 
-export async function doubtEveryRecord({ db, userId }: Scope): Promise<void> {
+export async function markAllUnconfirmed({ db, userId }: Scope): Promise<void> {
   for (const kind of KINDS) {
     await db
       .replaceInto('unconfirmedRecords')

@@ -106,7 +106,7 @@ const EVENTS = {
   },
   async monthPasses({ server }, device) {
     server.clock.now += 31 * DAY_MS;
-    await server.keepHouse();
+    await server.runMaintenance();
     await purgeOldTombstones(device.store);
   },
 };

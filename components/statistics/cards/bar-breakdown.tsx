@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { PhaseMark } from '@/components/charts/chart-key';
-import { Copy } from '@/components/common/copy';
-import { Glyph } from '@/components/common/glyph';
+import { AppText } from '@/components/common/app-text';
+import { Icon } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
 import { Tappable } from '@/components/common/tappable';
 import { color, size, space } from '@/constants/tokens';
@@ -49,20 +49,22 @@ export function BarBreakdown({ bar, filter, measure, project }: Props) {
     <View testID="readout" style={[readout.box, styles.box]}>
       <Row wrap style={styles.heading}>
         <View style={[styles.dates, { flexBasis }]}>
-          <Copy variant="small">{formatRange(bar.range, today)}</Copy>
-          {phases.length !== 1 && <Copy variant="caption">{barReading(bar.totals[filter], measure)}</Copy>}
+          <AppText variant="small">{formatRange(bar.range, today)}</AppText>
+          {phases.length !== 1 && (
+            <AppText variant="caption">{barReading(bar.totals[filter], measure)}</AppText>
+          )}
         </View>
         {project && <SessionsLink project={project} bar={bar} filter={filter} />}
       </Row>
       {phases.map((phase) => (
         <Row key={phase} wrap>
           <PhaseMark phase={phase} />
-          <Copy variant="caption" color={color.text} style={styles.phase}>
+          <AppText variant="caption" color={color.text} style={styles.phase}>
             {PHASE_NAMES[phase]}
-          </Copy>
-          <Copy variant="caption" color={color.text} style={readout.detail}>
+          </AppText>
+          <AppText variant="caption" color={color.text} style={readout.detail}>
             {barReading(bar.totals[phase], measure)}
-          </Copy>
+          </AppText>
         </Row>
       ))}
       {!project &&
@@ -88,14 +90,14 @@ function SessionsLink({ project: { id, title }, bar: { range }, filter, named }:
       style={styles.link}
     >
       {named && (
-        <Copy variant="small" fill>
+        <AppText variant="small" fill>
           {title}
-        </Copy>
+        </AppText>
       )}
-      <Copy variant="small" color={color.brandDark}>
+      <AppText variant="small" color={color.brandDark}>
         {formatCount(sessions, 'session')}
-      </Copy>
-      <Glyph name="chevron-forward" size={15} color={color.brandDark} />
+      </AppText>
+      <Icon name="chevron-forward" size={15} color={color.brandDark} />
     </Tappable>
   );
 }

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { HeatKey, HeatMap } from '@/components/charts/heat-map';
-import { Copy } from '@/components/common/copy';
-import { Glyph } from '@/components/common/glyph';
+import { AppText } from '@/components/common/app-text';
+import { Icon } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
 import { phaseLook } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
@@ -50,10 +50,10 @@ export function CalendarCard({ days, filter, width }: Props) {
       />
       <Row wrap style={styles.foot}>
         <Row gap="xs" style={styles.wraps}>
-          <Glyph name="flame" size={14} color={text} />
-          <Copy variant="small" style={styles.wraps}>
+          <Icon name="flame" size={14} color={text} />
+          <AppText variant="small" style={styles.wraps}>
             {streaks}
-          </Copy>
+          </AppText>
         </Row>
         <HeatKey fill={fill} />
       </Row>

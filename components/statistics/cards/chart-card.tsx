@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
-import { Panel } from '@/components/common/panel';
+import { AppText } from '@/components/common/app-text';
+import { Card } from '@/components/common/card';
 import { Row } from '@/components/common/row';
 import { color, radius, space } from '@/constants/tokens';
 import type { PhaseFilter } from '@/domain/phases';
@@ -29,15 +29,15 @@ interface Props {
 
 export function ChartCard({ testID, title, subtitle, children }: Props) {
   return (
-    <Panel testID={testID}>
+    <Card testID={testID}>
       <View>
-        <Copy variant="heading" role="heading" aria-level={2}>
+        <AppText variant="heading" role="heading" aria-level={2}>
           {title}
-        </Copy>
-        <Copy variant="caption">{subtitle}</Copy>
+        </AppText>
+        <AppText variant="caption">{subtitle}</AppText>
       </View>
       {children}
-    </Panel>
+    </Card>
   );
 }
 
@@ -45,10 +45,10 @@ export function ChartCard({ testID, title, subtitle, children }: Props) {
 export function Readout({ name, detail }: { name: string; detail: string }) {
   return (
     <Row wrap testID="readout" style={[readout.box, readout.line]}>
-      <Copy variant="small">{name}</Copy>
-      <Copy variant="caption" color={color.secondaryOnGrey} style={readout.detail}>
+      <AppText variant="small">{name}</AppText>
+      <AppText variant="caption" color={color.secondaryOnGrey} style={readout.detail}>
         {detail}
-      </Copy>
+      </AppText>
     </Row>
   );
 }

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { LineKey, PhaseKey } from '@/components/charts/chart-key';
 import { ColumnChart } from '@/components/charts/column-chart';
 import { Row } from '@/components/common/row';
-import { Segments } from '@/components/common/segments';
-import { phaseLook } from '@/constants/tokens';
+import { SegmentedControl } from '@/components/common/segmented-control';
 import { useCalendar } from '@/contexts/calendar-context';
 import type { Day } from '@/domain/calendar';
 import type { ColumnData } from '@/domain/charts/columns';
@@ -49,7 +48,7 @@ export function DailyCard(props: Props) {
       title={title}
       subtitle={`${scope} · ${filterName(filter)}${notes[measure]}`}
     >
-      <Segments
+      <SegmentedControl
         label="Measure"
         choices={MEASURES}
         value={measure}
@@ -84,8 +83,8 @@ function Bars({ report, filter, width, project, data, measure, summary }: BarsPr
   const bar = bars[selected]!;
 
   const stacked = filter === 'all' && measure !== 'speed';
-  const colours = new Set(data.columns.flat().map(({ colour }) => colour));
-  const phases = stacked ? PHASES.filter((phase) => colours.has(phaseLook[phase].chart)) : [];
+  const drawn = new Set(data.columns.flat().map(({ phase }) => phase));
+  const phases = stacked ? PHASES.filter((phase) => drawn.has(phase)) : [];
   const times = barUnit === 'day' ? '' : ` × ${DAYS_IN_UNIT[barUnit]}`;
   return (
     <>

@@ -1,4 +1,3 @@
-import { phaseLook } from '@/constants/tokens';
 import { yearOf } from '@/domain/calendar';
 import type { ColumnData, Segment } from '@/domain/charts/columns';
 import type { Labelling } from '@/domain/charts/labels';
@@ -18,7 +17,7 @@ const MOST_BARS_WITH_MONTH_NAMES = 30;
 function segmentsOf({ totals }: Bar, filter: PhaseFilter, measure: Measure): Segment[] {
   if (measure === 'speed') {
     const value = shownSpeedOf(totals[filter]);
-    return value === null ? [] : [{ colour: phaseLook[filter].chart, value }];
+    return value === null ? [] : [{ phase: filter, value }];
   }
   const segments = phasesOf(filter)
     .filter((phase) => totals[phase].sessions > 0)
@@ -26,7 +25,7 @@ function segmentsOf({ totals }: Bar, filter: PhaseFilter, measure: Measure): Seg
       const work = totals[phase];
       // Gains and cuts are drawn apart, so that a day of both does not look like a day of nothing.
       const values = measure === 'words' ? [gainedOf(work), -work.cut] : [secondsOf(work) / 60];
-      return values.map((value) => ({ colour: phaseLook[phase].chart, value }));
+      return values.map((value) => ({ phase, value }));
     });
   const sized = segments.filter(({ value }) => value !== 0);
   // Work without words keeps one sliver, to tell it from a day off.

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
 import { textWidth } from '@/domain/charts/labels';
 import { NO_VALUE, formatDuration, formatNumber, formatSpeed } from '@/domain/format';
@@ -58,7 +58,7 @@ export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps
             <View role="row" style={styles.row}>
               <View role="cell" style={{ width: nameWidth }} />
               {PHASES.map((phase) => (
-                <Copy
+                <AppText
                   key={phase}
                   role="columnheader"
                   variant="tag"
@@ -67,21 +67,21 @@ export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps
                   style={{ width: cellWidth }}
                 >
                   {PHASE_NAMES[phase]}
-                </Copy>
+                </AppText>
               ))}
             </View>
             {rows.map(({ name, cells }) => (
               <View key={name} role="row" style={[styles.row, styles.ruled]}>
-                <Copy
+                <AppText
                   role="rowheader"
                   variant="caption"
                   color={color.secondaryOnGrey}
                   style={namesBeside ? { width: nameWidth } : styles.nameAbove}
                 >
                   {name}
-                </Copy>
+                </AppText>
                 {cells.map(({ phase, text }) => (
-                  <Copy
+                  <AppText
                     key={phase}
                     role="cell"
                     aria-label={`${PHASE_NAMES[phase]}: ${text}`}
@@ -90,7 +90,7 @@ export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps
                     style={[styles.cell, { width: cellWidth }]}
                   >
                     {text}
-                  </Copy>
+                  </AppText>
                 ))}
               </View>
             ))}
@@ -104,7 +104,7 @@ export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps
 const styles = StyleSheet.create({
   band: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.chip },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: space.sm },
-  ruled: { borderTopWidth: 1, borderColor: color.well },
+  ruled: { borderTopWidth: 1, borderColor: color.greyFill },
   nameAbove: { ...typeScale.label, width: '100%', textAlign: 'center', color: color.secondaryOnGrey },
   cell: { fontSize: typeScale.caption.fontSize },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PhaseMark } from '@/components/charts/chart-key';
 import { PhaseRing } from '@/components/charts/phase-ring';
-import { Copy } from '@/components/common/copy';
+import { AppText } from '@/components/common/app-text';
 import { Tappable } from '@/components/common/tappable';
 import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
 import { fittedFontSize } from '@/domain/charts/labels';
@@ -55,12 +55,12 @@ export function TimeShareCard({ report, filter, scope, width, onFilter }: Props)
           summary={`Share of time, ${scope}: ${spoken}`}
           onPress={toggle}
         >
-          <Copy variant="heading" color={color.figure} allowFontScaling={false} style={{ fontSize }}>
+          <AppText variant="heading" color={color.textStrong} allowFontScaling={false} style={{ fontSize }}>
             {total}
-          </Copy>
-          <Copy variant="tag" maxFontSizeMultiplier={1.3}>
+          </AppText>
+          <AppText variant="tag" maxFontSizeMultiplier={1.3}>
             {filter === 'all' ? 'in all' : PHASE_NAMES[filter]}
-          </Copy>
+          </AppText>
         </PhaseRing>
         <View style={stacked ? styles.legendBelow : styles.legendBeside}>
           {PHASES.map((phase) => (
@@ -73,14 +73,14 @@ export function TimeShareCard({ report, filter, scope, width, onFilter }: Props)
             >
               <PhaseMark phase={phase} />
               <View style={styles.names}>
-                <Copy variant="small">{PHASE_NAMES[phase]}</Copy>
-                <Copy variant="caption" color={color.secondaryOnGrey}>
+                <AppText variant="small">{PHASE_NAMES[phase]}</AppText>
+                <AppText variant="caption" color={color.secondaryOnGrey}>
                   {formatDuration(secondsIn(phase))}
-                </Copy>
+                </AppText>
               </View>
-              <Copy variant="small" tabular>
+              <AppText variant="small" tabular>
                 {shareIn(phase)}
-              </Copy>
+              </AppText>
             </Tappable>
           ))}
         </View>

@@ -1,9 +1,9 @@
-import type { GlyphName } from '@/components/common/glyph';
+import type { IconName } from '@/components/common/icon';
 import type { Calendar } from '@/domain/calendar';
 import { NO_VALUE } from '@/domain/format';
 import type { Phase, PhaseFilter } from '@/domain/phases';
-import type { Goals } from '@/domain/statistics/goal-figures';
-import type { PhaseFigures } from '@/domain/statistics/phase-figures';
+import type { Goals } from '@/domain/statistics/goal-statistics';
+import type { PhaseStatistics } from '@/domain/statistics/phase-statistics';
 import type { ProjectStatistics } from '@/domain/statistics/project-statistics';
 
 export interface Reading {
@@ -14,7 +14,7 @@ export interface Reading {
 /** A statistic in words, ready for a tile. */
 export interface Figure extends Reading {
   label: string;
-  icon: GlyphName;
+  icon: IconName;
   explanation: string;
   /** Against the period before. */
   change?: string;
@@ -46,7 +46,7 @@ export function readingOf<T>(value: T | null, read: (value: T) => Reading, reaso
 }
 
 /** There are sessions, but none added or cut a word, as in most research. */
-export const isWordless = (figures: PhaseFigures) =>
+export const isWordless = (figures: PhaseStatistics) =>
   figures.sessionCount > 0 && figures.wordsGained === 0 && figures.wordsCut === 0;
 
-export const isMostlyCutting = (figures: PhaseFigures) => figures.wordsCut > figures.wordsGained;
+export const isMostlyCutting = (figures: PhaseStatistics) => figures.wordsCut > figures.wordsGained;

@@ -1,15 +1,15 @@
 import { formatCount, formatDate, formatNumber } from '@/domain/format';
 import { formatHour, formatWeekday } from '@/domain/statistics/format';
-import type { BestSlot, PhaseFigures } from '@/domain/statistics/phase-figures';
+import type { BestSlot, PhaseStatistics } from '@/domain/statistics/phase-statistics';
 
 import { NO_SESSIONS, readingOf, type FigureSource, type Figures } from './figure';
 
-function streakCaption({ currentStreak, secondsToday }: PhaseFigures): string {
+function streakCaption({ currentStreak, secondsToday }: PhaseStatistics): string {
   if (currentStreak === 0) return 'Start one today';
   return secondsToday > 0 ? 'Including today' : 'Keep it going today';
 }
 
-function longestStreakCaption({ currentStreak, longestStreak }: PhaseFigures): string {
+function longestStreakCaption({ currentStreak, longestStreak }: PhaseStatistics): string {
   if (longestStreak === 0) return NO_SESSIONS;
   return longestStreak === currentStreak ? 'The one you are on' : 'Your record';
 }

@@ -9,7 +9,7 @@ import {
   formatProgress,
 } from '@/domain/format';
 import { PHASES, PHASE_NAMES } from '@/domain/phases';
-import { PACE_DAYS, type GoalFigures } from '@/domain/statistics/goal-figures';
+import { PACE_DAYS, type GoalStatistics } from '@/domain/statistics/goal-statistics';
 import { wholePercents } from '@/domain/statistics/time-share';
 
 import { NO_SESSIONS, missing, readingOf, type ProjectSource, type Figures } from './figure';
@@ -19,14 +19,14 @@ const NO_DEADLINE = 'Set a deadline';
 const DEADLINE_PASSED = 'Deadline passed';
 const REACHED = 'Target reached';
 
-export function whyNoProjection({ wordsRemaining, recentPace }: GoalFigures): string {
+export function whyNoProjection({ wordsRemaining, recentPace }: GoalStatistics): string {
   if (wordsRemaining === null) return NO_TARGET;
   if (wordsRemaining === 0) return REACHED;
   if (recentPace === null) return NO_SESSIONS;
   return recentPace > 0 ? 'Over a century away' : 'No net gain lately';
 }
 
-function whyNothingRequired({ wordsRemaining, daysToDeadline }: GoalFigures): string {
+function whyNothingRequired({ wordsRemaining, daysToDeadline }: GoalStatistics): string {
   if (wordsRemaining === null) return NO_TARGET;
   return daysToDeadline === null ? NO_DEADLINE : DEADLINE_PASSED;
 }

@@ -1,1 +1,0 @@
-export { ShelfScreen as default } from '@/components/projects/shelf-screen';

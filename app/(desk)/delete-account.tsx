@@ -1,1 +1,0 @@
-export { DeleteAccountSheet as default } from '@/components/account/delete-account-sheet';

@@ -1,1 +1,0 @@
-export { PaywallScreen as default } from '@/components/account/paywall-screen';

@@ -1,1 +1,0 @@
-export { UnsyncedScreen as default } from '@/components/account/unsynced-screen';

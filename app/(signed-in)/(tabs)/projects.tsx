@@ -1,0 +1,1 @@
+export { ProjectListScreen as default } from '@/components/projects/project-list-screen';

@@ -1,0 +1,1 @@
+export { DeleteAccountSheet as default } from '@/components/auth/delete-account-sheet';

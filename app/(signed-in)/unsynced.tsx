@@ -1,0 +1,1 @@
+export { FailedChangesScreen as default } from '@/components/sync/failed-changes-screen';

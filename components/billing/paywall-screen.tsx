@@ -1,0 +1,121 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSignOut } from '@/components/auth/use-sign-out';
+import { AppText } from '@/components/common/app-text';
+import { Button } from '@/components/common/button';
+import { Callout } from '@/components/common/callout';
+import { Card, cardStyle } from '@/components/common/card';
+import { Icon, IconBadge } from '@/components/common/icon';
+import { Row } from '@/components/common/row';
+import { Tappable } from '@/components/common/tappable';
+import { FormSheet } from '@/components/forms/form-sheet';
+import { color, space } from '@/constants/tokens';
+import { goBack } from '@/hooks/navigation';
+import { useSubscription } from '@/hooks/use-subscription';
+import type { Plan, PlanId } from '@/services/billing/billing';
+
+import { describePlan, PLAN_WORDS, useBilling } from './use-billing';
+
+const BENEFITS = [
+  { icon: 'stopwatch', text: 'Time and log every session' },
+  { icon: 'stats-chart', text: '33 statistics, for each phase' },
+  { icon: 'sync', text: 'One subscription for all your devices' },
+] as const;
+
+export function PaywallScreen() {
+  const billing = useBilling();
+  const signOut = useSignOut();
+  const { active, trialUsed } = useSubscription();
+  const overForm = useLocalSearchParams<{ over?: string }>().over === 'form';
+  const [planId, setPlanId] = useState<PlanId>('yearly');
+  const plans = useQuery({ queryKey: ['settings', 'plans'], queryFn: () => billing.getPlans() }).data ?? [];
+  const billingCall = useMutation({
+    networkMode: 'always',
+    mutationFn: (work: () => Promise<unknown>) => work(),
+  });
+
+  // However it arrives: by a purchase, a restore, or sync from another device.
+  useEffect(() => {
+    if (!active) return;
+    if (overForm) goBack();
+    else router.dismissTo('/');
+  }, [active, overForm]);
+
+  const restore = async () => {
+    if (!(await billing.restore()).active)
+      throw new Error('This account has no active subscription to restore.');
+  };
+
+  return (
+    <FormSheet
+      title={trialUsed ? 'Subscribe to keep writing' : 'Start your free week'}
+      action={trialUsed ? 'Subscribe' : 'Start free trial'}
+      submission={{
+        submit: () => billingCall.mutate(() => billing.purchase(planId)),
+        busy: billingCall.isPending,
+        failure: billingCall.error?.message,
+      }}
+    >
+      <Card>
+        {BENEFITS.map(({ icon, text }) => (
+          <Row key={icon} gap="md">
+            <IconBadge name={icon} />
+            <AppText fill>{text}</AppText>
+          </Row>
+        ))}
+      </Card>
+      <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+        {plans.map((plan) => (
+          <PlanChoice
+            key={plan.id}
+            plan={plan}
+            chosen={plan.id === planId}
+            onPress={() => setPlanId(plan.id)}
+          />
+        ))}
+      </View>
+      <Callout message="Billing is a sandbox: no money moves." />
+      <View>
+        <Button
+          label="Restore purchases"
+          tone="plain"
+          disabled={billingCall.isPending}
+          onPress={() => billingCall.mutate(restore)}
+        />
+        <Button label="Continue read-only" tone="plain" onPress={goBack} />
+        <Button label="Sign out" tone="plain" onPress={signOut} />
+      </View>
+    </FormSheet>
+  );
+}
+
+function PlanChoice({ plan, chosen, onPress }: { plan: Plan; chosen: boolean; onPress: () => void }) {
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      onPress={onPress}
+      style={[cardStyle.card, styles.plan, chosen && styles.chosen]}
+    >
+      <Icon
+        name={chosen ? 'radio-button-on' : 'radio-button-off'}
+        size={24}
+        color={chosen ? color.brand : color.secondary}
+      />
+      <View style={styles.planWords}>
+        <AppText variant="heading">{PLAN_WORDS[plan.id].name}</AppText>
+        <AppText variant="caption">{describePlan(plan)}</AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { gap: space.sm },
+  plan: { flexDirection: 'row', alignItems: 'center', borderWidth: 2 },
+  chosen: { borderColor: color.brand },
+  planWords: { flex: 1 },
+});

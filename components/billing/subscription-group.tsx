@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
+
+import { confirm } from '@/components/common/confirm';
+import { SettingsGroup, SettingsRow } from '@/components/settings/settings-rows';
+import type { Entitlement } from '@/domain/account/entitlement';
+import { dayOf } from '@/domain/calendar';
+import { formatFullDate } from '@/domain/format';
+import { reportFailure } from '@/hooks/failures';
+import { useSubscription } from '@/hooks/use-subscription';
+
+import { useBilling } from './use-billing';
+
+const STORE_PAGE =
+  Platform.OS === 'ios'
+    ? 'https://apps.apple.com/account/subscriptions'
+    : 'https://play.google.com/store/account/subscriptions';
+
+function describe({ active, expiresAt, source }: Entitlement): { title: string; detail?: string } {
+  const date = expiresAt === null ? undefined : formatFullDate(dayOf(expiresAt));
+  if (active)
+    return { title: source === 'trial' ? 'Free trial' : 'Subscribed', detail: date && `Until ${date}` };
+  return { title: date ? `Ended ${date}` : 'Not subscribed', detail: 'Read-only. See the plans.' };
+}
+
+export function SubscriptionGroup() {
+  const subscription = useSubscription();
+  const billing = useBilling();
+
+  const expire = async () => {
+    const message = 'The app turns read-only on all your devices until you subscribe again.';
+    if (await confirm({ title: 'Expire the subscription?', message, accept: 'Expire' }))
+      reportFailure(billing.expireNow());
+  };
+
+  return (
+    <SettingsGroup title="Subscription">
+      <SettingsRow
+        icon={subscription.active ? 'ribbon' : 'lock-closed'}
+        {...describe(subscription)}
+        onPress={subscription.active ? undefined : () => router.push('/paywall')}
+      />
+      <SettingsRow
+        icon="open"
+        title="Manage subscription"
+        detail="Opens the store"
+        onPress={() => openBrowserAsync(STORE_PAGE)}
+      />
+      {subscription.active && (
+        <SettingsRow
+          icon="flask"
+          title="Expire now"
+          detail="Sandbox: try the app without a subscription"
+          onPress={expire}
+        />
+      )}
+    </SettingsGroup>
+  );
+}

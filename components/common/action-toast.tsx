@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { space } from '@/constants/tokens';
+
+import { Button } from './button';
+
+const ACTION_TOAST_MS = 10_000;
+
+interface ActionToast {
+  message: string;
+  description?: string;
+  action: string;
+  onAccept: () => void;
+}
+
+/** A toast with a button of our own, as the library's has no role for screen readers. */
+export function showActionToast({ message, description, action, onAccept }: ActionToast): void {
+  const accept = () => {
+    toast.dismiss(id);
+    onAccept();
+  };
+  const id = toast.success(message, {
+    description,
+    duration: ACTION_TOAST_MS,
+    styles: description === undefined ? oneLine : undefined,
+    action: <Button label={action} tone="soft" onPress={accept} />,
+  });
+}
+
+const oneLine = StyleSheet.create({
+  toast: { paddingVertical: space.sm, paddingRight: space.sm },
+  textContainer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  title: { flexShrink: 1 },
+  buttons: { marginTop: 0 },
+});

@@ -1,0 +1,47 @@
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { typeScale } from '@/constants/tokens';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  color?: string;
+  centred?: boolean;
+  /** Equal-width digits, for clocks and columns. */
+  tabular?: boolean;
+  /** Takes the rest of its row, and wraps within it. */
+  fill?: boolean;
+}
+
+const LargestScale = createContext(2);
+
+/** For bars that do not scroll. At double size they would leave no room for the content, which does grow. */
+export function PinnedText({ children }: { children: ReactNode }) {
+  return <LargestScale value={1.3}>{children}</LargestScale>;
+}
+
+/** All the app's text. */
+export function AppText({ variant = 'body', color, centred, tabular, fill, style, ...props }: Props) {
+  return (
+    <Text
+      maxFontSizeMultiplier={use(LargestScale)}
+      {...props}
+      style={[
+        variants[variant],
+        centred && styles.centred,
+        tabular && styles.tabular,
+        fill && styles.fill,
+        color !== undefined && { color },
+        style,
+      ]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(typeScale);
+
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+  fill: { flex: 1, minWidth: 0 },
+});

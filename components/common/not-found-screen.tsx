@@ -1,0 +1,19 @@
+import { goBack } from '@/hooks/navigation';
+
+import { Button } from './button';
+import { EmptyNotice } from './empty-notice';
+import { Page, PageBody } from './page';
+
+/** For an unknown address or a deleted record. */
+export function NotFoundScreen({ what }: { what: 'page' | 'project' | 'session' | 'task' }) {
+  const message = what === 'page' ? 'The link may be mistyped or out of date.' : 'It may have been deleted.';
+  return (
+    <Page title="Not found">
+      <PageBody>
+        <EmptyNotice icon="compass" title={`This ${what} is not here`} message={message}>
+          <Button label="Go back" onPress={goBack} />
+        </EmptyNotice>
+      </PageBody>
+    </Page>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PinnedText } from '@/components/common/app-text';
+import { column, Page, PageBody } from '@/components/common/page';
+import { color, space } from '@/constants/tokens';
+import { goBack } from '@/hooks/navigation';
+
+import { SubmitButton, type SubmitProps } from './submit-button';
+
+interface Props extends SubmitProps {
+  title: string;
+  subtitle?: string;
+  /** Stays in view above the main button. */
+  summary?: ReactNode;
+  children: ReactNode;
+}
+
+/** A form whose main button stays at the foot, clear of the keyboard. */
+export function FormSheet({ title, subtitle, summary, children, ...submit }: Props) {
+  const insets = useSafeAreaInsets();
+  const [footHeight, setFootHeight] = useState(0);
+  // An iOS sheet already starts below the status bar.
+  const topInset = Platform.OS === 'ios' ? 0 : insets.top;
+  return (
+    <Page title={title} subtitle={subtitle} onBack={goBack} sheet={{ topInset }}>
+      <PageBody
+        keyboardGap={footHeight + space.xl}
+        keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
+      >
+        {children}
+      </PageBody>
+      <PinnedText>
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
+            style={[styles.foot, { paddingBottom: insets.bottom + space.md }]}
+          >
+            <View style={[column.centred, styles.footColumn]}>
+              {summary}
+              <SubmitButton {...submit} />
+            </View>
+          </View>
+        </KeyboardStickyView>
+      </PinnedText>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { paddingTop: space.md, borderTopWidth: 1, borderColor: color.border, backgroundColor: color.card },
+  footColumn: { gap: space.sm },
+});

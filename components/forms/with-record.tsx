@@ -1,0 +1,23 @@
+import { useState, type ReactNode } from 'react';
+
+import { LoadingCards } from '@/components/common/loading-cards';
+import { NotFoundScreen } from '@/components/common/not-found-screen';
+import type { Kind, Records } from '@/domain/records';
+import { useRecord } from '@/hooks/records';
+
+const NOUNS = { projects: 'project', tasks: 'task', sessions: 'session' } as const;
+
+interface Props<K extends Kind> {
+  kind: K;
+  id: string;
+  children: (record: Records[K]) => ReactNode;
+}
+
+/** Reads a record once for its form, so that a change from another device cannot take the form away. */
+export function WithRecord<K extends Kind>({ kind, id, children }: Props<K>) {
+  const stored = useRecord(kind, id);
+  const [record, setRecord] = useState(stored);
+  if (record === undefined && stored !== undefined) setRecord(stored);
+  if (record === undefined) return <LoadingCards />;
+  return record ? children(record) : <NotFoundScreen what={NOUNS[kind]} />;
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/app-text';
+import { cardStyle } from '@/components/common/card';
+import { Pill } from '@/components/common/pill';
+import { Row } from '@/components/common/row';
+import { Tappable } from '@/components/common/tappable';
+import { color, space } from '@/constants/tokens';
+import { useCalendar } from '@/contexts/calendar-context';
+import { dayOf, dayOfIso } from '@/domain/calendar';
+import { capitalise, formatNearDate } from '@/domain/format';
+import type { Project } from '@/domain/records';
+import { useSessionLog } from '@/hooks/records';
+
+import { ProgressLine } from './progress-line';
+
+const STATUS_LOOK = {
+  active: { accent: color.brand, text: color.brandDark, tint: color.brandTint },
+  paused: { accent: color.cautionMark, text: color.caution, tint: color.cautionTint },
+  complete: { accent: color.success, text: color.success, tint: color.successTint },
+  archived: { accent: color.outline, text: color.secondaryOnGrey, tint: color.greyFill },
+};
+
+export function ProjectListItem({ project }: { project: Project }) {
+  const { today } = useCalendar();
+  const latest = useSessionLog()(project.id).at(-1);
+  const { accent, text, tint } = STATUS_LOOK[project.status];
+
+  return (
+    <Tappable
+      onPress={() => router.push({ pathname: '/project/[id]', params: { id: project.id } })}
+      style={[cardStyle.card, styles.entry]}
+    >
+      <View style={[styles.accent, { backgroundColor: accent }]} />
+      <Row>
+        <AppText variant="heading" fill>
+          {project.title}
+        </AppText>
+        <Pill label={capitalise(project.status)} text={text} tint={tint} />
+      </Row>
+      <ProgressLine project={project} />
+      <Row wrap style={styles.dates}>
+        <AppText variant="caption">
+          {latest ? `Last session ${formatNearDate(dayOf(latest.startAt), today)}` : 'No sessions yet'}
+        </AppText>
+        {project.deadline !== null && (
+          <AppText variant="caption">Due {formatNearDate(dayOfIso(project.deadline), today)}</AppText>
+        )}
+      </Row>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { overflow: 'hidden', paddingTop: space.lg + space.xs },
+  accent: { position: 'absolute', top: 0, left: 0, right: 0, height: space.xs },
+  dates: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,49 @@
+import { router, Stack } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { LoadingCards } from '@/components/common/loading-cards';
+import { KeepAwakeWhileTiming } from '@/components/timer/keep-awake';
+import { CalendarProvider } from '@/contexts/calendar-context';
+import { useSignIn } from '@/contexts/sign-in-context';
+import { StoreProvider } from '@/contexts/store-context';
+import { useSetting } from '@/hooks/records';
+import { useSubscription } from '@/hooks/use-subscription';
+import { PROFILE } from '@/services/account/profile';
+
+const SHEETS = ['project-form', 'session-form', 'task-form', 'paywall', 'support', 'delete-account'];
+
+/** Every screen of a signed-in writer. */
+export function SignedInStack() {
+  const { signIn } = useSignIn();
+  if (!signIn) return null;
+  return (
+    <StoreProvider key={signIn.token} userId={signIn.userId} fallback={<LoadingCards />}>
+      <SignedInScreens />
+    </StoreProvider>
+  );
+}
+
+function SignedInScreens() {
+  return (
+    <CalendarProvider weekStart={useSetting(PROFILE).weekStart}>
+      <KeepAwakeWhileTiming />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        {SHEETS.map((name) => (
+          <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
+        ))}
+      </Stack>
+      <PaywallAfterSignIn />
+    </CalendarProvider>
+  );
+}
+
+function PaywallAfterSignIn() {
+  const { cause } = useSignIn();
+  const { active } = useSubscription();
+  const [due] = useState(cause === 'writer' && !active);
+  useEffect(() => {
+    if (due) router.push('/paywall');
+  }, [due]);
+  return null;
+}

@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '@/components/common/app-text';
+import { Icon } from '@/components/common/icon';
+import { PhaseChip } from '@/components/common/pill';
+import { Row } from '@/components/common/row';
+import { Tappable } from '@/components/common/tappable';
+import { color, radius, space } from '@/constants/tokens';
+import { useCalendar } from '@/contexts/calendar-context';
+import { describeTask } from '@/domain/agenda';
+import { dayOfIso } from '@/domain/calendar';
+import type { Task } from '@/domain/records';
+import { useAccessGate } from '@/hooks/use-access-gate';
+import { useTimerActions } from '@/hooks/use-timer';
+
+import { useTaskActions } from './use-task-actions';
+
+const SWIPE_TO_DELETE = 96;
+
+export function TaskRow({ task }: { task: Task }) {
+  const { id, title, projectId, phase } = task;
+  const { today } = useCalendar();
+  const gated = useAccessGate();
+  const { tick, remove } = useTaskActions();
+  const timer = useTimerActions();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const dragging = useRef(false);
+  const textColor = dayOfIso(task.dueDate) < today ? color.danger : undefined;
+
+  // A mouse drag ends in a click on whatever it began on.
+  const onTap = (action: () => void) => {
+    if (!dragging.current) gated(action)();
+  };
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      rightThreshold={SWIPE_TO_DELETE}
+      renderRightActions={() => <DeleteBackdrop />}
+      onSwipeableOpenStartDrag={() => (dragging.current = true)}
+      onSwipeableClose={() => (dragging.current = false)}
+      onSwipeableWillOpen={() => {
+        swipeable.current?.close();
+        gated(() => remove(task))();
+      }}
+    >
+      <Row gap="xs" testID="task-row" style={styles.row}>
+        <Tappable
+          role="checkbox"
+          aria-checked={task.done}
+          aria-label={title}
+          onPress={() => onTap(() => tick(task))}
+          style={styles.box}
+        >
+          <Icon name="square-outline" size={24} color={color.secondary} />
+        </Tappable>
+        <Tappable
+          accessibilityHint="Edits or deletes the task"
+          onPress={() => onTap(() => router.push({ pathname: '/task-form', params: { id } }))}
+          style={styles.words}
+        >
+          <AppText variant="strong" color={textColor}>
+            {title}
+          </AppText>
+          <Row wrap>
+            <PhaseChip phase={phase} />
+            <AppText variant="caption" color={textColor} style={styles.details}>
+              {describeTask(task, today)}
+            </AppText>
+          </Row>
+        </Tappable>
+        <Tappable
+          aria-label={`Start ${title}`}
+          onPress={() => onTap(() => timer.open({ projectId, phase, taskId: id }))}
+          style={styles.start}
+        >
+          <Icon name="play" size={13} color={color.brandDark} />
+          <AppText variant="small" color={color.brandDark}>
+            Start
+          </AppText>
+        </Tappable>
+      </Row>
+    </Swipeable>
+  );
+}
+
+function DeleteBackdrop() {
+  return (
+    <Row aria-hidden style={styles.backdrop}>
+      <Icon name="trash" color={color.onFill} />
+      <AppText variant="strong" color={color.onFill}>
+        Delete
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingVertical: space.md,
+    paddingLeft: space.xs,
+    paddingRight: space.md,
+    borderTopWidth: 1,
+    borderColor: color.greyFill,
+    backgroundColor: color.card,
+  },
+  box: { alignItems: 'center', justifyContent: 'center' },
+  words: { flex: 1, gap: space.xs },
+  details: { flexShrink: 1 },
+  start: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+    backgroundColor: color.brandTint,
+  },
+  backdrop: { flex: 1, justifyContent: 'flex-end', paddingRight: space.lg, backgroundColor: color.danger },
+});

@@ -1,0 +1,80 @@
+import { monthOf, weekOf, yearOf, type Calendar } from '../calendar';
+import type { PhaseFilter } from '../phases';
+import { dayRecordsOf, type DayRecords } from './day-records';
+import { mostFrequentPlace, type FrequentPlace } from './places';
+import { sessionLengthsOf, type SessionLengths } from './session-lengths';
+import { activeDaysOf, phasesOf, type Tally } from './tally';
+import { averageSecondsOf, gainedOf, secondsOf, speedOf, totalsWithin, type DayTotals } from './totals';
+import { workTimesOf, type RankedBy, type WorkTimes, type Slot } from './work-times';
+
+export interface BestSlot {
+  value: number;
+  by: RankedBy;
+}
+
+/** The figures that follow the phase filter. docs/statistics.md defines each. */
+export interface PhaseStatistics extends DayRecords, SessionLengths {
+  totalWords: number;
+  wordsGained: number;
+  wordsCut: number;
+  totalSeconds: number;
+  sessionCount: number;
+  averageSessionSeconds: number | null;
+  averageWordsPerHour: number | null;
+  bestWordsPerHour: number | null;
+  worstWordsPerHour: number | null;
+  wordsToday: number;
+  wordsThisWeek: number;
+  wordsThisMonth: number;
+  wordsThisYear: number;
+  secondsToday: number;
+  secondsThisWeek: number;
+  activeDays: number;
+  averageWordsPerActiveDay: number | null;
+  mostProductiveWeekday: BestSlot | null;
+  mostProductiveHour: BestSlot | null;
+  mostFrequentPlace: FrequentPlace | null;
+  days: readonly DayTotals[];
+}
+
+const finiteOrNull = (value: number) => (Number.isFinite(value) ? value : null);
+const bestSlot = (slot: Slot | null, { by }: WorkTimes) => slot && { value: slot.value, by };
+
+export function phaseStatisticsOf(
+  tally: Tally,
+  filter: PhaseFilter,
+  startCount: number,
+  { today, weekStart }: Calendar,
+): PhaseStatistics {
+  const phases = phasesOf(filter).map((phase) => tally.phases[phase]);
+  const days = activeDaysOf(tally, filter);
+  const times = workTimesOf(tally, filter, weekStart);
+  const { totals } = times;
+  const thisDay = totalsWithin(days, { first: today, last: today });
+  const thisWeek = totalsWithin(days, weekOf(today, weekStart));
+  return {
+    totalWords: totals.words + (filter === 'all' ? startCount : 0),
+    wordsGained: gainedOf(totals),
+    wordsCut: totals.cut,
+    totalSeconds: secondsOf(totals),
+    sessionCount: totals.sessions,
+    averageSessionSeconds: averageSecondsOf(totals),
+    ...sessionLengthsOf(phases.map((phase) => phase.durationsMs)),
+    averageWordsPerHour: speedOf(totals),
+    bestWordsPerHour: finiteOrNull(Math.max(...phases.map((phase) => phase.fastest))),
+    worstWordsPerHour: finiteOrNull(Math.min(...phases.map((phase) => phase.slowest))),
+    wordsToday: thisDay.words,
+    wordsThisWeek: thisWeek.words,
+    wordsThisMonth: totalsWithin(days, monthOf(today)).words,
+    wordsThisYear: totalsWithin(days, yearOf(today)).words,
+    secondsToday: secondsOf(thisDay),
+    secondsThisWeek: secondsOf(thisWeek),
+    ...dayRecordsOf(days, today),
+    activeDays: days.length,
+    averageWordsPerActiveDay: days.length === 0 ? null : totals.words / days.length,
+    mostProductiveWeekday: bestSlot(times.bestWeekday, times),
+    mostProductiveHour: bestSlot(times.bestHour, times),
+    mostFrequentPlace: mostFrequentPlace(phases.map((phase) => phase.places)),
+    days,
+  };
+}

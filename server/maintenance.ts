@@ -1,0 +1,18 @@
+import { HOUR_MS } from '@/domain/calendar';
+
+import type { Context } from './context';
+import { logFailure } from './log';
+import { mailOverdueTickets } from './support/tickets';
+import { purgeTombstones } from './sync/purge';
+
+export async function runMaintenance(context: Context): Promise<void> {
+  await purgeTombstones(context).catch((error) => logFailure('Purging tombstones', error));
+  await mailOverdueTickets(context).catch((error) => logFailure('Mailing tickets', error));
+}
+
+/** Runs now and every hour. Returns the function that stops it. */
+export function scheduleMaintenance(context: Context): () => void {
+  void runMaintenance(context);
+  const timer = setInterval(() => runMaintenance(context), HOUR_MS);
+  return () => clearInterval(timer);
+}
