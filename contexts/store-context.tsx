@@ -2,13 +2,15 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
+import { deviceTimeZone } from '@/domain/time-zones';
 import type { Backend } from '@/services/backend/backend';
+import { readSetting } from '@/services/database/settings';
 import type { Scope, Store, Topic } from '@/services/database/store';
 import { syncWhileInUse } from '@/services/sync/device-events';
 import { createSyncScheduler, type SyncScheduler } from '@/services/sync/scheduler';
 
 import { useSignIn } from './sign-in-context';
-import { logQuery, projectsQuery, settingsQuery, tasksQuery } from './store-queries';
+import { logQuery, openingSettingsQuery, projectsQuery, settingKey, tasksQuery } from './store-queries';
 
 const StoreContext = createContext<{ store: Store; scheduler: SyncScheduler } | null>(null);
 
@@ -28,9 +30,15 @@ function openAccount(scope: Scope, backend: Backend, onSignedOut: () => void) {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true },
     },
   });
+  cache.setQueryDefaults(['setting'], { gcTime: Infinity });
   const refresh = async (...topics: Topic[]) => {
-    const keys = topics.map((topic) => (topic === 'timer' ? 'settings' : topic));
-    await Promise.all(keys.map((key) => cache.invalidateQueries({ queryKey: [key], refetchType: 'all' })));
+    await Promise.all(
+      topics.map(async (topic) =>
+        topic === 'records'
+          ? cache.invalidateQueries({ queryKey: [topic], refetchType: 'all' })
+          : cache.setQueryData(settingKey(topic), await readSetting(scope, topic)),
+      ),
+    );
   };
   const syncStore: Store = { ...scope, now: () => Date.now(), newId: randomUUID, invalidate: refresh };
   const scheduler = createSyncScheduler(syncStore, backend, onSignedOut);
@@ -38,7 +46,7 @@ function openAccount(scope: Scope, backend: Backend, onSignedOut: () => void) {
     ...syncStore,
     async invalidate(...topics) {
       await refresh(...topics);
-      if (topics.some((topic) => topic !== 'timer')) scheduler.requestSync('edit');
+      if (topics.some((topic) => topic === 'records' || topic.synced)) scheduler.requestSync('edit');
     },
   };
   return { cache, store, scheduler };
@@ -59,10 +67,10 @@ export function StoreProvider({ userId, fallback, children }: Props) {
 
   useEffect(() => {
     void Promise.all([
-      cache.prefetchQuery(settingsQuery(store)),
+      cache.prefetchQuery(openingSettingsQuery(store)),
       cache.prefetchQuery(projectsQuery(store)),
       cache.prefetchQuery(tasksQuery(store)),
-      cache.prefetchQuery(logQuery(store)),
+      cache.prefetchQuery(logQuery(store, deviceTimeZone())),
     ]).then(() => setReady(true));
   }, [cache, store]);
 

@@ -1,15 +1,26 @@
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
 
-import { DAY_MS } from '@/domain/calendar';
+import { DAY_MS } from '@/domain/time-units';
 import { readCurrentTasks, readProjects } from '@/services/database/reads';
 import { readSessionLog, type SessionLog } from '@/services/database/session-log';
-import { readAllSettings } from '@/services/database/settings';
+import { readAllSettings, readSetting, settingOfJson, type Setting } from '@/services/database/settings';
 import type { Store } from '@/services/database/store';
 
-// Each key starts with the topic that invalidates it.
+// A key that starts with `records` is read again whenever that topic is invalidated.
 
-export const settingsQuery = (store: Store) =>
-  queryOptions({ queryKey: ['settings'], queryFn: () => readAllSettings(store), gcTime: Infinity });
+/** Read once, on opening the account. After that each setting has its own entry, and is read again alone. */
+export const openingSettingsQuery = (store: Store) =>
+  queryOptions({ queryKey: ['opening settings'], queryFn: () => readAllSettings(store), gcTime: Infinity });
+
+export const settingKey = ({ key }: Setting<unknown>) => ['setting', key];
+
+export const settingQuery = <T>(store: Store, cache: QueryClient, setting: Setting<T>) =>
+  queryOptions({
+    queryKey: settingKey(setting),
+    queryFn: () => readSetting(store, setting),
+    initialData: () =>
+      settingOfJson(setting, cache.getQueryData(openingSettingsQuery(store).queryKey)?.get(setting.key)),
+  });
 
 export const projectsQuery = (store: Store) =>
   queryOptions({ queryKey: ['records', 'projects'], queryFn: () => readProjects(store), gcTime: Infinity });
@@ -22,11 +33,12 @@ export const tasksQuery = (store: Store) =>
     gcTime: Infinity,
   });
 
-export const logQuery = (store: Store) =>
+/** Sessions with no zone of their own are read by the device's, so a move reads the log anew. */
+export const logQuery = (store: Store, deviceZone: string) =>
   queryOptions({
-    queryKey: ['records', 'log'],
+    queryKey: ['records', 'log', deviceZone],
     queryFn: ({ client, queryKey }): Promise<SessionLog> =>
-      readSessionLog(store, client.getQueryData(queryKey)),
+      readSessionLog(store, deviceZone, client.getQueryData(queryKey)),
     structuralSharing: false,
     gcTime: Infinity,
   });

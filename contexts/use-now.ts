@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { SECOND_MS } from '@/domain/calendar';
+import { SECOND_MS } from '@/domain/time-units';
 
 /** The time, renewed as each second, or each longer `period`, turns, and on returning to the app. */
 export function useNow(period = SECOND_MS): number {

@@ -1,3 +1,4 @@
+import { aCalendar } from '@/testing/calendar';
 import { aProject, aTask } from '@/testing/records';
 
 import { agendaOf, describeTask, laterTasks } from './agenda';
@@ -20,7 +21,7 @@ test('Today holds the open tasks that are due, and counts those done on the loca
     doneAt('2027-01-06T04:59Z'),
     doneAt('2027-01-07T04:59Z'),
   ];
-  expect(agendaOf([novel, essay], tasks, today)).toEqual({
+  expect(agendaOf([novel, essay], tasks, { ...aCalendar(0), today })).toEqual({
     groups: [{ project: novel, tasks: [overdue, due] }],
     doneToday: 1,
     total: 3,

@@ -1,4 +1,4 @@
-import { dayOf, dayOfIso, type Day } from './calendar';
+import { dayOf, dayOfIso, type Calendar, type Day } from './calendar';
 import { formatCount, formatNearDate, formatNumber } from './format';
 import type { Project, Task } from './records';
 
@@ -10,7 +10,8 @@ export interface Agenda {
 }
 
 /** What Today lists: the open tasks that are due, by project. */
-export function agendaOf(projects: Project[], tasks: Task[], today: Day): Agenda {
+export function agendaOf(projects: Project[], tasks: Task[], calendar: Calendar): Agenda {
+  const { today } = calendar;
   const groups: Agenda['groups'] = [];
   let doneToday = 0;
   let open = 0;
@@ -19,7 +20,9 @@ export function agendaOf(projects: Project[], tasks: Task[], today: Day): Agenda
     const due = own.filter(({ done, dueDate }) => !done && dayOfIso(dueDate) <= today);
     if (due.length > 0) groups.push({ project, tasks: due });
     open += due.length;
-    doneToday += own.filter(({ done, doneAt }) => done && doneAt !== null && dayOf(doneAt) === today).length;
+    doneToday += own.filter(
+      ({ done, doneAt }) => done && doneAt !== null && dayOf(doneAt, calendar) === today,
+    ).length;
   }
   return { groups, doneToday, total: doneToday + open };
 }

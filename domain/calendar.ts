@@ -1,7 +1,5 @@
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS } from './time-units';
+import { wallTime } from './time-zones';
 
 /** A calendar date, counted from 1970-01-01. Tomorrow is `day + 1`, however long today lasts. */
 export type Day = number;
@@ -9,11 +7,17 @@ export type Day = number;
 export const WEEK_STARTS = ['mon', 'sun'] as const;
 export type WeekStart = (typeof WEEK_STARTS)[number];
 
-/** All that a figure depends on besides the records. `timeZone` is here so that caches notice a move. */
-export interface Calendar {
+/** What decides the day of an instant. */
+export interface DayRules {
+  timeZone: string;
+  /** Before this hour on the clock it is still the day before. */
+  dayEndHour: number;
+}
+
+/** All that a figure depends on besides the records. `timeZone` is the device's. */
+export interface Calendar extends DayRules {
   today: Day;
   weekStart: WeekStart;
-  timeZone: string;
 }
 
 export interface DayRange {
@@ -21,63 +25,34 @@ export interface DayRange {
   last: Day;
 }
 
-export function deviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+/** The one rule for where a day ends, for sessions, tasks and today alike. */
+export function dayOfWallTime(wall: number, dayEndHour: number): Day {
+  return Math.floor((wall - dayEndHour * HOUR_MS) / DAY_MS);
 }
 
-/** The app's only look-up of the device's offset from UTC. */
-export function zoneOffsetMs(instant: number): number {
-  return -new Date(instant).getTimezoneOffset() * MINUTE_MS;
+/** The first clock reading that `dayOfWallTime` puts on `day`. */
+export function wallStartOfDay(day: Day, dayEndHour: number): number {
+  return day * DAY_MS + dayEndHour * HOUR_MS;
 }
 
-/** What the device's clock read at `instant`, as if that reading were UTC. */
-export function wallTime(instant: number): number {
-  return instant + zoneOffsetMs(instant);
+export function dayOf(instant: number, { timeZone, dayEndHour }: DayRules): Day {
+  return dayOfWallTime(wallTime(instant, timeZone), dayEndHour);
 }
 
-/** Since 1970 no zone has changed its clocks and changed them back within this time. */
-const STEADY_OFFSET_MS = 6 * DAY_MS;
-
-/**
- * `wallTime` for a long run of instants, with far fewer look-ups when they come in order. It remembers an
- * offset, so make a new one for each run: the device may have moved since the last.
- */
-export function wallTimeReader(): (instant: number) => number {
-  let offset = 0;
-  let from = Infinity;
-  let until = -Infinity;
-  return (instant) => {
-    if (instant < from || instant > until) {
-      offset = zoneOffsetMs(instant);
-      from = instant;
-      until = zoneOffsetMs(instant + STEADY_OFFSET_MS) === offset ? instant + STEADY_OFFSET_MS : instant;
-    }
-    return instant + offset;
-  };
+/** The date beside a clock reading, for showing one. It takes no notice of where the writer's day ends. */
+export function dateOfWallTime(wall: number): Day {
+  return dayOfWallTime(wall, 0);
 }
 
-/**
- * The instant at which the device's clock reads `wall`. When clocks go back, a reading comes twice and
- * the one closer to `near` is taken; one that they skip lands after the gap.
- */
-export function instantOfWallTime(wall: number, near: number): number {
-  const before = wall - zoneOffsetMs(wall - DAY_MS);
-  const after = wall - zoneOffsetMs(wall + DAY_MS);
-  if (wallTime(after) !== wall) return before;
-  if (wallTime(before) !== wall) return after;
-  return Math.abs(before - near) <= Math.abs(after - near) ? before : after;
+export function dateOf(instant: number, timeZone: string): Day {
+  return dateOfWallTime(wallTime(instant, timeZone));
 }
 
-export function dayOfWallTime(wall: number): Day {
-  return Math.floor(wall / DAY_MS);
-}
-
-export function dayOf(instant: number): Day {
-  return dayOfWallTime(wallTime(instant));
-}
-
-export function calendarAt(now: number, weekStart: WeekStart): Calendar {
-  return { today: dayOf(now), weekStart, timeZone: deviceTimeZone() };
+export function calendarAt(
+  now: number,
+  { weekStart, dayEndHour, timeZone }: Omit<Calendar, 'today'>,
+): Calendar {
+  return { today: dayOf(now, { timeZone, dayEndHour }), weekStart, dayEndHour, timeZone };
 }
 
 export function dayCount({ first, last }: DayRange): number {

@@ -1,9 +1,10 @@
 import { unparse } from 'papaparse';
 
-import { MINUTE_MS, zoneOffsetMs } from './calendar';
 import { twoDigits } from './format';
 import type { Project, Session, Task } from './records';
 import { durationSeconds, wordsPerHour } from './sessions/measures';
+import { MINUTE_MS } from './time-units';
+import { zoneOffsetMs } from './time-zones';
 
 const COLUMNS = [
   'type',
@@ -38,8 +39,12 @@ const COLUMNS = [
   'id',
   'projectId',
   'taskId',
+  'timing',
+  'countedAt',
+  'wordsCut',
+  'wordsRevised',
 ];
-const INSTANTS = new Set(['startAt', 'endAt', 'doneAt', 'createdAt', 'updatedAt']);
+const INSTANTS = new Set(['startAt', 'endAt', 'countedAt', 'doneAt', 'createdAt', 'updatedAt']);
 
 /** Spreadsheets need this to read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -50,45 +55,53 @@ const BYTE_ORDER_MARK = '\uFEFF';
  */
 const FORMULA = /^'*(\s*[=+\-@]|[\t\r])/;
 
-function isoWithOffset(instant: number): string {
-  const offset = zoneOffsetMs(instant);
+function isoWithOffset(instant: number, timeZone: string): string {
+  const offset = zoneOffsetMs(instant, timeZone);
   const minutes = Math.round(Math.abs(offset) / MINUTE_MS);
   const zone = `${offset < 0 ? '-' : '+'}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
   return new Date(instant + offset).toISOString().replace(/(\.000)?Z$/, zone);
 }
 
-function cells(row: Record<string, unknown>): unknown[] {
+function cells(row: Record<string, unknown>, timeZone: string): unknown[] {
   return COLUMNS.map((column) => {
     const value = row[column];
-    return INSTANTS.has(column) && typeof value === 'number' ? isoWithOffset(value) : value;
+    return INSTANTS.has(column) && typeof value === 'number' ? isoWithOffset(value, timeZone) : value;
   });
 }
 
-export function exportCsv({
-  projects,
-  tasks,
-  sessions,
-}: {
-  projects: Project[];
-  tasks: Task[];
-  sessions: Session[];
-}) {
+export function exportCsv(
+  {
+    projects,
+    tasks,
+    sessions,
+  }: {
+    projects: Project[];
+    tasks: Task[];
+    sessions: Session[];
+  },
+  timeZone: string,
+) {
   const titles = new Map(projects.map(({ id, title }) => [id, title]));
   const rows = [
     ...projects.map((project) =>
-      cells({ ...project, type: 'project', projectTitle: project.title, projectId: project.id }),
+      cells({ ...project, type: 'project', projectTitle: project.title, projectId: project.id }, timeZone),
     ),
-    ...tasks.map((task) => cells({ ...task, type: 'task', projectTitle: titles.get(task.projectId) })),
+    ...tasks.map((task) =>
+      cells({ ...task, type: 'task', projectTitle: titles.get(task.projectId) }, timeZone),
+    ),
     ...sessions.map((session) => {
       const seconds = durationSeconds(session);
       const speed = wordsPerHour(session.wordsAdded, seconds);
-      return cells({
-        ...session,
-        type: 'session',
-        projectTitle: titles.get(session.projectId),
-        durationSeconds: seconds,
-        wordsPerHour: speed === null ? null : Math.round(speed * 100) / 100,
-      });
+      return cells(
+        {
+          ...session,
+          type: 'session',
+          projectTitle: titles.get(session.projectId),
+          durationSeconds: seconds,
+          wordsPerHour: speed === null ? null : Math.round(speed * 100) / 100,
+        },
+        timeZone,
+      );
     }),
   ];
   return BYTE_ORDER_MARK + unparse([COLUMNS, ...rows], { escapeFormulae: FORMULA });

@@ -46,12 +46,20 @@ export const EARLIEST_DATE = '1970-01-01';
 export const LATEST_DATE = '2199-12-31';
 const outsideYears = (label: string) => `${label} must be between the years 1970 and 2199.`;
 
+const instants = z.registry();
+
 /** Milliseconds since 1970, UTC. */
 export function instant(label: string) {
   return z
     .int(`${label} must be a date and time.`)
     .min(Date.parse(EARLIEST_DATE), outsideYears(label))
-    .max(Date.parse(`${LATEST_DATE}T23:59:59.999Z`), outsideYears(label));
+    .max(Date.parse(`${LATEST_DATE}T23:59:59.999Z`), outsideYears(label))
+    .register(instants);
+}
+
+/** Whether a field was declared with `instant`, optional or not. */
+export function isInstant(field: z.ZodType): boolean {
+  return 'innerType' in field.def ? isInstant(field.def.innerType as z.ZodType) : instants.has(field);
 }
 
 export function calendarDate(label: string) {

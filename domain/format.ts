@@ -1,4 +1,6 @@
-import { DAY_MS, wallTime, yearOf, type Day } from './calendar';
+import { yearOf, type Day } from './calendar';
+import { DAY_MS } from './time-units';
+import { wallTime } from './time-zones';
 
 export const NO_VALUE = '—';
 const MINUS = '−';
@@ -69,8 +71,8 @@ export function twoDigits(value: number): string {
 
 export const formatWallClock = wallFormatter({ hour: 'numeric', minute: '2-digit' });
 
-export function formatClockTime(instant: number): string {
-  return formatWallClock(wallTime(instant));
+export function formatClockTime(instant: number, timeZone: string): string {
+  return formatWallClock(wallTime(instant, timeZone));
 }
 
 export const formatDayMonth = dayFormatter({ day: 'numeric', month: 'short' });

@@ -5,10 +5,11 @@ import { PHASES } from './phases';
 import { durationSeconds, type Timed } from './sessions/measures';
 
 export const PROJECT_STATUSES = ['active', 'paused', 'complete', 'archived'] as const;
-const LONGEST_SESSION_SECONDS = 24 * 3600;
+export const LONGEST_SESSION_SECONDS = 24 * 3600;
 const MOST_NOTE_CHARACTERS = 5000;
-const MOST_SESSION_WORDS = 100_000;
-const LARGEST_WORD_COUNT = 1_000_000_000;
+export const MOST_SESSION_WORDS = 100_000;
+const MOST_REVISED_WORDS = 1_000_000;
+export const LARGEST_WORD_COUNT = 1_000_000_000;
 
 const id = z.guid('The id must be a UUID.');
 const projectId = z.guid('Choose a project.');
@@ -43,6 +44,10 @@ export const taskSchema = z.object({
   ...changeTimes,
 });
 
+/** What is known of a session's time: its start and end, only its day and length, or only its day. */
+export const TIMINGS = ['clock', 'length', 'none'] as const;
+export type Timing = (typeof TIMINGS)[number];
+
 export const sessionFields = z.object({
   id,
   projectId,
@@ -53,7 +58,13 @@ export const sessionFields = z.object({
   pausedSeconds: z.int('Paused time must be whole seconds.').min(0, 'Paused time cannot be negative.'),
   wordsStart: wholeNumberBetween('Words at start', 0, LARGEST_WORD_COUNT).nullable(),
   wordsEnd: wholeNumberBetween('Words at end', 0, LARGEST_WORD_COUNT).nullable(),
+  /** Of a session that follows, only what it was when saved: see sessions/counts.ts. */
   wordsAdded: wholeNumberBetween('The change in words', -MOST_SESSION_WORDS, MOST_SESSION_WORDS),
+  wordsCut: wholeNumberBetween('Words cut', 0, MOST_SESSION_WORDS).nullable().default(null),
+  wordsRevised: wholeNumberBetween('Words revised', 1, MOST_REVISED_WORDS).nullable().default(null),
+  timing: z.enum(TIMINGS, 'The timing must be clock, length or none.').default('clock'),
+  /** Its place in the order of closing counts, where its end does not say. */
+  countedAt: instant('The time of the count').nullable().default(null),
   notes: limitedText('Notes', MOST_NOTE_CHARACTERS),
   latitude: z.number().min(-90).max(90).nullable(),
   longitude: z.number().min(-180).max(180).nullable(),
@@ -105,6 +116,14 @@ export type Kind = keyof Records;
 export const KINDS = ['projects', 'tasks', 'sessions'] as const;
 export const CHILD_KINDS = ['tasks', 'sessions'] as const;
 
+export const RECORD_NOUNS = { projects: 'project', tasks: 'task', sessions: 'session' } as const;
+
+export const RECORD_FIELDS = {
+  projects: projectSchema.shape,
+  tasks: taskSchema.shape,
+  sessions: sessionFields.shape,
+};
+
 export const RECORD_SCHEMAS: { [K in Kind]: z.ZodType<Records[K]> } = {
   projects: projectSchema,
   tasks: taskSchema,
@@ -115,10 +134,26 @@ export const RECORD_SCHEMAS: { [K in Kind]: z.ZodType<Records[K]> } = {
 export type RecordInput<R> = Omit<R, 'updatedAt' | 'deletedAt'>;
 
 /** What statistics need of a session that is not deleted. */
-export type SessionFacts = Pick<
+export interface SessionFacts extends Pick<
   Session,
-  'phase' | 'startAt' | 'endAt' | 'pausedSeconds' | 'wordsAdded' | 'placeName' | 'latitude' | 'longitude'
->;
+  | 'phase'
+  | 'timing'
+  | 'startAt'
+  | 'endAt'
+  | 'pausedSeconds'
+  | 'wordsAdded'
+  | 'wordsCut'
+  | 'wordsRevised'
+  | 'placeName'
+  | 'latitude'
+  | 'longitude'
+> {
+  /** What the clock read at its start, in its own zone. */
+  wallStart: number;
+}
 
 /** A session as lists show it. */
-export type LoggedSession = SessionFacts & Pick<Session, 'id' | 'projectId'> & { noteStart: string };
+export interface LoggedSession
+  extends SessionFacts, Pick<Session, 'id' | 'projectId' | 'wordsStart' | 'wordsEnd' | 'countedAt'> {
+  noteStart: string;
+}

@@ -1,8 +1,8 @@
-import { SECOND_MS } from './calendar';
 import type { Phase } from './phases';
 import type { Session, RecordInput } from './records';
 import { blankSession } from './sessions/blank-session';
 import type { Fix } from './sessions/fix';
+import { SECOND_MS } from './time-units';
 
 /** What is being worked on. An idle timer keeps the last choice. */
 export interface Subject {

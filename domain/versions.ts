@@ -1,4 +1,4 @@
-import { DAY_MS } from './calendar';
+import { DAY_MS } from './time-units';
 
 export const TOMBSTONE_DAYS = 30;
 export const TOMBSTONE_MS = TOMBSTONE_DAYS * DAY_MS;

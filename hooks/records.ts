@@ -1,9 +1,11 @@
-import { useQuery, useSuspenseQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient, useSuspenseQuery } from '@tanstack/react-query';
 
+import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
-import { logQuery, projectsQuery, settingsQuery, tasksQuery } from '@/contexts/store-queries';
+import { logQuery, projectsQuery, settingQuery, tasksQuery } from '@/contexts/store-queries';
 import type { Kind, LoggedSession, Project, Records, Task } from '@/domain/records';
 import { readLiveRecord } from '@/services/database/reads';
+import { sessionsOfProject } from '@/services/database/session-log';
 import type { Setting } from '@/services/database/settings';
 
 const NO_SESSIONS: readonly LoggedSession[] = [];
@@ -21,10 +23,17 @@ export function usePickableProjects(currentId?: string | null): Project[] {
   return useProjects().filter(({ id, status }) => status !== 'archived' || id === currentId);
 }
 
-/** Looks up a project's sessions, oldest first. The array keeps its identity until one of them changes. */
+/**
+ * Looks up a project's sessions, in the order of their days and with their changes worked out. The array
+ * keeps its identity until one of them, or the start count, changes.
+ */
 export function useSessionLog(): (projectId: string) => readonly LoggedSession[] {
-  const { byProject } = useSuspenseQuery(logQuery(useStore())).data;
-  return (projectId) => byProject.get(projectId) ?? NO_SESSIONS;
+  const log = useSuspenseQuery(logQuery(useStore(), useCalendar().timeZone)).data;
+  const projects = useProjects();
+  return (projectId) => {
+    const project = projects.find(({ id }) => id === projectId);
+    return project ? sessionsOfProject(log, project) : NO_SESSIONS;
+  };
 }
 
 /** The open tasks, and those ticked lately. */
@@ -32,9 +41,8 @@ export function useTasks(): Task[] {
   return useSuspenseQuery(tasksQuery(useStore())).data;
 }
 
-export function useSetting<T>({ key, initial }: Setting<T>): T {
-  const select = (settings: Record<string, unknown>) => (key in settings ? (settings[key] as T) : initial);
-  return useSuspenseQuery({ ...settingsQuery(useStore()), select }).data;
+export function useSetting<T>(setting: Setting<T>): T {
+  return useQuery(settingQuery(useStore(), useQueryClient(), setting)).data as T;
 }
 
 /** One whole record: undefined while it loads, and null when there is none. */

@@ -13,7 +13,7 @@ import {
   type SessionInput,
 } from '@/domain/forms/session-form';
 import { suggestedEnd } from '@/domain/forms/session-times';
-import { keepTyping } from '@/services/timer';
+import { keepTyping } from '@/services/drafts';
 
 import { reportFailure } from './failures';
 import { useProject, useSessionLog } from './records';

@@ -15,7 +15,7 @@ export function useTally(project: Project | null): Tally {
     () =>
       project
         ? sessionsOf(project.id)
-        : projects.flatMap(({ id }) => sessionsOf(id)).sort((a, b) => a.startAt - b.startAt),
+        : projects.flatMap(({ id }) => sessionsOf(id)).sort((a, b) => a.wallStart - b.wallStart),
     [project, projects, sessionsOf],
   );
   return tallyOf(sessions, useCalendar());

@@ -1,6 +1,6 @@
 import { useNow } from '@/contexts/use-now';
 import { isEntitled } from '@/domain/account/entitlement';
-import { MINUTE_MS } from '@/domain/calendar';
+import { MINUTE_MS } from '@/domain/time-units';
 import { PROFILE } from '@/services/account/profile';
 
 import { useSetting } from './records';

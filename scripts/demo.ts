@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/calendar';
+import { DAY_MS } from '@/domain/time-units';
 import { startStandIn } from '@/server/stand-in';
 
 import { finishWith, runExpo } from './expo';

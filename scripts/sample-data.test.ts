@@ -1,4 +1,6 @@
-import { dayOf } from '../domain/calendar';
+import { deviceTimeZone } from '@/domain/time-zones';
+
+import { dateOf } from '../domain/calendar';
 import { PHASES } from '../domain/phases';
 import { KINDS, RECORD_SCHEMAS } from '../domain/records';
 import { projectTotal } from '../domain/statistics/progress';
@@ -28,7 +30,7 @@ test.each(['2027-01-06T05:00:10Z', '2027-01-06T18:00Z', '2027-03-15T03:59Z'])(
     const [novel] = sample.projects;
     const sessions = sample.sessions.filter(({ projectId }) => projectId === novel.id);
     expect(new Set(sessions.map(({ phase }) => phase))).toEqual(new Set(PHASES));
-    expect(dayOf(sessions.at(-1).startAt)).toBe(dayOf(now));
+    expect(dateOf(sessions.at(-1).startAt, deviceTimeZone())).toBe(dateOf(now, deviceTimeZone()));
     expect(sessions.at(-1).startAt).toBeLessThanOrEqual(now);
     expect(projectTotal(novel, sessions)).toBeGreaterThan(60_000);
     expect(projectTotal(novel, sessions)).toBeLessThan(85_000);

@@ -1,5 +1,8 @@
 /** Seeded sample records for the demo, the browser tests and the benchmark. Times follow this process's zone. */
-import { DAY_MS, HOUR_MS, MINUTE_MS, dayOf, instantOfWallTime, isoOfDay, type Day } from '../domain/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time-units';
+import { deviceTimeZone, instantOfWallTime } from '@/domain/time-zones';
+
+import { dateOf, isoOfDay, type Day } from '../domain/calendar';
 import type { Phase } from '../domain/phases';
 import type { Project, Session, Task } from '../domain/records';
 import { HABITS, NOVEL_STAGES, NOVEL_TASKS, PLACES } from './sample-writer';
@@ -61,6 +64,10 @@ function makeSession(chance: Chance, project: Project, phase: Phase, startAt: nu
     wordsStart: null,
     wordsEnd: null,
     wordsAdded: Math.round((chance.between(...wordsPerHour) * length) / HOUR_MS) || 0,
+    wordsCut: null,
+    wordsRevised: null,
+    timing: 'clock',
+    countedAt: null,
     notes: chance.happens(0.45) ? chance.pick(notes) : '',
     latitude: near ? near[0] + drift() : null,
     longitude: near ? near[1] + drift() : null,
@@ -74,7 +81,7 @@ function makeSession(chance: Chance, project: Project, phase: Phase, startAt: nu
 
 function startOn(chance: Chance, day: Day, hours: readonly number[]): number {
   const wall = day * DAY_MS + chance.pick(hours) * HOUR_MS + chance.between(0, 55) * MINUTE_MS;
-  return instantOfWallTime(wall, wall);
+  return instantOfWallTime(wall, deviceTimeZone());
 }
 
 const MORNING = [6, 7, 7, 8, 9, 9, 9, 10, 11];
@@ -84,7 +91,7 @@ const LATER = [14, 15, 16, 19, 20, 20, 21];
 function justFinished(chance: Chance, project: Project, now: number): Session {
   const session = makeSession(chance, project, 'writing', now);
   const span = session.endAt - now;
-  const midnight = instantOfWallTime(dayOf(now) * DAY_MS, now);
+  const midnight = instantOfWallTime(dateOf(now, deviceTimeZone()) * DAY_MS, deviceTimeZone(), now);
   const startAt = Math.max(now - span - 45 * MINUTE_MS, midnight);
   return { ...session, startAt, endAt: startAt + span, updatedAt: now };
 }
@@ -92,7 +99,7 @@ function justFinished(chance: Chance, project: Project, now: number): Session {
 /** Five months of a novel through all four phases, a short essay beside it, and a few tasks. */
 export function sampleNovel(now: number): Sample {
   const chance = seededChance(11);
-  const today = dayOf(now);
+  const today = dateOf(now, deviceTimeZone());
   const age = NOVEL_STAGES.reduce((days, stage) => days + stage.days, 0);
   const novel = makeProject(chance, now - (age + 1) * DAY_MS, {
     title: 'The Salt Road',
@@ -147,7 +154,7 @@ const HISTORY_PHASES = [
 /** One project with `sessionCount` sessions spread evenly over the ten years up to yesterday. */
 export function sampleHistory(sessionCount: number, now: number, seed = 1): Sample {
   const chance = seededChance(seed);
-  const today = dayOf(now);
+  const today = dateOf(now, deviceTimeZone());
   const project = makeProject(chance, now - (HISTORY_DAYS + 1) * DAY_MS, {
     title: 'Collected works',
     targetWords: Math.min(10_000_000, 1000 + sessionCount * 280),

@@ -2,9 +2,7 @@ import { type Credentials } from '@/domain/account/credentials';
 import type { Entitlement } from '@/domain/account/entitlement';
 import { FIRST_PREFERENCES } from '@/domain/account/preferences';
 import { PAGE_ROWS } from '@/domain/wire/pages';
-import { AFTER_EVERYTHING, groupChanges, listChanges, type Changes } from '@/domain/wire/sync';
-import { toWireJson } from '@/domain/wire/times';
-import { flattenUser } from '@/domain/wire/user';
+import { AFTER_EVERYTHING, encodeSync, groupChanges, listChanges, type Changes } from '@/domain/wire/sync';
 
 export interface Seed extends Credentials {
   records?: Partial<Changes>;
@@ -24,19 +22,18 @@ const PURCHASE: Entitlement = {
 export async function seedAccount(url: string, { email, password, records = {}, entitlement }: Seed) {
   async function post(path: string, body: object, token = '') {
     const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` };
-    const response = await fetch(url + path, { method: 'POST', headers, body: toWireJson(body) });
+    const response = await fetch(url + path, { method: 'POST', headers, body: JSON.stringify(body) });
     if (!response.ok) throw new Error(`${path} answered ${response.status}: ${await response.text()}`);
     return response.json();
   }
 
   const { token }: { token: string } = await post('/auth/signup', { email, password });
-  const user =
-    entitlement && flattenUser({ ...FIRST_PREFERENCES, entitlement: { ...PURCHASE, ...entitlement } });
+  const user = entitlement && { ...FIRST_PREFERENCES, entitlement: { ...PURCHASE, ...entitlement } };
   const unsent = listChanges(records);
   do {
     await post(
       '/sync',
-      { ...AFTER_EVERYTHING, changes: groupChanges(unsent.splice(0, PAGE_ROWS)), user },
+      encodeSync({ ...AFTER_EVERYTHING, changes: groupChanges(unsent.splice(0, PAGE_ROWS)), user }),
       token,
     );
   } while (unsent.length > 0);

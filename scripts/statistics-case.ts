@@ -1,6 +1,8 @@
 /** The file format of fixtures/statistics/: a project and its sessions in, every figure out. */
 import { z } from 'zod';
 
+import { withWallStart } from '@/domain/sessions/days';
+
 import { WEEK_STARTS, calendarAt, isoOfDay } from '../domain/calendar';
 import { instant } from '../domain/field-rules';
 import { byFilter } from '../domain/phases';
@@ -89,10 +91,18 @@ function withDatesAndNames(figures: PhaseStatistics) {
   };
 }
 
-/** Works in this process's time zone, which the caller sets to the case's. */
-export function answerCase({ now, weekStart, project, sessions }: StatisticsCase) {
-  const tally = tallySessions(sessions.filter(({ deletedAt }) => deletedAt === null));
-  const statistics = projectStatisticsOf(tally, project, calendarAt(now, weekStart));
+export function answerCase({ now, weekStart, timeZone, project, sessions }: StatisticsCase) {
+  const calendar = calendarAt(now, { weekStart, timeZone, dayEndHour: 0 });
+  const live = sessions
+    .filter(({ deletedAt }) => deletedAt === null)
+    .map((session) =>
+      withWallStart(
+        { ...session, timeZone, timing: 'clock' as const, wordsCut: null, wordsRevised: null },
+        timeZone,
+      ),
+    );
+  const tally = tallySessions(live, calendar);
+  const statistics = projectStatisticsOf(tally, project, calendar);
   const { recentPace: _, projectedFinish, ...wholeProject } = statistics.project;
   return {
     project: {

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@/domain/calendar';
+import { HOUR_MS } from '@/domain/time-units';
 
 import type { Context } from './context';
 import { logFailure } from './log';

@@ -34,7 +34,7 @@ async function hasPermission(store: Store): Promise<boolean> {
   const denied = status !== PermissionStatus.GRANTED;
   if (denied !== deniedBefore) {
     await writeSetting(store, LOCATION_DENIED, denied);
-    await store.invalidate('timer');
+    await store.invalidate(LOCATION_DENIED);
   }
   return !denied;
 }

@@ -9,16 +9,9 @@ import { PROFILE } from './account/profile';
 import { readSessionLog } from './database/session-log';
 import { readSetting, writeSetting } from './database/settings';
 import { writeRecord } from './database/write';
-import {
-  attachFix,
-  changeTimer,
-  DRAFTS,
-  finishTimer,
-  keepTyping,
-  presetTimer,
-  saveNewSession,
-  TIMER,
-} from './timer';
+import { DRAFTS, keepTyping } from './drafts';
+import { saveNewSession } from './sessions';
+import { attachFix, changeTimer, finishTimer, presetTimer, TIMER } from './timer';
 
 const project = aProject();
 

@@ -1,20 +1,17 @@
-import { deviceTimeZone } from '@/domain/calendar';
-import type { Draft, SessionInput } from '@/domain/forms/session-form';
+import type { SessionInput } from '@/domain/forms/session-form';
 import { type Fix } from '@/domain/sessions/fix';
+import { deviceTimeZone } from '@/domain/time-zones';
 import { IDLE_TIMER, stop, timedSession, type Subject, type TimerState } from '@/domain/timer';
 
 import { amendSetting, defineSetting, readSetting, writeSetting } from './database/settings';
 import { inTransaction, type Store } from './database/store';
-import { writeRecord } from './database/write';
+import { addTimerDraft, attachDraftFix, DRAFTS } from './drafts';
 
 export const TIMER = defineSetting<TimerState>('timer', IDLE_TIMER);
 
-/** A list, so that finishing a second timer cannot replace the first one's draft. */
-export const DRAFTS = defineSetting<Draft[]>('drafts', []);
-
 async function persist<T>(store: Store, work: (store: Store) => Promise<T>): Promise<T> {
   const result = await inTransaction(store, work);
-  await store.invalidate('timer');
+  await store.invalidate(TIMER, DRAFTS);
   return result;
 }
 
@@ -39,19 +36,11 @@ export function finishTimer(store: Store): Promise<SessionInput | undefined> {
     const timer = await readSetting(transaction, TIMER);
     if (timer.status === 'idle') return undefined;
     const session = timedSession(timer, now, deviceTimeZone());
-    await amendSetting(transaction, DRAFTS, (drafts) => [...drafts, { session, typed: {} }]);
+    await addTimerDraft(transaction, session);
     await writeSetting(transaction, TIMER, stop(timer));
     return session;
   });
 }
-
-const amendDraft = (store: Store, id: string, change: (draft: Draft) => Draft) =>
-  amendSetting(store, DRAFTS, (drafts) =>
-    drafts.map((draft) => (draft.session.id === id ? change(draft) : draft)),
-  );
-
-const dropDraft = (store: Store, id: string) =>
-  amendSetting(store, DRAFTS, (drafts) => drafts.filter(({ session }) => session.id !== id));
 
 /** The timer may have finished while the fix was on its way. The first fix to arrive stays. */
 export function attachFix(store: Store, sessionId: string, fix: Fix) {
@@ -59,24 +48,11 @@ export function attachFix(store: Store, sessionId: string, fix: Fix) {
     await amendSetting(transaction, TIMER, (timer) =>
       timer.status !== 'idle' && timer.sessionId === sessionId ? { ...timer, fix: timer.fix ?? fix } : timer,
     );
-    await amendDraft(transaction, sessionId, (draft) =>
-      draft.session.latitude === null ? { ...draft, session: { ...draft.session, ...fix } } : draft,
-    );
+    await attachDraftFix(transaction, sessionId, fix);
   });
 }
 
-export function keepTyping(store: Store, id: string, typed: Draft['typed']) {
-  return persist(store, (transaction) => amendDraft(transaction, id, (draft) => ({ ...draft, typed })));
-}
-
-export function discardDraft(store: Store, id: string) {
-  return persist(store, (transaction) => dropDraft(transaction, id));
-}
-
-/** The draft goes in the transaction that stores the session, and the next session starts like this one. */
-export function saveNewSession(store: Store, session: SessionInput): Promise<void> {
-  return writeRecord(store, 'sessions', session, async (transaction) => {
-    await dropDraft(transaction, session.id);
-    await amendSetting(transaction, TIMER, preset({ projectId: session.projectId, phase: session.phase }));
-  });
+/** Presets an idle timer to the project and phase of a session, in the transaction that saves it. */
+export async function rememberSubject(transaction: Store, { projectId, phase }: SessionInput): Promise<void> {
+  await amendSetting(transaction, TIMER, preset({ projectId, phase }));
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@/domain/calendar';
+import { DAY_MS, MINUTE_MS } from '@/domain/time-units';
 import novel from '@/fixtures/statistics/novel.json';
 import { sampleHistory } from '@/scripts/sample-data';
 import { caseSchema } from '@/scripts/statistics-case';

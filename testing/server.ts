@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import pg from 'pg';
 
-import { toWireJson } from '@/domain/wire/times';
 import { postgresDialect } from '@/server/database/postgres';
 import { startStandIn, type StandInOptions } from '@/server/stand-in';
 
@@ -11,6 +10,12 @@ import { NOON } from './device';
 export const PASSWORD = 'correct horse';
 export const newEmail = () => `${randomUUID()}@example.com`;
 export const iso = (time: number) => new Date(time).toISOString();
+
+/** Apart from the product's codecs, so that the tests check them. */
+const toWireJson = (body: unknown) =>
+  JSON.stringify(body, (name, value) =>
+    typeof value === 'number' && /At$|^purgedThrough$/.test(name) ? iso(value) : value,
+  );
 
 const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 /** For `describe.each`: PostgreSQL joins in when there is one to use. */

@@ -3,7 +3,9 @@ import { join } from 'node:path';
 
 import fc from 'fast-check';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS, WEEK_STARTS, isoOfDay } from '../domain/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time-units';
+
+import { WEEK_STARTS, isoOfDay } from '../domain/calendar';
 import { PHASES } from '../domain/phases';
 
 export const CASES_FOLDER = join(__dirname, '../fixtures/statistics');

@@ -31,7 +31,7 @@ export function PaywallScreen() {
   const { active, trialUsed } = useSubscription();
   const overForm = useLocalSearchParams<{ over?: string }>().over === 'form';
   const [planId, setPlanId] = useState<PlanId>('yearly');
-  const plans = useQuery({ queryKey: ['settings', 'plans'], queryFn: () => billing.getPlans() }).data ?? [];
+  const plans = useQuery({ queryKey: ['plans', trialUsed], queryFn: () => billing.getPlans() }).data ?? [];
   const billingCall = useMutation({
     networkMode: 'always',
     mutationFn: (work: () => Promise<unknown>) => work(),

@@ -4,8 +4,9 @@ import { Platform } from 'react-native';
 
 import { confirm } from '@/components/common/confirm';
 import { SettingsGroup, SettingsRow } from '@/components/settings/settings-rows';
+import { useCalendar } from '@/contexts/calendar-context';
 import type { Entitlement } from '@/domain/account/entitlement';
-import { dayOf } from '@/domain/calendar';
+import { dateOf } from '@/domain/calendar';
 import { formatFullDate } from '@/domain/format';
 import { reportFailure } from '@/hooks/failures';
 import { useSubscription } from '@/hooks/use-subscription';
@@ -17,8 +18,11 @@ const STORE_PAGE =
     ? 'https://apps.apple.com/account/subscriptions'
     : 'https://play.google.com/store/account/subscriptions';
 
-function describe({ active, expiresAt, source }: Entitlement): { title: string; detail?: string } {
-  const date = expiresAt === null ? undefined : formatFullDate(dayOf(expiresAt));
+function describe(
+  { active, expiresAt, source }: Entitlement,
+  timeZone: string,
+): { title: string; detail?: string } {
+  const date = expiresAt === null ? undefined : formatFullDate(dateOf(expiresAt, timeZone));
   if (active)
     return { title: source === 'trial' ? 'Free trial' : 'Subscribed', detail: date && `Until ${date}` };
   return { title: date ? `Ended ${date}` : 'Not subscribed', detail: 'Read-only. See the plans.' };
@@ -26,6 +30,7 @@ function describe({ active, expiresAt, source }: Entitlement): { title: string; 
 
 export function SubscriptionGroup() {
   const subscription = useSubscription();
+  const { timeZone } = useCalendar();
   const billing = useBilling();
 
   const expire = async () => {
@@ -38,7 +43,7 @@ export function SubscriptionGroup() {
     <SettingsGroup title="Subscription">
       <SettingsRow
         icon={subscription.active ? 'ribbon' : 'lock-closed'}
-        {...describe(subscription)}
+        {...describe(subscription, timeZone)}
         onPress={subscription.active ? undefined : () => router.push('/paywall')}
       />
       <SettingsRow

@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Tappable } from '@/components/common/tappable';
-import { dayOfWallTime, HOUR_MS } from '@/domain/calendar';
+import { dateOfWallTime } from '@/domain/calendar';
 import { formatFullDate, formatWallClock } from '@/domain/format';
 import { textOfWallTime, wallTimeOfText } from '@/domain/forms/wall-text';
+import { HOUR_MS } from '@/domain/time-units';
 
 import type { DateControlProps } from './date-props';
 
@@ -23,7 +24,7 @@ function openDialog(mode: 'date' | 'time', wall: number, onPick: (wall: number) 
 /** Android has no combined dialog, so the time follows the date. */
 export function DateControl({ label, mode, value, onChange }: DateControlProps) {
   const wall = wallTimeOfText(value);
-  const date = formatFullDate(dayOfWallTime(wall));
+  const date = formatFullDate(dateOfWallTime(wall));
   const shown = mode === 'date' ? date : `${date}, ${formatWallClock(wall)}`;
   const report = (picked: number) => onChange(textOfWallTime(picked, mode));
   const pick = () =>

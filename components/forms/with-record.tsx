@@ -2,10 +2,8 @@ import { useState, type ReactNode } from 'react';
 
 import { LoadingCards } from '@/components/common/loading-cards';
 import { NotFoundScreen } from '@/components/common/not-found-screen';
-import type { Kind, Records } from '@/domain/records';
+import { RECORD_NOUNS, type Kind, type Records } from '@/domain/records';
 import { useRecord } from '@/hooks/records';
-
-const NOUNS = { projects: 'project', tasks: 'task', sessions: 'session' } as const;
 
 interface Props<K extends Kind> {
   kind: K;
@@ -19,5 +17,5 @@ export function WithRecord<K extends Kind>({ kind, id, children }: Props<K>) {
   const [record, setRecord] = useState(stored);
   if (record === undefined && stored !== undefined) setRecord(stored);
   if (record === undefined) return <LoadingCards />;
-  return record ? children(record) : <NotFoundScreen what={NOUNS[kind]} />;
+  return record ? children(record) : <NotFoundScreen what={RECORD_NOUNS[kind]} />;
 }

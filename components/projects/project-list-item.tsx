@@ -8,9 +8,10 @@ import { Row } from '@/components/common/row';
 import { Tappable } from '@/components/common/tappable';
 import { color, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
-import { dayOf, dayOfIso } from '@/domain/calendar';
+import { dayOfIso } from '@/domain/calendar';
 import { capitalise, formatNearDate } from '@/domain/format';
 import type { Project } from '@/domain/records';
+import { sessionDay } from '@/domain/sessions/days';
 import { useSessionLog } from '@/hooks/records';
 
 import { ProgressLine } from './progress-line';
@@ -23,7 +24,8 @@ const STATUS_LOOK = {
 };
 
 export function ProjectListItem({ project }: { project: Project }) {
-  const { today } = useCalendar();
+  const calendar = useCalendar();
+  const { today } = calendar;
   const latest = useSessionLog()(project.id).at(-1);
   const { accent, text, tint } = STATUS_LOOK[project.status];
 
@@ -42,7 +44,7 @@ export function ProjectListItem({ project }: { project: Project }) {
       <ProgressLine project={project} />
       <Row wrap style={styles.dates}>
         <AppText variant="caption">
-          {latest ? `Last session ${formatNearDate(dayOf(latest.startAt), today)}` : 'No sessions yet'}
+          {latest ? `Last session ${formatNearDate(sessionDay(latest, calendar), today)}` : 'No sessions yet'}
         </AppText>
         {project.deadline !== null && (
           <AppText variant="caption">Due {formatNearDate(dayOfIso(project.deadline), today)}</AppText>

@@ -14,7 +14,8 @@ import { reportFailure } from '@/hooks/failures';
 import { useSessionForm, type SessionOrigin } from '@/hooks/use-session-form';
 import { useSubmission } from '@/hooks/use-submission';
 import { writeRecord } from '@/services/database/write';
-import { discardDraft, saveNewSession } from '@/services/timer';
+import { discardDraft } from '@/services/drafts';
+import { saveNewSession } from '@/services/sessions';
 
 import { LocationFields } from './location-fields';
 import { SessionPreview } from './session-preview';

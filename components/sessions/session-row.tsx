@@ -11,7 +11,7 @@ import { useCalendar } from '@/contexts/calendar-context';
 import type { Day } from '@/domain/calendar';
 import {
   capitalise,
-  formatClockTime,
+  formatWallClock,
   formatCoordinates,
   formatCount,
   formatDateWithWeekday,
@@ -49,7 +49,7 @@ export function SessionRow({ session }: { session: LoggedSession }) {
   const seconds = durationSeconds(session);
   const place = session.placeName ?? (fix && formatCoordinates(fix.latitude, fix.longitude));
   const details = [
-    formatClockTime(session.startAt),
+    formatWallClock(session.wallStart),
     wordsAdded === 0 ? 'No words logged' : formatDuration(seconds),
     wordsAdded !== 0 && `${formatSpeed(wordsPerHour(wordsAdded, seconds))} words/h`,
     place,

@@ -14,7 +14,7 @@ import { SummaryTiles } from '@/components/common/summary-tiles';
 import { color } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
-import { dayOf, type Calendar } from '@/domain/calendar';
+import { dateOf, type Calendar } from '@/domain/calendar';
 import {
   formatClockTime,
   formatCoordinates,
@@ -25,6 +25,7 @@ import {
   formatSpeed,
 } from '@/domain/format';
 import type { Session } from '@/domain/records';
+import { zoneOf } from '@/domain/sessions/days';
 import { fixOf } from '@/domain/sessions/fix';
 import { durationSeconds, wordsPerHour } from '@/domain/sessions/measures';
 import { reportFailure } from '@/hooks/failures';
@@ -100,8 +101,9 @@ export function SessionScreen({ id }: { id: string }) {
 function factsOf(session: Session, { today, timeZone }: Calendar, taskTitle?: string) {
   const { wordsStart, wordsEnd } = session;
   const fix = fixOf(session);
+  const zone = zoneOf(session, timeZone);
   const moment = (instant: number) =>
-    `${formatDateWithWeekday(dayOf(instant), today)}, ${formatClockTime(instant)}`;
+    `${formatDateWithWeekday(dateOf(instant, zone), today)}, ${formatClockTime(instant, zone)}`;
   return Object.entries({
     Task: taskTitle,
     Start: moment(session.startAt),

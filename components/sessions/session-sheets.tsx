@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { NotFoundScreen } from '@/components/common/not-found-screen';
 import { WithRecord } from '@/components/forms/with-record';
 import { useStore } from '@/contexts/store-context';
-import { deviceTimeZone } from '@/domain/calendar';
 import type { SessionInput } from '@/domain/forms/session-form';
 import { lastHalfHour } from '@/domain/forms/session-times';
 import { PHASES } from '@/domain/phases';
 import { blankSession } from '@/domain/sessions/blank-session';
+import { deviceTimeZone } from '@/domain/time-zones';
 import { useSetting } from '@/hooks/records';
 import { useLastSubject } from '@/hooks/use-timer';
-import { DRAFTS } from '@/services/timer';
+import { DRAFTS } from '@/services/drafts';
 
 import { SessionForm } from './session-form';
 

@@ -32,7 +32,7 @@ function SessionList({ project, filter }: ProjectTabProps) {
   const sessions = useSessionLog()(project.id);
   const [range, clearRange] = useDayRange();
   const [limit, setLimit] = useState(FIRST_ROWS);
-  const rows = sessionRows(sessions, filter, range, limit);
+  const rows = sessionRows(sessions, filter, range, limit, calendar);
   const days = totalsByDay(sessions, filter, calendar);
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
 

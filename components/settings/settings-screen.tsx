@@ -9,9 +9,10 @@ import { SyncRow } from '@/components/sync/sync-row';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
 import { isoOfDay } from '@/domain/calendar';
+import { formatHour } from '@/domain/statistics/format';
 import { messageOf, reportFailure } from '@/hooks/failures';
 import { useSetting } from '@/hooks/records';
-import { PROFILE, setWeekStart } from '@/services/account/profile';
+import { PROFILE, setPreference } from '@/services/account/profile';
 import { readExport } from '@/services/export/read-export';
 import { shareCsv } from '@/services/export/share-csv';
 
@@ -22,14 +23,19 @@ const WEEK_STARTS = [
   { value: 'sun', label: 'Sunday' },
 ] as const;
 
+const DAY_ENDS = [0, 1, 2, 3, 4, 5, 6].map((hour) => ({
+  value: String(hour),
+  label: hour === 0 ? 'Midnight' : formatHour(hour),
+}));
+
 export function SettingsScreen() {
   const store = useStore();
   const { email } = useSetting(PROFILE);
-  const { today, weekStart, timeZone } = useCalendar();
+  const { today, weekStart, dayEndHour, timeZone } = useCalendar();
   const signOut = useSignOut();
 
   const exportAll = () =>
-    readExport(store)
+    readExport(store, timeZone)
       .then((csv) => shareCsv(`writing-${isoOfDay(today)}.csv`, csv))
       .catch((error: unknown) => toast.error('The export failed', { description: messageOf(error) }));
 
@@ -52,7 +58,14 @@ export function SettingsScreen() {
             label="Week starts on"
             choices={WEEK_STARTS}
             value={weekStart}
-            onChange={(day) => reportFailure(setWeekStart(store, day))}
+            onChange={(day) => reportFailure(setPreference(store, 'weekStart', day))}
+          />
+          <ChoiceField
+            label="Day ends at"
+            hint="Work before this hour counts for the day before."
+            choices={DAY_ENDS}
+            value={String(dayEndHour)}
+            onChange={(hour) => reportFailure(setPreference(store, 'dayEndHour', Number(hour)))}
           />
         </SettingsGroup>
         <SettingsGroup title="Data and help">

@@ -24,8 +24,9 @@ export function SignedInStack() {
 }
 
 function SignedInScreens() {
+  const { weekStart, dayEndHour } = useSetting(PROFILE);
   return (
-    <CalendarProvider weekStart={useSetting(PROFILE).weekStart}>
+    <CalendarProvider weekStart={weekStart} dayEndHour={dayEndHour}>
       <KeepAwakeWhileTiming />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />

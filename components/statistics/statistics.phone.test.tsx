@@ -2,10 +2,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { CalendarProvider } from '@/contexts/calendar-context';
-import { calendarAt } from '@/domain/calendar';
 import { periodReportOf } from '@/domain/statistics/period-report';
 import { ALL_TIME } from '@/domain/statistics/periods';
 import { tallySessions } from '@/domain/statistics/tally';
+import { aCalendar, logged } from '@/testing/calendar';
 import { NOW, recordsOf, session } from '@/testing/hard-histories';
 
 import { CalendarCard } from './cards/calendar-card';
@@ -18,13 +18,18 @@ import { headlineFigures } from './figures/headline-figures';
 jest.useFakeTimers({ now: NOW });
 
 const tally = tallySessions(
-  recordsOf({}, [session('editing', 1, -200, 20), session('writing', 0, 600, 60)]).sessions,
+  logged(recordsOf({}, [session('editing', 1, -200, 20), session('writing', 0, 600, 60)]).sessions),
+  aCalendar(NOW),
 );
-const report = periodReportOf(tally, ALL_TIME, calendarAt(NOW, 'mon'));
+const report = periodReportOf(tally, ALL_TIME, aCalendar(NOW));
 const card = { report, filter: 'all', scope: 'All time', width: 254 };
 
 async function show(element) {
-  render(<CalendarProvider weekStart="mon">{element}</CalendarProvider>);
+  render(
+    <CalendarProvider weekStart="mon" dayEndHour={0}>
+      {element}
+    </CalendarProvider>,
+  );
   // Lets the icon font finish loading.
   await act(async () => {});
 }

@@ -9,9 +9,11 @@ import { EmptyNotice } from '@/components/common/empty-notice';
 import { Page, PageBody } from '@/components/common/page';
 import { Row } from '@/components/common/row';
 import { color } from '@/constants/tokens';
+import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
-import { dayOf } from '@/domain/calendar';
+import type { Calendar } from '@/domain/calendar';
 import { formatClockTime, formatCount, formatFullDate } from '@/domain/format';
+import { sessionDay, zoneOf } from '@/domain/sessions/days';
 import { reportFailure } from '@/hooks/failures';
 import { goBack } from '@/hooks/navigation';
 import { useAccessGate } from '@/hooks/use-access-gate';
@@ -48,14 +50,15 @@ export function FailedChangesScreen() {
   );
 }
 
-function nameOf({ kind, record }: FailedChange): string {
+function nameOf({ kind, record }: FailedChange, calendar: Calendar): string {
   if (kind !== 'sessions') return record.title;
   const { startAt, wordsAdded } = record;
-  return `${formatFullDate(dayOf(startAt))}, ${formatClockTime(startAt)} · ${formatCount(wordsAdded, 'word')}`;
+  return `${formatFullDate(sessionDay(record, calendar))}, ${formatClockTime(startAt, zoneOf(record, calendar.timeZone))} · ${formatCount(wordsAdded, 'word')}`;
 }
 
 function FailedEntry({ change }: { change: FailedChange }) {
   const store = useStore();
+  const calendar = useCalendar();
   const gated = useAccessGate();
   const { noun, form } = KINDS[change.kind];
   const { id } = change.record;
@@ -70,7 +73,7 @@ function FailedEntry({ change }: { change: FailedChange }) {
   return (
     <Card>
       <AppText variant="label">{noun}</AppText>
-      <AppText variant="heading">{nameOf(change)}</AppText>
+      <AppText variant="heading">{nameOf(change, calendar)}</AppText>
       <AppText color={color.danger}>{change.reason}</AppText>
       <Row wrap>
         <Button

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { SettingsRow } from '@/components/settings/settings-rows';
+import { useCalendar } from '@/contexts/calendar-context';
 import { useSyncScheduler } from '@/contexts/store-context';
 import { formatClockTime, formatCount } from '@/domain/format';
 import { useSyncStatus } from '@/hooks/use-sync-status';
@@ -8,6 +9,7 @@ import { useSyncStatus } from '@/hooks/use-sync-status';
 export function SyncRow() {
   const scheduler = useSyncScheduler();
   const { state, waiting, failed, problem, lastSyncedAt } = useSyncStatus();
+  const { timeZone } = useCalendar();
   const syncNow = () => scheduler.requestSync('now');
 
   if (state === 'failed') {
@@ -23,7 +25,7 @@ export function SyncRow() {
     );
   }
   if (state === 'synced' && lastSyncedAt !== null) {
-    const detail = `At ${formatClockTime(lastSyncedAt)}. Tap to sync now.`;
+    const detail = `At ${formatClockTime(lastSyncedAt, timeZone)}. Tap to sync now.`;
     return <SettingsRow icon="cloud-done" title="Synced" detail={detail} onPress={syncNow} />;
   }
   const title = waiting > 0 ? `${formatCount(waiting, 'change')} waiting to sync` : 'Waiting to sync';

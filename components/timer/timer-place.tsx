@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Card } from '@/components/common/card';
 import { PlaceNameField } from '@/components/sessions/place-name-field';
 import { useNow } from '@/contexts/use-now';
-import { SECOND_MS } from '@/domain/calendar';
+import { SECOND_MS } from '@/domain/time-units';
 import type { ActiveTimer } from '@/domain/timer';
 import { useSetting } from '@/hooks/records';
 import { useTimerActions } from '@/hooks/use-timer';

@@ -45,9 +45,10 @@ export function TimerScreen() {
 }
 
 function useStatusLine(timer: TimerState): string {
-  const { today } = useCalendar();
+  const calendar = useCalendar();
+  const { today, timeZone } = calendar;
   if (timer.status === 'idle') return 'Ready when you are';
   const since = timer.pauseStartedAt ?? timer.startedAt;
-  const date = dayOf(since) === today ? '' : `${formatDate(dayOf(since), today)}, `;
-  return `${timer.status === 'paused' ? 'Paused' : 'Running'} since ${date}${formatClockTime(since)}`;
+  const date = dayOf(since, calendar) === today ? '' : `${formatDate(dayOf(since, calendar), today)}, `;
+  return `${timer.status === 'paused' ? 'Paused' : 'Running'} since ${date}${formatClockTime(since, timeZone)}`;
 }

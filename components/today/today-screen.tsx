@@ -22,7 +22,7 @@ export function TodayScreen() {
   const projects = useProjects();
   const hasProject = usePickableProjects().length > 0;
   const sessionsOf = useSessionLog();
-  const { groups, doneToday, total } = agendaOf(projects, useTasks(), calendar.today);
+  const { groups, doneToday, total } = agendaOf(projects, useTasks(), calendar);
   const addTask = useAccessGate()(() => router.push('/task-form'));
 
   const days = projects.map(({ id }) => totalsByDay(sessionsOf(id), 'all', calendar).get(calendar.today));

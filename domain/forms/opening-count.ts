@@ -1,6 +1,7 @@
-import { MINUTE_MS } from '../calendar';
 import type { LoggedSession, Project } from '../records';
 import { projectTotal } from '../statistics/progress';
+import { MINUTE_MS } from '../time-units';
+import { deviceTimeZone } from '../time-zones';
 import type { SessionInput } from './session-form';
 import { instantOfText } from './wall-text';
 
@@ -14,8 +15,8 @@ export function openingCount(
   session: SessionInput,
   typed: { startAt: string; endAt: string },
 ): number | undefined {
-  const endAt = instantOfText(typed.endAt, session.endAt);
-  const until = Math.max(instantOfText(typed.startAt, session.startAt), endAt);
+  const endAt = instantOfText(typed.endAt, session.endAt, deviceTimeZone());
+  const until = Math.max(instantOfText(typed.startAt, session.startAt, deviceTimeZone()), endAt);
   if (Number.isNaN(until)) return undefined;
   // A new entry's end is now, cut to the minute, so it comes after anything started in that minute.
   const endsNow =

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
-import { DAY_MS, dayOf, HOUR_MS, instantOfWallTime, MINUTE_MS, wallTime } from '../calendar';
+import { dateOf } from '../calendar';
 import { sessionFields, timingProblem } from '../records';
 import type { Timed } from '../sessions/measures';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time-units';
+import { deviceTimeZone, instantOfWallTime, wallTime } from '../time-zones';
 import { countTextOrZero } from './count-text';
 import { instantOfText, textOfInstant } from './wall-text';
 
@@ -16,16 +18,20 @@ export interface TimeTexts {
 
 export function timeTexts({ startAt, endAt, pausedSeconds }: Timed): TimeTexts {
   const pausedMinutes = String(Math.round(pausedSeconds / 60));
-  return { startAt: textOfInstant(startAt), endAt: textOfInstant(endAt), pausedMinutes };
+  return {
+    startAt: textOfInstant(startAt, deviceTimeZone()),
+    endAt: textOfInstant(endAt, deviceTimeZone()),
+    pausedMinutes,
+  };
 }
 
 function instantText(original: number, rule: z.ZodType<number, number>) {
   return z
     .string()
     .transform((text, context) => {
-      const instant = instantOfText(text, original);
+      const instant = instantOfText(text, original, deviceTimeZone());
       if (Number.isNaN(instant)) context.addIssue('Enter a full date and time.');
-      else if (textOfInstant(instant) !== text)
+      else if (textOfInstant(instant, deviceTimeZone()) !== text)
         context.addIssue('That time was skipped when the clocks went forward.');
       return instant;
     })
@@ -60,9 +66,12 @@ export function sessionTimes(original: Timed, now: () => number) {
 
 /** In the hour that comes twice when clocks go back, takes the reading that follows the start. */
 function typedEnd(endAt: number, startAt: number, originalEnd: number): number {
-  const wall = wallTime(endAt);
-  const likeliest = dayOf(endAt) === dayOf(originalEnd) ? endAt : instantOfWallTime(wall, startAt);
-  return likeliest > startAt ? likeliest : instantOfWallTime(wall, startAt + DAY_MS);
+  const wall = wallTime(endAt, deviceTimeZone());
+  const likeliest =
+    dateOf(endAt, deviceTimeZone()) === dateOf(originalEnd, deviceTimeZone())
+      ? endAt
+      : instantOfWallTime(wall, deviceTimeZone(), startAt);
+  return likeliest > startAt ? likeliest : instantOfWallTime(wall, deviceTimeZone(), startAt + DAY_MS);
 }
 
 const MANUAL_SESSION_MS = 30 * MINUTE_MS;
@@ -74,6 +83,9 @@ export function lastHalfHour(now: number): Pick<Timed, 'startAt' | 'endAt'> {
 
 /** A session logged by hand ends now, unless its start is moved so far back that it must be another sitting. */
 export function suggestedEnd(startText: string, originalEnd: number): string {
-  const startAt = instantOfText(startText, originalEnd);
-  return textOfInstant(originalEnd - startAt > 12 * HOUR_MS ? startAt + MANUAL_SESSION_MS : originalEnd);
+  const startAt = instantOfText(startText, originalEnd, deviceTimeZone());
+  return textOfInstant(
+    originalEnd - startAt > 12 * HOUR_MS ? startAt + MANUAL_SESSION_MS : originalEnd,
+    deviceTimeZone(),
+  );
 }

@@ -1,12 +1,12 @@
-import { instantOfWallTime, wallTime } from '../calendar';
+import { instantOfWallTime, wallTime } from '../time-zones';
 
 /** Date fields hold clock readings with no zone: `2027-01-06`, or `2027-01-06T09:30`. */
 export function textOfWallTime(wall: number, mode: 'date' | 'datetime'): string {
   return new Date(wall).toISOString().slice(0, mode === 'date' ? 10 : 16);
 }
 
-export function textOfInstant(instant: number): string {
-  return textOfWallTime(wallTime(instant), 'datetime');
+export function textOfInstant(instant: number, timeZone: string): string {
+  return textOfWallTime(wallTime(instant, timeZone), 'datetime');
 }
 
 /** NaN for a reading that is not complete. */
@@ -16,6 +16,8 @@ export function wallTimeOfText(text: string): number {
 }
 
 /** An untouched field keeps its exact instant: its seconds, and its side of a clock change. */
-export function instantOfText(text: string, original: number): number {
-  return text === textOfInstant(original) ? original : instantOfWallTime(wallTimeOfText(text), original);
+export function instantOfText(text: string, original: number, timeZone: string): number {
+  return text === textOfInstant(original, timeZone)
+    ? original
+    : instantOfWallTime(wallTimeOfText(text), timeZone, original);
 }

@@ -1,3 +1,4 @@
+import { logged } from '@/testing/calendar';
 import { aProject, aSession } from '@/testing/records';
 
 import { sessionWarnings } from './warnings';
@@ -13,7 +14,7 @@ test.each([
   ['four hours', [lasting(4 * 3600), 0], [lasting(4 * 3600 + 1), 0]],
   ['5,000 words an hour', [lasting(3600), 5000], [lasting(3600), 5001]],
   ['overlaps', [lasting(60), 0], [lasting(60, earlier.endAt - 1000), 0]],
-])('queries "%s" only past its edge', (doubt, inside, outside) => {
-  expect(sessionWarnings(...inside, [earlier])).toEqual([]);
-  expect(sessionWarnings(...outside, [earlier])).toEqual([expect.stringContaining(doubt)]);
+])('queries "%s" only past its edge', (warning, inside, outside) => {
+  expect(sessionWarnings(...inside, logged([earlier]))).toEqual([]);
+  expect(sessionWarnings(...outside, logged([earlier]))).toEqual([expect.stringContaining(warning)]);
 });

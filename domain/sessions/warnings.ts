@@ -1,4 +1,4 @@
-import { formatClockTime } from '../format';
+import { formatWallClock } from '../format';
 import type { LoggedSession } from '../records';
 import { durationSeconds, wordsPerHour, type Timed } from './measures';
 
@@ -16,7 +16,7 @@ export function sessionWarnings(
   return [
     seconds > LONG_SESSION_SECONDS && 'Over four hours. Was the timer left running?',
     overlapped &&
-      `This overlaps your session from ${formatClockTime(overlapped.startAt)} to ${formatClockTime(overlapped.endAt)}.`,
+      `This overlaps your session from ${formatWallClock(overlapped.wallStart)} to ${formatWallClock(overlapped.wallStart + overlapped.endAt - overlapped.startAt)}.`,
     (wordsPerHour(wordsAdded, seconds) ?? 0) > UNLIKELY_WORDS_PER_HOUR &&
       'Over 5,000 words an hour. Words written elsewhere belong in the project’s start count.',
   ].filter((doubt) => typeof doubt === 'string');

@@ -1,4 +1,6 @@
-import { calendarAt, dayOfIso } from '../calendar';
+import { aCalendar, logged } from '@/testing/calendar';
+
+import { dayOfIso } from '../calendar';
 import { totalsByDay } from './day-totals';
 import { projectTotal } from './progress';
 
@@ -9,7 +11,7 @@ const at = (time, phase, wordsAdded) => {
 };
 const sessions = [at('2027-01-06T02:00Z', 'writing', 600), at('2027-01-06T14:00Z', 'editing', -200)];
 const totalsOn = (date, filter = 'all') =>
-  totalsByDay(sessions, filter, calendarAt(sessions[1].endAt, 'mon')).get(dayOfIso(date));
+  totalsByDay(logged(sessions), filter, aCalendar(sessions[1].endAt)).get(dayOfIso(date));
 
 test('a day’s totals follow the filter, and a day without sessions has none', () => {
   expect(totalsOn('2027-01-06')).toEqual({ words: 400, seconds: 1200, sessions: 2 });

@@ -1,4 +1,4 @@
-import { HOUR_MS, dayCount, monthOf, yearOf, type Day, type DayRange } from '../calendar';
+import { dayCount, monthOf, yearOf, type Day, type DayRange } from '../calendar';
 import {
   dayFormatter,
   formatDate,
@@ -10,6 +10,7 @@ import {
   formatNumber,
   wallFormatter,
 } from '../format';
+import { HOUR_MS } from '../time-units';
 
 export const formatMonth = dayFormatter({ month: 'long' });
 export const formatShortMonth = dayFormatter({ month: 'short' });

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
+import { aCalendar, logged } from '@/testing/calendar';
+
 import { clockIn } from '../../testing/naive-statistics';
 import { anyCase } from '../../testing/statistics-cases';
-import { calendarAt, dayOfIso, isoOfDay } from '../calendar';
+import { dayOfIso, isoOfDay } from '../calendar';
 import { PHASE_FILTERS } from '../phases';
 import { periodReportOf } from './period-report';
 import { PERIOD_LENGTHS, barUnitFor, openingPeriod, rangeOf, readPeriod, splitRange } from './periods';
@@ -27,9 +29,9 @@ test.each([
         setTimeZone(timeZone);
         const read = clockIn(timeZone);
         const dated = sessions.map((session) => ({ ...session, day: dayOfIso(read(session.startAt).date) }));
-        const tally = tallySessions(sessions);
+        const tally = tallySessions(logged(sessions), aCalendar(now));
         for (const length of PERIOD_LENGTHS) {
-          const report = periodReportOf(tally, { length, stepsBack }, calendarAt(now, weekStart));
+          const report = periodReportOf(tally, { length, stepsBack }, aCalendar(now, { weekStart }));
           const { first, last } = report.range;
           if (length === 'all') unitsSeen.add(report.barUnit);
           for (const filter of PHASE_FILTERS) {

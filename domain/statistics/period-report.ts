@@ -1,5 +1,6 @@
-import { dayOf, type Calendar, type DayRange } from '../calendar';
+import type { Calendar, DayRange } from '../calendar';
 import { PHASES, byFilter, byPhase, type PhaseFilter } from '../phases';
+import { sessionDay } from '../sessions/days';
 import { barUnitFor, rangeBefore, rangeOf, splitRange, type BarUnit, type Period } from './periods';
 import { activeDaysOf, tallySessions, type Tally } from './tally';
 import { itemsWithin, sumOf, totalsWithin, type Totals } from './totals';
@@ -32,13 +33,17 @@ function totalsByFilter(tally: Tally, range: DayRange): TotalsByFilter {
 }
 
 /** Day totals have lost the hour, so a shorter period tallies its own sessions again. */
-function tallyWithin(tally: Tally, range: DayRange): Tally {
-  return tallySessions(itemsWithin(tally.sessions, range, ({ startAt }) => dayOf(startAt)));
+function tallyWithin(tally: Tally, range: DayRange, calendar: Calendar): Tally {
+  return tallySessions(
+    itemsWithin(tally.sessions, range, (session) => sessionDay(session, calendar)),
+    calendar,
+  );
 }
 
-export function periodReportOf(tally: Tally, period: Period, { today, weekStart }: Calendar): PeriodReport {
+export function periodReportOf(tally: Tally, period: Period, calendar: Calendar): PeriodReport {
+  const { today, weekStart } = calendar;
   const range = rangeOf(period, tally.days, today);
-  const ownTally = period.length === 'all' ? tally : tallyWithin(tally, range);
+  const ownTally = period.length === 'all' ? tally : tallyWithin(tally, range, calendar);
   const workTimes = byFilter((filter) => workTimesOf(ownTally, filter, weekStart));
   const barUnit = barUnitFor(range);
   return {

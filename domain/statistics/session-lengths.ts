@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../calendar';
+import { SECOND_MS } from '../time-units';
 
 export interface SessionLengths {
   medianSessionSeconds: number | null;

@@ -1,15 +1,8 @@
-import {
-  DAY_MS,
-  HOUR_MS,
-  dayOfWallTime,
-  wallTime,
-  wallTimeReader,
-  weekdayOf,
-  type Calendar,
-} from '../calendar';
+import { dayOfWallTime, wallStartOfDay, weekdayOf, type Calendar, type DayRules } from '../calendar';
 import { PHASES, byPhase, type Phase, type PhaseFilter } from '../phases';
 import type { SessionFacts } from '../records';
 import { durationMs } from '../sessions/measures';
+import { DAY_MS, HOUR_MS } from '../time-units';
 import { noteVisit, type PlaceLog } from './places';
 import {
   SHORTEST_MS_WITH_SPEED,
@@ -57,17 +50,9 @@ function emptyPhaseTally(): PhaseTally {
   };
 }
 
-/** Sorting by start is not enough: where clocks go back past midnight, a later start has an earlier day. */
-function inDayOrder(sessions: readonly SessionFacts[]): SessionFacts[] {
-  return sessions
-    .map((session) => ({ session, wall: wallTime(session.startAt) }))
-    .sort((a, b) => a.wall - b.wall)
-    .map(({ session }) => session);
-}
-
 /** Takes sessions in any order, and is quickest when they are oldest first. */
-export function tallySessions(sessions: readonly SessionFacts[]): Tally {
-  const wallTimeOf = wallTimeReader();
+export function tallySessions(sessions: readonly SessionFacts[], rules: DayRules): Tally {
+  const { dayEndHour } = rules;
   const phases = byPhase(emptyPhaseTally);
   const days: DayTotals[] = [];
   let wholeDay = noDayTotals(0);
@@ -79,11 +64,15 @@ export function tallySessions(sessions: readonly SessionFacts[]): Tally {
   // Phones interpret this loop, so it counts by index and keeps what it can in local variables.
   for (let index = 0, count = sessions.length; index < count; index++) {
     const session = sessions[index]!;
-    const wall = wallTimeOf(session.startAt);
-    if (wall < dayStart) return tallySessions(inDayOrder(sessions));
+    const wall = session.wallStart;
+    if (wall < dayStart)
+      return tallySessions(
+        [...sessions].sort((a, b) => a.wallStart - b.wallStart),
+        rules,
+      );
     if (wall >= dayEnd) {
-      day = dayOfWallTime(wall);
-      dayStart = day * DAY_MS;
+      day = dayOfWallTime(wall, dayEndHour);
+      dayStart = wallStartOfDay(day, dayEndHour);
       dayEnd = dayStart + DAY_MS;
       firstHourOfDay = weekdayOf(day) * 24;
       days.push((wholeDay = noDayTotals(day)));
@@ -97,7 +86,7 @@ export function tallySessions(sessions: readonly SessionFacts[]): Tally {
     const words = session.wordsAdded;
     // `| 0` makes small integers, which engines add without allocating. A session lasts a day at most.
     const ms = durationMs(session) | 0;
-    const hour = ((wall - dayStart) / HOUR_MS) | 0;
+    const hour = ((((wall - dayStart) / HOUR_MS) | 0) + dayEndHour) % 24;
     addSession(words, ms, wholeDay, phaseDay, phase.hoursOfWeek[firstHourOfDay + hour]!);
     phase.durationsMs.push(ms);
     noteVisit(phase.places, session);
@@ -110,14 +99,14 @@ export function tallySessions(sessions: readonly SessionFacts[]): Tally {
   return { sessions, days, phases };
 }
 
-const tallies = new WeakMap<readonly SessionFacts[], { timeZone: string; tally: Tally }>();
+const tallies = new WeakMap<readonly SessionFacts[], { dayEndHour: number; tally: Tally }>();
 
-/** A list of sessions is never changed in place, so its tally holds until the device changes zone. */
-export function tallyOf(sessions: readonly SessionFacts[], { timeZone }: Calendar): Tally {
+/** A list of sessions is never changed in place, so its tally holds until the day's end is moved. */
+export function tallyOf(sessions: readonly SessionFacts[], calendar: Calendar): Tally {
   const known = tallies.get(sessions);
-  if (known?.timeZone === timeZone) return known.tally;
-  const tally = tallySessions(sessions);
-  tallies.set(sessions, { timeZone, tally });
+  if (known?.dayEndHour === calendar.dayEndHour) return known.tally;
+  const tally = tallySessions(sessions, calendar);
+  tallies.set(sessions, { dayEndHour: calendar.dayEndHour, tally });
   return tally;
 }
 

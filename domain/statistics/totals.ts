@@ -1,5 +1,6 @@
-import { SECOND_MS, type Day, type DayRange } from '../calendar';
+import { type Day, type DayRange } from '../calendar';
 import { SHORTEST_SECONDS_WITH_SPEED, wordsPerHour } from '../sessions/measures';
+import { SECOND_MS } from '../time-units';
 
 export const SHORTEST_MS_WITH_SPEED = SHORTEST_SECONDS_WITH_SPEED * SECOND_MS;
 

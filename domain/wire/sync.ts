@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import type { Preferences } from '../account/preferences';
 import { instant, LATEST_DATE } from '../field-rules';
-import { KINDS, RECORD_SCHEMAS, type Kind, type Records } from '../records';
+import { KINDS, RECORD_FIELDS, RECORD_SCHEMAS, type Kind, type Records } from '../records';
 import { PAGE_ROWS } from './pages';
-import { fromWire } from './times';
-import { wirePreferencesSchema, wireUserSchema } from './user';
+import { timeCodec } from './times';
+import { encodeUser, wirePreferencesSchema, wireUserSchema } from './user';
 
 export type Changes = { [K in Kind]: Records[K][] };
 
@@ -43,29 +43,48 @@ const cursorFields = {
   purgedThrough: instant('purgedThrough').nullable().default(null),
 };
 
+const cursorTimes = timeCodec(cursorFields);
+
+const byKind = <T>(make: (kind: Kind) => T) => ({
+  projects: make('projects'),
+  tasks: make('tasks'),
+  sessions: make('sessions'),
+});
+const recordTimes = byKind((kind) => timeCodec(RECORD_FIELDS[kind]));
+
+export const encodeRecord = ({ kind, record }: Change) => recordTimes[kind].encode(record);
+
+/** A request or a response, ready for JSON. */
+export function encodeSync({ changes, user, ...rest }: SyncRequest | SyncResponse) {
+  return {
+    ...cursorTimes.encode(rest),
+    changes: byKind((kind) => changes[kind].map(recordTimes[kind].encode)),
+    user: user && encodeUser(user),
+  };
+}
+
 /** Only what settles a conflict. The other fields are checked row by row, so that one bad row blocks nothing. */
-const pushedRowSchema = fromWire(
-  z.looseObject({
-    id: z.guid('The id must be a UUID.'),
-    updatedAt: instant('The time of the change'),
-    deletedAt: instant('The time of deletion').nullable(),
-  }),
-);
+const pushedRowSchema = z.looseObject({
+  id: z.guid('The id must be a UUID.'),
+  updatedAt: instant('The time of the change'),
+  deletedAt: instant('The time of deletion').nullable(),
+});
 export type PushedRow = z.output<typeof pushedRowSchema>;
 
 const TOO_MANY_ROWS = `A sync can carry at most ${PAGE_ROWS} changes.`;
 // Counted before any row is read, so that a huge list is refused quickly.
-const pushedRows = z
-  .array(z.unknown())
-  .max(PAGE_ROWS, TOO_MANY_ROWS)
-  .pipe(z.array(pushedRowSchema))
-  .default([]);
+const pushedRows = (kind: Kind) =>
+  z
+    .array(z.unknown())
+    .max(PAGE_ROWS, TOO_MANY_ROWS)
+    .pipe(z.array(recordTimes[kind].decoding(pushedRowSchema)))
+    .default([]);
 
-export const syncRequestSchema = fromWire(
+export const syncRequestSchema = cursorTimes.decoding(
   z.object({
     ...cursorFields,
     changes: z
-      .object({ projects: pushedRows, tasks: pushedRows, sessions: pushedRows })
+      .object(byKind(pushedRows))
       .refine(
         (changes) => KINDS.reduce((sum, kind) => sum + changes[kind].length, 0) <= PAGE_ROWS,
         TOO_MANY_ROWS,
@@ -75,13 +94,15 @@ export const syncRequestSchema = fromWire(
 );
 export type ReceivedSync = z.output<typeof syncRequestSchema>;
 
-export const syncResponseSchema = fromWire(
+const pulledRows = <K extends Kind>(kind: K) => z.array(recordTimes[kind].decoding(RECORD_SCHEMAS[kind]));
+
+export const syncResponseSchema = cursorTimes.decoding(
   z.object({
     ...cursorFields,
     changes: z.object({
-      projects: z.array(fromWire(RECORD_SCHEMAS.projects)),
-      tasks: z.array(fromWire(RECORD_SCHEMAS.tasks)),
-      sessions: z.array(fromWire(RECORD_SCHEMAS.sessions)),
+      projects: pulledRows('projects'),
+      tasks: pulledRows('tasks'),
+      sessions: pulledRows('sessions'),
     }),
     hasMore: z.boolean(),
     /** The device missed purged tombstones, so this is the first page of everything. */

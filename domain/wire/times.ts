@@ -1,27 +1,31 @@
 import { z } from 'zod';
 
+import { isInstant } from '../field-rules';
+
 const isoTime = z.iso.datetime();
-const isTimeField = (name: string) => name.endsWith('At') || name === 'purgedThrough';
 
-/** JSON for the wire, where times are ISO 8601 and not the milliseconds used everywhere else. */
-export function toWireJson(body: unknown): string {
-  return JSON.stringify(body, (name, value) =>
-    typeof value === 'number' && isTimeField(name) ? new Date(value).toISOString() : value,
-  );
-}
+/** A time that cannot be read becomes NaN, so that its field's own rule names it. */
+const decodeTime = (text: unknown) => (isoTime.safeParse(text).success ? Date.parse(text as string) : NaN);
+const encodeTime = (time: unknown) => new Date(time as number).toISOString();
 
-function readTime(value: unknown): unknown {
-  if (value === null) return null;
-  const { data } = isoTime.safeParse(value);
-  return data === undefined ? NaN : Date.parse(data);
-}
-
-/** Lets an object schema whose times are milliseconds read the wire's form of that object. */
-export function fromWire<Schema extends z.ZodType>(schema: Schema) {
-  return z.preprocess((value) => {
-    if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+/** Converts the fields of `shape` that are declared as instants: ISO 8601 on the wire, milliseconds here. */
+export function timeCodec(shape: Record<string, z.ZodType>) {
+  const names = Object.keys(shape).filter((name) => isInstant(shape[name]!));
+  function convert(value: object, change: (time: unknown) => unknown) {
     const fields: Record<string, unknown> = { ...value };
-    for (const name of Object.keys(fields).filter(isTimeField)) fields[name] = readTime(fields[name]);
+    for (const name of names) if (fields[name] != null) fields[name] = change(fields[name]);
     return fields;
-  }, schema);
+  }
+  return {
+    encode: (value: object) => convert(value, encodeTime),
+    /** Lets a schema whose times are milliseconds read the wire's form. */
+    decoding: <Schema extends z.ZodType>(schema: Schema) =>
+      z.preprocess(
+        (value) =>
+          typeof value === 'object' && value !== null && !Array.isArray(value)
+            ? convert(value, decodeTime)
+            : value,
+        schema,
+      ),
+  };
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { DAY_MS, MINUTE_MS } from '@/domain/calendar';
+import { DAY_MS, MINUTE_MS } from '@/domain/time-units';
 import { NOON } from '@/testing/device';
 import { aProject, aTask } from '@/testing/records';
 import { aSupportRequest, ENGINES, iso, newEmail, PASSWORD, serverForSuite } from '@/testing/server';

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { type Credentials } from '@/domain/account/credentials';
 import { FIRST_PREFERENCES } from '@/domain/account/preferences';
+import { encodeUser } from '@/domain/wire/user';
 
 import type { Context } from '../context';
 import { Rejection } from '../http/errors';
 import { hashSecret, matchesSecret } from './secrets';
 import { issueToken } from './tokens';
-import { findUser, publicUser, withUserLocked } from './users';
+import { findUser, profileOf, withUserLocked } from './users';
 
 const taken = () => new Rejection(409, 'This e-mail address already has an account. Sign in instead.');
 const wrongCredentials = () => new Rejection(401, 'The e-mail address or the password is wrong.');
@@ -28,7 +29,7 @@ export async function signUp({ db, now }: Context, { email, password }: Credenti
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returningAll()
       .executeTakeFirstOrThrow(taken);
-    return { token: await issueToken(transaction, user.id, now()), user: publicUser(user) };
+    return { token: await issueToken(transaction, user.id, now()), user: encodeUser(profileOf(user)) };
   });
 }
 
@@ -38,7 +39,7 @@ export async function signIn({ db, now }: Context, { email, password }: Credenti
   return withUserLocked(db, found.id, async (transaction, user) => {
     // A reset that landed while the password was being checked must end this sign-in too.
     if (user.passwordHash !== found.passwordHash) throw wrongCredentials();
-    return { token: await issueToken(transaction, user.id, now()), user: publicUser(user) };
+    return { token: await issueToken(transaction, user.id, now()), user: encodeUser(profileOf(user)) };
   });
 }
 

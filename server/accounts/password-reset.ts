@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { RESET_CODE_DIGITS, RESET_CODE_MINUTES, type PasswordReset } from '@/domain/account/credentials';
-import { MINUTE_MS } from '@/domain/calendar';
+import { MINUTE_MS } from '@/domain/time-units';
 
 import type { Context } from '../context';
 import { Rejection } from '../http/errors';

@@ -1,5 +1,4 @@
-import type { Preferences } from '@/domain/account/preferences';
-import { flattenUser } from '@/domain/wire/user';
+import { parsePreferences, type Preferences, type Profile } from '@/domain/account/preferences';
 
 import type { Database, UserRow } from '../database/tables';
 import { signedOut } from '../http/errors';
@@ -27,9 +26,9 @@ export function findUser(db: Database, by: 'id' | 'email', value: string): Promi
 }
 
 export function preferencesOf(user: UserRow): Preferences {
-  return JSON.parse(user.preferences);
+  return parsePreferences(JSON.parse(user.preferences));
 }
 
-export function publicUser(user: UserRow) {
-  return flattenUser({ id: user.id, email: user.email, createdAt: user.createdAt, ...preferencesOf(user) });
+export function profileOf(user: UserRow): Profile {
+  return { id: user.id, email: user.email, createdAt: user.createdAt, ...preferencesOf(user) };
 }

@@ -6,8 +6,6 @@ import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
-import { toWireJson } from '@/domain/wire/times';
-
 import type { Context } from '../context';
 import { sendError, Rejection } from './errors';
 import { addRoutes } from './routes';
@@ -42,7 +40,6 @@ export async function buildApp(
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setReplySerializer(toWireJson);
   app.setErrorHandler(sendError);
   // Whoever ends TLS decides on HSTS, which binds a whole domain.
   await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY }, hsts: false });

@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import fc from 'fast-check';
 
 import { FIRST_PREFERENCES } from '@/domain/account/preferences';
-import { flattenUser } from '@/domain/wire/user';
+import { encodeUser } from '@/domain/wire/user';
 import { aProject, aSession, aTask } from '@/testing/records';
 import { aSupportRequest, ENGINES, newEmail, onWire, PASSWORD, serverForSuite } from '@/testing/server';
 
@@ -28,7 +28,7 @@ function withOnePartReplaced(value, replacement) {
 function aSyncBody() {
   const project = aProject();
   const changes = { projects: [project], tasks: [aTask(project)], sessions: [aSession(project)] };
-  return onWire({ lastPulledAt: 0, purgedThrough: 0, changes, user: flattenUser(FIRST_PREFERENCES) });
+  return onWire({ lastPulledAt: 0, purgedThrough: 0, changes, user: encodeUser(FIRST_PREFERENCES) });
 }
 
 const BODIES = {

@@ -9,7 +9,7 @@ import {
   passwordResetSchema,
 } from '@/domain/account/credentials';
 import { supportRequestSchema } from '@/domain/support';
-import { syncRequestSchema } from '@/domain/wire/sync';
+import { encodeSync, syncRequestSchema } from '@/domain/wire/sync';
 
 import { deleteAccount, signIn, signUp } from '../accounts/accounts';
 import { mailResetCode, resetPassword } from '../accounts/password-reset';
@@ -82,7 +82,7 @@ export function addRoutes(instance: FastifyInstance, context: Context): void {
   app.post(
     '/sync',
     { ...signedIn, bodyLimit: SYNC_BODY_BYTES, schema: { body: syncRequestSchema } },
-    ({ userId, body }) => sync(context, userId, body),
+    ({ userId, body }) => sync(context, userId, body).then(encodeSync),
   );
   app.post(
     '/support',

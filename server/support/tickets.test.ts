@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@/domain/calendar';
+import { HOUR_MS } from '@/domain/time-units';
 import { aSupportRequest, ENGINES, serverForSuite } from '@/testing/server';
 
 describe.each(ENGINES)('POST /support on %s', (engine) => {

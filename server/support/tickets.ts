@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@/domain/calendar';
 import type { SupportRequest } from '@/domain/support';
+import { MINUTE_MS } from '@/domain/time-units';
 
 import { withUserLocked } from '../accounts/users';
 import type { Context } from '../context';

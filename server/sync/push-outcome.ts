@@ -11,6 +11,17 @@ export type PushOutcome =
   | { outcome: 'loses' | 'ignored' }
   | { outcome: 'refused'; reason: string };
 
+const SESSION_TIMES = ['startAt', 'endAt', 'pausedSeconds'];
+
+/** A field that is left out keeps its stored value, so that an app which does not know it cannot erase it. */
+function overStored(pushed: PushedRow, stored: UnstampedRow) {
+  const fields: Record<string, unknown> = JSON.parse(stored.fields);
+  const merged = { ...fields, ...pushed };
+  // Such an app edits only clock times.
+  const retimed = !('timing' in pushed) && SESSION_TIMES.some((name) => merged[name] !== fields[name]);
+  return retimed ? { ...merged, timing: 'clock' } : merged;
+}
+
 /** What becomes of one pushed row, leaving aside its project and its children. */
 export function resolvePush(
   kind: Kind,
@@ -26,7 +37,7 @@ export function resolvePush(
   if (stored && stored.kind !== kind) return refuse('Its id belongs to another kind of record.');
   if (stored && stored.updatedAt >= updatedAt) return { outcome: 'loses' };
 
-  const checked = RECORD_SCHEMAS[kind].safeParse(pushed);
+  const checked = RECORD_SCHEMAS[kind].safeParse(stored ? overStored(pushed, stored) : pushed);
   if (checked.success) return { outcome: 'wins', row: rowOfRecord(kind, checked.data) };
   // A deletion counts even when the fields that came with it are invalid.
   if (stored && deletedAt !== null) {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
-import type { Database, RecordRow, UserRow } from '../database/tables';
+import type { RecordRow } from '../database/sync-tables';
+import type { Database, UserRow } from '../database/tables';
 
 export type UnstampedRow = Omit<RecordRow, 'userId' | 'stamp'>;
 export type RecordStore = ReturnType<typeof openRecordStore>;

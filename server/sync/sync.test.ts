@@ -1,6 +1,6 @@
 import { FIRST_PREFERENCES } from '@/domain/account/preferences';
-import { DAY_MS } from '@/domain/calendar';
-import { flattenUser } from '@/domain/wire/user';
+import { DAY_MS } from '@/domain/time-units';
+import { encodeUser } from '@/domain/wire/user';
 import { NOON } from '@/testing/device';
 import { aProject, aSession, aTask } from '@/testing/records';
 import { ENGINES, iso, onWire, serverForSuite } from '@/testing/server';
@@ -30,6 +30,33 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
     const { body } = await account.sync({ sessions: [full] }, cursor);
     expect(body.changes.sessions).toEqual([onWire(full)]);
     expect(body.changes.sessions[0].startAt).toBe('2027-01-06T09:00:00.000Z');
+  });
+
+  describe('a field that a push leaves out', () => {
+    const NEW = { timing: 'length', countedAt: NOON, wordsCut: 70, wordsRevised: 900 };
+    async function pushedWithoutNewFields(change) {
+      await account.sync({ sessions: [edited(session, 1, NEW)] });
+      const fields = Object.entries(edited(session, 2, change)).filter(([name]) => !(name in NEW));
+      return account.sync({ sessions: [Object.fromEntries(fields)] }, cursor);
+    }
+
+    test('keeps its stored value', async () => {
+      const { body } = await pushedWithoutNewFields({ notes: 'Edited' });
+      expect(body.changes.sessions).toEqual([onWire(edited(session, 2, { ...NEW, notes: 'Edited' }))]);
+    });
+
+    test('except that changed times mean clock times', async () => {
+      const { body } = await pushedWithoutNewFields({ endAt: session.endAt + 1000 });
+      expect(body.changes.sessions).toMatchObject([{ timing: 'clock', wordsCut: 70 }]);
+    });
+
+    test('is validated with the rest', async () => {
+      const { id, updatedAt } = edited(session, 1);
+      const { body } = await account.sync({
+        sessions: [{ id, updatedAt, deletedAt: null, endAt: session.startAt }],
+      });
+      expect(body.refused).toEqual([{ id, reason: 'End must be after the start.' }]);
+    });
   });
 
   describe('rule 1: the cursor is the server’s', () => {
@@ -80,7 +107,7 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
       const [untitled, backwards] = [aProject({ title: ' ' }), aSession(project, { endAt: 1 })];
       const { status, body } = await account.sync(
         { projects: [untitled], tasks: [aTask(project)], sessions: [backwards] },
-        { user: flattenUser({ ...FIRST_PREFERENCES, weekStart: 'sun', weekStartUpdatedAt: NOON }) },
+        { user: encodeUser({ ...FIRST_PREFERENCES, weekStart: 'sun', weekStartUpdatedAt: NOON }) },
       );
       expect(status).toBe(422);
       expect(body.refused).toEqual([

@@ -2,7 +2,7 @@ import { mergePreferences } from '@/domain/account/preferences';
 import { firstPage, PAGE_ROWS } from '@/domain/wire/pages';
 import { groupChanges, type Cursor, type ReceivedSync } from '@/domain/wire/sync';
 
-import { preferencesOf, publicUser, withUserLocked } from '../accounts/users';
+import { preferencesOf, profileOf, withUserLocked } from '../accounts/users';
 import type { Context } from '../context';
 import { Rejection } from '../http/errors';
 import { applyPush } from './push';
@@ -49,7 +49,7 @@ export function sync({ db, now }: Context, userId: string, request: ReceivedSync
       ...(await pull(store, startOver ? null : request.lastPulledAt, lostIds)),
       purgedThrough: user.purgedThrough,
       startOver,
-      user: publicUser({ ...user, preferences }),
+      user: profileOf({ ...user, preferences }),
     };
   });
 }

@@ -5,7 +5,7 @@ import { PASSWORD, serverForSuite } from '@/testing/server';
 import { openDevices } from '@/testing/synced-device';
 
 import { readProjects } from '../database/reads';
-import { readProfile, setWeekStart } from './profile';
+import { readProfile, setPreference } from './profile';
 import { readSignIn } from './sign-in';
 
 const server = serverForSuite();
@@ -95,11 +95,11 @@ test('rule 9: the later week start wins, and one set during a sync survives it',
     for (const device of [tablet, phone, tablet]) await device.sync();
     return [(await readProfile(phone.store)).weekStart, (await readProfile(tablet.store)).weekStart];
   };
-  await setWeekStart(phone.store, 'mon');
+  await setPreference(phone.store, 'weekStart', 'mon');
   server.clock.now += 1000;
-  await setWeekStart(tablet.store, 'sun');
+  await setPreference(tablet.store, 'weekStart', 'sun');
   expect(await weekStarts()).toEqual(['sun', 'sun']);
-  phone.duringNextSync(() => setWeekStart(phone.store, 'mon'));
+  phone.duringNextSync(() => setPreference(phone.store, 'weekStart', 'mon'));
   await phone.sync();
   expect(await weekStarts()).toEqual(['mon', 'mon']);
 });

@@ -1,22 +1,22 @@
 import {
   FIRST_PREFERENCES,
   mergePreferences,
+  parsePreferences,
+  preferenceChange,
+  type PreferenceName,
   type Preferences,
   type Profile,
 } from '@/domain/account/preferences';
-import type { WeekStart } from '@/domain/calendar';
-import { nextUpdatedAt } from '@/domain/versions';
 
 import { amendSetting, defineSetting, readSetting, writeSetting } from '../database/settings';
 import { inTransaction, type Scope, type Store } from '../database/store';
 
 /** Written at sign-in, so the initial value is only ever seen for an account that has never signed in here. */
-export const PROFILE = defineSetting<Profile>('profile', {
-  id: '',
-  email: '',
-  createdAt: 0,
-  ...FIRST_PREFERENCES,
-});
+export const PROFILE = defineSetting<Profile>(
+  'profile',
+  { id: '', email: '', createdAt: 0, ...FIRST_PREFERENCES },
+  { synced: true, parse: (stored) => ({ ...stored, ...parsePreferences(stored) }) },
+);
 
 export const readProfile = (scope: Scope) => readSetting(scope, PROFILE);
 
@@ -24,7 +24,9 @@ export const readProfile = (scope: Scope) => readSetting(scope, PROFILE);
 export async function applyServerProfile(transaction: Scope, fromServer: Profile): Promise<boolean> {
   const own = await readProfile(transaction);
   const merged = { ...fromServer, ...mergePreferences(fromServer, own) };
-  const changed = JSON.stringify(merged) !== JSON.stringify(own);
+  const changed = (Object.keys(merged) as (keyof Profile)[]).some(
+    (name) => JSON.stringify(merged[name]) !== JSON.stringify(own[name]),
+  );
   if (changed) await writeSetting(transaction, PROFILE, merged);
   return changed;
 }
@@ -37,12 +39,13 @@ export async function changePreferences(
   await inTransaction(store, (transaction) =>
     amendSetting(transaction, PROFILE, (profile) => ({ ...profile, ...change(profile) })),
   );
-  await store.invalidate('settings');
+  await store.invalidate(PROFILE);
 }
 
-export function setWeekStart(store: Store, weekStart: WeekStart): Promise<void> {
-  return changePreferences(store, ({ weekStartUpdatedAt }) => ({
-    weekStart,
-    weekStartUpdatedAt: nextUpdatedAt(store.now(), weekStartUpdatedAt),
-  }));
+export function setPreference<Name extends PreferenceName>(
+  store: Store,
+  name: Name,
+  value: Preferences[Name],
+): Promise<void> {
+  return changePreferences(store, (current) => preferenceChange(current, name, value, store.now()));
 }

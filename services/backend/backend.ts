@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import type { Credentials, PasswordReset } from '@/domain/account/credentials';
 import type { SupportRequest } from '@/domain/support';
-import { syncResponseSchema, type SyncRequest } from '@/domain/wire/sync';
-import { flattenUser, signInResponseSchema } from '@/domain/wire/user';
+import { encodeSync, syncResponseSchema, type SyncRequest } from '@/domain/wire/sync';
+import { signInResponseSchema } from '@/domain/wire/user';
 
 import { createClient } from './client';
 
@@ -25,10 +25,10 @@ export function connectBackend(address: string) {
     signOut: (token: string) => call('POST /auth/logout', { token, responseSchema: emptyResponse }),
     deleteAccount: (token: string, password: string) =>
       call('DELETE /auth/account', { token, body: { password }, responseSchema: emptyResponse }),
-    sync: (token: string, { user, ...rest }: SyncRequest) =>
+    sync: (token: string, request: SyncRequest) =>
       call('POST /sync', {
         token,
-        body: { ...rest, user: user && flattenUser(user) },
+        body: encodeSync(request),
         responseSchema: syncResponseSchema,
       }),
     contactSupport: (token: string, body: SupportRequest) =>

@@ -2,7 +2,6 @@ import { create, isAxiosError } from 'axios';
 import { z } from 'zod';
 
 import { refusalSchema } from '@/domain/wire/sync';
-import { toWireJson } from '@/domain/wire/times';
 
 import { BackendError } from './failure';
 
@@ -38,7 +37,6 @@ export function createClient(baseURL: string) {
     proxy: false,
     transitional: { clarifyTimeoutError: true },
     headers: { 'Content-Type': 'application/json' },
-    transformRequest: toWireJson,
   });
 
   return async function call<Body>(

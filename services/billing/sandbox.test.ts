@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/calendar';
+import { DAY_MS } from '@/domain/time-units';
 import { NOON } from '@/testing/device';
 import { aProject } from '@/testing/records';
 import { serverForSuite } from '@/testing/server';

@@ -1,13 +1,20 @@
-import type { Kind, Records } from '@/domain/records';
+import type { Kind, Records, Session } from '@/domain/records';
+import { isKnownZone, zoneOffsetMs } from '@/domain/time-zones';
 
 import type { Scope } from './store';
 import type { Tables } from './tables';
 
-export function recordOfRow<K extends Kind>({ userId: _owner, ...row }: Tables[K]): Records[K] {
-  return ('done' in row ? { ...row, done: row.done === 1 } : row) as unknown as Records[K];
+export function recordOfRow<K extends Kind>(row: Tables[K]): Records[K] {
+  const { userId: _owner, utcOffset: _offset, ...record } = row as Tables[K] & { utcOffset?: unknown };
+  return ('done' in record ? { ...record, done: record.done === 1 } : record) as unknown as Records[K];
+}
+
+export function utcOffsetOf({ startAt, timeZone }: Pick<Session, 'startAt' | 'timeZone'>): number | null {
+  return isKnownZone(timeZone) ? zoneOffsetMs(startAt, timeZone) : null;
 }
 
 function rowOfRecord(userId: string, record: Records[Kind]): Tables[Kind] {
+  if ('startAt' in record) return { ...record, userId, utcOffset: utcOffsetOf(record) };
   return 'done' in record ? { ...record, userId, done: record.done ? 1 : 0 } : { ...record, userId };
 }
 

@@ -21,16 +21,18 @@ test('a patched log equals one read afresh, whatever wrote to the table', async 
   await fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 20, size: 'max' }), async (steps) => {
       const store = await openTestStore();
-      let log = await readSessionLog(store);
+      let log = await readSessionLog(store, 'UTC');
       for (const { id, project, hour, action, read } of steps) {
         const deletedAt = action === 'tombstone' ? NOON : null;
         await putRecords(store, 'sessions', [
           aSession(project, { id, startAt: NOON + hour * 3_600_000, deletedAt }),
         ]);
         if (action === 'purge') await store.db.deleteFrom('sessions').where('id', '=', id).execute();
-        if (read) log = await readSessionLog(store, log);
+        if (read) log = await readSessionLog(store, 'UTC', log);
       }
-      expect(contents(await readSessionLog(store, log))).toEqual(contents(await readSessionLog(store)));
+      expect(contents(await readSessionLog(store, 'UTC', log))).toEqual(
+        contents(await readSessionLog(store, 'UTC')),
+      );
     }),
     { numRuns: 40 },
   );
@@ -39,13 +41,13 @@ test('a patched log equals one read afresh, whatever wrote to the table', async 
 test('it holds the start of each note, and leaves other projects and accounts alone', async () => {
   const store = await openTestStore();
   await putRecords(store, 'sessions', [aSession(projects[0])]);
-  const before = await readSessionLog(store);
+  const before = await readSessionLog(store, 'UTC');
   await putRecords(store, 'sessions', [
     aSession(projects[1], { notes: 'n'.repeat(5000), latitude: 51.52991 }),
   ]);
   await putRecords({ ...store, userId: 'other' }, 'sessions', [aSession(projects[0])]);
 
-  const after = await readSessionLog(store, before);
+  const after = await readSessionLog(store, 'UTC', before);
   expect(contents(after)[0]).toBe(contents(before)[0]);
   expect(contents(after)[1]).toMatchObject([
     { noteStart: 'n'.repeat(100), latitude: 51.52991, wordsAdded: 600 },

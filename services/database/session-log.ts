@@ -1,17 +1,35 @@
 import { sql } from 'kysely';
 
-import type { LoggedSession } from '@/domain/records';
+import type { LoggedSession, Project } from '@/domain/records';
+import { byCountOrder, withWorkedOutChanges } from '@/domain/sessions/counts';
+import { wallTime } from '@/domain/time-zones';
 
 import { inTransaction, type Scope } from './store';
 import type { Database } from './tables';
 
 /**
- * Every live session of an account, by project and in order of start. It is read once and then patched,
+ * Every live session of an account, by project and in the order of their days. It is read once and then patched,
  * so no screen waits for the database, and a project's array keeps its identity until it changes.
  */
 export interface SessionLog {
   byProject: ReadonlyMap<string, readonly LoggedSession[]>;
   serial: number;
+}
+
+const workedOut = new WeakMap<
+  readonly LoggedSession[],
+  { startCount: number; sessions: readonly LoggedSession[] }
+>();
+const NO_SESSIONS: readonly LoggedSession[] = [];
+
+/** The project's sessions as every screen shows them, with their changes worked out. */
+export function sessionsOfProject(log: SessionLog, { id, startCount }: Pick<Project, 'id' | 'startCount'>) {
+  const stored = log.byProject.get(id) ?? NO_SESSIONS;
+  const known = workedOut.get(stored);
+  if (known?.startCount === startCount) return known.sessions;
+  const sessions = withWorkedOutChanges(startCount, stored);
+  workedOut.set(stored, { startCount, sessions });
+  return sessions;
 }
 
 /** Triggers see every write, whether it comes from the writer, from sync or from a purge. */
@@ -31,7 +49,7 @@ export async function trackTouchedSessions(db: Database): Promise<void> {
   }
 }
 
-export function readSessionLog(scope: Scope, previous?: SessionLog): Promise<SessionLog> {
+export function readSessionLog(scope: Scope, deviceZone: string, previous?: SessionLog): Promise<SessionLog> {
   return inTransaction(scope, async (transaction) => {
     const touched = await transaction.db
       .selectFrom('touchedSessions')
@@ -41,18 +59,22 @@ export function readSessionLog(scope: Scope, previous?: SessionLog): Promise<Ses
       .orderBy('serial')
       .execute();
     const serial = touched.at(-1)?.serial ?? previous?.serial ?? 0;
-    if (!previous) return { serial, byProject: groupByProject(await readSessions(transaction)) };
+    if (!previous) return { serial, byProject: groupByProject(await readSessions(transaction, deviceZone)) };
     if (touched.length === 0) return previous;
-    const fresh = await readSessions(transaction, previous.serial);
-    return { serial, byProject: patch(previous.byProject, new Set(touched.map(({ id }) => id)), fresh) };
+    const fresh = await readSessions(transaction, deviceZone, previous.serial);
+    return {
+      serial,
+      byProject: patch(previous.byProject, new Set(touched.map(({ id }) => id)), fresh),
+    };
   });
 }
 
-type Packed = [string, string, LoggedSession['phase'], number, number, number, number, ...PackedPlaceAndNote];
-type PackedPlaceAndNote = [string | null, number | null, number | null, string];
-
 /** One JSON text crosses from SQLite several times quicker than thousands of row objects do. */
-async function readSessions({ db, userId }: Scope, touchedAfter?: number): Promise<LoggedSession[]> {
+async function readSessions(
+  { db, userId }: Scope,
+  deviceZone: string,
+  touchedAfter?: number,
+): Promise<LoggedSession[]> {
   const chosen =
     touchedAfter === undefined
       ? sql`deletedAt is null`
@@ -60,20 +82,28 @@ async function readSessions({ db, userId }: Scope, touchedAfter?: number): Promi
         sql`+deletedAt is null and id in (select id from touchedSessions where serial > ${touchedAfter})`;
   const { rows } = await sql<{ packed: string }>`
     select json_group_array(json_array(id, projectId, phase, startAt, endAt, pausedSeconds, wordsAdded,
-      placeName, latitude, longitude, substr(notes, 1, 100))) as packed
+      placeName, latitude, longitude, substr(notes, 1, 100), timing, wordsStart, wordsEnd, countedAt, wordsCut,
+      wordsRevised, startAt + utcOffset)) as packed
     from sessions where userId = ${userId} and ${chosen}`.execute(db);
-  return (JSON.parse(rows[0]?.packed ?? '[]') as Packed[]).map((row) => ({
-    id: row[0],
-    projectId: row[1],
-    phase: row[2],
-    startAt: row[3],
-    endAt: row[4],
-    pausedSeconds: row[5],
-    wordsAdded: row[6],
-    placeName: row[7],
-    latitude: row[8],
-    longitude: row[9],
-    noteStart: row[10],
+  return (JSON.parse(rows[0]?.packed ?? '[]') as never[][]).map((row) => ({
+    id: row[0]!,
+    projectId: row[1]!,
+    phase: row[2]!,
+    startAt: row[3]!,
+    endAt: row[4]!,
+    pausedSeconds: row[5]!,
+    wordsAdded: row[6]!,
+    placeName: row[7]!,
+    latitude: row[8]!,
+    longitude: row[9]!,
+    noteStart: row[10]!,
+    timing: row[11]!,
+    wordsStart: row[12]!,
+    wordsEnd: row[13]!,
+    countedAt: row[14]!,
+    wordsCut: row[15]!,
+    wordsRevised: row[16]!,
+    wallStart: row[17] ?? wallTime(row[3]!, deviceZone),
   }));
 }
 
@@ -101,5 +131,5 @@ function patch(log: SessionLog['byProject'], touched: Set<string>, fresh: Logged
 }
 
 function byStart(a: LoggedSession, b: LoggedSession): number {
-  return a.startAt - b.startAt || (a.id < b.id ? -1 : 1);
+  return a.wallStart - b.wallStart || byCountOrder(a, b);
 }

@@ -5,10 +5,23 @@ import type { Database } from './tables';
 export interface Setting<T> {
   key: string;
   initial: T;
+  /** Brings a value that an earlier release stored up to date. */
+  parse?(stored: T): T;
+  /** It goes to the server, so a change starts a sync. */
+  synced?: boolean;
 }
 
-export function defineSetting<T>(key: string, initial: T): Setting<T> {
-  return { key, initial };
+export function defineSetting<T>(
+  key: string,
+  initial: T,
+  options?: Pick<Setting<T>, 'parse' | 'synced'>,
+): Setting<T> {
+  return { key, initial, ...options };
+}
+
+export function settingOfJson<T>({ initial, parse }: Setting<T>, json: string | undefined): T {
+  if (json === undefined) return initial;
+  return parse ? parse(JSON.parse(json)) : JSON.parse(json);
 }
 
 /** For settings that belong to the device and to no account. */
@@ -19,14 +32,14 @@ export function deviceScope(db: Database): Scope {
 const settingsOf = ({ db, userId }: Scope) =>
   db.selectFrom('settings').select(['key', 'value']).where('userId', '=', userId);
 
-export async function readSetting<T>(scope: Scope, { key, initial }: Setting<T>): Promise<T> {
-  const row = await settingsOf(scope).where('key', '=', key).executeTakeFirst();
-  return row ? (JSON.parse(row.value) as T) : initial;
+export async function readSetting<T>(scope: Scope, setting: Setting<T>): Promise<T> {
+  const row = await settingsOf(scope).where('key', '=', setting.key).executeTakeFirst();
+  return settingOfJson(setting, row?.value);
 }
 
-export async function readAllSettings(scope: Scope): Promise<Record<string, unknown>> {
-  const rows = await settingsOf(scope).execute();
-  return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+/** As JSON, by key. */
+export async function readAllSettings(scope: Scope): Promise<Map<string, string>> {
+  return new Map((await settingsOf(scope).execute()).map(({ key, value }) => [key, value]));
 }
 
 export async function writeSetting<T>({ db, userId }: Scope, { key }: Setting<T>, value: T): Promise<void> {

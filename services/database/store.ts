@@ -1,3 +1,4 @@
+import type { Setting } from './settings';
 import type { Database } from './tables';
 
 /** A part of the database. */
@@ -6,8 +7,8 @@ export interface Scope {
   userId: string;
 }
 
-/** `timer` is for the settings that never leave the device, so that changing them starts no sync. */
-export type Topic = 'records' | 'settings' | 'timer';
+/** What can be read again by itself: the projects, tasks and sessions, or one setting. */
+export type Topic = 'records' | Setting<unknown>;
 
 /** One account's part of the device database, with what writing to it needs. */
 export interface Store extends Scope {

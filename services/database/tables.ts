@@ -9,7 +9,8 @@ interface Owned {
 export interface Tables {
   projects: Project & Owned;
   tasks: Omit<Task, 'done'> & Owned & { done: 0 | 1 };
-  sessions: Session & Owned;
+  /** `utcOffset` is that of the session's zone at its start, kept so that reading looks nothing up. */
+  sessions: Session & Owned & { utcOffset: number | null };
   /** The records that the server has yet to accept. `serverCopy` is its last known version, as JSON. */
   pendingChanges: Owned & { kind: Kind; id: string; failure: string | null; serverCopy: string | null };
   /** Empty except while sync is starting over: see sync/start-over.ts. */

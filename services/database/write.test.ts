@@ -3,7 +3,7 @@ import { aProject, aSession, aTask } from '@/testing/records';
 
 import { readCurrentTasks, readLiveRecord, readProjects } from './reads';
 import { findRecord, putRecords } from './rows';
-import { deleteRecord, writeRecord } from './write';
+import { changeRecords, deleteRecord, RecordDeleted, updateRecord, writeRecord } from './write';
 
 const queue = (store) => store.db.selectFrom('pendingChanges').selectAll().execute();
 
@@ -34,10 +34,24 @@ test('a failure anywhere in the write stores and queues nothing', async () => {
   await expect(writeRecord(store, 'projects', aProject({ title: ' ' }))).rejects.toThrow(
     'Title is required.',
   );
-  const fullDisk = () => Promise.reject(new Error('disk full'));
-  await expect(writeRecord(store, 'projects', aProject(), fullDisk)).rejects.toThrow('disk full');
+  const thenFullDisk = ({ put }) =>
+    put('projects', [aProject()]).then(() => Promise.reject(new Error('disk full')));
+  await expect(changeRecords(store, thenFullDisk)).rejects.toThrow('disk full');
   expect(await readProjects(store)).toEqual([]);
   expect(await queue(store)).toEqual([]);
+});
+
+test('an update keeps what changed meanwhile, and does not bring back a deleted record', async () => {
+  const store = await openTestStore();
+  const project = aProject({ targetWords: null });
+  await writeRecord(store, 'projects', project);
+  await updateRecord(store, 'projects', project.id, { targetWords: 500 });
+  await updateRecord(store, 'projects', project.id, { title: 'Essay' });
+  expect(await readProjects(store)).toMatchObject([{ title: 'Essay', targetWords: 500 }]);
+
+  await deleteRecord(store, 'projects', project.id);
+  await expect(updateRecord(store, 'projects', project.id, { title: 'Back' })).rejects.toThrow(RecordDeleted);
+  expect(await readProjects(store)).toEqual([]);
 });
 
 test('overlapping writes keep their transactions apart', async () => {

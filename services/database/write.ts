@@ -1,61 +1,139 @@
 import { firstMessage } from '@/domain/field-rules';
-import { CHILD_KINDS, RECORD_SCHEMAS, type Kind, type Records, type RecordInput } from '@/domain/records';
+import {
+  CHILD_KINDS,
+  RECORD_NOUNS,
+  RECORD_SCHEMAS,
+  type Kind,
+  type RecordInput,
+  type Records,
+} from '@/domain/records';
 import { nextUpdatedAt } from '@/domain/versions';
 
 import { requireSubscription } from '../account/access';
-import { findRecord, putRecords, recordOfRow } from './rows';
-import { inTransaction, type Store } from './store';
+import { findRecord, findRecords, putRecords, recordOfRow } from './rows';
+import { inTransaction, type Store, type Topic } from './store';
 
-/** Creates, edits or restores a record. `alongside` joins the transaction, and may change settings. */
-export function writeRecord<K extends Kind>(
-  store: Store,
-  kind: K,
-  input: RecordInput<Records[K]>,
-  alongside?: (store: Store) => Promise<void>,
-): Promise<void> {
-  return changeRecord(store, kind, input.id, async (transaction, updatedAt) => {
-    const checked = RECORD_SCHEMAS[kind].safeParse({ ...input, updatedAt, deletedAt: null });
-    if (!checked.success) throw new Error(firstMessage(checked.error));
-    if ('projectId' in checked.data) {
-      const project = await findRecord(transaction, 'projects', checked.data.projectId);
-      if (project?.deletedAt !== null) throw new Error('That project has been deleted. Choose another.');
-    }
-    await alongside?.(transaction);
-    return checked.data;
-  });
+export class RecordDeleted extends Error {
+  constructor(kind: Kind) {
+    super(`This ${RECORD_NOUNS[kind]} has been deleted, here or on another device.`);
+  }
 }
 
-export function deleteRecord(store: Store, kind: Kind, id: string): Promise<void> {
-  return changeRecord(store, kind, id, async (transaction, earliest, stored) => {
-    if (stored?.deletedAt !== null) return undefined;
-    const updatedAt = kind === 'projects' ? await tombstoneChildren(transaction, id, earliest) : earliest;
-    return { ...stored, updatedAt, deletedAt: updatedAt };
-  });
+type Changes<K extends Kind> = Partial<RecordInput<Records[K]>>;
+
+/** Changes records inside one transaction. Each change is validated, dated, stored and queued. */
+export interface RecordWriter {
+  /** For reads and for settings. Its `invalidate` waits for the commit. */
+  transaction: Store;
+  /** Creates or restores whole records, however many. */
+  put<K extends Kind>(kind: K, inputs: readonly RecordInput<Records[K]>[]): Promise<void>;
+  /** Writes only these fields, onto the record as it is now. Throws `RecordDeleted` if it is gone. */
+  update<K extends Kind>(kind: K, id: string, changes: Changes<K>): Promise<void>;
+  remove(kind: Kind, ids: readonly string[]): Promise<void>;
 }
 
-/** The one write path: checks access, then dates, stores and queues the change, in one transaction. */
-async function changeRecord<K extends Kind>(
-  store: Store,
-  kind: K,
-  id: string,
-  change: (store: Store, updatedAt: number, stored?: Records[K]) => Promise<Records[K] | undefined>,
-): Promise<void> {
-  await inTransaction(store, async (transaction) => {
+/** The one write path: checks access, and keeps all that `work` does or none of it. */
+export async function changeRecords<T>(store: Store, work: (writer: RecordWriter) => Promise<T>): Promise<T> {
+  const topics = new Set<Topic>(['records']);
+  const invalidate = async (...changed: Topic[]) => changed.forEach((topic) => topics.add(topic));
+  const result = await inTransaction<Store, T>({ ...store, invalidate }, async (transaction) => {
     await requireSubscription(transaction);
-    const stored = await findRecord(transaction, kind, id);
-    const record = await change(transaction, nextUpdatedAt(store.now(), stored?.updatedAt), stored);
-    if (record) await putAndQueue(transaction, kind, record, stored);
+    return work({
+      transaction,
+      put: (kind, inputs) => put(transaction, kind, inputs),
+      update: (kind, id, changes) => update(transaction, kind, id, changes),
+      remove: (kind, ids) => remove(transaction, kind, ids),
+    });
   });
-  await store.invalidate('records', 'settings');
+  await store.invalidate(...topics);
+  return result;
 }
 
-async function putAndQueue<K extends Kind>(store: Store, kind: K, record: Records[K], stored?: Records[K]) {
-  await putRecords(store, kind, [record]);
+export const writeRecord = <K extends Kind>(store: Store, kind: K, input: RecordInput<Records[K]>) =>
+  changeRecords(store, (writer) => writer.put(kind, [input]));
+
+export const updateRecord = <K extends Kind>(store: Store, kind: K, id: string, changes: Changes<K>) =>
+  changeRecords(store, (writer) => writer.update(kind, id, changes));
+
+export const deleteRecord = (store: Store, kind: Kind, id: string) =>
+  changeRecords(store, (writer) => writer.remove(kind, [id]));
+
+/** Keeps a statement within SQLite's limit on parameters. */
+const BATCH_ROWS = 500;
+
+function* batchesOf<T>(items: readonly T[]): Generator<T[]> {
+  for (let start = 0; start < items.length; start += BATCH_ROWS) yield items.slice(start, start + BATCH_ROWS);
+}
+
+const byId = <R extends { id: string }>(records: R[]) =>
+  new Map(records.map((record) => [record.id, record]));
+
+async function put<K extends Kind>(store: Store, kind: K, inputs: readonly RecordInput<Records[K]>[]) {
+  for (const batch of batchesOf(inputs)) {
+    const stored = byId(
+      await findRecords(
+        store,
+        kind,
+        batch.map(({ id }) => id),
+      ),
+    );
+    const records = batch.map((input) => {
+      const updatedAt = nextUpdatedAt(store.now(), stored.get(input.id)?.updatedAt);
+      const checked = RECORD_SCHEMAS[kind].safeParse({ ...input, updatedAt, deletedAt: null });
+      if (!checked.success) throw new Error(firstMessage(checked.error));
+      return checked.data;
+    });
+    await requireLiveProjects(store, records);
+    await putAndQueue(store, kind, records, stored);
+  }
+}
+
+async function requireLiveProjects(store: Store, records: Records[Kind][]) {
+  const ids = new Set(records.flatMap((record) => ('projectId' in record ? record.projectId : [])));
+  const live = (await findRecords(store, 'projects', [...ids])).filter(({ deletedAt }) => deletedAt === null);
+  if (live.length < ids.size) throw new Error('That project has been deleted. Choose another.');
+}
+
+async function update<K extends Kind>(store: Store, kind: K, id: string, changes: Changes<K>) {
+  const stored = await findRecord(store, kind, id);
+  if (stored?.deletedAt !== null) throw new RecordDeleted(kind);
+  await put(store, kind, [{ ...stored, ...changes }]);
+}
+
+async function remove(store: Store, kind: Kind, ids: readonly string[]) {
+  for (const batch of batchesOf(ids)) {
+    const live = (await findRecords(store, kind, batch)).filter(({ deletedAt }) => deletedAt === null);
+    const tombstones = [];
+    for (const record of live) {
+      const earliest = nextUpdatedAt(store.now(), record.updatedAt);
+      const updatedAt = kind === 'projects' ? await tombstoneChildren(store, record.id, earliest) : earliest;
+      tombstones.push({ ...record, updatedAt, deletedAt: updatedAt });
+    }
+    await putAndQueue(store, kind, tombstones, byId(live));
+  }
+}
+
+async function putAndQueue<K extends Kind>(
+  store: Store,
+  kind: K,
+  records: Records[K][],
+  stored: Map<string, Records[K]>,
+) {
+  if (records.length === 0) return;
+  await putRecords(store, kind, records);
   // A record that was not in the queue was the server's version.
-  const serverCopy = stored ? JSON.stringify(stored) : null;
+  const serverCopy = (id: string) => (stored.has(id) ? JSON.stringify(stored.get(id)) : null);
   await store.db
     .insertInto('pendingChanges')
-    .values({ userId: store.userId, kind, id: record.id, failure: null, serverCopy })
+    .values(
+      records.map(({ id }) => ({
+        userId: store.userId,
+        kind,
+        id,
+        failure: null,
+        serverCopy: serverCopy(id),
+      })),
+    )
     .onConflict((conflict) => conflict.doUpdateSet({ failure: null }))
     .execute();
 }
@@ -87,12 +165,14 @@ async function tombstoneChildren(store: Store, projectId: string, earliest: numb
       .where('deletedAt', 'is', null)
       .where('id', 'in', queued)
       .execute();
-    for (const row of unsent) {
-      await putAndQueue(store, kind, {
-        ...recordOfRow<typeof kind>(row),
-        updatedAt: updatedAt,
-        deletedAt: updatedAt,
-      });
+    const stored = unsent.map(recordOfRow<typeof kind>);
+    for (const batch of batchesOf(stored)) {
+      await putAndQueue(
+        store,
+        kind,
+        batch.map((record) => ({ ...record, updatedAt, deletedAt: updatedAt })),
+        byId(batch),
+      );
     }
   }
   return updatedAt;

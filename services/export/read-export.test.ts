@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
 
+import { deviceTimeZone } from '@/domain/time-zones';
 import { NOON, openTestStore } from '@/testing/device';
 import { aProject, aSession, aTask } from '@/testing/records';
 
@@ -8,7 +9,7 @@ import { putRecords } from '../database/rows';
 import { writeRecord } from '../database/write';
 import { readExport } from './read-export';
 
-const rowsOf = async (store) => parse(await readExport(store), { header: true }).data;
+const rowsOf = async (store) => parse(await readExport(store, deviceTimeZone()), { header: true }).data;
 
 async function storeWith(project, sessions = [], tasks = []) {
   const store = await openTestStore();
@@ -23,6 +24,9 @@ test('every field of every record is there, with local times', async () => {
   const project = aProject({ deadline: '2027-02-28', dailyGoalWords: 750 });
   const task = aTask(project, { done: true, doneAt: NOON + 250, targetWords: 800, targetMinutes: 45 });
   const session = aSession(project, {
+    countedAt: 5000,
+    wordsCut: 300,
+    wordsRevised: 900,
     taskId: task.id,
     pausedSeconds: 600,
     wordsStart: 1600,
@@ -52,7 +56,7 @@ test('every field of every record is there, with local times', async () => {
     durationSeconds: '1200',
     wordsPerHour: '-600',
   });
-  expect(await readExport(store)).toMatch(/^\uFEFFtype,.*,-200,/s);
+  expect(await readExport(store, deviceTimeZone())).toMatch(/^\uFEFFtype,.*,-200,/s);
 });
 
 test('any note comes back whole, and none can run as a formula', async () => {

@@ -6,7 +6,7 @@ import { recordOfRow } from '../database/rows';
 import { inTransaction, type Scope } from '../database/store';
 
 /** Every live record. A task or session whose project is gone is included while it is unsent, and so only here. */
-export function readExport(scope: Scope): Promise<string> {
+export function readExport(scope: Scope, timeZone: string): Promise<string> {
   return inTransaction(scope, async (transaction) => {
     const { db, userId } = transaction;
     const owned = (table: Kind | 'pendingChanges') => db.selectFrom(table).where('userId', '=', userId);
@@ -24,10 +24,13 @@ export function readExport(scope: Scope): Promise<string> {
           ),
         );
 
-    return exportCsv({
-      projects: await readProjects(transaction),
-      tasks: (await children('tasks').orderBy('dueDate').execute()).map(recordOfRow<'tasks'>),
-      sessions: (await children('sessions').orderBy('startAt').execute()).map(recordOfRow<'sessions'>),
-    });
+    return exportCsv(
+      {
+        projects: await readProjects(transaction),
+        tasks: (await children('tasks').orderBy('dueDate').execute()).map(recordOfRow<'tasks'>),
+        sessions: (await children('sessions').orderBy('startAt').execute()).map(recordOfRow<'sessions'>),
+      },
+      timeZone,
+    );
   });
 }

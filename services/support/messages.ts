@@ -16,7 +16,7 @@ import { inTransaction, type Store } from '../database/store';
 type StoredMessage = SupportMessage & SupportRequest;
 
 /** The account's messages, oldest first. */
-export const SUPPORT_MESSAGES = defineSetting<StoredMessage[]>('supportMessages', []);
+export const SUPPORT_MESSAGES = defineSetting<StoredMessage[]>('supportMessages', [], { synced: true });
 
 /** Stores the message for the next sync to send, and returns its id. Needs no subscription. */
 export async function queueSupportMessage(store: Store, form: SupportForm, diagnostics: Diagnostics) {
@@ -36,7 +36,7 @@ export async function queueSupportMessage(store: Store, form: SupportForm, diagn
   await inTransaction(store, (transaction) =>
     amendSetting(transaction, SUPPORT_MESSAGES, (messages) => [...messages, message]),
   );
-  await store.invalidate('settings');
+  await store.invalidate(SUPPORT_MESSAGES);
   return message.id;
 }
 
@@ -60,6 +60,6 @@ export async function sendQueuedMessages(store: Store, backend: Backend, token: 
         messages.map((each) => (each.id === settled.id ? settled : each)),
       ),
     );
-    await store.invalidate('settings');
+    await store.invalidate(SUPPORT_MESSAGES);
   }
 }

@@ -1,7 +1,7 @@
 import { CHILD_KINDS, KINDS, type Kind, type Project, type Records } from '@/domain/records';
 import type { Cursor, SyncResponse } from '@/domain/wire/sync';
 
-import { applyServerProfile } from '../account/profile';
+import { applyServerProfile, PROFILE } from '../account/profile';
 import { putRecords } from '../database/rows';
 import { defineSetting, readSetting, writeSetting } from '../database/settings';
 import type { Scope, Topic } from '../database/store';
@@ -72,6 +72,6 @@ export async function applySyncResponse(transaction: Scope, response: SyncRespon
   await moveCursor(transaction, response);
 
   const topics: Topic[] = changed.includes(true) ? ['records'] : [];
-  if (await applyServerProfile(transaction, response.user)) topics.push('settings');
+  if (await applyServerProfile(transaction, response.user)) topics.push(PROFILE);
   return topics;
 }

@@ -1,3 +1,4 @@
+import { parsePreferences } from '@/domain/account/preferences';
 import { groupChanges, type Change } from '@/domain/wire/sync';
 
 import { readProfile } from '../account/profile';
@@ -11,8 +12,7 @@ import { markAccepted, markRefused, nextPage } from './queue';
 
 async function readOutgoing(transaction: Store) {
   const sent = await nextPage(transaction);
-  const { weekStart, weekStartUpdatedAt, entitlement } = await readProfile(transaction);
-  const user = { weekStart, weekStartUpdatedAt, entitlement };
+  const user = parsePreferences(await readProfile(transaction));
   return {
     sent,
     request: { ...(await readSetting(transaction, CURSOR)), changes: groupChanges(sent), user },

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/domain/calendar';
+import { MINUTE_MS } from '@/domain/time-units';
 import { aProject } from '@/testing/records';
 import { serverForSuite } from '@/testing/server';
 import { openDevices } from '@/testing/synced-device';

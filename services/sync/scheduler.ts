@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@/domain/calendar';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time-units';
 
 import type { Backend } from '../backend/backend';
 import type { Store } from '../database/store';

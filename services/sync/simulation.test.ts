@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { DAY_MS, HOUR_MS } from '@/domain/calendar';
+import { DAY_MS, HOUR_MS } from '@/domain/time-units';
 import { ENGINES, serverForSuite } from '@/testing/server';
 import { expectConvergence } from '@/testing/simulation/checks';
 import { OPENING_STEPS, stepArbitrary, takeStep } from '@/testing/simulation/steps';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { DAY_MS, MINUTE_MS } from '@/domain/calendar';
 import { CHILD_KINDS } from '@/domain/records';
+import { DAY_MS, MINUTE_MS } from '@/domain/time-units';
 import { failureOf } from '@/services/backend/failure';
 import { discardFailedChange, readFailedChanges } from '@/services/sync/failed-changes';
 import { purgeOldTombstones } from '@/services/sync/purge';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { calendarAt } from '@/domain/calendar';
 import { PHASE_FILTERS } from '@/domain/phases';
 import { periodReportOf } from '@/domain/statistics/period-report';
 import { projectStatisticsOf } from '@/domain/statistics/project-statistics';
 import { tallySessions } from '@/domain/statistics/tally';
+import { aCalendar, logged } from '@/testing/calendar';
 import { NOW, recordsOf, session } from '@/testing/hard-histories';
 import { anyCase } from '@/testing/statistics-cases';
 
@@ -13,8 +13,8 @@ import { headlineFigures } from './headline-figures';
 import { phaseGroups, wholeProjectGroups } from './overview-groups';
 
 function screenOf({ project: goals, sessions, now = NOW, weekStart = 'mon' }, filter = 'all', length = '7') {
-  const calendar = calendarAt(now, weekStart);
-  const tally = tallySessions(sessions);
+  const calendar = aCalendar(now, { weekStart });
+  const tally = tallySessions(logged(sessions), aCalendar(now));
   const source = { statistics: projectStatisticsOf(tally, goals, calendar), goals, calendar, filter };
   const groups = [...phaseGroups(source), ...wholeProjectGroups(source)];
   const report = periodReportOf(tally, { length, stepsBack: 0 }, calendar);

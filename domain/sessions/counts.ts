@@ -1,0 +1,62 @@
+import type { Session } from '../records';
+
+export type Counted = Pick<Session, 'id' | 'endAt' | 'countedAt' | 'wordsStart' | 'wordsEnd' | 'wordsAdded'>;
+
+/** Whether the session's start is the running count before it, whatever that comes to be. */
+export function follows({ wordsStart, wordsEnd }: Pick<Session, 'wordsStart' | 'wordsEnd'>): boolean {
+  return wordsEnd !== null && wordsStart === null;
+}
+
+/** The session's place in the order of counts. */
+export function countedAtOf({ countedAt, endAt }: Pick<Session, 'countedAt' | 'endAt'>): number {
+  return countedAt ?? endAt;
+}
+
+export function byCountOrder(a: Counted, b: Counted): number {
+  return (a.countedAt ?? a.endAt) - (b.countedAt ?? b.endAt) || (a.id < b.id ? -1 : 1);
+}
+
+/**
+ * One project's live sessions, in the order given, with the change of each that follows worked out. This
+ * happens on reading, because rewriting a session's neighbours would race with other devices.
+ */
+export function withWorkedOutChanges<S extends Counted>(
+  startCount: number,
+  sessions: readonly S[],
+): readonly S[] {
+  const stale = new Map<S, number>();
+  let running = startCount;
+  for (const session of [...sessions].sort(byCountOrder)) {
+    const { wordsEnd, wordsAdded } = session;
+    if (wordsEnd !== null && session.wordsStart === null && wordsEnd - running !== wordsAdded) {
+      stale.set(session, wordsEnd - running);
+    }
+    running = wordsEnd ?? running + wordsAdded;
+  }
+  if (stale.size === 0) return sessions;
+  return sessions.map((session) =>
+    stale.has(session) ? { ...session, wordsAdded: stale.get(session)! } : session,
+  );
+}
+
+/** The count at the start, typed or not, of a session whose change has been worked out. */
+export function wordsStartOf({ wordsStart, wordsEnd, wordsAdded }: Counted): number | null {
+  return wordsStart ?? (wordsEnd === null ? null : wordsEnd - wordsAdded);
+}
+
+/** The manuscript's count after the session, given the count before it. */
+export function countAfter(running: number, { wordsEnd, wordsAdded }: Counted): number {
+  return wordsEnd ?? running + wordsAdded;
+}
+
+type Changed = Pick<Session, 'wordsAdded' | 'wordsCut'>;
+
+/** A draft that shrank was cut by at least that much, whatever was typed. */
+export function cutOf({ wordsAdded, wordsCut }: Changed): number {
+  return Math.max(wordsCut ?? 0, -wordsAdded, 0);
+}
+
+/** The words added before any cut. */
+export function gainOf(session: Changed): number {
+  return session.wordsAdded + cutOf(session);
+}
