@@ -1,5 +1,6 @@
 import { Card } from '@/components/common/card';
 import { Page, PageBody } from '@/components/common/page';
+import { WaitingDrafts } from '@/components/drafts/waiting-drafts';
 import { NoProjectsYet } from '@/components/projects/no-projects-yet';
 import { PhaseChoice, ProjectChoice } from '@/components/projects/subject-choices';
 import { LogSessionButton } from '@/components/sessions/log-session-button';
@@ -14,7 +15,6 @@ import { TIMER } from '@/services/timer';
 
 import { ActiveClock, IdleClock } from './clock-card';
 import { TimerPlace } from './timer-place';
-import { WaitingDrafts } from './waiting-drafts';
 
 export function TimerScreen() {
   const timer = useSetting(TIMER);
