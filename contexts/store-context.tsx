@@ -34,7 +34,7 @@ function openAccount(scope: Scope, backend: Backend, onSignedOut: () => void) {
   const refresh = async (...topics: Topic[]) => {
     await Promise.all(
       topics.map(async (topic) =>
-        topic === 'records'
+        typeof topic === 'string'
           ? cache.invalidateQueries({ queryKey: [topic], refetchType: 'all' })
           : cache.setQueryData(settingKey(topic), await readSetting(scope, topic)),
       ),
@@ -46,7 +46,8 @@ function openAccount(scope: Scope, backend: Backend, onSignedOut: () => void) {
     ...syncStore,
     async invalidate(...topics) {
       await refresh(...topics);
-      if (topics.some((topic) => topic === 'records' || topic.synced)) scheduler.requestSync('edit');
+      if (topics.some((topic) => (typeof topic === 'string' ? topic === 'records' : topic.synced)))
+        scheduler.requestSync('edit');
     },
   };
   return { cache, store, scheduler };
