@@ -1,37 +1,18 @@
-import { yearOf, type Day } from './calendar';
+import { weekdayOf, type Day } from './calendar';
+import { localeHabits } from './locale';
 import { DAY_MS } from './time-units';
 import { wallTime } from './time-zones';
 
 export const NO_VALUE = '—';
 const MINUS = '−';
 
-/** Formatters are slow to build on a phone, so each is built once, when first used. */
-function lazily<T>(build: () => T): () => T {
-  let built: T | undefined;
-  return () => (built ??= build());
-}
-
-const wholeNumber = lazily(() => new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 }));
-const twoDecimals = lazily(() => new Intl.NumberFormat(undefined, { maximumFractionDigits: 2 }));
-
-/** Formats wall times, so that text and statistics share one idea of the time zone. */
-export function wallFormatter(options: Intl.DateTimeFormatOptions): (wall: number) => string {
-  const formatter = lazily(() => new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' }));
-  return (wall) => formatter().format(wall);
-}
-
-export function dayFormatter(options: Intl.DateTimeFormatOptions): (day: Day) => string {
-  const format = wallFormatter(options);
-  return (day) => format(day * DAY_MS);
-}
-
 export function formatNumber(value: number): string {
   const size = Math.round(Math.abs(value));
-  return (value < 0 && size > 0 ? MINUS : '') + wholeNumber().format(size);
+  return (value < 0 && size > 0 ? MINUS : '') + localeHabits().wholeNumber.format(size);
 }
 
 export function formatDecimal(value: number): string {
-  return (value < 0 ? MINUS : '') + twoDecimals().format(Math.abs(value));
+  return (value < 0 ? MINUS : '') + localeHabits().twoDecimals.format(Math.abs(value));
 }
 
 export function formatSigned(value: number): string {
@@ -48,7 +29,7 @@ export function formatSpeed(wordsPerHour: number | null): string {
 
 /** Never rounds up to 100%, which would claim a target that is not reached. */
 export function formatProgress(percent: number): string {
-  return `${twoDecimals().format(percent < 100 ? Math.min(percent, 99.99) : 100)}%`;
+  return `${localeHabits().twoDecimals.format(percent < 100 ? Math.min(percent, 99.99) : 100)}%`;
 }
 
 export function formatDuration(seconds: number): string {
@@ -69,32 +50,53 @@ export function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-export const formatWallClock = wallFormatter({ hour: 'numeric', minute: '2-digit' });
+/** An hour of the day, with or without its minutes, on the device's kind of clock. */
+export function formatTimeOfDay(hour: number, minute?: number): string {
+  if (!localeHabits().twelveHours) return `${hour}:${twoDigits(minute ?? 0)}`;
+  const minutes = minute === undefined ? '' : `:${twoDigits(minute)}`;
+  return `${hour % 12 || 12}${minutes} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+export function formatWallClock(wall: number): string {
+  const clock = new Date(wall);
+  return formatTimeOfDay(clock.getUTCHours(), clock.getUTCMinutes());
+}
 
 export function formatClockTime(instant: number, timeZone: string): string {
   return formatWallClock(wallTime(instant, timeZone));
 }
 
-export const formatDayMonth = dayFormatter({ day: 'numeric', month: 'short' });
-export const formatFullDate = dayFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
-export const formatLongDay = dayFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
-const formatWeekdayDayMonth = dayFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
-const formatWeekdayFullDate = dayFormatter({
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-});
+const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+const MONTHS = 'January February March April May June July August September October November December'.split(
+  ' ',
+);
 
-const sameYear = (day: Day, today: Day) => yearOf(day).first === yearOf(today).first;
+/** 0 is Sunday. */
+export const formatWeekday = (weekday: number) => WEEKDAYS[weekday]!;
+export const formatShortWeekday = (weekday: number) => formatWeekday(weekday).slice(0, 3);
+export const formatMonth = (day: Day) => MONTHS[new Date(day * DAY_MS).getUTCMonth()]!;
+export const formatShortMonth = (day: Day) => formatMonth(day).slice(0, 3);
+export const formatYear = (day: Day) => String(new Date(day * DAY_MS).getUTCFullYear());
+
+function dayAndMonth(day: Day, month: string): string {
+  const date = new Date(day * DAY_MS).getUTCDate();
+  return localeHabits().monthFirst ? `${month} ${date}` : `${date} ${month}`;
+}
+
+const joinDateParts = (...parts: string[]) => parts.join(localeHabits().monthFirst ? ', ' : ' ');
+
+export const formatDayMonth = (day: Day) => dayAndMonth(day, formatShortMonth(day));
+export const formatFullDate = (day: Day) => joinDateParts(formatDayMonth(day), formatYear(day));
+export const formatLongDay = (day: Day) =>
+  joinDateParts(formatWeekday(weekdayOf(day)), dayAndMonth(day, formatMonth(day)));
 
 /** Names the year only when it is not this one. */
 export function formatDate(day: Day, today: Day): string {
-  return sameYear(day, today) ? formatDayMonth(day) : formatFullDate(day);
+  return formatYear(day) === formatYear(today) ? formatDayMonth(day) : formatFullDate(day);
 }
 
 export function formatDateWithWeekday(day: Day, today: Day): string {
-  return sameYear(day, today) ? formatWeekdayDayMonth(day) : formatWeekdayFullDate(day);
+  return joinDateParts(formatShortWeekday(weekdayOf(day)), formatDate(day, today));
 }
 
 export function nearDayName(day: Day, today: Day): string | undefined {

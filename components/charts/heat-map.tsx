@@ -9,7 +9,7 @@ import { dayCount, weekdaysFrom, type Calendar, type Day } from '@/domain/calend
 import { CELL_PITCH, cellOf, dayAt, heatPathsOf, layOutHeatGrid } from '@/domain/charts/heat-grid';
 import { textWidth } from '@/domain/charts/labels';
 import { clamp } from '@/domain/charts/shapes';
-import { formatShortWeekday } from '@/domain/statistics/format';
+import { formatShortWeekday } from '@/domain/format';
 import type { DayTotals } from '@/domain/statistics/totals';
 
 import { ChartText, useLabelSize } from './axes';

@@ -1,5 +1,5 @@
 import { dayCount, monthOf, weekOf, type Calendar, type Day, type DayRange } from '../calendar';
-import { formatShortMonth } from '../statistics/format';
+import { formatShortMonth } from '../format';
 import { daysWithin, type DayTotals } from '../statistics/totals';
 import { labelAt, textWidth, withoutCollisions, type Label } from './labels';
 import { boxPath, clamp, type Box, type Point } from './shapes';

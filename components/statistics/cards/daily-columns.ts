@@ -1,9 +1,8 @@
 import { yearOf } from '@/domain/calendar';
 import type { ColumnData, Segment } from '@/domain/charts/columns';
 import type { Labelling } from '@/domain/charts/labels';
-import { formatDayMonth } from '@/domain/format';
+import { formatDayMonth, formatShortMonth, formatYear } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
-import { formatShortMonthYear, formatYear } from '@/domain/statistics/format';
 import type { Bar, PeriodReport } from '@/domain/statistics/period-report';
 import type { BarUnit } from '@/domain/statistics/periods';
 import { phasesOf } from '@/domain/statistics/tally';
@@ -42,7 +41,8 @@ function labellingOf({ bars, barUnit }: PeriodReport): Labelling {
   if (barUnit === 'day') return label(formatDayMonth, [1, 2, 3, 7, 14, 21, 28, 42]);
   if (barUnit === 'week') return label(formatDayMonth, [2, 4, 6, 8, 12, 16, 24]);
   if (barUnit === 'year') return label(formatYear, [1, 2, 5, 10, 25, 50, 100]);
-  if (bars.length <= MOST_BARS_WITH_MONTH_NAMES) return label(formatShortMonthYear, [2, 3, 4, 6, 12]);
+  if (bars.length <= MOST_BARS_WITH_MONTH_NAMES)
+    return label((day) => `${formatShortMonth(day)} ${formatYear(day)}`, [2, 3, 4, 6, 12]);
   const january = bars.findLastIndex(({ range }) => range.first === yearOf(range.first).first);
   return label(formatYear, [12, 24, 36, 60], january);
 }

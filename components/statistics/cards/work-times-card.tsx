@@ -2,8 +2,9 @@ import { useState } from 'react';
 
 import { ColumnChart } from '@/components/charts/column-chart';
 import { AppText } from '@/components/common/app-text';
+import { formatShortWeekday, formatWeekday } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
-import { formatHour, formatShortWeekday, formatWeekday } from '@/domain/statistics/format';
+import { formatHour } from '@/domain/statistics/format';
 import type { RankedBy, WorkTimes, Slot } from '@/domain/statistics/work-times';
 
 import { ChartCard, Readout, type PeriodCardProps } from './chart-card';

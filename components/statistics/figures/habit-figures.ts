@@ -1,5 +1,5 @@
-import { formatCount, formatDate, formatNumber } from '@/domain/format';
-import { formatHour, formatWeekday } from '@/domain/statistics/format';
+import { formatCount, formatDate, formatNumber, formatWeekday } from '@/domain/format';
+import { formatHour } from '@/domain/statistics/format';
 import type { BestSlot, PhaseStatistics } from '@/domain/statistics/phase-statistics';
 
 import { NO_SESSIONS, readingOf, type FigureSource, type Figures } from './figure';

@@ -1,7 +1,6 @@
 import { weekOf } from '@/domain/calendar';
-import { formatDateWithWeekday, formatNumber } from '@/domain/format';
+import { formatDateWithWeekday, formatMonth, formatNumber, formatYear } from '@/domain/format';
 import { PHASE_NAMES } from '@/domain/phases';
-import { formatMonth, formatYear } from '@/domain/statistics/format';
 
 import { NO_WORDS, isWordless, missing, readingOf, type FigureSource, type Figures } from './figure';
 
