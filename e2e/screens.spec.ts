@@ -1,6 +1,7 @@
 import { sampleNovel } from '@/scripts/sample-data';
 import { aProject } from '@/testing/records';
 
+import { expectToFit, overflowsOf } from './support/fit';
 import { expect, NOW, test } from './support/fixtures';
 import { answer, button, expectAccessible, byTestId, fill, openTab, press, text } from './support/steps';
 
@@ -15,7 +16,7 @@ for (const width of [320, 390, 768]) {
     const inspect = async (name: string) => {
       await expect(page.getByRole('heading').first()).toBeVisible();
       await expectAccessible(page);
-      expect(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(width);
+      await expectToFit(page, name);
       await page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
     };
 
@@ -69,3 +70,12 @@ for (const width of [320, 390, 768]) {
     await inspect('paywall');
   });
 }
+
+test('a heading too wide for the screen is noticed inside a scroll view', async ({ page, openApp }) => {
+  await openApp({ ...sample, path: `/project/${sample.projects[0].id}` });
+  await expectToFit(page, 'Overview');
+  const inner = page.getByRole('heading', { level: 2, name: 'Words' });
+  await inner.evaluate(({ style }) => (style.minWidth = '2000px'));
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(390);
+  expect(await overflowsOf(page)).toContain('Words');
+});
