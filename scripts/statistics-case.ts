@@ -1,16 +1,18 @@
 /** The file format of fixtures/statistics/: a project and its sessions in, every figure out. */
 import { z } from 'zod';
 
-import { withWallStart } from '@/domain/sessions/days';
-
-import { WEEK_STARTS, calendarAt, isoOfDay } from '../domain/calendar';
-import { instant } from '../domain/field-rules';
-import { byFilter } from '../domain/phases';
+import { WEEK_STARTS, calendarAt, isoOfDay, type Day } from '../domain/calendar';
+import { instant, wholeNumberBetween } from '../domain/field-rules';
+import { byPhase } from '../domain/phases';
 import { projectSchema, sessionFields, timingProblem } from '../domain/records';
+import { withWorkedOutChanges } from '../domain/sessions/counts';
+import { withWallStart } from '../domain/sessions/days';
+import { findingsOf } from '../domain/statistics/findings';
 import type { PhaseStatistics } from '../domain/statistics/phase-statistics';
 import { projectStatisticsOf } from '../domain/statistics/project-statistics';
 import { tallySessions } from '../domain/statistics/tally';
 import { secondsOf } from '../domain/statistics/totals';
+import { isKnownZone } from '../domain/time-zones';
 
 const WEEKDAY_KEYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 
@@ -24,14 +26,8 @@ const time = z
   .transform(Date.parse)
   .pipe(instant('The time'));
 
-/** TZ is case-sensitive and falls back to UTC in silence, so take the name as Intl spells it. */
-const timeZone = z.string('Name a time zone, such as Europe/London.').transform((name, context) => {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-  } catch {
-    context.addIssue(`"${name}" is not a time zone. Use a name such as Europe/London.`);
-    return z.NEVER;
-  }
+const timeZone = z.string('Name a time zone, such as Europe/London.').refine(isKnownZone, {
+  error: ({ input }) => `"${input}" is not a time zone. Use a name such as Europe/London.`,
 });
 
 const project = projectSchema.shape;
@@ -39,11 +35,19 @@ const session = sessionFields.shape;
 
 const caseSession = z
   .object({
+    id: z.string('An id must be text.').optional(),
     phase: session.phase,
+    timing: session.timing,
+    timeZone: timeZone.nullable().default(null),
     startAt: time,
     endAt: time,
     pausedSeconds: session.pausedSeconds.default(0),
+    countedAt: time.nullable().default(null),
+    wordsStart: session.wordsStart.default(null),
+    wordsEnd: session.wordsEnd.default(null),
     wordsAdded: session.wordsAdded,
+    wordsCut: session.wordsCut,
+    wordsRevised: session.wordsRevised,
     placeName: z
       .string()
       .nullish()
@@ -64,6 +68,7 @@ export const caseSchema = z.object({
   timeZone,
   now: time,
   weekStart: z.enum(WEEK_STARTS).default('mon'),
+  dayEndHour: wholeNumberBetween('The hour at which the day ends', 0, 6).default(0),
   project: z.object({
     targetWords: project.targetWords.default(null),
     startCount: project.startCount.default(0),
@@ -75,7 +80,7 @@ export const caseSchema = z.object({
 
 export type StatisticsCase = z.output<typeof caseSchema>;
 
-function withDatesAndNames(figures: PhaseStatistics) {
+function printedFigures({ biggestCut, fastestCutPerHour, sessionsToday, ...figures }: PhaseStatistics) {
   const { bestDayByWords: byWords, bestDayByTime: byTime, mostProductiveWeekday: weekday } = figures;
   return {
     ...figures,
@@ -91,24 +96,34 @@ function withDatesAndNames(figures: PhaseStatistics) {
   };
 }
 
-export function answerCase({ now, weekStart, timeZone, project, sessions }: StatisticsCase) {
-  const calendar = calendarAt(now, { weekStart, timeZone, dayEndHour: 0 });
+const isoOrNull = (day: Day | null) => (day === null ? null : isoOfDay(day));
+
+/** Sessions without an id keep the order of the file wherever ids would settle a tie. */
+export function liveSessionsOf({ timeZone, project, sessions }: StatisticsCase) {
   const live = sessions
+    .map((session, index) => ({ ...session, id: session.id ?? String(index).padStart(9, '0') }))
     .filter(({ deletedAt }) => deletedAt === null)
-    .map((session) =>
-      withWallStart(
-        { ...session, timeZone, timing: 'clock' as const, wordsCut: null, wordsRevised: null },
-        timeZone,
-      ),
-    );
-  const tally = tallySessions(live, calendar);
-  const statistics = projectStatisticsOf(tally, project, calendar);
-  const { recentPace: _, projectedFinish, ...wholeProject } = statistics.project;
+    .map((session) => withWallStart(session, timeZone))
+    .sort((a, b) => a.wallStart - b.wallStart);
+  return withWorkedOutChanges(project.startCount, live);
+}
+
+export function answerCase(input: StatisticsCase) {
+  const calendar = calendarAt(input.now, input);
+  const tally = tallySessions(liveSessionsOf(input), calendar);
+  const statistics = projectStatisticsOf(tally, input.project, calendar);
+  const findings = findingsOf(tally);
+  const { recentPace, realPace, realPaceDays, verdict, ...wholeProject } = statistics.project;
   return {
     project: {
       ...wholeProject,
-      projectedFinish: projectedFinish === null ? null : isoOfDay(projectedFinish),
+      projectedFinish: isoOrNull(wholeProject.projectedFinish),
+      likelyFinish: isoOrNull(wholeProject.likelyFinish),
     },
-    ...byFilter((filter) => withDatesAndNames(statistics[filter])),
+    all: printedFigures(statistics.all),
+    ...byPhase((phase) => ({
+      ...printedFigures(statistics[phase]),
+      findings: findings[phase].findings.map(({ factor, group, ratio }) => ({ factor, group, ratio })),
+    })),
   };
 }

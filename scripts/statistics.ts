@@ -1,6 +1,7 @@
 /** `npm run -s statistics -- FILE…` prints one line of JSON for each case file. */
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
+
 import { z } from 'zod';
 
 import { answerCase, caseSchema } from './statistics-case';
@@ -13,7 +14,6 @@ function answerFile(file: string): string {
   const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '.', file));
   const parsed = caseSchema.safeParse(JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)));
   if (!parsed.success) throw new Error(`not a statistics case\n${z.prettifyError(parsed.error)}`);
-  process.env.TZ = parsed.data.timeZone;
   return JSON.stringify(answerCase(parsed.data));
 }
 

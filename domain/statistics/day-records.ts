@@ -1,4 +1,5 @@
 import type { Day } from '../calendar';
+import { runUpTo } from './streaks';
 import type { DayTotals } from './totals';
 
 export interface DayRecords {
@@ -6,26 +7,32 @@ export interface DayRecords {
   longestStreak: number;
   bestDayByWords: DayTotals | null;
   bestDayByTime: DayTotals | null;
+  /** The day with the most words cut, or null if nothing ever was. */
+  biggestCut: DayTotals | null;
 }
 
 /** Streaks and best days, from the active days in order. The earliest of equal days is the best. */
-export function dayRecordsOf(days: readonly DayTotals[], today: Day): DayRecords {
+export function dayRecordsOf(
+  days: readonly DayTotals[],
+  today: Day,
+  heldDays: readonly Day[] = [],
+): DayRecords {
+  const currentStreak = runUpTo(days, ({ day }) => day, today, heldDays);
   let bestDayByWords: DayTotals | null = null;
   let bestDayByTime: DayTotals | null = null;
+  let biggestCut: DayTotals | null = null;
   let mostWords = -Infinity;
   let mostMs = 0;
-  let currentStreak = 0;
-  let longestStreak = 0;
+  let mostCut = 0;
+  let longestStreak = currentStreak;
   let run = 0;
   let dayAfterRun: Day | null = null;
   for (let index = 0, count = days.length; index < count; index++) {
     const totals = days[index]!;
-    const { day, words, ms } = totals;
+    const { day, words, ms, cut } = totals;
     run = day === dayAfterRun ? run + 1 : 1;
     dayAfterRun = day + 1;
     if (run > longestStreak) longestStreak = run;
-    // Yesterday's run stands until midnight, as today may still get its session.
-    if (day === today || dayAfterRun === today) currentStreak = run;
     if (words > mostWords) {
       mostWords = words;
       bestDayByWords = totals;
@@ -34,6 +41,10 @@ export function dayRecordsOf(days: readonly DayTotals[], today: Day): DayRecords
       mostMs = ms;
       bestDayByTime = totals;
     }
+    if (cut > mostCut) {
+      mostCut = cut;
+      biggestCut = totals;
+    }
   }
-  return { currentStreak, longestStreak, bestDayByWords, bestDayByTime };
+  return { currentStreak, longestStreak, bestDayByWords, bestDayByTime, biggestCut };
 }

@@ -1,8 +1,8 @@
-import type { Calendar, Day } from '../calendar';
+import type { Day, DayRules } from '../calendar';
 import type { PhaseFilter } from '../phases';
 import type { SessionFacts } from '../records';
-import { activeDaysOf, tallyOf } from './tally';
-import { daysWithin, secondsOf } from './totals';
+import { sessionDay } from '../sessions/days';
+import { itemsWithin, secondsOf, totalsOfSessions } from './totals';
 
 export interface DaySummary {
   words: number;
@@ -10,17 +10,26 @@ export interface DaySummary {
   sessions: number;
 }
 
-/** Looks up single days; one without a session gives `undefined`. */
+/** `sessions` are in the order of their days. */
+export function sessionsOn<S extends SessionFacts>(sessions: readonly S[], day: Day, rules: DayRules): S[] {
+  return itemsWithin(sessions, { first: day, last: day }, (session) => sessionDay(session, rules));
+}
+
+/** Looks up single days, reading only their own sessions; one without a session gives `undefined`. */
 export function totalsByDay(
   sessions: readonly SessionFacts[],
   filter: PhaseFilter,
-  calendar: Calendar,
+  rules: DayRules,
 ): Pick<ReadonlyMap<Day, DaySummary>, 'get'> {
-  const days = activeDaysOf(tallyOf(sessions, calendar), filter);
   return {
     get(day) {
-      const [found] = daysWithin(days, { first: day, last: day });
-      return found && { words: found.words, seconds: secondsOf(found), sessions: found.sessions };
+      const found = sessionsOn(sessions, day, rules).filter(
+        ({ phase }) => filter === 'all' || phase === filter,
+      );
+      const totals = totalsOfSessions(found);
+      return found.length > 0
+        ? { words: totals.words, seconds: secondsOf(totals), sessions: found.length }
+        : undefined;
     },
   };
 }

@@ -1,11 +1,13 @@
-import { monthOf, weekOf, yearOf, type Calendar } from '../calendar';
+import { monthOf, weekOf, yearOf, type Calendar, type Day } from '../calendar';
 import type { PhaseFilter } from '../phases';
 import { dayRecordsOf, type DayRecords } from './day-records';
+import { paceOf } from './pace';
 import { mostFrequentPlace, type FrequentPlace } from './places';
 import { sessionLengthsOf, type SessionLengths } from './session-lengths';
+import { weekStreakOf } from './streaks';
 import { activeDaysOf, phasesOf, type Tally } from './tally';
 import { averageSecondsOf, gainedOf, secondsOf, speedOf, totalsWithin, type DayTotals } from './totals';
-import { workTimesOf, type RankedBy, type WorkTimes, type Slot } from './work-times';
+import { workTimesOf, type RankedBy, type Slot } from './work-times';
 
 export interface BestSlot {
   value: number;
@@ -17,18 +19,24 @@ export interface PhaseStatistics extends DayRecords, SessionLengths {
   totalWords: number;
   wordsGained: number;
   wordsCut: number;
+  wordsRevised: number;
+  revisedPerHour: number | null;
   totalSeconds: number;
   sessionCount: number;
   averageSessionSeconds: number | null;
   averageWordsPerHour: number | null;
   bestWordsPerHour: number | null;
   worstWordsPerHour: number | null;
+  /** The most words cut an hour in one session, as a positive number. */
+  fastestCutPerHour: number | null;
   wordsToday: number;
   wordsThisWeek: number;
   wordsThisMonth: number;
   wordsThisYear: number;
   secondsToday: number;
   secondsThisWeek: number;
+  sessionsToday: number;
+  weekStreak: number;
   activeDays: number;
   averageWordsPerActiveDay: number | null;
   mostProductiveWeekday: BestSlot | null;
@@ -38,13 +46,14 @@ export interface PhaseStatistics extends DayRecords, SessionLengths {
 }
 
 const finiteOrNull = (value: number) => (Number.isFinite(value) ? value : null);
-const bestSlot = (slot: Slot | null, { by }: WorkTimes) => slot && { value: slot.value, by };
+const bestSlot = (slot: Slot | null, by: RankedBy) => slot && { value: slot.value, by };
 
 export function phaseStatisticsOf(
   tally: Tally,
   filter: PhaseFilter,
   startCount: number,
   { today, weekStart }: Calendar,
+  heldDays: readonly Day[],
 ): PhaseStatistics {
   const phases = phasesOf(filter).map((phase) => tally.phases[phase]);
   const days = activeDaysOf(tally, filter);
@@ -56,6 +65,8 @@ export function phaseStatisticsOf(
     totalWords: totals.words + (filter === 'all' ? startCount : 0),
     wordsGained: gainedOf(totals),
     wordsCut: totals.cut,
+    wordsRevised: totals.revised,
+    revisedPerHour: paceOf('wordsRevised', totals),
     totalSeconds: secondsOf(totals),
     sessionCount: totals.sessions,
     averageSessionSeconds: averageSecondsOf(totals),
@@ -63,17 +74,20 @@ export function phaseStatisticsOf(
     averageWordsPerHour: speedOf(totals),
     bestWordsPerHour: finiteOrNull(Math.max(...phases.map((phase) => phase.fastest))),
     worstWordsPerHour: finiteOrNull(Math.min(...phases.map((phase) => phase.slowest))),
+    fastestCutPerHour: Math.max(...phases.map((phase) => phase.fastestCut)) || null,
     wordsToday: thisDay.words,
     wordsThisWeek: thisWeek.words,
     wordsThisMonth: totalsWithin(days, monthOf(today)).words,
     wordsThisYear: totalsWithin(days, yearOf(today)).words,
     secondsToday: secondsOf(thisDay),
     secondsThisWeek: secondsOf(thisWeek),
-    ...dayRecordsOf(days, today),
+    sessionsToday: thisDay.sessions,
+    ...dayRecordsOf(days, today, heldDays),
+    weekStreak: weekStreakOf(days, today, weekStart, heldDays),
     activeDays: days.length,
     averageWordsPerActiveDay: days.length === 0 ? null : totals.words / days.length,
-    mostProductiveWeekday: bestSlot(times.bestWeekday, times),
-    mostProductiveHour: bestSlot(times.bestHour, times),
+    mostProductiveWeekday: bestSlot(times.bestWeekday, times.by),
+    mostProductiveHour: bestSlot(times.bestHour, times.hoursBy),
     mostFrequentPlace: mostFrequentPlace(phases.map((phase) => phase.places)),
     days,
   };

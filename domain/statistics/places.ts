@@ -40,12 +40,12 @@ export function noteVisit(log: PlaceLog, session: SessionFacts): void {
 /** Names that differ only in case after this are one place. */
 export const tidyPlaceName = (name: string) => name.normalize('NFC').trim().replace(/\s+/g, ' ');
 
-function labelOf({ placeName, latitude, longitude }: SessionFacts): string {
+export function labelOf({ placeName, latitude, longitude }: SessionFacts): string {
   return placeName === null ? formatCoordinates(latitude ?? 0, longitude ?? 0) : tidyPlaceName(placeName);
 }
 
 /** Sessions that start together are told apart by name, so that their order does not matter. */
-function isLater(one: SessionFacts, other: SessionFacts): boolean {
+export function isLater(one: SessionFacts, other: SessionFacts): boolean {
   return one.startAt === other.startAt ? labelOf(one) > labelOf(other) : one.startAt > other.startAt;
 }
 

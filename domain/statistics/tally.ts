@@ -1,8 +1,9 @@
-import { dayOfWallTime, wallStartOfDay, weekdayOf, type Calendar, type DayRules } from '../calendar';
+import { dayOfWallTime, weekdayOf, type Calendar, type DayRules } from '../calendar';
 import { PHASES, byPhase, type Phase, type PhaseFilter } from '../phases';
 import type { SessionFacts } from '../records';
+import { cutOf } from '../sessions/counts';
 import { durationMs } from '../sessions/measures';
-import { DAY_MS, HOUR_MS } from '../time-units';
+import { HOUR_MS } from '../time-units';
 import { noteVisit, type PlaceLog } from './places';
 import {
   SHORTEST_MS_WITH_SPEED,
@@ -13,18 +14,19 @@ import {
   type Totals,
 } from './totals';
 
-const HOURS_IN_WEEK = 7 * 24;
-
 export interface PhaseTally {
+  sessions: SessionFacts[];
   /** The active days, in order. */
   days: DayTotals[];
-  latestDay: DayTotals | null;
-  /** From Sunday 0:00 on, so that it gives both the weekdays and the hours. */
-  hoursOfWeek: Totals[];
+  /** From Sunday on. */
+  weekdays: Totals[];
+  hourWords: Float64Array;
+  hourMs: Float64Array;
   durationsMs: number[];
   /** Words per hour; infinite while no session has a speed. */
   fastest: number;
   slowest: number;
+  fastestCut: number;
   places: PlaceLog;
 }
 
@@ -32,71 +34,60 @@ export interface PhaseTally {
 export interface Tally {
   /** In the order of their days. */
   sessions: readonly SessionFacts[];
+  dayEndHour: number;
   /** The active days of all phases together, in order. */
   days: DayTotals[];
   phases: Record<Phase, PhaseTally>;
 }
 
 function emptyPhaseTally(): PhaseTally {
-  const hoursOfWeek = Array.from({ length: HOURS_IN_WEEK }, noTotals);
   return {
+    sessions: [],
     days: [],
-    latestDay: null,
-    hoursOfWeek,
+    weekdays: Array.from({ length: 7 }, noTotals),
+    hourWords: new Float64Array(24),
+    hourMs: new Float64Array(24),
     durationsMs: [],
     fastest: -Infinity,
     slowest: Infinity,
+    fastestCut: 0,
     places: new Map(),
   };
 }
 
 /** Takes sessions in any order, and is quickest when they are oldest first. */
-export function tallySessions(sessions: readonly SessionFacts[], rules: DayRules): Tally {
-  const { dayEndHour } = rules;
+export function tallySessions(given: readonly SessionFacts[], { dayEndHour }: DayRules): Tally {
+  const sessions = [...given].sort((a, b) => a.wallStart - b.wallStart);
   const phases = byPhase(emptyPhaseTally);
   const days: DayTotals[] = [];
-  let wholeDay = noDayTotals(0);
-  let day = NaN;
-  let dayStart = -Infinity;
-  let dayEnd = -Infinity;
-  let firstHourOfDay = 0;
-
-  // Phones interpret this loop, so it counts by index and keeps what it can in local variables.
-  for (let index = 0, count = sessions.length; index < count; index++) {
-    const session = sessions[index]!;
-    const wall = session.wallStart;
-    if (wall < dayStart)
-      return tallySessions(
-        [...sessions].sort((a, b) => a.wallStart - b.wallStart),
-        rules,
-      );
-    if (wall >= dayEnd) {
-      day = dayOfWallTime(wall, dayEndHour);
-      dayStart = wallStartOfDay(day, dayEndHour);
-      dayEnd = dayStart + DAY_MS;
-      firstHourOfDay = weekdayOf(day) * 24;
-      days.push((wholeDay = noDayTotals(day)));
-    }
-
+  for (const session of sessions) {
+    const { wallStart, wordsAdded } = session;
+    const day = dayOfWallTime(wallStart, dayEndHour);
     const phase = phases[session.phase];
-    let phaseDay = phase.latestDay;
-    if (phaseDay === null || phaseDay.day !== day)
-      phase.days.push((phaseDay = phase.latestDay = noDayTotals(day)));
-
-    const words = session.wordsAdded;
-    // `| 0` makes small integers, which engines add without allocating. A session lasts a day at most.
-    const ms = durationMs(session) | 0;
-    const hour = ((((wall - dayStart) / HOUR_MS) | 0) + dayEndHour) % 24;
-    addSession(words, ms, wholeDay, phaseDay, phase.hoursOfWeek[firstHourOfDay + hour]!);
-    phase.durationsMs.push(ms);
+    for (const list of [days, phase.days]) {
+      if (list.at(-1)?.day !== day) list.push(noDayTotals(day));
+      addSession(list.at(-1)!, session);
+    }
+    addSession(phase.weekdays[weekdayOf(day)]!, session);
+    phase.sessions.push(session);
     noteVisit(phase.places, session);
+    if (session.timing === 'none') continue;
+    const ms = durationMs(session);
+    phase.durationsMs.push(ms);
     if (ms >= SHORTEST_MS_WITH_SPEED) {
-      const speed = (words * HOUR_MS) / ms;
-      if (speed > phase.fastest) phase.fastest = speed;
-      if (speed < phase.slowest) phase.slowest = speed;
+      phase.fastest = Math.max(phase.fastest, (wordsAdded * HOUR_MS) / ms);
+      phase.slowest = Math.min(phase.slowest, (wordsAdded * HOUR_MS) / ms);
+      phase.fastestCut = Math.max(phase.fastestCut, (cutOf(session) * HOUR_MS) / ms);
+    }
+    if (session.timing === 'length') continue;
+    const span = session.endAt - session.startAt;
+    for (let hour = Math.floor(wallStart / HOUR_MS); hour * HOUR_MS < wallStart + span; hour++) {
+      const part = Math.min(wallStart + span, (hour + 1) * HOUR_MS) - Math.max(wallStart, hour * HOUR_MS);
+      phase.hourWords[hour % 24]! += (wordsAdded * part) / span;
+      phase.hourMs[hour % 24]! += (ms * part) / span;
     }
   }
-  return { sessions, days, phases };
+  return { sessions, dayEndHour, days, phases };
 }
 
 const tallies = new WeakMap<readonly SessionFacts[], { dayEndHour: number; tally: Tally }>();

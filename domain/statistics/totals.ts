@@ -1,5 +1,7 @@
 import { type Day, type DayRange } from '../calendar';
-import { SHORTEST_SECONDS_WITH_SPEED, wordsPerHour } from '../sessions/measures';
+import type { SessionFacts } from '../records';
+import { cutOf } from '../sessions/counts';
+import { SHORTEST_SECONDS_WITH_SPEED, durationMs, wordsPerHour } from '../sessions/measures';
 import { SECOND_MS } from '../time-units';
 
 export const SHORTEST_MS_WITH_SPEED = SHORTEST_SECONDS_WITH_SPEED * SECOND_MS;
@@ -9,46 +11,71 @@ export interface Totals {
   /** Net of cuts. */
   words: number;
   cut: number;
+  revised: number;
   ms: number;
   sessions: number;
-  /** The part of `words` and `ms` from sessions too short to have a speed. */
+  /** How many of the sessions have no time at all. */
+  untimed: number;
+  /** The time of the sessions that have a speed and give their words revised. */
+  revisingMs: number;
+  /** The part of each sum from sessions with no speed: those under a minute, and those with no time. */
   briefWords: number;
+  briefCut: number;
+  briefRevised: number;
   briefMs: number;
+  briefSessions: number;
 }
 
 export interface DayTotals extends Totals {
   day: Day;
 }
 
-export function noTotals(): Totals {
-  return { words: 0, cut: 0, ms: 0, sessions: 0, briefWords: 0, briefMs: 0 };
-}
-
 export function noDayTotals(day: Day): DayTotals {
-  return { words: 0, cut: 0, ms: 0, sessions: 0, briefWords: 0, briefMs: 0, day };
+  return {
+    day,
+    words: 0,
+    cut: 0,
+    revised: 0,
+    ms: 0,
+    sessions: 0,
+    untimed: 0,
+    revisingMs: 0,
+    briefWords: 0,
+    briefCut: 0,
+    briefRevised: 0,
+    briefMs: 0,
+    briefSessions: 0,
+  };
 }
 
-/** Adds to a session's day, its phase's day and its hour in one call: calls are dear on a phone. */
-export function addSession(words: number, ms: number, day: Totals, phaseDay: Totals, hour: Totals): void {
-  day.words += words;
-  day.ms += ms;
-  day.sessions += 1;
-  phaseDay.words += words;
-  phaseDay.ms += ms;
-  phaseDay.sessions += 1;
-  hour.words += words;
-  hour.ms += ms;
-  hour.sessions += 1;
-  if (words < 0) {
-    day.cut -= words;
-    phaseDay.cut -= words;
-    hour.cut -= words;
+/** It has the shape of a day's totals, as engines are quickest when a function sees one shape. */
+export const noTotals = (): Totals => noDayTotals(0);
+
+export function addSession(totals: Totals, session: SessionFacts): void {
+  const ms = session.timing === 'none' ? 0 : durationMs(session);
+  const cut = cutOf(session);
+  const revised = session.wordsRevised ?? 0;
+  totals.words += session.wordsAdded;
+  totals.cut += cut;
+  totals.revised += revised;
+  totals.ms += ms;
+  totals.sessions += 1;
+  if (ms >= SHORTEST_MS_WITH_SPEED) {
+    if (revised > 0) totals.revisingMs += ms;
+    return;
   }
-  if (ms >= SHORTEST_MS_WITH_SPEED) return;
-  for (const totals of [day, phaseDay, hour]) {
-    totals.briefWords += words;
-    totals.briefMs += ms;
-  }
+  if (ms === 0) totals.untimed += 1;
+  totals.briefWords += session.wordsAdded;
+  totals.briefCut += cut;
+  totals.briefRevised += revised;
+  totals.briefMs += ms;
+  totals.briefSessions += 1;
+}
+
+export function totalsOfSessions(sessions: readonly SessionFacts[]): Totals {
+  const totals = noTotals();
+  for (const session of sessions) addSession(totals, session);
+  return totals;
 }
 
 export function sumOf(parts: readonly Totals[]): Totals {
@@ -56,15 +83,22 @@ export function sumOf(parts: readonly Totals[]): Totals {
   for (const part of parts) {
     sum.words += part.words;
     sum.cut += part.cut;
+    sum.revised += part.revised;
     sum.ms += part.ms;
     sum.sessions += part.sessions;
+    sum.revisingMs += part.revisingMs;
+    if (part.briefSessions === 0) continue;
+    sum.untimed += part.untimed;
     sum.briefWords += part.briefWords;
+    sum.briefCut += part.briefCut;
+    sum.briefRevised += part.briefRevised;
     sum.briefMs += part.briefMs;
+    sum.briefSessions += part.briefSessions;
   }
   return sum;
 }
 
-export const secondsOf = (totals: Totals) => totals.ms / SECOND_MS;
+export const secondsOf = (totals: Pick<Totals, 'ms'>) => totals.ms / SECOND_MS;
 export const gainedOf = (totals: Totals) => totals.words + totals.cut;
 
 /** False when nothing was added or cut, as in most research. */
@@ -80,11 +114,12 @@ export function speedOf(totals: Totals): number | null {
 export const shownSpeedOf = (totals: Totals) => (hasWords(totals) ? speedOf(totals) : null);
 
 export function averageSecondsOf(totals: Totals): number | null {
-  return totals.sessions === 0 ? null : secondsOf(totals) / totals.sessions;
+  const timed = totals.sessions - totals.untimed;
+  return timed === 0 ? null : secondsOf(totals) / timed;
 }
 
 /** How many of `items`, which are in the order of their days, come before `day`. */
-function countBefore<T>(items: readonly T[], day: Day, dayOfItem: (item: T) => Day): number {
+export function countBefore<T>(items: readonly T[], day: Day, dayOfItem: (item: T) => Day): number {
   let low = 0;
   let high = items.length;
   while (low < high) {
