@@ -15,7 +15,7 @@ const unavailable = (message = 'The server is not available. Try again in a mome
 
 function explain(error: unknown): unknown {
   if (!isAxiosError(error)) return error;
-  if (error.code === 'ETIMEDOUT') {
+  if (error.code === 'ERR_CANCELED') {
     return new BackendError({ kind: 'timeout' }, 'The server took too long to answer.');
   }
   if (!error.response) {
@@ -32,10 +32,8 @@ function explain(error: unknown): unknown {
 export function createClient(baseURL: string) {
   const http = create({
     baseURL,
-    timeout: CALL_LIMIT_MS,
     // Only read under Node, where the tests' server must not be sought through a proxy.
     proxy: false,
-    transitional: { clarifyTimeoutError: true },
     headers: { 'Content-Type': 'application/json' },
   });
 
@@ -45,9 +43,15 @@ export function createClient(baseURL: string) {
   ): Promise<Body> {
     const [method, url] = route.split(' ');
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
-    const response = await http.request({ method, url, headers, data: body }).catch((error: unknown) => {
-      throw explain(error);
-    });
+    // Android reports the end of a request's own time limit as a plain network error.
+    const controller = new AbortController();
+    const limit = setTimeout(() => controller.abort(), CALL_LIMIT_MS);
+    const response = await http
+      .request({ method, url, headers, data: body, signal: controller.signal })
+      .catch((error: unknown) => {
+        throw explain(error);
+      })
+      .finally(() => clearTimeout(limit));
     const read = responseSchema.safeParse(response.data);
     if (!read.success) throw unavailable('The server’s answer could not be read.');
     return read.data;
