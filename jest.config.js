@@ -5,7 +5,6 @@ const ESM_PACKAGES = [
   '@expo',
   'standard-navigation',
   'sonner-native',
-  'moti',
   '@shopify/flash-list',
   'd3-',
   'internmap',

@@ -37,9 +37,31 @@ export const phaseLook = {
   editing: { chart: '#059669', tint: '#D1FAE5', text: '#047857', icon: 'cut' },
 } as const satisfies Record<PhaseFilter, object>;
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { chip: 8, field: 12, tile: 16, card: 20, bar: 24, round: 999 } as const;
-export const size = { target: 44, control: 48, content: 720, form: 560 } as const;
+export const line = { thin: 1, medium: 2, thick: 3, heavy: 4 } as const;
+export const opacity = { pressed: 0.65, disabled: 0.45 } as const;
+
+export const size = {
+  /** The height of a progress bar. */
+  track: 8,
+  /** The height of a switch in a browser. */
+  toggle: 24,
+  /** The height of the tint behind the current tab's icon. */
+  tabPill: 32,
+  target: 44,
+  control: 48,
+  /** The round middle tab. */
+  raisedTab: 56,
+  badge: 64,
+  logo: 72,
+  /** The height of a field with several lines. */
+  textArea: 112,
+  /** The widest that a dialog, a notice or a lone card gets. */
+  narrow: 380,
+  form: 560,
+  content: 720,
+} as const;
 
 export const shadow = {
   card: '0 2px 8px rgba(30, 41, 59, 0.06)',

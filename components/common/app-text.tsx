@@ -1,7 +1,9 @@
 import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { typeScale } from '@/constants/tokens';
+
+import { Announcement, textOf } from './announcement';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -20,21 +22,31 @@ export function PinnedText({ children }: { children: ReactNode }) {
   return <LargestScale value={1.3}>{children}</LargestScale>;
 }
 
-/** All the app's text. */
+/**
+ * All the app's text. An `alert` is spoken when it appears, and `aria-live` text when it changes, which
+ * `Text` by itself does only in a browser.
+ */
 export function AppText({ variant = 'body', color, centred, tabular, fill, style, ...props }: Props) {
+  const alert = props.role === 'alert';
   return (
-    <Text
-      maxFontSizeMultiplier={use(LargestScale)}
-      {...props}
-      style={[
-        variants[variant],
-        centred && styles.centred,
-        tabular && styles.tabular,
-        fill && styles.fill,
-        color !== undefined && { color },
-        style,
-      ]}
-    />
+    <>
+      <Text
+        maxFontSizeMultiplier={use(LargestScale)}
+        {...props}
+        style={[
+          variants[variant],
+          centred && styles.centred,
+          tabular && styles.tabular,
+          fill && styles.fill,
+          color !== undefined && { color },
+          style,
+          props.adjustsFontSizeToFit && styles.shrinking,
+        ]}
+      />
+      {(alert || props['aria-live'] === 'polite') && (
+        <Announcement message={props['aria-label'] ?? textOf(props.children)} changesOnly={!alert} />
+      )}
+    </>
   );
 }
 
@@ -44,4 +56,6 @@ const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
   fill: { flex: 1, minWidth: 0 },
+  // iOS shrinks the letters but not the line. If the line is a hair too tall, they go down to 4 points.
+  shrinking: Platform.OS === 'ios' ? { lineHeight: undefined } : {},
 });

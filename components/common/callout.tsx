@@ -23,12 +23,14 @@ interface Props {
 export function Callout({ tone = 'info', message, onPress }: Props) {
   const { textColor, fill, icon } = TONES[tone];
   const body = (
-    <Row
-      role={tone === 'error' && !onPress ? 'alert' : undefined}
-      style={[styles.box, { backgroundColor: fill }]}
-    >
+    <Row style={[styles.box, { backgroundColor: fill }]}>
       <Icon name={icon} size={18} color={textColor} />
-      <AppText variant="small" color={textColor} fill>
+      <AppText
+        variant="small"
+        color={textColor}
+        role={tone === 'error' && !onPress ? 'alert' : undefined}
+        fill
+      >
         {message}
       </AppText>
       {onPress && <Icon name="chevron-forward" size={16} color={textColor} />}

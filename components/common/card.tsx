@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { color, radius, shadow, space } from '@/constants/tokens';
+import { color, line, radius, shadow, space } from '@/constants/tokens';
 
 /** The white card that most content sits on. */
 export function Card({ style, ...props }: ViewProps) {
@@ -13,7 +13,7 @@ export const cardStyle = StyleSheet.create({
     gap: space.md,
     padding: space.lg,
     borderRadius: radius.card,
-    borderWidth: 1,
+    borderWidth: line.thin,
     borderColor: color.greyFill,
     backgroundColor: color.card,
     boxShadow: shadow.card,

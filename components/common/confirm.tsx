@@ -1,6 +1,6 @@
 import { Alert } from 'react-native';
 
-import type { Question } from './question';
+import { awaitAnswer, type Question } from './question';
 
 export function confirm({
   title,
@@ -9,7 +9,7 @@ export function confirm({
   decline = 'Cancel',
   harmless,
 }: Question): Promise<boolean> {
-  return new Promise((answer) =>
+  return awaitAnswer((answer) =>
     Alert.alert(
       title,
       message,

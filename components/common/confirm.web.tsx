@@ -1,34 +1,34 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
-import { color, space } from '@/constants/tokens';
+import { color, size, space } from '@/constants/tokens';
 
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Card } from './card';
-import type { Question } from './question';
+import { awaitAnswer, type Question } from './question';
 import { Row } from './row';
 
 type Asked = Question & { answer: (accepted: boolean) => void };
 
-let ask: (asked: Asked) => void;
+let show: Dispatch<SetStateAction<Asked | undefined>>;
 
-export function confirm(question: Question): Promise<boolean> {
-  return new Promise((answer) => ask({ ...question, answer }));
+export async function confirm(question: Question): Promise<boolean> {
+  let asked: Asked | undefined;
+  const accepted = await awaitAnswer((answer) => show((asked = { ...question, answer })));
+  show((shown) => (shown === asked ? undefined : shown));
+  return accepted;
 }
 
 /** `Alert.alert` does nothing in a browser. */
 export function ConfirmHost() {
   const [asked, setAsked] = useState<Asked>();
   useEffect(() => {
-    ask = setAsked;
+    show = setAsked;
   }, []);
   if (!asked) return null;
 
-  const answer = (accepted: boolean) => () => {
-    setAsked(undefined);
-    asked.answer(accepted);
-  };
+  const answer = (accepted: boolean) => () => asked.answer(accepted);
   return (
     <Modal transparent aria-label={asked.title} onRequestClose={answer(false)}>
       <View style={styles.scrim}>
@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     padding: space.lg,
     backgroundColor: color.scrim,
   },
-  dialog: { width: '100%', maxWidth: 380, padding: space.xl },
+  dialog: { width: '100%', maxWidth: size.narrow, padding: space.xl },
   button: { flexGrow: 1 },
 });

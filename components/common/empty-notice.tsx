@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { color, space } from '@/constants/tokens';
+import { color, size, space } from '@/constants/tokens';
 
 import { AppText } from './app-text';
 import { IconBadge, type IconName } from './icon';
@@ -17,7 +17,7 @@ interface Props {
 export function EmptyNotice({ icon, title, message, children }: Props) {
   return (
     <View style={styles.notice}>
-      <IconBadge name={icon} size={64} />
+      <IconBadge name={icon} size={size.badge} />
       <AppText variant="title" role="heading" centred style={styles.title}>
         {title}
       </AppText>
@@ -32,7 +32,7 @@ export function EmptyNotice({ icon, title, message, children }: Props) {
 const styles = StyleSheet.create({
   notice: {
     width: '100%',
-    maxWidth: 360,
+    maxWidth: size.narrow,
     alignSelf: 'center',
     alignItems: 'center',
     gap: space.sm,

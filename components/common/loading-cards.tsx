@@ -1,20 +1,21 @@
-import { Skeleton } from 'moti/skeleton';
 import { useEffect, useState } from 'react';
-import { LogBox, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { color, radius, space } from '@/constants/tokens';
+import { color, opacity, radius, size, space } from '@/constants/tokens';
 
 import { column } from './page';
 
-// moti touches this on import, and the warning would cover the tab bar in development.
-LogBox.ignoreLogs(['SafeAreaView has been deprecated']);
-
-const SHIMMER = [color.border, color.greyFill, color.border];
-const HEIGHTS = [56, 120, 120];
-
 /** Most reads end sooner than this, and a skeleton that only flashes looks like a fault. */
 const GRACE_MS = 200;
+
+const PULSE = {
+  animationName: { to: { opacity: opacity.disabled } },
+  animationDuration: 800,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+} as const;
 
 export function LoadingCards() {
   const [slow, setSlow] = useState(false);
@@ -23,23 +24,24 @@ export function LoadingCards() {
     return () => clearTimeout(grace);
   }, []);
   const paddingTop = useSafeAreaInsets().top + space.lg;
+  const still = useReducedMotion();
   if (!slow) return null;
   return (
-    <View role="progressbar" aria-label="Loading" style={[column.centred, styles.cards, { paddingTop }]}>
-      {HEIGHTS.map((height, index) => (
-        <Skeleton
-          key={index}
-          colors={SHIMMER}
-          backgroundColor={color.greyFill}
-          width="100%"
-          height={height}
-          radius={radius.card}
-        />
-      ))}
-    </View>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[column.centred, styles.cards, { paddingTop }, !still && PULSE]}
+    >
+      <View style={[styles.card, styles.short]} />
+      <View style={styles.card} />
+      <View style={styles.card} />
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   cards: { gap: space.md },
+  card: { height: 2 * size.badge, borderRadius: radius.card, backgroundColor: color.border },
+  short: { height: size.badge },
 });

@@ -3,11 +3,12 @@ import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { color, size, space } from '@/constants/tokens';
+import { color, line, size, space } from '@/constants/tokens';
 
 import { AppText, PinnedText } from './app-text';
 import { IconButton } from './button';
 import { Row } from './row';
+import { SHEETS_FLOAT } from './sheet-presentation';
 
 interface Props {
   title: string;
@@ -18,7 +19,7 @@ interface Props {
   /** Sits in the header, under the title. */
   tabs?: ReactNode;
   /** Slides up over another screen, and is closed rather than left. */
-  sheet?: { topInset: number };
+  sheet?: boolean | { topInset: number };
   children: ReactNode;
 }
 
@@ -27,7 +28,7 @@ export function Page({ title, subtitle, onBack, actions, tabs, sheet, children }
   return (
     <View role="main" style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <PinnedText>
-        <View style={[styles.header, { paddingTop: sheet?.topInset ?? insets.top }]}>
+        <View style={[styles.header, { paddingTop: sheet && SHEETS_FLOAT ? 0 : insets.top }]}>
           <Row gap="md" style={[column.centred, styles.bar]}>
             {onBack && (
               <IconButton
@@ -78,7 +79,7 @@ export const column = StyleSheet.create({
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: color.page },
-  header: { backgroundColor: color.card, borderBottomWidth: 1, borderColor: color.border },
+  header: { backgroundColor: color.card, borderBottomWidth: line.thin, borderColor: color.border },
   bar: { paddingVertical: space.md, minHeight: size.target + 2 * space.md },
   cards: { gap: space.md, paddingTop: space.lg },
   titles: { flex: 1 },

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { color, radius, shadow, space } from '@/constants/tokens';
+import { color, line, radius, shadow, space } from '@/constants/tokens';
 
 import { AppText } from './app-text';
 import { Tappable } from './tappable';
@@ -50,12 +50,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: color.greyFill,
   },
-  segment: { flexGrow: 1, padding: 3 },
+  segment: { flexGrow: 1, padding: line.thick },
   face: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.xs / 2,
-    borderRadius: radius.field - 3,
+    paddingHorizontal: space.xxs,
+    borderRadius: radius.field - line.thick,
   },
   chosen: { backgroundColor: color.card, boxShadow: shadow.card },
 });

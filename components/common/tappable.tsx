@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { size } from '@/constants/tokens';
+import { opacity, size } from '@/constants/tokens';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -19,6 +19,6 @@ export function Tappable({ style, ...props }: TappableProps) {
 
 const styles = StyleSheet.create({
   target: { minHeight: size.target, minWidth: size.target },
-  pressed: { opacity: 0.65 },
-  off: { opacity: 0.45 },
+  pressed: { opacity: opacity.pressed },
+  off: { opacity: opacity.disabled },
 });

@@ -9,6 +9,7 @@ import { typeScale } from '@/constants/tokens';
 
 import type { ChoiceFieldProps } from './choice-props';
 import { Field, fieldBox } from './field';
+import { useHeldValue } from './held-value';
 
 /** The iOS picker is a tall wheel, so it unfolds on a tap. */
 export function ChoiceField<T extends string>({
@@ -19,6 +20,7 @@ export function ChoiceField<T extends string>({
   ...field
 }: ChoiceFieldProps<T>) {
   const [open, setOpen] = useState(false);
+  const [shown, choose] = useHeldValue(value, onChange);
   const chosen = choices.find((choice) => choice.value === value)?.label;
   return (
     <Field {...field}>
@@ -39,7 +41,7 @@ export function ChoiceField<T extends string>({
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />
       </Tappable>
       {open && (
-        <Picker selectedValue={value} onValueChange={(next) => onChange(next)} itemStyle={typeScale.input}>
+        <Picker selectedValue={shown} onValueChange={choose} itemStyle={typeScale.input}>
           {choices.map((choice) => (
             <Picker.Item key={choice.value} value={choice.value} label={choice.label} />
           ))}

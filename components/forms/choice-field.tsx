@@ -2,10 +2,11 @@ import { Picker } from '@react-native-picker/picker';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/icon';
-import { color, size, space, typeScale } from '@/constants/tokens';
+import { color, line, size, space, typeScale } from '@/constants/tokens';
 
 import type { ChoiceFieldProps } from './choice-props';
 import { Field, fieldBox } from './field';
+import { useHeldValue } from './held-value';
 
 export function ChoiceField<T extends string>({
   choices,
@@ -14,6 +15,7 @@ export function ChoiceField<T extends string>({
   badge,
   ...field
 }: ChoiceFieldProps<T>) {
+  const [shown, choose] = useHeldValue(value, onChange);
   return (
     <Field {...field}>
       <View style={[fieldBox.box, fieldBox.row, styles.box, field.error !== undefined && fieldBox.invalid]}>
@@ -22,8 +24,8 @@ export function ChoiceField<T extends string>({
           accessibilityLabel={field.label}
           mode="dropdown"
           dropdownIconColor={color.page}
-          selectedValue={value}
-          onValueChange={(chosen) => onChange(chosen)}
+          selectedValue={shown}
+          onValueChange={choose}
           style={styles.picker}
         >
           {choices.map((choice) => (
@@ -44,7 +46,7 @@ const styles = StyleSheet.create({
     ...typeScale.input,
     flex: 1,
     minWidth: 0,
-    minHeight: size.control - 2,
+    minHeight: size.control - 2 * line.thin,
     borderWidth: 0,
     backgroundColor: color.clear,
     ...Platform.select({

@@ -1,4 +1,4 @@
-import { color, size, typeScale } from '@/constants/tokens';
+import { color, line, size, typeScale } from '@/constants/tokens';
 import { EARLIEST_DATE, LATEST_DATE } from '@/domain/field-rules';
 
 import type { DateControlProps } from './date-props';
@@ -25,7 +25,7 @@ const style = {
   ...typeScale.input,
   flex: 1,
   minWidth: 0,
-  height: size.control - 2,
+  height: size.control - 2 * line.thin,
   padding: 0,
   border: 0,
   background: color.clear,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
-import { color, radius, size, space } from '@/constants/tokens';
+import { color, line, radius, size, space } from '@/constants/tokens';
 
 export interface FieldProps {
   label: string;
@@ -23,7 +23,7 @@ export function Field({ label, labelHidden, hint, error, children }: FieldProps 
       )}
       {children}
       {error !== undefined ? (
-        <AppText variant="caption" color={color.danger} role="alert" aria-live="polite">
+        <AppText variant="caption" color={color.danger} role="alert">
           {error}
         </AppText>
       ) : (
@@ -47,7 +47,7 @@ export const fieldBox = StyleSheet.create({
   box: {
     minHeight: size.control,
     paddingHorizontal: space.md,
-    borderWidth: 1,
+    borderWidth: line.thin,
     borderColor: color.border,
     borderRadius: radius.field,
     backgroundColor: color.page,
@@ -57,7 +57,7 @@ export const fieldBox = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs + 2 },
+  field: { gap: space.xs + space.xxs },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   half: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { color, space, typeScale } from '@/constants/tokens';
+import { color, size, space, typeScale } from '@/constants/tokens';
 
 import { Field, fieldBox, type FieldProps } from './field';
 
@@ -29,5 +29,5 @@ export function TextField({ label, hint, error, ...input }: TextFieldProps) {
 
 const styles = StyleSheet.create({
   input: { ...typeScale.input, outlineColor: color.brand },
-  lines: { minHeight: 112, paddingVertical: space.md, textAlignVertical: 'top' },
+  lines: { minHeight: size.textArea, paddingVertical: space.md, textAlignVertical: 'top' },
 });

@@ -4,6 +4,8 @@ import { AppText } from '@/components/common/app-text';
 import { Row } from '@/components/common/row';
 import { color, size } from '@/constants/tokens';
 
+import { useHeldValue } from './held-value';
+
 interface Props {
   label: string;
   hint?: string;
@@ -12,18 +14,24 @@ interface Props {
 }
 
 export function Toggle({ label, hint, value, onChange }: Props) {
+  const [shown, choose] = useHeldValue(value, onChange);
   return (
     <Row gap="md" style={styles.row}>
       <View style={styles.words}>
-        <AppText aria-hidden onPress={() => onChange(!value)}>
+        <AppText aria-hidden onPress={() => choose(!shown)}>
           {label}
         </AppText>
-        {hint !== undefined && <AppText variant="caption">{hint}</AppText>}
+        {hint !== undefined && (
+          <AppText variant="caption" aria-live="polite">
+            {hint}
+          </AppText>
+        )}
       </View>
       <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
+        // The native switch does not read `aria-label`.
+        accessibilityLabel={label}
+        value={shown}
+        onValueChange={choose}
         trackColor={{ false: color.outline, true: color.brand }}
         thumbColor={color.card}
         {...WEB_LOOK}
@@ -32,7 +40,7 @@ export function Toggle({ label, hint, value, onChange }: Props) {
   );
 }
 
-const WEB_LOOK = Platform.select({ web: { activeThumbColor: color.card, style: { height: 24 } } });
+const WEB_LOOK = Platform.select({ web: { activeThumbColor: color.card, style: { height: size.toggle } } });
 
 const styles = StyleSheet.create({
   row: { minHeight: size.target },

@@ -77,7 +77,13 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: space.xs,
   },
-  slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingTop: space.sm },
-  pill: { width: 48, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
+  slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: space.xxs, paddingTop: space.sm },
+  pill: {
+    width: size.control,
+    height: size.tabPill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+  },
   currentPill: { backgroundColor: color.brandTint },
 });

@@ -3,13 +3,15 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { color } from '@/constants/tokens';
 import { useSignIn } from '@/contexts/sign-in-context';
 
+import { STACK_OPTIONS } from './stack-options';
+
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: color.page } };
 
 export function RootStack() {
   const signedIn = useSignIn().signIn !== null;
   return (
     <ThemeProvider value={THEME}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Protected guard={signedIn}>
           <Stack.Screen name="(signed-in)" />
         </Stack.Protected>

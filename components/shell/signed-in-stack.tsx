@@ -2,6 +2,8 @@ import { router, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { LoadingCards } from '@/components/common/loading-cards';
+import { dismissQuestions } from '@/components/common/question';
+import { SHEET_PRESENTATION } from '@/components/common/sheet-presentation';
 import { KeepAwakeWhileTiming } from '@/components/timer/keep-awake';
 import { CalendarProvider } from '@/contexts/calendar-context';
 import { useSignIn } from '@/contexts/sign-in-context';
@@ -9,6 +11,8 @@ import { StoreProvider } from '@/contexts/store-context';
 import { useSetting } from '@/hooks/records';
 import { useSubscription } from '@/hooks/use-subscription';
 import { PROFILE } from '@/services/account/profile';
+
+import { STACK_OPTIONS } from './stack-options';
 
 const SHEETS = ['project-form', 'session-form', 'task-form', 'paywall', 'support', 'delete-account'];
 
@@ -25,13 +29,14 @@ export function SignedInStack() {
 
 function SignedInScreens() {
   const { weekStart, dayEndHour } = useSetting(PROFILE);
+  useEffect(() => dismissQuestions, []);
   return (
     <CalendarProvider weekStart={weekStart} dayEndHour={dayEndHour}>
       <KeepAwakeWhileTiming />
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="(tabs)" />
         {SHEETS.map((name) => (
-          <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
+          <Stack.Screen key={name} name={name} options={{ presentation: SHEET_PRESENTATION }} />
         ))}
       </Stack>
       <PaywallAfterSignIn />

@@ -1,32 +1,61 @@
-import { StyleSheet } from 'react-native';
+import { isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Toaster } from 'sonner-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { Toaster, type ToastProps } from 'sonner-native';
 
-import { color, radius, typeScale } from '@/constants/tokens';
+import { Announcement } from '@/components/common/announcement';
+import { useFootHeight } from '@/components/common/foot-height';
+import { color, line, radius, size, space, typeScale } from '@/constants/tokens';
 
-const ABOVE_TAB_BAR = 92;
+const TAB_BAR_HEIGHT = size.raisedTab + space.xl;
 
 // The library's own animations do not run in a browser.
 const ANIMATION = { enter: FadeInDown, exit: FadeOut };
 
 export function Toasts() {
+  const { bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const covered = Math.max(bottom + TAB_BAR_HEIGHT, keyboard + useFootHeight());
   return (
     <Toaster
       position="bottom-center"
       theme="light"
-      offset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
+      offset={covered + space.md}
       visibleToasts={2}
+      maxFontSizeMultiplier={2}
       animation={ANIMATION}
-      toastOptions={{
-        style: styles.toast,
-        titleStyle: typeScale.strong,
-        descriptionStyle: typeScale.caption,
-      }}
+      toastOptions={TOAST_OPTIONS}
+      {...(Platform.OS === 'ios' && { ToasterOverlayWrapper: OverSheets, ToastWrapper: SpokenToast })}
     />
   );
 }
 
+/** The library's overlay is modal, which hides the rest of the screen from VoiceOver. */
+function OverSheets({ children }: { children: ReactNode }) {
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
+}
+
+/** The library makes each toast a live region, and iOS has none. */
+function SpokenToast({ children }: PropsWithChildren) {
+  if (!isValidElement<ToastProps>(children)) return null;
+  const { title, description } = children.props;
+  return (
+    <>
+      {children}
+      <Announcement message={description ? `${title}. ${description}` : title} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  toast: { borderWidth: 1, borderColor: color.border, borderRadius: radius.tile },
+  toast: { borderWidth: line.thin, borderColor: color.border, borderRadius: radius.tile },
 });
+
+const TOAST_OPTIONS = {
+  style: styles.toast,
+  titleStyle: typeScale.strong,
+  descriptionStyle: typeScale.caption,
+};
