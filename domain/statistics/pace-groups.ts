@@ -37,9 +37,12 @@ export interface PhasePace {
   factors: Record<Factor, PaceGroup[]>;
 }
 
-export function phasePaceOf(tally: Tally, phase: Phase): PhasePace {
+export function paceKindIn(tally: Tally, phase: Phase): PaceKind {
+  return paceKindOf(phase, sumOf(tally.phases[phase].weekdays));
+}
+
+export function phasePaceOf(tally: Tally, phase: Phase, kind = paceKindIn(tally, phase)): PhasePace {
   const own = tally.phases[phase];
-  const kind = paceKindOf(phase, sumOf(own.weekdays));
   const paced = own.sessions.filter(
     (session) =>
       session.timing !== 'none' &&
