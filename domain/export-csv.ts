@@ -2,10 +2,13 @@ import { unparse } from 'papaparse';
 
 import { twoDigits } from './format';
 import type { Project, Session, Task } from './records';
+import { follows, withWorkedOutChanges, wordsStartOf } from './sessions/counts';
+import { zoneOf } from './sessions/days';
 import { durationSeconds, wordsPerHour } from './sessions/measures';
 import { MINUTE_MS } from './time-units';
 import { zoneOffsetMs } from './time-zones';
 
+/** Spreadsheets refer to columns by place, so a new one goes last. */
 const COLUMNS = [
   'type',
   'projectTitle',
@@ -43,6 +46,7 @@ const COLUMNS = [
   'countedAt',
   'wordsCut',
   'wordsRevised',
+  'follows',
 ];
 const INSTANTS = new Set(['startAt', 'endAt', 'countedAt', 'doneAt', 'createdAt', 'updatedAt']);
 
@@ -55,11 +59,16 @@ const BYTE_ORDER_MARK = '\uFEFF';
  */
 const FORMULA = /^'*(\s*[=+\-@]|[\t\r])/;
 
+/** The text of an exported cell as it was typed. */
+export function withoutFormulaGuard(cell: string): string {
+  return cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
+}
+
 function isoWithOffset(instant: number, timeZone: string): string {
-  const offset = zoneOffsetMs(instant, timeZone);
-  const minutes = Math.round(Math.abs(offset) / MINUTE_MS);
-  const zone = `${offset < 0 ? '-' : '+'}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
-  return new Date(instant + offset).toISOString().replace(/(\.000)?Z$/, zone);
+  const minutes = Math.round(zoneOffsetMs(instant, timeZone) / MINUTE_MS);
+  const size = Math.abs(minutes);
+  const zone = `${minutes < 0 ? '-' : '+'}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
+  return new Date(instant + minutes * MINUTE_MS).toISOString().replace(/(\.000)?Z$/, zone);
 }
 
 function cells(row: Record<string, unknown>, timeZone: string): unknown[] {
@@ -69,40 +78,57 @@ function cells(row: Record<string, unknown>, timeZone: string): unknown[] {
   });
 }
 
-export function exportCsv(
-  {
-    projects,
-    tasks,
-    sessions,
-  }: {
-    projects: Project[];
-    tasks: Task[];
-    sessions: Session[];
-  },
-  timeZone: string,
-) {
+function sessionFigures(session: Session) {
+  const seconds = session.timing === 'none' ? null : durationSeconds(session);
+  const speed = seconds === null ? null : wordsPerHour(session.wordsAdded, seconds);
+  return {
+    wordsStart: wordsStartOf(session),
+    follows: follows(session),
+    durationSeconds: seconds,
+    wordsPerHour: speed === null ? null : Math.round(speed * 100) / 100,
+  };
+}
+
+function workedOutById(projects: Project[], sessions: Session[]): Map<string, Session> {
+  const workedOut = projects.flatMap(({ id, startCount }) =>
+    withWorkedOutChanges(
+      startCount,
+      sessions.filter(({ projectId }) => projectId === id),
+    ),
+  );
+  return new Map(workedOut.map((session) => [session.id, session]));
+}
+
+interface Exported {
+  projects: Project[];
+  tasks: Task[];
+  sessions: Session[];
+}
+
+export function exportCsv({ projects, tasks, sessions }: Exported, deviceZone: string): string {
   const titles = new Map(projects.map(({ id, title }) => [id, title]));
+  const workedOut = workedOutById(projects, sessions);
   const rows = [
     ...projects.map((project) =>
-      cells({ ...project, type: 'project', projectTitle: project.title, projectId: project.id }, timeZone),
+      cells({ ...project, type: 'project', projectTitle: project.title, projectId: project.id }, deviceZone),
     ),
     ...tasks.map((task) =>
-      cells({ ...task, type: 'task', projectTitle: titles.get(task.projectId) }, timeZone),
+      cells({ ...task, type: 'task', projectTitle: titles.get(task.projectId) }, deviceZone),
     ),
-    ...sessions.map((session) => {
-      const seconds = durationSeconds(session);
-      const speed = wordsPerHour(session.wordsAdded, seconds);
+    ...sessions.map((stored) => {
+      const session = workedOut.get(stored.id) ?? stored;
       return cells(
         {
           ...session,
+          ...sessionFigures(session),
           type: 'session',
           projectTitle: titles.get(session.projectId),
-          durationSeconds: seconds,
-          wordsPerHour: speed === null ? null : Math.round(speed * 100) / 100,
         },
-        timeZone,
+        zoneOf(session, deviceZone),
       );
     }),
   ];
-  return BYTE_ORDER_MARK + unparse([COLUMNS, ...rows], { escapeFormulae: FORMULA });
+  // Spreadsheets also split at semicolons and tabs, so all text is quoted.
+  const quotes = (value: unknown) => typeof value === 'string' && value !== '';
+  return BYTE_ORDER_MARK + unparse([COLUMNS, ...rows], { quotes, escapeFormulae: FORMULA });
 }

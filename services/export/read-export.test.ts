@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
 
+import { timesWithoutClock } from '@/domain/sessions/days';
 import { deviceTimeZone } from '@/domain/time-zones';
 import { NOON, openTestStore } from '@/testing/device';
 import { aProject, aSession, aTask } from '@/testing/records';
@@ -19,7 +20,7 @@ async function storeWith(project, sessions = [], tasks = []) {
   return store;
 }
 
-test('every field of every record is there, with local times', async () => {
+test('every field of every record is there, and a session keeps the offset of its own zone', async () => {
   setTimeZone('America/St_Johns');
   const project = aProject({ deadline: '2027-02-28', dailyGoalWords: 750 });
   const task = aTask(project, { done: true, doneAt: NOON + 250, targetWords: 800, targetMinutes: 45 });
@@ -51,12 +52,36 @@ test('every field of every record is there, with local times', async () => {
     }
   });
   expect(rows.map(({ type }) => type)).toEqual(['project', 'task', 'session']);
+  expect(rows[0].createdAt).toBe('2027-01-06T05:30:00-03:30');
   expect(rows[2]).toMatchObject({
-    startAt: '2027-01-06T05:30:00-03:30',
+    startAt: '2027-01-06T09:00:00+00:00',
+    follows: 'false',
     durationSeconds: '1200',
     wordsPerHour: '-600',
   });
-  expect(await readExport(store, deviceTimeZone())).toMatch(/^\uFEFFtype,.*,-200,/s);
+  expect(await readExport(store, deviceTimeZone())).toMatch(/^\uFEFF"type",.*,-200,/s);
+});
+
+test('a closing count shows its worked-out start and change, and no time gives no speed', async () => {
+  const project = aProject({ startCount: 10_000 });
+  const stale = aSession(project, { startAt: NOON, wordsEnd: 11_700, wordsAdded: 1700 });
+  const untimed = aSession(project, { ...timesWithoutClock(20_000, null, 'UTC'), wordsAdded: 2000 });
+  expect((await rowsOf(await storeWith(project, [stale, untimed]))).slice(1)).toMatchObject([
+    { timing: 'none', wordsStart: '', durationSeconds: '', wordsPerHour: '', follows: 'false' },
+    { wordsStart: '12000', wordsEnd: '11700', wordsAdded: '-300', wordsPerHour: '-600', follows: 'true' },
+  ]);
+});
+
+// LibreOffice, splitting at commas, semicolons and tabs, reads these bytes as one cell for each text.
+test('all text is quoted, and numbers are not', async () => {
+  setTimeZone('UTC');
+  const project = aProject({ id: 'p', title: 'Salt;Road' });
+  const session = aSession(project, { id: 's', notes: 'a;=3+3;b\tc', placeName: '=1+1', wordsAdded: -5 });
+  const [, , row] = (await readExport(await storeWith(project, [session]), 'UTC')).split('\r\n');
+  expect(row).toBe(
+    '"session","Salt;Road",,"writing","2027-01-06T09:00:00+00:00","2027-01-06T09:30:00+00:00",0,1800,,,-5,-10,' +
+      `"a;=3+3;b\tc","'=1+1",,,,"manual",,,,,,,,,,,"2027-01-06T09:00:00+00:00","s","p",,"clock",,,,false`,
+  );
 });
 
 test('any note comes back whole, and none can run as a formula', async () => {

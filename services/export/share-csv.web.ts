@@ -5,3 +5,6 @@ export async function shareCsv(name: string, csv: string): Promise<void> {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
 }
+
+/** A download belongs to the writer, and the app keeps no copy. */
+export async function removeSharedFiles(): Promise<void> {}
