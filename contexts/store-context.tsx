@@ -2,7 +2,6 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
-import { deviceTimeZone } from '@/domain/time-zones';
 import type { Backend } from '@/services/backend/backend';
 import { readSetting } from '@/services/database/settings';
 import type { Scope, Store, Topic } from '@/services/database/store';
@@ -10,7 +9,7 @@ import { syncWhileInUse } from '@/services/sync/device-events';
 import { createSyncScheduler, type SyncScheduler } from '@/services/sync/scheduler';
 
 import { useSignIn } from './sign-in-context';
-import { logQuery, openingSettingsQuery, projectsQuery, settingKey, tasksQuery } from './store-queries';
+import { openingSettingsQuery, projectsQuery, settingKey, tasksQuery } from './store-queries';
 
 const StoreContext = createContext<{ store: Store; scheduler: SyncScheduler } | null>(null);
 
@@ -71,7 +70,6 @@ export function StoreProvider({ userId, fallback, children }: Props) {
       cache.prefetchQuery(openingSettingsQuery(store)),
       cache.prefetchQuery(projectsQuery(store)),
       cache.prefetchQuery(tasksQuery(store)),
-      cache.prefetchQuery(logQuery(store, deviceTimeZone())),
     ]).then(() => setReady(true));
   }, [cache, store]);
 

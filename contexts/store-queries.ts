@@ -1,6 +1,7 @@
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 
 import { DAY_MS } from '@/domain/time-units';
+import { deviceTimeZone } from '@/domain/time-zones';
 import { readCurrentTasks, readProjects } from '@/services/database/reads';
 import { readSessionLog, type SessionLog } from '@/services/database/session-log';
 import { readAllSettings, readSetting, settingOfJson, type Setting } from '@/services/database/settings';
@@ -12,14 +13,16 @@ import type { Store } from '@/services/database/store';
 export const openingSettingsQuery = (store: Store) =>
   queryOptions({ queryKey: ['opening settings'], queryFn: () => readAllSettings(store), gcTime: Infinity });
 
+export const openingSetting = <T>(store: Store, cache: QueryClient, setting: Setting<T>) =>
+  settingOfJson(setting, cache.getQueryData(openingSettingsQuery(store).queryKey)?.get(setting.key));
+
 export const settingKey = ({ key }: Setting<unknown>) => ['setting', key];
 
 export const settingQuery = <T>(store: Store, cache: QueryClient, setting: Setting<T>) =>
   queryOptions({
     queryKey: settingKey(setting),
     queryFn: () => readSetting(store, setting),
-    initialData: () =>
-      settingOfJson(setting, cache.getQueryData(openingSettingsQuery(store).queryKey)?.get(setting.key)),
+    initialData: () => openingSetting(store, cache, setting),
   });
 
 export const projectsQuery = (store: Store) =>
@@ -33,12 +36,11 @@ export const tasksQuery = (store: Store) =>
     gcTime: Infinity,
   });
 
-/** Sessions with no zone of their own are read by the device's, so a move reads the log anew. */
-export const logQuery = (store: Store, deviceZone: string) =>
+export const logQuery = (store: Store) =>
   queryOptions({
-    queryKey: ['records', 'log', deviceZone],
+    queryKey: ['records', 'log'],
     queryFn: ({ client, queryKey }): Promise<SessionLog> =>
-      readSessionLog(store, deviceZone, client.getQueryData(queryKey)),
+      readSessionLog(store, deviceTimeZone(), client.getQueryData(queryKey)),
     structuralSharing: false,
     gcTime: Infinity,
   });

@@ -1,14 +1,16 @@
 import { useQuery, useQueryClient, useSuspenseQuery } from '@tanstack/react-query';
 
-import { useCalendar } from '@/contexts/calendar-context';
+import { useLogSummary } from '@/contexts/log-summary-context';
 import { useStore } from '@/contexts/store-context';
 import { logQuery, projectsQuery, settingQuery, tasksQuery } from '@/contexts/store-queries';
 import type { Kind, LoggedSession, Project, Records, Task } from '@/domain/records';
+import type { RecentWork } from '@/domain/statistics/recent-work';
 import { readLiveRecord } from '@/services/database/reads';
 import { sessionsOfProject } from '@/services/database/session-log';
 import type { Setting } from '@/services/database/settings';
 
 const NO_SESSIONS: readonly LoggedSession[] = [];
+const NO_WORK: RecentWork<LoggedSession> = { words: 0, activeDays: [], sessions: [] };
 
 export function useProjects(): Project[] {
   return useSuspenseQuery(projectsQuery(useStore())).data;
@@ -28,12 +30,18 @@ export function usePickableProjects(currentId?: string | null): Project[] {
  * keeps its identity until one of them, or the start count, changes.
  */
 export function useSessionLog(): (projectId: string) => readonly LoggedSession[] {
-  const log = useSuspenseQuery(logQuery(useStore(), useCalendar().timeZone)).data;
+  const log = useSuspenseQuery(logQuery(useStore())).data;
   const projects = useProjects();
   return (projectId) => {
     const project = projects.find(({ id }) => id === projectId);
     return project ? sessionsOfProject(log, project) : NO_SESSIONS;
   };
+}
+
+/** Unlike `useSessionLog`, this never waits, so it is what Today reads. */
+export function useRecentWork(): (projectId: string) => RecentWork<LoggedSession> {
+  const { projects } = useLogSummary();
+  return (projectId) => projects[projectId] ?? NO_WORK;
 }
 
 /** The open tasks, and those ticked lately. */

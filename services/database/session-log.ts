@@ -14,6 +14,8 @@ import type { Database } from './tables';
 export interface SessionLog {
   byProject: ReadonlyMap<string, readonly LoggedSession[]>;
   serial: number;
+  /** Stands in for the zone of a session that has none. */
+  deviceZone: string;
 }
 
 const workedOut = new WeakMap<
@@ -32,12 +34,15 @@ export function sessionsOfProject(log: SessionLog, { id, startCount }: Pick<Proj
   return sessions;
 }
 
+export const LOG_SUMMARY_KEY = 'logSummary';
+
 /** Triggers see every write, whether it comes from the writer, from sync or from a purge. */
 export async function trackTouchedSessions(db: Database): Promise<void> {
   const note = (event: string, row: string) =>
     `create temp trigger "session ${event}" after ${event} on sessions begin
-       insert into touchedSessions (userId, id) values (${row}.userId, ${row}.id);
-     end`;
+      insert into touchedSessions (userId, id) values (${row}.userId, ${row}.id);
+      delete from settings where userId = ${row}.userId and key = '${LOG_SUMMARY_KEY}';
+    end`;
   for (const statement of [
     'pragma temp_store = memory',
     'create temp table touchedSessions (serial integer primary key autoincrement, userId text, id text)',
@@ -49,25 +54,39 @@ export async function trackTouchedSessions(db: Database): Promise<void> {
   }
 }
 
+const touchedSince = ({ db, userId }: Scope, serial: number) =>
+  db
+    .selectFrom('touchedSessions')
+    .select(['serial', 'id'])
+    .where('serial', '>', serial)
+    .where('userId', '=', userId);
+
+export async function isUpToDate(scope: Scope, log: SessionLog): Promise<boolean> {
+  return !(await touchedSince(scope, log.serial).limit(1).executeTakeFirst());
+}
+
 export function readSessionLog(scope: Scope, deviceZone: string, previous?: SessionLog): Promise<SessionLog> {
   return inTransaction(scope, async (transaction) => {
-    const touched = await transaction.db
-      .selectFrom('touchedSessions')
-      .select(['serial', 'id'])
-      .where('serial', '>', previous?.serial ?? 0)
-      .where('userId', '=', scope.userId)
+    const touched = await touchedSince(transaction, previous?.serial ?? 0)
       .orderBy('serial')
       .execute();
     const serial = touched.at(-1)?.serial ?? previous?.serial ?? 0;
-    if (!previous) return { serial, byProject: groupByProject(await readSessions(transaction, deviceZone)) };
+    if (previous?.deviceZone !== deviceZone) {
+      return { serial, deviceZone, byProject: groupByProject(await readSessions(transaction, deviceZone)) };
+    }
     if (touched.length === 0) return previous;
     const fresh = await readSessions(transaction, deviceZone, previous.serial);
     return {
       serial,
+      deviceZone,
       byProject: patch(previous.byProject, new Set(touched.map(({ id }) => id)), fresh),
     };
   });
 }
+
+/** All that statistics and lists read. The `sessionLog` index holds these, so no note is touched. */
+const COLUMNS = sql`id, projectId, phase, startAt, endAt, pausedSeconds, wordsAdded, placeName, latitude, longitude,
+  substr(notes, 1, 100), timing, wordsStart, wordsEnd, countedAt, wordsCut, wordsRevised, startAt + utcOffset`;
 
 /** One JSON text crosses from SQLite several times quicker than thousands of row objects do. */
 async function readSessions(
@@ -81,9 +100,7 @@ async function readSessions(
       : // The plus keeps SQLite on the primary key, instead of scanning the whole log.
         sql`+deletedAt is null and id in (select id from touchedSessions where serial > ${touchedAfter})`;
   const { rows } = await sql<{ packed: string }>`
-    select json_group_array(json_array(id, projectId, phase, startAt, endAt, pausedSeconds, wordsAdded,
-      placeName, latitude, longitude, substr(notes, 1, 100), timing, wordsStart, wordsEnd, countedAt, wordsCut,
-      wordsRevised, startAt + utcOffset)) as packed
+    select json_group_array(json_array(${COLUMNS})) as packed
     from sessions where userId = ${userId} and ${chosen}`.execute(db);
   return (JSON.parse(rows[0]?.packed ?? '[]') as never[][]).map((row) => ({
     id: row[0]!,
