@@ -28,6 +28,35 @@ const rawText = {
   message: 'Use AppText or TextField.',
 };
 const banImports = (...paths) => ({ 'no-restricted-imports': ['error', { paths }] });
+
+/** What Node and Chromium accept, and a phone gets wrong or lacks. */
+const NOT_ON_HERMES = [
+  {
+    selector:
+      'CallExpression > MemberExpression.callee > Identifier.property[name=/^([gs]et(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|toLocale(Date|Time)?String|to(Date|Time)String)$/]',
+    message: 'Hermes keeps a stale zone. Use domain/time-zones.ts.',
+  },
+  {
+    selector: 'NewExpression[callee.name="Date"][arguments.length>1]',
+    message: 'That is local time. Use Date.UTC.',
+  },
+  {
+    selector:
+      'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync)$/]:not([object.type="CallExpression"][property.name="groupBy"])',
+    message: 'Hermes does not have this.',
+  },
+  {
+    selector:
+      'MemberExpression[property.name=/^(map|filter|reduce|some|every|find|flatMap|forEach|toArray|take|drop)$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name="Object"])',
+    message: 'Hermes has no iterator helpers. Spread it first.',
+  },
+  {
+    selector:
+      'MemberExpression[object.name="Intl"][property.name!=/^(DateTimeFormat|NumberFormat|Collator)$/]',
+    message: 'Hermes does not have this.',
+  },
+];
+
 const TESTS = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**'];
 
 module.exports = defineConfig([
@@ -53,6 +82,11 @@ module.exports = defineConfig([
     rules: banImports(secondHttpClient),
   },
   { files: ['services/backend/client.ts'], rules: banImports(rawText) },
+  {
+    files: ['{app,components,contexts,hooks,services,domain}/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES] },
+  },
   {
     files: ['domain/**'],
     ignores: TESTS,
