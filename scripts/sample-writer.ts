@@ -4,10 +4,19 @@ import type { Task } from '../domain/records';
 
 type Span = readonly [low: number, high: number];
 
-export const HABITS: Record<Phase, { minutes: Span; wordsPerHour: Span; notes: string[] }> = {
+interface Habit {
+  minutes: Span;
+  addedPerHour: Span;
+  cutPerHour: Span;
+  revisedPerHour?: Span;
+  notes: string[];
+}
+
+export const HABITS: Record<Phase, Habit> = {
   research: {
     minutes: [25, 95],
-    wordsPerHour: [0, 0],
+    addedPerHour: [0, 0],
+    cutPerHour: [0, 0],
     notes: [
       'Harbour records, 1890s. The salt tax was lifted later than I thought.',
       'How long does a cart take over the marsh at low tide?',
@@ -16,7 +25,8 @@ export const HABITS: Record<Phase, { minutes: Span; wordsPerHour: Span; notes: s
   },
   outlining: {
     minutes: [20, 70],
-    wordsPerHour: [80, 380],
+    addedPerHour: [80, 380],
+    cutPerHour: [0, 0],
     notes: [
       'Moved the wreck to the end of part one.',
       'Index cards on the floor. The middle still sags.',
@@ -24,8 +34,9 @@ export const HABITS: Record<Phase, { minutes: Span; wordsPerHour: Span; notes: s
     ],
   },
   writing: {
-    minutes: [25, 85],
-    wordsPerHour: [420, 1250],
+    minutes: [22, 96],
+    addedPerHour: [480, 980],
+    cutPerHour: [10, 110],
     notes: [
       'Slow start, then the quarrel on the quay wrote itself.',
       'Stopped mid-sentence so that tomorrow is easy.',
@@ -35,7 +46,9 @@ export const HABITS: Record<Phase, { minutes: Span; wordsPerHour: Span; notes: s
   },
   editing: {
     minutes: [25, 90],
-    wordsPerHour: [-850, 220],
+    addedPerHour: [90, 380],
+    cutPerHour: [150, 640],
+    revisedPerHour: [1700, 3100],
     notes: [
       'Cut the second dream. Nobody will miss it.',
       'Read it aloud. Too many people nod.',
@@ -43,6 +56,15 @@ export const HABITS: Record<Phase, { minutes: Span; wordsPerHour: Span; notes: s
     ],
   },
 };
+
+/** What works for this writer, and so what the findings should find. */
+export function paceFactor(phase: Phase, hour: number, placeName: string | null): number {
+  if (phase === 'writing') return (hour < 11 ? 1.35 : 1) * (placeName === 'Train' ? 0.65 : 1);
+  return phase === 'editing' && placeName === 'City library' ? 1.55 : 1;
+}
+
+export const MORNING_HOURS = [6, 7, 7, 8, 9, 9, 9, 10];
+export const LATER_HOURS = [13, 14, 15, 16, 19, 20, 20, 21, 22];
 
 const HOME = { placeName: 'Home', near: null };
 
@@ -52,21 +74,25 @@ export const PLACES: { placeName: string | null; near: readonly [number, number]
   HOME,
   HOME,
   HOME,
+  HOME,
   { placeName: 'Corner Café', near: [51.5246, -0.1187] },
   { placeName: 'Corner Café', near: null },
   { placeName: 'City library', near: [51.5299, -0.1277] },
+  { placeName: 'City library', near: null },
+  { placeName: 'City library', near: null },
+  { placeName: 'Train', near: null },
   { placeName: 'Train', near: null },
   { placeName: null, near: [51.5074, -0.1657] },
   { placeName: null, near: null },
 ];
 
-const drafting = (parts: number) => Array<Phase>(parts).fill('writing');
+const parts = (count: number, phase: Phase) => Array<Phase>(count).fill(phase);
 
 export const NOVEL_STAGES: { days: number; phases: Phase[] }[] = [
-  { days: 14, phases: ['research', 'research', 'research', 'outlining'] },
-  { days: 14, phases: ['outlining', 'outlining', 'outlining', 'research', 'writing'] },
-  { days: 90, phases: [...drafting(12), 'research', 'outlining', 'editing'] },
-  { days: 32, phases: [...drafting(8), 'editing', 'editing', 'editing', 'editing', 'research', 'outlining'] },
+  { days: 14, phases: [...parts(3, 'research'), 'outlining'] },
+  { days: 14, phases: [...parts(3, 'outlining'), 'research', 'writing'] },
+  { days: 77, phases: [...parts(12, 'writing'), ...parts(2, 'editing'), 'research', 'outlining'] },
+  { days: 45, phases: [...parts(8, 'writing'), ...parts(9, 'editing'), 'research'] },
 ];
 
 type PlannedTask = Pick<Task, 'title' | 'phase'> & Partial<Task> & { dueIn: number; forEssay?: boolean };
