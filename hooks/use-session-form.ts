@@ -8,12 +8,11 @@ import { openingCount } from '@/domain/forms/opening-count';
 import {
   sessionForm,
   sessionFormValues,
-  type Draft,
   type SessionFormValues,
   type SessionInput,
 } from '@/domain/forms/session-form';
 import { suggestedEnd } from '@/domain/forms/session-times';
-import { keepTyping } from '@/services/drafts';
+import { DRAFTS, writeTyping } from '@/services/drafts';
 
 import { reportFailure } from './failures';
 import { useProject, useSessionLog } from './records';
@@ -24,7 +23,7 @@ export type SessionOrigin = 'timer' | 'manual' | 'saved';
 export function useSessionForm(
   origin: SessionOrigin,
   session: SessionInput,
-  typedBefore: Draft['typed'] = {},
+  typedBefore: Partial<SessionFormValues> = {},
 ) {
   const store = useStore();
   const form = useForm({
@@ -43,7 +42,12 @@ export function useSessionForm(
           const field = name as keyof SessionFormValues;
           const next = (typedSoFar.current = { ...typedSoFar.current, [field]: values[field] });
           setTyped(next);
-          if (origin === 'timer') reportFailure(keepTyping(store, session.id, next));
+          if (origin === 'timer')
+            reportFailure(
+              writeTyping(store, { form: 'sessions', id: session.id }, next).then(() =>
+                store.invalidate(DRAFTS),
+              ),
+            );
           if (origin === 'manual' && field === 'startAt' && next.endAt === undefined) {
             form.setValue('endAt', suggestedEnd(values.startAt, session.endAt));
           }

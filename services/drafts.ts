@@ -1,50 +1,68 @@
-import type { Draft, SessionInput } from '@/domain/forms/session-form';
+import { sql } from 'kysely';
+
+import { timedSessionsOf, type Draft, type DraftKey } from '@/domain/forms/draft';
+import type { SessionInput } from '@/domain/forms/session-form';
 import type { Fix } from '@/domain/sessions/fix';
 
-import { amendSetting, defineSetting, readSetting } from './database/settings';
-import { inTransaction, type Scope, type Store } from './database/store';
+import type { Scope, Store } from './database/store';
 
-/** A list, so that finishing a second timer cannot replace the first one's draft. */
-export const DRAFTS = defineSetting<Draft[]>('drafts', []);
+/** Each write here joins the caller's transaction, and the caller invalidates this topic after it. */
+export const DRAFTS = 'drafts';
 
-const amendDraft = (scope: Scope, id: string, change: (draft: Draft) => Draft) =>
-  amendSetting(scope, DRAFTS, (drafts) =>
-    drafts.map((draft) => (draft.session.id === id ? change(draft) : draft)),
-  );
+const sessionKey = (id: string): DraftKey => ({ form: 'sessions', id });
 
-/** The timed sessions that are not saved yet, oldest first, with the project, phase and notes typed since. */
-export async function readTimerDrafts(scope: Scope): Promise<SessionInput[]> {
-  return (await readSetting(scope, DRAFTS)).map(({ session, typed }) => ({
-    ...session,
-    projectId: typed.projectId ?? session.projectId,
-    phase: typed.phase ?? session.phase,
-    notes: typed.notes ?? session.notes,
+export async function readDrafts({ db, userId }: Scope): Promise<Draft[]> {
+  const rows = await db.selectFrom('drafts').selectAll().where('userId', '=', userId).execute();
+  return rows.map(({ form, id, typed, session }) => ({
+    form,
+    id,
+    typed: JSON.parse(typed),
+    session: session === null ? null : JSON.parse(session),
   }));
 }
 
-// The next three join the caller's transaction. The caller invalidates `DRAFTS` after it.
-
-export async function addTimerDraft(transaction: Scope, session: SessionInput): Promise<void> {
-  await amendSetting(transaction, DRAFTS, (drafts) => [...drafts, { session, typed: {} }]);
+export async function writeTyping({ db, userId }: Scope, key: DraftKey, fields: object): Promise<void> {
+  const typed = JSON.stringify(fields);
+  await db
+    .insertInto('drafts')
+    .values({ userId, ...key, typed, session: null })
+    .onConflict((conflict) => conflict.doUpdateSet({ typed }))
+    .execute();
 }
 
-export async function removeTimerDraft(transaction: Scope, id: string): Promise<void> {
-  await amendSetting(transaction, DRAFTS, (drafts) => drafts.filter(({ session }) => session.id !== id));
+export async function removeDraft({ db, userId }: Scope, key: DraftKey): Promise<void> {
+  await db
+    .deleteFrom('drafts')
+    .where((where) => where.and({ userId, ...key }))
+    .execute();
+}
+
+export async function discardDraft(store: Store, key: DraftKey): Promise<void> {
+  await removeDraft(store, key);
+  await store.invalidate(DRAFTS);
+}
+
+export async function readTimerDrafts(scope: Scope): Promise<SessionInput[]> {
+  return timedSessionsOf(await readDrafts(scope));
+}
+
+export async function addTimerDraft({ db, userId }: Scope, session: SessionInput): Promise<void> {
+  await db
+    .replaceInto('drafts')
+    .values({ userId, ...sessionKey(session.id), typed: '{}', session: JSON.stringify(session) })
+    .execute();
+}
+
+export function removeTimerDraft(transaction: Scope, id: string): Promise<void> {
+  return removeDraft(transaction, sessionKey(id));
 }
 
 /** The first fix to arrive stays. */
-export async function attachDraftFix(transaction: Scope, id: string, fix: Fix): Promise<void> {
-  await amendDraft(transaction, id, (draft) =>
-    draft.session.latitude === null ? { ...draft, session: { ...draft.session, ...fix } } : draft,
-  );
-}
-
-export async function keepTyping(store: Store, id: string, typed: Draft['typed']): Promise<void> {
-  await inTransaction(store, (transaction) => amendDraft(transaction, id, (draft) => ({ ...draft, typed })));
-  await store.invalidate(DRAFTS);
-}
-
-export async function discardDraft(store: Store, id: string): Promise<void> {
-  await inTransaction(store, (transaction) => removeTimerDraft(transaction, id));
-  await store.invalidate(DRAFTS);
+export async function attachDraftFix({ db, userId }: Scope, id: string, fix: Fix): Promise<void> {
+  await db
+    .updateTable('drafts')
+    .set({ session: sql`json_patch(session, ${JSON.stringify(fix)})` })
+    .where((where) => where.and({ userId, ...sessionKey(id) }))
+    .where(sql`session ->> 'latitude'`, 'is', null)
+    .execute();
 }

@@ -1,27 +1,31 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 import { Callout } from '@/components/common/callout';
 import { useCalendar } from '@/contexts/calendar-context';
-import { formatClockTime, formatDuration, formatNearDate } from '@/domain/format';
-import { PHASE_NAMES } from '@/domain/phases';
-import { sessionDay, zoneOf } from '@/domain/sessions/days';
-import { durationSeconds } from '@/domain/sessions/measures';
-import { useSetting } from '@/hooks/records';
-import { DRAFTS } from '@/services/drafts';
+import { NEW_RECORD, type Draft } from '@/domain/forms/draft';
+import { describeDrafts } from '@/domain/forms/draft-wording';
+import { useDrafts } from '@/hooks/use-drafts';
 
-/** Offers finished work again until it is saved or discarded. */
+const FORM_PATHS = {
+  projects: '/project-form',
+  tasks: '/task-form',
+  sessions: '/session-form',
+  support: '/support',
+} as const;
+
+function addressOf({ form, id, session }: Draft): Href {
+  const params = session ? { draft: id } : id === NEW_RECORD ? {} : { id };
+  return { pathname: FORM_PATHS[form], params };
+}
+
+/** Offers timed work and interrupted forms again until they are saved or discarded. */
 export function WaitingDrafts() {
-  const calendar = useCalendar();
-  return useSetting(DRAFTS).map(({ session }) => {
-    const work = `${formatDuration(durationSeconds(session))} of ${PHASE_NAMES[session.phase].toLowerCase()}`;
-    const when = `${formatNearDate(sessionDay(session, calendar), calendar.today)} at ${formatClockTime(session.startAt, zoneOf(session, calendar.timeZone))}`;
-    return (
-      <Callout
-        key={session.id}
-        tone="caution"
-        message={`Not saved yet: ${work} from ${when}`}
-        onPress={() => router.push({ pathname: '/session-form', params: { draft: session.id } })}
-      />
-    );
-  });
+  return describeDrafts(useDrafts(), useCalendar()).map(({ draft, description }) => (
+    <Callout
+      key={`${draft.form} ${draft.id}`}
+      tone="caution"
+      message={`Not saved yet: ${description}`}
+      onPress={() => router.push(addressOf(draft))}
+    />
+  ));
 }

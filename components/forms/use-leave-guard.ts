@@ -6,7 +6,7 @@ import { confirm } from '@/components/common/confirm';
 import { goBack } from '@/hooks/navigation';
 
 /** Asks before unsaved typing is dropped by a close, a swipe or a back button. Gives a way to leave unasked. */
-export function useLeaveGuard(unsaved: boolean): (navigate?: () => void) => void {
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): (navigate?: () => void) => void {
   const navigation = useNavigation();
   const leaving = useRef(false);
 
@@ -17,7 +17,11 @@ export function useLeaveGuard(unsaved: boolean): (navigate?: () => void) => void
       accept: 'Discard',
       decline: 'Keep editing',
     };
-    if (leaving.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (!leaving.current) {
+      if (!(await confirm(question))) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return (navigate = goBack) => {

@@ -1,26 +1,27 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { confirm } from '@/components/common/confirm';
+import { RestoredNotice } from '@/components/drafts/restored-notice';
+import { useDraftForm } from '@/components/drafts/use-draft-form';
 import { FieldPair } from '@/components/forms/field';
 import { FormChoice, FormCount, FormDate, FormText } from '@/components/forms/form-fields';
 import { FormSheet } from '@/components/forms/form-sheet';
-import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { WithRecord } from '@/components/forms/with-record';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
 import { isoOfDay } from '@/domain/calendar';
 import { capitalise, formatCount } from '@/domain/format';
+import { changedFields } from '@/domain/forms/changed-fields';
 import { projectForm, projectFormValues } from '@/domain/forms/project-form';
 import { PROJECT_STATUSES, type Project } from '@/domain/records';
 import { reportFailure } from '@/hooks/failures';
 import { useSessionLog } from '@/hooks/records';
 import { useSubmission } from '@/hooks/use-submission';
-import { deleteRecord, writeRecord } from '@/services/database/write';
+import { deleteRecord } from '@/services/database/write';
 
 const STATUS_CHOICES = PROJECT_STATUSES.map((value) => ({ value, label: capitalise(value) }));
 
@@ -38,20 +39,27 @@ function ProjectFields({ saved }: { saved?: Project }) {
   const { today } = useCalendar();
   const [id] = useState(() => saved?.id ?? store.newId());
   const sessionCount = useSessionLog()(id).length;
-  const form = useForm({
-    resolver: zodResolver(projectForm(today, saved)),
-    defaultValues: projectFormValues(saved),
+  const draft = useDraftForm({
+    name: 'projects',
+    id: saved?.id,
+    schema: projectForm(today, saved),
+    values: projectFormValues(saved),
   });
-  const leave = useLeaveGuard(useFormState({ control: form.control }).isDirty);
+  const { form, leave } = draft;
 
   const submission = useSubmission(form, async (fields) => {
-    await writeRecord(store, 'projects', { ...fields, id, createdAt: saved?.createdAt ?? store.now() });
+    await draft.save(({ put, update }) =>
+      saved
+        ? update('projects', id, changedFields(saved, fields))
+        : put('projects', [{ ...fields, id, createdAt: store.now() }]),
+    );
     leave();
   });
 
   const remove = async (title: string) => {
     const message = `Its ${formatCount(sessionCount, 'session')} and its tasks go too, on all your devices. This cannot be undone.`;
     if (!(await confirm({ title: `Delete “${title}”?`, message, accept: 'Delete' }))) return;
+    draft.discard();
     leave(() => router.dismissTo('/projects'));
     reportFailure(deleteRecord(store, 'projects', id));
   };
@@ -59,6 +67,7 @@ function ProjectFields({ saved }: { saved?: Project }) {
   return (
     <FormProvider {...form}>
       <FormSheet title={saved ? 'Edit project' : 'New project'} action="Save project" submission={submission}>
+        <RestoredNotice {...draft} />
         <Card>
           <FormText name="title" label="Title" autoFocus={!saved} autoCapitalize="words" />
           <FormCount

@@ -9,7 +9,7 @@ import { FormSheet } from '@/components/forms/form-sheet';
 import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { SubjectFields } from '@/components/projects/subject-choices';
 import { useStore } from '@/contexts/store-context';
-import type { Draft, SessionInput } from '@/domain/forms/session-form';
+import type { SessionFormValues, SessionInput } from '@/domain/forms/session-form';
 import { reportFailure } from '@/hooks/failures';
 import { useSessionForm, type SessionOrigin } from '@/hooks/use-session-form';
 import { useSubmission } from '@/hooks/use-submission';
@@ -27,7 +27,7 @@ const TITLES = { timer: 'Save your session', manual: 'Log a session', saved: 'Ed
 interface Props {
   origin: SessionOrigin;
   session: SessionInput;
-  typed?: Draft['typed'];
+  typed?: Partial<SessionFormValues>;
 }
 
 export function SessionForm({ origin, session, typed }: Props) {
@@ -48,7 +48,7 @@ export function SessionForm({ origin, session, typed }: Props) {
     if (!(await confirm({ title: 'Discard this session?', message, accept: 'Discard', decline: 'Keep it' })))
       return;
     leave();
-    reportFailure(discardDraft(store, session.id));
+    reportFailure(discardDraft(store, { form: 'sessions', id: session.id }));
   };
 
   // After the timer these are known already, so the words come first.

@@ -8,9 +8,8 @@ import { lastHalfHour } from '@/domain/forms/session-times';
 import { PHASES } from '@/domain/phases';
 import { blankSession } from '@/domain/sessions/blank-session';
 import { deviceTimeZone } from '@/domain/time-zones';
-import { useSetting } from '@/hooks/records';
+import { useDraft } from '@/hooks/use-drafts';
 import { useLastSubject } from '@/hooks/use-timer';
-import { DRAFTS } from '@/services/drafts';
 
 import { SessionForm } from './session-form';
 
@@ -28,11 +27,15 @@ export function SessionSheet({ draft, id, projectId, phase }: SessionSheetParams
 }
 
 function DraftSheet({ id }: { id: string }) {
-  const stored = useSetting(DRAFTS).find(({ session }) => session.id === id);
+  const stored = useDraft({ form: 'sessions', id });
   // Saving removes the draft while the form is still on its way out.
   const [first] = useState(stored);
   const draft = stored ?? first;
-  return draft ? <SessionForm origin="timer" {...draft} /> : <NotFoundScreen what="session" />;
+  return draft?.session ? (
+    <SessionForm origin="timer" session={draft.session} typed={draft.typed} />
+  ) : (
+    <NotFoundScreen what="session" />
+  );
 }
 
 function ManualSheet({ projectId, phase }: SessionSheetParams) {

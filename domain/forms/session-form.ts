@@ -19,12 +19,6 @@ export interface SessionFormValues extends TimeTexts, WordTexts {
   fix: Fix | null | 'kept';
 }
 
-/** Timed work that is not saved yet, with whatever has been typed about it. */
-export interface Draft {
-  session: SessionInput;
-  typed: Partial<SessionFormValues>;
-}
-
 export function sessionFormValues(session: SessionInput): SessionFormValues {
   const { projectId, phase, notes } = session;
   const placeName = session.placeName ?? '';

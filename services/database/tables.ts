@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 
+import type { DraftKey } from '@/domain/forms/draft';
 import type { Kind, Project, Session, Task } from '@/domain/records';
 
 interface Owned {
@@ -15,6 +16,8 @@ export interface Tables {
   pendingChanges: Owned & { kind: Kind; id: string; failure: string | null; serverCopy: string | null };
   /** Empty except while sync is starting over: see sync/start-over.ts. */
   unconfirmedRecords: Owned & { kind: Kind; id: string };
+  /** `typed` and `session` are JSON: see domain/forms/draft.ts. */
+  drafts: Owned & DraftKey & { typed: string; session: string | null };
   settings: Owned & { key: string; value: string };
   /** Temporary, and filled by triggers: see session-log.ts. */
   touchedSessions: Owned & { serial: number; id: string };

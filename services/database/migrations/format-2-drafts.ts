@@ -4,15 +4,21 @@ import type { Database } from '../tables';
 
 const NEW_FIELDS = { timing: 'clock', countedAt: null, wordsCut: null, wordsRevised: null };
 
+interface Format1Draft {
+  session: { id: string };
+  typed: object;
+}
+
+/** Format 1 kept an account's drafts as one list in `settings`. */
 export async function migrateDrafts(db: Database): Promise<void> {
-  const rows = await db.selectFrom('settings').selectAll().where('key', '=', 'drafts').execute();
-  for (const { userId, value } of rows) {
-    const drafts = (JSON.parse(value) as { session: object }[]).map((draft) => ({
-      ...draft,
-      session: { ...NEW_FIELDS, ...draft.session },
-    }));
-    await sql`update settings set value = ${JSON.stringify(drafts)} where userId = ${userId} and key = 'drafts'`.execute(
-      db,
-    );
+  await sql`create table drafts (
+    userId text not null, form text not null, id text not null, typed text not null, session text,
+    primary key (userId, form, id))`.execute(db);
+  const lists = await db.deleteFrom('settings').where('key', '=', 'drafts').returningAll().execute();
+  for (const { userId, value } of lists) {
+    for (const { session, typed } of JSON.parse(value) as Format1Draft[]) {
+      await sql`replace into drafts values (${userId}, 'sessions', ${session.id},
+        ${JSON.stringify(typed)}, ${JSON.stringify({ ...NEW_FIELDS, ...session })})`.execute(db);
+    }
   }
 }

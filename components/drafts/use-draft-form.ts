@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { AppState } from 'react-native';
+import type { z } from 'zod';
+
+import { useLeaveGuard } from '@/components/forms/use-leave-guard';
+import { useStore } from '@/contexts/store-context';
+import { changedFields } from '@/domain/forms/changed-fields';
+import { NEW_RECORD, type FormName } from '@/domain/forms/draft';
+import { reportFailure } from '@/hooks/failures';
+import { useDraft } from '@/hooks/use-drafts';
+import { draftKeeper } from '@/services/draft-keeper';
+
+interface Options<Values, Read> {
+  name: FormName;
+  /** The record being edited, or the timer's session. */
+  id?: string;
+  schema: z.ZodType<Read, Values>;
+  /** What the form opens with. Read once. */
+  values: Values;
+}
+
+/** A form whose typing survives a kill, a reload and a forced sign-out. Never give it a password. */
+export function useDraftForm<Values extends FieldValues, Read>({
+  name,
+  id = NEW_RECORD,
+  schema,
+  values,
+}: Options<Values, Read>) {
+  const store = useStore();
+  const stored = useDraft({ form: name, id });
+  const [{ opened, timed, keeper }] = useState(() => ({
+    opened: values,
+    timed: Boolean(stored?.session),
+    keeper: draftKeeper(store, { form: name, id }, reportFailure),
+  }));
+  const form = useForm<Values, unknown, Read>({
+    resolver: zodResolver(schema),
+    // The sheet scrolls to the first error, which need not be in a text field.
+    shouldFocusError: false,
+    defaultValues: { ...opened, ...stored?.typed } as DefaultValues<Values>,
+  });
+  // A timed session waits until it is saved or discarded, so leaving its form loses nothing.
+  const [restored, setRestored] = useState(stored !== undefined && !timed);
+  const [unsaved, setUnsaved] = useState(restored);
+
+  useEffect(() => {
+    const unsubscribe = form.subscribe({
+      formState: { values: true },
+      callback: ({ values: typed }) => {
+        const changed = changedFields(opened, typed);
+        const touched = Object.keys(changed).length > 0;
+        // A new record keeps its defaults too, as tomorrow's would be different.
+        keeper.keep(touched || timed ? (id === NEW_RECORD ? typed : changed) : null);
+        setUnsaved(touched && !timed);
+      },
+    });
+    const background = AppState.addEventListener('change', keeper.flush);
+    return () => {
+      unsubscribe();
+      background.remove();
+      keeper.close();
+    };
+  }, [form, id, keeper, opened, timed]);
+
+  const discard = () => reportFailure(keeper.discard());
+  const leave = useLeaveGuard(unsaved, discard);
+
+  return {
+    form,
+    /** It opened on typing from an earlier visit. */
+    restored,
+    /** Changes records and removes the draft, together. */
+    save: keeper.save,
+    /** For other work that removes the draft. */
+    endWith: keeper.endWith,
+    discard,
+    leave,
+    /** Empties the form and its draft, and stays. */
+    reset() {
+      form.reset(opened);
+      keeper.keep(null);
+      keeper.flush();
+      setRestored(false);
+      setUnsaved(false);
+    },
+  };
+}
