@@ -1,5 +1,5 @@
 import type { Calendar, Day } from '../calendar';
-import { byFilter, type Phase, type PhaseFilter } from '../phases';
+import { byFilter, type PhaseFilter } from '../phases';
 import { goalStatisticsOf, type GoalStatistics, type Goals } from './goal-statistics';
 import { phaseStatisticsOf, type PhaseStatistics } from './phase-statistics';
 import type { Tally } from './tally';
@@ -10,25 +10,18 @@ export interface ProjectStatistics extends Record<PhaseFilter, PhaseStatistics> 
   project: GoalStatistics & { timeShare: TimeShare | null };
 }
 
-/** A timer that is still running, or a draft not yet saved. It holds the streak for the day on which it began. */
-export interface UnsavedWork {
-  phase: Phase;
-  day: Day;
-}
-
-export function heldDaysOf(unsaved: readonly UnsavedWork[], filter: PhaseFilter): Day[] {
-  return unsaved.filter(({ phase }) => filter === 'all' || phase === filter).map(({ day }) => day);
-}
-
-/** Every figure under all five filters at once, so that changing the filter computes nothing. */
+/**
+ * Every figure under all five filters at once, so that changing the filter computes nothing. A held day is one on
+ * which a running timer or an unsaved draft began, and does not break a streak.
+ */
 export function projectStatisticsOf(
   tally: Tally,
   goals: Goals,
   calendar: Calendar,
-  unsaved: readonly UnsavedWork[] = [],
+  heldDaysOf: (filter: PhaseFilter) => readonly Day[] = () => [],
 ): ProjectStatistics {
   const figures = byFilter((filter) =>
-    phaseStatisticsOf(tally, filter, goals.startCount, calendar, heldDaysOf(unsaved, filter)),
+    phaseStatisticsOf(tally, filter, goals.startCount, calendar, heldDaysOf(filter)),
   );
   return {
     project: {

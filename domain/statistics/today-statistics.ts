@@ -1,9 +1,8 @@
 import type { Calendar, Day } from '../calendar';
 import type { SessionFacts } from '../records';
-import { sessionDay } from '../sessions/days';
 import { sessionsOn } from './day-totals';
 import { targetFiguresOf, type Goals } from './goal-statistics';
-import { projectTotal } from './progress';
+import type { RecentWork } from './recent-work';
 import { runUpTo } from './streaks';
 import { gainedOf, secondsOf, totalsOfSessions } from './totals';
 
@@ -19,17 +18,17 @@ export interface TodayStatistics<S> {
 }
 
 /**
- * What Today shows of one project, without the tally of its history. `sessions` are in the order of their days,
- * and `heldDays` are those on which a timer that is still running, or a draft not yet saved, began.
+ * What Today shows of one project, without the tally of its history. `heldDays` are those on which
+ * a timer that is still running, or a draft not yet saved, began.
  */
 export function todayStatisticsOf<S extends SessionFacts>(
-  sessions: readonly S[],
+  work: RecentWork<S>,
   goals: Goals,
   calendar: Calendar,
   heldDays: readonly Day[] = [],
 ): TodayStatistics<S> {
   const { today } = calendar;
-  const todays = sessionsOn(sessions, today, calendar);
+  const todays = sessionsOn(work.sessions, today, calendar);
   const totals = totalsOfSessions(todays);
   return {
     sessions: todays,
@@ -37,7 +36,7 @@ export function todayStatisticsOf<S extends SessionFacts>(
     added: gainedOf(totals),
     cut: totals.cut,
     seconds: secondsOf(totals),
-    streak: runUpTo(sessions, (session) => sessionDay(session, calendar), today, heldDays),
-    todayTarget: targetFiguresOf(goals, projectTotal(goals, sessions), totals.words, today).todayTarget,
+    streak: runUpTo(work.activeDays, (day) => day, today, heldDays),
+    todayTarget: targetFiguresOf(goals, goals.startCount + work.words, totals.words, today).todayTarget,
   };
 }
