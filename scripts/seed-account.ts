@@ -1,8 +1,15 @@
 import { type Credentials } from '@/domain/account/credentials';
 import type { Entitlement } from '@/domain/account/entitlement';
 import { FIRST_PREFERENCES } from '@/domain/account/preferences';
-import { PAGE_ROWS } from '@/domain/wire/pages';
-import { AFTER_EVERYTHING, encodeSync, groupChanges, listChanges, type Changes } from '@/domain/wire/sync';
+import { firstPage } from '@/domain/wire/pages';
+import {
+  AFTER_EVERYTHING,
+  changeJson,
+  encodeSync,
+  groupChanges,
+  listChanges,
+  type Changes,
+} from '@/domain/wire/sync';
 
 export interface Seed extends Credentials {
   records?: Partial<Changes>;
@@ -31,11 +38,8 @@ export async function seedAccount(url: string, { email, password, records = {}, 
   const user = entitlement && { ...FIRST_PREFERENCES, entitlement: { ...PURCHASE, ...entitlement } };
   const unsent = listChanges(records);
   do {
-    await post(
-      '/sync',
-      encodeSync({ ...AFTER_EVERYTHING, changes: groupChanges(unsent.splice(0, PAGE_ROWS)), user }),
-      token,
-    );
+    const page = unsent.splice(0, firstPage(unsent, changeJson).length);
+    await post('/sync', encodeSync({ ...AFTER_EVERYTHING, changes: groupChanges(page), user }), token);
   } while (unsent.length > 0);
   return token;
 }

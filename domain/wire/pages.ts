@@ -1,6 +1,8 @@
 export const PAGE_ROWS = 500;
 /** One page up and one down take about ten seconds at 400 kbit/s, inside the 15 s limit of a call. */
 const PAGE_BYTES = 256 * 1024;
+/** A page, and room for the rest of the request. One row is at most about 32 KiB, however its text is escaped. */
+export const SYNC_BODY_BYTES = PAGE_BYTES + 64 * 1024;
 
 const utf8 = new TextEncoder();
 

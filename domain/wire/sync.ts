@@ -52,7 +52,8 @@ const byKind = <T>(make: (kind: Kind) => T) => ({
 });
 const recordTimes = byKind((kind) => timeCodec(RECORD_FIELDS[kind]));
 
-export const encodeRecord = ({ kind, record }: Change) => recordTimes[kind].encode(record);
+/** As it is sent, for measuring a page. */
+export const changeJson = ({ kind, record }: Change) => JSON.stringify(recordTimes[kind].encode(record));
 
 /** A request or a response, ready for JSON. */
 export function encodeSync({ changes, user, ...rest }: SyncRequest | SyncResponse) {

@@ -195,9 +195,12 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
       ]);
     });
 
-    test('take 500 of the longest notes up, and bring them down a few at a time', async () => {
-      const sessions = many(500, () => aSession(project, { notes: '\u0001'.repeat(5000) }));
-      const { status, body } = await account.sync({ sessions }, cursor);
+    test('bring the longest notes down a few at a time', async () => {
+      const longest = () => ({
+        sessions: many(8, () => aSession(project, { notes: '\u0001'.repeat(5000) })),
+      });
+      await account.sync(longest());
+      const { status, body } = await account.sync(longest(), cursor);
       expect([status, body.hasMore]).toEqual([200, true]);
       expect(JSON.stringify(body).length).toBeLessThan(300_000);
     });

@@ -5,6 +5,7 @@ import { applyServerProfile, PROFILE } from '../account/profile';
 import { putRecords } from '../database/rows';
 import { defineSetting, readSetting, writeSetting } from '../database/settings';
 import type { Scope, Topic } from '../database/store';
+import { FIRST_DOWNLOAD_ENDED } from './first-download';
 import { compareWithStored, idsOf, queueOf, updateQueue } from './queue';
 import { confirmRecords, markAllUnconfirmed, dropUnconfirmed } from './start-over';
 
@@ -72,6 +73,10 @@ export async function applySyncResponse(transaction: Scope, response: SyncRespon
   await moveCursor(transaction, response);
 
   const topics: Topic[] = changed.includes(true) ? ['records'] : [];
+  if (!response.hasMore && !(await readSetting(transaction, FIRST_DOWNLOAD_ENDED))) {
+    await writeSetting(transaction, FIRST_DOWNLOAD_ENDED, true);
+    topics.push(FIRST_DOWNLOAD_ENDED);
+  }
   if (await applyServerProfile(transaction, response.user)) topics.push(PROFILE);
   return topics;
 }

@@ -1,6 +1,6 @@
 import { KINDS, type Kind, type Records } from '@/domain/records';
 import { firstPage, PAGE_ROWS } from '@/domain/wire/pages';
-import { encodeRecord, groupChanges, type Change, type Refusal } from '@/domain/wire/sync';
+import { changeJson, groupChanges, type Change, type Refusal } from '@/domain/wire/sync';
 
 import { findRecords } from '../database/rows';
 import type { Scope } from '../database/store';
@@ -37,7 +37,7 @@ export async function nextPage(transaction: Scope): Promise<Change[]> {
     const records = await findRecords(transaction, kind, idsOf(queued));
     waiting.push(...records.map((record) => ({ kind, record })));
   }
-  return firstPage(waiting, (change) => JSON.stringify(encodeRecord(change)));
+  return firstPage(waiting, changeJson);
 }
 
 export const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);

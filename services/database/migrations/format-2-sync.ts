@@ -10,5 +10,8 @@ export async function migrateSync(db: Database): Promise<void> {
       db,
     );
   }
+  await sql`insert into settings select userId, 'firstDownloadEnded', 'true' from settings where key = 'syncCursor'`.execute(
+    db,
+  );
   await db.deleteFrom('settings').where('key', '=', 'syncCursor').execute();
 }
