@@ -11,8 +11,14 @@ export const DRAFTS = 'drafts';
 
 const sessionKey = (id: string): DraftKey => ({ form: 'sessions', id });
 
+/** In the order of adding, which a clock that is set back cannot upset. */
 export async function readDrafts({ db, userId }: Scope): Promise<Draft[]> {
-  const rows = await db.selectFrom('drafts').selectAll().where('userId', '=', userId).execute();
+  const rows = await db
+    .selectFrom('drafts')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy(sql`rowid`)
+    .execute();
   return rows.map(({ form, id, typed, session }) => ({
     form,
     id,

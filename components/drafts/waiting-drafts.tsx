@@ -3,7 +3,7 @@ import { router, type Href } from 'expo-router';
 import { Callout } from '@/components/common/callout';
 import { useCalendar } from '@/contexts/calendar-context';
 import { NEW_RECORD, type Draft } from '@/domain/forms/draft';
-import { describeDrafts } from '@/domain/forms/draft-wording';
+import { describeDraft } from '@/domain/forms/draft-wording';
 import { useDrafts } from '@/hooks/use-drafts';
 
 const FORM_PATHS = {
@@ -20,11 +20,12 @@ function addressOf({ form, id, session }: Draft): Href {
 
 /** Offers timed work and interrupted forms again until they are saved or discarded. */
 export function WaitingDrafts() {
-  return describeDrafts(useDrafts(), useCalendar()).map(({ draft, description }) => (
+  const calendar = useCalendar();
+  return useDrafts().map((draft) => (
     <Callout
       key={`${draft.form} ${draft.id}`}
       tone="caution"
-      message={`Not saved yet: ${description}`}
+      message={`Not saved yet: ${describeDraft(draft, calendar)}`}
       onPress={() => router.push(addressOf(draft))}
     />
   ));

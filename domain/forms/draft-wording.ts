@@ -6,15 +6,7 @@ import { sessionDay, zoneOf } from '../sessions/days';
 import { durationSeconds } from '../sessions/measures';
 import { NEW_RECORD, timedSessionsOf, type Draft } from './draft';
 
-/** Timed work first, oldest first, then the other forms. */
-export function describeDrafts(drafts: readonly Draft[], calendar: Calendar) {
-  const startOf = ({ session }: Draft) => session?.startAt ?? Number.MAX_SAFE_INTEGER;
-  return [...drafts]
-    .sort((a, b) => startOf(a) - startOf(b))
-    .map((draft) => ({ draft, description: describeDraft(draft, calendar) }));
-}
-
-function describeDraft(draft: Draft, calendar: Calendar): string {
+export function describeDraft(draft: Draft, calendar: Calendar): string {
   const [session] = timedSessionsOf([draft]);
   if (session) {
     const work = `${formatDuration(durationSeconds(session))} of ${PHASE_NAMES[session.phase].toLowerCase()}`;

@@ -20,13 +20,11 @@ export interface Draft extends DraftKey {
   session: SessionInput | null;
 }
 
-/** The timed sessions among `drafts`, oldest first, with the project, phase and notes typed since. */
+/** The timed sessions among `drafts`, with the project, phase and notes typed since. */
 export function timedSessionsOf(drafts: readonly Draft[]): SessionInput[] {
-  return drafts
-    .flatMap(({ session, typed }) => {
-      if (!session) return [];
-      const { projectId, phase, notes } = { ...session, ...(typed as Partial<SessionFormValues>) };
-      return { ...session, projectId, phase, notes };
-    })
-    .sort((a, b) => a.startAt - b.startAt);
+  return drafts.flatMap(({ session, typed }) => {
+    if (!session) return [];
+    const { projectId, phase, notes } = { ...session, ...(typed as Partial<SessionFormValues>) };
+    return { ...session, projectId, phase, notes };
+  });
 }
