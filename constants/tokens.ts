@@ -57,6 +57,8 @@ export const size = {
   logo: 72,
   /** The height of a field with several lines. */
   textArea: 112,
+  /** The ring around the timer's clock. */
+  ring: 208,
   /** The widest that a dialog, a notice or a lone card gets. */
   narrow: 380,
   form: 560,
@@ -78,6 +80,8 @@ export const font = {
 
 export const typeScale = {
   clock: { fontFamily: font.heavy, fontSize: 64, letterSpacing: -2, color: color.textStrong },
+  ringClock: { fontFamily: font.heavy, fontSize: 50, letterSpacing: -2, color: color.textStrong },
+  ringClockWithHours: { fontFamily: font.heavy, fontSize: 40, letterSpacing: -1, color: color.textStrong },
   largeNumber: {
     fontFamily: font.heavy,
     fontSize: 22,

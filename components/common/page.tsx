@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, line, size, space } from '@/constants/tokens';
@@ -54,12 +54,13 @@ export function Page({ title, subtitle, onBack, actions, tabs, sheet, children }
 }
 
 interface BodyProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
   /** For a page with fields: how far above the keyboard the focused one is kept. */
   keyboardGap?: number;
 }
 
 /** A page's scrolling column of cards. */
-export function PageBody({ keyboardGap, contentContainerStyle, ...rest }: BodyProps) {
+export function PageBody({ ref, keyboardGap, contentContainerStyle, ...rest }: BodyProps) {
   const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
   const props: ScrollViewProps = {
     keyboardShouldPersistTaps: 'handled',
@@ -67,9 +68,13 @@ export function PageBody({ keyboardGap, contentContainerStyle, ...rest }: BodyPr
     ...rest,
   };
   return keyboardGap === undefined ? (
-    <ScrollView {...props} />
+    <ScrollView {...props} ref={ref} />
   ) : (
-    <KeyboardAwareScrollView {...props} bottomOffset={keyboardGap} />
+    <KeyboardAwareScrollView
+      {...props}
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
+      bottomOffset={keyboardGap}
+    />
   );
 }
 

@@ -2,16 +2,24 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 
 import { opacity, size } from '@/constants/tokens';
 
+import { shieldTap } from './tap-shield';
+
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** For a button that is meant to be tapped quickly again. Any other takes a double tap as one. */
+  repeatable?: boolean;
 }
 
 /** Anything that can be pressed: large enough for a thumb, and it shows the press. */
-export function Tappable({ style, ...props }: TappableProps) {
+export function Tappable({ role = 'button', repeatable, onPress, style, ...props }: TappableProps) {
   return (
     <Pressable
-      role="button"
+      role={role}
       {...props}
+      onPress={(event) => {
+        if (role === 'button' && !repeatable) shieldTap(event);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.off]}
     />
   );

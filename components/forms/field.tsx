@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/app-text';
 import { color, line, radius, size, space } from '@/constants/tokens';
 
+import { useErrorAnchor } from './use-error-anchor';
+
 export interface FieldProps {
   label: string;
   /** For a control whose value says what it is. The label is still spoken. */
@@ -14,8 +16,9 @@ export interface FieldProps {
 
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, labelHidden, hint, error, children }: FieldProps & { children: ReactNode }) {
+  const anchor = useErrorAnchor(error);
   return (
-    <View style={styles.field}>
+    <View ref={anchor} collapsable={false} style={styles.field}>
       {!labelHidden && (
         <AppText variant="label" aria-hidden>
           {label}

@@ -11,9 +11,10 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ConfirmHost } from '@/components/common/confirm';
 import { EmptyNotice } from '@/components/common/empty-notice';
 import { LoadingCards } from '@/components/common/loading-cards';
+import { QuestionHost } from '@/components/common/question-host';
+import { TapShield } from '@/components/common/tap-shield';
 import { color, font } from '@/constants/tokens';
 import { SignInProvider } from '@/contexts/sign-in-context';
 import { useDatabase } from '@/hooks/use-database';
@@ -57,7 +58,8 @@ export function AppRoot() {
           </SignInProvider>
         )}
         <Toasts />
-        <ConfirmHost />
+        <QuestionHost />
+        <TapShield />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,11 +1,12 @@
 import { router, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { dismissQuestions } from '@/components/common/confirm';
 import { LoadingCards } from '@/components/common/loading-cards';
-import { dismissQuestions } from '@/components/common/question';
 import { SHEET_PRESENTATION } from '@/components/common/sheet-presentation';
 import { KeepAwakeWhileTiming } from '@/components/timer/keep-awake';
 import { CalendarProvider } from '@/contexts/calendar-context';
+import { LogSummaryProvider } from '@/contexts/log-summary-context';
 import { useSignIn } from '@/contexts/sign-in-context';
 import { StoreProvider } from '@/contexts/store-context';
 import { useSetting } from '@/hooks/records';
@@ -32,14 +33,16 @@ function SignedInScreens() {
   useEffect(() => dismissQuestions, []);
   return (
     <CalendarProvider weekStart={weekStart} dayEndHour={dayEndHour}>
-      <KeepAwakeWhileTiming />
-      <Stack screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="(tabs)" />
-        {SHEETS.map((name) => (
-          <Stack.Screen key={name} name={name} options={{ presentation: SHEET_PRESENTATION }} />
-        ))}
-      </Stack>
-      <PaywallAfterSignIn />
+      <LogSummaryProvider fallback={<LoadingCards />}>
+        <KeepAwakeWhileTiming />
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="(tabs)" />
+          {SHEETS.map((name) => (
+            <Stack.Screen key={name} name={name} options={{ presentation: SHEET_PRESENTATION }} />
+          ))}
+        </Stack>
+        <PaywallAfterSignIn />
+      </LogSummaryProvider>
     </CalendarProvider>
   );
 }

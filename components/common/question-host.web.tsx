@@ -6,53 +6,57 @@ import { color, size, space } from '@/constants/tokens';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Card } from './card';
-import { awaitAnswer, type Question } from './question';
+import type { Answer, Question, ShowQuestion } from './question';
 import { Row } from './row';
+import { TapShield } from './tap-shield';
 
-type Asked = Question & { answer: (accepted: boolean) => void };
+type Asked = Question & { answer: (answer: Answer) => void };
 
 let show: Dispatch<SetStateAction<Asked | undefined>>;
 
-export async function confirm(question: Question): Promise<boolean> {
-  let asked: Asked | undefined;
-  const accepted = await awaitAnswer((answer) => show((asked = { ...question, answer })));
-  show((shown) => (shown === asked ? undefined : shown));
-  return accepted;
-}
+export const showQuestion: ShowQuestion = (question, answer) => {
+  const asked = { ...question, answer };
+  show(asked);
+  return () => show((shown) => (shown === asked ? undefined : shown));
+};
 
 /** `Alert.alert` does nothing in a browser. */
-export function ConfirmHost() {
+export function QuestionHost() {
   const [asked, setAsked] = useState<Asked>();
   useEffect(() => {
     show = setAsked;
   }, []);
   if (!asked) return null;
 
-  const answer = (accepted: boolean) => () => asked.answer(accepted);
+  const answer = (given: Answer) => () => asked.answer(given);
   return (
-    <Modal transparent aria-label={asked.title} onRequestClose={answer(false)}>
+    <Modal transparent aria-label={asked.title} onRequestClose={answer(null)}>
       <View style={styles.scrim}>
         <Card style={styles.dialog}>
           <AppText variant="title" role="heading">
             {asked.title}
           </AppText>
           <AppText color={color.secondary}>{asked.message}</AppText>
+          {asked.alternative !== undefined && (
+            <Button label={asked.alternative} tone="soft" onPress={answer('alternative')} />
+          )}
           <Row wrap>
             <Button
               label={asked.decline ?? 'Cancel'}
               tone="quiet"
-              onPress={answer(false)}
+              onPress={answer(null)}
               style={styles.button}
             />
             <Button
               label={asked.accept}
               tone={asked.harmless ? 'primary' : 'destructive'}
-              onPress={answer(true)}
+              onPress={answer('accept')}
               style={styles.button}
             />
           </Row>
         </Card>
       </View>
+      <TapShield />
     </Modal>
   );
 }
