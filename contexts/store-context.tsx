@@ -8,6 +8,7 @@ import type { Scope, Store, Topic } from '@/services/database/store';
 import { syncWhileInUse } from '@/services/sync/device-events';
 import { createSyncScheduler, type SyncScheduler } from '@/services/sync/scheduler';
 
+import { draftsQuery } from './drafts-query';
 import { useSignIn } from './sign-in-context';
 import { openingSettingsQuery, projectsQuery, settingKey, tasksQuery } from './store-queries';
 
@@ -70,6 +71,7 @@ export function StoreProvider({ userId, fallback, children }: Props) {
       cache.prefetchQuery(openingSettingsQuery(store)),
       cache.prefetchQuery(projectsQuery(store)),
       cache.prefetchQuery(tasksQuery(store)),
+      cache.prefetchQuery(draftsQuery(store)),
     ]).then(() => setReady(true));
   }, [cache, store]);
 

@@ -1,18 +1,22 @@
 import { readFileSync } from 'node:fs';
 
+import { DAY_MS, HOUR_MS } from '@/domain/time-units';
 import { sqliteDialect } from '@/server/database/sqlite';
 import { NOON, openTestDatabase } from '@/testing/device';
 import { temporaryFolders } from '@/testing/folders';
 import { FORMAT_1, sqliteFileFrom } from '@/testing/format-1';
+import { aSession } from '@/testing/records';
 import { startTestServer } from '@/testing/server';
 import { openDevice } from '@/testing/synced-device';
 
 import { readProfile } from '../account/profile';
 import { readSignIn } from '../account/sign-in';
-import { DRAFTS } from '../drafts';
+import { readTimerDrafts } from '../drafts';
 import { SUPPORT_MESSAGES } from '../support/messages';
 import { readFailedChanges } from '../sync/failed-changes';
 import { TIMER } from '../timer';
+import { readProjects } from './reads';
+import { readSessionLog, sessionsOfProject } from './session-log';
 import { readSetting } from './settings';
 
 const newFolder = temporaryFolders();
@@ -37,9 +41,7 @@ test('a database of format 1 opens whole, still signed in, and sends what it was
     entitlement: { active: true },
   });
   expect(await readSetting(store, TIMER)).toMatchObject({ status: 'running', startedAt: NOON + 25 * 60_000 });
-  expect(await readSetting(store, DRAFTS)).toMatchObject([
-    { session: { startAt: NOON, endAt: NOON + 25 * 60_000 } },
-  ]);
+  expect(await readTimerDrafts(store)).toMatchObject([{ startAt: NOON, endAt: NOON + 25 * 60_000 }]);
   expect(await readFailedChanges(store)).toMatchObject([
     { record: { notes: 'Refused' }, reason: 'Not today.' },
   ]);
@@ -51,6 +53,68 @@ test('a database of format 1 opens whole, still signed in, and sends what it was
     { ticketId: 'WS-1001' },
     { ticketId: 'WS-1002' },
   ]);
+});
+
+describe('no total or change moves on upgrade', () => {
+  const [{ id: projectId }] = FORMAT_1.onDevice.projects.filter(({ deletedAt }) => deletedAt === null);
+  const userId = /VALUES \('([-\w]{36})'/.exec(FORMAT_1.deviceSql)[1];
+  // Counts that do not join up, as back-filling left them, and closing counts with no start.
+  const sessions = [
+    { wordsStart: 10_000, wordsEnd: 11_700, wordsAdded: 1700 },
+    { wordsStart: 10_000, wordsEnd: 10_800, wordsAdded: 800 },
+    { wordsStart: null, wordsEnd: 12_000, wordsAdded: 50 },
+    { wordsStart: null, wordsEnd: 10, wordsAdded: 70 },
+  ].map((words, day) => {
+    const all = aSession(
+      { id: projectId },
+      { ...words, startAt: NOON - (9 - day) * DAY_MS, timeZone: 'America/New_York' },
+    );
+    const { timing: _t, countedAt: _a, wordsCut: _c, wordsRevised: _r, ...session } = all;
+    return session;
+  });
+  const insert = (table, row) =>
+    `insert into ${table} (${Object.keys(row).map((name) => `"${name}"`)})
+      values (${Object.values(row).map((value) => (typeof value === 'string' ? `'${value}'` : String(value)))});`;
+
+  async function expectUnchanged(store) {
+    const [project] = await readProjects(store);
+    const log = sessionsOfProject(await readSessionLog(store, 'UTC'), project);
+    expect(log.slice(0, 4)).toMatchObject(
+      sessions.map(({ wordsAdded, startAt }) => ({ wordsAdded, wallStart: startAt - 5 * HOUR_MS })),
+    );
+    return log.slice(4).map(({ wordsAdded }) => wordsAdded);
+  }
+
+  test('on the device', async () => {
+    const rows = sessions.map((session) => insert('sessions', { userId, ...session }));
+    const db = await openTestDatabase(sqliteFileFrom(FORMAT_1.deviceSql + rows.join(''), newFolder()));
+    expect(await expectUnchanged({ db, userId })).toEqual([-200, 600, 600]);
+  });
+
+  test('on the server', async () => {
+    const rows = sessions.map(({ updatedAt, deletedAt, ...fields }, index) =>
+      insert('records', {
+        userId,
+        id: fields.id,
+        kind: 'sessions',
+        projectId,
+        stamp: NOON - 9 + index,
+        updatedAt,
+        deletedAt,
+        deletedWithProject: 0,
+        fields: JSON.stringify(fields),
+      }),
+    );
+    const dialect = sqliteDialect(sqliteFileFrom(FORMAT_1.serverSql + rows.join(''), newFolder()));
+    const upgraded = await startTestServer('SQLite', { dialect });
+    try {
+      const device = await (await openDevice(upgraded)).signIn('writer@example.com');
+      await device.sync();
+      expect(await expectUnchanged(device.store)).toEqual([-200, 600]);
+    } finally {
+      await upgraded.close();
+    }
+  });
 });
 
 test('a database from a newer version is refused, and not touched', async () => {
