@@ -1,10 +1,14 @@
+import type { Storage } from './database/storage';
 import type { Database } from './database/tables';
-import type { SendMail } from './mail/mail';
+import type { Mailer } from './mail/mail';
 
 /** All that the calls need from outside. */
 export interface Context {
   db: Database;
+  storage: Storage;
+  /** How much one account may store. */
+  storageLimitBytes: number;
   now: () => number;
-  sendMail: SendMail;
+  mailer: Mailer;
   supportEmail: string;
 }

@@ -24,7 +24,8 @@ async function main(): Promise<void> {
   if (values.version) return console.log(version);
 
   const server = await startServer(readSettings(process.env), existsSync(WEB_ROOT) ? WEB_ROOT : undefined);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.close());
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.once(signal, () => server.close().then(() => process.exit()));
   console.log(server.summary);
 }
 

@@ -6,15 +6,20 @@ import { z } from 'zod';
 import { emailSchema } from '@/domain/account/credentials';
 import { DEFAULT_BACKEND_PORT } from '@/domain/wire/address';
 
-export const SETTINGS_HELP = `  PORT           Default ${DEFAULT_BACKEND_PORT}
-  HOST           Default localhost; 0.0.0.0 lets other machines in
-  DATA_DIR       Default ~/.writing-statistics-tracker
-  DATABASE_URL   postgres://… in place of SQLite under DATA_DIR
-  SMTP_URL       smtp://… or smtps://… in place of mail files under DATA_DIR
-  SUPPORT_EMAIL  Gets the support tickets, and is the sender of all mail
-  TRUST_PROXY    The addresses of your reverse proxies, separated by commas`;
+export const DEFAULT_ACCOUNT_STORAGE_MB = 1024;
+export const MB = 1024 * 1024;
+
+export const SETTINGS_HELP = `  PORT                Default ${DEFAULT_BACKEND_PORT}
+  HOST                Default localhost; 0.0.0.0 lets other machines in
+  DATA_DIR            Default ~/.writing-statistics-tracker
+  DATABASE_URL        postgres://… in place of SQLite under DATA_DIR
+  SMTP_URL            smtp://… or smtps://… in place of mail files under DATA_DIR
+  SUPPORT_EMAIL       Gets the support tickets, and is the sender of all mail
+  TRUST_PROXY         The addresses of your reverse proxies, separated by commas
+  ACCOUNT_STORAGE_MB  How much one account may store; default ${DEFAULT_ACCOUNT_STORAGE_MB}`;
 
 const NOT_A_PORT = 'must be a whole number from 0 to 65535';
+const NOT_A_SIZE = 'must be a whole number, 1 or more';
 
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
@@ -43,6 +48,11 @@ const settingsSchema = z
       .string()
       .refine((text) => emailSchema.safeParse(text).success, 'must be an e-mail address')
       .optional(),
+    ACCOUNT_STORAGE_MB: z.coerce
+      .number(NOT_A_SIZE)
+      .int(NOT_A_SIZE)
+      .min(1, NOT_A_SIZE)
+      .default(DEFAULT_ACCOUNT_STORAGE_MB),
     TRUST_PROXY: z
       .string()
       .refine(

@@ -1,33 +1,49 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Context } from './context';
 import { openDatabase } from './database/open';
 import { postgresDialect } from './database/postgres';
 import { sqliteDialect } from './database/sqlite';
+import { sqliteStorage, STORAGE_ELSEWHERE } from './database/storage';
 import { buildApp, listen } from './http/app';
-import { mailBySmtp, mailToFiles } from './mail/mail';
+import { createMailer, mailBySmtp } from './mail/mail';
+import { mailToFiles } from './mail/mail-files';
 import { scheduleMaintenance } from './maintenance';
-import type { Settings } from './settings';
+import { MB, type Settings } from './settings';
 
-function chooseStorage({ DATABASE_URL, DATA_DIR }: Settings) {
-  if (DATABASE_URL) return { dialect: postgresDialect(DATABASE_URL), place: 'PostgreSQL' };
+/** How long a stop waits for calls and mail that are under way. Devices and maintenance try both again. */
+const STOP_WITHIN_MS = 3000;
+
+async function openStorage({ DATABASE_URL, DATA_DIR }: Settings) {
+  if (DATABASE_URL) {
+    const db = await openDatabase(postgresDialect(DATABASE_URL));
+    return { db, storage: STORAGE_ELSEWHERE, place: 'PostgreSQL' };
+  }
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
   // Not ".db": in a checkout, Expo's development server would hand such a file out as an asset.
   const file = join(DATA_DIR, 'server.sqlite');
-  return { dialect: sqliteDialect(file), place: file };
+  const db = await openDatabase(sqliteDialect(file));
+  return { db, storage: sqliteStorage(db, DATA_DIR), place: file };
 }
 
 function chooseMail({ SMTP_URL, DATA_DIR, SUPPORT_EMAIL: supportEmail = 'support@localhost' }: Settings) {
-  if (SMTP_URL) return { supportEmail, sendMail: mailBySmtp(SMTP_URL, supportEmail), way: 'sent by SMTP' };
   const folder = join(DATA_DIR, 'mail');
-  return { supportEmail, sendMail: mailToFiles(folder), way: `written to ${folder}` };
+  const deliver = SMTP_URL ? mailBySmtp(SMTP_URL, supportEmail) : mailToFiles(folder);
+  const way = SMTP_URL ? 'sent by SMTP' : `written to ${folder}`;
+  return { supportEmail, mailer: createMailer(deliver, folder), way };
 }
 
 export async function startServer(settings: Settings, webRoot?: string) {
-  const { dialect, place } = chooseStorage(settings);
+  const { place, ...stored } = await openStorage(settings);
   const { way, ...mail } = chooseMail(settings);
-  const context: Context = { db: await openDatabase(dialect), now: Date.now, ...mail };
+  const context: Context = {
+    ...stored,
+    ...mail,
+    storageLimitBytes: settings.ACCOUNT_STORAGE_MB * MB,
+    now: Date.now,
+  };
   const app = await buildApp(context, { webRoot, trustProxy: settings.TRUST_PROXY });
   const port = await listen(app, settings.HOST, settings.PORT);
   const stopMaintenance = scheduleMaintenance(context);
@@ -38,10 +54,14 @@ export async function startServer(settings: Settings, webRoot?: string) {
   return {
     port,
     summary: `${webRoot ? 'App and backend' : 'Backend'} at ${url}\nData is kept in ${place}\nMail is ${way}`,
+    /** May leave a call or a mail hanging, so end the process after it. */
     async close() {
       stopMaintenance();
-      await app.close();
-      await context.db.destroy();
+      const closed = app
+        .close()
+        .then(context.mailer.settled)
+        .then(() => context.db.destroy());
+      await Promise.race([closed, sleep(STOP_WITHIN_MS, undefined, { ref: false })]);
     },
   };
 }

@@ -31,5 +31,16 @@ export const forgotPasswordSchema = credentialsSchema.pick({ email: true });
 export const passwordResetSchema = credentialsSchema.extend({ code: resetCodeSchema });
 export const accountDeletionSchema = credentialsSchema.pick({ password: true });
 
+/** A device's own secret, by which the server knows that it has signed in to an account before. */
+export const deviceKeySchema = z.object({
+  deviceKey: z.guid('The device key must be a UUID.').optional(),
+});
+
+export const accountStateRequestSchema = z.object({ userId: z.guid('The user id must be a UUID.') });
+/** `unknown`: the server has neither the account nor a record of its deletion, so it has lost it. */
+export const ACCOUNT_STATES = ['exists', 'deleted', 'unknown'] as const;
+
+export type AccountState = (typeof ACCOUNT_STATES)[number];
+export type FromDevice<Body = object> = Body & z.output<typeof deviceKeySchema>;
 export type Credentials = z.output<typeof credentialsSchema>;
 export type PasswordReset = z.output<typeof passwordResetSchema>;

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { hash, verify } from '@node-rs/argon2';
 
 // Keyboards spell "é" in two ways, and a password must match from every device.
@@ -12,3 +14,10 @@ export async function matchesSecret(stored: string | undefined, secret: string):
   await hashSecret(secret);
   return false;
 }
+
+/** For what is looked up by its hash. */
+export const sha256 = (text: string) => createHash('sha256').update(text).digest('hex');
+
+/** One address's codes share a salt, so that a guess takes as long however many of them there are. */
+export const hashResetCode = (email: string, code: string) =>
+  hash(code, { salt: Buffer.from(sha256(email), 'hex') });

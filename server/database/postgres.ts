@@ -1,7 +1,16 @@
-import { PostgresDialect, type Dialect } from 'kysely';
+import { CompiledQuery, PostgresDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 
 import { logFailure } from '../log';
+
+/**
+ * PostgreSQL drops an instance that freezes inside a transaction, whether it has stopped asking or stopped
+ * reading. Those who wait for its locks wait a little longer than that, so they get through.
+ */
+const TIME_OUTS = CompiledQuery.raw(`
+  set idle_in_transaction_session_timeout = '5s';
+  set tcp_user_timeout = '5s';
+  set lock_timeout = '8s'`);
 
 export function postgresDialect(connectionString: string): Dialect {
   // Times are `bigint`, which pg would otherwise hand over as text.
@@ -11,5 +20,8 @@ export function postgresDialect(connectionString: string): Dialect {
   // Unheard, a dropped connection would end the process. The query that was using it fails by itself.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (error) => logFailure('A PostgreSQL connection', error));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({
+    pool,
+    onCreateConnection: async (connection) => void (await connection.executeQuery(TIME_OUTS)),
+  });
 }

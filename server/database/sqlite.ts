@@ -16,13 +16,15 @@ class ServerSqliteDialect extends SqliteDialect {
 
 export function sqliteDialect(file: string): Dialect {
   const database = new Sqlite(file);
-  // `synchronous = full` puts a commit on disk before it is acknowledged.
+  // `synchronous = full` puts a commit on disk before it is acknowledged, and `temp_store = file` keeps
+  // `vacuum` from copying the whole database into memory.
   database.exec(`
     pragma busy_timeout = 5000;
     pragma journal_mode = wal;
     pragma synchronous = full;
     pragma foreign_keys = on;
     pragma secure_delete = on;
+    pragma temp_store = file;
   `);
   return new ServerSqliteDialect({ database });
 }

@@ -27,7 +27,15 @@ export interface TicketRow {
 export interface Tables extends SyncTables {
   users: UserRow;
   tokens: { hash: string; userId: string; createdAt: number };
-  resetCodes: { userId: string; hash: string; expiresAt: number; tries: number };
+  resetCodes: { userId: string; hash: string; expiresAt: number; tries: number; knownDeviceTries: number };
+  knownDevices: { userId: string; hash: string };
+  /** By address, whether or not it has an account. */
+  attempts: { emailHash: string; kind: string; byKnownDevice: 0 | 1; count: number; endsAt: number };
+  /** Accounts that the server lost, and whose history a device has brought into this one. */
+  formerAccounts: { userId: string; hash: string };
+  /** `erased` is 0 until the account's bytes have left the database's files. */
+  deletedAccounts: { hash: string; erased: 0 | 1 };
+  healthCheck: { filler: string };
   tickets: TicketRow;
   ticketCounter: { lastNumber: number };
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
@@ -33,9 +34,11 @@ function aSyncBody() {
 
 const BODIES = {
   'POST /auth/signup': () => ({ email: newEmail(), password: PASSWORD }),
-  'POST /auth/login': () => ({ email: newEmail(), password: PASSWORD }),
+  'POST /auth/login': () => ({ email: newEmail(), password: PASSWORD, deviceKey: randomUUID() }),
   'POST /auth/forgot': () => ({ email: newEmail() }),
   'POST /auth/reset': () => ({ email: newEmail(), code: '12345678', password: PASSWORD }),
+  'POST /auth/state': () => ({ userId: randomUUID() }),
+  'POST /auth/claim': () => ({ userId: randomUUID() }),
   'DELETE /auth/account': () => ({ password: 'not the password' }),
   'POST /support': () =>
     aSupportRequest({ includeDiagnostics: true, diagnostics: { device: 'a', appVersion: '1' } }),
@@ -86,7 +89,7 @@ describe.each(ENGINES)('bad input on %s', (engine) => {
 
   test.each([
     ['POST /support', 64 * 1024],
-    ['POST /sync', 16 * 1024 * 1024],
+    ['POST /sync', 320 * 1024],
   ])('%s reads %i bytes and no more', async (route, limit) => {
     expect((await server.call(route, '{}'.padEnd(limit), token)).status).toBe(400);
     const [method, path] = route.split(' ');

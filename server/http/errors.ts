@@ -17,6 +17,9 @@ export class Rejection extends Error {
 
 export const signedOut = () => new Rejection(401, 'You have been signed out. Sign in again.');
 
+/** PostgreSQL's `lock_not_available`. */
+const LOCK_TIMED_OUT = '55P03';
+
 function rejectionOf(error: FastifyError, request: FastifyRequest): Rejection {
   if (error instanceof Rejection) return error;
   const [invalid] = error.validation ?? [];
@@ -26,6 +29,7 @@ function rejectionOf(error: FastifyError, request: FastifyRequest): Rejection {
   }
   if (error.statusCode && error.statusCode < 500) return new Rejection(error.statusCode, error.message);
   logFailure(`${request.method} ${request.routeOptions.url}`, error);
+  if (error.code === LOCK_TIMED_OUT) return new Rejection(503, 'The server is busy. Try again in a moment.');
   return new Rejection(500, 'The server had a problem. Try again in a moment.');
 }
 

@@ -1,31 +1,32 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 
 import {
   accountDeletionSchema,
+  accountStateRequestSchema,
   credentialsSchema,
+  deviceKeySchema,
   forgotPasswordSchema,
   passwordResetSchema,
 } from '@/domain/account/credentials';
 import { supportRequestSchema } from '@/domain/support';
+import { SYNC_BODY_BYTES } from '@/domain/wire/pages';
 import { encodeSync, syncRequestSchema } from '@/domain/wire/sync';
 
-import { deleteAccount, signIn, signUp } from '../accounts/accounts';
+import { readUser, signIn, signOut, signUp } from '../accounts/accounts';
+import { accountState, claimLostAccount, deleteAccount } from '../accounts/deletion';
 import { mailResetCode, resetPassword } from '../accounts/password-reset';
-import { revokeToken, userIdOfToken } from '../accounts/tokens';
+import { userIdOfToken } from '../accounts/tokens';
 import type { Context } from '../context';
 import { openTicket } from '../support/tickets';
 import { sync } from '../sync/sync';
+import { addHealthRoute } from './health';
 
 declare module 'fastify' {
   interface FastifyRequest {
     userId: string;
   }
 }
-
-/** Holds a full page of the longest notes. */
-const SYNC_BODY_BYTES = 16 * 1024 * 1024;
 
 const bearerToken = (request: FastifyRequest) =>
   request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
@@ -43,33 +44,47 @@ export function addRoutes(instance: FastifyInstance, context: Context): void {
   };
   app.decorateRequest('userId', '');
 
-  app.get('/health', async () => {
-    await sql`select 1`.execute(context.db);
-    return { status: 'ok' };
-  });
+  addHealthRoute(app, context);
 
-  app.post('/auth/signup', { ...limited, schema: { body: credentialsSchema } }, async ({ body }, reply) =>
+  const credentials = { body: credentialsSchema.extend(deviceKeySchema.shape) };
+  app.post('/auth/signup', { ...limited, schema: credentials }, async ({ body }, reply) =>
     reply.code(201).send(await signUp(context, body)),
   );
-  app.post('/auth/login', { ...limited, schema: { body: credentialsSchema } }, ({ body }) =>
-    signIn(context, body),
-  );
+  app.post('/auth/login', { ...limited, schema: credentials }, ({ body }) => signIn(context, body));
   app.post(
     '/auth/forgot',
-    { ...mailing, schema: { body: forgotPasswordSchema } },
+    { ...mailing, schema: { body: forgotPasswordSchema.extend(deviceKeySchema.shape) } },
     async ({ body }, reply) => {
-      await mailResetCode(context, body.email);
+      await mailResetCode(context, body);
       return reply.code(202).send();
     },
   );
-  app.post('/auth/reset', { ...limited, schema: { body: passwordResetSchema } }, async ({ body }, reply) => {
-    await resetPassword(context, body);
-    return reply.code(204).send();
-  });
-  app.post('/auth/logout', { ...limited, ...signedIn }, async (request, reply) => {
-    await revokeToken(context.db, bearerToken(request));
-    return reply.code(204).send();
-  });
+  app.post(
+    '/auth/reset',
+    { ...limited, schema: { body: passwordResetSchema.extend(deviceKeySchema.shape) } },
+    async ({ body }, reply) => {
+      await resetPassword(context, body);
+      return reply.code(204).send();
+    },
+  );
+  app.post(
+    '/auth/logout',
+    { ...limited, ...signedIn, schema: { body: deviceKeySchema.nullish() } },
+    async (request, reply) => {
+      await signOut(context, request.userId, { ...request.body, token: bearerToken(request) });
+      return reply.code(204).send();
+    },
+  );
+  app.post('/auth/user', { ...limited, ...signedIn }, ({ userId }) => readUser(context, userId));
+  // Needs no token, which a deleted account cannot have. Only the account's own devices know its id.
+  app.post('/auth/state', { schema: { body: accountStateRequestSchema } }, ({ body }) =>
+    accountState(context, body.userId),
+  );
+  app.post(
+    '/auth/claim',
+    { ...limited, ...signedIn, schema: { body: accountStateRequestSchema } },
+    ({ userId, body }) => claimLostAccount(context, userId, body.userId),
+  );
   app.delete(
     '/auth/account',
     { ...limited, ...signedIn, schema: { body: accountDeletionSchema } },

@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-
 import { createTransport } from 'nodemailer';
+
+import { removeMailFiles, type IsGone } from './mail-files';
 
 export interface Mail {
   to: string;
@@ -11,6 +9,14 @@ export interface Mail {
   text: string;
 }
 export type SendMail = (mail: Mail) => Promise<void>;
+
+export interface Mailer {
+  send: SendMail;
+  /** Removes the mail kept on this machine that is to or from a writer who is gone. */
+  removeCopies(isGone: IsGone): Promise<void>;
+  /** Resolves once the mail now under way has been sent or has failed. */
+  settled(): Promise<void>;
+}
 
 const sender = (address: string) => ({ name: 'Writing Statistics Tracker', address });
 
@@ -21,12 +27,16 @@ export function mailBySmtp(url: string, from: string): SendMail {
   };
 }
 
-/** Plain text, not MIME, so that a reset code or a ticket can be read with any editor. */
-export function mailToFiles(folder: string): SendMail {
-  return async ({ to, replyTo, subject, text }) => {
-    const head = [`To: ${to}`, replyTo && `Reply-To: ${replyTo}`, `Subject: ${subject}`].filter(Boolean);
-    const name = `${new Date().toISOString().replaceAll(':', '-')}-${randomUUID().slice(0, 8)}.txt`;
-    await mkdir(folder, { recursive: true, mode: 0o700 });
-    await writeFile(join(folder, name), `${head.join('\n')}\n\n${text}\n`, { mode: 0o600 });
+/** `folder` can hold mail even when `deliver` writes none, from the time before SMTP was set up. */
+export function createMailer(deliver: SendMail, folder: string): Mailer {
+  const underWay = new Set<Promise<void>>();
+  return {
+    send(mail) {
+      const sending = deliver(mail).finally(() => underWay.delete(sending));
+      underWay.add(sending);
+      return sending;
+    },
+    removeCopies: (isGone) => removeMailFiles(folder, isGone),
+    settled: async () => void (await Promise.allSettled(underWay)),
   };
 }

@@ -1,6 +1,7 @@
 import type { SupportRequest } from '@/domain/support';
 import { MINUTE_MS } from '@/domain/time-units';
 
+import { countAttempt } from '../accounts/attempts';
 import { withUserLocked } from '../accounts/users';
 import type { Context } from '../context';
 import type { TicketRow } from '../database/tables';
@@ -22,6 +23,7 @@ export async function openTicket(context: Context, userId: string, request: Supp
       .executeTakeFirst();
     if (earlier) return { ticket: earlier, email, isNew: false };
 
+    await countAttempt({ ...context, db: transaction }, 'ticket', { email, knownDevice: true });
     const { lastNumber } = await transaction
       .updateTable('ticketCounter')
       .set((row) => ({ lastNumber: row('lastNumber', '+', 1) }))
@@ -48,9 +50,9 @@ export async function openTicket(context: Context, userId: string, request: Supp
   return { ticketId: ticketIdOf(stored.ticket) };
 }
 
-async function mailTicket({ db, now, sendMail, supportEmail }: Context, ticket: TicketRow, email: string) {
+async function mailTicket({ db, now, mailer, supportEmail }: Context, ticket: TicketRow, email: string) {
   try {
-    await sendMail({
+    await mailer.send({
       to: supportEmail,
       replyTo: email,
       subject: `Ticket ${ticketIdOf(ticket)}: ${ticket.category}`,
@@ -63,7 +65,7 @@ async function mailTicket({ db, now, sendMail, supportEmail }: Context, ticket: 
 }
 
 export async function mailOverdueTickets(context: Context): Promise<void> {
-  const overdue = await context.db
+  const overdue = context.db
     .selectFrom('tickets')
     .innerJoin('users', 'users.id', 'tickets.userId')
     .selectAll('tickets')
@@ -71,6 +73,10 @@ export async function mailOverdueTickets(context: Context): Promise<void> {
     .where('mailedAt', 'is', null)
     .where('tickets.createdAt', '<', context.now() - MAIL_AGAIN_AFTER_MS)
     .orderBy('number')
-    .execute();
-  for (const { email, ...ticket } of overdue) await mailTicket(context, ticket, email);
+    .limit(1);
+  // Read one at a time, so that none is mailed after its account has been deleted.
+  for (let next = await overdue.executeTakeFirst(); next;) {
+    await mailTicket(context, next, next.email);
+    next = await overdue.where('number', '>', next.number).executeTakeFirst();
+  }
 }
