@@ -1,22 +1,32 @@
+import { randomUUID } from 'expo-crypto';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { toast } from 'sonner-native';
 
 import { accountActions, type AccountActions } from '@/services/account/account';
+import type { KeptAccount } from '@/services/account/kept-accounts';
 import { readSignIn, type SignIn } from '@/services/account/sign-in';
 import { backendAddress } from '@/services/backend/address';
 import { connectBackend, type Backend } from '@/services/backend/backend';
 import type { Database } from '@/services/database/tables';
+import { removeSharedFiles } from '@/services/export/share-csv';
+
+import { useKeptAccounts } from './use-kept-accounts';
 
 interface SignInState {
   signIn: SignIn | null;
   /** How it came to be so: found at launch, by the writer's own doing, or ended by the server. */
-  cause: 'launch' | 'writer' | 'server';
+  cause: 'launch' | 'writer' | 'deletion' | 'server';
+  /** Whose sign-in it was that ended. */
+  lastUserId?: string;
 }
 
 interface Value extends SignInState {
   db: Database;
   backend: Backend;
-  /** Runs an account action, then follows the sign-in that it leaves behind. */
-  act(action: (account: AccountActions) => Promise<unknown>): Promise<void>;
+  account: AccountActions;
+  keptAccounts: KeptAccount[];
+  /** Runs an account action that signs in or out, then follows the sign-in that it leaves behind. */
+  act<Result>(action: (account: AccountActions) => Promise<Result>, cause?: 'deletion'): Promise<Result>;
   onEndedByServer(): void;
 }
 
@@ -30,21 +40,32 @@ export function useSignIn(): Value {
 
 export function SignInProvider({ db, children }: { db: Database; children: ReactNode }) {
   const [backend] = useState(() => connectBackend(backendAddress()));
+  const [account] = useState(() => accountActions(db, backend, { newId: randomUUID, removeSharedFiles }));
   const [state, setState] = useState<SignInState>();
   useEffect(() => {
     void readSignIn(db).then((signIn) => setState({ signIn, cause: 'launch' }));
   }, [db]);
+
+  const token = state && (state.signIn?.token ?? null);
+  const keptAccounts = useKeptAccounts(account, token);
+  // A toast can name an account's work, and its button can change it.
+  useEffect(() => () => void toast.dismiss(), [token]);
   if (!state) return null;
 
+  const follow = (signIn: SignIn | null, cause: SignInState['cause']) =>
+    setState((last) => ({ signIn, cause, lastUserId: last?.signIn?.userId ?? last?.lastUserId }));
   const value: Value = {
     ...state,
     db,
     backend,
-    async act(action) {
-      await action(accountActions(db, backend));
-      setState({ signIn: await readSignIn(db), cause: 'writer' });
+    account,
+    keptAccounts,
+    async act(action, cause) {
+      const result = await action(account);
+      follow(await readSignIn(db), cause ?? 'writer');
+      return result;
     },
-    onEndedByServer: () => setState({ signIn: null, cause: 'server' }),
+    onEndedByServer: () => follow(null, 'server'),
   };
   return <SignInContext value={value}>{children}</SignInContext>;
 }

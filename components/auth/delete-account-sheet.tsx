@@ -13,14 +13,16 @@ import { PasswordField } from './sign-in-layout';
 export function DeleteAccountSheet() {
   const { act } = useSignIn();
   const form = useForm({ resolver: zodResolver(accountDeletionSchema), defaultValues: { password: '' } });
-  const submission = useSubmission(form, ({ password }) => act((account) => account.deleteAccount(password)));
+  const submission = useSubmission(form, ({ password }) =>
+    act((account) => account.deleteAccount(password), 'deletion'),
+  );
   return (
     <FormProvider {...form}>
       <FormSheet title="Delete account" action="Delete my account" destructive submission={submission}>
         <Card>
           <AppText>
-            This removes every project, task and session from the server and from this device, and cannot be
-            undone. To keep a copy, export it from Settings first.
+            This removes every project, task and session from the server and from all your devices, and cannot
+            be undone. To keep a copy, export it from Settings first.
           </AppText>
           <PasswordField />
         </Card>

@@ -23,10 +23,10 @@ export function ForgotPasswordScreen() {
 }
 
 function AskForCode({ email, onSent }: { email: string; onSent: (email: string) => void }) {
-  const { act } = useSignIn();
+  const { account } = useSignIn();
   const form = useForm({ resolver: zodResolver(forgotPasswordSchema), defaultValues: { email } });
   const submission = useSubmission(form, async (typed) => {
-    await act((account) => account.forgotPassword(typed.email));
+    await account.forgotPassword(typed.email);
     onSent(typed.email);
   });
   return (
@@ -34,6 +34,11 @@ function AskForCode({ email, onSent }: { email: string; onSent: (email: string) 
       <SignInLayout title="Forgot your password?" message="We will e-mail you a code to set a new one.">
         <EmailField onSubmit={submission.submit} />
         <SubmitButton action="Send the code" submission={submission} />
+        <Button
+          label="I already have a code"
+          tone="soft"
+          onPress={() => form.handleSubmit((typed) => onSent(typed.email))()}
+        />
         <Button label="Back to sign-in" tone="plain" onPress={() => router.dismissTo('/welcome')} />
       </SignInLayout>
     </FormProvider>
@@ -46,12 +51,15 @@ function NewPassword({ email, onStartOver }: { email: string; onStartOver: () =>
     resolver: zodResolver(passwordResetSchema),
     defaultValues: { email, code: '', password: '' },
   });
-  const submission = useSubmission(form, (reset) => act((account) => account.resetPassword(reset)));
+  const submission = useSubmission(form, async (reset) => {
+    if (await act((account) => account.resetPassword(reset))) return;
+    router.dismissTo({ pathname: '/welcome', params: { after: 'reset' } });
+  });
   return (
     <FormProvider {...form}>
       <SignInLayout
         title="Check your e-mail"
-        message={`If ${email} has an account, a code is on its way. It works for ${RESET_CODE_MINUTES} minutes.`}
+        message={`If ${email} has an account, a code has been sent to it. Each code works for ${RESET_CODE_MINUTES} minutes.`}
       >
         <FormText name="code" label="Code" inputMode="numeric" autoComplete="one-time-code" autoFocus />
         <PasswordField label="New password" isNew onSubmit={submission.submit} />

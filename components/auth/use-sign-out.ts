@@ -1,20 +1,27 @@
 import { confirm } from '@/components/common/confirm';
 import { useSignIn } from '@/contexts/sign-in-context';
-import { formatCount } from '@/domain/format';
+import { useStore } from '@/contexts/store-context';
+import { capitalise } from '@/domain/format';
 import { reportFailure } from '@/hooks/failures';
-import { useSyncStatus } from '@/hooks/use-sync-status';
+import { listUnsent } from '@/services/account/unsent';
 
-export function useSignOut(): () => Promise<void> {
-  const { act } = useSignIn();
-  const { waiting, failed } = useSyncStatus();
-  const unsent = waiting + failed;
-  const question = {
+function questionAbout(unsent: string[]) {
+  const list = [unsent.slice(0, -1).join(', '), unsent.at(-1)].filter(Boolean).join(' and ');
+  return {
     title: 'Sign out?',
-    message: `${formatCount(unsent, 'change')} will wait on this device, unsynced, until you sign in here again.`,
+    message: `${capitalise(list)} will wait on this device, unsynced, until you sign in here again.`,
     accept: 'Sign out',
     harmless: true,
   };
-  return async () => {
-    if (unsent === 0 || (await confirm(question))) reportFailure(act((account) => account.signOut()));
-  };
+}
+
+export function useSignOut(): () => void {
+  const { act } = useSignIn();
+  const store = useStore();
+  async function signOut() {
+    const unsent = await listUnsent(store);
+    if (unsent.length === 0 || (await confirm(questionAbout(unsent))))
+      await act((account) => account.signOut());
+  }
+  return () => reportFailure(signOut());
 }

@@ -4,24 +4,24 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/common/button';
-import { Callout } from '@/components/common/callout';
 import { SubmitButton } from '@/components/forms/submit-button';
 import { useSignIn } from '@/contexts/sign-in-context';
 import { credentialsSchema } from '@/domain/account/credentials';
 import { useSubmission } from '@/hooks/use-submission';
 
 import { SignInLayout, EmailField, PasswordField } from './sign-in-layout';
+import { SignedOutNotice } from './signed-out-notice';
 
 export function WelcomeScreen() {
-  const { act, cause } = useSignIn();
+  const { act } = useSignIn();
   const [isNew, setIsNew] = useState(false);
   const form = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },
   });
-  const submission = useSubmission(form, (credentials) =>
-    act((account) => (isNew ? account.signUp(credentials) : account.signIn(credentials))),
-  );
+  const submission = useSubmission(form, async (credentials) => {
+    await act((account) => (isNew ? account.signUp(credentials) : account.signIn(credentials)));
+  });
   const forgot = () =>
     router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } });
 
@@ -31,9 +31,7 @@ export function WelcomeScreen() {
         title={isNew ? 'Create your account' : 'Writing Statistics Tracker'}
         message="Time your sessions, and learn how you work in each phase."
       >
-        {cause === 'server' && (
-          <Callout message="You were signed out. Your work is safe here, and syncs once you sign in." />
-        )}
+        <SignedOutNotice />
         <EmailField onSubmit={() => form.setFocus('password')} />
         <PasswordField isNew={isNew} onSubmit={submission.submit} />
         <SubmitButton action={isNew ? 'Create account' : 'Sign in'} submission={submission} />

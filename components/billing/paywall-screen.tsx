@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { toast } from 'sonner-native';
 
 import { useSignOut } from '@/components/auth/use-sign-out';
 import { AppText } from '@/components/common/app-text';
@@ -13,9 +14,12 @@ import { Row } from '@/components/common/row';
 import { Tappable } from '@/components/common/tappable';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { color, space } from '@/constants/tokens';
+import { useStore, useSyncScheduler } from '@/contexts/store-context';
 import { goBack } from '@/hooks/navigation';
 import { useSubscription } from '@/hooks/use-subscription';
+import { refreshEntitlement } from '@/services/account/access';
 import type { Plan, PlanId } from '@/services/billing/billing';
+import { isSandbox } from '@/services/billing/sandbox';
 
 import { describePlan, PLAN_WORDS, useBilling } from './use-billing';
 
@@ -27,15 +31,24 @@ const BENEFITS = [
 
 export function PaywallScreen() {
   const billing = useBilling();
+  const store = useStore();
+  const scheduler = useSyncScheduler();
   const signOut = useSignOut();
   const { active, trialUsed } = useSubscription();
   const overForm = useLocalSearchParams<{ over?: string }>().over === 'form';
   const [planId, setPlanId] = useState<PlanId>('yearly');
-  const plans = useQuery({ queryKey: ['plans', trialUsed], queryFn: () => billing.getPlans() }).data ?? [];
+  const plans = useQuery({
+    queryKey: ['plans', trialUsed],
+    queryFn: () => billing.getPlans(),
+    throwOnError: false,
+  });
   const billingCall = useMutation({
     networkMode: 'always',
     mutationFn: (work: () => Promise<unknown>) => work(),
   });
+
+  // Another device may have subscribed since the last sync.
+  useEffect(() => scheduler.requestSync('now'), [scheduler]);
 
   // However it arrives: by a purchase, a restore, or sync from another device.
   useEffect(() => {
@@ -44,8 +57,14 @@ export function PaywallScreen() {
     else router.dismissTo('/');
   }, [active, overForm]);
 
+  const purchase = async () => {
+    const outcome = await billing.purchase(planId);
+    if ((await refreshEntitlement(store, billing)).active && outcome === 'cancelled')
+      toast.success('You are already subscribed', { description: 'Nothing was bought.' });
+  };
   const restore = async () => {
-    if (!(await billing.restore()).active)
+    await billing.restore();
+    if (!(await refreshEntitlement(store, billing)).active)
       throw new Error('This account has no active subscription to restore.');
   };
 
@@ -54,7 +73,7 @@ export function PaywallScreen() {
       title={trialUsed ? 'Subscribe to keep writing' : 'Start your free week'}
       action={trialUsed ? 'Subscribe' : 'Start free trial'}
       submission={{
-        submit: () => billingCall.mutate(() => billing.purchase(planId)),
+        submit: () => billingCall.mutate(purchase),
         busy: billingCall.isPending,
         failure: billingCall.error?.message,
       }}
@@ -67,8 +86,15 @@ export function PaywallScreen() {
           </Row>
         ))}
       </Card>
+      {plans.error && (
+        <Callout
+          tone="error"
+          message="The plans could not be loaded. Tap to try again."
+          onPress={plans.refetch}
+        />
+      )}
       <View role="radiogroup" aria-label="Plan" style={styles.plans}>
-        {plans.map((plan) => (
+        {plans.data?.map((plan) => (
           <PlanChoice
             key={plan.id}
             plan={plan}
@@ -77,7 +103,7 @@ export function PaywallScreen() {
           />
         ))}
       </View>
-      <Callout message="Billing is a sandbox: no money moves." />
+      {isSandbox(billing) && <Callout message="Billing is a sandbox: no money moves." />}
       <View>
         <Button
           label="Restore purchases"

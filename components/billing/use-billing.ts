@@ -1,7 +1,7 @@
 import { confirm } from '@/components/common/confirm';
 import { useSignIn } from '@/contexts/sign-in-context';
 import { useStore } from '@/contexts/store-context';
-import type { Plan } from '@/services/billing/billing';
+import type { Billing, Plan } from '@/services/billing/billing';
 import { sandboxBilling } from '@/services/billing/sandbox';
 
 export const PLAN_WORDS = {
@@ -22,6 +22,7 @@ const confirmPurchase = (plan: Plan) =>
     harmless: true,
   });
 
-export function useBilling() {
+/** The one place that chooses the store. */
+export function useBilling(): Billing {
   return sandboxBilling(useStore(), useSignIn().backend, confirmPurchase);
 }

@@ -1,20 +1,17 @@
 import { router } from 'expo-router';
-import { toast } from 'sonner-native';
 
 import { useSignOut } from '@/components/auth/use-sign-out';
 import { SubscriptionGroup } from '@/components/billing/subscription-group';
 import { Page, PageBody } from '@/components/common/page';
+import { DataRows } from '@/components/export/data-rows';
 import { ChoiceField } from '@/components/forms/choice-field';
 import { SyncRow } from '@/components/sync/sync-row';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
-import { isoOfDay } from '@/domain/calendar';
 import { formatHour } from '@/domain/statistics/format';
-import { messageOf, reportFailure } from '@/hooks/failures';
+import { reportFailure } from '@/hooks/failures';
 import { useSetting } from '@/hooks/records';
 import { PROFILE, setPreference } from '@/services/account/profile';
-import { readExport } from '@/services/export/read-export';
-import { shareCsv } from '@/services/export/share-csv';
 
 import { SettingsGroup, SettingsRow } from './settings-rows';
 
@@ -31,13 +28,8 @@ const DAY_ENDS = [0, 1, 2, 3, 4, 5, 6].map((hour) => ({
 export function SettingsScreen() {
   const store = useStore();
   const { email } = useSetting(PROFILE);
-  const { today, weekStart, dayEndHour, timeZone } = useCalendar();
+  const { weekStart, dayEndHour, timeZone } = useCalendar();
   const signOut = useSignOut();
-
-  const exportAll = () =>
-    readExport(store, timeZone)
-      .then((csv) => shareCsv(`writing-${isoOfDay(today)}.csv`, csv))
-      .catch((error: unknown) => toast.error('The export failed', { description: messageOf(error) }));
 
   return (
     <Page title="Settings">
@@ -69,12 +61,7 @@ export function SettingsScreen() {
           />
         </SettingsGroup>
         <SettingsGroup title="Data and help">
-          <SettingsRow
-            icon="share"
-            title="Export as CSV"
-            detail="Every project, task and session"
-            onPress={exportAll}
-          />
+          <DataRows />
           <SettingsRow
             icon="chatbubble-ellipses"
             title="Contact support"

@@ -1,18 +1,25 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { Card } from '@/components/common/card';
+import { RestoredNotice } from '@/components/drafts/restored-notice';
+import { useDraftForm } from '@/components/drafts/use-draft-form';
 import { FormChoice, FormText, FormToggle } from '@/components/forms/form-fields';
 import { FormSheet } from '@/components/forms/form-sheet';
-import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { useStore, useSyncScheduler } from '@/contexts/store-context';
 import { capitalise } from '@/domain/format';
-import { SUPPORT_CATEGORIES, supportFormSchema, type SupportForm } from '@/domain/support';
+import {
+  SUPPORT_CATEGORIES,
+  supportFormSchema,
+  type SupportForm,
+  type SupportMessage,
+} from '@/domain/support';
+import { reportFailure } from '@/hooks/failures';
 import { useSetting } from '@/hooks/records';
 import { useSubmission } from '@/hooks/use-submission';
 import { describeDevice } from '@/services/support/diagnostics';
-import { queueSupportMessage, SUPPORT_MESSAGES } from '@/services/support/messages';
+import { queueSupportMessage, removeSupportMessage, SUPPORT_MESSAGES } from '@/services/support/messages';
 
 import { SentMessage } from './sent-message';
 
@@ -23,21 +30,44 @@ export function SupportSheet() {
   const store = useStore();
   const scheduler = useSyncScheduler();
   const [latest, ...earlier] = [...useSetting(SUPPORT_MESSAGES)].reverse();
-  const form = useForm({ resolver: zodResolver(supportFormSchema), defaultValues: BLANK });
-  useLeaveGuard(Boolean(useFormState({ control: form.control }).dirtyFields.body));
+  const draft = useDraftForm({ name: 'support', schema: supportFormSchema, values: BLANK });
+  const { form } = draft;
+  const [sentId, setSentId] = useState<string>();
 
   const submission = useSubmission(form, async (message) => {
-    await queueSupportMessage(store, message, describeDevice());
+    setSentId(await queueSupportMessage(store, message, describeDevice()));
     scheduler.requestSync('now');
-    form.reset(BLANK);
+    draft.reset();
     Keyboard.dismiss();
   });
+  // The second tap of a double tap finds the form emptied, which is no mistake of the writer's.
+  const submit = () => (sentId && form.getValues('body') === '' ? undefined : submission.submit());
+
+  function edit({ id, category, body, includeDiagnostics }: SupportMessage) {
+    form.reset({
+      category,
+      includeDiagnostics,
+      body: [form.getValues('body'), body].filter(Boolean).join('\n\n'),
+    });
+    reportFailure(removeSupportMessage(store, id));
+  }
+  const cardOf = (message: SupportMessage) => (
+    <SentMessage key={message.id} message={message} onEdit={() => edit(message)} />
+  );
 
   const { device, appVersion } = describeDevice();
   return (
     <FormProvider {...form}>
-      <FormSheet title="Contact support" subtitle="We answer by e-mail" action="Send" submission={submission}>
-        {latest && <SentMessage message={latest} />}
+      <FormSheet
+        // Each message sent opens the sheet anew, at the top, where its ticket number appears.
+        key={sentId}
+        title="Contact support"
+        subtitle="We answer by e-mail"
+        action="Send"
+        submission={{ ...submission, submit }}
+      >
+        <RestoredNotice {...draft} />
+        {latest && cardOf(latest)}
         <Card>
           <FormChoice name="category" label="Category" choices={CATEGORIES} />
           <FormText name="body" label="Message" hint="10 to 2,000 characters." multiline />
@@ -47,9 +77,7 @@ export function SupportSheet() {
             hint={`${device} · ${appVersion}`}
           />
         </Card>
-        {earlier.map((message) => (
-          <SentMessage key={message.id} message={message} />
-        ))}
+        {earlier.map(cardOf)}
       </FormSheet>
     </FormProvider>
   );

@@ -1,22 +1,22 @@
 import { router } from 'expo-router';
 
 import { Callout } from '@/components/common/callout';
-import { useSignIn } from '@/contexts/sign-in-context';
 import { formatCount } from '@/domain/format';
-import { useSetting } from '@/hooks/records';
 import { useSubscription } from '@/hooks/use-subscription';
-import { useSyncStatus } from '@/hooks/use-sync-status';
-import { PROFILE } from '@/services/account/profile';
+import { useFirstDownloadEnded, useSyncStatus } from '@/hooks/use-sync-status';
 
 /** The few things about an account that must not wait for a visit to Settings. */
 export function AccountNotices() {
   const { active } = useSubscription();
-  const { failed, lastSyncedAt, problem } = useSyncStatus();
-  const hasHistory = useSetting(PROFILE).entitlement.trialUsed;
-  const fetching = useSignIn().cause === 'writer' && hasHistory && lastSyncedAt === null;
+  const { failed, problem } = useSyncStatus();
+  const fetching = !useFirstDownloadEnded();
   return (
     <>
-      {fetching && <Callout message={problem ?? 'Fetching your work…'} />}
+      {fetching && (
+        <Callout
+          message={problem ? `Your work has not all arrived yet. ${problem}` : 'Fetching your work…'}
+        />
+      )}
       {!active && (
         <Callout
           message="Read-only. Subscribe to add or change anything."

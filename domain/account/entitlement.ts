@@ -11,6 +11,9 @@ export interface Entitlement {
   updatedAt: number;
 }
 
+/** What a store says of an account. */
+export type EntitlementStatus = Pick<Entitlement, 'active' | 'expiresAt' | 'trialUsed'>;
+
 export const NO_ENTITLEMENT: Entitlement = {
   active: false,
   expiresAt: null,
@@ -28,16 +31,24 @@ export function isEntitled(
 
 const RANKS: Record<EntitlementSource, number> = { none: 0, trial: 1, purchase: 2, expiry: 2 };
 
-function replaces(stored: Entitlement, incoming: Entitlement): boolean {
+const endOf = ({ expiresAt }: Entitlement) => expiresAt ?? Infinity;
+
+function prevailing(stored: Entitlement, incoming: Entitlement): Entitlement {
   const lead = RANKS[incoming.source] - RANKS[stored.source];
-  if (lead !== 0) return lead > 0;
-  return RANKS[incoming.source] === RANKS.purchase && incoming.updatedAt > stored.updatedAt;
+  if (lead !== 0) return lead > 0 ? incoming : stored;
+  if (RANKS[stored.source] !== RANKS.purchase) return stored;
+  if (stored.source === 'purchase' && incoming.source === 'purchase') {
+    // Dated as the later of the two, so that an expiry which one of them has replaced cannot end it.
+    const updatedAt = Math.max(stored.updatedAt, incoming.updatedAt);
+    return { ...(endOf(incoming) > endOf(stored) ? incoming : stored), updatedAt };
+  }
+  return incoming.updatedAt > stored.updatedAt ? incoming : stored;
 }
 
-/** Last write wins, except that a trial replaces only "none": an account has one, whatever the clocks say. */
+/**
+ * Last write wins, with two exceptions that hold whatever the clocks say: an account has one trial, which
+ * replaces only "none", and of two purchases the one that ends later stands.
+ */
 export function mergeEntitlement(stored: Entitlement, incoming: Entitlement): Entitlement {
-  return {
-    ...(replaces(stored, incoming) ? incoming : stored),
-    trialUsed: stored.trialUsed || incoming.trialUsed,
-  };
+  return { ...prevailing(stored, incoming), trialUsed: stored.trialUsed || incoming.trialUsed };
 }

@@ -20,15 +20,34 @@ export const PROFILE = defineSetting<Profile>(
 
 export const readProfile = (scope: Scope) => readSetting(scope, PROFILE);
 
+/** The preferences as the server last gave them, or null until it has. */
+const SERVER_PREFERENCES = defineSetting<Preferences | null>('serverPreferences', null, {
+  parse: (stored) => stored && parsePreferences(stored),
+});
+
+const differingNames = <T extends object>(one: T, other: T) =>
+  (Object.keys(one) as (keyof T)[]).filter(
+    (name) => JSON.stringify(one[name]) !== JSON.stringify(other[name]),
+  );
+
 /** Takes the server's profile, keeping whatever of the device's the server will accept. True if it changed. */
 export async function applyServerProfile(transaction: Scope, fromServer: Profile): Promise<boolean> {
   const own = await readProfile(transaction);
   const merged = { ...fromServer, ...mergePreferences(fromServer, own) };
-  const changed = (Object.keys(merged) as (keyof Profile)[]).some(
-    (name) => JSON.stringify(merged[name]) !== JSON.stringify(own[name]),
-  );
+  const changed = differingNames(merged, own).length > 0;
+  const given = parsePreferences(fromServer);
+  const lastGiven = await readSetting(transaction, SERVER_PREFERENCES);
+  if (!lastGiven || differingNames(given, lastGiven).length > 0) {
+    await writeSetting(transaction, SERVER_PREFERENCES, given);
+  }
   if (changed) await writeSetting(transaction, PROFILE, merged);
   return changed;
+}
+
+/** The fields of the profile that the server has yet to take. */
+export async function unsentPreferences(scope: Scope): Promise<(keyof Preferences)[]> {
+  const given = await readSetting(scope, SERVER_PREFERENCES);
+  return given ? differingNames(given, await readProfile(scope)) : [];
 }
 
 /** Every sync carries the preferences, so there is nothing to queue. */

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import type { Credentials, PasswordReset } from '@/domain/account/credentials';
+import {
+  ACCOUNT_STATES,
+  type Credentials,
+  type FromDevice,
+  type PasswordReset,
+} from '@/domain/account/credentials';
 import type { SupportRequest } from '@/domain/support';
 import { encodeSync, syncResponseSchema, type SyncRequest } from '@/domain/wire/sync';
 import { signInResponseSchema } from '@/domain/wire/user';
@@ -9,6 +14,8 @@ import { createClient } from './client';
 
 // Strict, so that some network's "200 OK" page is never taken for a deleted account or a changed password.
 const emptyResponse = z.literal('').transform((): void => undefined);
+const userResponse = signInResponseSchema.pick({ user: true }).transform(({ user }) => user);
+const stateResponse = z.object({ state: z.enum(ACCOUNT_STATES) }).transform(({ state }) => state);
 const ticketResponse = z.object({ ticketId: z.string() });
 
 export type Backend = ReturnType<typeof connectBackend>;
@@ -17,12 +24,21 @@ export type Backend = ReturnType<typeof connectBackend>;
 export function connectBackend(address: string) {
   const call = createClient(address);
   return {
-    signUp: (body: Credentials) => call('POST /auth/signup', { body, responseSchema: signInResponseSchema }),
-    signIn: (body: Credentials) => call('POST /auth/login', { body, responseSchema: signInResponseSchema }),
-    forgotPassword: (email: string) =>
-      call('POST /auth/forgot', { body: { email }, responseSchema: emptyResponse }),
-    resetPassword: (body: PasswordReset) => call('POST /auth/reset', { body, responseSchema: emptyResponse }),
-    signOut: (token: string) => call('POST /auth/logout', { token, responseSchema: emptyResponse }),
+    signUp: (body: FromDevice<Credentials>) =>
+      call('POST /auth/signup', { body, responseSchema: signInResponseSchema }),
+    signIn: (body: FromDevice<Credentials>) =>
+      call('POST /auth/login', { body, responseSchema: signInResponseSchema }),
+    forgotPassword: (body: FromDevice<{ email: string }>) =>
+      call('POST /auth/forgot', { body, responseSchema: emptyResponse }),
+    resetPassword: (body: FromDevice<PasswordReset>) =>
+      call('POST /auth/reset', { body, responseSchema: emptyResponse }),
+    signOut: (token: string, body: FromDevice) =>
+      call('POST /auth/logout', { token, body, responseSchema: emptyResponse }),
+    readUser: (token: string) => call('POST /auth/user', { token, responseSchema: userResponse }),
+    accountState: (userId: string) =>
+      call('POST /auth/state', { body: { userId }, responseSchema: stateResponse }),
+    claimLostAccount: (token: string, userId: string) =>
+      call('POST /auth/claim', { token, body: { userId }, responseSchema: stateResponse }),
     deleteAccount: (token: string, password: string) =>
       call('DELETE /auth/account', { token, body: { password }, responseSchema: emptyResponse }),
     sync: (token: string, request: SyncRequest) =>

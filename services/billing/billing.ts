@@ -1,4 +1,4 @@
-import type { Entitlement } from '@/domain/account/entitlement';
+import type { EntitlementStatus } from '@/domain/account/entitlement';
 
 export type PlanId = 'monthly' | 'yearly';
 
@@ -10,13 +10,11 @@ export interface Plan {
   trialDays: number;
 }
 
-/** Here `active` is true only until `expiresAt`. */
-export type EntitlementStatus = Pick<Entitlement, 'active' | 'expiresAt' | 'trialUsed'>;
-
 /** What the app needs from a store. */
 export interface Billing {
   getPlans(): Promise<Plan[]>;
   purchase(planId: PlanId): Promise<'purchased' | 'cancelled'>;
   restore(): Promise<EntitlementStatus>;
+  /** Asked every minute while the app is in use. Reject when the store cannot say: the last answer stands. */
   getEntitlement(): Promise<EntitlementStatus>;
 }

@@ -33,33 +33,42 @@ export async function queueSupportMessage(store: Store, form: SupportForm, diagn
     reason: null,
     createdAt: store.now(),
   };
-  await inTransaction(store, (transaction) =>
-    amendSetting(transaction, SUPPORT_MESSAGES, (messages) => [...messages, message]),
-  );
-  await store.invalidate(SUPPORT_MESSAGES);
+  await amendMessages(store, (messages) => [...messages, message]);
   return message.id;
 }
 
-async function deliver(backend: Backend, token: string, message: StoredMessage): Promise<StoredMessage> {
-  try {
-    const { ticketId } = await backend.contactSupport(token, supportRequestSchema.parse(message));
-    return { ...message, status: 'sent', ticketId };
-  } catch (error) {
-    if (!(error instanceof BackendError) || error.failure.kind !== 'refused') throw error;
-    return { ...message, status: 'failed', reason: error.message };
-  }
+async function amendMessages(store: Store, change: (messages: StoredMessage[]) => StoredMessage[]) {
+  await inTransaction(store, (transaction) => amendSetting(transaction, SUPPORT_MESSAGES, change));
+  await store.invalidate(SUPPORT_MESSAGES);
 }
+
+const changing = (id: string, change: Partial<SupportMessage>) => (messages: StoredMessage[]) =>
+  messages.map((each) => (each.id === id ? { ...each, ...change } : each));
+
+/** Queues a refused message again. */
+export const retrySupportMessage = (store: Store, id: string) =>
+  amendMessages(store, changing(id, { status: 'queued', reason: null }));
+
+export const removeSupportMessage = (store: Store, id: string) =>
+  amendMessages(store, (messages) => messages.filter((each) => each.id !== id));
 
 /** Sending one twice is harmless: the same id gets the same ticket. */
 export async function sendQueuedMessages(store: Store, backend: Backend, token: string): Promise<void> {
-  const queued = (await readSetting(store, SUPPORT_MESSAGES)).filter(({ status }) => status === 'queued');
-  for (const message of queued) {
-    const settled = await deliver(backend, token, message);
+  async function settle(id: string, change: Partial<SupportMessage>) {
     await whileSignedIn(store, token, (transaction) =>
-      amendSetting(transaction, SUPPORT_MESSAGES, (messages) =>
-        messages.map((each) => (each.id === settled.id ? settled : each)),
-      ),
+      amendSetting(transaction, SUPPORT_MESSAGES, changing(id, change)),
     );
     await store.invalidate(SUPPORT_MESSAGES);
+  }
+
+  const queued = (await readSetting(store, SUPPORT_MESSAGES)).filter(({ status }) => status === 'queued');
+  for (const message of queued) {
+    try {
+      const { ticketId } = await backend.contactSupport(token, supportRequestSchema.parse(message));
+      await settle(message.id, { status: 'sent', ticketId });
+    } catch (error) {
+      if (!(error instanceof BackendError) || error.failure.kind !== 'refused') throw error;
+      await settle(message.id, { status: 'failed', reason: error.message });
+    }
   }
 }

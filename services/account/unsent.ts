@@ -1,0 +1,21 @@
+import { formatCount } from '@/domain/format';
+
+import { readSetting } from '../database/settings';
+import type { Scope } from '../database/store';
+import { SUPPORT_MESSAGES } from '../support/messages';
+import { countQueue } from '../sync/queue';
+import { readProfile, unsentPreferences } from './profile';
+
+/** Names all that this device holds of an account and the server does not. */
+export async function listUnsent(scope: Scope): Promise<string[]> {
+  const { waiting, failed } = await countQueue(scope);
+  const messages = (await readSetting(scope, SUPPORT_MESSAGES)).filter(({ status }) => status !== 'sent');
+  const preferences = await unsentPreferences(scope);
+  const { source } = (await readProfile(scope)).entitlement;
+  return [
+    waiting + failed > 0 && formatCount(waiting + failed, 'change'),
+    messages.length > 0 && formatCount(messages.length, 'support message'),
+    preferences.includes('entitlement') && (source === 'trial' ? 'your free trial' : 'your subscription'),
+    preferences.some((name) => name !== 'entitlement') && 'your settings',
+  ].filter((name) => name !== false);
+}
