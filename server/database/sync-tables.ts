@@ -24,3 +24,5 @@ export interface SyncTables {
   records: RecordRow;
   purgedIds: { userId: string; id: string };
 }
+
+export const NEW_USER_SYNC_COLUMNS: UserSyncColumns = { lastStamp: 0, purgedThrough: null };
