@@ -1,8 +1,9 @@
 import { clockIn } from '@/testing/naive-statistics';
+import { imitatePhoneIntl } from '@/testing/phone-intl';
 import { AWKWARD_TIMES } from '@/testing/statistics-cases';
 
 import { dayOf, isoOfDay } from './calendar';
-import { DAY_MS, MINUTE_MS } from './time-units';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './time-units';
 import { instantOfWallTime, isKnownZone, wallTime } from './time-zones';
 
 // The process stays in UTC throughout: no answer may come from `Date`'s local time.
@@ -36,4 +37,52 @@ test('before the day’s end it is still the day before', () => {
 
 test('a name that is no zone is not known', () => {
   expect(['Asia/Tokyo', 'Mars/Olympus', '', null].map(isKnownZone)).toEqual([true, false, false, false]);
+});
+
+describe('on a phone', () => {
+  const NOON = Date.parse('2027-01-06T12:00Z');
+  /** With nothing remembered from other tests. */
+  function start(phone) {
+    imitatePhoneIntl(phone);
+    jest.resetModules();
+    return jest.requireActual('./time-zones');
+  }
+  afterEach(() => jest.restoreAllMocks());
+
+  test('a time typed in Tokyo after New York is Tokyo’s, though Date is still in New York', () => {
+    setTimeZone('America/New_York');
+    const phone = { zone: 'America/New_York' };
+    const zones = start(phone);
+    const typed = () => zones.instantOfWallTime(Date.parse('2027-01-06T09:00Z'), zones.deviceTimeZone());
+    expect(typed()).toBe(Date.parse('2027-01-06T09:00-05:00'));
+    phone.zone = 'Asia/Tokyo';
+    expect(typed()).toBe(Date.parse('2027-01-06T09:00+09:00'));
+  });
+
+  test.each([{ hourCycle: 'h12' }, { hourCycle: 'h24' }, { calendar: 'buddhist' }, { calendar: 'persian' }])(
+    'offsets are right at every hour under %j',
+    (settings) => {
+      const zones = start({ zone: 'UTC', ...settings });
+      // The clock is read at midnight UTC, so these show it every hour of the day, on three days.
+      for (let hours = -12; hours <= 14; hours++) {
+        const zone = `Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`;
+        expect(zones.zoneOffsetMs(NOON, zone)).toBe(hours * HOUR_MS);
+      }
+    },
+  );
+
+  test('a zone is found under its other name', () => {
+    const zones = start({ zone: 'UTC', listedZones: ['Asia/Calcutta', 'Europe/Kyiv'] });
+    expect(['Asia/Kolkata', 'Europe/Kiev'].map((zone) => zones.zoneOffsetMs(NOON, zone) / HOUR_MS)).toEqual([
+      5.5, 2,
+    ]);
+  });
+
+  test('a zone that was refused is known once the phone is there', () => {
+    const phone = { zone: 'UTC', listedZones: [] };
+    const zones = start(phone);
+    expect(zones.isKnownZone('US/Pacific')).toBe(false);
+    phone.zone = 'US/Pacific';
+    expect(zones.zoneOffsetMs(NOON, zones.deviceTimeZone())).toBe(-8 * HOUR_MS);
+  });
 });

@@ -1,4 +1,5 @@
-import { DAY_MS, SECOND_MS } from './time-units';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './time-units';
+import { namesOfZone } from './zone-names';
 
 // Offsets never come from `Date`'s local time: Hermes keeps a stale zone after travel, and applies today's
 // rules to all of history. `Intl` is right there but slow, so each answer is kept.
@@ -15,15 +16,27 @@ interface Zone {
 
 const zones = new Map<string, Zone | null>();
 
-function openZone(timeZone: string): Zone | null {
-  const n = 'numeric';
-  const fields = { year: n, month: n, day: n, hour: n, minute: n, second: n, hourCycle: 'h23' } as const;
-  try {
-    const clock = new Intl.DateTimeFormat('en-US', { ...fields, timeZone });
-    return { clock, offsets: new Map(), changes: new Map() };
-  } catch {
-    return null;
+/** A weekday, unlike a date, is the same in whichever calendar the phone is set to. */
+const CLOCK_FIELDS = {
+  weekday: 'short',
+  hour: 'numeric',
+  minute: 'numeric',
+  second: 'numeric',
+  hourCycle: 'h23',
+} as const;
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+const zoneOfClock = (clock: Intl.DateTimeFormat): Zone => ({ clock, offsets: new Map(), changes: new Map() });
+
+function openZone(name: string): Zone | null {
+  for (const timeZone of namesOfZone(name)) {
+    try {
+      return zoneOfClock(new Intl.DateTimeFormat('en-US', { ...CLOCK_FIELDS, timeZone }));
+    } catch {
+      continue;
+    }
   }
+  return null;
 }
 
 function findZone(name: string): Zone | null {
@@ -34,11 +47,15 @@ function findZone(name: string): Zone | null {
 
 /** Reads the text, because iOS only guesses at `formatToParts`. `instant` is a whole second. */
 function lookUpOffset({ clock }: Zone, instant: number): number {
-  const [month = 0, day, year = 0, hour = 0, minute, second] = clock
-    .format(instant)
-    .match(/\d+/g)!
-    .map(Number);
-  return Date.UTC(year, month - 1, day, hour % 24, minute, second) - instant;
+  const text = clock.format(instant);
+  const [shownHour = 0, minute = 0, second = 0] = text.match(/\d+/g)!.map(Number);
+  // Android calls the first hour 24, and an iPhone's 12-hour setting can overrule `hourCycle`.
+  const half = text.match(/([ap])m/i)?.[1]?.toLowerCase();
+  const hour = half ? (shownHour % 12) + (half === 'p' ? 12 : 0) : shownHour % 24;
+  const weekday = WEEKDAYS.findIndex((name) => text.includes(name));
+  const daysAhead = ((weekday - new Date(instant).getUTCDay() + 8) % 7) - 1;
+  const midnight = (Math.floor(instant / DAY_MS) + daysAhead) * DAY_MS;
+  return midnight + hour * HOUR_MS + minute * MINUTE_MS + second * SECOND_MS - instant;
 }
 
 function offsetAtSpan(zone: Zone, span: number): number {
@@ -62,8 +79,13 @@ function changeWithin(zone: Zone, span: number): number {
   return high;
 }
 
+/** Follows travel, since each new formatter asks the system. The name is a known zone from then on. */
 export function deviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const clock = new Intl.DateTimeFormat('en-US', CLOCK_FIELDS);
+  const name = clock.resolvedOptions().timeZone;
+  // A phone can be in a zone that it refused by name a moment ago, or, as with "GMT+05:30", always does.
+  if (!zones.get(name)) zones.set(name, zoneOfClock(clock));
+  return name;
 }
 
 /** False also for a name from a device with newer zone data than this one's. */
