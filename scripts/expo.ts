@@ -13,6 +13,14 @@ export async function runExpo(args: string[], environment: Record<string, string
   return code ?? 1;
 }
 
+/** Serves the app, with this command's own arguments. */
+export function startExpo(environment: Record<string, string>): Promise<number> {
+  const args = process.argv.slice(2);
+  // Expo would aim at development builds alone. With `--go` its QR code leads to a choice of that or Expo Go.
+  const target = args.includes('--dev-client') || args.includes('-d') ? [] : ['--go'];
+  return runExpo(['start', ...target, ...args], environment);
+}
+
 /** Ends the process with the script's exit code, or with its error in one line. */
 export function finishWith(script: Promise<number>): void {
   script.then(process.exit, (error: Error) => {
