@@ -30,6 +30,7 @@ const phone = (platform) => ({
   },
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/testing/phone-setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/phone-console.js'],
 });
 
 module.exports = {
