@@ -1,101 +1,199 @@
 import type { Phase } from './phases';
-import type { Session, RecordInput } from './records';
+import type { RecordInput, Session } from './records';
 import { blankSession } from './sessions/blank-session';
 import type { Fix } from './sessions/fix';
 import { SECOND_MS } from './time-units';
+import { deviceTimeZone } from './time-zones';
 
-/** What is being worked on. An idle timer keeps the last choice. */
+/** What is being worked on. */
 export interface Subject {
   projectId: string | null;
   phase: Phase;
   taskId: string | null;
 }
 
-export interface ActiveTimer extends Subject {
+export type ChosenSubject = Subject & { projectId: string };
+
+interface Pause {
+  from: number;
+  until: number;
+}
+
+export interface ActiveTimer extends ChosenSubject {
   status: 'running' | 'paused';
-  projectId: string;
   /** The id that the session will have, so that saving it twice makes one. */
   sessionId: string;
   startedAt: number;
-  pausedSeconds: number;
+  timeZone: string;
+  /** Those that are over. Each keeps its times, so that a corrected start or end leaves out the right ones. */
+  pauses: Pause[];
   pauseStartedAt: number | null;
-  /** The last transition. A clock that steps back cannot undo the time counted up to here. */
-  changedAt: number;
+  /** The clock's last reading. A clock that steps back cannot undo the time counted up to here. */
+  seenAt: number;
+  /** When the writer last said that they were at work, and when they last came back to the app. */
+  confirmedAt: number;
+  returnedAt: number;
+  /** The drafts that switches have split from this run, oldest first. */
+  earlierParts: string[];
+  /** Chosen after the first minute, and waiting for the writer to say from when. */
+  proposed: ChosenSubject | null;
+  /** The task whose target minutes have been signalled. */
+  cuedTaskId: string | null;
   fix: Fix | null;
   placeName: string;
+  notes: string;
 }
 
-export type TimerState = ActiveTimer | (Subject & { status: 'idle' });
+/** It keeps the last choice. */
+export interface IdleTimer extends Subject {
+  status: 'idle';
+  /** The phase was chosen after the task, so it no longer follows the task's. */
+  ownPhase?: boolean;
+  /** The run that was just finished, paused at its end, in case that was a mistake. */
+  finished?: ActiveTimer;
+}
+
+export type TimerState = ActiveTimer | IdleTimer;
 
 export const IDLE_TIMER: TimerState = { status: 'idle', projectId: null, phase: 'writing', taskId: null };
 
 /** The timer works in whole seconds, so pauses add up with no rounding. */
-const wholeSecond = (instant: number) => Math.floor(instant / SECOND_MS) * SECOND_MS;
-const timerNow = (timer: ActiveTimer, now: number) => Math.max(wholeSecond(now), timer.changedAt);
+export const wholeSecond = (instant: number) => Math.floor(instant / SECOND_MS) * SECOND_MS;
+export const timerNow = (timer: ActiveTimer, now: number) => Math.max(wholeSecond(now), timer.seenAt);
 
-/** Counts a pause that is still open. */
-export function pausedSeconds(timer: ActiveTimer, now: number): number {
-  const openPause = timer.pauseStartedAt === null ? 0 : timerNow(timer, now) - timer.pauseStartedAt;
-  return timer.pausedSeconds + openPause / SECOND_MS;
+/** Where the counted time ends: now, or where the open pause began. */
+export const countedUntil = (timer: ActiveTimer, now: number) => timer.pauseStartedAt ?? timerNow(timer, now);
+
+function pausedMs({ pauses }: ActiveTimer, from: number, until: number): number {
+  return pauses.reduce(
+    (sum, pause) => sum + Math.max(0, Math.min(pause.until, until) - Math.max(pause.from, from)),
+    0,
+  );
+}
+
+export function workedSeconds(timer: ActiveTimer, from: number, until: number): number {
+  return Math.max(0, until - from - pausedMs(timer, from, until)) / SECOND_MS;
 }
 
 export function elapsedSeconds(timer: ActiveTimer, now: number): number {
-  return (timerNow(timer, now) - timer.startedAt) / SECOND_MS - pausedSeconds(timer, now);
+  return workedSeconds(timer, timer.startedAt, countedUntil(timer, now));
+}
+
+/** Of the pauses that are over. */
+export function pausedSeconds(timer: ActiveTimer): number {
+  return pausedMs(timer, timer.startedAt, timer.pauseStartedAt ?? Infinity) / SECOND_MS;
+}
+
+export function newTimer(
+  { projectId, phase, taskId }: ChosenSubject,
+  sessionId: string,
+  now: number,
+): ActiveTimer {
+  const startedAt = wholeSecond(now);
+  return {
+    status: 'running',
+    projectId,
+    phase,
+    taskId,
+    sessionId,
+    startedAt,
+    timeZone: deviceTimeZone(),
+    pauses: [],
+    pauseStartedAt: null,
+    seenAt: startedAt,
+    confirmedAt: startedAt,
+    returnedAt: startedAt,
+    earlierParts: [],
+    proposed: null,
+    cuedTaskId: null,
+    fix: null,
+    placeName: '',
+    notes: '',
+  };
 }
 
 export function start(timer: TimerState, projectId: string, sessionId: string, now: number): TimerState {
-  if (timer.status !== 'idle') return timer;
-  const startedAt = wholeSecond(now);
-  return {
-    ...withChoice(timer, { projectId }),
-    status: 'running',
-    projectId,
-    sessionId,
-    startedAt,
-    pausedSeconds: 0,
-    pauseStartedAt: null,
-    changedAt: startedAt,
-    fix: null,
-    placeName: '',
-  };
+  return timer.status === 'idle' ? newTimer({ ...timer, projectId }, sessionId, now) : timer;
 }
 
 export function pause(timer: TimerState, now: number): TimerState {
   if (timer.status !== 'running') return timer;
-  const changedAt = timerNow(timer, now);
-  return { ...timer, status: 'paused', pauseStartedAt: changedAt, changedAt };
+  return { ...timer, status: 'paused', pauseStartedAt: timerNow(timer, now) };
 }
 
 export function resume(timer: TimerState, now: number): TimerState {
-  if (timer.status !== 'paused') return timer;
-  return {
-    ...timer,
-    status: 'running',
-    pausedSeconds: pausedSeconds(timer, now),
-    pauseStartedAt: null,
-    changedAt: timerNow(timer, now),
-  };
+  if (timer.status === 'idle' || timer.pauseStartedAt === null) return timer;
+  const { pauseStartedAt: from, pauses } = timer;
+  const until = timerNow(timer, now);
+  const running = { ...timer, status: 'running' as const, pauseStartedAt: null };
+  // With nothing counted yet, the session begins here.
+  if (from === timer.startedAt) return { ...running, startedAt: until, confirmedAt: until };
+  return { ...running, pauses: [...pauses, { from, until }] };
 }
 
-export function stop({ projectId, phase }: TimerState): TimerState {
+export function stop({ projectId, phase }: TimerState): IdleTimer {
   return { status: 'idle', projectId, phase, taskId: null };
 }
 
-/** A task belongs to one project, so choosing another lets go of it. */
-export function withChoice<T extends Subject>(subject: T, choice: { projectId?: string; phase?: Phase }): T {
-  const moved = choice.projectId !== undefined && choice.projectId !== subject.projectId;
-  return { ...subject, ...choice, taskId: moved ? null : subject.taskId };
+/** Paused at `instant`, or where the pause that holds it began. Later pauses are dropped. */
+export function stoppedAt(timer: ActiveTimer, instant: number): ActiveTimer {
+  const latest = Math.min(instant, timer.pauseStartedAt ?? instant);
+  const end = timer.pauses.reduceRight(
+    (sofar, { from, until }) => (from < sofar && sofar <= until ? from : sofar),
+    latest,
+  );
+  return {
+    ...timer,
+    status: 'paused',
+    pauseStartedAt: Math.max(end, timer.startedAt),
+    pauses: timer.pauses.filter(({ until }) => until < end),
+    proposed: null,
+  };
 }
 
-export function timedSession(timer: ActiveTimer, now: number, timeZone: string): RecordInput<Session> {
+export function timedSession(timer: ActiveTimer, now: number): RecordInput<Session> {
   return {
-    ...blankSession(timer.sessionId, timer.projectId, timer.phase, timeZone),
+    ...blankSession(timer.sessionId, timer.projectId, timer.phase, timer.timeZone),
     ...timer.fix,
     taskId: timer.taskId,
     startAt: timer.startedAt,
-    endAt: timerNow(timer, now),
-    pausedSeconds: pausedSeconds(timer, now),
+    endAt: countedUntil(timer, now),
+    pausedSeconds: pausedSeconds(timer),
     placeName: timer.placeName.trim() || null,
+    notes: timer.notes,
     source: 'timer',
+  };
+}
+
+/**
+ * Takes a reading of the clock. If it has stepped back, every time moves back with it, so that the count goes
+ * on from what was shown and the session does not end in the future.
+ */
+export function withClockReading(timer: ActiveTimer, now: number): ActiveTimer {
+  const seenAt = wholeSecond(now);
+  const step = Math.min(0, seenAt - timer.seenAt);
+  return {
+    ...timer,
+    seenAt,
+    startedAt: timer.startedAt + step,
+    pauses: timer.pauses.map(({ from, until }) => ({ from: from + step, until: until + step })),
+    pauseStartedAt: timer.pauseStartedAt === null ? null : timer.pauseStartedAt + step,
+    confirmedAt: timer.confirmedAt + step,
+    returnedAt: timer.returnedAt + step,
+  };
+}
+
+type Format1Timer = ActiveTimer & { pausedSeconds: number; changedAt: number };
+
+/** Format 1 kept only the sum of the pauses, which becomes one pause midway to the last transition. */
+export function upgradeTimer(stored: TimerState): TimerState {
+  if (!('changedAt' in stored)) return stored;
+  const { pausedSeconds: paused, changedAt, ...kept } = stored as Format1Timer;
+  const from = wholeSecond((kept.startedAt + changedAt - paused * SECOND_MS) / 2);
+  return {
+    ...newTimer(kept, kept.sessionId, kept.startedAt),
+    ...kept,
+    pauses: paused > 0 ? [{ from, until: from + paused * SECOND_MS }] : [],
+    seenAt: changedAt,
   };
 }

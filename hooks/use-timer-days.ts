@@ -1,9 +1,13 @@
+import { useMemo } from 'react';
+
 import { useCalendar } from '@/contexts/calendar-context';
-import { dayOf, type Day } from '@/domain/calendar';
+import type { Day } from '@/domain/calendar';
 import type { Phase, PhaseFilter } from '@/domain/phases';
+import { sessionDay } from '@/domain/sessions/days';
 import { TIMER } from '@/services/timer';
 
 import { useSetting } from './records';
+import { useTimerDrafts } from './use-drafts';
 
 interface TimedWork {
   projectId: string;
@@ -17,17 +21,25 @@ export function useRunningTimer(): TimedWork | null {
   const timer = useSetting(TIMER);
   const calendar = useCalendar();
   const { projectId, phase } = timer;
-  const day = timer.status === 'idle' ? null : dayOf(timer.startedAt, calendar);
-  return projectId === null || day === null ? null : { projectId, phase, day };
+  const day =
+    timer.status === 'idle'
+      ? null
+      : sessionDay({ startAt: timer.startedAt, timeZone: timer.timeZone }, calendar);
+  return useMemo(
+    () => (projectId === null || day === null ? null : { projectId, phase, day }),
+    [projectId, phase, day],
+  );
 }
 
 /** Looks up the days of timed work that is not saved yet, which hold a streak. Null stands for any project. */
 export function useHeldDays(): (projectId: string | null, filter?: PhaseFilter) => Day[] {
+  const calendar = useCalendar();
   const running = useRunningTimer();
-  const unsaved = running ? [running] : [];
+  const finished = useTimerDrafts().map((draft) => ({ ...draft, day: sessionDay(draft, calendar) }));
+  const unsaved: TimedWork[] = running ? [...finished, running] : finished;
   return (projectId, filter = 'all') =>
     unsaved
-      .filter((work) => (projectId ?? work.projectId) === work.projectId)
+      .filter((work) => projectId === null || work.projectId === projectId)
       .filter(({ phase }) => filter === 'all' || phase === filter)
       .map(({ day }) => day);
 }

@@ -1,30 +1,45 @@
 import { router } from 'expo-router';
 
 import { useStore } from '@/contexts/store-context';
-import type { Phase } from '@/domain/phases';
-import { withChoice, pause, resume, start, stop, type Subject, type TimerState } from '@/domain/timer';
+import type { RecordInput, Session } from '@/domain/records';
+import { pause, resume, stop, type ActiveTimer, type ChosenSubject, type Subject } from '@/domain/timer';
+import { confirmed, runToContinue } from '@/domain/timer-corrections';
+import { followingTask, relabelled, type Choice } from '@/domain/timer-subject';
 import { hapticTap } from '@/services/haptics';
 import { takeFix } from '@/services/location';
-import { attachFix, changeTimer, finishTimer, presetTimer, TIMER } from '@/services/timer';
+import {
+  attachFix,
+  changeActiveTimer,
+  chooseSubject,
+  continueTiming,
+  finishTimer,
+  startTimer,
+  switchFromNow,
+  TIMER,
+} from '@/services/timer';
 
 import { reportFailure } from './failures';
 import { usePickableProjects, useSetting } from './records';
+import { useTask } from './use-task';
+import { useEachSecond } from './use-timer-clock';
 
 /** The last project and phase. The first project stands in for one that is gone or was never chosen. */
 export function useLastSubject(): Subject {
   const timer = useSetting(TIMER);
+  const task = useTask(timer.taskId);
+  const { projectId, phase, taskId } = timer.status === 'idle' ? followingTask(timer, task) : timer;
   // A task may be started from an archived project, and must not be timed into another.
-  const projects = usePickableProjects(timer.taskId && timer.projectId);
-  const project = projects.find(({ id }) => id === timer.projectId) ?? projects[0];
-  const { phase, taskId } = withChoice(timer, { projectId: project?.id });
-  return { projectId: project?.id ?? null, phase, taskId };
+  const projects = usePickableProjects(taskId && projectId);
+  return projects.some(({ id }) => id === projectId)
+    ? { projectId, phase, taskId }
+    : { projectId: projects[0]?.id ?? null, phase, taskId: null };
 }
 
 export function useTimerActions() {
   const store = useStore();
-  const change = (transition: (timer: TimerState, now: number) => TimerState) =>
-    reportFailure(changeTimer(store, transition));
-  const press = (transition: (timer: TimerState, now: number) => TimerState) => () => {
+  const change = (transition: Parameters<typeof changeActiveTimer>[1]) =>
+    reportFailure(changeActiveTimer(store, transition));
+  const press = (transition: Parameters<typeof change>[0]) => () => {
     hapticTap();
     change(transition);
   };
@@ -32,40 +47,57 @@ export function useTimerActions() {
     const fix = await takeFix(store);
     if (fix) await attachFix(store, sessionId, fix);
   };
+  const finishAt = async (stopAt?: number) => {
+    hapticTap();
+    const parts = await finishTimer(store, stopAt);
+    if (parts[0]) router.push({ pathname: '/session-form', params: { draft: parts[0].id } });
+    return parts.at(-1);
+  };
 
   return {
     pause: press(pause),
     resume: press(resume),
     discard: press(stop),
-    choose: (choice: { projectId?: string; phase?: Phase }) => change((timer) => withChoice(timer, choice)),
-    namePlace: (placeName: string) =>
-      change((timer) => (timer.status === 'idle' ? timer : { ...timer, placeName })),
-    open(subject: Partial<Subject>) {
-      reportFailure(presetTimer(store, subject).then(() => showTimer()));
+    keepGoing: press((timer, now) => resume(confirmed(timer, now), now)),
+    relabel: press(relabelled),
+    dropProposal: () => change((timer) => ({ ...timer, proposed: null })),
+    type: (text: Partial<Pick<ActiveTimer, 'notes' | 'placeName'>>) =>
+      change((timer) => ({ ...timer, ...text })),
+    choose: (choice: Choice) => reportFailure(chooseSubject(store, choice)),
+    switchFromNow() {
+      hapticTap();
+      reportFailure(switchFromNow(store));
     },
-    start(projectId: string) {
+    /** Shows the Timer with this chosen, or asking about it if it is counting something else. */
+    open(choice: Choice) {
+      reportFailure(chooseSubject(store, choice, { afresh: true }).then(showTimer));
+    },
+    start(subject: ChosenSubject) {
       const sessionId = store.newId();
       hapticTap();
       reportFailure(
-        changeTimer(store, (timer, now) => start(timer, projectId, sessionId, now)).then((timer) =>
+        startTimer(store, subject, sessionId).then((timer) =>
           timer.status !== 'idle' && timer.sessionId === sessionId ? locate(sessionId) : undefined,
         ),
       );
     },
     finish() {
-      hapticTap();
-      reportFailure(
-        finishTimer(store).then(async (session) => {
-          if (!session) return;
-          router.push({ pathname: '/session-form', params: { draft: session.id } });
-          if (session.latitude === null) await locate(session.id);
-        }),
-      );
+      reportFailure(finishAt().then((last) => (last?.latitude === null ? locate(last.id) : undefined)));
     },
+    /** Takes no fix: where the writer is now says nothing about a session that ended earlier. */
+    finishAt,
   };
 }
 
-function showTimer() {
+/** For a draft that was finished within the hour, while no other timer has been started. */
+export function useContinueTiming(session: RecordInput<Session>): (() => Promise<void>) | undefined {
+  const store = useStore();
+  const timer = useSetting(TIMER);
+  const possible = useEachSecond((now) => runToContinue(timer, session.id, now) !== undefined, false);
+  return possible ? () => continueTiming(store, session).then(showTimer) : undefined;
+}
+
+export function showTimer() {
   if (router.canDismiss()) router.dismissTo('/timer');
   else router.navigate('/timer');
 }

@@ -1,123 +1,340 @@
 import fc from 'fast-check';
 
+import { sessionSchema } from '@/domain/records';
 import { durationSeconds } from '@/domain/sessions/measures';
-import { elapsedSeconds, pause, resume, start } from '@/domain/timer';
+import { pause, resume } from '@/domain/timer';
+import { mayBeForgotten } from '@/domain/timer-corrections';
+import { relabelled } from '@/domain/timer-subject';
 import { NOON, openTestStore } from '@/testing/device';
-import { aProject } from '@/testing/records';
+import { aProject, aTask } from '@/testing/records';
 
 import { PROFILE } from './account/profile';
-import { readSessionLog } from './database/session-log';
 import { readSetting, writeSetting } from './database/settings';
-import { writeRecord } from './database/write';
-import { DRAFTS, keepTyping } from './drafts';
+import { deleteRecord, updateRecord, writeRecord } from './database/write';
+import { readTimerDrafts, writeTyping } from './drafts';
 import { saveNewSession } from './sessions';
-import { attachFix, changeTimer, finishTimer, presetTimer, TIMER } from './timer';
+import {
+  attachFix,
+  changeActiveTimer,
+  chooseSubject,
+  continueTiming,
+  finishTimer,
+  moveStart,
+  startTimer,
+  switchFromNow,
+  TIMER,
+} from './timer';
+import { showElapsed } from './timer-shown';
+import { noteReturn, watchClock } from './timer-watch';
 
-const project = aProject();
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
+const UTC = { timeZone: 'UTC', dayEndHour: 0 };
+const [novel, essay] = [aProject(), aProject()];
 
-async function openDesk() {
+async function openTimer(subject = {}) {
   const clock = { now: NOON };
   const store = await openTestStore({ now: () => clock.now });
-  await writeRecord(store, 'projects', project);
+  for (const project of [novel, essay]) await writeRecord(store, 'projects', project);
+  const read = () => readSetting(store, TIMER);
   const moves = {
-    start: () => changeTimer(store, (timer, now) => start(timer, project.id, store.newId(), now)),
-    pause: () => changeTimer(store, pause),
-    resume: () => changeTimer(store, resume),
+    start: () =>
+      startTimer(store, { projectId: novel.id, phase: 'writing', taskId: null, ...subject }, store.newId()),
+    pause: () => changeActiveTimer(store, pause),
+    resume: () => changeActiveTimer(store, resume),
     finish: () => finishTimer(store),
+    async switch() {
+      await chooseSubject(store, { phase: (await read()).phase === 'writing' ? 'editing' : 'writing' });
+      await switchFromNow(store);
+    },
   };
-  const timeMinutes = async (minutes) => {
-    await moves.start();
-    clock.now += minutes * 60_000;
-    return moves.finish();
+  return {
+    store,
+    clock,
+    moves,
+    read,
+    /** Each step is the name of a move, or minutes to wait. */
+    async run(...steps) {
+      for (const step of steps) {
+        if (typeof step === 'number') clock.now += step * MINUTE;
+        else await moves[step]();
+      }
+    },
+    shown: async () => showElapsed(store, await read()),
+    drafts: () => readTimerDrafts(store),
+    minutes: async () => (await readTimerDrafts(store)).map((draft) => durationSeconds(draft) / 60),
   };
-  const sessions = async () => (await readSessionLog(store)).byProject.get(project.id) ?? [];
-  return { store, clock, moves, timeMinutes, sessions };
 }
 
-// Nothing is kept in memory between steps: each reads the timer from SQLite, as a restart would.
-const steps = (jump) =>
-  fc.array(fc.tuple(jump, fc.constantFrom('start', 'pause', 'resume', 'finish')), {
+const scripts = (jump) =>
+  fc.array(fc.tuple(jump, fc.constantFrom('start', 'pause', 'resume', 'switch', 'finish')), {
     maxLength: 25,
     size: 'max',
   });
 
-test('with a steady clock, the drafts add up to exactly the time spent running', async () => {
-  await fc.assert(
-    fc.asyncProperty(steps(fc.nat(4000)), async (script) => {
-      const { store, clock, moves } = await openDesk();
-      let worked = 0;
-      for (const [seconds, move] of [...script, [1, 'finish']]) {
-        if ((await readSetting(store, TIMER)).status === 'running') worked += seconds;
-        clock.now += seconds * 1000;
-        await moves[move]();
-      }
-      const drafts = await readSetting(store, DRAFTS);
-      expect(drafts.reduce((sum, { session }) => sum + durationSeconds(session), 0)).toBe(worked);
-    }),
-    { numRuns: 50 },
-  );
+describe('the clock', () => {
+  test('whatever the clock does, the drafts add up to the time that it moved forwards while running', async () => {
+    await fc.assert(
+      fc.asyncProperty(scripts(fc.integer({ min: -4000, max: 8000 })), async (script) => {
+        const { clock, moves, read, shown, drafts } = await openTimer();
+        let worked = 0;
+        for (const [seconds, move] of [...script, [1, 'finish']]) {
+          if ((await read()).status === 'running') worked += Math.max(0, seconds);
+          clock.now += seconds * 1000;
+          await moves[move]();
+          const counting = (await read()).status === 'idle' ? 0 : await shown();
+          expect((await drafts()).reduce((sum, draft) => sum + durationSeconds(draft), counting)).toBe(
+            worked,
+          );
+        }
+      }),
+      { numRuns: 60 },
+    );
+  });
+
+  test('set back an hour after 20 minutes, it reads 20:00 and goes on counting', async () => {
+    const { store, clock, run, read, shown, drafts } = await openTimer();
+    await run('start', 20);
+    const look = watchClock(store, await read());
+    expect(await shown()).toBe(1200);
+    clock.now -= HOUR;
+    expect(await shown()).toBe(1200);
+    await look(true);
+    await run(5);
+    expect(await shown()).toBe(1500);
+    await run('finish');
+    expect(await drafts()).toMatchObject([{ startAt: clock.now - 25 * MINUTE, endAt: clock.now }]);
+  });
+
+  test('the time shown on leaving the app outlives a kill and a clock set back', async () => {
+    const { store, clock, run, read } = await openTimer();
+    await run('start', 20);
+    const look = watchClock(store, await read());
+    await look(true);
+    clock.now += 3000;
+    await look(false);
+    clock.now -= HOUR;
+    const reopened = { ...store };
+    expect(showElapsed(reopened, await noteReturn(reopened))).toBe(1203);
+  });
+
+  test('a second Start or Finish changes nothing', async () => {
+    const { moves, run, read, minutes } = await openTimer();
+    const { sessionId } = await moves.start();
+    await run(5, 'start');
+    expect(await read()).toMatchObject({ status: 'running', sessionId, startedAt: NOON });
+    expect((await Promise.all([moves.finish(), moves.finish()])).map(({ length }) => length)).toEqual([1, 0]);
+    expect(await minutes()).toEqual([5]);
+  });
+
+  test('finishing while paused ends the session where the pause began', async () => {
+    const { run, drafts } = await openTimer();
+    await run('start', 10, 'pause', 2, 'resume', 20, 'pause', 600, 'finish');
+    expect(await drafts()).toMatchObject([{ endAt: NOON + 32 * MINUTE, pausedSeconds: 120 }]);
+  });
+
+  test('the session keeps the zone that it was started in', async () => {
+    const { run, drafts } = await openTimer();
+    setTimeZone('America/New_York');
+    await run('start', 30);
+    setTimeZone('Europe/London');
+    await run('finish');
+    expect(await drafts()).toMatchObject([{ timeZone: 'America/New_York' }]);
+  });
+
+  test.each([
+    ['running', null, 30 * 60],
+    ['paused', NOON + 20 * MINUTE, 18 * 60],
+  ])('a %s timer of format 1 keeps its time', async (status, pauseStartedAt, seconds) => {
+    const { store, run, shown, drafts } = await openTimer();
+    await writeSetting(store, TIMER, {
+      status,
+      projectId: novel.id,
+      phase: 'editing',
+      taskId: null,
+      sessionId: store.newId(),
+      startedAt: NOON,
+      pausedSeconds: 120,
+      pauseStartedAt,
+      changedAt: NOON + 20 * MINUTE,
+      fix: null,
+      placeName: 'Shed',
+    });
+    await run(32);
+    expect(await shown()).toBe(seconds);
+    await run('finish');
+    const [draft] = await drafts();
+    expect(sessionSchema.parse({ ...draft, updatedAt: NOON, deletedAt: null }).placeName).toBe('Shed');
+    expect([durationSeconds(draft), draft.pausedSeconds]).toEqual([seconds, 120]);
+  });
 });
 
-test('however the clock jumps, elapsed time is never negative and finished time is never lost', async () => {
-  await fc.assert(
-    fc.asyncProperty(steps(fc.integer({ min: -100_000_000, max: 100_000_000 })), async (script) => {
-      const { store, clock, moves } = await openDesk();
-      const finished = [];
-      let counted = 0;
-      for (const [jump, move] of script) {
-        clock.now += jump;
-        const before = await readSetting(store, TIMER);
-        const shown = before.status === 'idle' ? 0 : elapsedSeconds(before, clock.now);
-        expect(shown).toBeGreaterThanOrEqual(counted);
-        await moves[move]();
-        const after = await readSetting(store, TIMER);
-        if (move === 'finish' && before.status !== 'idle') finished.push(shown);
-        if (after.status !== before.status) counted = after.status === 'idle' ? 0 : shown;
-        expect((await readSetting(store, DRAFTS)).map(({ session }) => durationSeconds(session))).toEqual(
-          finished,
-        );
-      }
-    }),
-    { numRuns: 50 },
-  );
+describe('changing the subject', () => {
+  test('30 minutes of Outlining and 45 of Writing make two parts with no gap, each with its notes', async () => {
+    const { store, run, moves } = await openTimer({ phase: 'outlining' });
+    await run('start', 30);
+    await changeActiveTimer(store, (timer) => ({ ...timer, notes: 'Act two', placeName: 'Shed' }));
+    expect(await chooseSubject(store, { phase: 'writing' })).toMatchObject({ phase: 'outlining' });
+    await Promise.all([switchFromNow(store), switchFromNow(store)]);
+    await run(45);
+    expect(await moves.finish()).toMatchObject([
+      { phase: 'outlining', startAt: NOON, endAt: NOON + 30 * MINUTE, notes: 'Act two', placeName: 'Shed' },
+      {
+        phase: 'writing',
+        startAt: NOON + 30 * MINUTE,
+        endAt: NOON + 75 * MINUTE,
+        notes: '',
+        placeName: 'Shed',
+      },
+    ]);
+  });
+
+  test('the other answer, the first minute and a deleted project each relabel it all', async () => {
+    const { store, run, drafts } = await openTimer();
+    await run('start', 0.5);
+    expect(await chooseSubject(store, { phase: 'research' })).toMatchObject({
+      phase: 'research',
+      proposed: null,
+    });
+    await run(10);
+    await chooseSubject(store, { phase: 'editing' });
+    await changeActiveTimer(store, relabelled);
+    await deleteRecord(store, 'projects', novel.id);
+    await chooseSubject(store, { projectId: essay.id });
+    await run('finish');
+    expect(await drafts()).toMatchObject([{ projectId: essay.id, phase: 'editing', startAt: NOON }]);
+  });
+
+  test('a switch while paused begins the next part at Resume, and one that is never used leaves no draft', async () => {
+    const { run, drafts, minutes } = await openTimer();
+    await run('start', 10, 'pause', 5, 'switch', 5, 'resume', 20, 'pause', 'switch', 5, 'finish');
+    expect(await minutes()).toEqual([10, 20]);
+    expect((await drafts())[1]).toMatchObject({ startAt: NOON + 20 * MINUTE, pausedSeconds: 0 });
+  });
+
+  test('opening what is already being timed asks nothing, and another task asks', async () => {
+    const [first, second] = [aTask(novel), aTask(novel)];
+    const { store, run, drafts } = await openTimer({ taskId: first.id });
+    await run('start', 10);
+    expect((await chooseSubject(store, { projectId: novel.id }, { afresh: true })).proposed).toBeNull();
+    await chooseSubject(
+      store,
+      { projectId: novel.id, phase: 'writing', taskId: second.id },
+      { afresh: true },
+    );
+    await switchFromNow(store);
+    await run(5, 'finish');
+    expect((await drafts()).map(({ taskId }) => taskId)).toEqual([first.id, second.id]);
+  });
+
+  test('a phase chosen on the idle timer applies to the project that its task has moved to', async () => {
+    const { store } = await openTimer();
+    const task = aTask(novel);
+    await writeRecord(store, 'tasks', task);
+    await chooseSubject(store, { projectId: novel.id, phase: 'writing', taskId: task.id });
+    await updateRecord(store, 'tasks', task.id, { projectId: essay.id });
+    expect(await chooseSubject(store, { phase: 'editing' })).toMatchObject({
+      projectId: essay.id,
+      phase: 'editing',
+      taskId: task.id,
+    });
+  });
 });
 
-test('starting or presetting while a timer runs changes nothing', async () => {
-  const { store, clock, moves } = await openDesk();
-  const running = await moves.start();
-  clock.now += 5000;
-  await moves.start();
-  await presetTimer(store, { phase: 'editing' });
-  expect(await readSetting(store, TIMER)).toEqual(running);
-});
+describe('corrections', () => {
+  test('the start moves either way, and a pause before it no longer counts', async () => {
+    const { store, run, shown } = await openTimer();
+    await run('start', 10, 'pause', 10, 'resume', 10);
+    await moveStart(store, NOON + 25 * MINUTE);
+    expect(await shown()).toBe(5 * 60);
+    await moveStart(store, NOON - 15 * MINUTE);
+    expect(await shown()).toBe(35 * 60);
+  });
 
-test('saving twice makes one session, and late typing does not bring the draft back', async () => {
-  const { store, timeMinutes, sessions } = await openDesk();
-  const session = await timeMinutes(30);
-  await Promise.all([saveNewSession(store, session), saveNewSession(store, session)]);
-  await keepTyping(store, session.id, { notes: 'late' });
-  expect(await sessions()).toHaveLength(1);
-  expect(await readSetting(store, DRAFTS)).toEqual([]);
+  test.each([
+    [NaN, 'Enter a date'],
+    [NOON + 31 * MINUTE, 'future'],
+    [NOON + 25 * MINUTE, 'before the timer was paused'],
+    [NOON - 25 * HOUR, '24 hours'],
+    [NOON + 5 * MINUTE, 'The part before this one'],
+  ])('a start at %d is refused', async (instant, reason) => {
+    const { store, run, shown } = await openTimer();
+    await run('start', 10, 'switch', 10, 'pause', 10);
+    await expect(moveStart(store, instant)).rejects.toThrow(reason);
+    expect(await shown()).toBe(600);
+  });
+
+  test.each([
+    [8, 8, 0],
+    [12, 10, 0],
+    [45, 45, 300],
+  ])('stopping at minute %d ends at minute %d, with only the pauses before it', async (stop, end, paused) => {
+    const { store, run } = await openTimer();
+    await run('start', 10, 'pause', 5, 'resume', 600, 'pause', 5, 'resume', 1);
+    await expect(finishTimer(store, NOON)).rejects.toThrow('not after the start');
+    await expect(finishTimer(store, NOON + 11 * HOUR)).rejects.toThrow('future');
+    expect(await finishTimer(store, NOON + stop * MINUTE)).toMatchObject([
+      { endAt: NOON + end * MINUTE, pausedSeconds: paused },
+    ]);
+  });
+
+  test('it asks after three hours of counting, and on a return the next day', async () => {
+    const { store, clock, run, read } = await openTimer();
+    const asks = async (rules = UTC) => mayBeForgotten(await read(), clock.now, rules);
+    await run('start', 60, 'pause', 240, 'resume', 119);
+    expect(await asks()).toBe(false);
+    await run(1, 'pause');
+    expect(await asks()).toBe(true);
+
+    await run('finish');
+    clock.now = Date.parse('2027-01-06T23:51Z');
+    await run('start', 30);
+    expect(await asks()).toBe(false);
+    await noteReturn(store);
+    expect([await asks(), await asks({ ...UTC, dayEndHour: 3 })]).toEqual([true, false]);
+  });
+
+  test('Continue from the first part’s form resumes the last part, with what was typed on it', async () => {
+    const { store, run, moves, read, shown, minutes } = await openTimer();
+    await run('start', 30, 'switch', 10);
+    const [first, last] = await moves.finish();
+    await writeTyping(store, { form: 'sessions', id: last.id }, { notes: 'Typed' });
+    await run(2);
+    await Promise.all([continueTiming(store, first), continueTiming(store, first)]);
+    expect(await read()).toMatchObject({ status: 'running', sessionId: last.id, notes: 'Typed' });
+    expect([await shown(), await minutes()]).toEqual([600, [30]]);
+    await run(5, 'finish');
+    expect(await minutes()).toEqual([30, 15]);
+  });
+
+  test('a run cannot be continued once it is saved, or an hour on', async () => {
+    const { store, run, moves } = await openTimer();
+    await run('start', 30);
+    const [saved] = await moves.finish();
+    await saveNewSession(store, saved);
+    expect((await continueTiming(store, saved)).status).toBe('idle');
+    await run('start', 30);
+    const [old] = await moves.finish();
+    await run(61);
+    expect((await continueTiming(store, old)).status).toBe('idle');
+  });
 });
 
 test('after a lapse a timer can be finished, and its draft outlives the refused save', async () => {
-  const { store, clock, moves, sessions } = await openDesk();
-  await moves.start();
+  const { store, run, moves, minutes } = await openTimer();
+  await run('start', 1);
   await writeSetting(store, PROFILE, PROFILE.initial);
-  clock.now += 60_000;
-  const session = await moves.finish();
-  await keepTyping(store, session.id, { wordsEnd: '1600' });
+  const [session] = await moves.finish();
   await expect(saveNewSession(store, session)).rejects.toThrow('subscription');
-  expect(await sessions()).toEqual([]);
-  expect(await readSetting(store, DRAFTS)).toEqual([{ session, typed: { wordsEnd: '1600' } }]);
+  expect(await minutes()).toEqual([1]);
 });
 
 test('a late fix goes to its own session, and only the first counts', async () => {
-  const { store, moves, timeMinutes } = await openDesk();
-  const { id } = await timeMinutes(1);
-  await moves.start();
+  const { store, run, read, drafts } = await openTimer();
+  await run('start', 1, 'finish', 'start');
+  const [{ id }] = await drafts();
   await attachFix(store, id, { latitude: 1, longitude: 2 });
   await attachFix(store, id, { latitude: 3, longitude: 4 });
-  expect(await readSetting(store, DRAFTS)).toMatchObject([{ session: { latitude: 1, longitude: 2 } }]);
-  expect((await readSetting(store, TIMER)).fix).toBeNull();
+  expect(await drafts()).toMatchObject([{ latitude: 1, longitude: 2 }]);
+  expect((await read()).fix).toBeNull();
 });

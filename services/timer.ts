@@ -1,58 +1,166 @@
-import type { SessionInput } from '@/domain/forms/session-form';
-import { type Fix } from '@/domain/sessions/fix';
+import { formatClockTime } from '@/domain/format';
+import type { RecordInput, Session } from '@/domain/records';
+import type { Fix } from '@/domain/sessions/fix';
 import { deviceTimeZone } from '@/domain/time-zones';
-import { IDLE_TIMER, stop, timedSession, type Subject, type TimerState } from '@/domain/timer';
+import {
+  elapsedSeconds,
+  IDLE_TIMER,
+  resume,
+  start,
+  stop,
+  stoppedAt,
+  timedSession,
+  upgradeTimer,
+  withClockReading,
+  type ActiveTimer,
+  type ChosenSubject,
+  type TimerState,
+} from '@/domain/timer';
+import {
+  confirmed,
+  runToContinue,
+  startProblem,
+  stopProblem,
+  withDraftChanges,
+} from '@/domain/timer-corrections';
+import { followingTask, nextPart, relabelled, withChoice, type Choice } from '@/domain/timer-subject';
 
+import { readLiveRecord } from './database/reads';
 import { amendSetting, defineSetting, readSetting, writeSetting } from './database/settings';
-import { inTransaction, type Store } from './database/store';
-import { addTimerDraft, attachDraftFix, DRAFTS } from './drafts';
+import { inTransaction, type Store, type Topic } from './database/store';
+import { addTimerDraft, attachDraftFix, DRAFTS, readTimerDrafts, removeTimerDraft } from './drafts';
+import { withShownTime } from './timer-shown';
 
-export const TIMER = defineSetting<TimerState>('timer', IDLE_TIMER);
+export const TIMER = defineSetting<TimerState>('timer', IDLE_TIMER, { parse: upgradeTimer });
 
-async function persist<T>(store: Store, work: (store: Store) => Promise<T>): Promise<T> {
-  const result = await inTransaction(store, work);
-  await store.invalidate(TIMER, DRAFTS);
-  return result;
-}
+type TimedSession = RecordInput<Session>;
+type Transition<T> = (timer: T, now: number, transaction: Store) => TimerState | Promise<TimerState>;
 
-/** Applies a transition to the stored timer, at the time of the tap. */
-export function changeTimer(store: Store, change: (timer: TimerState, now: number) => TimerState) {
+/** Applies a transition to the stored timer, at the time of the tap, and tells no screen. */
+export function storeTransition(store: Store, change: Transition<TimerState>): Promise<TimerState> {
   const now = store.now();
-  return persist(store, (transaction) => amendSetting(transaction, TIMER, (timer) => change(timer, now)));
-}
-
-/** A timer that is already counting stays as it is. */
-export function presetTimer(store: Store, subject: Partial<Subject>) {
-  return changeTimer(store, preset(subject));
-}
-
-const preset = (subject: Partial<Subject>) => (timer: TimerState) =>
-  timer.status === 'idle' ? { ...timer, taskId: null, ...subject } : timer;
-
-/** Idles the timer and stores its draft in one transaction. Gives nothing if it was already idle. */
-export function finishTimer(store: Store): Promise<SessionInput | undefined> {
-  const now = store.now();
-  return persist(store, async (transaction) => {
-    const timer = await readSetting(transaction, TIMER);
-    if (timer.status === 'idle') return undefined;
-    const session = timedSession(timer, now, deviceTimeZone());
-    await addTimerDraft(transaction, session);
-    await writeSetting(transaction, TIMER, stop(timer));
-    return session;
+  return inTransaction(store, async (transaction) => {
+    const stored = await readSetting(transaction, TIMER);
+    const timer = stored.status === 'idle' ? stored : withClockReading(withShownTime(store, stored), now);
+    const changed = await change(timer, now, transaction);
+    await writeSetting(transaction, TIMER, changed);
+    return changed;
   });
+}
+
+export async function changeTimer(store: Store, change: Transition<TimerState>, ...alsoChanged: Topic[]) {
+  const timer = await storeTransition(store, change);
+  await store.invalidate(TIMER, ...alsoChanged);
+  return timer;
+}
+
+/** Does nothing to an idle timer, which is what a second tap finds. */
+export function changeActiveTimer(store: Store, change: Transition<ActiveTimer>, ...alsoChanged: Topic[]) {
+  return changeTimer(
+    store,
+    (timer, ...rest) => (timer.status === 'idle' ? timer : change(timer, ...rest)),
+    ...alsoChanged,
+  );
+}
+
+export function startTimer(store: Store, subject: ChosenSubject, sessionId: string) {
+  return changeTimer(store, (timer, now) =>
+    timer.status === 'idle' ? start({ ...timer, ...subject }, subject.projectId, sessionId, now) : timer,
+  );
+}
+
+/**
+ * On a timer that has counted for a minute, the choice waits as a proposal. With `afresh`, an idle timer lets go
+ * of the task that it had.
+ */
+export function chooseSubject(store: Store, choice: Choice, { afresh = false } = {}) {
+  return changeTimer(store, async (timer, now, transaction) => {
+    if (timer.status === 'idle') {
+      const task = timer.taskId === null ? null : await readLiveRecord(transaction, 'tasks', timer.taskId);
+      return withChoice(followingTask(timer, task), afresh ? { taskId: null, ...choice } : choice, now);
+    }
+    const changed = withChoice(timer, choice, now);
+    // Time cannot be left with a project that is gone.
+    const homeless = (await readLiveRecord(transaction, 'projects', timer.projectId)) === null;
+    return homeless && changed.status !== 'idle' ? relabelled(changed) : changed;
+  });
+}
+
+/** Keeps the time so far as a draft, and runs on with the proposed subject. */
+export function switchFromNow(store: Store) {
+  const split: Transition<ActiveTimer> = async (timer, now, transaction) => {
+    if (!timer.proposed) return timer;
+    await addTimerDraft(transaction, timedSession(timer, now));
+    return nextPart(timer, timer.proposed, store.newId(), now);
+  };
+  return changeActiveTimer(store, split, DRAFTS);
+}
+
+export function moveStart(store: Store, startedAt: number) {
+  return changeActiveTimer(store, async (timer, now, transaction) => {
+    const problem = startProblem(timer, startedAt, now);
+    if (problem) throw new Error(problem);
+    const before = (await readTimerDrafts(transaction)).find(({ id }) => id === timer.earlierParts.at(-1));
+    if (before && startedAt < Math.min(before.endAt, timer.startedAt)) {
+      const end = formatClockTime(before.endAt, deviceTimeZone());
+      throw new Error(`The part before this one ends at ${end}. Save that first, with its true end.`);
+    }
+    return { ...confirmed(timer, now), startedAt };
+  });
+}
+
+/**
+ * Idles the timer and stores its draft in one transaction. Gives the run's unsaved parts in order, and none
+ * if it was already idle.
+ */
+export async function finishTimer(store: Store, stopAt?: number) {
+  let parts: TimedSession[] = [];
+  const finish: Transition<ActiveTimer> = async (timer, now, transaction) => {
+    const problem = stopAt !== undefined && stopProblem(timer, stopAt, now);
+    if (problem) throw new Error(problem);
+    const finished = stoppedAt(timer, stopAt ?? timer.seenAt);
+    const unused = timer.earlierParts.length > 0 && timer.notes === '' && elapsedSeconds(finished, now) === 0;
+    if (!unused) await addTimerDraft(transaction, timedSession(finished, now));
+    const ids = [...timer.earlierParts, timer.sessionId];
+    parts = (await readTimerDrafts(transaction)).filter(({ id }) => ids.includes(id));
+    return { ...stop(timer), finished };
+  };
+  await changeActiveTimer(store, finish, DRAFTS);
+  return parts;
+}
+
+/** Undoes Finish, from the form of any part of the run. The time since then is a pause. */
+export function continueTiming(store: Store, shown: TimedSession) {
+  const undoFinish: Transition<TimerState> = async (timer, now, transaction) => {
+    const run = runToContinue(timer, shown.id, now);
+    if (!run) return timer;
+    const draft = [shown, ...(await readTimerDrafts(transaction))].find(({ id }) => id === run.sessionId);
+    await removeTimerDraft(transaction, run.sessionId);
+    const restored = withClockReading(draft ? withDraftChanges(run, draft) : run, now);
+    return resume(confirmed(restored, now), now);
+  };
+  return changeTimer(store, undoFinish, DRAFTS);
 }
 
 /** The timer may have finished while the fix was on its way. The first fix to arrive stays. */
 export function attachFix(store: Store, sessionId: string, fix: Fix) {
-  return persist(store, async (transaction) => {
-    await amendSetting(transaction, TIMER, (timer) =>
-      timer.status !== 'idle' && timer.sessionId === sessionId ? { ...timer, fix: timer.fix ?? fix } : timer,
-    );
+  const attach: Transition<TimerState> = async (timer, _, transaction) => {
     await attachDraftFix(transaction, sessionId, fix);
-  });
+    return timer.status !== 'idle' && timer.sessionId === sessionId
+      ? { ...timer, fix: timer.fix ?? fix }
+      : timer;
+  };
+  return changeTimer(store, attach, DRAFTS);
 }
 
-/** Presets an idle timer to the project and phase of a session, in the transaction that saves it. */
-export async function rememberSubject(transaction: Store, { projectId, phase }: SessionInput): Promise<void> {
-  await amendSetting(transaction, TIMER, preset({ projectId, phase }));
+/**
+ * Presets an idle timer to the project and phase of a session, in the transaction that saves it. A task that is
+ * waiting to be timed stays.
+ */
+export async function rememberSubject(transaction: Store, { id, projectId, phase }: TimedSession) {
+  await amendSetting(transaction, TIMER, (timer) => {
+    if (timer.status !== 'idle') return timer;
+    const finished = timer.finished?.sessionId === id ? undefined : timer.finished;
+    return { ...timer, finished, ...(timer.taskId === null && { projectId, phase }) };
+  });
 }

@@ -1,50 +1,50 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
-import { confirm } from '@/components/common/confirm';
 import { Row } from '@/components/common/row';
-import { color, space } from '@/constants/tokens';
-import { useNow } from '@/contexts/use-now';
-import { formatDuration, formatStopwatch } from '@/domain/format';
-import { elapsedSeconds, pausedSeconds, type ActiveTimer } from '@/domain/timer';
-import { useTasks } from '@/hooks/records';
+import { size, space } from '@/constants/tokens';
+import type { Task } from '@/domain/records';
+import type { ActiveTimer, ChosenSubject } from '@/domain/timer';
 import { useAccessGate } from '@/hooks/use-access-gate';
-import { useLastSubject, useTimerActions } from '@/hooks/use-timer';
+import { useTask } from '@/hooks/use-task';
+import { useTimerActions } from '@/hooks/use-timer';
+import { useElapsedSeconds } from '@/hooks/use-timer-clock';
 
-export function IdleClock({ projectId }: { projectId: string }) {
+import { ClockFace } from './clock-face';
+import { StartTime } from './start-time';
+
+export function IdleClock({ subject }: { subject: ChosenSubject }) {
   const gated = useAccessGate();
-  const { start } = useTimerActions();
+  const { start, choose } = useTimerActions();
+  const task = useTask(subject.taskId);
   return (
-    <ClockCard seconds={0} taskId={useLastSubject().taskId} caption="Pauses are left out of your time">
-      <Button label="Start" icon="play" onPress={gated(() => start(projectId))} />
-    </ClockCard>
+    <Card style={styles.card}>
+      <TaskTitle task={task} />
+      <ClockFace seconds={0} phase={subject.phase} targetMinutes={task?.targetMinutes} />
+      {task ? (
+        <Button label="Time without this task" tone="plain" onPress={() => choose({ taskId: null })} />
+      ) : (
+        <AppText variant="caption" centred style={styles.hint}>
+          Pauses are left out of your time
+        </AppText>
+      )}
+      <Button label="Start" icon="play" onPress={gated(() => start(subject))} />
+    </Card>
   );
 }
 
 export function ActiveClock({ timer }: { timer: ActiveTimer }) {
-  const now = useNow();
   const actions = useTimerActions();
-  const seconds = elapsedSeconds(timer, now);
-  const paused = pausedSeconds(timer, now);
+  const task = useTask(timer.taskId);
   const running = timer.status === 'running';
-
-  const discard = async () => {
-    const message = `The ${formatDuration(seconds)} on the clock will not be saved.`;
-    if (await confirm({ title: 'Discard this session?', message, accept: 'Discard', decline: 'Keep it' })) {
-      actions.discard();
-    }
-  };
-
   return (
-    <ClockCard
-      seconds={seconds}
-      taskId={timer.taskId}
-      dimmed={!running}
-      caption={paused > 0 || !running ? `${formatDuration(paused)} paused` : 'No pauses so far'}
-    >
+    <Card style={styles.card}>
+      <TaskTitle task={task} />
+      <TickingFace timer={timer} targetMinutes={task?.targetMinutes} />
+      <StartTime key={timer.sessionId} timer={timer} />
       <Row gap="md" wrap>
         <Button
           label={running ? 'Pause' : 'Resume'}
@@ -55,52 +55,30 @@ export function ActiveClock({ timer }: { timer: ActiveTimer }) {
         />
         <Button label="Finish" icon="checkmark" onPress={actions.finish} style={styles.half} />
       </Row>
-      <Button label="Discard" tone="danger" onPress={discard} />
-    </ClockCard>
-  );
-}
-
-interface Props {
-  seconds: number;
-  caption: string;
-  taskId: string | null;
-  dimmed?: boolean;
-  children: ReactNode;
-}
-
-function ClockCard({ seconds, caption, taskId, dimmed, children }: Props) {
-  const task = useTasks().find(({ id }) => id === taskId);
-  return (
-    <Card style={styles.card}>
-      <View style={styles.face}>
-        {task && (
-          <AppText variant="strong" centred>
-            {task.title}
-          </AppText>
-        )}
-        <AppText
-          variant="clock"
-          role="timer"
-          color={dimmed ? color.secondary : undefined}
-          tabular
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={seconds >= 3600 && styles.withHours}
-        >
-          {formatStopwatch(seconds)}
-        </AppText>
-        <AppText variant="caption" centred>
-          {caption}
-        </AppText>
-      </View>
-      {children}
     </Card>
   );
 }
 
+/** The one part of the screen that each second renders, and only while it is in view. */
+function TickingFace({ timer, targetMinutes }: { timer: ActiveTimer; targetMinutes?: number | null }) {
+  const seconds = useElapsedSeconds(timer, useIsFocused());
+  const dimmed = timer.status === 'paused';
+  return <ClockFace seconds={seconds} phase={timer.phase} targetMinutes={targetMinutes} dimmed={dimmed} />;
+}
+
+function TaskTitle({ task }: { task?: Task }) {
+  return (
+    task && (
+      <AppText variant="strong" centred style={styles.title}>
+        {task.title}
+      </AppText>
+    )
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { gap: space.sm },
-  face: { alignItems: 'center', paddingTop: space.lg, paddingBottom: space.xl },
-  withHours: { fontSize: 50 },
-  half: { flexGrow: 1, flexBasis: 116 },
+  card: { gap: space.xs },
+  title: { marginBottom: space.xs },
+  hint: { minHeight: size.target, paddingTop: space.md },
+  half: { flexGrow: 1, flexBasis: size.ring / 2 },
 });

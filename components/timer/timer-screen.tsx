@@ -1,54 +1,79 @@
-import { Card } from '@/components/common/card';
+import { useIsFocused } from 'expo-router';
+import { Suspense } from 'react';
+
+import { Button } from '@/components/common/button';
+import { confirm } from '@/components/common/confirm';
 import { Page, PageBody } from '@/components/common/page';
 import { WaitingDrafts } from '@/components/drafts/waiting-drafts';
 import { NoProjectsYet } from '@/components/projects/no-projects-yet';
-import { PhaseChoice, ProjectChoice } from '@/components/projects/subject-choices';
+import { SubjectChoices } from '@/components/projects/subject-choices';
 import { LogSessionButton } from '@/components/sessions/log-session-button';
 import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
-import { dayOf } from '@/domain/calendar';
-import { formatClockTime, formatDate } from '@/domain/format';
-import type { TimerState } from '@/domain/timer';
+import { useStore } from '@/contexts/store-context';
+import { formatDuration } from '@/domain/format';
+import type { ActiveTimer, TimerState } from '@/domain/timer';
+import { describeMoment } from '@/domain/timer-wording';
 import { useSetting } from '@/hooks/records';
 import { useLastSubject, useTimerActions } from '@/hooks/use-timer';
 import { TIMER } from '@/services/timer';
+import { showElapsed } from '@/services/timer-shown';
 
 import { ActiveClock, IdleClock } from './clock-card';
-import { TimerPlace } from './timer-place';
+import { StillAtIt } from './still-at-it';
+import { SwitchQuestion } from './switch-question';
+import { TimerNotes } from './timer-notes';
 
 export function TimerScreen() {
   const timer = useSetting(TIMER);
   const last = useLastSubject();
   const { choose } = useTimerActions();
-  const { projectId, phase } = timer.status === 'idle' ? last : timer;
+  const focused = useIsFocused();
+  const active = timer.status === 'idle' ? undefined : timer;
+  const { projectId, phase } = active?.proposed ?? active ?? last;
 
   return (
     <Page title="Timer" subtitle={useStatusLine(timer)}>
       <PageBody keyboardGap={space.xl}>
         <WaitingDrafts />
+        {active && <StillAtIt timer={active} />}
         {projectId === null ? (
           <NoProjectsYet message="Every session belongs to a project. Create one, then start the clock." />
         ) : (
           <>
-            <Card>
-              <ProjectChoice value={projectId} onChange={(chosen) => choose({ projectId: chosen })} />
-              <PhaseChoice value={phase} onChange={(chosen) => choose({ phase: chosen })} />
-            </Card>
-            {timer.status === 'idle' ? <IdleClock projectId={projectId} /> : <ActiveClock timer={timer} />}
-            {timer.status !== 'idle' && <TimerPlace key={timer.sessionId} timer={timer} />}
-            <LogSessionButton tone="plain" />
+            <SubjectChoices
+              project={{ value: projectId, onChange: (chosen) => choose({ projectId: chosen }) }}
+              phase={{ value: phase, onChange: (chosen) => choose({ phase: chosen }) }}
+            />
+            {active ? <ActiveClock timer={active} /> : <IdleClock subject={{ ...last, projectId }} />}
+            <Suspense>
+              <TimerNotes projectId={active?.projectId ?? projectId} timer={active} />
+            </Suspense>
+            {active ? <DiscardButton timer={active} /> : <LogSessionButton tone="plain" />}
           </>
         )}
       </PageBody>
+      {focused && active?.proposed && <SwitchQuestion timer={active} proposed={active.proposed} />}
     </Page>
   );
 }
 
+function DiscardButton({ timer }: { timer: ActiveTimer }) {
+  const store = useStore();
+  const { discard } = useTimerActions();
+  const ask = async () => {
+    const time = `The ${formatDuration(showElapsed(store, timer))} on the clock`;
+    const message = `${time}${timer.notes.trim() === '' ? '' : ' and your notes'} will not be saved.`;
+    if (await confirm({ title: 'Discard this session?', message, accept: 'Discard', decline: 'Keep it' })) {
+      discard();
+    }
+  };
+  return <Button label="Discard" tone="danger" onPress={ask} />;
+}
+
 function useStatusLine(timer: TimerState): string {
   const calendar = useCalendar();
-  const { today, timeZone } = calendar;
   if (timer.status === 'idle') return 'Ready when you are';
-  const since = timer.pauseStartedAt ?? timer.startedAt;
-  const date = dayOf(since, calendar) === today ? '' : `${formatDate(dayOf(since, calendar), today)}, `;
-  return `${timer.status === 'paused' ? 'Paused' : 'Running'} since ${date}${formatClockTime(since, timeZone)}`;
+  const { pauseStartedAt } = timer;
+  return pauseStartedAt === null ? 'Running' : `Paused since ${describeMoment(pauseStartedAt, calendar)}`;
 }

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
-import { color, phaseLook, radius, shadow } from '@/constants/tokens';
-import { useNow } from '@/contexts/use-now';
+import { color, line, phaseLook, radius, shadow, size, space } from '@/constants/tokens';
 import { formatStopwatch } from '@/domain/format';
-import { elapsedSeconds, type ActiveTimer } from '@/domain/timer';
+import type { ActiveTimer } from '@/domain/timer';
 import { useSetting } from '@/hooks/records';
+import { useElapsedSeconds } from '@/hooks/use-timer-clock';
 import { TIMER } from '@/services/timer';
 
 /** The raised middle tab. While a session is timed it takes the phase's colour, and shows the clock. */
@@ -30,7 +30,7 @@ export function TimerTabButton({ textColor }: { textColor: string }) {
 }
 
 function SmallClock({ timer }: { timer: ActiveTimer }) {
-  const reading = formatStopwatch(elapsedSeconds(timer, useNow()));
+  const reading = formatStopwatch(useElapsedSeconds(timer));
   return (
     <AppText
       variant="tag"
@@ -48,13 +48,13 @@ function SmallClock({ timer }: { timer: ActiveTimer }) {
 
 const styles = StyleSheet.create({
   button: {
-    width: 56,
-    height: 56,
-    marginTop: -24,
+    width: size.raisedTab,
+    height: size.raisedTab,
+    marginTop: -space.xl,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    borderWidth: 4,
+    borderWidth: line.heavy,
     borderColor: color.card,
     backgroundColor: color.brand,
     boxShadow: shadow.raised,

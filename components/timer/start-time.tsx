@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/common/app-text';
+import { Icon } from '@/components/common/icon';
+import { Tappable } from '@/components/common/tappable';
+import { color, space } from '@/constants/tokens';
+import { useCalendar } from '@/contexts/calendar-context';
+import { useStore } from '@/contexts/store-context';
+import { formatDuration } from '@/domain/format';
+import { pausedSeconds, type ActiveTimer } from '@/domain/timer';
+import { describeMoment } from '@/domain/timer-wording';
+import { moveStart } from '@/services/timer';
+
+import { TimeQuestion } from './time-question';
+
+/** When the timer started, which a tap lets the writer move. */
+export function StartTime({ timer }: { timer: ActiveTimer }) {
+  const store = useStore();
+  const calendar = useCalendar();
+  const [moving, setMoving] = useState(false);
+  const paused = pausedSeconds(timer);
+
+  if (moving) {
+    return (
+      <TimeQuestion
+        label="Started at"
+        action="Move the start"
+        suggestion={timer.startedAt}
+        hintFor={(instant) => describeMove((instant - timer.startedAt) / 1000)}
+        onAccept={(instant) => moveStart(store, instant).then(() => setMoving(false))}
+        onCancel={() => setMoving(false)}
+      />
+    );
+  }
+  return (
+    <Tappable accessibilityHint="Moves the start" onPress={() => setMoving(true)} style={styles.button}>
+      <AppText variant="small" color={color.brandDark} centred style={styles.text}>
+        Started {describeMoment(timer.startedAt, calendar)}
+        {paused > 0 && ` · ${formatDuration(paused)} paused`}
+      </AppText>
+      <Icon name="pencil" size={13} color={color.brandDark} />
+    </Tappable>
+  );
+}
+
+function describeMove(seconds: number): string | undefined {
+  return seconds ? `${formatDuration(Math.abs(seconds))} ${seconds < 0 ? 'earlier' : 'later'}` : undefined;
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  text: { flexShrink: 1 },
+});
