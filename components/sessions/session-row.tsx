@@ -9,22 +9,12 @@ import { Tappable } from '@/components/common/tappable';
 import { color, radius, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import type { Day } from '@/domain/calendar';
-import {
-  capitalise,
-  formatWallClock,
-  formatCoordinates,
-  formatCount,
-  formatDateWithWeekday,
-  formatDuration,
-  formatSpeed,
-  nearDayName,
-} from '@/domain/format';
+import { capitalise, formatDateWithWeekday, formatDuration, nearDayName } from '@/domain/format';
 import type { LoggedSession } from '@/domain/records';
-import { fixOf } from '@/domain/sessions/fix';
-import { durationSeconds, wordsPerHour } from '@/domain/sessions/measures';
+import { describeChange, joinDetails, sessionWording } from '@/domain/sessions/list-wording';
 import type { DaySummary } from '@/domain/statistics/day-totals';
 
-const wordChange = (words: number) => (words > 0 ? '+' : '') + formatCount(words, 'word');
+export const openSession = (id: string) => router.push({ pathname: '/session/[id]', params: { id } });
 
 export function DayHeading({ day, totals }: { day: Day; totals?: DaySummary }) {
   const { today } = useCalendar();
@@ -35,43 +25,41 @@ export function DayHeading({ day, totals }: { day: Day; totals?: DaySummary }) {
       </AppText>
       {totals && (
         <AppText variant="caption">
-          {totals.words !== 0 && `${wordChange(totals.words)} · `}
-          {formatDuration(totals.seconds)}
+          {joinDetails(
+            totals.words !== 0 && describeChange(totals.words),
+            totals.seconds > 0 && formatDuration(totals.seconds),
+          )}
         </AppText>
       )}
     </Row>
   );
 }
 
-export function SessionRow({ session }: { session: LoggedSession }) {
-  const { id, wordsAdded, noteStart } = session;
-  const fix = fixOf(session);
-  const seconds = durationSeconds(session);
-  const place = session.placeName ?? (fix && formatCoordinates(fix.latitude, fix.longitude));
-  const details = [
-    formatWallClock(session.wallStart),
-    wordsAdded === 0 ? 'No words logged' : formatDuration(seconds),
-    wordsAdded !== 0 && `${formatSpeed(wordsPerHour(wordsAdded, seconds))} words/h`,
-    place,
-  ];
+export function SessionRow({ session, note }: { session: LoggedSession; note: string }) {
+  const { timeOfDay, duration, change, addedAndCut, revised, speed, place } = sessionWording(session);
+  // Without words, the duration leads.
+  const length = change === null ? revised === null && 'No words logged' : duration;
+  const details = joinDetails(timeOfDay, length, addedAndCut, revised, speed, place);
   return (
     <Tappable
       testID="session-row"
-      onPress={() => router.push({ pathname: '/session/[id]', params: { id } })}
+      onPress={() => openSession(session.id)}
       style={[cardStyle.card, styles.row]}
     >
       <Row wrap style={styles.top}>
         <PhaseChip phase={session.phase} />
         <AppText variant="heading" color={color.textStrong}>
-          {wordsAdded === 0 ? formatDuration(seconds) : wordChange(wordsAdded)}
+          {change ?? duration}
         </AppText>
       </Row>
-      <AppText variant="caption" numberOfLines={2}>
-        {details.filter(Boolean).join(' · ')}
-      </AppText>
-      {noteStart.trim() !== '' && (
-        <AppText variant="caption" color={color.text} numberOfLines={1}>
-          {noteStart.trim().replace(/\s+/g, ' ')}
+      {details !== '' && (
+        <AppText variant="caption" numberOfLines={3}>
+          {details}
+        </AppText>
+      )}
+      {note.trim() !== '' && (
+        <AppText variant="caption" color={color.text} numberOfLines={2}>
+          {note.trim().replace(/\s+/g, ' ')}
         </AppText>
       )}
     </Tappable>
@@ -80,6 +68,11 @@ export function SessionRow({ session }: { session: LoggedSession }) {
 
 const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between', alignItems: 'baseline', paddingTop: space.lg },
-  row: { gap: space.xs + 2, marginTop: space.sm, paddingVertical: space.md, borderRadius: radius.tile },
+  row: {
+    gap: space.xs + space.xxs,
+    marginTop: space.sm,
+    paddingVertical: space.md,
+    borderRadius: radius.tile,
+  },
   top: { justifyContent: 'space-between' },
 });

@@ -1,73 +1,135 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '@/components/common/app-text';
 import { Button } from '@/components/common/button';
 import { EmptyNotice } from '@/components/common/empty-notice';
 import { column } from '@/components/common/page';
+import { TextField } from '@/components/forms/text-field';
+import { ImportOffer } from '@/components/import/import-offer';
 import type { ProjectTabProps } from '@/components/projects/project-frame';
 import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
-import { formatDate } from '@/domain/format';
-import { PHASE_NAMES } from '@/domain/phases';
-import { sessionRows, type SessionListRow } from '@/domain/sessions/list-rows';
+import { formatCount, formatDate } from '@/domain/format';
+import { PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
+import { narrowSessions, sessionRows, type SessionListRow } from '@/domain/sessions/list-rows';
 import { totalsByDay } from '@/domain/statistics/day-totals';
 import { useSessionLog } from '@/hooks/records';
 import { phaseParam, useDayRange } from '@/hooks/use-project-route';
 
 import { LogSessionButton } from './log-session-button';
 import { DayHeading, SessionRow } from './session-row';
+import { useSessionSearch, type SessionSearch } from './session-search';
 
 /** The list lays out every row that it is given, so it gets more only as it nears its end. */
 const FIRST_ROWS = 60;
+const SEARCH_LABEL = 'Search notes and places';
 
-export function SessionsTab(props: ProjectTabProps) {
+export function SessionsTab({ project, filter }: ProjectTabProps) {
+  const all = useSessionLog()(project.id);
+  const search = useSessionSearch(all);
   // Another filter is another list, which starts at its top.
-  return <SessionList key={props.filter} {...props} />;
+  return (
+    <SessionList
+      key={filter}
+      projectId={project.id}
+      filter={filter}
+      search={search}
+      hasSessions={all.length > 0}
+    />
+  );
 }
 
-function SessionList({ project, filter }: ProjectTabProps) {
+interface Props {
+  projectId: string;
+  filter: PhaseFilter;
+  search: SessionSearch;
+  hasSessions: boolean;
+}
+
+function SessionList({ projectId, filter, search, hasSessions }: Props) {
   const calendar = useCalendar();
-  const sessions = useSessionLog()(project.id);
   const [range, clearRange] = useDayRange();
   const [limit, setLimit] = useState(FIRST_ROWS);
-  const rows = sessionRows(sessions, filter, range, limit, calendar);
-  const days = totalsByDay(sessions, filter, calendar);
+  const sessions = narrowSessions(search.sessions, filter, range, calendar);
+  // The sum of a day's matches would pass for the day's.
+  const days = search.searching ? undefined : totalsByDay(sessions, 'all', calendar);
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
 
   const dates =
     range && [...new Set([range.first, range.last])].map((day) => formatDate(day, calendar.today));
   const header = (
     <View style={[column.centred, styles.header]}>
-      <LogSessionButton tone="soft" projectId={project.id} phase={phaseParam(filter)} />
+      <LogSessionButton tone="soft" projectId={projectId} phase={phaseParam(filter)} />
+      {hasSessions && (
+        <TextField
+          label={SEARCH_LABEL}
+          labelHidden
+          placeholder={SEARCH_LABEL}
+          inputMode="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          clearButtonMode="always"
+          value={search.query}
+          onFocus={search.prepare}
+          onChangeText={(query) => {
+            search.setQuery(query);
+            setLimit(FIRST_ROWS);
+          }}
+        />
+      )}
       {dates && <Button label={`Only ${dates.join(' – ')} · Show all`} tone="quiet" onPress={clearRange} />}
+      {search.searching && (
+        <AppText variant="caption" aria-live="polite" testID="search-count">
+          {sessions.length === 0 ? 'No sessions' : formatCount(sessions.length, 'session')} found
+        </AppText>
+      )}
     </View>
+  );
+
+  const phaseName = filter === 'all' ? '' : `${PHASE_NAMES[filter]} `;
+  const empty = search.searching ? (
+    <EmptyNotice
+      icon="search"
+      title={`No ${phaseName}notes or places match`}
+      message="Try fewer words, or part of one."
+    />
+  ) : (
+    <EmptyNotice
+      icon="hourglass"
+      title={`No ${phaseName}sessions ${range ? 'then' : 'yet'}`}
+      message="Time your next one, or log one that you have already done."
+    >
+      {!hasSessions && <ImportOffer projectId={projectId} />}
+    </EmptyNotice>
   );
 
   return (
     <FlashList
       testID="session-list"
-      data={rows}
+      data={sessionRows(sessions, limit, calendar)}
       keyExtractor={(row) => (isDay(row) ? String(row) : row.id)}
       getItemType={(row) => typeof row}
       renderItem={({ item }) => (
         <View style={column.centred}>
-          {isDay(item) ? <DayHeading day={item} totals={days.get(item)} /> : <SessionRow session={item} />}
+          {isDay(item) ? (
+            <DayHeading day={item} totals={days?.get(item)} />
+          ) : (
+            <SessionRow session={item} note={search.noteOf(item)} />
+          )}
         </View>
       )}
       onEndReached={() => setLimit(Math.min(limit * 2, Math.max(sessions.length, FIRST_ROWS)))}
       onEndReachedThreshold={3}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      // In a browser any scroll counts as a drag, also one that a shorter list causes.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyNotice
-          icon="hourglass"
-          title={`No ${filter === 'all' ? '' : `${PHASE_NAMES[filter]} `}sessions ${range ? 'then' : 'yet'}`}
-          message="Time your next one, or log one that you have already done."
-        />
-      }
+      ListEmptyComponent={empty}
     />
   );
 }
