@@ -1,44 +1,51 @@
 import { dayOf, dayOfIso, type Calendar, type Day } from './calendar';
 import { formatCount, formatNearDate, formatNumber } from './format';
 import type { Project, Task } from './records';
+import { joinDetails } from './sessions/list-wording';
+
+/** Tasks that were ticked or unticked a moment ago, and whether each was listed as done before. */
+export type HeldTasks = ReadonlyMap<string, boolean>;
 
 export interface Agenda {
-  groups: { project: Project; tasks: Task[] }[];
-  doneToday: number;
-  /** Those done today, and the open ones shown. */
+  due: Task[];
+  done: Task[];
+  later: Task[];
+  /** Of the tasks done today and the open ones that are due, however they are listed just now. */
+  doneCount: number;
   total: number;
 }
 
-/** What Today lists: the open tasks that are due, by project. */
-export function agendaOf(projects: Project[], tasks: Task[], calendar: Calendar): Agenda {
+/** Sorts the tasks of these projects into Today's lists. */
+export function agendaOf(
+  projects: Pick<Project, 'id'>[],
+  tasks: Task[],
+  calendar: Calendar,
+  held: HeldTasks = new Map(),
+): Agenda {
   const { today } = calendar;
-  const groups: Agenda['groups'] = [];
-  let doneToday = 0;
-  let open = 0;
-  for (const project of projects) {
-    const own = tasks.filter(({ projectId }) => projectId === project.id);
-    const due = own.filter(({ done, dueDate }) => !done && dayOfIso(dueDate) <= today);
-    if (due.length > 0) groups.push({ project, tasks: due });
-    open += due.length;
-    doneToday += own.filter(
-      ({ done, doneAt }) => done && doneAt !== null && dayOf(doneAt, calendar) === today,
-    ).length;
+  const ids = new Set(projects.map(({ id }) => id));
+  const agenda: Agenda = { due: [], done: [], later: [], doneCount: 0, total: 0 };
+  for (const task of tasks) {
+    const doneToday = task.done && task.doneAt !== null && dayOf(task.doneAt, calendar) === today;
+    if (!ids.has(task.projectId) || (task.done && !doneToday)) continue;
+    const due = dayOfIso(task.dueDate) <= today;
+    agenda[(held.get(task.id) ?? task.done) ? 'done' : due ? 'due' : 'later'].push(task);
+    if (task.done) agenda.doneCount++;
+    if (task.done || due) agenda.total++;
   }
-  return { groups, doneToday, total: doneToday + open };
-}
-
-export function laterTasks(projectId: string, tasks: Task[], today: Day): Task[] {
-  return tasks.filter((task) => task.projectId === projectId && !task.done && dayOfIso(task.dueDate) > today);
+  return agenda;
 }
 
 /** When it is due, unless that is today, and its targets. */
 export function describeTask({ dueDate, targetWords, targetMinutes }: Task, today: Day): string {
   const due = dayOfIso(dueDate);
-  return [
+  return joinDetails(
     due !== today && `Due ${formatNearDate(due, today)}`,
     targetWords !== null && formatCount(targetWords, 'word'),
     targetMinutes !== null && `${formatNumber(targetMinutes)}\u00A0min`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
+}
+
+export function laterTasks(projectId: string, tasks: Task[], today: Day): Task[] {
+  return tasks.filter((task) => task.projectId === projectId && !task.done && dayOfIso(task.dueDate) > today);
 }

@@ -14,9 +14,13 @@ interface ActionToast {
   onAccept: () => void;
 }
 
-/** A toast with a button of our own, as the library's has no role for screen readers. */
-export function showActionToast({ message, description, action, onAccept }: ActionToast): void {
+/** A toast with a button of our own, as the library's has no role for screen readers. Gives its id. */
+export function showActionToast({ message, description, action, onAccept }: ActionToast) {
+  let accepted = false;
   const accept = () => {
+    // It can still be pressed while it fades out.
+    if (accepted) return;
+    accepted = true;
     toast.dismiss(id);
     onAccept();
   };
@@ -26,11 +30,17 @@ export function showActionToast({ message, description, action, onAccept }: Acti
     styles: description === undefined ? oneLine : undefined,
     action: <Button label={action} tone="soft" onPress={accept} />,
   });
+  return id;
 }
 
 const oneLine = StyleSheet.create({
   toast: { paddingVertical: space.sm, paddingRight: space.sm },
-  textContainer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  title: { flexShrink: 1 },
+  textContainer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  title: { flexShrink: 1, minWidth: 0 },
   buttons: { marginTop: 0 },
 });

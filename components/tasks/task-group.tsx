@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
@@ -7,20 +8,38 @@ import type { Task } from '@/domain/records';
 
 import { TaskRow } from './task-row';
 
-export function TaskGroup({ title, tasks }: { title: string; tasks: Task[] }) {
+interface Props {
+  tasks: Task[];
+  /** For a list that mixes projects. */
+  namesProjects?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** The card's head. */
+  children?: ReactNode;
+}
+
+/** A card whose rows reach its edges, so that they can be swiped. */
+export function TaskCard({ tasks, namesProjects, style, children }: Props) {
   return (
-    <Card style={styles.group}>
-      <AppText variant="heading" role="heading" style={styles.title}>
-        {title}
-      </AppText>
+    <Card style={[styles.card, style]}>
+      {children}
       {tasks.map((task) => (
-        <TaskRow key={task.id} task={task} />
+        <TaskRow key={task.id} task={task} namesProject={namesProjects} />
       ))}
     </Card>
   );
 }
 
+export function TaskGroup({ title, tasks }: { title: string; tasks: Task[] }) {
+  return (
+    <TaskCard tasks={tasks}>
+      <AppText variant="heading" role="heading" style={styles.title}>
+        {title}
+      </AppText>
+    </TaskCard>
+  );
+}
+
 const styles = StyleSheet.create({
-  group: { gap: 0, padding: 0, overflow: 'hidden' },
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
   title: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.md },
 });

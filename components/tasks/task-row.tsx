@@ -8,11 +8,13 @@ import { Icon } from '@/components/common/icon';
 import { PhaseChip } from '@/components/common/pill';
 import { Row } from '@/components/common/row';
 import { Tappable } from '@/components/common/tappable';
-import { color, radius, space } from '@/constants/tokens';
+import { color, line, radius, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { describeTask } from '@/domain/agenda';
 import { dayOfIso } from '@/domain/calendar';
 import type { Task } from '@/domain/records';
+import { joinDetails } from '@/domain/sessions/list-wording';
+import { useProject } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
 import { useTimerActions } from '@/hooks/use-timer';
 
@@ -20,15 +22,17 @@ import { useTaskActions } from './use-task-actions';
 
 const SWIPE_TO_DELETE = 96;
 
-export function TaskRow({ task }: { task: Task }) {
-  const { id, title, projectId, phase } = task;
+export function TaskRow({ task, namesProject }: { task: Task; namesProject?: boolean }) {
+  const { id, title, projectId, phase, done } = task;
+  const project = useProject(projectId);
   const { today } = useCalendar();
   const gated = useAccessGate();
-  const { tick, remove } = useTaskActions();
+  const { toggle, remove } = useTaskActions();
   const timer = useTimerActions();
   const swipeable = useRef<SwipeableMethods>(null);
   const dragging = useRef(false);
-  const textColor = dayOfIso(task.dueDate) < today ? color.danger : undefined;
+  const openColor = dayOfIso(task.dueDate) < today ? color.danger : undefined;
+  const textColor = done ? color.secondary : openColor;
 
   // A mouse drag ends in a click on whatever it began on.
   const onTap = (action: () => void) => {
@@ -50,30 +54,35 @@ export function TaskRow({ task }: { task: Task }) {
       <Row gap="xs" testID="task-row" style={styles.row}>
         <Tappable
           role="checkbox"
-          aria-checked={task.done}
+          aria-checked={done}
           aria-label={title}
-          onPress={() => onTap(() => tick(task))}
+          onPress={() => onTap(() => toggle(task))}
           style={styles.box}
         >
-          <Icon name="square-outline" size={24} color={color.secondary} />
+          <Icon
+            name={done ? 'checkbox' : 'square-outline'}
+            size={24}
+            color={done ? color.brand : color.secondary}
+          />
         </Tappable>
         <Tappable
           accessibilityHint="Edits or deletes the task"
           onPress={() => onTap(() => router.push({ pathname: '/task-form', params: { id } }))}
           style={styles.words}
         >
-          <AppText variant="strong" color={textColor}>
+          <AppText variant="strong" color={textColor} style={done && styles.done}>
             {title}
           </AppText>
           <Row wrap>
             <PhaseChip phase={phase} />
             <AppText variant="caption" color={textColor} style={styles.details}>
-              {describeTask(task, today)}
+              {joinDetails(namesProject && project?.title, describeTask(task, today))}
             </AppText>
           </Row>
         </Tappable>
         <Tappable
           aria-label={`Start ${title}`}
+          disabled={done}
           onPress={() => onTap(() => timer.open({ projectId, phase, taskId: id }))}
           style={styles.start}
         >
@@ -100,15 +109,16 @@ function DeleteBackdrop() {
 
 const styles = StyleSheet.create({
   row: {
-    paddingVertical: space.md,
+    paddingVertical: space.sm + space.xxs,
     paddingLeft: space.xs,
     paddingRight: space.md,
-    borderTopWidth: 1,
+    borderTopWidth: line.thin,
     borderColor: color.greyFill,
     backgroundColor: color.card,
   },
   box: { alignItems: 'center', justifyContent: 'center' },
-  words: { flex: 1, gap: space.xs },
+  done: { textDecorationLine: 'line-through' },
+  words: { flex: 1, minWidth: 0, gap: space.xs },
   details: { flexShrink: 1 },
   start: {
     flexDirection: 'row',

@@ -1,24 +1,27 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { toast } from 'sonner-native';
 
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
+import { RestoredNotice } from '@/components/drafts/restored-notice';
+import { useDraftForm } from '@/components/drafts/use-draft-form';
 import { FieldPair } from '@/components/forms/field';
 import { FormCount, FormDate, FormText } from '@/components/forms/form-fields';
 import { FormSheet } from '@/components/forms/form-sheet';
-import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { WithRecord } from '@/components/forms/with-record';
 import { CreateProjectButton } from '@/components/projects/no-projects-yet';
 import { SubjectFields } from '@/components/projects/subject-choices';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
-import { isoOfDay } from '@/domain/calendar';
+import { dayOfIso, isoOfDay } from '@/domain/calendar';
+import { formatNearDate } from '@/domain/format';
+import { changedFields } from '@/domain/forms/changed-fields';
 import { taskForm, taskFormValues } from '@/domain/forms/task-form';
 import type { Task } from '@/domain/records';
+import { usePickableProjects } from '@/hooks/records';
 import { useSubmission } from '@/hooks/use-submission';
 import { useLastSubject } from '@/hooks/use-timer';
-import { writeRecord } from '@/services/database/write';
 
 import { useTaskActions } from './use-task-actions';
 
@@ -34,37 +37,57 @@ export function TaskSheet({ id }: { id?: string }) {
 function TaskFields({ saved }: { saved?: Task }) {
   const store = useStore();
   const { today } = useCalendar();
-  const { projectId, phase } = useLastSubject();
+  const last = useLastSubject();
+  const projects = usePickableProjects();
+  const projectId = (projects.find(({ id }) => id === last.projectId) ?? projects[0])?.id;
   const { remove } = useTaskActions();
   const [id] = useState(() => saved?.id ?? store.newId());
   const blank = {
     title: '',
     projectId: projectId ?? '',
-    phase,
+    phase: last.phase,
     dueDate: isoOfDay(today),
     targetWords: null,
     targetMinutes: null,
   };
-  const form = useForm({
-    resolver: zodResolver(taskForm),
-    // Follows a first project that is created from here, and keeps what is typed.
+  const draft = useDraftForm({
+    name: 'tasks',
+    id: saved?.id,
+    schema: taskForm,
     values: taskFormValues(saved ?? blank),
-    resetOptions: { keepDirtyValues: true },
   });
-  const leave = useLeaveGuard(useFormState({ control: form.control }).isDirty);
+  const { form, leave } = draft;
+
+  // Follows a first project that is created from here.
+  useEffect(() => {
+    if (projectId && form.getValues('projectId') === '') {
+      form.setValue('projectId', projectId, { shouldValidate: true });
+    }
+  }, [form, projectId]);
 
   const submission = useSubmission(form, async (fields) => {
-    await writeRecord(store, 'tasks', { done: false, doneAt: null, ...saved, ...fields, id });
+    await draft.save(({ put, update }) =>
+      saved
+        ? update('tasks', id, changedFields(saved, fields))
+        : put('tasks', [{ ...fields, id, done: false, doneAt: null }]),
+    );
     leave();
+    const due = dayOfIso(fields.dueDate);
+    if (due > today && fields.dueDate !== saved?.dueDate && !saved?.done) {
+      toast.success(`Due ${formatNearDate(due, today)}: ${fields.title}`, {
+        description: 'Until then it is with the tasks due later, at the foot of Today.',
+      });
+    }
   });
 
   return (
     <FormProvider {...form}>
       <FormSheet title={saved ? 'Edit task' : 'New task'} action="Save task" submission={submission}>
+        <RestoredNotice {...draft} />
         <Card>
           <FormText name="title" label="Title" autoFocus={!saved} />
-          <SubjectFields />
-          {!saved && projectId === null && <CreateProjectButton />}
+          <SubjectFields labelled />
+          {!saved && !projectId && <CreateProjectButton />}
           <FormDate name="dueDate" label="Due date" mode="date" />
           <FieldPair>
             <FormCount name="targetWords" label="Target words" placeholder="Optional" />
@@ -77,6 +100,7 @@ function TaskFields({ saved }: { saved?: Task }) {
             icon="trash-outline"
             tone="danger"
             onPress={() => {
+              draft.discard();
               leave();
               remove(saved);
             }}

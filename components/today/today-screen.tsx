@@ -1,32 +1,44 @@
 import { router } from 'expo-router';
 
-import { Button, IconButton } from '@/components/common/button';
-import { EmptyNotice } from '@/components/common/empty-notice';
+import { IconButton } from '@/components/common/button';
 import { Page, PageBody } from '@/components/common/page';
 import { SummaryTiles } from '@/components/common/summary-tiles';
 import { WaitingDrafts } from '@/components/drafts/waiting-drafts';
-import { CreateProjectButton } from '@/components/projects/no-projects-yet';
 import { LogSessionButton } from '@/components/sessions/log-session-button';
-import { TaskGroup } from '@/components/tasks/task-group';
+import { useHeldTasks } from '@/components/tasks/held-tasks';
+import { ForgottenTimerNotice } from '@/components/timer/still-at-it';
 import { useCalendar } from '@/contexts/calendar-context';
 import { agendaOf } from '@/domain/agenda';
-import { formatLongDay, formatNumber } from '@/domain/format';
-import { totalsByDay } from '@/domain/statistics/day-totals';
-import { usePickableProjects, useProjects, useSessionLog, useTasks } from '@/hooks/records';
+import { formatCount, formatLongDay, formatNumber } from '@/domain/format';
+import { todayStatisticsOf } from '@/domain/statistics/today-statistics';
+import { usePickableProjects, useProjects, useRecentWork, useTasks } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
+import { useFirstDownloadEnded } from '@/hooks/use-sync-status';
+import { useHeldDays } from '@/hooks/use-timer-days';
 
 import { AccountNotices } from './account-notices';
+import { FoldedTasks } from './folded-tasks';
+import { NoTasks } from './no-tasks';
+import { ProjectToday } from './project-today';
+import { SessionsToday } from './sessions-today';
 
 export function TodayScreen() {
   const calendar = useCalendar();
   const projects = useProjects();
   const hasProject = usePickableProjects().length > 0;
-  const sessionsOf = useSessionLog();
-  const { groups, doneToday, total } = agendaOf(projects, useTasks(), calendar);
+  const downloaded = useFirstDownloadEnded();
+  const workOf = useRecentWork();
+  const heldDaysOf = useHeldDays();
+  const { due, done, later, doneCount, total } = agendaOf(projects, useTasks(), calendar, useHeldTasks());
   const addTask = useAccessGate()(() => router.push('/task-form'));
 
-  const days = projects.map(({ id }) => totalsByDay(sessionsOf(id), 'all', calendar).get(calendar.today));
-  const sum = (measure: 'words' | 'seconds') => days.reduce((sofar, day) => sofar + (day?.[measure] ?? 0), 0);
+  const days = projects.map((project) => ({
+    project,
+    today: todayStatisticsOf(workOf(project.id), project, calendar, heldDaysOf(project.id)),
+  }));
+  const sum = (measure: 'words' | 'seconds') => days.reduce((sofar, { today }) => sofar + today[measure], 0);
+  const sessions = days.flatMap(({ today }) => today.sessions);
+  const several = projects.length > 1;
 
   return (
     <Page
@@ -36,6 +48,7 @@ export function TodayScreen() {
     >
       <PageBody>
         <AccountNotices />
+        <ForgottenTimerNotice />
         <WaitingDrafts />
         <SummaryTiles
           tiles={[
@@ -43,33 +56,36 @@ export function TodayScreen() {
             { label: 'Minutes', value: formatNumber(sum('seconds') / 60), testID: 'today-minutes' },
             {
               label: 'Tasks done',
-              value: `${formatNumber(doneToday)} of ${formatNumber(total)}`,
+              value: `${formatNumber(doneCount)} of ${formatNumber(total)}`,
               testID: 'today-tasks',
             },
           ]}
         />
-        {groups.map(({ project, tasks }) => (
-          <TaskGroup key={project.id} title={project.title} tasks={tasks} />
+        {days.map(({ project, today }) => (
+          <ProjectToday
+            key={project.id}
+            project={project}
+            today={today}
+            tasks={due.filter(({ projectId }) => projectId === project.id)}
+          />
         ))}
-        {groups.length === 0 && (
-          <EmptyNotice icon="sunny" title="No tasks for today" message={emptyMessage(hasProject, doneToday)}>
-            {!hasProject && <CreateProjectButton />}
-            <Button
-              label="Add a task"
-              icon="checkbox-outline"
-              tone={hasProject ? 'primary' : 'soft'}
-              onPress={addTask}
-            />
-            {hasProject && <LogSessionButton tone="soft" />}
-          </EmptyNotice>
+        {due.length === 0 && downloaded && (
+          <NoTasks hasProject={hasProject} allDone={doneCount > 0} onAdd={addTask} />
         )}
-        {groups.length > 0 && <LogSessionButton tone="soft" />}
+        <FoldedTasks
+          title={`Done today (${formatNumber(done.length)})`}
+          tasks={done}
+          namesProjects={several}
+        />
+        <SessionsToday sessions={sessions} />
+        {hasProject && <LogSessionButton tone="soft" />}
+        <FoldedTasks
+          title={`${formatCount(later.length, 'task')} due later`}
+          tasks={later}
+          namesProjects={several}
+          quiet
+        />
       </PageBody>
     </Page>
   );
-}
-
-function emptyMessage(hasProject: boolean, doneToday: number): string {
-  if (!hasProject) return 'Tasks and sessions belong to a project, so start with one.';
-  return doneToday > 0 ? 'Everything you planned is done.' : 'Plan one small thing, or just start the timer.';
 }

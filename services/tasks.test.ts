@@ -1,0 +1,48 @@
+import { NOON, openTestStore } from '@/testing/device';
+import { aProject, aTask } from '@/testing/records';
+
+import { readLiveRecord } from './database/reads';
+import { updateRecord, writeRecord } from './database/write';
+import { deleteTask, restoreTask, setTaskDone } from './tasks';
+
+const project = aProject();
+const task = aTask(project);
+
+async function openWithTask() {
+  const store = await openTestStore();
+  await writeRecord(store, 'projects', project);
+  await writeRecord(store, 'tasks', task);
+  return { store, stored: () => readLiveRecord(store, 'tasks', task.id) };
+}
+
+test('two taps on the box cancel out, however quick', async () => {
+  const { store, stored } = await openWithTask();
+  await Promise.all([setTaskDone(store, task.id), setTaskDone(store, task.id)]);
+  expect(await stored()).toMatchObject({ done: false, doneAt: null });
+});
+
+test('a tick and its Undo keep the edits made in between', async () => {
+  const { store, stored } = await openWithTask();
+  await updateRecord(store, 'tasks', task.id, { title: 'Renamed' });
+  await setTaskDone(store, task.id, true);
+  expect(await stored()).toMatchObject({ title: 'Renamed', done: true, doneAt: NOON });
+  await updateRecord(store, 'tasks', task.id, { targetWords: 800 });
+  await setTaskDone(store, task.id, false);
+  expect(await stored()).toMatchObject({ title: 'Renamed', targetWords: 800, done: false });
+});
+
+test('a tick says that the task is deleted, and does not bring it back', async () => {
+  const { store, stored } = await openWithTask();
+  await deleteTask(store, task.id);
+  await expect(setTaskDone(store, task.id, true)).rejects.toThrow('has been deleted');
+  expect(await stored()).toBeNull();
+});
+
+test('Undo restores a deleted task, but not over a newer version', async () => {
+  const { store, stored } = await openWithTask();
+  const deleted = await deleteTask(store, task.id);
+  await restoreTask(store, deleted);
+  await updateRecord(store, 'tasks', task.id, { title: 'Newer' });
+  await restoreTask(store, deleted);
+  expect(await stored()).toMatchObject({ title: 'Newer' });
+});
