@@ -82,6 +82,13 @@ export const typeScale = {
   clock: { fontFamily: font.heavy, fontSize: 64, letterSpacing: -2, color: color.textStrong },
   ringClock: { fontFamily: font.heavy, fontSize: 50, letterSpacing: -2, color: color.textStrong },
   ringClockWithHours: { fontFamily: font.heavy, fontSize: 40, letterSpacing: -1, color: color.textStrong },
+  leadNumber: {
+    fontFamily: font.heavy,
+    fontSize: 28,
+    lineHeight: 34,
+    letterSpacing: -0.6,
+    color: color.textStrong,
+  },
   largeNumber: {
     fontFamily: font.heavy,
     fontSize: 22,

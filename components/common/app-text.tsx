@@ -34,6 +34,7 @@ export function AppText({ variant = 'body', color, centred, tabular, fill, style
         maxFontSizeMultiplier={use(LargestScale)}
         {...props}
         style={[
+          styles.text,
           variants[variant],
           centred && styles.centred,
           tabular && styles.tabular,
@@ -53,6 +54,8 @@ export function AppText({ variant = 'body', color, centred, tabular, fill, style
 const variants = StyleSheet.create(typeScale);
 
 const styles = StyleSheet.create({
+  // A browser would let a long word, such as a link, make centred text wider than its parent.
+  text: Platform.OS === 'web' ? { maxWidth: '100%' } : {},
   centred: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
   fill: { flex: 1, minWidth: 0 },

@@ -7,9 +7,9 @@ import { Field, fieldBox, type FieldProps } from './field';
 
 export type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
 
-export function TextField({ label, hint, error, ...input }: TextFieldProps) {
+export function TextField({ label, labelHidden, hint, error, ...input }: TextFieldProps) {
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} labelHidden={labelHidden} hint={hint} error={error}>
       <TextInput
         aria-label={label}
         aria-invalid={error !== undefined}

@@ -1,6 +1,7 @@
 import { router, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { KeepEntitlementFresh } from '@/components/billing/keep-entitlement-fresh';
 import { dismissQuestions } from '@/components/common/confirm';
 import { LoadingCards } from '@/components/common/loading-cards';
 import { SHEET_PRESENTATION } from '@/components/common/sheet-presentation';
@@ -41,6 +42,7 @@ function SignedInScreens() {
             <Stack.Screen key={name} name={name} options={{ presentation: SHEET_PRESENTATION }} />
           ))}
         </Stack>
+        <KeepEntitlementFresh />
         <PaywallAfterSignIn />
       </LogSummaryProvider>
     </CalendarProvider>
