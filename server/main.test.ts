@@ -1,63 +1,25 @@
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { once } from 'node:events';
+import { readdirSync, readFileSync } from 'node:fs';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+
+import Sqlite from 'libsql';
+import pg from 'pg';
 
 import { AFTER_EVERYTHING } from '@/domain/wire/sync';
-import { bundleServer } from '@/scripts/bundle-server';
-import { temporaryFolders } from '@/testing/folders';
 import { aProject, aSession } from '@/testing/records';
-import {
-  aSupportRequest,
-  callerOf,
-  createPostgresDatabase,
-  ENGINES,
-  PASSWORD,
-  runOnPostgres,
-} from '@/testing/server';
-import { spawnServer } from '@/testing/server-process';
+import { aSupportRequest, ENGINES, PASSWORD, runOnPostgres } from '@/testing/server';
+import { builtServerForSuite, eventually } from '@/testing/server-build';
 import { syncSideBySide } from '@/testing/side-by-side';
 import { startSmtpListener } from '@/testing/smtp-listener';
 
 import { dependencies } from '../package.json';
 
-// Inside the checkout, where the bundle finds its libraries.
-const BUNDLE = join(__dirname, `../.scratch/server-${process.pid}.js`);
-const newFolder = temporaryFolders();
-const cleanUps = [];
-let metafile;
-
-beforeAll(async () => ({ metafile } = await bundleServer(BUNDLE)));
-afterAll(() => rmSync(BUNDLE));
-afterEach(async () => {
-  while (cleanUps.length > 0) await cleanUps.pop()();
-});
-
-async function start(settings = {}) {
-  const server = await spawnServer([BUNDLE], { DATA_DIR: newFolder(), ...settings });
-  cleanUps.push(server.kill);
-  return { ...server, ...callerOf(server.url) };
-}
-
-async function storageOn(engine) {
-  const database = engine === 'PostgreSQL' ? await createPostgresDatabase() : undefined;
-  if (database) cleanUps.push(database.drop);
-  return { DATA_DIR: newFolder(), DATABASE_URL: database?.url ?? '' };
-}
-
-async function eventually(read) {
-  for (let tries = 0; tries < 400; tries++) {
-    const value = await Promise.resolve()
-      .then(read)
-      .catch(() => undefined);
-    if (value) return value;
-    await sleep(25);
-  }
-  throw new Error(`Never came true: ${read}`);
-}
+const { bundle, start, storageOn, afterTest } = builtServerForSuite();
 
 test('the shipped server has no fault switch, and imports exactly the package’s dependencies', () => {
-  expect(Object.keys(metafile.inputs)).not.toContain('server/stand-in.ts');
-  const imported = Object.values(metafile.outputs)[0].imports.map(({ path }) => path);
+  expect(Object.keys(bundle.metafile.inputs)).not.toContain('server/stand-in.ts');
+  const imported = Object.values(bundle.metafile.outputs)[0].imports.map(({ path }) => path);
   expect(new Set(imported.filter((name) => !name.startsWith('node:')))).toEqual(
     new Set(Object.keys(dependencies)),
   );
@@ -67,6 +29,7 @@ test.each([
   [{ PORT: 'eighty' }, 'PORT must be a whole number from 0 to 65535.'],
   [{ DATABASE_URL: 'mysql://me:secret@localhost' }, 'DATABASE_URL must start with postgres://.'],
   [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY must be IP addresses or CIDR ranges, separated by commas.'],
+  [{ ACCOUNT_STORAGE_MB: '0' }, 'ACCOUNT_STORAGE_MB must be a whole number, 1 or more.'],
   [{ SMTP_URL: 'smtp://127.0.0.1' }, 'SUPPORT_EMAIL must be set together with SMTP_URL.'],
 ])('a bad setting stops it with one line: %j', async (settings, line) => {
   await expect(start(settings)).rejects.toThrow(new Error(`Exit 1: The server did not start: ${line}\n`));
@@ -91,7 +54,7 @@ test('without SMTP, mail goes to the folder that it names, and nothing personal 
 
 test('with SMTP, codes and tickets are sent, and a message cannot add headers or recipients', async () => {
   const smtp = await startSmtpListener();
-  cleanUps.push(smtp.close);
+  afterTest(smtp.close);
   const server = await start({ SMTP_URL: smtp.url, SUPPORT_EMAIL: 'help@example.com' });
   const { email, token } = await server.signUp();
 
@@ -114,6 +77,27 @@ test('with SMTP, codes and tickets are sent, and a message cannot add headers or
     ]),
   );
   expect(ticket.headers.join()).not.toContain('other@');
+});
+
+test('a mail server that never answers does not hold up SIGTERM, and the ticket stays to be mailed', async () => {
+  const silent = createServer((socket) => socket.on('error', () => {}));
+  await once(silent.listen(0, '127.0.0.1'), 'listening');
+  afterTest(() => silent.close());
+  const storage = await storageOn('SQLite');
+  const server = await start({
+    ...storage,
+    SMTP_URL: `smtp://127.0.0.1:${silent.address().port}`,
+    SUPPORT_EMAIL: 'help@example.com',
+  });
+  const { token } = await server.signUp();
+  await Promise.all([once(silent, 'connection'), server.call('POST /support', aSupportRequest(), token)]);
+
+  await server.kill('SIGTERM');
+  // Had it waited for the mail to time out, it would have logged that.
+  expect(server.output()).not.toContain('failed');
+  const file = new Sqlite(join(storage.DATA_DIR, 'server.sqlite'));
+  expect(file.prepare('select mailedAt from tickets').all()).toEqual([{ mailedAt: null }]);
+  file.close();
 });
 
 describe.each(ENGINES)('on %s', (engine) => {
@@ -155,6 +139,37 @@ describe.each(ENGINES)('on %s', (engine) => {
     const project = aProject();
     await first.sync({ projects: [project] });
     expect(await syncSideBySide([first, await servers[1].signIn(first.email)], project)).toEqual([200, 200]);
+  });
+
+  test('an instance that freezes holding one account’s lock costs no call its answer', async () => {
+    const storage = await storageOn('PostgreSQL');
+    const [frozen, working] = await Promise.all([start(storage), start(storage)]);
+    const onFrozen = await frozen.signUp();
+    const [sameAccount, otherAccount] = [await working.signIn(onFrozen.email), await working.signUp()];
+
+    // The instance queues for a lock that the test holds, and is given it after it has been stopped.
+    const holder = new pg.Client(storage.DATABASE_URL);
+    await holder.connect();
+    await holder.query('begin; select 1 from users for update');
+    const interrupted = onFrozen.sync();
+    const waiting =
+      'select 1 from pg_stat_activity where datname = current_database() and wait_event_type = $$Lock$$';
+    await eventually(async () => (await runOnPostgres(waiting, storage.DATABASE_URL)).rowCount);
+    process.kill(frozen.pid, 'SIGSTOP');
+    await holder.end();
+
+    const answered = [];
+    const blocked = Array.from({ length: 30 }, () =>
+      sameAccount.sync().then(({ status }) => answered.push(status)),
+    );
+    await eventually(async () => (await runOnPostgres(waiting, storage.DATABASE_URL)).rowCount);
+    expect([(await otherAccount.sync()).status, answered]).toEqual([200, []]);
+    await Promise.all(blocked);
+    expect(answered).toEqual(Array(30).fill(200));
+
+    process.kill(frozen.pid, 'SIGCONT');
+    await interrupted;
+    expect((await onFrozen.sync()).status).toBe(200);
   });
 
   test('the server outlives the loss of its connections', async () => {

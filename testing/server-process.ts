@@ -4,7 +4,13 @@ import { once } from 'node:events';
 /** Runs the real server as its own process, on a free loopback port. `args` is what follows `node`. */
 export async function spawnServer(args: string[], settings: Record<string, string | undefined>) {
   // None of the developer's own settings may reach it.
-  const blank = { DATABASE_URL: '', SMTP_URL: '', SUPPORT_EMAIL: '', TRUST_PROXY: '' };
+  const blank = {
+    DATABASE_URL: '',
+    SMTP_URL: '',
+    SUPPORT_EMAIL: '',
+    TRUST_PROXY: '',
+    ACCOUNT_STORAGE_MB: '',
+  };
   const child = spawn(process.execPath, args, {
     env: { ...process.env, ...blank, HOST: '127.0.0.1', PORT: '0', ...settings },
   });

@@ -37,12 +37,13 @@ export async function createPostgresDatabase() {
 
 /** Speaks the wire format with no help from the app's client. */
 export function callerOf(url: string) {
-  async function call(route: string, body?: unknown, token?: string) {
+  async function call(route: string, body?: unknown, token?: string, headers = {}) {
     const [method, path] = route.split(' ');
     const response = await fetch(url + path, {
       method,
       headers: {
         ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...headers,
         ...(token && { authorization: `Bearer ${token}` }),
       },
       body: typeof body === 'string' ? body : toWireJson(body),

@@ -85,18 +85,57 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     expect([(await account.sync()).status, (await second.sync()).status]).toEqual([401, 200]);
   });
 
-  test.each(['POST /sync', 'POST /support', 'POST /auth/logout', 'DELETE /auth/account'])(
-    '%s needs a token',
-    async (route) => {
-      expect([await statusOf(route, {}), await statusOf(route, {}, 'made-up')]).toEqual([401, 401]);
-    },
-  );
+  test.each([
+    'POST /sync',
+    'POST /support',
+    'POST /auth/user',
+    'POST /auth/claim',
+    'POST /auth/logout',
+    'DELETE /auth/account',
+  ])('%s needs a token', async (route) => {
+    expect([await statusOf(route, {}), await statusOf(route, {}, 'made-up')]).toEqual([401, 401]);
+  });
 
   test('no password, token or code is stored as it is', async () => {
     const code = await askForCode();
     const stored = await everyStoredValue();
     expect(stored).toContain('$argon2id$');
     for (const secret of [PASSWORD, account.token, `"${code}"`]) expect(stored).not.toContain(secret);
+  });
+
+  test.each([
+    ['half an hour later', NOON, NOON + 30 * MINUTE_MS],
+    ['once a clock that ran far ahead is put right', NOON + 1000 * DAY_MS, NOON],
+  ])('an allowance that was used up is back %s', async (_, usedAt, later) => {
+    server.clock.now = usedAt;
+    await Promise.all(Array.from({ length: 10 }, () => logIn(email, 'not the password')));
+    expect(await logIn(email, PASSWORD)).toMatchObject({
+      status: 429,
+      body: { message: 'Too many wrong passwords. Reset your password, or try again in 30 minutes.' },
+    });
+    server.clock.now = later;
+    expect((await logIn(email, PASSWORD)).status).toBe(200);
+  });
+
+  test('the right password neither uses up the allowance nor gives a guesser a new one', async () => {
+    const statuses = [];
+    for (let round = 0; round < 10; round++) {
+      statuses.push((await logIn(email, PASSWORD)).status, (await logIn(email, 'not the password')).status);
+    }
+    expect(new Set(statuses)).toEqual(new Set([200, 401]));
+    expect((await logIn(email, 'not the password')).status).toBe(429);
+  });
+
+  test('every table that names an account loses its rows with it', async () => {
+    const named = (await server.db.introspection.getTables()).filter(({ columns }) =>
+      columns.some(({ name }) => name === 'userId'),
+    );
+    const cascading =
+      engine === 'SQLite'
+        ? sql`select name from sqlite_master, pragma_foreign_key_list(name) where on_delete = 'CASCADE'`
+        : sql`select relname as name from pg_constraint join pg_class on pg_class.oid = conrelid where confdeltype = 'c'`;
+    const namesOf = (tables) => new Set(tables.map(({ name }) => name));
+    expect(namesOf((await cascading.execute(server.db)).rows)).toEqual(namesOf(named));
   });
 
   describe('a forgotten password', () => {

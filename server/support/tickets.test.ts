@@ -21,6 +21,17 @@ describe.each(ENGINES)('POST /support on %s', (engine) => {
     expect((await send(request, await server.signUp())).body).not.toEqual(first.body);
   });
 
+  test('an account opens at most 20 tickets an hour, and a repeat is not one of them', async () => {
+    const requests = Array.from({ length: 20 }, () => aSupportRequest());
+    for (const request of requests) await send(request);
+    const late = aSupportRequest();
+    expect([(await send(requests[0])).status, (await send(late)).status, mailed().length]).toEqual([
+      200, 429, 20,
+    ]);
+    server.clock.now += HOUR_MS;
+    expect((await send(late)).status).toBe(200);
+  });
+
   test('diagnostics are kept only when the writer agreed', async () => {
     await send(aSupportRequest({ diagnostics }));
     await send(aSupportRequest({ diagnostics, includeDiagnostics: true }));
