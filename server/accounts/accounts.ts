@@ -6,6 +6,7 @@ import { LATEST_DATE } from '@/domain/field-rules';
 import { encodeUser } from '@/domain/wire/user';
 
 import type { Context } from '../context';
+import { NEW_USER_SYNC_COLUMNS } from '../database/sync-tables';
 import type { Database, UserRow } from '../database/tables';
 import { Rejection, signedOut } from '../http/errors';
 import { countAttempt, uncountAttempt } from './attempts';
@@ -34,7 +35,7 @@ export async function signUp({ db, now }: Context, request: FromDevice<Credentia
         // No app could read a later time, and the account would outlast the wrong clock.
         createdAt: Math.min(now(), Date.parse(LATEST_DATE)),
         preferences: JSON.stringify(FIRST_PREFERENCES),
-        lastStamp: 0,
+        ...NEW_USER_SYNC_COLUMNS,
       })
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returningAll()
