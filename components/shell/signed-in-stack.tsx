@@ -5,7 +5,7 @@ import { KeepEntitlementFresh } from '@/components/billing/keep-entitlement-fres
 import { dismissQuestions } from '@/components/common/confirm';
 import { LoadingCards } from '@/components/common/loading-cards';
 import { SHEET_PRESENTATION } from '@/components/common/sheet-presentation';
-import { KeepAwakeWhileTiming } from '@/components/timer/keep-awake';
+import { TimerWatch } from '@/components/timer/timer-watch';
 import { CalendarProvider } from '@/contexts/calendar-context';
 import { LogSummaryProvider } from '@/contexts/log-summary-context';
 import { useSignIn } from '@/contexts/sign-in-context';
@@ -35,7 +35,7 @@ function SignedInScreens() {
   return (
     <CalendarProvider weekStart={weekStart} dayEndHour={dayEndHour}>
       <LogSummaryProvider fallback={<LoadingCards />}>
-        <KeepAwakeWhileTiming />
+        <TimerWatch />
         <Stack screenOptions={STACK_OPTIONS}>
           <Stack.Screen name="(tabs)" />
           {SHEETS.map((name) => (
