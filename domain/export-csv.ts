@@ -1,6 +1,7 @@
 import { unparse } from 'papaparse';
 
 import { twoDigits } from './format';
+import { FORMULA } from './formula-guard';
 import type { Project, Session, Task } from './records';
 import { follows, withWorkedOutChanges, wordsStartOf } from './sessions/counts';
 import { zoneOf } from './sessions/days';
@@ -52,17 +53,6 @@ const INSTANTS = new Set(['startAt', 'endAt', 'countedAt', 'doneAt', 'createdAt'
 
 /** Spreadsheets need this to read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
-
-/**
- * Text that a spreadsheet would run gets an apostrophe in front. So does such text after apostrophes of the
- * writer's own, which keeps the step reversible. The library's own pattern misses text of several lines.
- */
-const FORMULA = /^'*(\s*[=+\-@]|[\t\r])/;
-
-/** The text of an exported cell as it was typed. */
-export function withoutFormulaGuard(cell: string): string {
-  return cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
-}
 
 function isoWithOffset(instant: number, timeZone: string): string {
   const minutes = Math.round(zoneOffsetMs(instant, timeZone) / MINUTE_MS);

@@ -7,13 +7,16 @@ import { NOON, openTestStore } from '@/testing/device';
 import { aProject, aSession, aTask } from '@/testing/records';
 
 import { putRecords } from '../database/rows';
+import { writeSetting } from '../database/settings';
 import { writeRecord } from '../database/write';
+import { FIRST_DOWNLOAD_ENDED } from '../sync/first-download';
 import { readExport } from './read-export';
 
 const rowsOf = async (store) => parse(await readExport(store, deviceTimeZone()), { header: true }).data;
 
 async function storeWith(project, sessions = [], tasks = []) {
   const store = await openTestStore();
+  await writeSetting(store, FIRST_DOWNLOAD_ENDED, true);
   await putRecords(store, 'projects', [project]);
   await putRecords(store, 'sessions', sessions);
   await putRecords(store, 'tasks', tasks);

@@ -4,10 +4,12 @@ import type { Kind } from '@/domain/records';
 import { readProjects } from '../database/reads';
 import { recordOfRow } from '../database/rows';
 import { inTransaction, type Scope } from '../database/store';
+import { requireWholeAccount } from './whole-account';
 
 /** Every live record. A task or session whose project is gone is included while it is unsent, and so only here. */
 export function readExport(scope: Scope, timeZone: string): Promise<string> {
   return inTransaction(scope, async (transaction) => {
+    await requireWholeAccount(transaction);
     const { db, userId } = transaction;
     const owned = (table: Kind | 'pendingChanges') => db.selectFrom(table).where('userId', '=', userId);
     const children = (kind: 'tasks' | 'sessions') =>

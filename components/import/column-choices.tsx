@@ -1,0 +1,105 @@
+import { AppText } from '@/components/common/app-text';
+import { Card } from '@/components/common/card';
+import { SegmentedControl, type Choice } from '@/components/common/segmented-control';
+import { ChoiceField } from '@/components/forms/choice-field';
+import { dateOfWallTime } from '@/domain/calendar';
+import { formatFullDate } from '@/domain/format';
+import { momentReader, type DateOrder } from '@/domain/import/dates';
+import { quoted } from '@/domain/import/problems';
+import type { Answers, DateQuestion } from '@/domain/import/read-file';
+import { ROLES, rolesOf, withRole, type Column, type Role } from '@/domain/import/roles';
+
+interface Props {
+  columns: Column[];
+  answers: Answers;
+  onAnswer: (answers: Answers) => void;
+}
+
+const ORDER_NAMES: Record<DateOrder, string> = { dmy: 'Day first', mdy: 'Month first', ymd: 'Year first' };
+const choiceOf = (role: Role) => ({ value: role, label: ROLES[role] });
+const ROLE_CHOICES = (Object.keys(ROLES) as Role[]).map(choiceOf);
+
+function Question<T>(props: {
+  label: string;
+  choices: Choice<T>[];
+  value: T | null;
+  onChange: (value: T) => void;
+}) {
+  return (
+    <>
+      <AppText variant="strong">{props.label}</AppText>
+      <SegmentedControl {...props} value={props.value as T} />
+    </>
+  );
+}
+
+function dateChoices({ example, orders }: DateQuestion): Choice<DateOrder>[] {
+  return orders.map((order) => {
+    const moment = momentReader(order)(example);
+    return { value: order, label: moment ? formatFullDate(dateOfWallTime(moment.wall)) : ORDER_NAMES[order] };
+  });
+}
+
+/** What the file leaves open. Nothing is preselected, because a wrong guess would look right. */
+export function Questions({
+  columns,
+  answers,
+  onAnswer,
+  dateQuestion,
+}: Props & { dateQuestion: DateQuestion | null }) {
+  if (!dateQuestion && columns.every(({ guesses }) => guesses.length === 1)) return null;
+  const roles = rolesOf(columns, answers.roles);
+  return (
+    <Card>
+      {dateQuestion && (
+        <Question
+          label={`Which day is ${dateQuestion.example}?`}
+          choices={dateChoices(dateQuestion)}
+          value={answers.dateOrder ?? null}
+          onChange={(dateOrder) => onAnswer({ ...answers, dateOrder })}
+        />
+      )}
+      {columns.map(
+        ({ name, example, guesses }, index) =>
+          guesses.length > 1 && (
+            <Question
+              key={index}
+              label={`What is ${example} in ${quoted(name)}?`}
+              choices={guesses.map(choiceOf)}
+              value={roles[index] ?? null}
+              onChange={(role) => onAnswer({ ...answers, roles: withRole(answers.roles, index, role) })}
+            />
+          ),
+      )}
+    </Card>
+  );
+}
+
+/** What each column that holds anything is taken for. */
+export function ColumnChoices({ columns, answers, onAnswer }: Props) {
+  const roles = rolesOf(columns, answers.roles);
+  return (
+    <Card>
+      <AppText variant="heading" role="heading">
+        Columns
+      </AppText>
+      {columns.map(({ name, example }, index) => {
+        const role = roles[index];
+        return (
+          example !== '' && (
+            <ChoiceField<Role | ''>
+              key={index}
+              label={name}
+              hint={`Such as ${quoted(example)}`}
+              choices={role ? ROLE_CHOICES : [{ value: '', label: 'Choose…' }, ...ROLE_CHOICES]}
+              value={role ?? ''}
+              onChange={(chosen) =>
+                chosen && onAnswer({ ...answers, roles: withRole(answers.roles, index, chosen) })
+              }
+            />
+          )
+        );
+      })}
+    </Card>
+  );
+}
