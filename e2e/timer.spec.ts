@@ -1,7 +1,18 @@
-import { aProject } from '@/testing/records';
+import { aProject, aSession, aTask } from '@/testing/records';
 
 import { expect, NOW, test } from './support/fixtures';
-import { answer, button, field, byTestId, fill, heading, openTab, press, text } from './support/steps';
+import {
+  answer,
+  button,
+  field,
+  byTestId,
+  fill,
+  heading,
+  openProject,
+  openTab,
+  press,
+  text,
+} from './support/steps';
 
 const MINUTE = 60_000;
 const novel = aProject();
@@ -45,6 +56,115 @@ test('a timer left on for over a day names the cause, and saves once the end is 
   await expect(text(page, 'Over four hours')).toBeVisible();
   await press(page, 'Save session');
   await expect(text(page, 'Session saved')).toBeVisible();
+});
+
+const clock = (page) => page.getByRole('timer');
+const setMinute = (page, minute: number) => page.clock.setFixedTime(NOW + minute * MINUTE);
+
+test('outlining for 30 minutes and then writing for 45 makes two sessions', async ({ page, openApp }) => {
+  await openApp({ projects: [novel] });
+  await runFor(page, 0);
+  await field(page, 'Phase').selectOption('outlining');
+  await fill(page, { Notes: 'Act two' });
+  await setMinute(page, 30);
+  await field(page, 'Phase').selectOption('writing');
+  await expect(text(page, 'The 30 minutes so far stay as Outlining')).toBeVisible();
+  await button(page, 'Switch from now').dblclick();
+  await expect(clock(page)).toHaveText('00:00');
+  await setMinute(page, 75);
+  await button(page, 'Finish').dblclick();
+
+  await expect(field(page, 'Notes')).toHaveValue('Act two');
+  await fill(page, { 'Words at end': '1,100' });
+  await press(page, /^Save/);
+  await expect(field(page, 'Words at start')).toHaveValue('1,100');
+  await fill(page, { 'Words at end': '2,000' });
+  await press(page, /^Save/);
+  await openTab(page, 'Today');
+  await expect(byTestId(page, 'today-session')).toHaveText([
+    /Outlining12:00 · 30m\+100/,
+    /Writing12:30 · 45m\+900/,
+  ]);
+});
+
+test('a double tap acts once, and a clock set back loses nothing', async ({ page, openApp }) => {
+  await openApp({ projects: [novel] });
+  await openTab(page, 'Timer');
+  await button(page, 'Start').dblclick({ position: { x: 60, y: 24 }, delay: 60 });
+  await setMinute(page, 20);
+  await expect(clock(page)).toHaveText('20:00');
+
+  await setMinute(page, -40);
+  await expect(button(page, /^Started 11:00/)).toBeVisible();
+  await expect(clock(page)).toHaveText('20:00');
+  await setMinute(page, -39);
+  await expect(clock(page)).toHaveText('21:00');
+  await button(page, 'Pause').dblclick({ delay: 60 });
+  await setMinute(page, -30);
+  await page.reload();
+  await expect(button(page, 'Resume')).toBeVisible();
+  await expect(clock(page)).toHaveText('21:00');
+});
+
+test('the start is moved, and a Finish made by mistake is continued', async ({ page, openApp }) => {
+  await openApp({ projects: [novel], sessions: [aSession(novel, { notes: 'Stopped on the quay.' })] });
+  await runFor(page, 5);
+  await expect(button(page, /^Last time Stopped on the quay/i)).toBeVisible();
+  await press(page, /^Started 12:00/);
+  await fill(page, { 'Started at': '2027-01-06T12:30' });
+  await press(page, 'Move the start');
+  await expect(text(page, 'cannot be in the future')).toBeVisible();
+  await fill(page, { 'Started at': '2027-01-06T11:45' });
+  await press(page, 'Move the start');
+  await expect(clock(page)).toHaveText('20:00');
+
+  await press(page, 'Finish');
+  await fill(page, { Notes: 'Not done yet' });
+  await press(page, 'Continue timing');
+  await expect(button(page, 'Pause')).toBeVisible();
+  await setMinute(page, 6);
+  await expect(clock(page)).toHaveText('21:00');
+  await expect(field(page, 'Notes')).toHaveValue('Not done yet');
+  await expect(button(page, /^Not saved yet/)).toBeHidden();
+});
+
+test('a timer forgotten overnight asks, and takes the time that the writer stopped', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ projects: [novel] });
+  await runFor(page, 20 * 60);
+  await page.goto('/');
+  await press(page, /^The timer is still on/);
+  await press(page, 'I stopped earlier');
+  await fill(page, { 'Stopped at': '2027-01-06T13:15' });
+  await press(page, 'Finish then');
+  await press(page, 'Save session');
+  await expect(text(page, 'Session saved')).toBeVisible();
+  await openProject(page, 'Novel', 'Sessions');
+  await expect(byTestId(page, 'session-row')).toHaveText([/1h 15m/]);
+});
+
+test('a task’s target gives one cue and keeps counting, and its link wraps at 320 px', async ({
+  page,
+  openApp,
+}) => {
+  const title = `Read https://example.com/${'tidetables'.repeat(6)}`;
+  await page.addInitScript('window.cues = 0; navigator.vibrate = () => ++window.cues > 0');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp({ projects: [novel], tasks: [aTask(novel, { title, targetMinutes: 25 })] });
+  await press(page, `Start ${title}`);
+  await runFor(page, 18);
+  await expect(text(page, 'of 25 minutes')).toBeVisible();
+  const { x, width } = await page.getByText(title).last().boundingBox();
+  expect([x >= 16, x + width <= 304]).toEqual([true, true]);
+
+  await page.evaluate('cues = 0');
+  await setMinute(page, 26);
+  await expect(text(page, '25 minutes reached')).toBeVisible();
+  await setMinute(page, 27);
+  await expect(clock(page)).toHaveText('27:00');
+  expect(await page.evaluate('cues')).toBe(1);
 });
 
 test('discarding a timer or a draft asks first', async ({ page, openApp }) => {

@@ -1,1 +1,0 @@
-export { TimerWatch as KeepAwakeWhileTiming } from './timer-watch';
