@@ -46,6 +46,16 @@ export function describeTask({ dueDate, targetWords, targetMinutes }: Task, toda
   );
 }
 
+const LONGEST_TOAST_TITLE = 60;
+
+/** A task's title, cut to what a toast can show without covering the list. */
+export function shortTitle({ title }: Pick<Task, 'title'>): string {
+  const characters = [...title];
+  return characters.length <= LONGEST_TOAST_TITLE
+    ? title
+    : `${characters.slice(0, LONGEST_TOAST_TITLE).join('').trimEnd()}…`;
+}
+
 export function laterTasks(projectId: string, tasks: Task[], today: Day): Task[] {
   return tasks.filter((task) => task.projectId === projectId && !task.done && dayOfIso(task.dueDate) > today);
 }

@@ -11,8 +11,7 @@ import { useCalendar } from '@/contexts/calendar-context';
 import { dayOfIso } from '@/domain/calendar';
 import { capitalise, formatNearDate } from '@/domain/format';
 import type { Project } from '@/domain/records';
-import { sessionDay } from '@/domain/sessions/days';
-import { useSessionLog } from '@/hooks/records';
+import { useRecentWork } from '@/hooks/records';
 
 import { ProgressLine } from './progress-line';
 
@@ -24,9 +23,8 @@ const STATUS_LOOK = {
 };
 
 export function ProjectListItem({ project }: { project: Project }) {
-  const calendar = useCalendar();
-  const { today } = calendar;
-  const latest = useSessionLog()(project.id).at(-1);
+  const { today } = useCalendar();
+  const lastDay = useRecentWork()(project.id).activeDays.at(-1);
   const { accent, text, tint } = STATUS_LOOK[project.status];
 
   return (
@@ -44,7 +42,7 @@ export function ProjectListItem({ project }: { project: Project }) {
       <ProgressLine project={project} />
       <Row wrap style={styles.dates}>
         <AppText variant="caption">
-          {latest ? `Last session ${formatNearDate(sessionDay(latest, calendar), today)}` : 'No sessions yet'}
+          {lastDay === undefined ? 'No sessions yet' : `Last session ${formatNearDate(lastDay, today)}`}
         </AppText>
         {project.deadline !== null && (
           <AppText variant="caption">Due {formatNearDate(dayOfIso(project.deadline), today)}</AppText>

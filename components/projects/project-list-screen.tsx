@@ -6,7 +6,8 @@ import { Page, PageBody } from '@/components/common/page';
 import { Toggle } from '@/components/forms/toggle';
 import { formatCount, formatNumber } from '@/domain/format';
 import type { Project } from '@/domain/records';
-import { useProjects, useSessionLog } from '@/hooks/records';
+import { DAY_MS } from '@/domain/time-units';
+import { useProjects, useRecentWork } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
 
 import { NoProjectsYet } from './no-projects-yet';
@@ -14,11 +15,13 @@ import { ProjectListItem } from './project-list-item';
 
 export function ProjectListScreen() {
   const gated = useAccessGate();
-  const sessionsOf = useSessionLog();
+  const workOf = useRecentWork();
   const [showArchived, setShowArchived] = useState(false);
 
-  const lastTouched = ({ id, createdAt }: Project) =>
-    Math.max(createdAt, sessionsOf(id).at(-1)?.startAt ?? 0);
+  const lastTouched = ({ id, createdAt }: Project) => {
+    const { sessions, activeDays } = workOf(id);
+    return Math.max(createdAt, sessions.at(-1)?.startAt ?? (activeDays.at(-1) ?? 0) * DAY_MS);
+  };
   const projects = [...useProjects()].sort((a, b) => lastTouched(b) - lastTouched(a));
   const current = projects.filter(({ status }) => status !== 'archived');
   const archived = projects.filter(({ status }) => status === 'archived');

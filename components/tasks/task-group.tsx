@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
@@ -12,15 +12,14 @@ interface Props {
   tasks: Task[];
   /** For a list that mixes projects. */
   namesProjects?: boolean;
-  style?: StyleProp<ViewStyle>;
   /** The card's head. */
   children?: ReactNode;
 }
 
 /** A card whose rows reach its edges, so that they can be swiped. */
-export function TaskCard({ tasks, namesProjects, style, children }: Props) {
+export function TaskCard({ tasks, namesProjects, children }: Props) {
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       {children}
       {tasks.map((task) => (
         <TaskRow key={task.id} task={task} namesProject={namesProjects} />

@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { toast } from 'sonner-native';
 
+import { showActionToast } from '@/components/common/action-toast';
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { RestoredNotice } from '@/components/drafts/restored-notice';
@@ -14,6 +15,7 @@ import { CreateProjectButton } from '@/components/projects/no-projects-yet';
 import { SubjectFields } from '@/components/projects/subject-choices';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
+import { shortTitle } from '@/domain/agenda';
 import { dayOfIso, isoOfDay } from '@/domain/calendar';
 import { formatNearDate } from '@/domain/format';
 import { changedFields } from '@/domain/forms/changed-fields';
@@ -74,8 +76,11 @@ function TaskFields({ saved }: { saved?: Task }) {
     leave();
     const due = dayOfIso(fields.dueDate);
     if (due > today && fields.dueDate !== saved?.dueDate && !saved?.done) {
-      toast.success(`Due ${formatNearDate(due, today)}: ${fields.title}`, {
-        description: 'Until then it is with the tasks due later, at the foot of Today.',
+      showActionToast({
+        message: `Due ${formatNearDate(due, today)}: ${shortTitle(fields)}`,
+        description: 'Until then it waits with the tasks due later.',
+        action: 'Show them',
+        onAccept: () => router.navigate('/later-tasks'),
       });
     }
   });

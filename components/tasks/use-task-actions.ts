@@ -2,6 +2,7 @@ import { toast } from 'sonner-native';
 
 import { showActionToast } from '@/components/common/action-toast';
 import { useStore } from '@/contexts/store-context';
+import { shortTitle } from '@/domain/agenda';
 import type { Task } from '@/domain/records';
 import { reportFailure } from '@/hooks/failures';
 import { hapticSuccess, hapticTap } from '@/services/haptics';
@@ -15,9 +16,9 @@ const tickToasts = new Map<string, string | number>();
 export function useTaskActions() {
   const store = useStore();
 
-  const offerUndo = (message: string, { title }: Task, undo: () => Promise<unknown>) =>
+  const offerUndo = (message: string, task: Task, undo: () => Promise<unknown>) =>
     showActionToast({
-      message: `${message}: ${title}`,
+      message: `${message}: ${shortTitle(task)}`,
       action: 'Undo',
       onAccept: () => reportFailure(undo()),
     });

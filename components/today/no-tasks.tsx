@@ -1,22 +1,15 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
-import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { EmptyNotice } from '@/components/common/empty-notice';
 import { CreateProjectButton } from '@/components/projects/no-projects-yet';
-
-interface Props {
-  hasProject: boolean;
-  allDone: boolean;
-  onAdd: () => void;
-}
+import { AddTaskButton } from '@/components/tasks/new-task-button';
 
 const NO_TASKS = 'No tasks for today';
 
 /** With a project it is one small card, which leaves the day's work in view. */
-export function NoTasks({ hasProject, allDone, onAdd }: Props) {
-  const addButton = <Button label="Add a task" icon="checkbox-outline" tone="soft" onPress={onAdd} />;
+export function NoTasks({ hasProject, allDone }: { hasProject: boolean; allDone: boolean }) {
   if (!hasProject) {
     return (
       <EmptyNotice
@@ -25,7 +18,7 @@ export function NoTasks({ hasProject, allDone, onAdd }: Props) {
         message="Tasks and sessions belong to a project, so start with one."
       >
         <CreateProjectButton />
-        {addButton}
+        <AddTaskButton />
       </EmptyNotice>
     );
   }
@@ -39,7 +32,7 @@ export function NoTasks({ hasProject, allDone, onAdd }: Props) {
           {allDone ? 'Everything you planned is done.' : 'Plan one small thing, or just start the timer.'}
         </AppText>
       </View>
-      {addButton}
+      <AddTaskButton />
     </Card>
   );
 }

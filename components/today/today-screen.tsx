@@ -1,23 +1,27 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/common/button';
+import { AppText } from '@/components/common/app-text';
+import { Icon } from '@/components/common/icon';
 import { Page, PageBody } from '@/components/common/page';
 import { SummaryTiles } from '@/components/common/summary-tiles';
+import { Tappable } from '@/components/common/tappable';
 import { WaitingDrafts } from '@/components/drafts/waiting-drafts';
 import { LogSessionButton } from '@/components/sessions/log-session-button';
 import { useHeldTasks } from '@/components/tasks/held-tasks';
+import { NewTaskButton } from '@/components/tasks/new-task-button';
 import { ForgottenTimerNotice } from '@/components/timer/still-at-it';
+import { color, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { agendaOf } from '@/domain/agenda';
 import { formatCount, formatLongDay, formatNumber } from '@/domain/format';
 import { todayStatisticsOf } from '@/domain/statistics/today-statistics';
 import { usePickableProjects, useProjects, useRecentWork, useTasks } from '@/hooks/records';
-import { useAccessGate } from '@/hooks/use-access-gate';
 import { useFirstDownloadEnded } from '@/hooks/use-sync-status';
 import { useHeldDays } from '@/hooks/use-timer-days';
 
 import { AccountNotices } from './account-notices';
-import { FoldedTasks } from './folded-tasks';
+import { DoneToday } from './done-today';
 import { NoTasks } from './no-tasks';
 import { ProjectToday } from './project-today';
 import { SessionsToday } from './sessions-today';
@@ -30,7 +34,6 @@ export function TodayScreen() {
   const workOf = useRecentWork();
   const heldDaysOf = useHeldDays();
   const { due, done, later, doneCount, total } = agendaOf(projects, useTasks(), calendar, useHeldTasks());
-  const addTask = useAccessGate()(() => router.push('/task-form'));
 
   const days = projects.map((project) => ({
     project,
@@ -38,14 +41,9 @@ export function TodayScreen() {
   }));
   const sum = (measure: 'words' | 'seconds') => days.reduce((sofar, { today }) => sofar + today[measure], 0);
   const sessions = days.flatMap(({ today }) => today.sessions);
-  const several = projects.length > 1;
 
   return (
-    <Page
-      title="Today"
-      subtitle={formatLongDay(calendar.today)}
-      actions={<IconButton label="New task" icon="add" tone="primary" onPress={addTask} />}
-    >
+    <Page title="Today" subtitle={formatLongDay(calendar.today)} actions={<NewTaskButton />}>
       <PageBody>
         <AccountNotices />
         <ForgottenTimerNotice />
@@ -69,23 +67,23 @@ export function TodayScreen() {
             tasks={due.filter(({ projectId }) => projectId === project.id)}
           />
         ))}
-        {due.length === 0 && downloaded && (
-          <NoTasks hasProject={hasProject} allDone={doneCount > 0} onAdd={addTask} />
-        )}
-        <FoldedTasks
-          title={`Done today (${formatNumber(done.length)})`}
-          tasks={done}
-          namesProjects={several}
-        />
+        {due.length === 0 && downloaded && <NoTasks hasProject={hasProject} allDone={doneCount > 0} />}
+        {done.length > 0 && <DoneToday tasks={done} namesProjects={projects.length > 1} />}
         <SessionsToday sessions={sessions} />
         {hasProject && <LogSessionButton tone="soft" />}
-        <FoldedTasks
-          title={`${formatCount(later.length, 'task')} due later`}
-          tasks={later}
-          namesProjects={several}
-          quiet
-        />
+        {later.length > 0 && (
+          <Tappable onPress={() => router.push('/later-tasks')} style={styles.later}>
+            <AppText variant="small" color={color.secondary}>
+              {formatCount(later.length, 'task')} due later
+            </AppText>
+            <Icon name="chevron-forward" size={14} color={color.secondary} />
+          </Tappable>
+        )}
       </PageBody>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  later: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
+});

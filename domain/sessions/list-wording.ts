@@ -15,7 +15,9 @@ export function describeAddedAndCut(added: number, cut: number): string | null {
 export function sessionWording(session: SessionFacts) {
   const { timing, wordsAdded, wordsRevised } = session;
   const seconds = timing === 'none' ? null : durationSeconds(session);
-  const speed = seconds === null || wordsAdded === 0 ? null : wordsPerHour(wordsAdded, seconds);
+  const shrank = wordsAdded < 0;
+  const words = shrank ? cutOf(session) : wordsAdded;
+  const speed = seconds === null || words === 0 ? null : wordsPerHour(words, seconds);
   const fix = fixOf(session);
   return {
     timeOfDay: timing === 'clock' ? formatWallClock(session.wallStart) : null,
@@ -23,7 +25,7 @@ export function sessionWording(session: SessionFacts) {
     change: wordsAdded === 0 && cutOf(session) === 0 ? null : describeChange(wordsAdded),
     addedAndCut: describeAddedAndCut(gainOf(session), cutOf(session)),
     revised: wordsRevised === null ? null : `${formatNumber(wordsRevised)} revised`,
-    speed: speed === null ? null : `${formatNumber(Math.abs(speed))} ${speed < 0 ? 'cut' : 'words'}/h`,
+    speed: speed === null ? null : `${formatNumber(speed)} ${shrank ? 'cut' : 'words'}/h`,
     place: session.placeName ?? (fix && formatCoordinates(fix.latitude, fix.longitude)),
   };
 }

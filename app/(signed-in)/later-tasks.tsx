@@ -1,0 +1,1 @@
+export { LaterTasksScreen as default } from '@/components/tasks/later-tasks-screen';
