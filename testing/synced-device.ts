@@ -24,7 +24,7 @@ export async function openDevice(server, { db }: { db?: Database } = {}) {
     ...real,
     sync: (token, request) => device.aroundSync(() => real.sync(token, request), request),
   };
-  const account = accountActions(db, backend);
+  const account = accountActions(db, backend, { newId: randomUUID, removeSharedFiles: async () => {} });
 
   function adopt({ userId }, email) {
     const now = () => server.clock.now + device.skew;

@@ -28,6 +28,8 @@ export function listChanges(changes: Partial<Changes>): Change[] {
 export interface Cursor {
   lastPulledAt: number | null;
   purgedThrough: number | null;
+  /** Names the state of the account that the device last heard of, so that a restore is noticed. */
+  checkpoint?: string;
 }
 
 /** A cursor that pulls nothing, for a call that only pushes or only wants the user. */
@@ -35,12 +37,17 @@ export const AFTER_EVERYTHING: Cursor = { lastPulledAt: Date.parse(LATEST_DATE),
 
 export interface SyncRequest extends Cursor {
   changes: Changes;
+  /** The tombstones among `changes` that only went with their project, and are live if it is. */
+  deletedWithProject?: string[];
+  /** The projects among `changes` in which work has reached this device since it deleted them. */
+  deletedWithUnseenWork?: string[];
   user?: Preferences;
 }
 
 const cursorFields = {
   lastPulledAt: instant('lastPulledAt').nullable(),
   purgedThrough: instant('purgedThrough').nullable().default(null),
+  checkpoint: z.guid('The checkpoint must be a UUID.').optional(),
 };
 
 const cursorTimes = timeCodec(cursorFields);
@@ -64,9 +71,11 @@ export function encodeSync({ changes, user, ...rest }: SyncRequest | SyncRespons
   };
 }
 
+export const wireIdSchema = z.guid('The id must be a UUID.');
+
 /** Only what settles a conflict. The other fields are checked row by row, so that one bad row blocks nothing. */
 const pushedRowSchema = z.looseObject({
-  id: z.guid('The id must be a UUID.'),
+  id: wireIdSchema,
   updatedAt: instant('The time of the change'),
   deletedAt: instant('The time of deletion').nullable(),
 });
@@ -74,12 +83,9 @@ export type PushedRow = z.output<typeof pushedRowSchema>;
 
 const TOO_MANY_ROWS = `A sync can carry at most ${PAGE_ROWS} changes.`;
 // Counted before any row is read, so that a huge list is refused quickly.
-const pushedRows = (kind: Kind) =>
-  z
-    .array(z.unknown())
-    .max(PAGE_ROWS, TOO_MANY_ROWS)
-    .pipe(z.array(recordTimes[kind].decoding(pushedRowSchema)))
-    .default([]);
+const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.array(z.any()).max(PAGE_ROWS, TOO_MANY_ROWS).pipe(z.array(item)).default([]);
+const pushedRows = (kind: Kind) => pageOf(recordTimes[kind].decoding(pushedRowSchema));
 
 export const syncRequestSchema = cursorTimes.decoding(
   z.object({
@@ -90,6 +96,8 @@ export const syncRequestSchema = cursorTimes.decoding(
         (changes) => KINDS.reduce((sum, kind) => sum + changes[kind].length, 0) <= PAGE_ROWS,
         TOO_MANY_ROWS,
       ),
+    deletedWithProject: pageOf(wireIdSchema),
+    deletedWithUnseenWork: pageOf(wireIdSchema),
     user: wirePreferencesSchema.optional(),
   }),
 );
@@ -106,12 +114,12 @@ export const syncResponseSchema = cursorTimes.decoding(
       sessions: pulledRows('sessions'),
     }),
     hasMore: z.boolean(),
-    /** The device missed purged tombstones, so this is the first page of everything. */
+    /** The device missed a restore or purged tombstones, so this is the first page of everything. */
     startOver: z.boolean(),
     user: wireUserSchema,
   }),
 );
 export type SyncResponse = z.output<typeof syncResponseSchema>;
 
-export const refusalSchema = z.object({ id: z.string(), reason: z.string() });
+export const refusalSchema = z.object({ id: z.string(), reason: z.string(), purged: z.boolean().optional() });
 export type Refusal = z.output<typeof refusalSchema>;

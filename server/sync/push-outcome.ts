@@ -1,47 +1,60 @@
 import { firstMessage } from '@/domain/field-rules';
 import { RECORD_SCHEMAS, type Kind } from '@/domain/records';
-import { TOMBSTONE_DAYS } from '@/domain/versions';
-import type { PushedRow } from '@/domain/wire/sync';
+import { outranks, TOMBSTONE_DAYS, withFieldsLeftOut } from '@/domain/versions';
+import type { PushedRow, Refusal } from '@/domain/wire/sync';
 
-import { rowOfRecord } from './record-rows';
-import type { UnstampedRow } from './record-store';
+import { changeOfRow, rowOfRecord } from './record-rows';
+import type { RecordStore, UnstampedRow } from './record-store';
+
+/** What the server knows that bears on one pushed row. */
+export interface Circumstances {
+  stored: UnstampedRow | undefined;
+  /** When it was deleted, if its tombstone has been purged. */
+  purgedDeletion: number | undefined;
+  /** It is a tombstone only because the device has deleted its project. */
+  withProject: boolean;
+  isLiveProject(id: string): boolean;
+  storage: RecordStore['storage'];
+}
 
 export type PushOutcome =
   | { outcome: 'wins'; row: UnstampedRow }
-  | { outcome: 'loses' | 'ignored' }
-  | { outcome: 'refused'; reason: string };
+  | { outcome: 'loses' }
+  | ({ outcome: 'refused' } & Omit<Refusal, 'id'>);
 
-const SESSION_TIMES = ['startAt', 'endAt', 'pausedSeconds'];
+const refused = (reason: string): PushOutcome => ({ outcome: 'refused', reason });
 
-/** A field that is left out keeps its stored value, so that an app which does not know it cannot erase it. */
-function overStored(pushed: PushedRow, stored: UnstampedRow) {
-  const fields: Record<string, unknown> = JSON.parse(stored.fields);
-  const merged = { ...fields, ...pushed };
-  // Such an app edits only clock times.
-  const retimed = !('timing' in pushed) && SESSION_TIMES.some((name) => merged[name] !== fields[name]);
-  return retimed ? { ...merged, timing: 'clock' } : merged;
+function resolveVersion(kind: Kind, pushed: PushedRow, circumstances: Circumstances): PushOutcome {
+  const { stored, purgedDeletion, withProject, isLiveProject, storage } = circumstances;
+  if (purgedDeletion !== undefined && pushed.updatedAt <= purgedDeletion) {
+    const reason = `It was deleted on another device more than ${TOMBSTONE_DAYS} days ago.`;
+    return { outcome: 'refused', reason, purged: true };
+  }
+  if (stored && stored.kind !== kind) return refused('Its id belongs to another kind of record.');
+  const current = stored && changeOfRow(stored).record;
+  if (current && !outranks(pushed, current)) return { outcome: 'loses' };
+
+  const checked = RECORD_SCHEMAS[kind].safeParse(current ? withFieldsLeftOut(pushed, current) : pushed);
+  if (!checked.success) return refused(firstMessage(checked.error));
+  let row = rowOfRecord(kind, checked.data);
+  if (row.projectId !== null && withProject) {
+    row = isLiveProject(row.projectId) ? { ...row, deletedAt: null } : { ...row, deletedWithProject: 1 };
+  } else if (row.projectId !== null && row.deletedAt === null && !isLiveProject(row.projectId)) {
+    return refused('Its project has been deleted, or has not reached the server.');
+  }
+  return storage.admit(row, stored) ? { outcome: 'wins', row } : refused(storage.fullMessage);
 }
 
-/** What becomes of one pushed row, leaving aside its project and its children. */
-export function resolvePush(
-  kind: Kind,
-  pushed: PushedRow,
-  stored: UnstampedRow | undefined,
-  purged: boolean,
-): PushOutcome {
+/** What becomes of one pushed row. One that wins has been counted against the account's storage. */
+export function resolvePush(kind: Kind, pushed: PushedRow, circumstances: Circumstances): PushOutcome {
+  const resolved = resolveVersion(kind, pushed, circumstances);
   const { updatedAt, deletedAt } = pushed;
-  const refuse = (reason: string): PushOutcome =>
-    deletedAt === null ? { outcome: 'refused', reason } : { outcome: 'ignored' };
+  if (resolved.outcome !== 'refused' || deletedAt === null) return resolved;
 
-  if (purged) return refuse(`It was deleted on another device more than ${TOMBSTONE_DAYS} days ago.`);
-  if (stored && stored.kind !== kind) return refuse('Its id belongs to another kind of record.');
-  if (stored && stored.updatedAt >= updatedAt) return { outcome: 'loses' };
-
-  const checked = RECORD_SCHEMAS[kind].safeParse(stored ? overStored(pushed, stored) : pushed);
-  if (checked.success) return { outcome: 'wins', row: rowOfRecord(kind, checked.data) };
-  // A deletion counts even when the fields that came with it are invalid.
-  if (stored && deletedAt !== null) {
-    return { outcome: 'wins', row: { ...stored, updatedAt, deletedAt, deletedWithProject: 0 } };
-  }
-  return refuse(firstMessage(checked.error));
+  // A deletion is never refused. It counts even when the fields that came with it are invalid or do not fit.
+  const { stored, withProject, storage } = circumstances;
+  if (stored?.kind !== kind || withProject) return { outcome: 'loses' };
+  const row: UnstampedRow = { ...stored, updatedAt, deletedAt, deletedWithProject: 0 };
+  storage.admit(row, stored);
+  return { outcome: 'wins', row };
 }

@@ -1,6 +1,8 @@
-import type { Kind } from '@/domain/records';
-import type { PushedRow, Refusal } from '@/domain/wire/sync';
+import { CHILD_KINDS, type Kind } from '@/domain/records';
+import { wireIdSchema, type PushedRow, type ReceivedSync, type Refusal } from '@/domain/wire/sync';
 
+import { queueCascades } from './cascade';
+import { forgetPurged } from './purge';
 import { resolvePush } from './push-outcome';
 import type { RecordStore, UnstampedRow } from './record-store';
 
@@ -10,61 +12,82 @@ export interface PushResult {
   refused: Refusal[];
 }
 
-interface Winner {
-  row: UnstampedRow;
-  replaced: UnstampedRow | undefined;
+interface Push extends PushResult {
+  store: RecordStore;
+  request: ReceivedSync;
+  /** The newest stamp that this push did not give. */
+  stampBefore: number;
 }
 
-/** Resolves rows of one kind, notes those that lost or were refused in `result`, and returns the rest. */
-async function winnersAmong(store: RecordStore, kind: Kind, pushed: PushedRow[], result: PushResult) {
-  if (pushed.length === 0) return [];
-  const ids = pushed.map(({ id }) => id);
-  const stored = new Map<string, UnstampedRow>((await store.find(ids)).map((row) => [row.id, row]));
-  const purged = await store.purgedAmong(ids);
-  const winners = new Map<string, Winner>();
+const isLive = (row?: Pick<UnstampedRow, 'deletedAt'>) => row?.deletedAt === null;
+
+async function liveProjectsOf(store: RecordStore, children: PushedRow[], stored: UnstampedRow[]) {
+  const named = [...children, ...stored].map(({ projectId }) => projectId);
+  const ids = named.filter((id): id is string => wireIdSchema.safeParse(id).success);
+  const parents = await store.find([...new Set(ids)]);
+  return new Set(parents.filter((row) => row.kind === 'projects' && isLive(row)).map(({ id }) => id));
+}
+
+/** Writes the rows that win, and notes the others. */
+async function applyRows({ store, request, lostIds, refused }: Push, kind: Kind, pushed: PushedRow[]) {
+  if (pushed.length === 0) return;
+  const found = await store.find(pushed.map(({ id }) => id));
+  const stored = new Map(found.map((row) => [row.id, row]));
+  const purged = await store.purgedAmong(pushed.map(({ id }) => id).filter((id) => !stored.has(id)));
+  const liveProjects = await liveProjectsOf(store, pushed, found);
+  const withProject = new Set(kind === 'projects' ? [] : request.deletedWithProject);
+
+  const winners = new Map<string, UnstampedRow>();
   for (const row of pushed) {
     const { id } = row;
-    const resolved = resolvePush(kind, row, winners.get(id)?.row ?? stored.get(id), purged.has(id));
-    if (resolved.outcome === 'wins') winners.set(id, { row: resolved.row, replaced: stored.get(id) });
-    if (resolved.outcome === 'loses') result.lostIds.push(id);
-    if (resolved.outcome === 'refused') result.refused.push({ id, reason: resolved.reason });
+    const resolved = resolvePush(kind, row, {
+      stored: winners.get(id) ?? stored.get(id),
+      purgedDeletion: purged.get(id),
+      withProject: withProject.has(id) && !isLive(row),
+      isLiveProject: (projectId) => liveProjects.has(projectId),
+      storage: store.storage,
+    });
+    if (resolved.outcome === 'wins') winners.set(id, resolved.row);
+    else if (resolved.outcome === 'loses') lostIds.push(id);
+    else refused.push({ id, reason: resolved.reason, purged: resolved.purged });
   }
-  return [...winners.values()];
-}
 
-async function writeProjects(store: RecordStore, winners: Winner[], result: PushResult): Promise<void> {
-  for (const { row, replaced } of winners) {
-    if (row.deletedAt !== null && (await store.hasLiveChildAfter(row.id, row.updatedAt))) {
-      result.lostIds.push(row.id);
-      continue;
-    }
-    // The project is stamped before its children, so that no purge takes them while it can still come back.
-    await store.write([row]);
-    if (row.deletedAt !== null) await store.deleteChildren(row.id, row.deletedAt);
-    else if (replaced && replaced.deletedAt !== null) await store.reviveChildren(row.id);
-  }
-}
-
-async function writeChildren(store: RecordStore, winners: Winner[], result: PushResult): Promise<void> {
-  const rows = winners.map(({ row }) => row);
-  const parents = await store.find([...new Set(rows.flatMap(({ projectId }) => projectId ?? []))]);
-  const live = new Set<string | null>(
-    parents.filter(({ kind, deletedAt }) => kind === 'projects' && deletedAt === null).map(({ id }) => id),
+  const ids = [...winners.keys()];
+  await store.write([...winners.values()]);
+  await forgetPurged(
+    store,
+    ids.filter((id) => purged.has(id)),
   );
-  for (const { id, projectId, deletedAt } of rows) {
-    if (deletedAt === null && !live.has(projectId)) {
-      result.refused.push({ id, reason: 'Its project has been deleted, or has not reached the server.' });
-    }
-  }
-  await store.write(rows);
+  if (kind !== 'projects') return;
+  await queueCascades(
+    store,
+    ids.filter((id) => isLive(winners.get(id)) !== isLive(stored.get(id))),
+  );
+}
+
+/** Goes by the order in which the server took things, which no device's clock can bend. */
+async function holdsUnseenWork({ store, request, stampBefore }: Push, projectId: string): Promise<boolean> {
+  const seenThrough = request.deletedWithUnseenWork.includes(projectId) ? null : request.lastPulledAt;
+  const unseen = store
+    .liveChildrenOf(projectId)
+    .where('stamp', '>', seenThrough ?? 0)
+    .where('stamp', '<=', stampBefore);
+  return (await unseen.select('id').limit(1).execute()).length > 0;
 }
 
 /** Applies a push. If anything was refused, the caller must roll the transaction back. */
-export async function applyPush(store: RecordStore, changes: Record<Kind, PushedRow[]>): Promise<PushResult> {
-  const result: PushResult = { lostIds: [], refused: [] };
-  const winners = (kind: Kind) => winnersAmong(store, kind, changes[kind], result);
-  await writeProjects(store, await winners('projects'), result);
-  await writeChildren(store, await winners('tasks'), result);
-  await writeChildren(store, await winners('sessions'), result);
-  return result;
+export async function applyPush(store: RecordStore, request: ReceivedSync): Promise<PushResult> {
+  const push: Push = { store, request, stampBefore: store.user.lastStamp, lostIds: [], refused: [] };
+  const { projects } = request.changes;
+  await applyRows(push, 'projects', projects.filter(isLive));
+  for (const kind of CHILD_KINDS) await applyRows(push, kind, request.changes[kind]);
+
+  // Last, so that a deletion neither takes nor yields to what this very push has moved or changed.
+  const deletions = [];
+  for (const project of projects.filter((row) => !isLive(row))) {
+    if (await holdsUnseenWork(push, project.id)) push.lostIds.push(project.id);
+    else deletions.push(project);
+  }
+  await applyRows(push, 'projects', deletions);
+  return push;
 }

@@ -1,51 +1,72 @@
-import { sql } from 'kysely';
-
+import { withUserLocked } from '../accounts/users';
+import type { Context } from '../context';
 import type { RecordRow } from '../database/sync-tables';
 import type { Database, UserRow } from '../database/tables';
+import { meterStorage } from './storage';
 
 export type UnstampedRow = Omit<RecordRow, 'userId' | 'stamp'>;
 export type RecordStore = ReturnType<typeof openRecordStore>;
 
-/** One user's records, inside the transaction that holds that user's lock. No query here can reach another's. */
-export function openRecordStore(db: Database, user: UserRow, now: number) {
+/** Stamps never go back, and the wire carries no time after 2199. A clock past this is therefore not followed. */
+export const LATEST_STAMP_CLOCK = Date.parse('2190-01-01');
+
+/** Runs `work` under the user's lock, then saves what it changed in `store.user`. */
+export function withRecordStore<Result>(
+  { db, now, storageLimitBytes }: Context,
+  userId: string,
+  work: (store: RecordStore) => Promise<Result>,
+): Promise<Result> {
+  return withUserLocked(db, userId, async (transaction, before) => {
+    const store = openRecordStore(transaction, { ...before }, now(), storageLimitBytes);
+    const result = await work(store);
+    const changed = Object.entries(store.user).filter(
+      ([name, value]) => before[name as keyof UserRow] !== value,
+    );
+    if (changed.length > 0) {
+      await transaction
+        .updateTable('users')
+        .set(Object.fromEntries(changed))
+        .where('id', '=', userId)
+        .execute();
+    }
+    return result;
+  });
+}
+
+/** One user's records, inside the transaction that holds that user's lock. */
+function openRecordStore(db: Database, user: UserRow, now: number, storageLimitBytes: number) {
   const userId = user.id;
   const records = db.selectFrom('records').where('userId', '=', userId);
-  let { lastStamp } = user;
-  const stampBase = () => Math.max(now - 1, lastStamp);
 
-  /** Gives each child that `children` selects its own new stamp, in one statement however many there are. */
-  async function restamp(
-    children: typeof records,
-    change: Pick<RecordRow, 'deletedAt' | 'deletedWithProject'>,
-  ) {
-    const base = stampBase();
-    const ranked = children.select([
-      'id as childId',
-      sql<number>`row_number() over (order by id)`.as('place'),
-    ]);
-    const { numUpdatedRows } = await db
-      .updateTable('records')
-      .from(ranked.as('ranked'))
-      .set({ ...change, stamp: sql`ranked.place + ${base}` })
-      .where('userId', '=', userId)
-      .whereRef('id', '=', 'ranked.childId')
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows > 0) lastStamp = base + Number(numUpdatedRows);
+  /** Reserves `count` stamps in a row, and returns the first. */
+  function takeStamps(count: number): number {
+    const first = Math.max(now < LATEST_STAMP_CLOCK ? now : 0, user.lastStamp + 1);
+    user.lastStamp = first + count - 1;
+    return first;
   }
 
-  const childrenOf = (projectId: string) => records.where('projectId', '=', projectId);
-  const liveChildrenOf = (projectId: string) => childrenOf(projectId).where('deletedAt', 'is', null);
-
   return {
-    lastStamp: () => lastStamp,
+    db,
+    userId,
+    user,
+    now,
+    records,
+    takeStamps,
+    storage: meterStorage(user, storageLimitBytes),
 
     async find(ids: string[]): Promise<RecordRow[]> {
       return ids.length === 0 ? [] : records.selectAll().where('id', 'in', ids).execute();
     },
 
-    async purgedAmong(ids: string[]): Promise<Set<string>> {
-      const purged = db.selectFrom('purgedIds').select('id').where('userId', '=', userId);
-      return new Set((await purged.where('id', 'in', ids).execute()).map(({ id }) => id));
+    /** When each of these that has been purged was deleted. */
+    async purgedAmong(ids: string[]): Promise<Map<string, number>> {
+      if (ids.length === 0) return new Map();
+      const purged = db
+        .selectFrom('purgedIds')
+        .selectAll()
+        .where('userId', '=', userId)
+        .where('id', 'in', ids);
+      return new Map((await purged.execute()).map(({ id, deletedAt }) => [id, deletedAt]));
     },
 
     after(stamp: number, limit: number): Promise<RecordRow[]> {
@@ -54,9 +75,10 @@ export function openRecordStore(db: Database, user: UserRow, now: number) {
 
     async write(rows: UnstampedRow[]): Promise<void> {
       if (rows.length === 0) return;
+      const first = takeStamps(rows.length);
       await db
         .insertInto('records')
-        .values(rows.map((row) => ({ ...row, userId, stamp: (lastStamp = stampBase() + 1) })))
+        .values(rows.map((row, place) => ({ ...row, userId, stamp: first + place })))
         .onConflict((conflict) =>
           conflict.columns(['userId', 'id']).doUpdateSet(({ ref }) => ({
             projectId: ref('excluded.projectId'),
@@ -70,18 +92,11 @@ export function openRecordStore(db: Database, user: UserRow, now: number) {
         .execute();
     },
 
-    async hasLiveChildAfter(projectId: string, updatedAt: number): Promise<boolean> {
-      const later = liveChildrenOf(projectId).select('id').where('updatedAt', '>', updatedAt).limit(1);
-      return (await later.execute()).length > 0;
-    },
-
-    deleteChildren: (projectId: string, deletedAt: number) =>
-      restamp(liveChildrenOf(projectId), { deletedAt, deletedWithProject: 1 }),
-
-    reviveChildren: (projectId: string) =>
-      restamp(childrenOf(projectId).where('deletedWithProject', '=', 1), {
-        deletedAt: null,
-        deletedWithProject: 0,
-      }),
+    /** Names every column of the index by project, so that no query walks a whole project. */
+    liveChildrenOf: (projectId: string) =>
+      records
+        .where('projectId', '=', projectId)
+        .where('deletedWithProject', '=', 0)
+        .where('deletedAt', 'is', null),
   };
 }

@@ -1,5 +1,6 @@
 import { FIRST_PREFERENCES } from '@/domain/account/preferences';
 import { DAY_MS } from '@/domain/time-units';
+import { AFTER_EVERYTHING, syncResponseSchema } from '@/domain/wire/sync';
 import { encodeUser } from '@/domain/wire/user';
 import { NOON } from '@/testing/device';
 import { aProject, aSession, aTask } from '@/testing/records';
@@ -150,17 +151,49 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
       expect(body.lastPulledAt).toBe(iso(NOON + 5));
     });
 
-    test('loses to a child with a later updatedAt', async () => {
-      await account.sync({ sessions: [edited(session, 10)] });
-      const { body } = await account.sync({ projects: [deleted(project, 9)] }, cursor);
-      expect(body.changes).toEqual(
-        onWire({ projects: [project], tasks: [], sessions: [edited(session, 10)] }),
-      );
+    test('loses to a child that the device has not pulled, whatever its date', async () => {
+      const unseen = aSession(project, { updatedAt: 5 });
+      await account.sync({ sessions: [unseen] });
+      const { body } = await account.sync({ projects: [deleted(project, 400 * DAY_MS)] }, cursor);
+      expect(body.changes).toEqual(onWire({ projects: [project], tasks: [], sessions: [unseen] }));
+    });
+
+    test('takes a child that the device has pulled, whatever its date', async () => {
+      const { lastPulledAt } = (await account.sync({ sessions: [edited(session, 400 * DAY_MS)] })).body;
+      const { body } = await account.sync({ projects: [deleted(project, 9)] }, { lastPulledAt });
+      expect(body.changes.sessions).toMatchObject([{ deletedAt: iso(project.updatedAt + 9) }]);
+    });
+
+    test('tombstones at most a page of children in a call, and says that more is coming', async () => {
+      await account.sync({ tasks: many(500, () => aTask(project)) });
+      await account
+        .sync({ projects: [deleted(project, 9)] }, AFTER_EVERYTHING)
+        .then(({ body }) => expect(body.hasMore).toBe(true));
+      const live = server.db
+        .selectFrom('records')
+        .select('id')
+        .where('userId', '=', account.user.id)
+        .where('deletedAt', 'is', null);
+      expect(await live.execute()).toHaveLength(2);
+      await account.everything();
+      expect(await live.execute()).toEqual([]);
+    });
+
+    test('that no device saw to its end is finished by maintenance', async () => {
+      await account.sync({ tasks: many(500, () => aTask(project)) });
+      await account.sync({ projects: [deleted(project, 9)] }, AFTER_EVERYTHING);
+      for (const days of [0, 31]) {
+        server.clock.now += days * DAY_MS;
+        await server.runMaintenance();
+      }
+      expect(await account.everything()).toEqual(NOTHING);
     });
 
     test('loses to a later edit, which brings back only the children that went with it', async () => {
       await account.sync({ tasks: [deleted(task, 1)] });
-      await account.sync({ projects: [deleted(project, 2)] });
+      expect(
+        (await account.sync({ projects: [deleted(project, 2)] }, cursor)).body.changes.sessions,
+      ).toMatchObject([{ deletedAt: expect.any(String) }]);
       await account.sync({ projects: [edited(project, 3)] });
       expect(await account.everything()).toEqual(
         onWire({ projects: [edited(project, 3)], tasks: [deleted(task, 1)], sessions: [session] }),
@@ -170,12 +203,15 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
     test('spares a session that the same push moves to another project', async () => {
       const other = aProject();
       const moved = edited(session, 1, { projectId: other.id });
-      await account.sync({ projects: [deleted(project, 2), other], sessions: [moved] });
-      expect((await account.everything()).sessions).toEqual([onWire(moved)]);
+      await account.sync({ projects: [deleted(project, 2), other], sessions: [moved] }, cursor);
+      expect(await account.everything()).toMatchObject({
+        tasks: [{ deletedAt: expect.any(String) }],
+        sessions: [onWire(moved)],
+      });
     });
 
     test('refuses live children from then on, as for a project it has never seen', async () => {
-      await account.sync({ projects: [deleted(project, 1)] });
+      await account.sync({ projects: [deleted(project, 1)] }, cursor);
       const sessions = [aSession(project), aSession(aProject()), aSession(task)];
       const { body } = await account.sync({ sessions });
       expect(body.refused.map(({ id }) => id)).toEqual(sessions.map(({ id }) => id));
@@ -237,12 +273,25 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
       );
     });
 
-    test('keeps the id: a live push is refused and a tombstone ignored', async () => {
+    test('keeps the id and the time: an earlier version is refused, and a later one taken', async () => {
       await purgeAfter(31 * DAY_MS);
-      expect((await account.sync({ tasks: [edited(task, 99)] })).body.refused).toEqual([
-        { id: task.id, reason: 'It was deleted on another device more than 30 days ago.' },
+      expect((await account.sync({ tasks: [task] })).body.refused).toEqual([
+        { id: task.id, reason: 'It was deleted on another device more than 30 days ago.', purged: true },
       ]);
-      expect((await account.sync({ tasks: [deleted(task, 99)] })).body.changes.tasks).toEqual([]);
+      expect((await account.sync({ tasks: [deleted(task, 1)] })).body.changes.tasks).toEqual([]);
+      expect((await account.sync({ tasks: [edited(task, 2)] })).body.changes.tasks).toEqual([
+        onWire(edited(task, 2)),
+      ]);
+    });
+
+    test('can purge an id a second time', async () => {
+      await purgeAfter(31 * DAY_MS);
+      await account.sync({ tasks: [edited(task, 2)] });
+      await account.sync({ tasks: [deleted(task, 3)] });
+      await purgeAfter(62 * DAY_MS);
+      expect((await account.sync({ tasks: [edited(task, 2)] })).body.refused).toMatchObject([
+        { purged: true },
+      ]);
     });
 
     test('makes only a device that missed the tombstone start over', async () => {
@@ -259,6 +308,30 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
       ]) {
         expect((await answerTo(sent)).startOver).toBe(false);
       }
+    });
+  });
+
+  describe.each([2150, 2200, 12_000])('after a write with the clock in %i', (year) => {
+    beforeEach(async () => {
+      server.clock.now = Date.UTC(year, 0);
+      const { body } = await account.sync({ tasks: [edited(task, 1)] }, cursor);
+      cursor = { lastPulledAt: body.lastPulledAt };
+      server.clock.now = NOON;
+    });
+
+    test('later work is still pulled', async () => {
+      const { body } = await account.sync({ sessions: [edited(session, 1)] }, cursor);
+      expect(syncResponseSchema.parse(body).changes).toEqual({ ...NOTHING, sessions: [edited(session, 1)] });
+    });
+
+    test('tombstones still last 30 days', async () => {
+      await account.sync({ tasks: [deleted(task, 2)] });
+      const tasksAfter = async (days) => {
+        server.clock.now = NOON + days * DAY_MS;
+        await server.runMaintenance();
+        return (await account.everything()).tasks.length;
+      };
+      expect([await tasksAfter(29), await tasksAfter(31)]).toEqual([1, 0]);
     });
   });
 

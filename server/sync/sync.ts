@@ -1,20 +1,31 @@
 import { mergePreferences } from '@/domain/account/preferences';
 import { firstPage, PAGE_ROWS } from '@/domain/wire/pages';
-import { groupChanges, type Cursor, type ReceivedSync } from '@/domain/wire/sync';
+import { groupChanges, type Cursor, type ReceivedSync, type SyncResponse } from '@/domain/wire/sync';
 
-import { preferencesOf, profileOf, withUserLocked } from '../accounts/users';
+import { preferencesOf, profileOf } from '../accounts/users';
 import type { Context } from '../context';
 import { Rejection } from '../http/errors';
+import { continueCascades } from './cascade';
+import { hasCheckpoint, newestCheckpoint } from './checkpoints';
 import { applyPush } from './push';
 import { changeOfRow } from './record-rows';
-import { openRecordStore, type RecordStore } from './record-store';
+import { withRecordStore, type RecordStore } from './record-store';
 
 /** Whether a tombstone was purged that the device has neither pulled nor already made up for. */
 function missedPurge({ lastPulledAt, purgedThrough }: Cursor, newestPurged: number | null): boolean {
   return lastPulledAt !== null && (newestPurged ?? 0) > Math.max(lastPulledAt, purgedThrough ?? 0);
 }
 
+/** Returns the ids of the rows that lost. */
+async function push(store: RecordStore, request: ReceivedSync): Promise<string[]> {
+  const { lostIds, refused } = await applyPush(store, request);
+  if (refused.length > 0)
+    throw new Rejection(422, 'Some changes were refused, so none was saved.', { refused });
+  return lostIds;
+}
+
 async function pull(store: RecordStore, cursor: number | null, lostIds: string[]) {
+  const cascadesDone = await continueCascades(store);
   const waiting = await store.after(cursor ?? 0, PAGE_ROWS + 1);
   const page = firstPage(waiting, ({ fields }) => fields);
   const paged = new Set(page.map(({ id }) => id));
@@ -22,34 +33,28 @@ async function pull(store: RecordStore, cursor: number | null, lostIds: string[]
   return {
     changes: groupChanges([...page, ...winners].map(changeOfRow)),
     lastPulledAt: page.at(-1)?.stamp ?? cursor,
-    hasMore: waiting.length > page.length,
+    hasMore: waiting.length > page.length || !cascadesDone,
   };
 }
 
-export function sync({ db, now }: Context, userId: string, request: ReceivedSync) {
-  return withUserLocked(db, userId, async (transaction, user) => {
-    const store = openRecordStore(transaction, user, now());
-    const { lostIds, refused } = await applyPush(store, request.changes);
-    if (refused.length > 0)
-      throw new Rejection(422, 'Some changes were refused, so none was saved.', { refused });
+export function sync(context: Context, userId: string, request: ReceivedSync): Promise<SyncResponse> {
+  return withRecordStore(context, userId, async (store) => {
+    const { user } = store;
+    // Such a device's changes may build on records that are no longer here, so they wait until it has compared.
+    const restored = request.checkpoint !== undefined && !(await hasCheckpoint(store, request.checkpoint));
+    const lostIds = restored ? [] : await push(store, request);
 
     const stored = preferencesOf(user);
-    const preferences = JSON.stringify(mergePreferences(stored, request.user ?? stored));
-    const lastStamp = store.lastStamp();
-    if (lastStamp !== user.lastStamp || preferences !== user.preferences) {
-      await transaction
-        .updateTable('users')
-        .set({ lastStamp, preferences })
-        .where('id', '=', userId)
-        .execute();
-    }
+    user.preferences = JSON.stringify(mergePreferences(stored, request.user ?? stored));
 
-    const startOver = missedPurge(request, user.purgedThrough);
+    const startOver = restored || missedPurge(request, user.purgedThrough);
+    const page = await pull(store, startOver ? null : request.lastPulledAt, lostIds);
     return {
-      ...(await pull(store, startOver ? null : request.lastPulledAt, lostIds)),
+      ...page,
       purgedThrough: user.purgedThrough,
+      checkpoint: await newestCheckpoint(store),
       startOver,
-      user: profileOf({ ...user, preferences }),
+      user: profileOf(user),
     };
   });
 }

@@ -30,6 +30,10 @@ export async function findRecords<K extends Kind>({ db, userId }: Scope, kind: K
   return rows.map((row) => recordOfRow<K>(row as Tables[K]));
 }
 
+export async function findRecordsById<K extends Kind>(scope: Scope, kind: K, ids: string[]) {
+  return new Map((await findRecords(scope, kind, ids)).map((record) => [record.id, record]));
+}
+
 export async function findRecord<K extends Kind>(scope: Scope, kind: K, id: string) {
   return (await findRecords(scope, kind, [id]))[0];
 }

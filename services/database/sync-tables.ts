@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely';
+
 import type { Kind } from '@/domain/records';
 
 interface RecordKey {
@@ -7,8 +9,17 @@ interface RecordKey {
 }
 
 export interface SyncTables {
-  /** The records that the server has yet to accept. `serverCopy` is its last known version, as JSON. */
-  pendingChanges: RecordKey & { failure: string | null; serverCopy: string | null };
+  /** The records that the server has yet to accept. */
+  pendingChanges: RecordKey & {
+    failure: string | null;
+    /** The server's last known version, as JSON. */
+    serverCopy: string | null;
+    /** 1 if it is no change of the writer's, but a version that the server once had and now lacks. */
+    resent: Generated<0 | 1>;
+  };
   /** Empty except while sync is starting over: see sync/start-over.ts. */
-  unconfirmedRecords: RecordKey;
+  unconfirmedRecords: RecordKey & {
+    /** 1 if it was stored by an app that dropped the newer session fields. */
+    fromFormat1: Generated<0 | 1>;
+  };
 }

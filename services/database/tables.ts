@@ -1,21 +1,19 @@
 import type { Kysely } from 'kysely';
 
 import type { DraftKey } from '@/domain/forms/draft';
-import type { Kind, Project, Session, Task } from '@/domain/records';
+import type { Project, Session, Task } from '@/domain/records';
+
+import type { SyncTables } from './sync-tables';
 
 interface Owned {
   userId: string;
 }
 
-export interface Tables {
+export interface Tables extends SyncTables {
   projects: Project & Owned;
   tasks: Omit<Task, 'done'> & Owned & { done: 0 | 1 };
   /** `utcOffset` is that of the session's zone at its start, kept so that reading looks nothing up. */
   sessions: Session & Owned & { utcOffset: number | null };
-  /** The records that the server has yet to accept. `serverCopy` is its last known version, as JSON. */
-  pendingChanges: Owned & { kind: Kind; id: string; failure: string | null; serverCopy: string | null };
-  /** Empty except while sync is starting over: see sync/start-over.ts. */
-  unconfirmedRecords: Owned & { kind: Kind; id: string };
   /** `typed` and `session` are JSON: see domain/forms/draft.ts. */
   drafts: Owned & DraftKey & { typed: string; session: string | null };
   settings: Owned & { key: string; value: string };

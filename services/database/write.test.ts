@@ -54,6 +54,12 @@ test('an update keeps what changed meanwhile, and does not bring back a deleted 
   expect(await readProjects(store)).toEqual([]);
 });
 
+test('an update with nothing in it makes no new version', async () => {
+  const { store, project } = await storeWithProject();
+  await updateRecord(store, 'projects', project.id, {});
+  expect((await findRecord(store, 'projects', project.id)).updatedAt).toBe(NOON);
+});
+
 test('overlapping writes keep their transactions apart', async () => {
   const store = await openTestStore();
   const titles = Array.from({ length: 20 }, (_, index) => (index % 2 ? '' : `Book ${index}`));
@@ -80,7 +86,7 @@ test('accounts on one device do not see each other', async () => {
   expect(await readProjects(store)).toHaveLength(1);
 });
 
-test('deleting a project outranks its children, and tombstones only the unsent ones', async () => {
+test('deleting a project takes no date from its children, and tombstones only the unsent ones', async () => {
   const { store, project } = await storeWithProject();
   const synced = aSession(project, { updatedAt: NOON + 9000 });
   const unsent = aSession(project);
@@ -88,8 +94,11 @@ test('deleting a project outranks its children, and tombstones only the unsent o
   await writeRecord(store, 'sessions', unsent);
   await deleteRecord(store, 'projects', project.id);
 
-  expect((await findRecord(store, 'projects', project.id)).deletedAt).toBe(NOON + 9001);
-  expect((await findRecord(store, 'sessions', unsent.id)).deletedAt).toBe(NOON + 9001);
+  expect((await findRecord(store, 'projects', project.id)).deletedAt).toBe(NOON + 1);
+  expect(await findRecord(store, 'sessions', unsent.id)).toMatchObject({
+    updatedAt: NOON,
+    deletedAt: NOON + 1,
+  });
   expect(await findRecord(store, 'sessions', synced.id)).toEqual(synced);
   await expect(writeRecord(store, 'sessions', aSession(project))).rejects.toThrow('project has been deleted');
 });

@@ -1,16 +1,11 @@
 import { firstMessage } from '@/domain/field-rules';
-import {
-  CHILD_KINDS,
-  RECORD_NOUNS,
-  RECORD_SCHEMAS,
-  type Kind,
-  type RecordInput,
-  type Records,
-} from '@/domain/records';
+import { RECORD_NOUNS, RECORD_SCHEMAS, type Kind, type RecordInput, type Records } from '@/domain/records';
 import { nextUpdatedAt } from '@/domain/versions';
 
 import { requireSubscription } from '../account/access';
-import { findRecord, findRecords, putRecords, recordOfRow } from './rows';
+import { tombstoneUnsettledChildren } from '../sync/project-deletions';
+import { idsOf } from '../sync/queue';
+import { findRecord, findRecords, findRecordsById, putRecords } from './rows';
 import { inTransaction, type Store, type Topic } from './store';
 
 export class RecordDeleted extends Error {
@@ -65,18 +60,9 @@ function* batchesOf<T>(items: readonly T[]): Generator<T[]> {
   for (let start = 0; start < items.length; start += BATCH_ROWS) yield items.slice(start, start + BATCH_ROWS);
 }
 
-const byId = <R extends { id: string }>(records: R[]) =>
-  new Map(records.map((record) => [record.id, record]));
-
 async function put<K extends Kind>(store: Store, kind: K, inputs: readonly RecordInput<Records[K]>[]) {
   for (const batch of batchesOf(inputs)) {
-    const stored = byId(
-      await findRecords(
-        store,
-        kind,
-        batch.map(({ id }) => id),
-      ),
-    );
+    const stored = await findRecordsById(store, kind, idsOf(batch));
     const records = batch.map((input) => {
       const updatedAt = nextUpdatedAt(store.now(), stored.get(input.id)?.updatedAt);
       const checked = RECORD_SCHEMAS[kind].safeParse({ ...input, updatedAt, deletedAt: null });
@@ -97,19 +83,21 @@ async function requireLiveProjects(store: Store, records: Records[Kind][]) {
 async function update<K extends Kind>(store: Store, kind: K, id: string, changes: Changes<K>) {
   const stored = await findRecord(store, kind, id);
   if (stored?.deletedAt !== null) throw new RecordDeleted(kind);
-  await put(store, kind, [{ ...stored, ...changes }]);
+  if (Object.keys(changes).length > 0) await put(store, kind, [{ ...stored, ...changes }]);
 }
 
 async function remove(store: Store, kind: Kind, ids: readonly string[]) {
   for (const batch of batchesOf(ids)) {
-    const live = (await findRecords(store, kind, batch)).filter(({ deletedAt }) => deletedAt === null);
-    const tombstones = [];
-    for (const record of live) {
-      const earliest = nextUpdatedAt(store.now(), record.updatedAt);
-      const updatedAt = kind === 'projects' ? await tombstoneChildren(store, record.id, earliest) : earliest;
-      tombstones.push({ ...record, updatedAt, deletedAt: updatedAt });
-    }
-    await putAndQueue(store, kind, tombstones, byId(live));
+    const stored = await findRecordsById(store, kind, batch);
+    const tombstones = [...stored.values()]
+      .filter(({ deletedAt }) => deletedAt === null)
+      .map((record) => {
+        const updatedAt = nextUpdatedAt(store.now(), record.updatedAt);
+        return { ...record, updatedAt, deletedAt: updatedAt };
+      });
+    await putAndQueue(store, kind, tombstones, stored);
+    if (kind === 'projects')
+      for (const project of tombstones) await tombstoneUnsettledChildren(store, project);
   }
 }
 
@@ -134,46 +122,6 @@ async function putAndQueue<K extends Kind>(
         serverCopy: serverCopy(id),
       })),
     )
-    .onConflict((conflict) => conflict.doUpdateSet({ failure: null }))
+    .onConflict((conflict) => conflict.doUpdateSet({ failure: null, resent: 0 }))
     .execute();
-}
-
-/**
- * Tombstones the project's unsent tasks and sessions; the server sees to the rest, which are hidden with
- * their project. Returns a time later than every child's, so that none of them outranks the deletion.
- */
-async function tombstoneChildren(store: Store, projectId: string, earliest: number): Promise<number> {
-  const { db, userId } = store;
-  const childrenOf = (kind: (typeof CHILD_KINDS)[number]) =>
-    db.selectFrom(kind).where('userId', '=', userId).where('projectId', '=', projectId);
-
-  let updatedAt = earliest;
-  for (const kind of CHILD_KINDS) {
-    const { latest } = await childrenOf(kind)
-      .select(({ fn }) => fn.max<number | null>('updatedAt').as('latest'))
-      .executeTakeFirstOrThrow();
-    updatedAt = nextUpdatedAt(updatedAt, latest ?? undefined);
-  }
-  for (const kind of CHILD_KINDS) {
-    const queued = db
-      .selectFrom('pendingChanges')
-      .select('id')
-      .where('userId', '=', userId)
-      .where('kind', '=', kind);
-    const unsent = await childrenOf(kind)
-      .selectAll()
-      .where('deletedAt', 'is', null)
-      .where('id', 'in', queued)
-      .execute();
-    const stored = unsent.map(recordOfRow<typeof kind>);
-    for (const batch of batchesOf(stored)) {
-      await putAndQueue(
-        store,
-        kind,
-        batch.map((record) => ({ ...record, updatedAt, deletedAt: updatedAt })),
-        byId(batch),
-      );
-    }
-  }
-  return updatedAt;
 }

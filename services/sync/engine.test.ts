@@ -280,9 +280,17 @@ describe('rule 7: tombstones are purged after 30 days', () => {
     expect(await tablet.records()).toEqual(await phone.records());
   });
 
-  test('its edit of a purged row is kept until discarded, and then leaves nothing', async () => {
+  test('an edit made after the deletion brings the row back, as it would have before the purge', async () => {
     await purgeSession();
+    await tablet.save('sessions', { ...session, notes: 'later' });
+    await inTurn(tablet, phone);
+    expect([await notesOn(phone), await tablet.queue()]).toEqual(['later', EMPTY]);
+  });
+
+  test('an edit made before it is kept until discarded, and then leaves nothing', async () => {
     await tablet.save('sessions', { ...session, notes: 'too late' });
+    later();
+    await purgeSession();
     await tablet.sync();
     expect([await notesOn(tablet), await reasonsOn(tablet)]).toEqual([
       'too late',

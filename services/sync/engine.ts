@@ -1,5 +1,6 @@
 import { parsePreferences } from '@/domain/account/preferences';
-import { groupChanges, type Change } from '@/domain/wire/sync';
+import { wentWithProject } from '@/domain/versions';
+import { groupChanges, type Change, type SyncRequest } from '@/domain/wire/sync';
 
 import { readProfile } from '../account/profile';
 import { whileSignedIn } from '../account/sign-in';
@@ -8,20 +9,33 @@ import { failureOf } from '../backend/failure';
 import { readSetting } from '../database/settings';
 import type { Store } from '../database/store';
 import { applySyncResponse, CURSOR } from './apply-response';
-import { markAccepted, markRefused, nextPage } from './queue';
+import { WITH_UNSEEN_WORK } from './project-deletions';
+import { idsOf, markAccepted, markRefused, nextPage } from './queue';
+import { isStartingOver } from './start-over';
 
-async function readOutgoing(transaction: Store) {
-  const sent = await nextPage(transaction);
-  const user = parsePreferences(await readProfile(transaction));
-  return {
-    sent,
-    request: { ...(await readSetting(transaction, CURSOR)), changes: groupChanges(sent), user },
+const OUTDATED_SERVER =
+  'The server must be updated before this version of the app can sync. Your changes are kept here.';
+
+async function readOutgoing(transaction: Store, pulledAll: boolean) {
+  const cursor = await readSetting(transaction, CURSOR);
+  // Nothing goes to a server that has yet to show its version, or before what it has lost can go too.
+  const mustWait = cursor.checkpoint === undefined || (await isStartingOver(transaction));
+  const sent = mustWait ? [] : await nextPage(transaction, pulledAll);
+  const changes = groupChanges(sent);
+  const withUnseenWork = changes.projects.length > 0 ? await readSetting(transaction, WITH_UNSEEN_WORK) : [];
+  const request: SyncRequest = {
+    ...cursor,
+    changes,
+    deletedWithProject: idsOf([...changes.tasks, ...changes.sessions].filter(wentWithProject)),
+    deletedWithUnseenWork: idsOf(changes.projects).filter((id) => withUnseenWork.includes(id)),
+    user: parsePreferences(await readProfile(transaction)),
   };
+  return { sent, request };
 }
 
 async function exchangePages(store: Store, backend: Backend, token: string): Promise<void> {
   for (let pulledAll = false; ;) {
-    const outgoing = await whileSignedIn(store, token, readOutgoing);
+    const outgoing = await whileSignedIn(store, token, (transaction) => readOutgoing(transaction, pulledAll));
     if (!outgoing || (pulledAll && outgoing.sent.length === 0)) return;
     const { sent, request } = outgoing;
 
@@ -30,9 +44,11 @@ async function exchangePages(store: Store, backend: Backend, token: string): Pro
       .catch((error) => setRefusedAside(store, token, sent, error));
     pulledAll = response?.hasMore === false;
     if (!response) continue;
+    if (response.checkpoint === undefined) throw new Error(OUTDATED_SERVER);
 
     const topics = await whileSignedIn(store, token, async (transaction) => {
-      await markAccepted(transaction, sent);
+      // A restored server takes no push, and to send one twice does no harm.
+      if (!response.startOver) await markAccepted(transaction, sent);
       return applySyncResponse(transaction, response);
     });
     if (topics?.length) await store.invalidate(...topics);

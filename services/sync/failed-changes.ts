@@ -1,25 +1,29 @@
-import type { Kind, Records } from '@/domain/records';
+import type { Kind, Project, Records } from '@/domain/records';
 
 import { findRecord, putRecords } from '../database/rows';
 import { inTransaction, type Scope, type Store } from '../database/store';
-import { dequeue, queueOf } from './queue';
+import { dequeue, forgetRecords, queueOf } from './queue';
 
 /** A change that the server refused. Saving the record again, in another project if need be, queues it anew. */
-export type FailedChange = { [K in Kind]: { kind: K; record: Records[K]; reason: string } }[Kind];
+export type FailedChange = { [K in Kind]: { kind: K; record: Records[K]; reason: string } }[Kind] & {
+  /** Of a task or session, if the device has it. It may be deleted. */
+  project?: Project;
+};
+
+/** A full account can refuse a whole import. */
+export const MOST_FAILED_SHOWN = 50;
 
 const failedOf = (scope: Scope) => queueOf(scope).where('failure', 'is not', null);
 
 export function readFailedChanges(scope: Scope): Promise<FailedChange[]> {
   return inTransaction(scope, async (transaction) => {
     const changes: FailedChange[] = [];
-    for (const { kind, id, failure } of await failedOf(transaction)
-      .select(['kind', 'id', 'failure'])
-      .execute()) {
-      changes.push({
-        kind,
-        record: await findRecord(transaction, kind, id),
-        reason: failure,
-      } as FailedChange);
+    const entries = failedOf(transaction).select(['kind', 'id', 'failure']).limit(MOST_FAILED_SHOWN);
+    for (const { kind, id, failure } of await entries.execute()) {
+      const record = (await findRecord(transaction, kind, id))!;
+      const project =
+        'projectId' in record ? await findRecord(transaction, 'projects', record.projectId) : undefined;
+      changes.push({ kind, record, reason: failure, project } as FailedChange);
     }
     return changes;
   });
@@ -28,15 +32,14 @@ export function readFailedChanges(scope: Scope): Promise<FailedChange[]> {
 /** Goes back to the server's version of the record, or removes a record that the server does not have. */
 export async function discardFailedChange(store: Store, kind: Kind, id: string): Promise<void> {
   await inTransaction(store, async (transaction) => {
-    const { db, userId } = transaction;
     const change = await failedOf(transaction)
       .select('serverCopy')
       .where('kind', '=', kind)
       .where('id', '=', id)
       .executeTakeFirst();
     if (!change) return;
-    if (change.serverCopy) await putRecords(transaction, kind, [JSON.parse(change.serverCopy)]);
-    else await db.deleteFrom(kind).where('userId', '=', userId).where('id', '=', id).execute();
+    if (!change.serverCopy) return forgetRecords(transaction, kind, [id]);
+    await putRecords(transaction, kind, [JSON.parse(change.serverCopy)]);
     await dequeue(transaction, kind, [id]);
   });
   await store.invalidate('records');

@@ -3,47 +3,54 @@ import { sql } from 'kysely';
 import { KINDS, type Kind } from '@/domain/records';
 
 import type { Scope } from '../database/store';
-import { queueOf, updateQueue } from './queue';
+import { settleDeletedProjects } from './project-deletions';
+import { unconfirmedOf, updateQueue } from './queue';
 
-// A device that missed purged tombstones learns what is gone by pulling everything. The rows that it has
-// not yet seen again are listed in a table, so that being killed half-way loses no progress.
+// A device that may differ from the server in ways that its cursor cannot show pulls everything and compares.
+// The records that it has yet to see again are listed in a table, so that being killed half-way loses nothing.
 
 const forget = ({ db, userId }: Scope) => db.deleteFrom('unconfirmedRecords').where('userId', '=', userId);
 
-export async function markAllUnconfirmed({ db, userId }: Scope): Promise<void> {
+const keysOf = ({ db, userId }: Scope, kind: Kind) =>
+  db
+    .selectFrom(kind)
+    .select(['userId', sql.val(kind).as('kind'), 'id'])
+    .where('userId', '=', userId);
+
+export async function isStartingOver(scope: Scope): Promise<boolean> {
+  return (await unconfirmedOf(scope).select('id').limit(1).execute()).length > 0;
+}
+
+export async function markAllUnconfirmed(transaction: Scope): Promise<void> {
+  await settleDeletedProjects(transaction);
   for (const kind of KINDS) {
-    await db
-      .replaceInto('unconfirmedRecords')
+    await transaction.db
+      .insertInto('unconfirmedRecords')
+      .orIgnore()
       .columns(['userId', 'kind', 'id'])
-      .expression(
-        db
-          .selectFrom(kind)
-          .select(['userId', sql.val(kind).as('kind'), 'id'])
-          .where('userId', '=', userId),
-      )
+      .expression(keysOf(transaction, kind))
       .execute();
   }
 }
 
-export async function confirmRecords(transaction: Scope, kind: Kind, ids: string[]): Promise<void> {
-  await forget(transaction).where('kind', '=', kind).where('id', 'in', ids).execute();
+/** Returns those of `ids` that were unconfirmed. */
+export function confirmRecords(transaction: Scope, kind: Kind, ids: string[]) {
+  const confirmed = forget(transaction).where('kind', '=', kind).where('id', 'in', ids);
+  return confirmed.returning(['id', 'fromFormat1']).execute();
 }
 
-/** After the last page: drops what the server no longer has, but no unsent work. True if there was any. */
-export async function dropUnconfirmed(transaction: Scope): Promise<boolean> {
-  const { db, userId } = transaction;
-  const unconfirmed = db.selectFrom('unconfirmedRecords').select('id').where('userId', '=', userId);
-  if (!(await unconfirmed.limit(1).executeTakeFirst())) return false;
+/** After the last page. The server may have lost these or purged them, and only it can say which. */
+export async function resendUnconfirmed(transaction: Scope): Promise<void> {
+  if (!(await isStartingOver(transaction))) return;
   for (const kind of KINDS) {
-    const gone = unconfirmed.where('kind', '=', kind);
-    await updateQueue(transaction, kind).set({ serverCopy: null }).where('id', 'in', gone).execute();
-    await db
-      .deleteFrom(kind)
-      .where('userId', '=', userId)
-      .where('id', 'in', gone)
-      .where('id', 'not in', queueOf(transaction).select('id').where('kind', '=', kind))
+    const missing = unconfirmedOf(transaction).select('id').where('kind', '=', kind);
+    await updateQueue(transaction, kind).set({ serverCopy: null }).where('id', 'in', missing).execute();
+    await transaction.db
+      .insertInto('pendingChanges')
+      .orIgnore()
+      .columns(['userId', 'kind', 'id', 'resent'])
+      .expression(keysOf(transaction, kind).select(sql.lit(1).as('resent')).where('id', 'in', missing))
       .execute();
   }
   await forget(transaction).execute();
-  return true;
 }

@@ -1,9 +1,58 @@
+import { sql } from 'kysely';
+
 import { LARGEST_WORD_COUNT } from '@/domain/records';
 
 import type { Database } from '../tables';
+import { OWNER, runStatements } from './statements';
+
+const bytesOfRecords = (condition: string) =>
+  `(select coalesce(sum(octet_length(fields) + 400), 0) from records where "userId" = users.id and ${condition})`;
 
 export async function migrateSync(db: Database): Promise<void> {
   await keepStoredChanges(db);
+  await mendUnreadableStamps(db);
+  await runStatements(db, [
+    `create table checkpoints (
+      ${OWNER}, id text not null, number bigint not null, stamp bigint not null, "createdAt" bigint not null,
+      primary key ("userId", id))`,
+    'create unique index "checkpointsByNumber" on checkpoints ("userId", number)',
+    `create table cascades (${OWNER}, "projectId" text not null, primary key ("userId", "projectId"))`,
+    'drop index "recordsByProject"',
+    'create index "recordsByProject" on records ("userId", "projectId", "deletedWithProject", "deletedAt", stamp)',
+    // The times of these deletions were not kept, and this is when the last of them arrived.
+    'alter table "purgedIds" add "deletedAt" bigint not null default 0',
+    'update "purgedIds" set "deletedAt" = (select "purgedThrough" from users where users.id = "userId")',
+    'alter table users add "liveBytes" bigint not null default 0',
+    'alter table users add "deletedBytes" bigint not null default 0',
+    `update users set "liveBytes" = ${bytesOfRecords('"deletedAt" is null')},
+      "deletedBytes" = ${bytesOfRecords('"deletedAt" is not null')}
+        + 200 * (select count(*) from "purgedIds" where "userId" = users.id)`,
+  ]);
+}
+
+/** A clock past 2199 gave stamps that no device could read. They go right after the last that one could. */
+async function mendUnreadableStamps(db: Database): Promise<void> {
+  const unreadable = Date.parse('2200-01-01');
+  const broken = db.selectFrom('users').select(['id', 'purgedThrough']).where('lastStamp', '>=', unreadable);
+  for (const { id: userId, purgedThrough } of await broken.execute()) {
+    const stamps = await db
+      .selectFrom('records')
+      .select('stamp')
+      .where('userId', '=', userId)
+      .orderBy('stamp')
+      .execute();
+    let lastStamp = Math.max(Date.now(), stamps.findLast(({ stamp }) => stamp < unreadable)?.stamp ?? 0);
+    for (const { stamp } of stamps.filter(({ stamp }) => stamp >= unreadable)) {
+      await sql`update records set stamp = ${++lastStamp} where "userId" = ${userId} and stamp = ${stamp}`.execute(
+        db,
+      );
+    }
+    await db
+      .updateTable('users')
+      .set({ lastStamp, purgedThrough: purgedThrough && Math.min(purgedThrough, lastStamp) })
+      .where('id', '=', userId)
+      .execute();
+  }
 }
 
 /** A closing count with no start would begin to follow, and its change could move. Devices do the same. */
