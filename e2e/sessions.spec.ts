@@ -1,22 +1,25 @@
 import { sampleHistory } from '@/scripts/sample-data';
+import { WRITE_INTERVAL_MS } from '@/services/draft-keeper';
 import { aProject, aSession, aTask } from '@/testing/records';
 
 import { expect, NOW, test } from './support/fixtures';
 import {
   answer,
   button,
-  choose,
-  field,
   byTestId,
+  choose,
+  expectAccessible,
+  field,
   fill,
   heading,
   openProject,
   openTab,
   press,
+  signIn,
   text,
 } from './support/steps';
 
-const novel = aProject();
+const novel = aProject({ createdAt: Date.parse('2026-12-01') });
 
 test('back-filling last Tuesday with its closing count adds words, and records no cut', async ({
   page,
@@ -26,7 +29,9 @@ test('back-filling last Tuesday with its closing count adds words, and records n
   await openApp({ projects: [novel], sessions: [since] });
   await press(page, 'Log a session');
   await expect(field(page, 'Words at start')).toHaveValue('6,000');
-  await fill(page, { 'Words at end': '1,400', Start: '2026-12-29T19:00' });
+  await fill(page, { 'Words at end': '1,400', Minutes: '30' });
+  await choose(page, 'Start and end');
+  await fill(page, { Start: '2026-12-29T19:00' });
   await expect(field(page, 'Words at start')).toHaveValue('1,000');
   await expect(field(page, 'End')).toHaveValue('2026-12-29T19:30');
   await expect(byTestId(page, 'preview-total')).toHaveText('6,000 → 6,400');
@@ -59,18 +64,21 @@ test('words at start follow the project until they are typed in', async ({ page,
   await expect(field(page, 'Words at start')).toHaveValue('50');
   await fill(page, { 'Words at start': '75' });
   await field(page, 'Project').selectOption(novel.id);
-  await expect(byTestId(page, 'preview-total')).toHaveText('1,000 → 1,000');
+  await expect(byTestId(page, 'preview-total')).toHaveText('1,000, as before');
   await expect(field(page, 'Words at start')).toHaveValue('75');
 });
 
 test('bad input gets a message beside its field, and nothing typed is lost', async ({ page, openApp }) => {
   await openApp({ projects: [novel] });
   await press(page, 'Log a session');
-  await fill(page, { Notes: 'Keep me', 'Words at end': '12k', 'Paused minutes': '1.5' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await fill(page, { 'Words at end': '12k', Minutes: '1.5', Notes: 'Keep me', 'Place name': 'Desk' });
+  await expect(field(page, 'Words at end')).not.toBeInViewport();
   await press(page, 'Save session');
+  await expect(field(page, 'Words at end')).toBeInViewport();
   for (const [label, typed] of [
     ['Words at end', '12k'],
-    ['Paused minutes', '1.5'],
+    ['Minutes', '1.5'],
   ]) {
     await expect(field(page, label).locator('..').getByRole('alert')).toContainText('whole number');
     await expect(field(page, label)).toHaveValue(typed);
@@ -81,6 +89,7 @@ test('bad input gets a message beside its field, and nothing typed is lost', asy
   await press(page, 'Close');
   await answer(page, 'Discard');
   await expect(byTestId(page, 'today-minutes')).toHaveText('0');
+  await expect(text(page, 'Not saved yet')).toBeHidden();
 });
 
 test('a session is edited and deleted from its detail', async ({ page, openApp }) => {
@@ -92,7 +101,7 @@ test('a session is edited and deleted from its detail', async ({ page, openApp }
   await expect(text(page, '<b>Chapter</b> 3')).toBeVisible();
 
   await press(page, 'Edit session');
-  await choose(page, 'Cut');
+  await fill(page, { Added: '', Cut: '600' });
   await expect(byTestId(page, 'preview-total')).toHaveText('1,600 → 400');
   await press(page, 'Save session');
   await expect(byTestId(page, 'session-words')).toHaveText('−600');
@@ -101,6 +110,117 @@ test('a session is edited and deleted from its detail', async ({ page, openApp }
   await expect(heading(page, 'No sessions yet')).toBeVisible();
   await press(page, 'Back');
   await expect(byTestId(page, 'project-total')).toHaveText('1,000');
+});
+
+test('the foot says what else moves, and offers the likely fix for a slip', async ({ page, openApp }) => {
+  const today = aSession(novel, { wordsEnd: 12_300, wordsAdded: 11_300 });
+  await openApp({ projects: [novel], sessions: [today], path: '/session-form' });
+  await fill(page, { 'Words at end': '12,000' });
+  await expect(page.getByRole('radio', { name: 'Before' })).toBeChecked();
+  await expect(
+    text(page, 'Today’s session ends on 12,300, so it becomes +300 where it was +11,300.'),
+  ).toBeVisible();
+  await expectAccessible(page);
+  await fill(page, { 'Words at end': '500' });
+  await press(page, 'I added 500 words');
+  await expect(field(page, 'Added')).toHaveValue('500');
+  await choose(page, 'Manuscript count');
+  await expect(field(page, 'Words at end')).toHaveValue('12,800');
+  await press(page, 'Save session');
+  await expect(byTestId(page, 'today-words')).toHaveText('11,800');
+});
+
+test('deleting a session can leave its words on their day', async ({ page, openApp }) => {
+  const first = aSession(novel, { startAt: NOW - 86_400_000, wordsEnd: 1600 });
+  const second = aSession(novel, { wordsEnd: 1800, wordsAdded: 800 });
+  await openApp({ projects: [novel], sessions: [first, second], path: `/session/${second.id}` });
+  await expect(byTestId(page, 'session-words')).toHaveText('+200');
+  await page.goto(`/session/${first.id}`);
+  await press(page, 'Delete session');
+  await expect(text(page, 'so it becomes +800 where it was +200')).toBeVisible();
+  await answer(page, 'Leave the words on their day');
+  await openProject(page, 'Novel', 'Sessions');
+  await byTestId(page, 'session-row').filter({ hasText: '+600' }).click();
+  await expect(byTestId(page, 'session-words')).toHaveText('+600');
+  await expect(byTestId(page, 'session-speed')).toBeHidden();
+});
+
+test('typing survives a reload, with no false error, and a forced sign-out', async ({ page, openApp }) => {
+  await openApp({ projects: [novel] });
+  await press(page, 'Log a session');
+  await fill(page, { 'Words at end': '1,500' });
+  await expect(byTestId(page, 'preview-total')).toHaveText('1,000 → 1,500');
+  await page.waitForTimeout(WRITE_INTERVAL_MS);
+  await page.reload();
+  await expect(field(page, 'Words at end')).toHaveValue('1,500');
+  await expect(page.getByRole('alert')).toBeHidden();
+
+  await fill(page, { Notes: 'The last line' });
+  await page.route('**/sync', (route) => route.fulfill({ status: 401, json: { error: 'Sign in again.' } }));
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await expect(button(page, 'Forgot password?')).toBeVisible();
+  await page.unroute('**/sync');
+  await signIn(page);
+  await press(page, /Not saved yet: a new session/);
+  await expect(field(page, 'Notes')).toHaveValue('The last line');
+  await press(page, 'Save session');
+  await expect(byTestId(page, 'today-words')).toHaveText('500');
+  await expect(text(page, 'Not saved yet')).toBeHidden();
+});
+
+test('location turned off and on is the session’s own again', async ({ page, context, openApp }) => {
+  const session = aSession(novel, { latitude: 51.5, longitude: -0.12 });
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 48.85, longitude: 2.35 });
+  await openApp({ projects: [novel], sessions: [session], path: `/session-form?id=${session.id}` });
+  const toggle = page.getByRole('switch', { name: 'Use current location' });
+  await toggle.uncheck();
+  await toggle.check();
+  await expect(text(page, '51.500, -0.120')).toBeVisible();
+});
+
+test('Edit project keeps another device’s change, and does not revive a deleted project', async ({
+  page,
+  openApp,
+  secondDevice,
+}) => {
+  await openApp({ projects: [novel], sessions: [aSession(novel, { wordsEnd: 1600 })] });
+  const tablet = await secondDevice();
+  const edit = async (device) => {
+    await device.goto(`/project/${novel.id}`);
+    await press(device, 'Edit project');
+  };
+  const arrives = async (change) => {
+    const pushed = tablet.waitForResponse((response) =>
+      Boolean(response.request().postData()?.includes(novel.id)),
+    );
+    await change();
+    await pushed;
+    const pulled = page.waitForResponse('**/sync');
+    await page.context().setOffline(true);
+    await page.context().setOffline(false);
+    await pulled;
+  };
+
+  for (const device of [page, tablet]) await edit(device);
+  await fill(tablet, { 'Target word count': '90,000' });
+  await arrives(() => press(tablet, 'Save project'));
+  await fill(page, { Title: 'The Salt Road', 'Start count': '1,100' });
+  await expect(text(page, 'so it becomes +500 where it was +600')).toBeVisible();
+  await press(page, 'Save project');
+  await expect(heading(page, 'The Salt Road')).toBeVisible();
+  await press(page, 'Edit project');
+  await expect(field(page, 'Target word count')).toHaveValue('90,000');
+
+  await tablet.clock.setFixedTime(NOW + 60_000);
+  await press(tablet, 'Edit project');
+  await press(tablet, 'Delete project');
+  await arrives(() => answer(tablet, 'Delete'));
+  await fill(page, { Title: 'Back again' });
+  await expect(byTestId(page, 'project-total')).toBeHidden();
+  await press(page, 'Save project');
+  await expect(text(page, 'This project has been deleted')).toBeVisible();
 });
 
 test('10,000 sessions scroll to the oldest, with only the visible rows mounted', async ({

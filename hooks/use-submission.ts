@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { SubscriptionNeeded } from '@/services/account/access';
@@ -10,6 +10,8 @@ export interface Submission {
   submit: () => void;
   busy: boolean;
   failure?: string;
+  /** Counts the tries that stopped at a mistake in a field. */
+  refusals?: number;
 }
 
 /** Submits a form once at a time. A failure is shown beside the button, and the input stays. */
@@ -19,6 +21,7 @@ export function useSubmission<Typed extends FieldValues, Read>(
 ): Submission {
   const { isSubmitting, isSubmitted, errors } = useFormState({ control: form.control });
   const underWay = useRef(false);
+  const [refusals, setRefusals] = useState(0);
 
   const fail = (error: unknown) => {
     if (error instanceof SubscriptionNeeded) router.push({ pathname: '/paywall', params: { over: 'form' } });
@@ -28,11 +31,14 @@ export function useSubmission<Typed extends FieldValues, Read>(
   const submit = async () => {
     if (underWay.current) return;
     underWay.current = true;
-    await form.handleSubmit((value) => save(value).catch(fail))();
+    await form.handleSubmit(
+      (value) => save(value).catch(fail),
+      () => setRefusals((count) => count + 1),
+    )();
     underWay.current = false;
   };
 
   const hasMistakes = isSubmitted && Object.keys(errors).some((field) => field !== 'root');
   const failure = errors.root?.message ?? (hasMistakes ? 'Check the fields marked in red.' : undefined);
-  return { submit, busy: isSubmitting, failure };
+  return { submit, busy: isSubmitting, failure, refusals };
 }

@@ -2,12 +2,17 @@ import type { DraftKey } from '@/domain/forms/draft';
 
 import type { Store } from './database/store';
 import { changeRecords, type RecordWriter } from './database/write';
-import { discardDraft, DRAFTS, removeDraft, writeTyping } from './drafts';
+import { discardDraft, DRAFTS, removeDraft, writeTimerTyping, writeTyping } from './drafts';
 
 export const WRITE_INTERVAL_MS = 300;
 
 /** Stores one open form's typing: the first keystroke at once, then at most one write in each interval. */
-export function draftKeeper(store: Store, key: DraftKey, report: (write: Promise<void>) => void) {
+export function draftKeeper(
+  store: Store,
+  key: DraftKey,
+  timed: boolean,
+  report: (write: Promise<void>) => void,
+) {
   /** Null is a form that is back as it opened. */
   let unwritten: object | null | undefined;
   let interval: ReturnType<typeof setTimeout> | undefined;
@@ -18,7 +23,8 @@ export function draftKeeper(store: Store, key: DraftKey, report: (write: Promise
     clearTimeout(interval);
     interval = undefined;
     if (unwritten === undefined || stopped) return;
-    report(unwritten ? writeTyping(store, key, unwritten) : removeDraft(store, key));
+    if (timed) report(writeTimerTyping(store, key, unwritten ?? {}));
+    else report(unwritten ? writeTyping(store, key, unwritten) : removeDraft(store, key));
     unwritten = undefined;
     written = true;
     interval = setTimeout(flush, WRITE_INTERVAL_MS);
@@ -47,7 +53,6 @@ export function draftKeeper(store: Store, key: DraftKey, report: (write: Promise
       flush();
       if (written && !stopped) report(store.invalidate(DRAFTS));
     },
-    endWith,
     discard: () => endWith(() => discardDraft(store, key)),
     /** The draft goes in the transaction that stores the work, so a kill leaves exactly one of them. */
     save: (work: (writer: RecordWriter) => Promise<void>) =>

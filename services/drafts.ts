@@ -36,6 +36,15 @@ export async function writeTyping({ db, userId }: Scope, key: DraftKey, fields: 
     .execute();
 }
 
+/** Does nothing once the timer has taken its draft back. */
+export async function writeTimerTyping({ db, userId }: Scope, key: DraftKey, fields: object): Promise<void> {
+  await db
+    .updateTable('drafts')
+    .set({ typed: JSON.stringify(fields) })
+    .where((where) => where.and({ userId, ...key }))
+    .execute();
+}
+
 export async function removeDraft({ db, userId }: Scope, key: DraftKey): Promise<void> {
   await db
     .deleteFrom('drafts')

@@ -1,16 +1,69 @@
-import type { SessionInput } from '@/domain/forms/session-form';
+import { changedFields } from '@/domain/forms/changed-fields';
+import type { SessionContext, SessionFormValues, SessionInput } from '@/domain/forms/session-form';
+import type { SessionSave } from '@/domain/forms/session-reading';
 
+import { amendSetting, defineSetting, writeSetting } from './database/settings';
 import type { Store } from './database/store';
-import { changeRecords } from './database/write';
-import { DRAFTS, removeTimerDraft } from './drafts';
+import { changeRecords, type RecordWriter } from './database/write';
+import { DRAFTS, removeDraft } from './drafts';
 import { rememberSubject, TIMER } from './timer';
 
-/** The draft goes in the transaction that stores the session, and the next session starts like this one. */
-export function saveNewSession(store: Store, session: SessionInput): Promise<void> {
-  return changeRecords(store, async ({ put, transaction }) => {
+/** How the time was given when a session was last logged by hand. */
+export const LAST_TIME_WAY = defineSetting<SessionFormValues['timeBy']>('lastTimeWay', 'minutes');
+
+/** By project: whether words from before it was created are in its start count. */
+export const START_COUNT_ANSWERS = defineSetting<Record<string, boolean>>('startCountAnswers', {});
+
+/** Fields that state one fact together. Mixing two devices' halves of it would make a third. */
+const FACTS: (keyof SessionInput)[][] = [
+  ['timing', 'startAt', 'endAt', 'pausedSeconds', 'countedAt'],
+  ['wordsStart', 'wordsEnd', 'wordsAdded', 'wordsCut'],
+  ['latitude', 'longitude'],
+];
+
+function changesTo(original: SessionInput, session: SessionInput): Partial<SessionInput> {
+  const changes = changedFields(original, session);
+  const together = FACTS.filter((fields) => fields.some((field) => field in changes)).flat();
+  return { ...changes, ...Object.fromEntries(together.map((field) => [field, session[field]])) };
+}
+
+/** Stores what the session form read. The next session starts like a new one did. */
+export async function storeSession(
+  { put, update, transaction }: RecordWriter,
+  { origin, original }: Pick<SessionContext, 'origin' | 'original'>,
+  { session, entries, startCount, inStartCount, timeBy }: SessionSave,
+): Promise<void> {
+  if (origin === 'saved') {
+    await update('sessions', session.id, changesTo(original, session));
+  } else {
     await put('sessions', [session]);
-    await removeTimerDraft(transaction, session.id);
     await rememberSubject(transaction, session);
-    await transaction.invalidate(DRAFTS, TIMER);
+    await transaction.invalidate(TIMER);
+  }
+  await put(
+    'sessions',
+    entries.map((entry) => ({ ...entry, id: transaction.newId() })),
+  );
+  if (startCount !== undefined) await update('projects', session.projectId, { startCount });
+  if (origin === 'manual') {
+    await writeSetting(transaction, LAST_TIME_WAY, timeBy);
+    await transaction.invalidate(LAST_TIME_WAY);
+  }
+  if (inStartCount !== null) {
+    await amendSetting(transaction, START_COUNT_ANSWERS, (answers) => ({
+      ...answers,
+      [session.projectId]: inStartCount,
+    }));
+    await transaction.invalidate(START_COUNT_ANSWERS);
+  }
+}
+
+/** `entry` takes its place, to hold its words. */
+export function deleteSession(store: Store, id: string, entry?: SessionInput): Promise<void> {
+  return changeRecords(store, async ({ put, remove, transaction }) => {
+    await remove('sessions', [id]);
+    if (entry) await put('sessions', [{ ...entry, id: store.newId() }]);
+    await removeDraft(transaction, { form: 'sessions', id });
+    await transaction.invalidate(DRAFTS);
   });
 }

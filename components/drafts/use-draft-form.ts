@@ -30,11 +30,8 @@ export function useDraftForm<Values extends FieldValues, Read>({
 }: Options<Values, Read>) {
   const store = useStore();
   const stored = useDraft({ form: name, id });
-  const [{ opened, timed, keeper }] = useState(() => ({
-    opened: values,
-    timed: Boolean(stored?.session),
-    keeper: draftKeeper(store, { form: name, id }, reportFailure),
-  }));
+  const [{ opened, timed }] = useState({ opened: values, timed: Boolean(stored?.session) });
+  const [keeper] = useState(() => draftKeeper(store, { form: name, id }, timed, reportFailure));
   const form = useForm<Values, unknown, Read>({
     resolver: zodResolver(schema),
     // The sheet scrolls to the first error, which need not be in a text field.
@@ -52,7 +49,7 @@ export function useDraftForm<Values extends FieldValues, Read>({
         const changed = changedFields(opened, typed);
         const touched = Object.keys(changed).length > 0;
         // A new record keeps its defaults too, as tomorrow's would be different.
-        keeper.keep(touched || timed ? (id === NEW_RECORD ? typed : changed) : null);
+        keeper.keep(touched ? (id === NEW_RECORD ? typed : changed) : null);
         setUnsaved(touched && !timed);
       },
     });
@@ -73,8 +70,6 @@ export function useDraftForm<Values extends FieldValues, Read>({
     restored,
     /** Changes records and removes the draft, together. */
     save: keeper.save,
-    /** For other work that removes the draft. */
-    endWith: keeper.endWith,
     discard,
     leave,
     /** Empties the form and its draft, and stays. */

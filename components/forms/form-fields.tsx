@@ -14,17 +14,28 @@ export function useBoundField(name: string) {
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }
 
-export function FormText({ name, ...props }: Bound<TextFieldProps>) {
+interface FormTextProps extends Bound<TextFieldProps> {
+  /** Shown as the value while the field's own is null. */
+  untyped?: string;
+}
+
+export function FormText({ name, untyped, ...props }: FormTextProps) {
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ name });
   return (
-    <TextField {...props} ref={ref} value={value} onChangeText={onChange} error={fieldState.error?.message} />
+    <TextField
+      {...props}
+      ref={ref}
+      value={value ?? untyped}
+      onChangeText={onChange}
+      error={fieldState.error?.message}
+    />
   );
 }
 
-export function FormCount(props: Bound<TextFieldProps>) {
+export function FormCount(props: FormTextProps) {
   return <FormText inputMode="numeric" autoComplete="off" selectTextOnFocus {...props} />;
 }
 

@@ -4,11 +4,14 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PinnedText } from '@/components/common/app-text';
+import { useToastsAbove } from '@/components/common/foot-height';
 import { column, Page, PageBody } from '@/components/common/page';
-import { color, space } from '@/constants/tokens';
+import { color, line, space } from '@/constants/tokens';
 import { goBack } from '@/hooks/navigation';
 
 import { SubmitButton, type SubmitProps } from './submit-button';
+import { ErrorAnchors } from './use-error-anchor';
+import { useScrollToError } from './use-scroll-to-error';
 
 interface Props extends SubmitProps {
   title: string;
@@ -22,15 +25,18 @@ interface Props extends SubmitProps {
 export function FormSheet({ title, subtitle, summary, children, ...submit }: Props) {
   const insets = useSafeAreaInsets();
   const [footHeight, setFootHeight] = useState(0);
-  // An iOS sheet already starts below the status bar.
-  const topInset = Platform.OS === 'ios' ? 0 : insets.top;
+  const { anchors, scroller, content } = useScrollToError(submit.submission.refusals);
+  useToastsAbove(footHeight);
   return (
-    <Page title={title} subtitle={subtitle} onBack={goBack} sheet={{ topInset }}>
+    <Page title={title} subtitle={subtitle} onBack={goBack} sheet>
       <PageBody
+        ref={scroller}
         keyboardGap={footHeight + space.xl}
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
       >
-        {children}
+        <View ref={content} collapsable={false} style={styles.cards}>
+          <ErrorAnchors value={anchors}>{children}</ErrorAnchors>
+        </View>
       </PageBody>
       <PinnedText>
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -50,6 +56,12 @@ export function FormSheet({ title, subtitle, summary, children, ...submit }: Pro
 }
 
 const styles = StyleSheet.create({
-  foot: { paddingTop: space.md, borderTopWidth: 1, borderColor: color.border, backgroundColor: color.card },
+  cards: { gap: space.md },
+  foot: {
+    paddingTop: space.md,
+    borderTopWidth: line.thin,
+    borderColor: color.border,
+    backgroundColor: color.card,
+  },
   footColumn: { gap: space.sm },
 });

@@ -21,7 +21,10 @@ import { PROJECT_STATUSES, type Project } from '@/domain/records';
 import { reportFailure } from '@/hooks/failures';
 import { useSessionLog } from '@/hooks/records';
 import { useSubmission } from '@/hooks/use-submission';
+import { useRunningTimer } from '@/hooks/use-timer-days';
 import { deleteRecord } from '@/services/database/write';
+
+import { StartCountPreview } from './start-count-preview';
 
 const STATUS_CHOICES = PROJECT_STATUSES.map((value) => ({ value, label: capitalise(value) }));
 
@@ -39,6 +42,7 @@ function ProjectFields({ saved }: { saved?: Project }) {
   const { today } = useCalendar();
   const [id] = useState(() => saved?.id ?? store.newId());
   const sessionCount = useSessionLog()(id).length;
+  const beingTimed = useRunningTimer()?.projectId === id;
   const draft = useDraftForm({
     name: 'projects',
     id: saved?.id,
@@ -57,7 +61,10 @@ function ProjectFields({ saved }: { saved?: Project }) {
   });
 
   const remove = async (title: string) => {
-    const message = `Its ${formatCount(sessionCount, 'session')} and its tasks go too, on all your devices. This cannot be undone.`;
+    const timer = beingTimed
+      ? ' Its timer is still running. It keeps counting, and you can give it to another project.'
+      : '';
+    const message = `Its ${formatCount(sessionCount, 'session')} and its tasks go too, on all your devices. This cannot be undone.${timer}`;
     if (!(await confirm({ title: `Delete “${title}”?`, message, accept: 'Delete' }))) return;
     draft.discard();
     leave(() => router.dismissTo('/projects'));
@@ -66,7 +73,12 @@ function ProjectFields({ saved }: { saved?: Project }) {
 
   return (
     <FormProvider {...form}>
-      <FormSheet title={saved ? 'Edit project' : 'New project'} action="Save project" submission={submission}>
+      <FormSheet
+        title={saved ? 'Edit project' : 'New project'}
+        action="Save project"
+        submission={submission}
+        summary={saved && <StartCountPreview saved={saved} />}
+      >
         <RestoredNotice {...draft} />
         <Card>
           <FormText name="title" label="Title" autoFocus={!saved} autoCapitalize="words" />

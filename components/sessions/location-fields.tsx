@@ -1,13 +1,15 @@
 import { useRef, useState } from 'react';
 
 import { Card } from '@/components/common/card';
+import { LocationHint } from '@/components/common/location-hint';
 import { useBoundField } from '@/components/forms/form-fields';
 import { Toggle } from '@/components/forms/toggle';
 import { useStore } from '@/contexts/store-context';
 import { formatCoordinates } from '@/domain/format';
 import { chosenFix, type SessionInput } from '@/domain/forms/session-form';
-import { useSetting } from '@/hooks/records';
-import { LOCATION_DENIED, takeFix } from '@/services/location';
+import { fixOf } from '@/domain/sessions/fix';
+import { useLocationObstacle } from '@/hooks/use-location-obstacle';
+import { takeFix } from '@/services/location';
 
 import { PlaceNameField } from './place-name-field';
 
@@ -19,14 +21,17 @@ const SEARCH_HINTS = {
 
 export function LocationFields({ session }: { session: SessionInput }) {
   const store = useStore();
-  const denied = useSetting(LOCATION_DENIED);
+  const obstacle = useLocationObstacle();
   const field = useBoundField('fix');
+  const ownFix = fixOf(session);
   const fix = chosenFix(field.value, session);
   const [search, setSearch] = useState<keyof typeof SEARCH_HINTS>('idle');
   const latestToggle = useRef(0);
 
   const toggle = async (on: boolean) => {
     const turn = ++latestToggle.current;
+    // Turned back on, it means where the session was, and not where the writer is now.
+    if (on && ownFix) return field.onChange('kept');
     setSearch(on ? 'searching' : 'idle');
     const found = on ? await takeFix(store) : null;
     if (turn !== latestToggle.current) return;
@@ -36,7 +41,7 @@ export function LocationFields({ session }: { session: SessionInput }) {
 
   return (
     <Card>
-      {(fix || !denied) && (
+      {(ownFix || fix || !obstacle) && (
         <Toggle
           label="Use current location"
           hint={fix ? formatCoordinates(fix.latitude, fix.longitude) : SEARCH_HINTS[search]}
@@ -44,6 +49,7 @@ export function LocationFields({ session }: { session: SessionInput }) {
           onChange={toggle}
         />
       )}
+      {obstacle && !ownFix && !fix && <LocationHint obstacle={obstacle} />}
       <PlaceNameField {...useBoundField('placeName')} />
     </Card>
   );

@@ -1,10 +1,5 @@
-import { StyleSheet } from 'react-native';
-
-import { AppText } from '@/components/common/app-text';
-import { Row } from '@/components/common/row';
-import { Tappable } from '@/components/common/tappable';
+import { Chips } from '@/components/forms/form-chips';
 import { TextField } from '@/components/forms/text-field';
-import { color, radius, space } from '@/constants/tokens';
 import { recentPlaces } from '@/domain/sessions/recent-places';
 import { useProjects, useSessionLog } from '@/hooks/records';
 
@@ -26,36 +21,11 @@ export function PlaceNameField({ value, onChange, error }: Props) {
         onChangeText={onChange}
         error={error}
       />
-      {recent.length > 0 && (
-        <Row wrap>
-          {recent.map((name) => (
-            <Tappable
-              key={name}
-              onPress={() => onChange(name)}
-              style={[styles.choice, name === value && styles.chosen]}
-            >
-              <AppText
-                variant="small"
-                color={name === value ? color.brandDark : color.text}
-                numberOfLines={1}
-              >
-                {name}
-              </AppText>
-            </Tappable>
-          ))}
-        </Row>
-      )}
+      <Chips
+        choices={recent.map((name) => ({ value: name, label: name }))}
+        value={value}
+        onChange={onChange}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  choice: {
-    maxWidth: '100%',
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
-    borderRadius: radius.round,
-    backgroundColor: color.greyFill,
-  },
-  chosen: { backgroundColor: color.brandTint },
-});

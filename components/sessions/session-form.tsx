@@ -3,23 +3,21 @@ import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { confirm } from '@/components/common/confirm';
-import { FieldPair } from '@/components/forms/field';
-import { FormCount, FormDate, FormText } from '@/components/forms/form-fields';
+import { RestoredNotice } from '@/components/drafts/restored-notice';
+import { FormText } from '@/components/forms/form-fields';
 import { FormSheet } from '@/components/forms/form-sheet';
-import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { SubjectFields } from '@/components/projects/subject-choices';
-import { useStore } from '@/contexts/store-context';
-import type { SessionFormValues, SessionInput } from '@/domain/forms/session-form';
+import type { SessionInput, SessionOrigin } from '@/domain/forms/session-form';
 import { reportFailure } from '@/hooks/failures';
-import { useSessionForm, type SessionOrigin } from '@/hooks/use-session-form';
 import { useSubmission } from '@/hooks/use-submission';
-import { writeRecord } from '@/services/database/write';
-import { discardDraft } from '@/services/drafts';
-import { saveNewSession } from '@/services/sessions';
+import { useContinueTiming } from '@/hooks/use-timer';
+import { storeSession } from '@/services/sessions';
 
 import { LocationFields } from './location-fields';
 import { SessionPreview } from './session-preview';
-import { useSessionSaved } from './use-session-saved';
+import { SessionReadingProvider, useSessionReading } from './session-reading-context';
+import { TimeFields } from './time-fields';
+import { useSessionForm } from './use-session-form';
 import { WordFields } from './word-fields';
 
 const TITLES = { timer: 'Save your session', manual: 'Log a session', saved: 'Edit session' };
@@ -27,71 +25,69 @@ const TITLES = { timer: 'Save your session', manual: 'Log a session', saved: 'Ed
 interface Props {
   origin: SessionOrigin;
   session: SessionInput;
-  typed?: Partial<SessionFormValues>;
+  subtitle?: string;
+  /** Leaves the form, once its session is saved or discarded. */
+  onDone: (saved?: SessionInput) => void;
 }
 
-export function SessionForm({ origin, session, typed }: Props) {
-  const store = useStore();
-  const { form, touched } = useSessionForm(origin, session, typed);
-  // A draft keeps what is typed, so leaving it loses nothing.
-  const leave = useLeaveGuard(touched && origin !== 'timer');
-  const confirmSaved = useSessionSaved();
+export function SessionForm({ origin, session, subtitle, onDone }: Props) {
+  const { context, draft } = useSessionForm(origin, session);
 
-  const submission = useSubmission(form, async (input) => {
-    await (origin === 'saved' ? writeRecord(store, 'sessions', input) : saveNewSession(store, input));
-    leave();
-    if (origin !== 'saved') confirmSaved(input);
+  const submission = useSubmission(draft.form, async (save) => {
+    await draft.save((writer) => storeSession(writer, context, save));
+    draft.leave(() => onDone(save.session));
   });
 
   const discard = async () => {
     const message = 'The time on the clock will not be saved.';
     if (!(await confirm({ title: 'Discard this session?', message, accept: 'Discard', decline: 'Keep it' })))
       return;
-    leave();
-    reportFailure(discardDraft(store, { form: 'sessions', id: session.id }));
+    draft.discard();
+    onDone();
   };
 
-  // After the timer these are known already, so the words come first.
-  const subject = (
-    <Card>
-      <SubjectFields />
-    </Card>
-  );
-
   return (
-    <FormProvider {...form}>
-      <FormSheet
-        title={TITLES[origin]}
-        action="Save session"
-        submission={submission}
-        summary={<SessionPreview session={session} />}
-      >
-        {origin !== 'timer' && subject}
-        <WordFields
-          autoFocus={origin === 'timer' && session.phase !== 'research'}
-          onSubmit={submission.submit}
-        />
-        {origin === 'timer' && subject}
-        <Card>
-          <FieldPair least={240}>
-            <FormDate name="startAt" label="Start" mode="datetime" />
-            <FormDate name="endAt" label="End" mode="datetime" />
-          </FieldPair>
-          <FormCount name="pausedMinutes" label="Paused minutes" placeholder="0" />
-        </Card>
-        <Card>
-          <FormText
-            name="notes"
-            label="Notes"
-            placeholder="What did you work on? What comes next?"
-            multiline
+    <FormProvider {...draft.form}>
+      <SessionReadingProvider context={context}>
+        <FormSheet
+          title={TITLES[origin]}
+          subtitle={subtitle}
+          action="Save session"
+          submission={submission}
+          summary={<SessionPreview context={context} />}
+        >
+          <RestoredNotice {...draft} />
+          <SubjectFields />
+          <WordFields
+            autoFocus={origin === 'timer' && session.phase !== 'research'}
+            onSubmit={submission.submit}
           />
-        </Card>
-        <LocationFields session={session} />
-        {origin === 'timer' && (
-          <Button label="Discard session" icon="trash-outline" tone="danger" onPress={discard} />
-        )}
-      </FormSheet>
+          <TimeFields session={session} />
+          {origin === 'timer' && <ContinueButton session={session} />}
+          <Card>
+            <FormText
+              name="notes"
+              label="Notes"
+              placeholder="What did you work on? What comes next?"
+              multiline
+            />
+          </Card>
+          <LocationFields session={session} />
+          {origin === 'timer' && (
+            <Button label="Discard session" icon="trash-outline" tone="danger" onPress={discard} />
+          )}
+        </FormSheet>
+      </SessionReadingProvider>
     </FormProvider>
+  );
+}
+
+/** For a Finish that was a slip. What was typed about the session goes back to the timer. */
+function ContinueButton({ session }: { session: SessionInput }) {
+  const { projectId, phase, notes, placeName } = useSessionReading().values;
+  const continueTiming = useContinueTiming({ ...session, projectId, phase, notes, placeName });
+  if (!continueTiming) return null;
+  return (
+    <Button label="Continue timing" icon="play" tone="soft" onPress={() => reportFailure(continueTiming())} />
   );
 }

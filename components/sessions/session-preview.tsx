@@ -1,90 +1,76 @@
-import { useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useEffect, useState } from 'react';
+import { useFormContext, useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/common/app-text';
 import { Row } from '@/components/common/row';
-import { color } from '@/constants/tokens';
-import { useStore } from '@/contexts/store-context';
-import { firstMessage } from '@/domain/field-rules';
-import { formatDuration, formatNumber, formatSpeed, NO_VALUE } from '@/domain/format';
-import type { SessionFormValues, SessionInput } from '@/domain/forms/session-form';
-import { sessionTimes } from '@/domain/forms/session-times';
-import { sessionWords } from '@/domain/forms/session-words';
-import { durationSeconds, wordsPerHour } from '@/domain/sessions/measures';
-import { sessionWarnings } from '@/domain/sessions/warnings';
-import { projectTotal } from '@/domain/statistics/progress';
-import { useProject, useProjects, useSessionLog } from '@/hooks/records';
+import { Chips } from '@/components/forms/form-chips';
+import { SummaryFigure, SummaryRemark } from '@/components/forms/form-summary';
+import { formatDuration, formatSigned, formatSpeed, NO_VALUE } from '@/domain/format';
+import type { SessionContext, SessionFormValues } from '@/domain/forms/session-form';
+import { sessionRemarks } from '@/domain/forms/session-remarks';
+import { formatTotals } from '@/domain/sessions/count-wording';
+import { knownSeconds, speedOf } from '@/domain/sessions/measures';
 
-/** What saving would record, renewed as the form is typed in. */
-export function SessionPreview({ session }: { session: SessionInput }) {
-  const values = useWatch<SessionFormValues>();
-  const { others, total, counted } = useLoggedSoFar(values.projectId, session.id);
+import { useSessionReading } from './session-reading-context';
+import { setFields } from './use-session-form';
 
-  const times = sessionTimes(session, useStore().now).safeParse(values);
-  const words = sessionWords.safeParse(values).data?.wordsAdded;
-  const seconds = times.data && durationSeconds(times.data);
-  const speed = seconds === undefined || words === undefined ? null : wordsPerHour(words, seconds);
+const TIME_FIELDS = ['day', 'startAt', 'endAt', 'pausedMinutes'] as const;
+const TYPING_PAUSE_MS = 500;
 
-  const totals =
-    total === undefined
-      ? NO_VALUE
-      : `${formatNumber(total)} → ${words === undefined ? NO_VALUE : formatNumber(total - counted + words)}`;
+/** What saving would record and move, renewed as the form is typed in. */
+export function SessionPreview({ context }: { context: SessionContext }) {
+  const form = useFormContext<SessionFormValues>();
+  const { errors } = useFormState<SessionFormValues>();
+  const { values, reading } = useSessionReading();
+  const { times, words, outcome, mistakes } = reading;
+  const seconds = times ? knownSeconds(times) : null;
+  const remarks = sessionRemarks(values, reading, context);
+  // A timer left on for over a day has to say so before Save is pressed.
+  const [timeMistake] = TIME_FIELDS.flatMap((field) => (errors[field] ? [] : (mistakes[field] ?? [])));
+  const shown = useAfterPause(remarks.length > 0 || timeMistake !== undefined, values);
 
-  const remarks = times.success
-    ? sessionWarnings(times.data, words ?? 0, others)
-    : [firstMessage(times.error)];
   return (
     <>
-      <Row wrap gap="md" style={styles.readings}>
-        <Reading
+      <Row wrap gap="md" style={styles.figures}>
+        <SummaryFigure label="Change" id="change" value={words ? formatSigned(words.wordsAdded) : NO_VALUE} />
+        <SummaryFigure
           label="Duration"
           id="duration"
-          value={seconds === undefined ? NO_VALUE : formatDuration(seconds)}
+          value={seconds === null ? NO_VALUE : formatDuration(seconds)}
         />
-        <Reading label="Words/hour" id="speed" value={formatSpeed(speed)} />
-        <Reading label="Project total" id="total" value={totals} />
+        {times && seconds !== null && (
+          <SummaryFigure
+            label="Words/hour"
+            id="speed"
+            value={formatSpeed(words ? speedOf({ ...times, ...words }) : null)}
+          />
+        )}
+        <SummaryFigure label="Project total" id="total" value={outcome ? formatTotals(outcome) : NO_VALUE} />
       </Row>
-      {remarks.map((remark) => (
-        <AppText
-          key={remark}
-          variant="caption"
-          color={times.success ? color.caution : color.danger}
-          aria-live="polite"
-        >
-          {remark}
-        </AppText>
-      ))}
+      {shown && timeMistake !== undefined && <SummaryRemark message={timeMistake} mistake />}
+      {shown &&
+        remarks.map(({ message, fixes = [] }, index) => (
+          <Fragment key={index}>
+            <SummaryRemark message={message} />
+            <Chips tone="caution" choices={fixes} onChange={(fix) => setFields(form, fix)} />
+          </Fragment>
+        ))}
     </>
   );
 }
 
-/** Each of these walks the whole history, so they are kept from one keystroke to the next. */
-function useLoggedSoFar(projectId: string | undefined, sessionId: string) {
-  const projects = useProjects();
-  const project = useProject(projectId);
-  const sessionsOf = useSessionLog();
-  return useMemo(() => {
-    const sessions = project ? sessionsOf(project.id) : [];
-    return {
-      others: projects.flatMap(({ id }) => sessionsOf(id)).filter(({ id }) => id !== sessionId),
-      total: project && projectTotal(project, sessions),
-      counted: sessions.find(({ id }) => id === sessionId)?.wordsAdded ?? 0,
-    };
-  }, [project, projects, sessionId, sessionsOf]);
-}
-
-function Reading({ label, id, value }: { label: string; id: string; value: string }) {
-  return (
-    <View accessible>
-      <AppText variant="tag">{label}</AppText>
-      <AppText variant="strong" color={color.textStrong} testID={`preview-${id}`}>
-        {value}
-      </AppText>
-    </View>
-  );
+/** Every count passes through a few digits that look like a huge cut, so a remark waits for a pause. */
+function useAfterPause(wanted: boolean, values: object): boolean {
+  const [shown, setShown] = useState(wanted);
+  if (shown && !wanted) setShown(false);
+  useEffect(() => {
+    if (!wanted) return;
+    const pause = setTimeout(() => setShown(true), TYPING_PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [wanted, values]);
+  return shown && wanted;
 }
 
 const styles = StyleSheet.create({
-  readings: { justifyContent: 'space-between' },
+  figures: { justifyContent: 'space-between' },
 });

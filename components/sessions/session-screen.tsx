@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/app-text';
 import { Button, IconButton } from '@/components/common/button';
 import { Card } from '@/components/common/card';
-import { confirm } from '@/components/common/confirm';
+import { choose } from '@/components/common/confirm';
 import { LoadingCards } from '@/components/common/loading-cards';
 import { NotFoundScreen } from '@/components/common/not-found-screen';
 import { Page, PageBody } from '@/components/common/page';
@@ -25,33 +25,50 @@ import {
   formatSpeed,
 } from '@/domain/format';
 import type { Session } from '@/domain/records';
-import { zoneOf } from '@/domain/sessions/days';
+import { countHistory, outcomeOf } from '@/domain/sessions/count-history';
+import { describeOutcome } from '@/domain/sessions/count-wording';
+import { cutOf, gainOf, wordsStartOf } from '@/domain/sessions/counts';
+import { sessionDay, zoneOf } from '@/domain/sessions/days';
 import { fixOf } from '@/domain/sessions/fix';
-import { durationSeconds, wordsPerHour } from '@/domain/sessions/measures';
+import { knownSeconds, speedOf } from '@/domain/sessions/measures';
+import { wordsLeftBy } from '@/domain/sessions/untimed-entry';
 import { reportFailure } from '@/hooks/failures';
 import { goBack } from '@/hooks/navigation';
-import { useProject, useRecord } from '@/hooks/records';
+import { useProject, useRecord, useSessionLog } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
-import { deleteRecord } from '@/services/database/write';
+import { deleteSession } from '@/services/sessions';
 
 export function SessionScreen({ id }: { id: string }) {
   const store = useStore();
   const calendar = useCalendar();
   const gated = useAccessGate();
-  const session = useRecord('sessions', id);
-  const project = useProject(session?.projectId);
-  const task = useRecord('tasks', session?.taskId ?? '');
-  if (session === undefined) return <LoadingCards />;
-  if (!session || !project) return <NotFoundScreen what="session" />;
+  const stored = useRecord('sessions', id);
+  const project = useProject(stored?.projectId);
+  const task = useRecord('tasks', stored?.taskId ?? '');
+  const sessions = useSessionLog()(project?.id ?? '');
+  const logged = sessions.find((other) => other.id === id);
+  if (stored === undefined) return <LoadingCards />;
+  if (!stored || !project) return <NotFoundScreen what="session" />;
+  if (!logged) return <LoadingCards />;
 
-  const seconds = durationSeconds(session);
+  const session = { ...stored, wordsAdded: logged.wordsAdded };
+  const seconds = knownSeconds(session);
   const edit = () => router.push({ pathname: '/session-form', params: { id } });
   const remove = async () => {
-    const message = 'Its words and time will leave your totals. This cannot be undone.';
-    if (!(await confirm({ title: 'Delete this session?', message, accept: 'Delete' }))) return;
+    const outcome = outcomeOf(countHistory(project.startCount, sessions, id), []);
+    const answer = await choose({
+      title: 'Delete this session?',
+      message: `${describeOutcome(outcome, calendar)} This cannot be undone.`,
+      accept: 'Delete',
+      alternative: outcome.knockOns.length > 0 ? 'Leave the words on their day' : undefined,
+    });
+    if (answer === null) return;
     goBack();
-    reportFailure(deleteRecord(store, 'sessions', id));
+    reportFailure(
+      deleteSession(store, id, answer === 'alternative' ? wordsLeftBy(logged, calendar) : undefined),
+    );
   };
+  const words = { label: 'Words', value: formatSigned(session.wordsAdded), testID: 'session-words' };
 
   return (
     <Page
@@ -62,15 +79,15 @@ export function SessionScreen({ id }: { id: string }) {
     >
       <PageBody>
         <SummaryTiles
-          tiles={[
-            { label: 'Words', value: formatSigned(session.wordsAdded), testID: 'session-words' },
-            { label: 'Duration', value: formatDuration(seconds), testID: 'session-duration' },
-            {
-              label: 'Words/hour',
-              value: formatSpeed(wordsPerHour(session.wordsAdded, seconds)),
-              testID: 'session-speed',
-            },
-          ]}
+          tiles={
+            seconds === null
+              ? [words]
+              : [
+                  words,
+                  { label: 'Duration', value: formatDuration(seconds), testID: 'session-duration' },
+                  { label: 'Words/hour', value: formatSpeed(speedOf(session)), testID: 'session-speed' },
+                ]
+          }
         />
         <Card>
           <Row style={styles.fact}>
@@ -98,19 +115,28 @@ export function SessionScreen({ id }: { id: string }) {
   );
 }
 
-function factsOf(session: Session, { today, timeZone }: Calendar, taskTitle?: string) {
-  const { wordsStart, wordsEnd } = session;
+function factsOf(session: Session, calendar: Calendar, taskTitle?: string) {
+  const { today, timeZone } = calendar;
   const fix = fixOf(session);
   const zone = zoneOf(session, timeZone);
   const moment = (instant: number) =>
     `${formatDateWithWeekday(dateOf(instant, zone), today)}, ${formatClockTime(instant, zone)}`;
+  const count = (words: number | null) => words !== null && formatNumber(words);
+  const addedAndCut = session.wordsEnd === null || session.wordsCut !== null;
   return Object.entries({
     Task: taskTitle,
-    Start: moment(session.startAt),
-    End: moment(session.endAt),
-    Paused: formatDuration(session.pausedSeconds),
-    'Words at start': wordsStart !== null && formatNumber(wordsStart),
-    'Words at end': wordsEnd !== null && formatNumber(wordsEnd),
+    ...(session.timing === 'clock'
+      ? {
+          Start: moment(session.startAt),
+          End: moment(session.endAt),
+          Paused: formatDuration(session.pausedSeconds),
+        }
+      : { Day: formatDateWithWeekday(sessionDay(session, calendar), today) }),
+    'Words at start': count(wordsStartOf(session)),
+    'Words at end': count(session.wordsEnd),
+    Added: addedAndCut && count(gainOf(session) || null),
+    Cut: addedAndCut && count(cutOf(session) || null),
+    'Words revised': count(session.wordsRevised),
     Place: session.placeName,
     Location: fix && formatCoordinates(fix.latitude, fix.longitude),
     'Logged in time zone': session.timeZone !== timeZone && session.timeZone,

@@ -1,53 +1,73 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { NotFoundScreen } from '@/components/common/not-found-screen';
 import { WithRecord } from '@/components/forms/with-record';
+import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
-import type { SessionInput } from '@/domain/forms/session-form';
-import { lastHalfHour } from '@/domain/forms/session-times';
+import { manualSession, type SessionInput } from '@/domain/forms/session-form';
 import { PHASES } from '@/domain/phases';
-import { blankSession } from '@/domain/sessions/blank-session';
-import { deviceTimeZone } from '@/domain/time-zones';
-import { useDraft } from '@/hooks/use-drafts';
+import { goBack } from '@/hooks/navigation';
+import { useDrafts } from '@/hooks/use-drafts';
 import { useLastSubject } from '@/hooks/use-timer';
 
 import { SessionForm } from './session-form';
+import { useSessionsSaved } from './use-session-saved';
 
 export type SessionSheetParams = { draft?: string; id?: string; projectId?: string; phase?: string };
 
-/** Finds what the session form starts from: a timer's draft, a saved session, or the last half hour. */
+/** Finds what the session form starts from: a timer's draft, a saved session, or a blank day. */
 export function SessionSheet({ draft, id, projectId, phase }: SessionSheetParams) {
-  if (draft !== undefined) return <DraftSheet id={draft} />;
+  if (draft !== undefined) return <TimedParts id={draft} />;
   if (id === undefined) return <ManualSheet projectId={projectId} phase={phase} />;
   return (
     <WithRecord kind="sessions" id={id}>
-      {(session) => <SessionForm origin="saved" session={session} />}
+      {(session) => <SessionForm origin="saved" session={session} onDone={goBack} />}
     </WithRecord>
   );
 }
 
-function DraftSheet({ id }: { id: string }) {
-  const stored = useDraft({ form: 'sessions', id });
-  // Saving removes the draft while the form is still on its way out.
-  const [first] = useState(stored);
-  const draft = stored ?? first;
-  return draft?.session ? (
-    <SessionForm origin="timer" session={draft.session} typed={draft.typed} />
-  ) : (
-    <NotFoundScreen what="session" />
-  );
+/** Takes the timer's unsaved parts in order, from this one on, so that each gets its own words. */
+function TimedParts({ id }: { id: string }) {
+  const confirmSaved = useSessionsSaved();
+  const waiting = useDrafts().flatMap(({ session }) => session ?? []);
+  const [parts] = useState(() => {
+    const first = waiting.findIndex((session) => session.id === id);
+    return first < 0 ? [] : waiting.slice(first);
+  });
+  const [saved, setSaved] = useState<SessionInput[]>([]);
+  const index = parts.findIndex((part) => part.id === id);
+  // A fix may arrive late, and saving removes the draft while the form is still on its way out.
+  const session = waiting.find((part) => part.id === id) ?? parts[index];
+  if (!session) return <NotFoundScreen what="session" />;
+
+  const onDone = (done?: SessionInput) => {
+    const soFar = done ? [...saved, done] : saved;
+    const next = parts[index + 1];
+    if (next) {
+      setSaved(soFar);
+      router.setParams({ draft: next.id });
+    } else {
+      goBack();
+      confirmSaved(soFar);
+    }
+  };
+  const subtitle = parts.length > 1 ? `Part ${index + 1} of ${parts.length}` : 'With the timer';
+  return <SessionForm key={id} origin="timer" session={session} subtitle={subtitle} onDone={onDone} />;
 }
 
 function ManualSheet({ projectId, phase }: SessionSheetParams) {
   const store = useStore();
+  const calendar = useCalendar();
   const last = useLastSubject();
-  const [session] = useState((): SessionInput => {
+  const confirmSaved = useSessionsSaved();
+  const [session] = useState(() => {
     const chosenPhase = PHASES.find((name) => name === phase) ?? last.phase;
-    return {
-      ...blankSession(store.newId(), projectId ?? last.projectId ?? '', chosenPhase, deviceTimeZone()),
-      ...lastHalfHour(store.now()),
-      source: 'manual',
-    };
+    return manualSession(store.newId(), projectId ?? last.projectId ?? '', chosenPhase, calendar);
   });
-  return <SessionForm origin="manual" session={session} />;
+  const onDone = (saved?: SessionInput) => {
+    goBack();
+    if (saved) confirmSaved([saved]);
+  };
+  return <SessionForm origin="manual" session={session} subtitle="By hand" onDone={onDone} />;
 }

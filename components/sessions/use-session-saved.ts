@@ -4,28 +4,35 @@ import { showActionToast } from '@/components/common/action-toast';
 import { useTaskActions } from '@/components/tasks/use-task-actions';
 import { formatCount, formatDuration } from '@/domain/format';
 import type { SessionInput } from '@/domain/forms/session-form';
-import { durationSeconds, wordsPerHour } from '@/domain/sessions/measures';
+import { describeChange } from '@/domain/sessions/list-wording';
+import { knownSeconds, speedOf } from '@/domain/sessions/measures';
 import { useTasks } from '@/hooks/records';
 import { hapticSuccess } from '@/services/haptics';
 
-/** Confirms a new session, and offers to tick the task that it was started from. */
-export function useSessionSaved() {
+/** Confirms new sessions, and offers to tick the task that one of them was started from. */
+export function useSessionsSaved() {
   const tasks = useTasks();
   const { tick } = useTaskActions();
 
-  return (session: SessionInput) => {
-    const seconds = durationSeconds(session);
-    const speed = session.wordsAdded === 0 ? null : wordsPerHour(session.wordsAdded, seconds);
-    const description =
-      formatDuration(seconds) + (speed === null ? '' : ` at ${formatCount(speed, 'word')} per hour`);
-    const task = tasks.find(({ id, done }) => id === session.taskId && !done);
+  return (sessions: SessionInput[]) => {
+    if (sessions.length === 0) return;
+    const message = sessions.length === 1 ? 'Session saved' : `${sessions.length} sessions saved`;
+    const description = sessions.map(describeSession).join(', then ');
+    const task = tasks.find(({ id, done }) => !done && sessions.some(({ taskId }) => taskId === id));
     hapticSuccess();
-    if (!task) return void toast.success('Session saved', { description });
+    if (!task) return void toast.success(message, { description });
     showActionToast({
-      message: 'Session saved',
+      message,
       description: `${description}. Is “${task.title}” done?`,
       action: 'Tick the task',
       onAccept: () => tick(task),
     });
   };
+}
+
+function describeSession(session: SessionInput): string {
+  const seconds = knownSeconds(session);
+  if (seconds === null) return describeChange(session.wordsAdded);
+  const speed = speedOf(session);
+  return formatDuration(seconds) + (speed ? ` at ${formatCount(speed, 'word')} per hour` : '');
 }

@@ -1,28 +1,33 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+
 import { Card } from '@/components/common/card';
 import { SegmentedControl } from '@/components/common/segmented-control';
-import { FieldPair } from '@/components/forms/field';
+import { Field, FieldPair } from '@/components/forms/field';
 import { FormCount, useBoundField } from '@/components/forms/form-fields';
+import { textOfCount } from '@/domain/forms/count-text';
+import { describeNeighbour } from '@/domain/sessions/count-wording';
+
+import { useSessionReading } from './session-reading-context';
 
 const WAYS = [
-  { value: 'totals', label: 'Start and end' },
-  { value: 'change', label: 'Added or cut' },
+  { value: 'totals', label: 'Manuscript count' },
+  { value: 'change', label: 'Added and cut' },
 ];
 
-// A switch, because the iOS number pad has no minus key.
-const DIRECTIONS = [
-  { value: 'added', label: 'Added' },
-  { value: 'cut', label: 'Cut' },
+const ORDERS = [
+  { value: false, label: 'Before' },
+  { value: true, label: 'After' },
 ];
 
 export function WordFields({ autoFocus, onSubmit }: { autoFocus: boolean; onSubmit: () => void }) {
   const countBy = useBoundField('countBy');
-  const direction = useBoundField('direction');
+  const editing = useWatch({ name: 'phase' }) === 'editing';
   return (
     <Card>
       <SegmentedControl label="How to count words" choices={WAYS} {...countBy} />
       {countBy.value === 'totals' ? (
-        <FieldPair>
-          <FormCount name="wordsStart" label="Words at start" />
+        <FieldPair key="totals">
+          <WordsAtStart />
           <FormCount
             name="wordsEnd"
             label="Words at end"
@@ -32,16 +37,42 @@ export function WordFields({ autoFocus, onSubmit }: { autoFocus: boolean; onSubm
           />
         </FieldPair>
       ) : (
-        <>
-          <SegmentedControl label="Added or cut" choices={DIRECTIONS} {...direction} />
-          <FormCount
-            name="change"
-            label={`Words ${direction.value}`}
-            placeholder="0"
-            onSubmitEditing={onSubmit}
-          />
-        </>
+        <FieldPair key="change">
+          <FormCount name="added" label="Added" placeholder="Optional" onSubmitEditing={onSubmit} />
+          <FormCount name="cut" label="Cut" placeholder="Optional" onSubmitEditing={onSubmit} />
+        </FieldPair>
       )}
+      {editing && (
+        <FormCount
+          name="wordsRevised"
+          label="Words revised"
+          placeholder="Optional"
+          onSubmitEditing={onSubmit}
+        />
+      )}
+      <OrderFields />
     </Card>
   );
+}
+
+function WordsAtStart() {
+  const running = textOfCount(useSessionReading().reading.runningCount ?? null);
+  return <FormCount name="wordsStart" label="Words at start" untyped={running} placeholder={running} />;
+}
+
+function OrderFields() {
+  const { setValue } = useFormContext();
+  return useSessionReading().reading.questions.map(({ other, after }) => {
+    const label = `Before or after ${describeNeighbour(other)}?`;
+    return (
+      <Field key={other.id} label={label}>
+        <SegmentedControl
+          label={label}
+          choices={ORDERS}
+          value={after}
+          onChange={(answer) => setValue('order', { id: other.id, after: answer })}
+        />
+      </Field>
+    );
+  });
 }

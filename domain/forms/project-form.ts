@@ -6,11 +6,13 @@ import { countText, countTextOrZero, textOfCount } from './count-text';
 
 const rules = projectSchema.shape;
 
+export const startCountText = countTextOrZero.pipe(rules.startCount);
+
 export function projectForm(today: Day, saved?: Project) {
   return z.object({
     title: rules.title,
     targetWords: countText.pipe(rules.targetWords),
-    startCount: countTextOrZero.pipe(rules.startCount),
+    startCount: startCountText,
     dailyGoalWords: countText.pipe(rules.dailyGoalWords),
     deadline: z
       .string()

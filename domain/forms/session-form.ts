@@ -1,60 +1,88 @@
-import { z } from 'zod';
-
+import type { Calendar } from '../calendar';
 import type { Phase } from '../phases';
-import { sessionFields, type Session, type RecordInput } from '../records';
+import type { LoggedSession, Project, RecordInput, Session } from '../records';
+import { blankSession } from '../sessions/blank-session';
+import type { OrderAnswer } from '../sessions/count-order';
+import { timesWithoutClock, zoneOf } from '../sessions/days';
 import { fixOf, type Fix } from '../sessions/fix';
-import { sessionTimes, timeTexts, type TimeTexts } from './session-times';
-import { sessionWords, wordTexts, type WordTexts } from './session-words';
-
-const rules = sessionFields.shape;
+import { textOfCount } from './count-text';
+import { timeTexts, type TimeContext, type TimeTexts } from './session-times';
+import { wordTexts, type WordTexts } from './session-words';
 
 export type SessionInput = RecordInput<Session>;
+export type SessionOrigin = 'timer' | 'manual' | 'saved';
 
 export interface SessionFormValues extends TimeTexts, WordTexts {
   projectId: string;
   phase: Phase;
+  wordsRevised: string;
   notes: string;
   placeName: string;
   /** `kept` is the session's own fix, which for a timed session may still be on its way. */
   fix: Fix | null | 'kept';
+  order: OrderAnswer | null;
+  /** A new start count for the project, from "This is my start count". */
+  startCount: number | null;
+  /** Whether words from before the project was created are in its start count already. */
+  inStartCount: boolean | null;
+  /** On a move to another project, whether the old one keeps the words as an entry with no time. */
+  leaveWords: boolean;
 }
 
-export function sessionFormValues(session: SessionInput): SessionFormValues {
-  const { projectId, phase, notes } = session;
-  const placeName = session.placeName ?? '';
-  return { ...timeTexts(session), ...wordTexts(session), projectId, phase, notes, placeName, fix: 'kept' };
+/** All that the form is read against. */
+export interface SessionContext {
+  origin: SessionOrigin;
+  /** The session as the form opened on it. */
+  original: SessionInput;
+  projects: readonly Project[];
+  sessionsOf(projectId: string): readonly LoggedSession[];
+  /** By project: what the writer has said before to `inStartCount`. */
+  startCountAnswers: Readonly<Record<string, boolean>>;
+  calendar: Calendar;
+  now(): number;
+}
+
+/** What "Log a session" starts from: today, with no time. */
+export function manualSession(
+  id: string,
+  projectId: string,
+  phase: Phase,
+  { today, timeZone }: Calendar,
+): SessionInput {
+  return {
+    ...blankSession(id, projectId, phase, timeZone),
+    ...timesWithoutClock(today, null, timeZone),
+    source: 'manual',
+  };
+}
+
+export function timeContextOf({ original, calendar, now }: SessionContext): TimeContext {
+  return {
+    original,
+    now: now(),
+    dayEndHour: calendar.dayEndHour,
+    timeZone: zoneOf(original, calendar.timeZone),
+  };
+}
+
+export function sessionFormValues(context: SessionContext): SessionFormValues {
+  const { original } = context;
+  return {
+    ...timeTexts(original, timeContextOf(context)),
+    ...wordTexts(original),
+    projectId: original.projectId,
+    phase: original.phase,
+    wordsRevised: textOfCount(original.wordsRevised),
+    notes: original.notes,
+    placeName: original.placeName ?? '',
+    fix: 'kept',
+    order: null,
+    startCount: null,
+    inStartCount: null,
+    leaveWords: false,
+  };
 }
 
 export function chosenFix(fix: SessionFormValues['fix'], session: SessionInput): Fix | null {
   return fix === 'kept' ? fixOf(session) : fix;
-}
-
-/** The three parts are read apart, so that every mistake shows at once. */
-export function sessionForm(original: SessionInput, now: () => number) {
-  const details = z
-    .object({
-      projectId: rules.projectId,
-      phase: rules.phase,
-      notes: rules.notes,
-      placeName: z
-        .string()
-        .transform((name) => name.trim() || null)
-        .pipe(rules.placeName),
-      fix: z.custom<SessionFormValues['fix']>(),
-    })
-    .transform(({ fix, ...fields }) => ({
-      ...fields,
-      ...(chosenFix(fix, original) ?? { latitude: null, longitude: null }),
-      taskId: fields.projectId === original.projectId ? original.taskId : null,
-    }));
-  const parts = z.object({ details, times: sessionTimes(original, now), words: sessionWords });
-
-  return z.custom<SessionFormValues>().transform((values, context): SessionInput => {
-    const read = parts.safeParse({ details: values, times: values, words: values });
-    if (read.success) return { ...original, ...read.data.details, ...read.data.times, ...read.data.words };
-    for (const { path, message } of read.error.issues) {
-      context.addIssue({ code: 'custom', path: path.slice(1), message });
-    }
-    return z.NEVER;
-  });
 }

@@ -17,3 +17,12 @@ export function durationSeconds(times: Timed): number {
 export function wordsPerHour(words: number, seconds: number): number | null {
   return seconds < SHORTEST_SECONDS_WITH_SPEED ? null : (words * 3600) / seconds;
 }
+
+/** Null for a session with no time. */
+export function knownSeconds(session: Timed & { timing: string }): number | null {
+  return session.timing === 'none' ? null : durationSeconds(session);
+}
+
+export function speedOf(session: Timed & { timing: string; wordsAdded: number }): number | null {
+  return wordsPerHour(session.wordsAdded, knownSeconds(session) ?? 0);
+}

@@ -6,7 +6,12 @@ const NEW_FIELDS = { timing: 'clock', countedAt: null, wordsCut: null, wordsRevi
 
 interface Format1Draft {
   session: { id: string };
-  typed: object;
+  typed: { direction?: 'added' | 'cut'; change?: string };
+}
+
+/** Format 1 had one field for a change, and a switch for its direction. The other fields are the same. */
+function typedInFormat2({ direction = 'added', change, ...typed }: Format1Draft['typed']): object {
+  return change === undefined ? typed : { ...typed, [direction]: change };
 }
 
 /** Format 1 kept an account's drafts as one list in `settings`. */
@@ -18,7 +23,9 @@ export async function migrateDrafts(db: Database): Promise<void> {
   for (const { userId, value } of lists) {
     for (const { session, typed } of JSON.parse(value) as Format1Draft[]) {
       await sql`replace into drafts values (${userId}, 'sessions', ${session.id},
-        ${JSON.stringify(typed)}, ${JSON.stringify({ ...NEW_FIELDS, ...session })})`.execute(db);
+        ${JSON.stringify(typedInFormat2(typed))}, ${JSON.stringify({ ...NEW_FIELDS, ...session })})`.execute(
+        db,
+      );
     }
   }
 }

@@ -1,0 +1,106 @@
+import { calendarAt } from '@/domain/calendar';
+import { describeDraft } from '@/domain/forms/draft-wording';
+import { NOON, openTestDatabase, openTestStore } from '@/testing/device';
+import { temporaryFolders } from '@/testing/folders';
+import { FORMAT_1, sqliteFileFrom } from '@/testing/format-1';
+import { aProject, aSession } from '@/testing/records';
+import { openSessionForm } from '@/testing/session-form';
+
+import { readSignIn } from './account/sign-in';
+import { draftKeeper, WRITE_INTERVAL_MS } from './draft-keeper';
+import { addTimerDraft, readDrafts, removeTimerDraft } from './drafts';
+
+const newFolder = temporaryFolders();
+const KEY = { form: 'projects', id: 'new' };
+
+describe('typing', () => {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
+  afterEach(() => jest.useRealTimers());
+
+  async function openKeeper(key = KEY, timed = false) {
+    const invalidate = jest.fn(async () => {});
+    const store = await openTestStore({ invalidate });
+    const writes = [];
+    const keeper = draftKeeper(store, key, timed, (write) => writes.push(write));
+    const stored = async () => (
+      await Promise.all(writes),
+      (await readDrafts(store)).map(({ typed }) => typed)
+    );
+    return { store, keeper, writes, stored, invalidate };
+  }
+
+  test('is written at once, then once in each interval and on leaving, and only leaving reads anything again', async () => {
+    const { keeper, writes, stored, invalidate } = await openKeeper();
+    for (const title of ['N', 'No', 'Nov']) keeper.keep({ title });
+    expect(await stored()).toEqual([{ title: 'N' }]);
+    jest.advanceTimersByTime(WRITE_INTERVAL_MS);
+    expect(await stored()).toEqual([{ title: 'Nov' }]);
+    expect([writes.length, invalidate.mock.calls]).toEqual([2, []]);
+    keeper.keep({ title: 'Novel' });
+    keeper.close();
+    expect(await stored()).toEqual([{ title: 'Novel' }]);
+    expect(invalidate.mock.calls).toEqual([['drafts']]);
+  });
+
+  test('outlasts a failed save, and does not come back after one that works', async () => {
+    const { keeper, stored } = await openKeeper();
+    for (const title of ['N', 'No']) keeper.keep({ title });
+    await expect(keeper.save(({ put }) => put('projects', [aProject({ title: '' })]))).rejects.toThrow(
+      'required',
+    );
+    expect(await stored()).toEqual([{ title: 'No' }]);
+    keeper.keep({ title: 'Novel' });
+    await keeper.save(({ put }) => put('projects', [aProject()]));
+    keeper.close();
+    expect(await stored()).toEqual([]);
+  });
+
+  test('does not bring back a draft that the timer has continued', async () => {
+    const session = aSession(aProject());
+    const { store, keeper, stored } = await openKeeper({ form: 'sessions', id: session.id }, true);
+    await addTimerDraft(store, session);
+    await removeTimerDraft(store, session.id);
+    keeper.keep({ notes: 'Late' });
+    expect(await stored()).toEqual([]);
+  });
+});
+
+test('the banner follows a changed phase and a corrected end', () => {
+  const calendar = calendarAt(NOON, { weekStart: 'mon', dayEndHour: 0, timeZone: 'UTC' });
+  const draft = { session: aSession(aProject()), typed: { phase: 'editing', endAt: '2027-01-06T09:20' } };
+  expect(describeDraft(draft, calendar)).toMatch(/^20m of editing from today at 0?9:00/);
+});
+
+test.each([
+  [
+    { wordsStart: '900', wordsEnd: '1,500' },
+    { wordsStart: 900, wordsEnd: 1500, wordsAdded: 600 },
+  ],
+  [{ countBy: 'change', change: '250' }, { wordsAdded: 250 }],
+  [
+    { countBy: 'change', direction: 'cut', change: '200', wordsEnd: '7' },
+    { wordsEnd: null, wordsAdded: -200 },
+  ],
+  [
+    { phase: 'editing', notes: 'Kept', placeName: 'Train', fix: { latitude: 1, longitude: 2 } },
+    { phase: 'editing', notes: 'Kept', placeName: 'Train', latitude: 1, longitude: 2 },
+  ],
+  [
+    { startAt: '2027-01-06T11:50', endAt: '2027-01-06T12:20', pausedMinutes: '5' },
+    { timing: 'clock', startAt: NOON - 600_000, endAt: NOON + 1_200_000, pausedSeconds: 300 },
+  ],
+])('a draft of format 1 with %j typed is saved as it was left', async (typed, saved) => {
+  const dump = FORMAT_1.deviceSql.replace('"typed":{}', `"typed":${JSON.stringify(typed)}`);
+  const db = await openTestDatabase(sqliteFileFrom(dump, newFolder()));
+  const store = await openTestStore({
+    db,
+    userId: (await readSignIn(db)).userId,
+    now: () => NOON + 3_600_000,
+  });
+  const [{ id }] = await readDrafts(store);
+  expect(await (await openSessionForm(store, { draft: id })).save()).toMatchObject({
+    id,
+    source: 'timer',
+    ...saved,
+  });
+});

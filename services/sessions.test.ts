@@ -1,0 +1,225 @@
+import { countHistory, outcomeOf } from '@/domain/sessions/count-history';
+import { describeOutcome } from '@/domain/sessions/count-wording';
+import { speedOf } from '@/domain/sessions/measures';
+import { wordsLeftBy } from '@/domain/sessions/untimed-entry';
+import { NOON, openTestStore } from '@/testing/device';
+import { aProject, aSession } from '@/testing/records';
+import { openSessionForm, readProject } from '@/testing/session-form';
+
+import { readLiveRecord } from './database/reads';
+import { deleteRecord, updateRecord, writeRecord } from './database/write';
+import { addTimerDraft, readDrafts } from './drafts';
+import { deleteSession } from './sessions';
+
+const [MONDAY, TUESDAY, WEDNESDAY, FRIDAY] = ['2026-12-28', '2026-12-29', '2026-12-30', '2027-01-01'];
+const at = (time) => Date.parse(`2027-01-06T${time}Z`);
+
+async function writerWith(startCount, fields = {}) {
+  const store = await openTestStore();
+  const project = aProject({ startCount, createdAt: Date.parse('2026-12-01'), ...fields });
+  await writeRecord(store, 'projects', project);
+  const open = async (typed = {}, which = {}) =>
+    (await openSessionForm(store, { projectId: project.id, ...which })).type(typed);
+  return {
+    store,
+    project,
+    open,
+    log: async (typed, which) => (await open(typed, which)).save(),
+    shown: () => readProject(store, project.id),
+  };
+}
+
+describe('the total ends on the manuscript’s count', () => {
+  test('when days are logged out of order', async () => {
+    const { log, open, shown } = await writerWith(10_000);
+    await log({ day: FRIDAY, phase: 'editing', wordsEnd: '11,700' });
+    await log({ day: MONDAY, wordsEnd: '10,800' });
+    const form = await open({ day: WEDNESDAY, wordsEnd: '12,000' });
+    expect(form.messages()).toEqual(['Friday ends on 11,700, so it becomes −300 where it was +900.']);
+    await form.save();
+    expect(await shown()).toMatchObject({ total: 11_700, changes: [800, 1200, -300] });
+  });
+
+  test('when an earlier count is corrected', async () => {
+    const { log, shown } = await writerWith(12_000);
+    const { id } = await log({ day: MONDAY, wordsEnd: '12,090' });
+    await log({ day: TUESDAY, wordsEnd: '13,500' });
+    await log({ wordsEnd: '12,900' }, { id });
+    expect(await shown()).toMatchObject({ total: 13_500, changes: [900, 600] });
+  });
+
+  test('when the newer of two timer drafts is saved first', async () => {
+    const { store, project, log, shown } = await writerWith(13_700);
+    const [older, newer] = ['09:00', '10:00'].map((time) =>
+      aSession(project, { startAt: at(time), wordsAdded: 0, source: 'timer' }),
+    );
+    for (const draft of [older, newer]) await addTimerDraft(store, draft);
+    await log({ wordsEnd: '14,500' }, { draft: newer.id });
+    await log({ wordsEnd: '14,200' }, { draft: older.id });
+    expect(await shown()).toMatchObject({ total: 14_500, changes: [500, 300] });
+    expect(await readDrafts(store)).toEqual([]);
+  });
+
+  test('when two sessions end in the same minute, even on a lower count', async () => {
+    const { log, shown } = await writerWith(1000);
+    const times = { timeBy: 'clock', startAt: '2027-01-06T09:00', endAt: '2027-01-06T10:00' };
+    for (const wordsEnd of ['1,900', '1,600', '1,700']) await log({ ...times, wordsEnd });
+    expect(await shown()).toMatchObject({ total: 1700, changes: [900, -300, 100] });
+  });
+
+  test('when the timer runs after a count that was logged by hand that morning', async () => {
+    const { store, project, open, log, shown } = await writerWith(1000);
+    store.now = () => at('08:00');
+    await log({ wordsEnd: '1,600' });
+    store.now = () => NOON;
+    const timed = aSession(project, { wordsAdded: 0, source: 'timer' });
+    await addTimerDraft(store, timed);
+    const form = await open({ wordsEnd: '1,500' }, { draft: timed.id });
+    expect(form.read()).toMatchObject({ runningCount: 1600, questions: [] });
+    await form.save();
+    expect((await shown()).total).toBe(1500);
+  });
+});
+
+test('a count alone has no speed, and the next form opens in the way last used', async () => {
+  const { log, open } = await writerWith(1000);
+  const session = await log({ wordsEnd: '2,150' });
+  expect([session.timing, session.wordsAdded, speedOf(session)]).toEqual(['none', 1150, null]);
+  await log({ timeBy: 'clock', startAt: '2027-01-06T11:00' });
+  const form = await open();
+  expect(form.values.timeBy).toBe('clock');
+  expect(form.read().times.timing).toBe('none');
+});
+
+test('on a day with a closing count, the order in which counts rise is chosen, and can be changed', async () => {
+  const { log, open, shown } = await writerWith(1000);
+  const { id } = await log({ wordsEnd: '2,000' });
+  const form = await open({ wordsEnd: '1,600' });
+  expect(form.read()).toMatchObject({ questions: [{ after: false }], outcome: { total: 2000 } });
+  form.type({ order: { id, after: true } });
+  const cut = await form.save();
+  expect(await shown()).toMatchObject({ total: 1600, changes: [1000, -400] });
+  await log({ notes: 'Only a note', minutes: '20' }, { id: cut.id });
+  expect((await shown()).total).toBe(1600);
+});
+
+test('a typed start stays, and clearing it makes the session follow', async () => {
+  const { log, shown } = await writerWith(1000);
+  const { id } = await log({ day: TUESDAY, wordsStart: '0', wordsEnd: '700' });
+  await log({ day: MONDAY, wordsStart: '1000', wordsEnd: '1,200' });
+  expect(await shown()).toMatchObject({ total: 1900, sessions: [{ wordsStart: null }, { wordsStart: 0 }] });
+  await log({ wordsStart: '' }, { id });
+  expect(await shown()).toMatchObject({ total: 700, changes: [200, -500] });
+});
+
+test('a note can be saved on a session whose worked-out change is beyond the limit', async () => {
+  const { store, project, log, shown } = await writerWith(150_000);
+  const { id } = await log({ wordsEnd: '150,500' });
+  await updateRecord(store, 'projects', project.id, { startCount: 0 });
+  await log({ notes: 'Still here' }, { id });
+  expect(await shown()).toMatchObject({ changes: [150_500], sessions: [{ noteStart: 'Still here' }] });
+});
+
+test('research words can be kept out of the manuscript’s count', async () => {
+  const { log, open, shown } = await writerWith(1000);
+  await log({ day: MONDAY, phase: 'research', countBy: 'change', added: '300' });
+  await (await open({ wordsEnd: '1,500' })).tap('Those are not in the manuscript').save();
+  expect((await shown()).changes).toEqual([300, 500]);
+  expect((await open({ wordsEnd: '1,600' })).messages()).toEqual([]);
+});
+
+test('a large first count, even beyond a session’s limit, can become the start count', async () => {
+  const { open, shown } = await writerWith(0);
+  const form = (await open({ wordsEnd: '145,000' })).tap('This is my start count');
+  await form.type({ wordsEnd: '145,400' }).save();
+  expect(await shown()).toMatchObject({ project: { startCount: 145_000 }, changes: [400] });
+});
+
+describe('words from before the project was created', () => {
+  test('are asked about once, and then come out of its start count', async () => {
+    const { open, log, shown } = await writerWith(10_000, { createdAt: NOON });
+    await log({ wordsEnd: '10,400' });
+    await (await open({ day: MONDAY, countBy: 'change', added: '500' })).tap('Yes, take it out').save();
+    await log({ day: TUESDAY, countBy: 'change', added: '300' });
+    expect(await shown()).toMatchObject({
+      project: { startCount: 9200 },
+      total: 10_400,
+      changes: [500, 300, 400],
+    });
+  });
+
+  test('are added if the writer says so', async () => {
+    const { open, shown } = await writerWith(10_000, { createdAt: NOON });
+    await (await open({ day: MONDAY, countBy: 'change', added: '500' })).tap('No, it is extra').save();
+    expect((await open({ day: TUESDAY, countBy: 'change', added: '300' })).messages()).toEqual([]);
+    expect((await shown()).total).toBe(10_500);
+  });
+
+  test('invent no cut and keep the total, given as closing counts in any order', async () => {
+    const { open, log, shown } = await writerWith(10_000, { createdAt: NOON });
+    await (await open({ day: TUESDAY, wordsEnd: '9,000' })).tap('Yes, take it out').save();
+    await log({ day: FRIDAY, wordsEnd: '9,700' });
+    await log({ day: MONDAY, wordsStart: '8,000', wordsEnd: '8,200' });
+    expect(await shown()).toMatchObject({
+      project: { startCount: 8000 },
+      total: 10_000,
+      changes: [200, 800, 700, 300],
+    });
+  });
+});
+
+describe('a session that leaves', () => {
+  async function twoDays() {
+    const writer = await writerWith(1000);
+    const { id } = await writer.log({ day: WEDNESDAY, minutes: '60', wordsEnd: '1,800' });
+    await writer.log({ day: FRIDAY, minutes: '30', wordsEnd: '2,000' });
+    return { ...writer, id };
+  }
+
+  test('by deletion says what moves, and can leave its words on their day', async () => {
+    const { store, id, open, shown } = await twoDays();
+    const { calendar } = (await open()).context;
+    const history = countHistory(1000, (await shown()).sessions, id);
+    expect(describeOutcome(outcomeOf(history, []), calendar)).toBe(
+      'Friday ends on 2,000, so it becomes +1,000 where it was +200. The project’s total stays at 2,000.',
+    );
+    await deleteSession(store, id, wordsLeftBy(history.omitted, calendar));
+    expect(await shown()).toMatchObject({
+      changes: [800, 200],
+      sessions: [{ timing: 'none' }, { timing: 'length' }],
+    });
+  });
+
+  test('for another project keeps its change and drops its counts', async () => {
+    const { store, id, open, shown } = await twoDays();
+    const essay = aProject({ startCount: 50 });
+    await writeRecord(store, 'projects', essay);
+    await (await open({ projectId: essay.id }, { id })).tap('Leave the words on their day').save();
+    expect(await readProject(store, essay.id)).toMatchObject({ total: 850, sessions: [{ wordsEnd: null }] });
+    expect((await shown()).changes).toEqual([800, 200]);
+  });
+});
+
+describe('while a session is being edited', () => {
+  test('another device’s change to another field is kept', async () => {
+    const { store, log, open } = await writerWith(1000);
+    const { id } = await log({ wordsEnd: '1,600' });
+    const form = await open({ minutes: '45' }, { id });
+    await updateRecord(store, 'sessions', id, { notes: 'From the tablet', wordsEnd: 1700 });
+    await form.save();
+    expect(await readLiveRecord(store, 'sessions', id)).toMatchObject({
+      timing: 'length',
+      notes: 'From the tablet',
+      wordsEnd: 1700,
+    });
+  });
+
+  test('its deletion is reported, and not undone', async () => {
+    const { store, log, open, shown } = await writerWith(1000);
+    const { id } = await log({ wordsEnd: '1,600' });
+    const form = await open({ notes: 'Late' }, { id });
+    await deleteRecord(store, 'sessions', id);
+    await expect(form.save()).rejects.toThrow('has been deleted');
+    expect((await shown()).sessions).toEqual([]);
+  });
+});

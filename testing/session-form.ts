@@ -1,0 +1,82 @@
+import { calendarAt } from '@/domain/calendar';
+import { manualSession, type SessionContext } from '@/domain/forms/session-form';
+import { linkedChanges, openingValues } from '@/domain/forms/session-links';
+import { readSessionForm, sessionForm } from '@/domain/forms/session-reading';
+import { sessionRemarks } from '@/domain/forms/session-remarks';
+import { projectTotal } from '@/domain/statistics/progress';
+import { readLiveRecord, readProjects } from '@/services/database/reads';
+import { readSessionLog, sessionsOfProject } from '@/services/database/session-log';
+import { readSetting } from '@/services/database/settings';
+import type { Store } from '@/services/database/store';
+import { draftKeeper } from '@/services/draft-keeper';
+import { readDrafts } from '@/services/drafts';
+import { LAST_TIME_WAY, START_COUNT_ANSWERS, storeSession } from '@/services/sessions';
+
+/** The session form without its screen. */
+export function formOn(context: SessionContext, typed = {}, lastWay = 'minutes') {
+  const form = {
+    context,
+    values: { ...openingValues(context, lastWay), ...typed },
+    /** One field after another, as a writer would, with whatever each one moves. */
+    type(fields) {
+      for (const [name, value] of Object.entries(fields)) {
+        const after = { ...form.values, [name]: value };
+        form.values = { ...after, ...linkedChanges(form.values, after, context) };
+      }
+      return form;
+    },
+    read: () => readSessionForm(form.values, context),
+    remarks: () => sessionRemarks(form.values, form.read(), context),
+    messages: () => form.remarks().map(({ message }) => message),
+    tap(label: string) {
+      const fixes = form.remarks().flatMap((remark) => remark.fixes ?? []);
+      expect(fixes.map((fix) => fix.label)).toContain(label);
+      Object.assign(form.values, fixes.find((fix) => fix.label === label).value);
+      return form;
+    },
+  };
+  return form;
+}
+
+/** What the screens would show of a project. */
+export async function readProject(store: Store, id: string) {
+  const project = await readLiveRecord(store, 'projects', id);
+  const sessions = sessionsOfProject(await readSessionLog(store, 'UTC'), project);
+  const changes = sessions.map(({ wordsAdded }) => wordsAdded);
+  return { project, sessions, changes, total: projectTotal(project, sessions) };
+}
+
+/** Opens it on a real store: by hand for `projectId`, on the timer's `draft`, or on the saved session `id`. */
+export async function openSessionForm(store: Store, { projectId, draft, id }) {
+  const calendar = calendarAt(store.now(), { weekStart: 'mon', dayEndHour: 0, timeZone: 'UTC' });
+  const key = { form: 'sessions', id: draft ?? id ?? 'new' };
+  const stored = (await readDrafts(store)).find((other) => other.id === key.id);
+  const projects = await readProjects(store);
+  const log = await readSessionLog(store, 'UTC');
+  const context = {
+    origin: draft ? 'timer' : id ? 'saved' : 'manual',
+    original:
+      stored?.session ??
+      (id
+        ? await readLiveRecord(store, 'sessions', id)
+        : manualSession(store.newId(), projectId, 'writing', calendar)),
+    projects,
+    sessionsOf: (wanted) =>
+      sessionsOfProject(
+        log,
+        projects.find((project) => project.id === wanted),
+      ),
+    startCountAnswers: await readSetting(store, START_COUNT_ANSWERS),
+    calendar,
+    now: store.now,
+  };
+  const form = formOn(context, stored?.typed, await readSetting(store, LAST_TIME_WAY));
+  const keeper = draftKeeper(store, key, Boolean(draft), () => {});
+  return Object.assign(form, {
+    async save() {
+      const save = sessionForm(context).parse(form.values);
+      await keeper.save((writer) => storeSession(writer, context, save));
+      return save.session;
+    },
+  });
+}
