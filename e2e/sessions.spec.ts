@@ -21,6 +21,9 @@ import {
 
 const novel = aProject({ createdAt: Date.parse('2026-12-01') });
 
+/** It syncs on coming back to the foreground. */
+const returnToApp = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
 test('back-filling last Tuesday with its closing count adds words, and records no cut', async ({
   page,
   openApp,
@@ -83,6 +86,8 @@ test('bad input gets a message beside its field, and nothing typed is lost', asy
     await expect(field(page, label).locator('..').getByRole('alert')).toContainText('whole number');
     await expect(field(page, label)).toHaveValue(typed);
   }
+  await fill(page, { 'Words at end': '1,200' });
+  await expect(field(page, 'Words at end').locator('..').getByRole('alert')).toBeHidden();
   await press(page, 'Close');
   await answer(page, 'Keep editing');
   await expect(field(page, 'Notes')).toHaveValue('Keep me');
@@ -145,7 +150,11 @@ test('deleting a session can leave its words on their day', async ({ page, openA
   await expect(byTestId(page, 'session-speed')).toBeHidden();
 });
 
-test('typing survives a reload, with no false error, and a forced sign-out', async ({ page, openApp }) => {
+test('typing survives a reload, with no false error, and a forced sign-out', async ({
+  page,
+  server,
+  openApp,
+}) => {
   await openApp({ projects: [novel] });
   await press(page, 'Log a session');
   await fill(page, { 'Words at end': '1,500' });
@@ -156,11 +165,10 @@ test('typing survives a reload, with no false error, and a forced sign-out', asy
   await expect(page.getByRole('alert')).toBeHidden();
 
   await fill(page, { Notes: 'The last line' });
-  await page.route('**/sync', (route) => route.fulfill({ status: 401, json: { error: 'Sign in again.' } }));
-  await page.context().setOffline(true);
-  await page.context().setOffline(false);
+  server.setFault({ fail: 401 });
+  await returnToApp(page);
   await expect(button(page, 'Forgot password?')).toBeVisible();
-  await page.unroute('**/sync');
+  server.setFault();
   await signIn(page);
   await press(page, /Not saved yet: a new session/);
   await expect(field(page, 'Notes')).toHaveValue('The last line');
@@ -198,8 +206,7 @@ test('Edit project keeps another device’s change, and does not revive a delete
     await change();
     await pushed;
     const pulled = page.waitForResponse('**/sync');
-    await page.context().setOffline(true);
-    await page.context().setOffline(false);
+    await returnToApp(page);
     await pulled;
   };
 

@@ -9,6 +9,7 @@ import { column, Page, PageBody } from '@/components/common/page';
 import { color, line, space } from '@/constants/tokens';
 import { goBack } from '@/hooks/navigation';
 
+import { SummaryArea } from './form-summary';
 import { SubmitButton, type SubmitProps } from './submit-button';
 import { ErrorAnchors } from './use-error-anchor';
 import { useScrollToError } from './use-scroll-to-error';
@@ -45,7 +46,7 @@ export function FormSheet({ title, subtitle, summary, children, ...submit }: Pro
             style={[styles.foot, { paddingBottom: insets.bottom + space.md }]}
           >
             <View style={[column.centred, styles.footColumn]}>
-              {summary}
+              {summary && <SummaryArea>{summary}</SummaryArea>}
               <SubmitButton {...submit} />
             </View>
           </View>

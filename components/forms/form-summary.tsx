@@ -1,7 +1,30 @@
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/common/app-text';
-import { color } from '@/constants/tokens';
+import { color, space } from '@/constants/tokens';
+
+const SHARE_ABOVE_KEYBOARD = 0.3;
+
+/** With the keyboard up on a small phone it scrolls, showing its end, so that the field stays in view. */
+export function SummaryArea({ children }: { children: ReactNode }) {
+  const { height } = useWindowDimensions();
+  const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const scroller = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="always"
+      onContentSizeChange={keyboard > 0 ? () => scroller.current?.scrollToEnd() : undefined}
+      style={keyboard > 0 && { maxHeight: (height - keyboard) * SHARE_ABOVE_KEYBOARD }}
+      contentContainerStyle={styles.area}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 /** A figure in a form's foot. */
 export function SummaryFigure({ label, id, value }: { label: string; id: string; value: string }) {
@@ -30,5 +53,6 @@ export function SummaryRemark({ message, mistake }: { message: string; mistake?:
 }
 
 const styles = StyleSheet.create({
+  area: { gap: space.sm, paddingBottom: space.xs },
   figure: { flexShrink: 1 },
 });

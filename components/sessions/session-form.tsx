@@ -88,6 +88,11 @@ function ContinueButton({ session }: { session: SessionInput }) {
   const continueTiming = useContinueTiming({ ...session, projectId, phase, notes, placeName });
   if (!continueTiming) return null;
   return (
-    <Button label="Continue timing" icon="play" tone="soft" onPress={() => reportFailure(continueTiming())} />
+    <Button
+      label="Continue timing"
+      icon="play"
+      tone="plain"
+      onPress={() => reportFailure(continueTiming())}
+    />
   );
 }

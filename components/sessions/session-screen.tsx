@@ -56,11 +56,13 @@ export function SessionScreen({ id }: { id: string }) {
   const edit = () => router.push({ pathname: '/session-form', params: { id } });
   const remove = async () => {
     const outcome = outcomeOf(countHistory(project.startCount, sessions, id), []);
+    const handsOn = outcome.knockOns.length > 0;
+    const offer = handsOn ? ' Or its words can stay, as an entry with no time or notes.' : '';
     const answer = await choose({
       title: 'Delete this session?',
-      message: `${describeOutcome(outcome, calendar)} This cannot be undone.`,
+      message: `${describeOutcome(outcome, calendar)} This cannot be undone.${offer}`,
       accept: 'Delete',
-      alternative: outcome.knockOns.length > 0 ? 'Leave the words on their day' : undefined,
+      alternative: handsOn ? 'Leave the words on their day' : undefined,
     });
     if (answer === null) return;
     goBack();

@@ -1,8 +1,10 @@
+import { Fragment } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
+import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { SegmentedControl } from '@/components/common/segmented-control';
-import { Field, FieldPair } from '@/components/forms/field';
+import { FieldPair } from '@/components/forms/field';
 import { FormCount, useBoundField } from '@/components/forms/form-fields';
 import { textOfCount } from '@/domain/forms/count-text';
 import { describeNeighbour } from '@/domain/sessions/count-wording';
@@ -65,14 +67,17 @@ function OrderFields() {
   return useSessionReading().reading.questions.map(({ other, after }) => {
     const label = `Before or after ${describeNeighbour(other)}?`;
     return (
-      <Field key={other.id} label={label}>
+      <Fragment key={other.id}>
+        <AppText variant="small" aria-hidden>
+          {label}
+        </AppText>
         <SegmentedControl
           label={label}
           choices={ORDERS}
           value={after}
           onChange={(answer) => setValue('order', { id: other.id, after: answer })}
         />
-      </Field>
+      </Fragment>
     );
   });
 }
