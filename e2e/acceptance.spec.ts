@@ -106,8 +106,8 @@ test('check 6: cutting 200 words drops the total, and shows under Editing', asyn
   await openApp({ projects: [novel], sessions: [aSession(novel)] });
   await press(page, 'Log a session');
   await field(page, 'Phase').selectOption('editing');
-  await choose(page, 'Added or cut');
-  await fill(page, { 'Words added': '−200' });
+  await choose(page, 'Added and cut');
+  await fill(page, { Cut: '200' });
   await press(page, 'Save session');
 
   await openProject(page, 'Novel');

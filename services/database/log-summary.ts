@@ -4,7 +4,7 @@ import { recentWorkOf, type RecentWork } from '@/domain/statistics/recent-work';
 
 import { tokenOf } from '../account/sign-in';
 import { isUpToDate, LOG_SUMMARY_KEY, sessionsOfProject, type SessionLog } from './session-log';
-import { defineSetting, writeSetting } from './settings';
+import { defineSetting, readSetting, writeSetting } from './settings';
 import { inTransaction, type Scope } from './store';
 
 /** What Today shows, stored so that start-up need not wait for the whole session log. */
@@ -38,7 +38,9 @@ export function summaryHolds(summary: LogSummary, projects: Project[], calendar:
 /** Does nothing if a session has changed since `log` was read, or if the account has since left the device. */
 export function storeLogSummary(scope: Scope, log: SessionLog, summary: LogSummary): Promise<void> {
   return inTransaction(scope, async (transaction) => {
-    if ((await tokenOf(transaction)) && (await isUpToDate(transaction, log)))
+    if (!(await tokenOf(transaction)) || !(await isUpToDate(transaction, log))) return;
+    const stored = await readSetting(transaction, LOG_SUMMARY);
+    if (JSON.stringify(stored) !== JSON.stringify(summary))
       await writeSetting(transaction, LOG_SUMMARY, summary);
   });
 }
