@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   '@shopify/flash-list',
   'd3-',
   'internmap',
+  'uuid',
 ];
 
 const shared = {

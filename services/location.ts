@@ -23,7 +23,6 @@ export type LocationObstacle = 'off' | 'denied' | 'approximate';
 
 /** As last seen. Screens read it through `useLocationObstacle`, which looks again. */
 export const LOCATION_OBSTACLE = defineSetting<LocationObstacle | null>('locationObstacle', null);
-export const LOCATION_DENIED = LOCATION_OBSTACLE;
 
 /**
  * The writer turned down our prompt on this device. Android and browsers would show it again, and describe

@@ -19,7 +19,7 @@ interface Props {
   /** Sits in the header, under the title. */
   tabs?: ReactNode;
   /** Slides up over another screen, and is closed rather than left. */
-  sheet?: boolean | { topInset: number };
+  sheet?: boolean;
   children: ReactNode;
 }
 

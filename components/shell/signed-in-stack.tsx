@@ -16,7 +16,15 @@ import { PROFILE } from '@/services/account/profile';
 
 import { STACK_OPTIONS } from './stack-options';
 
-const SHEETS = ['project-form', 'session-form', 'task-form', 'paywall', 'support', 'delete-account'];
+const SHEETS = [
+  'project-form',
+  'session-form',
+  'task-form',
+  'import',
+  'paywall',
+  'support',
+  'delete-account',
+];
 
 /** Every screen of a signed-in writer. */
 export function SignedInStack() {

@@ -23,7 +23,8 @@ export function Toasts() {
     <Toaster
       position="bottom-center"
       theme="light"
-      offset={covered + space.md}
+      // Not `offset`: a change of that runs the library's layout animation, which a browser warns about.
+      positionerStyle={{ bottom: covered + space.md }}
       visibleToasts={2}
       maxFontSizeMultiplier={2}
       animation={ANIMATION}
