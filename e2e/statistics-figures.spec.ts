@@ -1,7 +1,7 @@
 import { NOVEL_CASE, novelRecords, opening, recordsOf, session } from '@/testing/hard-histories';
 
 import { expect, test } from './support/fixtures';
-import { answer, choose, byTestId, fill, openTab, press, text } from './support/steps';
+import { answer, button, byTestId, choose, field, fill, openTab, press, text } from './support/steps';
 
 test.use({ timezoneId: NOVEL_CASE.timeZone });
 
@@ -13,6 +13,8 @@ async function expectValues(page, values) {
 
 // Written apart from the app's own formatting, so that a fault there cannot hide itself.
 const number = (value) => Math.round(value).toLocaleString('en-GB').replace('-', '−');
+const date = (iso) =>
+  new Date(iso).toLocaleDateString('en-GB', { day: 'numeric', month: 'short', timeZone: 'UTC' });
 const days = (count) => `${count} ${count === 1 ? 'day' : 'days'}`;
 function duration(seconds) {
   const minutes = Math.round(seconds / 60);
@@ -21,10 +23,14 @@ function duration(seconds) {
     : `${Math.floor(minutes / 60)}h ${String(minutes % 60).padStart(2, '0')}m`;
 }
 
-function shownValues({ days: _, ...expected }) {
+function shownValues({ days: _, findings: __, ...expected }) {
   const plain = Object.entries(expected).map(([key, value]) => [
     key,
-    /seconds/i.test(key) ? duration(value) : number(value),
+    value === null
+      ? '—'
+      : /seconds/i.test(key)
+        ? duration(value)
+        : number(/Per/.test(key) ? Math.abs(value) : value),
   ]);
   const wordless = expected.wordsGained + expected.wordsCut === 0;
   const dashes = Object.keys(expected).filter((key) => wordless && /WordsPer|ByWords/.test(key));
@@ -46,36 +52,43 @@ const WHOLE_NOVEL = {
   wordsRemaining: '8,703',
   daysToDeadline: '54',
   requiredPerDay: '162',
-  projectedFinish: '28 Jan',
+  todayTarget: number(NOVEL_CASE.expected.project.todayTarget),
+  projectedFinish: date(NOVEL_CASE.expected.project.projectedFinish),
+  likelyFinish: date(NOVEL_CASE.expected.project.likelyFinish),
   'timeShare-research': '20%',
   'timeShare-outlining': '8%',
   'timeShare-writing': '63%',
   'timeShare-editing': '9%',
 };
 
-test('every tile of the novel is right under every filter', async ({ page, openApp }) => {
+test('every figure of the novel is right under every filter', async ({ page, openApp }) => {
   await openApp(opening(novelRecords()));
   const leaders = {
-    All: 'totalWords',
+    All: 'wordsToday',
     Research: 'totalSeconds',
-    Outlining: 'totalWords',
-    Writing: 'totalWords',
+    Outlining: 'wordsToday',
+    Writing: 'wordsToday',
     Editing: 'wordsCut',
   };
   for (const [filter, leader] of Object.entries(leaders)) {
     await choose(page, filter);
     const expected = NOVEL_CASE.expected[filter.toLowerCase()];
-    await expectValues(page, { ...shownValues(expected), ...WHOLE_NOVEL });
+    await expectValues(page, {
+      ...shownValues(expected),
+      ...WHOLE_NOVEL,
+      ...(filter === 'Editing' && {
+        bestDayByWords: number(-Math.min(...Object.values(expected.days).map(({ words }) => words))),
+      }),
+    });
     await expect(byTestId(page, 'stat-mostProductiveHour')).toContainText(
       `By ${expected.mostProductiveHour.by}`,
     );
-    // The 33, with words added and words cut.
-    await expect(byTestId(page, /^stat-/)).toHaveCount(35);
-    await expect(byTestId(page, /^stat-/).first()).toHaveAttribute('data-testid', `stat-${leader}`);
+    const firstGroup = byTestId(page, /^card-(words|time)$/).first();
+    await expect(firstGroup.getByTestId(/^stat-/).first()).toHaveAttribute('data-testid', `stat-${leader}`);
   }
 });
 
-test('a tile explains itself on a tap, and the filter lasts across tabs and a reload', async ({
+test('a figure explains itself on a tap, and the filter lasts across tabs and a reload', async ({
   page,
   openApp,
 }) => {
@@ -156,3 +169,43 @@ test('editing and deleting a session update figures and charts', async ({ page, 
   await expectValues(page, { periodWords: '400', periodSessions: '1' });
   await expect(byTestId(page, 'card-progress')).toContainText('400 words in all');
 });
+
+test('a timer that runs past midnight holds the streak', async ({ page, openApp }) => {
+  const records = recordsOf(
+    {},
+    [1, 2, 3].map((ago) => session('writing', ago, 300)),
+  );
+  await openApp({ ...opening(records), now: Date.parse('2027-01-06T23:51:00-05:00') });
+  await press(page, 'Start a session');
+  await press(page, 'Start');
+  await expect(button(page, 'Pause')).toBeVisible();
+  await page.clock.setFixedTime(Date.parse('2027-01-07T00:21:00-05:00'));
+  await page.goto(opening(records).path);
+  await expectValues(page, { currentStreak: '4 days' });
+  await openTab(page, 'Statistics');
+  await expect(byTestId(page, 'card-calendar')).toContainText('Streak 4 days');
+});
+
+test('a total under zero leads to the start count', async ({ page, openApp }) => {
+  await openApp(opening(recordsOf({}, [session('editing', 1, -300)])));
+  await press(page, /^The total is below zero/);
+  await expect(field(page, 'Start count')).toBeVisible();
+});
+
+for (const locale of ['fa-IR', 'de-DE']) {
+  test.describe(locale, () => {
+    test.use({ locale });
+    test('names are English, months Gregorian and digits of one kind', async ({ page, openApp }) => {
+      await openApp(
+        opening(recordsOf({}, [session('writing', 9, 700, 120), session('writing', 2, 300, 60)])),
+      );
+      await expect(byTestId(page, 'stat-wordsThisMonth')).toHaveText(/January\s*300/);
+      await expectValues(page, { longestSessionSeconds: '2h 00m', mostProductiveWeekday: 'Monday' });
+      await openTab(page, 'Statistics');
+      await expect(
+        text(page, /^You add the most words on Mondays, and in the hour from \d+:00\.$/),
+      ).toBeVisible();
+      await expect(page.getByRole('main')).not.toContainText(/[\u0600-\u06ff]/);
+    });
+  });
+}

@@ -1,13 +1,16 @@
-import { HARD_RECORDS, NOVEL_CASE, novelRecords, opening } from '@/testing/hard-histories';
+import { sampleNovel } from '@/scripts/sample-data';
+import { HARD_RECORDS, NOVEL_CASE, novelRecords, NOW, opening } from '@/testing/hard-histories';
 
+import { expectToFit } from './support/fit';
 import { expect, test } from './support/fixtures';
 import { choose, expectAccessible, byTestId, openTab } from './support/steps';
 
 // American dates and hours make the widest labels.
 test.use({ timezoneId: NOVEL_CASE.timeZone, locale: 'en-US' });
 
-/** Runs in the page: every text that leaves its card or chart, lies on another, or is not a real value. */
+/** Runs in the page: every text that leaves its card or chart, lies on or against another, or is not a real value. */
 function layoutFaults() {
+  const CELLS = '[role=cell], [data-testid^=stat-]';
   const faults = [];
   for (const card of document.querySelectorAll('[data-testid^=card-], [data-testid^=stat-]')) {
     const walker = document.createTreeWalker(card, NodeFilter.SHOW_TEXT);
@@ -16,7 +19,9 @@ function layoutFaults() {
       const { data, parentElement } = walker.currentNode as Text;
       const range = document.createRange();
       range.selectNode(walker.currentNode);
-      const box = range.getBoundingClientRect();
+      if (data.trim() === '') continue;
+      // The last line's box, as a text that wraps may begin beside another.
+      const box = data.startsWith('\n') ? [...range.getClientRects()].at(-1) : range.getBoundingClientRect();
       const frame = (parentElement.closest('svg') ?? card).getBoundingClientRect();
       if (/NaN|Infinity|undefined|[-−]0\b(?!\.)/.test(data)) faults.push(`"${data}" is no value`);
       if (box.left < frame.left - 1 || box.right > frame.right + 1 || box.bottom > frame.bottom + 1)
@@ -26,8 +31,16 @@ function layoutFaults() {
           Math.min(box.right, other.right) - Math.max(box.left, other.left) > 1 &&
           Math.min(box.bottom, other.bottom) - Math.max(box.top, other.top) > 2,
       );
+      const touched = seen.find(
+        ({ box: other, cell }) =>
+          cell &&
+          cell !== parentElement.closest(CELLS) &&
+          Math.abs(box.top - other.top) < 2 &&
+          Math.abs(box.left - other.right) < 4,
+      );
+      if (touched) faults.push(`"${data}" runs on from "${touched.data}"`);
       if (under) faults.push(`"${data}" lies on "${under.data}"`);
-      seen.push({ box, data });
+      seen.push({ box, data, cell: parentElement.closest(CELLS) });
     }
     if (card.getBoundingClientRect().right > innerWidth) faults.push(`${card.textContent} is too wide`);
   }
@@ -46,6 +59,7 @@ const VIEWS = [
   'Minutes',
   'All time',
   'Words',
+  'Place',
   'Research',
   'Editing',
   'All',
@@ -54,7 +68,7 @@ const VIEWS = [
 for (const [name, records] of Object.entries({ ...HARD_RECORDS, 'the novel': novelRecords })) {
   test(`${name}: nothing is clipped or overlaps, and axe finds no fault`, async ({ page, openApp }) => {
     await openApp(opening(records()));
-    await expect(byTestId(page, /^stat-/)).toHaveCount(35);
+    await expect(byTestId(page, /^stat-/)).toHaveCount(40);
     for (const width of WIDTHS) {
       await page.setViewportSize({ width, height: 800 });
       await expectTidy(page, `Overview at ${width} px`);
@@ -63,23 +77,43 @@ for (const [name, records] of Object.entries({ ...HARD_RECORDS, 'the novel': nov
     await expectAccessible(page);
 
     await openTab(page, 'Statistics');
-    await expect(byTestId(page, /^card-/)).toHaveCount(7);
+    await expect(byTestId(page, /^card-/)).toHaveCount(name === 'no data' ? 8 : 9);
     for (const width of WIDTHS) {
       await page.setViewportSize({ width, height: 800 });
       for (const view of VIEWS) {
+        // Without a timed session there is no pace to compare by place.
+        if (view === 'Place' && /^no /.test(name)) continue;
         await choose(page, view);
         await expectTidy(page, `${view} at ${width} px`);
       }
     }
+    await byTestId(page, 'period-range').click();
+    await expectToFit(page, 'The period picker');
     await expectAccessible(page);
   });
 }
 
 test('each phase’s colours pass axe', async ({ page, openApp }) => {
-  await openApp(opening(novelRecords(), '/statistics?period=90'));
+  await openApp(opening(sampleNovel(NOW), '/statistics?period=90'));
   await byTestId(page, 'stat-periodSeconds').click();
   for (const phase of ['Research', 'Outlining', 'Writing', 'Editing']) {
     await choose(page, phase);
     await expectAccessible(page);
   }
+});
+
+test('Overview has the verdict in view on a small phone, and all 40 figures in under 2,000 px', async ({
+  page,
+  openApp,
+}) => {
+  await openApp(opening(sampleNovel(NOW)));
+  for (const phase of ['Research', 'Outlining', 'Writing', 'Editing', 'All']) {
+    await choose(page, phase);
+    await expect(byTestId(page, /^stat-/)).toHaveCount(40);
+    const { y, height } = await byTestId(page, 'card-finish').boundingBox();
+    expect(y + height, phase).toBeLessThan(2000);
+  }
+  await page.setViewportSize({ width: 320, height: 568 });
+  for (const id of ['stat-progressPercent', 'verdict', 'stat-todayTarget'])
+    await expect(byTestId(page, id)).toBeInViewport({ ratio: 1 });
 });

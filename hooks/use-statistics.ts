@@ -6,6 +6,7 @@ import { projectStatisticsOf, type ProjectStatistics } from '@/domain/statistics
 import { tallyOf, type Tally } from '@/domain/statistics/tally';
 
 import { useProjects, useSessionLog } from './records';
+import { useHeldDays } from './use-timer-days';
 
 /** With null, of all projects together, archived ones too. */
 export function useTally(project: Project | null): Tally {
@@ -24,5 +25,9 @@ export function useTally(project: Project | null): Tally {
 export function useProjectStatistics(project: Project): ProjectStatistics {
   const calendar = useCalendar();
   const tally = useTally(project);
-  return useMemo(() => projectStatisticsOf(tally, project, calendar), [tally, project, calendar]);
+  const heldDaysOf = useHeldDays();
+  return useMemo(
+    () => projectStatisticsOf(tally, project, calendar, (filter) => heldDaysOf(project.id, filter)),
+    [tally, project, calendar, heldDaysOf],
+  );
 }

@@ -39,6 +39,19 @@ const DAYS_AGO = [1, 2, 3, 5, 8, 9, 13, 14, 20, 27];
 export const HARD_RECORDS = {
   'no data': () => recordsOf({}, []),
   'one point': () => recordsOf({ targetWords: 80_000, startCount: 1000 }, [session('writing', 0, 600)]),
+  'five sessions': () =>
+    recordsOf({ targetWords: 50_000, deadline: '2027-04-30', dailyGoalWords: 500 }, [
+      session('research', 4, 0, 55),
+      session('outlining', 3, 240, 30),
+      session('writing', 1, 700, 50),
+      session('editing', 1, -400, 25),
+      session('writing', 0, 320, 35),
+    ]),
+  'no times': () =>
+    recordsOf(
+      { targetWords: 50_000 },
+      [0, ...DAYS_AGO].map((ago) => ({ ...session('writing', ago, 300 + ago * 20, 1 / 60), timing: 'none' })),
+    ),
   'all zeros': () =>
     recordsOf(
       { dailyGoalWords: 500 },

@@ -1,10 +1,11 @@
+import { useMemo } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { color, phaseLook } from '@/constants/tokens';
 import { columnAt, layOutColumns, pathsByPhase, type ColumnData } from '@/domain/charts/columns';
 
 import { Axes, ChartText, levelPath, useLabelSize } from './axes';
-import { STROKES } from './chart-key';
+import { FADED, STROKES } from './chart-key';
 import { Scrubber, type Stepping } from './scrubber';
 
 interface Props extends Stepping {
@@ -13,14 +14,25 @@ interface Props extends Stepping {
   height: number;
   /** Written across the chart when it has no bars. */
   whenEmpty?: string;
+  /** False until a column is picked, where the chart has nothing to say of one at first. */
+  highlighted?: boolean;
+  trendColor?: string;
 }
 
-const FADED = 0.45;
 const NARROWEST_HIGHLIGHT = 5;
 
-export function ColumnChart({ data, width, height, whenEmpty, ...stepping }: Props) {
-  const canvas = { width, height, fontSize: useLabelSize() };
-  const layout = layOutColumns(data, canvas);
+export function ColumnChart({
+  data,
+  width,
+  height,
+  whenEmpty,
+  highlighted = true,
+  trendColor,
+  ...stepping
+}: Props) {
+  const fontSize = useLabelSize();
+  const canvas = useMemo(() => ({ width, height, fontSize }), [width, height, fontSize]);
+  const layout = useMemo(() => layOutColumns(data, canvas), [data, canvas]);
   const { plot, slotWidth } = layout;
   const bars = pathsByPhase(layout.boxes).map(({ phase, faded, path }, index) => (
     <Path key={index} d={path} fill={phaseLook[phase].chart} fillOpacity={faded ? FADED : 1} />
@@ -36,11 +48,13 @@ export function ColumnChart({ data, width, height, whenEmpty, ...stepping }: Pro
           height={plot.height + 8}
           rx={Math.min(6, highlight / 3)}
           fill={color.border}
-          opacity={bars.length > 0 ? 0.7 : 0}
+          opacity={highlighted && bars.length > 0 ? 0.7 : 0}
         />
         <Axes layout={layout} canvas={canvas} />
         {bars}
         {data.guide ? <Path d={levelPath(layout, layout.yOf(data.guide))} {...STROKES.goal} /> : null}
+        {layout.marksPath !== '' && <Path d={layout.marksPath} {...STROKES.net} />}
+        {layout.trendPath !== '' && <Path d={layout.trendPath} stroke={trendColor} {...STROKES.trend} />}
         {bars.length === 0 && (
           <ChartText
             x={plot.x + plot.width / 2}

@@ -1,11 +1,11 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/common/app-text';
 import { Row } from '@/components/common/row';
 import { color, space } from '@/constants/tokens';
-import { dayCount, weekdaysFrom, type Calendar, type Day } from '@/domain/calendar';
+import { dayCount, weekdaysFrom, type Day, type DayRange, type WeekStart } from '@/domain/calendar';
 import { CELL_PITCH, cellOf, dayAt, heatPathsOf, layOutHeatGrid } from '@/domain/charts/heat-grid';
 import { textWidth } from '@/domain/charts/labels';
 import { clamp } from '@/domain/charts/shapes';
@@ -18,32 +18,45 @@ import { Scrubber, type Stepping } from './scrubber';
 /** `selected` and `onSelect` deal in days. */
 interface Props extends Stepping {
   days: readonly DayTotals[];
-  calendar: Calendar;
+  /** The days that can be stepped to, and the year of them that is drawn. */
+  bounds: DayRange;
+  year: DayRange;
+  weekStart: WeekStart;
   fill: string;
   width: number;
 }
 
 const SHADES = [0.25, 0.48, 0.73, 1];
 
-export function HeatMap({ days, calendar, fill, width, selected, onSelect, ...spoken }: Props) {
+export function HeatMap({
+  days,
+  bounds,
+  year: { first, last },
+  weekStart,
+  fill,
+  width,
+  selected,
+  onSelect,
+  ...spoken
+}: Props) {
   const fontSize = useLabelSize();
   // The compiler cannot tell that these are only read, and would work them out on every tap.
-  const grid = useMemo(() => layOutHeatGrid(calendar, fontSize), [calendar, fontSize]);
+  const grid = useMemo(() => layOutHeatGrid({ first, last }, fontSize), [first, last, fontSize]);
   const paths = useMemo(() => heatPathsOf(days, grid), [days, grid]);
-  const weekdays = weekdaysFrom(calendar.weekStart).map(formatShortWeekday);
+  const weekdays = weekdaysFrom(weekStart).map(formatShortWeekday);
   const namesWidth = Math.max(...weekdays.map((name) => textWidth(name, fontSize))) + space.xs;
   // Whole weeks only, so that no column starts out cut in half.
   const viewWidth = Math.floor((width - namesWidth) / CELL_PITCH) * CELL_PITCH;
   const cell = cellOf(selected, grid);
-  const indexOf = (day: Day) => day - grid.range.first;
+  const indexOf = (day: Day) => day - bounds.first;
 
   const scroller = useRef<ScrollView>(null);
-  const scrolledTo = useRef(0);
-  useEffect(() => {
-    // Keeps the selection in view when a key or a screen reader moves it.
+  const scrolledTo = useRef(grid.width);
+  const revealSelection = useCallback(() => {
     const x = clamp(scrolledTo.current, cell.x + CELL_PITCH - viewWidth, cell.x - 2);
     scroller.current?.scrollTo({ x, animated: false });
   }, [cell.x, viewWidth]);
+  useEffect(revealSelection, [revealSelection]);
 
   return (
     <View style={styles.map}>
@@ -64,17 +77,17 @@ export function HeatMap({ days, calendar, fill, width, selected, onSelect, ...sp
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+        onContentSizeChange={revealSelection}
         onScroll={({ nativeEvent }) => (scrolledTo.current = nativeEvent.contentOffset.x)}
         scrollEventThrottle={100}
       >
         <Scrubber
           {...spoken}
           rows={7}
-          count={dayCount(grid.range)}
+          count={dayCount(bounds)}
           selected={indexOf(selected)}
           indexAt={(point) => indexOf(dayAt(point, grid))}
-          onSelect={(index) => onSelect(grid.range.first + index)}
+          onSelect={(index) => onSelect(bounds.first + index)}
         >
           <Svg width={grid.width} height={grid.height}>
             <G>

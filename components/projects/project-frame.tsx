@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, Slot, useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { Page } from '@/components/common/page';
 import { Tappable } from '@/components/common/tappable';
 import { color } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
+import { KeptStateProvider } from '@/contexts/kept-state';
 import { dayOfIso } from '@/domain/calendar';
 import { capitalise, formatDate } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
@@ -35,6 +36,16 @@ export interface ProjectTabProps {
 interface Props {
   tab: (typeof TABS)[number]['label'];
   content: ComponentType<ProjectTabProps>;
+}
+
+/** Stays mounted while the project's tabs come and go. */
+export function ProjectLayout() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <KeptStateProvider key={id}>
+      <Slot />
+    </KeptStateProvider>
+  );
 }
 
 /** What a project's three tabs share: the header, the tabs and the phase filter. */

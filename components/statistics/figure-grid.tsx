@@ -1,16 +1,15 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/app-text';
-import { phaseLook, radius, space } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import type { PhaseFilter } from '@/domain/phases';
 import { useTextScale } from '@/hooks/use-text-scale';
 
+import { Explanation, useOpenFigure } from './explanation';
 import { FigureTile } from './figure-tile';
-import type { Figures } from './figures/figure';
+import type { HeadlineFigure } from './figures/headline-figures';
 
 interface Props {
-  figures: Figures;
+  figures: Record<string, HeadlineFigure>;
   filter: PhaseFilter;
   width: number;
 }
@@ -26,10 +25,9 @@ function rowsOf<T>(items: T[], mostColumns: number): T[][] {
 
 /** Tiles that each open an explanation under their row. */
 export function FigureGrid({ figures, filter, width }: Props) {
-  const [openKey, setOpenKey] = useState<string | null>(null);
+  const [openKey, toggle] = useOpenFigure();
   const textScale = useTextScale();
   const mostColumns = Math.max(1, Math.floor((width + space.md) / (NARROWEST_TILE * textScale + space.md)));
-  const toggle = (key: string) => setOpenKey((current) => (current === key ? null : key));
 
   return rowsOf(Object.entries(figures), mostColumns).map((row, rowIndex) => {
     const room = (width - (row.length - 1) * space.md) / row.length / textScale;
@@ -49,27 +47,12 @@ export function FigureGrid({ figures, filter, width }: Props) {
             />
           ))}
         </View>
-        <View aria-live="polite">
-          {opened && <Explanation text={opened.explanation} filter={opened.phase ?? filter} />}
-        </View>
+        {opened && <Explanation text={opened.explanation} filter={filter} />}
       </View>
     );
   });
 }
 
-function Explanation({ text, filter }: { text: string; filter: PhaseFilter }) {
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
-  return (
-    <View style={[styles.explanation, { backgroundColor: phaseLook[filter].tint }]}>
-      <AppText variant="small">{text}</AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md },
-  explanation: { marginTop: space.sm, padding: space.md, borderRadius: radius.field },
 });

@@ -4,21 +4,18 @@ import { AppText } from '@/components/common/app-text';
 import { cardStyle } from '@/components/common/card';
 import { IconBadge } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
-import { Tappable } from '@/components/common/tappable';
 import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
 import { fittedFontSize } from '@/domain/charts/labels';
 import { NO_VALUE } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
 
-import type { Figure } from './figures/figure';
+import { FigureButton, type FigureToggle } from './explanation';
+import type { HeadlineFigure } from './figures/headline-figures';
 
-interface Props extends Figure {
-  figureKey: string;
+interface Props extends HeadlineFigure, FigureToggle {
   filter: PhaseFilter;
   /** In text points: the tile's width divided by the text scale. */
   room: number;
-  open: boolean;
-  onToggle: (figureKey: string) => void;
 }
 
 export function FigureTile({
@@ -28,20 +25,18 @@ export function FigureTile({
   value,
   caption,
   change,
-  phase,
   filter,
   room,
   open,
   onToggle,
 }: Props) {
-  const look = phaseLook[phase ?? filter];
+  const look = phaseLook[filter];
   const fitted = fittedFontSize(value, room - 2 * space.md, typeScale.largeNumber.fontSize);
   return (
-    <Tappable
-      testID={`stat-${figureKey}`}
-      aria-expanded={open}
-      accessibilityHint="Says how this is worked out"
-      onPress={() => onToggle(figureKey)}
+    <FigureButton
+      figureKey={figureKey}
+      open={open}
+      onToggle={onToggle}
       style={[cardStyle.card, styles.tile, open && { borderColor: look.chart }]}
     >
       <Row style={styles.heading}>
@@ -64,7 +59,7 @@ export function FigureTile({
           {change}
         </AppText>
       )}
-    </Tappable>
+    </FigureButton>
   );
 }
 

@@ -1,40 +1,36 @@
-import { Fragment, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Card } from '@/components/common/card';
 import { space } from '@/constants/tokens';
-import { useCalendar } from '@/contexts/calendar-context';
 import type { PhaseFilter } from '@/domain/phases';
-import type { Project } from '@/domain/records';
-import { useContentWidth } from '@/hooks/use-content-width';
-import { useProjectStatistics } from '@/hooks/use-statistics';
 
-import { FigureGrid } from './figure-grid';
-import { phaseGroups, wholeProjectGroups, type FigureGroup } from './figures/overview-groups';
-import { GroupHeading } from './group-heading';
+import { CardHeading } from './cards/chart-card';
+import { scopeOf } from './cards/wording';
+import { FigureLines } from './figure-lines';
+import type { ProjectSource } from './figures/figure';
+import { finishGroup, phaseGroups, type FigureGroup } from './figures/overview-groups';
 
-export function OverviewFigures({ project, filter }: { project: Project; filter: PhaseFilter }) {
-  const statistics = useProjectStatistics(project);
-  const calendar = useCalendar();
-  const source = useMemo(() => ({ statistics, goals: project, calendar }), [statistics, project, calendar]);
-  const [width, onLayout] = useContentWidth();
+export function OverviewFigures({ source, filter }: { source: ProjectSource; filter: PhaseFilter }) {
   return (
-    <View onLayout={onLayout} style={styles.groups}>
-      <Groups groups={phaseGroups({ ...source, filter })} filter={filter} width={width} />
-      <Groups groups={wholeProjectGroups(source)} filter="all" width={width} />
-    </View>
+    <>
+      {phaseGroups({ ...source, filter }).map((group) => (
+        <GroupCard key={group.title} group={group} filter={filter} scope={scopeOf(filter, 'all time')} />
+      ))}
+      <GroupCard group={finishGroup(source)} filter="all" scope="Whole project" />
+    </>
   );
 }
 
-function Groups({ groups, filter, width }: { groups: FigureGroup[]; filter: PhaseFilter; width: number }) {
-  // Keyed by position, so that a filter with another order reuses the tiles instead of building new ones.
-  return groups.map(({ title, scope, figures }, position) => (
-    <Fragment key={position}>
-      <GroupHeading title={title} scope={scope} />
-      <FigureGrid figures={figures} filter={filter} width={width} />
-    </Fragment>
-  ));
+function GroupCard({ group, filter, scope }: { group: FigureGroup; filter: PhaseFilter; scope: string }) {
+  const { title, icon, ...lines } = group;
+  return (
+    <Card testID={`card-${title.toLowerCase()}`} style={styles.card}>
+      <CardHeading title={title} subtitle={scope} icon={icon} filter={filter} />
+      <FigureLines {...lines} filter={filter} />
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({
-  groups: { gap: space.md },
+  card: { gap: 0, paddingBottom: space.xs },
 });

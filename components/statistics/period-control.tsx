@@ -1,13 +1,18 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
-import { IconButton } from '@/components/common/button';
-import { Row } from '@/components/common/row';
+import { Icon } from '@/components/common/icon';
 import { SegmentedControl } from '@/components/common/segmented-control';
+import { Tappable } from '@/components/common/tappable';
+import { color, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { formatRange } from '@/domain/statistics/format';
 import type { PeriodReport } from '@/domain/statistics/period-report';
-import type { Period } from '@/domain/statistics/periods';
+import { stepPeriod, type Period } from '@/domain/statistics/periods';
+
+import { PeriodPicker } from './period-picker';
+import { Stepper } from './stepper';
 
 const LENGTHS = [
   { value: '7', label: '7 days' },
@@ -17,42 +22,63 @@ const LENGTHS = [
   { value: 'all', label: 'All time' },
 ] as const;
 
-export function PeriodControl({
-  report,
-  onChange,
-}: {
+interface Props {
   report: PeriodReport;
   onChange: (period: Period) => void;
-}) {
+}
+
+export function PeriodControl({ report: { period, range, hasEarlierWork }, onChange }: Props) {
   const { today } = useCalendar();
-  const { length, stepsBack } = report.period;
+  const [picking, setPicking] = useState(false);
+  const choose = (chosen: Period) => {
+    setPicking(false);
+    onChange(chosen);
+  };
   return (
     <View>
-      <SegmentedControl
+      <SegmentedControl<Period['length']>
         label="Period"
         choices={LENGTHS}
-        value={length}
-        onChange={(chosen) => onChange({ length: chosen, stepsBack: 0 })}
+        value={period.length}
+        onChange={(length) => length !== 'range' && choose({ length, stepsBack: 0 })}
       />
-      <Row>
-        <IconButton
-          label="Earlier period"
-          icon="chevron-back"
-          tone="plain"
-          disabled={!report.hasEarlierWork}
-          onPress={() => onChange({ length, stepsBack: stepsBack + 1 })}
-        />
-        <AppText testID="period-range" variant="small" aria-live="polite" centred fill>
-          {formatRange(report.range, today)}
-        </AppText>
-        <IconButton
-          label="Later period"
-          icon="chevron-forward"
-          tone="plain"
-          disabled={stepsBack === 0}
-          onPress={() => onChange({ length, stepsBack: stepsBack - 1 })}
-        />
-      </Row>
+      <Stepper
+        unit="period"
+        hasEarlier={hasEarlierWork}
+        hasLater={range.last < today}
+        onStep={(by) => choose(stepPeriod(period, by))}
+      >
+        <Tappable
+          repeatable
+          aria-expanded={picking}
+          accessibilityHint="Chooses a calendar week, month or year, or any days"
+          onPress={() => setPicking(!picking)}
+          style={styles.dates}
+        >
+          <AppText
+            testID="period-range"
+            variant="small"
+            color={color.brandDark}
+            aria-live="polite"
+            centred
+            style={styles.wraps}
+          >
+            {formatRange(range, today)}
+          </AppText>
+          <Icon name={picking ? 'caret-up' : 'caret-down'} size={12} color={color.brandDark} />
+        </Tappable>
+      </Stepper>
+      {picking && (
+        <View style={styles.picker}>
+          <PeriodPicker period={period} range={range} onChoose={choose} />
+        </View>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  dates: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  wraps: { flexShrink: 1 },
+  picker: { marginBottom: space.md },
+});

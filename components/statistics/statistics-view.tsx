@@ -8,24 +8,29 @@ import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { PHASE_NAMES } from '@/domain/phases';
 import type { Project } from '@/domain/records';
+import { findingsOf } from '@/domain/statistics/findings';
 import { periodReportOf } from '@/domain/statistics/period-report';
-import { ALL_TIME, openingPeriod } from '@/domain/statistics/periods';
+import { ALL_TIME } from '@/domain/statistics/periods';
 import { activeDaysOf } from '@/domain/statistics/tally';
 import { useContentWidth } from '@/hooks/use-content-width';
+import { useKeptScroll } from '@/hooks/use-kept-scroll';
 import { usePeriod } from '@/hooks/use-period';
 import { useTally } from '@/hooks/use-statistics';
+import { useHeldDays } from '@/hooks/use-timer-days';
 
 import { CalendarCard } from './cards/calendar-card';
 import { CARD_INSET } from './cards/chart-card';
 import { DailyCard } from './cards/daily-card';
+import { FindingsCard } from './cards/findings-card';
+import { PaceCard } from './cards/pace-card';
 import { ProgressChartCard } from './cards/progress-chart-card';
+import { ProjectsCard } from './cards/projects-card';
 import { SideBySideCard } from './cards/side-by-side-card';
 import { TimeShareCard } from './cards/time-share-card';
 import { periodName } from './cards/wording';
 import { WorkTimesCard } from './cards/work-times-card';
 import { FigureGrid } from './figure-grid';
 import { headlineFigures } from './figures/headline-figures';
-import { GroupHeading } from './group-heading';
 import { PeriodControl } from './period-control';
 
 interface Props extends Omit<ProjectTabProps, 'project'> {
@@ -33,13 +38,19 @@ interface Props extends Omit<ProjectTabProps, 'project'> {
   project: Project | null;
 }
 
+/** Cards above change height with the filter, which should not move the one that was tapped. */
+const HOLD_VIEW = { minIndexForVisible: 0 };
+
 export function StatisticsView({ project, filter, onFilter }: Props) {
   const calendar = useCalendar();
   const tally = useTally(project);
   const days = activeDaysOf(tally, filter);
-  const [period, setPeriod] = usePeriod(() => openingPeriod(days, calendar.today));
+  const [period, setPeriod] = usePeriod(days);
   // It holds all five filters, so a change of phase only redraws.
   const report = useMemo(() => periodReportOf(tally, period, calendar), [tally, period, calendar]);
+  const findings = useMemo(() => findingsOf(tally), [tally]);
+  const heldDays = useHeldDays()(project?.id ?? null, filter);
+  const scroll = useKeptScroll('statistics scroll');
   const [columnWidth, onLayout] = useContentWidth();
 
   const width = columnWidth - 2 * CARD_INSET;
@@ -48,33 +59,36 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
   const sessions = filter === 'all' ? 'sessions' : `${PHASE_NAMES[filter]} sessions`;
 
   return (
-    <PageBody contentContainerStyle={styles.body}>
+    <PageBody {...scroll} maintainVisibleContentPosition={HOLD_VIEW} contentContainerStyle={styles.body}>
+      {days.length > 0 ? (
+        <FindingsCard {...findings[filter]} filter={filter} />
+      ) : (
+        <Callout message={`No ${sessions} yet. Time or log one, and it will show here.`} />
+      )}
       <View onLayout={onLayout}>
         <PeriodControl report={report} onChange={setPeriod} />
         <View testID="card-headline" style={styles.cards}>
-          {days.length === 0 && (
-            <Callout message={`No ${sessions} yet. Time or log one, and it will show here.`} />
-          )}
           {days.length > 0 && report.totals[filter].sessions === 0 && (
             <Callout
               message={`No ${sessions} in this period. Show all time`}
               onPress={() => setPeriod(ALL_TIME)}
             />
           )}
-          <FigureGrid figures={headlineFigures(report, filter)} filter={filter} width={columnWidth} />
+          <FigureGrid
+            figures={headlineFigures(report, filter, calendar.today)}
+            filter={filter}
+            width={columnWidth}
+          />
         </View>
       </View>
-      <DailyCard {...card} project={project} />
+      {!project && <ProjectsCard {...card} />}
+      <PaceCard {...card} />
+      <DailyCard {...card} project={project} tally={tally} />
       <TimeShareCard {...card} onFilter={onFilter} />
       <SideBySideCard {...card} />
       <WorkTimesCard {...card} />
-      <CalendarCard days={days} filter={filter} width={width} />
-      {project && (
-        <>
-          <GroupHeading title="Whole project" scope="All time, whatever the filter" />
-          <ProgressChartCard project={project} width={width} />
-        </>
-      )}
+      <CalendarCard days={days} heldDays={heldDays} project={project} filter={filter} width={width} />
+      {project && <ProgressChartCard project={project} width={width} />}
     </PageBody>
   );
 }

@@ -9,12 +9,15 @@ import { aCalendar, logged } from '@/testing/calendar';
 import { NOW, recordsOf, session } from '@/testing/hard-histories';
 
 import { CalendarCard } from './cards/calendar-card';
+import { PaceCard } from './cards/pace-card';
 import { SideBySideCard } from './cards/side-by-side-card';
 import { TimeShareCard } from './cards/time-share-card';
 import { WorkTimesCard } from './cards/work-times-card';
 import { FigureGrid } from './figure-grid';
 import { headlineFigures } from './figures/headline-figures';
 
+// The links to sessions need a database, and the browser tests follow them.
+jest.mock('./cards/range-readout', () => ({ RangeReadout: () => null }));
 jest.useFakeTimers({ now: NOW });
 
 const tally = tallySessions(
@@ -38,14 +41,14 @@ const swipe = (chart, actionName) => fireEvent(chart, 'accessibilityAction', { n
 
 test('a screen reader hears a chart’s summary and steps through its bars', async () => {
   await show(<WorkTimesCard {...card} />);
-  const weekdays = screen.getByRole('adjustable', { name: /words by weekday. Best: Wednesday/ });
+  const weekdays = screen.getByRole('adjustable', { name: /words by weekday. Most: Wednesday/ });
   expect(weekdays).toHaveAccessibilityValue({ text: 'Wednesday: 600 words · 1h 00m' });
   swipe(weekdays, 'decrement');
   expect(weekdays).toHaveAccessibilityValue({ text: 'Tuesday: −200 words · 20m' });
 });
 
 test('the calendar steps by day and stops at today', async () => {
-  await show(<CalendarCard days={tally.days} filter="all" width={254} />);
+  await show(<CalendarCard days={tally.days} heldDays={[]} project={null} filter="all" width={254} />);
   const days = screen.getByRole('adjustable', { name: /Streak 2 days/ });
   swipe(days, 'increment');
   swipe(days, 'decrement');
@@ -62,7 +65,13 @@ test('the legend filters, and table cells name their phase', async () => {
   );
   fireEvent.press(screen.getByRole('button', { name: 'Editing, 20m, 25%' }));
   expect(onFilter).toHaveBeenCalledWith('editing');
-  expect(screen.getByLabelText('Editing: −600')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Editing: 600 changed/h')).toBeOnTheScreen();
+});
+
+test('a pace is spoken with its unit, and says when it rests on little', async () => {
+  await show(<PaceCard {...card} />);
+  fireEvent.press(screen.getByRole('radio', { name: 'Day' }));
+  expect(screen.getByLabelText('Weekdays: 600 words an hour, 1 session, too few to tell')).toBeOnTheScreen();
 });
 
 test.each([
@@ -70,6 +79,8 @@ test.each([
   [2, 1],
 ])('with text at %i times its size, a small phone has %i tiles to a row', async (fontScale, columns) => {
   Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
-  await show(<FigureGrid figures={headlineFigures(report, 'all')} filter="all" width={288} />);
+  await show(
+    <FigureGrid figures={headlineFigures(report, 'all', report.range.last)} filter="all" width={288} />,
+  );
   expect(screen.getAllByTestId('tile-row')).toHaveLength(4 / columns);
 });

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import { dayOfIso, isoOfDay } from '../calendar';
+import { dayOfIso, isoOfDay, weekdayOf } from '../calendar';
 import { formatFullDate } from '../format';
 import { PHASES } from '../phases';
 import { runningTotalOf } from '../statistics/running-total';
 import { noDayTotals } from '../statistics/totals';
 import { columnAt, layOutColumns, pathsByPhase } from './columns';
-import { cellOf, dayAt, heatLevelsOf, layOutHeatGrid } from './heat-grid';
-import { layOutProgressChart, nearestPoint } from './progress-chart';
+import { cellOf, dayAt, heatBoundsOf, heatLevelsOf, heatYearAround, layOutHeatGrid } from './heat-grid';
+import { layOutProgressChart } from './progress-chart';
 import { layOutRing, sliceAt } from './ring';
 
 const TODAY = dayOfIso('2027-01-06');
@@ -40,7 +40,10 @@ describe('columns', () => {
     const anyStacks = fc.array(fc.array(anyWords, { maxLength: 4 }), { minLength: 1, maxLength: 180 });
     fc.assert(
       fc.property(anyStacks, fc.option(fc.nat(100_000)), anyCanvas, (stacks, guide, canvas) => {
-        const layout = layOutColumns({ columns: columnsOf(...stacks), labelling, guide }, canvas);
+        const layout = layOutColumns(
+          { columns: columnsOf(...stacks), labelling, guide, hasTicks: true },
+          canvas,
+        );
         expectReadable(layout, canvas);
         const strays = layout.boxes.filter(
           ({ x, y, width, height }) =>
@@ -70,6 +73,21 @@ describe('columns', () => {
   test('with only cuts, zero is the top of the axis', () => {
     const { ticks } = layOutColumns({ columns: columnsOf([-900], [-300]), labelling }, PHONE);
     expect(ticks.at(-1).text).toBe('0');
+  });
+
+  test.each([
+    [120, '100m'],
+    [121, '2h'],
+    [1500, '20h'],
+  ])('an axis of %i minutes has the tick %s', (minutes, tick) => {
+    const { ticks, boxes, yOf } = layOutColumns(
+      { columns: columnsOf([minutes]), labelling, isTime: true },
+      PHONE,
+    );
+    expect(ticks.find(({ text }) => text === tick).y).toBeCloseTo(
+      yOf(parseInt(tick) * (tick.endsWith('h') ? 60 : 1)),
+    );
+    expect(boxes[0].y).toBeCloseTo(yOf(minutes));
   });
 
   test('a touch picks the column under it, or the nearest end', () => {
@@ -102,12 +120,36 @@ describe('ring', () => {
 });
 
 describe('heat grid', () => {
-  const grid = layOutHeatGrid({ today: TODAY, weekStart: 'mon' }, 11);
+  const calendar = { today: TODAY, weekStart: 'mon' };
+  const grid = layOutHeatGrid(heatYearAround(TODAY, heatBoundsOf([], calendar)), 11);
 
   test('covers a year of whole weeks up to today, and a touch finds each day', () => {
     expect(Object.values(grid.range).map(isoOfDay)).toEqual(['2026-01-05', '2027-01-06']);
     for (let day = grid.range.first; day <= TODAY; day++) expect(dayAt(cellOf(day, grid), grid)).toBe(day);
     expect(dayAt({ x: grid.width, y: grid.height }, grid)).toBe(TODAY);
+  });
+
+  test('every day back to the first session lies in a year that starts on the first weekday', () => {
+    fc.assert(
+      fc.property(fc.nat(4000), fc.nat(), fc.nat(6), (age, pick, later) => {
+        const today = TODAY + later;
+        const bounds = heatBoundsOf([noDayTotals(today - age)], { ...calendar, today });
+        const day = today - (pick % (age + 1));
+        const { first, last } = heatYearAround(day, bounds);
+        expect([first <= day, day <= last, last <= today, last - first < 371, weekdayOf(first)]).toEqual([
+          true,
+          true,
+          true,
+          true,
+          1,
+        ]);
+      }),
+    );
+  });
+
+  test('days with no time are shaded by their words', () => {
+    const days = [900, 0, -400, 100].map((words, day) => ({ ...noDayTotals(day), words }));
+    expect(heatLevelsOf(days, { first: 0, last: 9 })).toEqual([[1], [3], [2], [0]]);
   });
 
   test('one marathon leaves the other days their shades, and equal days share one', () => {
@@ -121,26 +163,33 @@ describe('heat grid', () => {
   });
 });
 
-describe('layout', () => {
+describe('progress chart', () => {
   test('any history, deadline and projection stays inside the canvas', () => {
     const anyDay = fc.integer({ min: TODAY - 3650, max: TODAY + 3 });
-    const anyRoad = fc.record({
+    const anyProject = fc.record({
       days: fc.uniqueArray(fc.record({ day: anyDay, words: anyWords }), { selector: ({ day }) => day }),
       startCount: fc.nat(100_000),
       target: fc.option(fc.integer({ min: 1, max: 10_000_000 })),
       deadline: fc.option(fc.integer({ min: TODAY - 4000, max: TODAY + 60_000 })),
+      likelyFinish: fc.option(fc.integer({ min: TODAY, max: TODAY + 36_500 })),
       projectedFinish: fc.option(fc.integer({ min: TODAY, max: TODAY + 36_500 })),
     });
     fc.assert(
-      fc.property(anyRoad, anyCanvas, ({ days, ...goals }, canvas) => {
-        const totals = runningTotalOf(
+      fc.property(anyProject, anyCanvas, ({ days, ...goals }, canvas) => {
+        const running = runningTotalOf(
           days.toSorted((a, b) => a.day - b.day),
           goals.startCount,
           TODAY,
         );
-        const layout = layOutProgressChart({ ...goals, totals, today: TODAY }, canvas);
+        const layout = layOutProgressChart({ ...goals, running, today: TODAY }, canvas);
         expectReadable(layout, canvas);
-        const drawn = [layout.linePath, layout.areaPath, layout.pacePath, layout.projectionPath].join('');
+        const drawn = [
+          layout.linePath,
+          layout.areaPath,
+          layout.evenPace?.path,
+          layout.likely?.path,
+          layout.projected?.path,
+        ].join('');
         const points = drawn
           .split(/[MLZ]/)
           .filter(Boolean)
@@ -153,21 +202,37 @@ describe('layout', () => {
     );
   });
 
-  test('the even pace and the projection each meet the target on their own day', () => {
-    const totals = [
-      { day: TODAY - 1, total: 300 },
-      { day: TODAY, total: 600 },
-    ];
-    const goals = { startCount: 0, target: 1200, deadline: TODAY + 6, projectedFinish: TODAY + 2 };
-    const layout = layOutProgressChart({ ...goals, totals, today: TODAY }, PHONE);
-    const dayWidth = layout.points[1].x - layout.points[0].x;
-    const endOf = (path) => path.split('L')[1].split(',').map(Number);
-    const arrival = (daysAhead) => [
-      expect.closeTo(layout.points[1].x + daysAhead * dayWidth),
-      expect.closeTo(layout.yOf(1200)),
-    ];
-    expect(endOf(layout.pacePath)).toEqual(arrival(6));
-    expect(endOf(layout.projectionPath)).toEqual(arrival(2));
-    expect(nearestPoint(PHONE.width, layout.points)).toBe(1);
+  const goals = {
+    startCount: 0,
+    target: 1200,
+    deadline: TODAY + 6,
+    likelyFinish: TODAY + 9,
+    projectedFinish: TODAY + 2,
+  };
+  const layoutFrom = (first) => {
+    const running = runningTotalOf(
+      [first, TODAY].map((day) => ({ day, words: 300 })),
+      0,
+      TODAY,
+    );
+    return layOutProgressChart({ ...goals, running, today: TODAY }, PHONE);
+  };
+
+  test('the deadline and both finishes are marked on their own days', () => {
+    const layout = layoutFrom(TODAY - 1);
+    const { x } = layout.pointOn(TODAY);
+    const arrival = (daysAhead) => ({
+      x: expect.closeTo(x + daysAhead * (x - layout.pointOn(TODAY - 1).x)),
+      y: layout.yOf(1200),
+    });
+    expect([layout.evenPace.end, layout.likely.end, layout.projected.end]).toEqual([6, 9, 2].map(arrival));
+    expect(layout.deadlineX).toBe(layout.evenPace.end.x);
+    expect(layout.dayAt(PHONE.width)).toBe(TODAY);
+  });
+
+  test('every day of ten years can be selected', () => {
+    const layout = layoutFrom(TODAY - 3650);
+    const days = Array.from({ length: 3651 }, (_, ago) => TODAY - ago);
+    expect(days.map((day) => layout.dayAt(layout.pointOn(day).x))).toEqual(days);
   });
 });

@@ -1,7 +1,9 @@
+import { curveMonotoneX, line } from 'd3-shape';
+
 import type { PhaseFilter } from '../phases';
 import { evenLabels, type Label, type Labelling } from './labels';
-import { boxPath, clamp, type Box, type Canvas } from './shapes';
-import { valueAxisFor, type ValueAxis } from './value-axis';
+import { boxPath, clamp, tenths, type Box, type Canvas } from './shapes';
+import { valueAxisFor, type AxisOptions, type ValueAxis } from './value-axis';
 
 /** Part of a column. Gains stack up from zero and losses down; a zero is drawn as a sliver. */
 export interface Segment {
@@ -11,18 +13,23 @@ export interface Segment {
   value: number;
 }
 
-export interface ColumnData {
+export interface ColumnData extends AxisOptions {
   columns: readonly (readonly Segment[])[];
   labelling: Labelling;
   /** A value to mark with a line, such as a goal. */
   guide?: number | null;
-  hasTicks?: boolean;
+  /** For each column, a value to mark across it. */
+  marks?: readonly (number | null)[];
+  /** For each column, a value on a line over them all, which passes over a null. */
+  trend?: readonly (number | null)[];
 }
 
 export interface ColumnLayout extends ValueAxis {
   boxes: (Box & Omit<Segment, 'value'>)[];
   labels: Label[];
   slotWidth: number;
+  marksPath: string;
+  trendPath: string;
 }
 
 /** Beside one huge day, an ordinary one must still show. */
@@ -35,11 +42,15 @@ function reach(column: readonly Segment[], sign: 1 | -1): number {
 }
 
 export function layOutColumns(
-  { columns, labelling, guide, hasTicks }: ColumnData,
+  { columns, labelling, guide, marks = [], trend = [], ...options }: ColumnData,
   canvas: Canvas,
 ): ColumnLayout {
   const extremes = columns.flatMap((column) => [reach(column, 1), reach(column, -1)]);
-  const axis = valueAxisFor([...extremes, guide ?? 0], canvas, hasTicks);
+  const axis = valueAxisFor(
+    [...extremes, ...[guide, ...marks, ...trend].map((value) => value ?? 0)],
+    canvas,
+    { hasTicks: Boolean(guide) || columns.some((column) => column.length > 0), ...options },
+  );
   const slotWidth = axis.plot.width / columns.length;
   // Gaps finer than a pixel would only shimmer.
   const hasGaps = slotWidth >= 3;
@@ -61,7 +72,25 @@ export function layOutColumns(
       return { ...look, x, y, width, height: length - seam };
     });
   });
-  return { ...axis, boxes, slotWidth, labels: evenLabels(centres, labelling, canvas) };
+  const marksPath = marks
+    .map((value, index) =>
+      value === null
+        ? ''
+        : `M${tenths(centres[index]! - width / 2)} ${tenths(axis.yOf(value))}h${tenths(width)}`,
+    )
+    .join('');
+  const trendPoints = trend.flatMap((value, index): [number, number][] =>
+    value === null ? [] : [[centres[index]!, axis.yOf(value)]],
+  );
+  const drawTrend = line().curve(curveMonotoneX).digits(1);
+  return {
+    ...axis,
+    boxes,
+    slotWidth,
+    marksPath,
+    trendPath: drawTrend(trendPoints) ?? '',
+    labels: evenLabels(centres, labelling, canvas),
+  };
 }
 
 /** One path for each phase and shade, however many boxes there are. */
@@ -70,7 +99,7 @@ export function pathsByPhase(boxes: ColumnLayout['boxes']): (Omit<Segment, 'valu
   for (const box of boxes) {
     const { phase, faded } = box;
     const key = faded ? `faded ${phase}` : phase;
-    const shape = boxPath(box, box.width < 3 ? 0 : Math.min(4, box.width / 4));
+    const shape = boxPath(box, box.width < 3 ? 0 : Math.min(4, box.width / 7));
     paths.set(key, { phase, faded, path: (paths.get(key)?.path ?? '') + shape });
   }
   return [...paths.values()];

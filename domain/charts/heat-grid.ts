@@ -1,5 +1,5 @@
-import { dayCount, monthOf, weekOf, type Calendar, type Day, type DayRange } from '../calendar';
-import { formatShortMonth } from '../format';
+import { dayCount, monthOf, weekOf, yearOf, type Calendar, type Day, type DayRange } from '../calendar';
+import { formatShortMonth, formatYear } from '../format';
 import { daysWithin, type DayTotals } from '../statistics/totals';
 import { labelAt, textWidth, withoutCollisions, type Label } from './labels';
 import { boxPath, clamp, type Box, type Point } from './shapes';
@@ -43,13 +43,26 @@ export function dayAt({ x, y }: Point, { range, top }: Frame): Day {
 const cellsPath = (days: readonly Day[], frame: Frame) =>
   days.map((day) => boxPath(cellOf(day, frame), 5)).join('');
 
-export function layOutHeatGrid({ today, weekStart }: Calendar, fontSize: number): HeatGrid {
-  const range = { first: weekOf(today, weekStart).first - (WEEKS - 1) * 7, last: today };
+/** All the days that can be reached: back to the first session's week, and a year at least. */
+export function heatBoundsOf(days: readonly DayTotals[], { today, weekStart }: Calendar): DayRange {
+  const first = Math.min(days[0]?.day ?? today, today - (WEEKS - 1) * 7);
+  return { first: weekOf(first, weekStart).first, last: today };
+}
+
+/** The year of whole weeks that is drawn to show `day`. Ten years at once would be too wide for Android to draw. */
+export function heatYearAround(day: Day, bounds: DayRange): DayRange {
+  const span = WEEKS * 7;
+  const end = bounds.last + 6 - ((bounds.last - bounds.first) % 7);
+  const first = Math.max(bounds.first, end + 1 - span * (Math.floor((end - day) / span) + 1));
+  return { first, last: Math.min(first + span - 1, bounds.last) };
+}
+
+export function layOutHeatGrid(range: DayRange, fontSize: number): HeatGrid {
   const frame = { range, top: Math.ceil(fontSize * 1.6) };
   const width = WEEKS * CELL_PITCH;
   const months: Label[] = [];
-  for (let day = monthOf(today).first; day >= range.first; day = monthOf(day - 1).first) {
-    const name = formatShortMonth(day);
+  for (let day = monthOf(range.last).first; day >= range.first; day = monthOf(day - 1).first) {
+    const name = day === yearOf(day).first ? formatYear(day) : formatShortMonth(day);
     months.push(labelAt(name, cellOf(day, frame).x + textWidth(name, fontSize) / 2, { width, fontSize }));
   }
   const everyDay = Array.from({ length: dayCount(range) }, (_, index) => range.first + index);
@@ -62,20 +75,31 @@ export function layOutHeatGrid({ today, weekStart }: Calendar, fontSize: number)
   };
 }
 
-/** The active days in quarters by time, lightest first. Ranks keep one marathon from bleaching the rest. */
+/**
+ * The active days in quarters, lightest first. Ranks keep one marathon from bleaching the rest. Days go by time,
+ * and those that have none go by words, among themselves.
+ */
 export function heatLevelsOf(days: readonly DayTotals[], range: DayRange): Day[][] {
-  const ranked = daysWithin(days, range).sort((a, b) => b.ms - a.ms);
   const levels = Array.from({ length: HEAT_LEVELS }, (): Day[] => []);
-  const lastRanks = new Map(ranked.map(({ ms }, rank) => [ms, rank]));
-  let level = 0;
-  ranked.forEach(({ day, ms }, rank) => {
-    // Equal days all take the rank in the middle of theirs.
-    if (ms !== ranked[rank - 1]?.ms) {
-      const middle = (rank + lastRanks.get(ms)!) / 2;
-      level = HEAT_LEVELS - 1 - Math.floor((middle * HEAT_LEVELS) / ranked.length);
+  const shade = (some: DayTotals[], sizeOf: (day: DayTotals) => number) => {
+    const sizes = some.map(sizeOf).sort((a, b) => b - a);
+    const lastRanks = new Map(sizes.map((size, rank) => [size, rank]));
+    const firstRanks = new Map(sizes.map((size, rank) => [size, rank] as const).reverse());
+    for (const totals of some) {
+      // Equal days all take the rank in the middle of theirs.
+      const middle = (firstRanks.get(sizeOf(totals))! + lastRanks.get(sizeOf(totals))!) / 2;
+      levels[HEAT_LEVELS - 1 - Math.floor((middle * HEAT_LEVELS) / some.length)]!.push(totals.day);
     }
-    levels[level]!.push(day);
-  });
+  };
+  const active = daysWithin(days, range);
+  shade(
+    active.filter(({ ms }) => ms > 0),
+    ({ ms }) => ms,
+  );
+  shade(
+    active.filter(({ ms }) => ms === 0),
+    ({ words }) => Math.abs(words),
+  );
   return levels;
 }
 

@@ -19,7 +19,7 @@ export interface Canvas {
 
 export const clamp = (value: number, low: number, high: number) => Math.max(low, Math.min(high, value));
 
-const tenths = (value: number) => Math.round(value * 10) / 10;
+export const tenths = (value: number) => Math.round(value * 10) / 10;
 
 /** As path data, so that hundreds of boxes of one colour are one node to draw. */
 export function boxPath({ x, y, width, height }: Box, radius: number): string {

@@ -25,26 +25,47 @@ function roundOut(size: number, step: number): number {
   return Math.ceil(size / unit) * unit;
 }
 
+export interface AxisOptions {
+  hasTicks?: boolean;
+  /** The values are minutes. Past two hours, the ticks are in hours. */
+  isTime?: boolean;
+}
+
+export const MOST_MINUTES_ON_AXIS = 120;
+
 /** Always includes zero, so that a bar's length can be trusted. */
-export function valueAxisFor(values: readonly number[], canvas: Canvas, hasTicks = true): ValueAxis {
+export function valueAxisFor(
+  values: readonly number[],
+  canvas: Canvas,
+  { hasTicks = true, isTime }: AxisOptions = {},
+): ValueAxis {
   const top = AXIS_GAP;
   const bottom = canvas.height - AXIS_GAP - canvas.fontSize * 1.3;
   const low = Math.min(0, ...values);
   const high = Math.max(0, ...values) || (low < 0 ? 0 : EMPTY_AXIS_TOP);
-  const scale = scaleLinear([low, high], [bottom, top]);
+  const [unit, suffix] = !isTime ? [1, ''] : high > MOST_MINUTES_ON_AXIS ? [60, 'h'] : [1, 'm'];
+  const scale = scaleLinear([low / unit, high / unit], [bottom, top]);
 
   const ticks: Tick[] = [];
   if (hasTicks) {
     const [first = 0, second = 1] = scale.ticks(
-      Math.max(3, Math.floor((bottom - top) / (canvas.fontSize * 3.2))),
+      Math.max(
+        bottom - top < 8 * canvas.fontSize ? 2 : 3,
+        Math.floor((bottom - top) / (canvas.fontSize * 3.2)),
+      ),
     );
     const step = Math.max(1, second - first);
-    const [floor, ceiling] = [-roundOut(-low, step), roundOut(high, step)];
+    const [floor, ceiling] = [-roundOut(-low / unit, step), roundOut(high / unit, step)];
     scale.domain([floor, ceiling]);
     for (let value = Math.ceil(floor / step) * step; value <= ceiling; value += step) {
-      ticks.push({ text: formatAxisNumber(value, Math.max(-floor, ceiling)), y: scale(value) });
+      const text = formatAxisNumber(value, Math.max(-floor, ceiling)) + (value === 0 ? '' : suffix);
+      ticks.push({ text, y: scale(value) });
     }
   }
   const x = Math.max(0, ...ticks.map(({ text }) => textWidth(text, canvas.fontSize) + AXIS_GAP));
-  return { plot: { x, y: top, width: canvas.width - x, height: bottom - top }, ticks, yOf: scale };
+  return {
+    plot: { x, y: top, width: canvas.width - x, height: bottom - top },
+    ticks,
+    yOf: (value) => scale(value / unit),
+  };
 }

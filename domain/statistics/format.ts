@@ -1,13 +1,14 @@
 import { dayCount, monthOf, yearOf, type Day, type DayRange } from '../calendar';
 import {
+  formatCount,
   formatDate,
   formatDateWithWeekday,
   formatDayMonth,
   formatDecimal,
   formatDuration,
   formatFullDate,
-  formatNumber,
   formatMonth,
+  formatNumber,
   formatTimeOfDay,
   formatYear,
 } from '../format';
@@ -34,4 +35,14 @@ export function formatRange(range: DayRange, today: Day): string {
   return last <= yearOf(first).last
     ? `${formatDayMonth(first)} – ${formatDate(last, today)}`
     : `${formatFullDate(first)} – ${formatFullDate(last)}`;
+}
+
+const SMALL_NUMBERS = 'two three four five six seven eight nine ten eleven twelve'.split(' ');
+
+/** No more exact than a forecast so far off can be: "3 days", "about five weeks". */
+export function formatRoughSpan(days: number): string {
+  if (days < 14) return formatCount(days, 'day');
+  const [unit, length] = days < 60 ? ['weeks', 7] : days < 700 ? ['months', 30.44] : ['years', 365.25];
+  const count = Math.round(days / length);
+  return `about ${SMALL_NUMBERS[count - 2] ?? formatNumber(count)} ${unit}`;
 }

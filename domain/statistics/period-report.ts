@@ -1,7 +1,9 @@
-import type { Calendar, DayRange } from '../calendar';
-import { PHASES, byFilter, byPhase, type PhaseFilter } from '../phases';
+import type { Calendar, DayRange, WeekStart } from '../calendar';
+import { byFilter, byPhase, PHASES, type Phase, type PhaseFilter } from '../phases';
 import { sessionDay } from '../sessions/days';
-import { barUnitFor, rangeBefore, rangeOf, splitRange, type BarUnit, type Period } from './periods';
+import { type PaceKind } from './pace';
+import { paceKindIn } from './pace-groups';
+import { barUnitFor, rangeOf, rangeToCompare, splitRange, type BarUnit, type Period } from './periods';
 import { activeDaysOf, tallySessions, type Tally } from './tally';
 import { itemsWithin, sumOf, totalsWithin, type Totals } from './totals';
 import { workTimesOf, type WorkTimes } from './work-times';
@@ -19,8 +21,12 @@ export interface PeriodReport {
   range: DayRange;
   hasEarlierWork: boolean;
   totals: TotalsByFilter;
-  /** The period of the same length just before this one. */
-  totalsBefore: TotalsByFilter;
+  /** Over `rangeToCompare`, if there is one. */
+  totalsBefore: TotalsByFilter | null;
+  /** Of the period's own sessions. */
+  tally: Tally;
+  /** Those of the whole history, so that a pace keeps its unit from one period to the next. */
+  paceKinds: Record<Phase, PaceKind>;
   activeDays: Record<PhaseFilter, number>;
   barUnit: BarUnit;
   bars: Bar[];
@@ -32,6 +38,13 @@ function totalsByFilter(tally: Tally, range: DayRange): TotalsByFilter {
   return { all: sumOf(PHASES.map((phase) => phases[phase])), ...phases };
 }
 
+export function barsOf(tally: Tally, range: DayRange, unit: BarUnit, weekStart: WeekStart): Bar[] {
+  return splitRange(range, unit, weekStart).map((piece) => ({
+    range: piece,
+    totals: totalsByFilter(tally, piece),
+  }));
+}
+
 /** Day totals have lost the hour, so a shorter period tallies its own sessions again. */
 function tallyWithin(tally: Tally, range: DayRange, calendar: Calendar): Tally {
   return tallySessions(
@@ -41,8 +54,9 @@ function tallyWithin(tally: Tally, range: DayRange, calendar: Calendar): Tally {
 }
 
 export function periodReportOf(tally: Tally, period: Period, calendar: Calendar): PeriodReport {
-  const { today, weekStart } = calendar;
-  const range = rangeOf(period, tally.days, today);
+  const { weekStart } = calendar;
+  const range = rangeOf(period, tally.days, calendar);
+  const before = rangeToCompare(period, tally.days, calendar);
   const ownTally = period.length === 'all' ? tally : tallyWithin(tally, range, calendar);
   const workTimes = byFilter((filter) => workTimesOf(ownTally, filter, weekStart));
   const barUnit = barUnitFor(range);
@@ -51,13 +65,12 @@ export function periodReportOf(tally: Tally, period: Period, calendar: Calendar)
     range,
     hasEarlierWork: (tally.days[0]?.day ?? Infinity) < range.first,
     totals: byFilter((filter) => workTimes[filter].totals),
-    totalsBefore: totalsByFilter(tally, rangeBefore(range)),
+    totalsBefore: before && totalsByFilter(tally, before),
+    tally: ownTally,
+    paceKinds: byPhase((phase) => paceKindIn(tally, phase)),
     activeDays: byFilter((filter) => activeDaysOf(ownTally, filter).length),
     barUnit,
-    bars: splitRange(range, barUnit, weekStart).map((piece) => ({
-      range: piece,
-      totals: totalsByFilter(tally, piece),
-    })),
+    bars: barsOf(tally, range, barUnit, weekStart),
     workTimes,
   };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { HeatKey, HeatMap } from '@/components/charts/heat-map';
@@ -7,45 +7,76 @@ import { Icon } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
 import { phaseLook } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
+import { useKeptPick } from '@/contexts/kept-state';
 import type { Day } from '@/domain/calendar';
+import { heatBoundsOf, heatYearAround } from '@/domain/charts/heat-grid';
+import { clamp } from '@/domain/charts/shapes';
 import { formatCount, formatDateWithWeekday, formatNumber } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
+import type { Project } from '@/domain/records';
 import { dayRecordsOf } from '@/domain/statistics/day-records';
+import { formatRange } from '@/domain/statistics/format';
 import { totalsWithin, type DayTotals } from '@/domain/statistics/totals';
 
-import { ChartCard, Readout } from './chart-card';
-import { filterName, wordsTimeAndSessions } from './wording';
+import { Stepper } from '../stepper';
+import { ChartCard } from './chart-card';
+import { RangeReadout } from './range-readout';
+import { scopeOf, workAndSessions, workDone } from './wording';
 
 interface Props {
   days: readonly DayTotals[];
+  /** Days on which unsaved work holds the streak. */
+  heldDays: readonly Day[];
+  project: Project | null;
   filter: PhaseFilter;
   width: number;
 }
 
-export function CalendarCard({ days, filter, width }: Props) {
+export function CalendarCard({ days, heldDays, project, filter, width }: Props) {
   const calendar = useCalendar();
-  const { today } = calendar;
-  const [picked, pick] = useState<Day>();
-  const day = picked ?? today;
-  const { currentStreak, longestStreak } = dayRecordsOf(days, today);
-  const streaks = `Streak ${formatCount(currentStreak, 'day')} · best ${formatNumber(longestStreak)}`;
-  const date = formatDateWithWeekday(day, today);
-  const detail = wordsTimeAndSessions(totalsWithin(days, { first: day, last: day }));
+  const { today, weekStart } = calendar;
+  const bounds = heatBoundsOf(days, calendar);
+  // The year is chosen by a day of its own, as the earliest may overlap the next and should not flip on a tap.
+  const [picked, keep] = useKeptPick<{ day: Day; inYear: Day }>('calendar');
+  const within = (day = today) => clamp(day, bounds.first, bounds.last);
+  const [day, inYear] = [within(picked?.day), within(picked?.inYear)];
+  const year = heatYearAround(inYear, bounds);
+  const pick = (next: Day) =>
+    keep({ day: next, inYear: next < year.first || next > year.last ? next : inYear });
+
+  const { currentStreak, longestStreak } = useMemo(
+    () => dayRecordsOf(days, today, heldDays),
+    [days, today, heldDays],
+  );
+  const streaks = `Streak ${formatCount(currentStreak, 'day')} · longest ${formatNumber(longestStreak)}`;
+  const range = { first: day, last: day };
+  const totals = totalsWithin(days, range);
   const { chart: fill, text } = phaseLook[filter];
+  const [hasEarlier, hasLater] = [year.first > bounds.first, year.last < bounds.last];
   return (
-    <ChartCard
-      testID="card-calendar"
-      title="Calendar"
-      subtitle={`Past year · ${filterName(filter)} · time each day`}
-    >
+    <ChartCard testID="card-calendar" title="Calendar" subtitle={scopeOf(filter, 'every day')}>
+      {(hasEarlier || hasLater) && (
+        <Stepper
+          unit="year"
+          hasEarlier={hasEarlier}
+          hasLater={hasLater}
+          onStep={(by) => pick(by < 0 ? year.first - 1 : year.last + 1)}
+        >
+          <AppText variant="small" aria-live="polite" centred fill>
+            {formatRange(year, today)}
+          </AppText>
+        </Stepper>
+      )}
       <HeatMap
         days={days}
-        calendar={calendar}
+        bounds={bounds}
+        year={year}
+        weekStart={weekStart}
         fill={fill}
         width={width}
-        summary={`Time each day over the past year. ${streaks}`}
+        summary={`Your work on each day. ${streaks}`}
         selected={day}
-        reading={`${date}: ${detail}`}
+        reading={`${formatDateWithWeekday(day, today)}: ${workAndSessions(totals)}`}
         onSelect={pick}
       />
       <Row wrap style={styles.foot}>
@@ -57,7 +88,7 @@ export function CalendarCard({ days, filter, width }: Props) {
         </Row>
         <HeatKey fill={fill} />
       </Row>
-      <Readout name={date} detail={detail} />
+      <RangeReadout range={range} detail={workDone(totals)} filter={filter} project={project} />
     </ChartCard>
   );
 }

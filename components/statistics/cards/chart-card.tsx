@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
+import { Icon, type IconName } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
-import { color, radius, space } from '@/constants/tokens';
+import { color, line, phaseLook, radius, space } from '@/constants/tokens';
 import type { PhaseFilter } from '@/domain/phases';
 import type { PeriodReport } from '@/domain/statistics/period-report';
 
 /** From a card’s edge to its content: the padding and the border. */
-export const CARD_INSET = space.lg + 1;
+export const CARD_INSET = space.lg + line.thin;
 
 export interface PeriodCardProps {
   report: PeriodReport;
   filter: PhaseFilter;
-  /** The period, in words. */
+  /** The period, in words that can follow others. */
   scope: string;
   /** Inside the card. */
   width: number;
@@ -27,15 +28,30 @@ interface Props {
   children: ReactNode;
 }
 
+interface HeadingProps extends Pick<Props, 'title' | 'subtitle'> {
+  icon?: IconName;
+  /** Colours the icon. */
+  filter?: PhaseFilter;
+}
+
+export function CardHeading({ title, subtitle, icon, filter = 'all' }: HeadingProps) {
+  return (
+    <Row wrap style={styles.heading}>
+      {icon && <Icon name={icon} size={16} color={phaseLook[filter].text} />}
+      <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
+        {title}
+      </AppText>
+      <AppText variant="caption" style={readout.detail}>
+        {subtitle}
+      </AppText>
+    </Row>
+  );
+}
+
 export function ChartCard({ testID, title, subtitle, children }: Props) {
   return (
     <Card testID={testID}>
-      <View>
-        <AppText variant="heading" role="heading" aria-level={2}>
-          {title}
-        </AppText>
-        <AppText variant="caption">{subtitle}</AppText>
-      </View>
+      <CardHeading title={title} subtitle={subtitle} />
       {children}
     </Card>
   );
@@ -62,4 +78,9 @@ export const readout = StyleSheet.create({
   },
   line: { justifyContent: 'space-between' },
   detail: { flexShrink: 1 },
+});
+
+const styles = StyleSheet.create({
+  heading: { rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,22 +1,40 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
+import { View } from 'react-native';
 
 import { LineKey, PhaseKey } from '@/components/charts/chart-key';
 import { ColumnChart } from '@/components/charts/column-chart';
 import { Row } from '@/components/common/row';
 import { SegmentedControl } from '@/components/common/segmented-control';
+import { color, phaseLook } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
+import { useKeptPick } from '@/contexts/kept-state';
 import type { Day } from '@/domain/calendar';
 import type { ColumnData } from '@/domain/charts/columns';
-import { capitalise, formatNumber } from '@/domain/format';
-import { PHASES, type PhaseFilter } from '@/domain/phases';
+import { formatNumber } from '@/domain/format';
+import { PHASES, PHASE_NAMES, type Phase, type PhaseFilter } from '@/domain/phases';
 import type { Project } from '@/domain/records';
 import { formatRange } from '@/domain/statistics/format';
+import { paceOf } from '@/domain/statistics/pace';
+import type { PeriodReport } from '@/domain/statistics/period-report';
+import { phasesOf, type Tally } from '@/domain/statistics/tally';
 import { isOnlyTime } from '@/domain/statistics/totals';
 
-import { BarBreakdown, barReading } from './bar-breakdown';
+import { NO_TIME } from '../figures/figure';
+import { BarBreakdown } from './bar-breakdown';
+import { barReading, goalReading } from './bar-reading';
 import { ChartCard, type PeriodCardProps } from './chart-card';
-import { DAYS_IN_UNIT, dailyColumns, type Measure } from './daily-columns';
-import { filterName, wordsTimeAndSessions } from './wording';
+import {
+  DAYS_IN_UNIT,
+  ROLLING_AVERAGES,
+  barHolding,
+  paceColumns,
+  timeColumns,
+  timeUnitOf,
+  wordColumns,
+  type Measure,
+} from './daily-columns';
+import { PACE_UNITS } from './pace-wording';
+import { scopeOf, workAndSessions } from './wording';
 
 const MEASURES = [
   { value: 'words', label: 'Words' },
@@ -26,89 +44,126 @@ const MEASURES = [
 
 interface Props extends PeriodCardProps {
   project: Project | null;
+  /** Of the whole history. */
+  tally: Tally;
+}
+
+interface Chart {
+  filter: PhaseFilter;
+  data: ColumnData;
+}
+
+/** Each phase's pace has its own unit, and so its own chart. */
+function pacedPhases({ totals, paceKinds }: PeriodReport, filter: PhaseFilter): Phase[] {
+  const paced = phasesOf(filter).filter((phase) => paceOf(paceKinds[phase], totals[phase]) !== null);
+  return paced.length > 0 ? paced : [filter === 'all' ? 'writing' : filter];
 }
 
 export function DailyCard(props: Props) {
-  const { report, filter, scope, project } = props;
-  const [picked, pick] = useState<{ measure: Measure; under: PhaseFilter }>();
+  const { report, filter, scope, project, tally } = props;
+  const [picked, pick] = useKeptPick<{ measure: Measure; under: PhaseFilter }>('measure');
   const totals = report.totals[filter];
+  const chosen = picked?.measure ?? 'words';
+  const measure =
+    chosen === 'words' && isOnlyTime(totals) && totals.ms > 0 && picked?.under !== filter
+      ? 'minutes'
+      : chosen;
+  const dailyGoal = project?.dailyGoalWords ?? null;
 
-  const measure = isOnlyTime(totals) && picked?.under !== filter ? 'minutes' : (picked?.measure ?? 'words');
-
-  const data = dailyColumns(report, filter, measure, project?.dailyGoalWords ?? null);
-  const title = `${capitalise(measure)} per ${report.barUnit}`;
-  const notes = {
-    words: totals.cut > 0 ? ' · cuts below 0' : '',
-    minutes: '',
-    speed: ' · words per hour',
-  };
+  const charts = useMemo((): Chart[] => {
+    if (measure === 'words') return [{ filter, data: wordColumns(report, filter, dailyGoal) }];
+    if (measure === 'minutes') return [{ filter, data: timeColumns(report, phasesOf(filter), filter) }];
+    return pacedPhases(report, filter).map((phase) => ({
+      filter: phase,
+      data: paceColumns(report, phase, tally.phases[phase].days),
+    }));
+  }, [report, filter, measure, dailyGoal, tally]);
+  const name = { words: 'Words', minutes: timeUnitOf(report.bars, filter), speed: 'Speed' }[measure];
+  const title = `${name} per ${report.barUnit}`;
   return (
-    <ChartCard
-      testID="card-daily"
-      title={title}
-      subtitle={`${scope} · ${filterName(filter)}${notes[measure]}`}
-    >
+    <ChartCard testID="card-daily" title={title} subtitle={scopeOf(filter, scope)}>
       <SegmentedControl
         label="Measure"
         choices={MEASURES}
         value={measure}
-        onChange={(chosen) => pick({ measure: chosen, under: filter })}
+        onChange={(value) => pick({ measure: value, under: filter })}
       />
-      <Bars
-        {...props}
-        data={data}
-        measure={measure}
-        summary={`${title}, ${scope}: ${wordsTimeAndSessions(totals)}`}
-      />
+      <Bars {...props} charts={charts} measure={measure} title={title} />
     </ChartCard>
   );
 }
 
 interface BarsProps extends Props {
-  data: ColumnData;
+  charts: Chart[];
   measure: Measure;
-  summary: string;
+  title: string;
 }
 
 /** Holds the selection apart from the card, so that a drag does not work the columns out again. */
-function Bars({ report, filter, width, project, data, measure, summary }: BarsProps) {
+function Bars({ report, filter, scope, width, project, charts, measure, title }: BarsProps) {
   const { today } = useCalendar();
-  const [pickedDay, pickDay] = useState<Day>(NaN);
-  const { bars, barUnit } = report;
+  const [pickedDay, pickDay] = useKeptPick<Day>('bar');
+  const { bars, barUnit, paceKinds } = report;
+  const latest = bars.findLastIndex(({ totals }) => totals[filter].sessions > 0);
   const selected =
-    [
-      bars.findIndex(({ range }) => range.first <= pickedDay && pickedDay <= range.last),
-      bars.findLastIndex(({ totals }) => totals[filter].sessions > 0),
-    ].find((index) => index >= 0) ?? bars.length - 1;
+    barHolding(pickedDay, bars) ?? (latest < 0 ? (barHolding(today, bars) ?? bars.length - 1) : latest);
   const bar = bars[selected]!;
 
-  const stacked = filter === 'all' && measure !== 'speed';
-  const drawn = new Set(data.columns.flat().map(({ phase }) => phase));
-  const phases = stacked ? PHASES.filter((phase) => drawn.has(phase)) : [];
+  const { columns, guide } = charts[0]!.data;
+  const drawn = new Set(
+    filter === 'all' && measure !== 'speed' ? columns.flat().map(({ phase }) => phase) : [],
+  );
   const times = barUnit === 'day' ? '' : ` × ${DAYS_IN_UNIT[barUnit]}`;
+  const goal = guide && barUnit === 'day' ? goalReading(bar, guide, today) : undefined;
+  const whyEmpty = measure === 'speed' ? 'No speed to show' : NO_TIME;
   return (
     <>
-      <ColumnChart
-        data={data}
-        width={width}
-        height={width > 500 ? 250 : 200}
-        summary={summary}
-        whenEmpty={report.totals[filter].sessions > 0 ? 'No speed to show' : 'No sessions in this period'}
-        selected={selected}
-        reading={`${formatRange(bar.range, today)}: ${barReading(bar.totals[filter], measure)}`}
-        onSelect={(index) => pickDay(bars[index]!.range.last)}
-      />
-      {(phases.length > 0 || data.guide !== null) && (
+      {charts.map(({ filter: own, data }, index) => {
+        const unit = measure === 'speed' && own !== 'all' && PACE_UNITS[paceKinds[own]];
+        const reading = [barReading(bar.totals[own], measure, own, paceKinds), goal]
+          .filter(Boolean)
+          .join('. ');
+        return (
+          <View key={index}>
+            {unit && <PhaseKey phase={own} note={unit} />}
+            <ColumnChart
+              data={data}
+              width={width}
+              height={(charts.length > 1 ? 110 : 190) * (width > 500 ? 1.3 : 1)}
+              summary={`${title}, ${unit ? `${PHASE_NAMES[own]}, ${unit}, ` : ''}${scope}: ${workAndSessions(report.totals[own])}`}
+              whenEmpty={report.totals[own].sessions > 0 ? whyEmpty : 'No sessions in this period'}
+              trendColor={phaseLook[own].text}
+              selected={selected}
+              reading={`${formatRange(bar.range, today)}: ${reading}`}
+              onSelect={(chosen) => pickDay(bars[chosen]!.range.last)}
+            />
+          </View>
+        );
+      })}
+      {(drawn.size > 0 || guide || measure === 'speed') && (
         <Row gap="md" wrap>
-          {phases.map((phase) => (
+          {PHASES.filter((phase) => drawn.has(phase)).map((phase) => (
             <PhaseKey key={phase} phase={phase} />
           ))}
-          {data.guide ? (
-            <LineKey line="goal" label={`Daily goal${times}: ${formatNumber(data.guide)} net`} />
-          ) : null}
+          {guide ? <LineKey line="goal" label={`Daily goal${times}: ${formatNumber(guide)}`} /> : null}
+          {guide ? <LineKey line="net" label={filter === 'all' ? 'Net' : 'Net of all phases'} /> : null}
+          {measure === 'speed' && (
+            <LineKey
+              line="trend"
+              label={ROLLING_AVERAGES[barUnit].name}
+              stroke={charts.length > 1 ? color.secondary : phaseLook[charts[0]!.filter].text}
+            />
+          )}
         </Row>
       )}
-      <BarBreakdown bar={bar} filter={filter} measure={measure} project={project} />
+      <BarBreakdown
+        bar={bar}
+        filter={filter}
+        measure={measure}
+        paceKinds={paceKinds}
+        goal={goal}
+        project={project}
+      />
     </>
   );
 }

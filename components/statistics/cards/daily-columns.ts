@@ -1,37 +1,32 @@
-import { yearOf } from '@/domain/calendar';
+import { yearOf, type Day } from '@/domain/calendar';
 import type { ColumnData, Segment } from '@/domain/charts/columns';
 import type { Labelling } from '@/domain/charts/labels';
+import { MOST_MINUTES_ON_AXIS } from '@/domain/charts/value-axis';
 import { formatDayMonth, formatShortMonth, formatYear } from '@/domain/format';
-import type { PhaseFilter } from '@/domain/phases';
+import type { Phase, PhaseFilter } from '@/domain/phases';
+import { paceOf } from '@/domain/statistics/pace';
 import type { Bar, PeriodReport } from '@/domain/statistics/period-report';
 import type { BarUnit } from '@/domain/statistics/periods';
 import { phasesOf } from '@/domain/statistics/tally';
-import { gainedOf, secondsOf, shownSpeedOf } from '@/domain/statistics/totals';
+import { gainedOf, totalsWithin, type DayTotals } from '@/domain/statistics/totals';
+import { MINUTE_MS } from '@/domain/time-units';
 
 export type Measure = 'words' | 'minutes' | 'speed';
 
+type Bars = Pick<PeriodReport, 'bars' | 'barUnit'>;
+
 export const DAYS_IN_UNIT: Record<BarUnit, number> = { day: 1, week: 7, month: 30, year: 365 };
+
+export const ROLLING_AVERAGES: Record<BarUnit, { days: number; name: string }> = {
+  day: { days: 7, name: 'Seven-day average' },
+  week: { days: 28, name: 'Four-week average' },
+  month: { days: 183, name: 'Six-month average' },
+  year: { days: 1096, name: 'Three-year average' },
+};
+
 const MOST_BARS_WITH_MONTH_NAMES = 30;
 
-function segmentsOf({ totals }: Bar, filter: PhaseFilter, measure: Measure): Segment[] {
-  if (measure === 'speed') {
-    const value = shownSpeedOf(totals[filter]);
-    return value === null ? [] : [{ phase: filter, value }];
-  }
-  const segments = phasesOf(filter)
-    .filter((phase) => totals[phase].sessions > 0)
-    .flatMap((phase) => {
-      const work = totals[phase];
-      // Gains and cuts are drawn apart, so that a day of both does not look like a day of nothing.
-      const values = measure === 'words' ? [gainedOf(work), -work.cut] : [secondsOf(work) / 60];
-      return values.map((value) => ({ phase, value }));
-    });
-  const sized = segments.filter(({ value }) => value !== 0);
-  // Work without words keeps one sliver, to tell it from a day off.
-  return sized.length > 0 ? sized : segments.slice(0, 1);
-}
-
-function labellingOf({ bars, barUnit }: PeriodReport): Labelling {
+function labellingOf({ bars, barUnit }: Bars): Labelling {
   const startOf = (index: number) => bars[index]!.range.first;
   const label = (format: (day: number) => string, steps: number[], anchor = bars.length - 1) => ({
     steps,
@@ -47,17 +42,86 @@ function labellingOf({ bars, barUnit }: PeriodReport): Labelling {
   return label(formatYear, [12, 24, 36, 60], january);
 }
 
-export function dailyColumns(
-  report: PeriodReport,
-  filter: PhaseFilter,
-  measure: Measure,
-  dailyGoal: number | null,
-): ColumnData {
+export function barHolding(day: Day | undefined, bars: readonly Bar[]): number | undefined {
+  const index = bars.findIndex(({ range }) => day !== undefined && range.first <= day && day <= range.last);
+  return index < 0 ? undefined : index;
+}
+
+/** Work that has none of what is measured keeps one sliver, to tell it from a day off. */
+function orSliver(segments: Segment[]): Segment[] {
+  const sized = segments.filter(({ value }) => value !== 0);
+  return sized.length > 0 ? sized : segments.slice(0, 1);
+}
+
+/** Fades whatever is stacked above `level`. */
+function fadedAbove(level: number, segments: Segment[]): Segment[] {
+  let room = Math.max(0, level);
+  return segments.flatMap(({ phase, value }) => {
+    const solid = Math.min(value, room);
+    room -= Math.max(0, solid);
+    return [
+      { phase, value: solid },
+      { phase, value: value - solid, faded: true },
+    ];
+  });
+}
+
+const workedIn = ({ totals }: Bar, phases: readonly Phase[]) =>
+  phases.filter((phase) => totals[phase].sessions > 0);
+
+export function wordColumns(report: Bars, filter: PhaseFilter, dailyGoal: number | null): ColumnData {
   // A goal in words is no yardstick for research, outlining or editing alone.
-  const hasGoal = dailyGoal !== null && measure === 'words' && (filter === 'all' || filter === 'writing');
+  const hasGoal = dailyGoal !== null && (filter === 'all' || filter === 'writing');
+  // The goal is for the net of all phases, so that is marked, and gains that were cut again are faded.
+  const netOf = ({ totals }: Bar) => (totals[filter].sessions > 0 ? totals.all.words : null);
+  const columns = report.bars.map((bar) => {
+    // Gains and cuts are drawn apart, so that a day of both does not look like a day of nothing.
+    const segments = workedIn(bar, phasesOf(filter)).flatMap((phase) =>
+      [gainedOf(bar.totals[phase]), -bar.totals[phase].cut].map((value) => ({ phase, value })),
+    );
+    return orSliver(hasGoal ? fadedAbove(netOf(bar) ?? 0, segments) : segments);
+  });
   return {
-    columns: report.bars.map((bar) => segmentsOf(bar, filter, measure)),
+    columns,
     labelling: labellingOf(report),
-    guide: hasGoal ? dailyGoal * DAYS_IN_UNIT[report.barUnit] : null,
+    ...(hasGoal && { guide: dailyGoal * DAYS_IN_UNIT[report.barUnit], marks: report.bars.map(netOf) }),
+  };
+}
+
+export function timeColumns(report: Bars, phases: readonly Phase[], standsOut: PhaseFilter): ColumnData {
+  const isTimed = report.bars.some(({ totals }) => phases.some((phase) => totals[phase].ms > 0));
+  const segmentsOf = (bar: Bar) =>
+    workedIn(bar, phases).map((phase) => ({
+      phase,
+      value: bar.totals[phase].ms / MINUTE_MS,
+      faded: standsOut !== 'all' && standsOut !== phase,
+    }));
+  return {
+    columns: report.bars.map((bar) => (isTimed ? orSliver(segmentsOf(bar)) : [])),
+    labelling: labellingOf(report),
+    isTime: true,
+  };
+}
+
+/** What the axis of `timeColumns` counts in. */
+export const timeUnitOf = (bars: readonly Bar[], filter: PhaseFilter) =>
+  bars.some(({ totals }) => totals[filter].ms > MOST_MINUTES_ON_AXIS * MINUTE_MS) ? 'Hours' : 'Minutes';
+
+/** The phase's own pace. `days` is its whole history, so that the average is full from the first bar. */
+export function paceColumns(report: PeriodReport, phase: Phase, days: readonly DayTotals[]): ColumnData {
+  const kind = report.paceKinds[phase];
+  // Net cuts are a sliver: the read-out tells of them as cuts, and the axis has no negative speeds.
+  const drawn = (pace: number | null) => pace && Math.max(0, pace);
+  const paces = report.bars.map(({ totals }) => drawn(paceOf(kind, totals[phase])));
+  const { days: span } = ROLLING_AVERAGES[report.barUnit];
+  return {
+    columns: paces.map((value) => (value === null ? [] : [{ phase, value, faded: true }])),
+    trend: report.bars.map(({ range: { last } }, index) =>
+      paces[index] === null
+        ? null
+        : drawn(paceOf(kind, totalsWithin(days, { first: last - span + 1, last }))),
+    ),
+    labelling: labellingOf(report),
+    isTime: kind === 'sessionMinutes',
   };
 }

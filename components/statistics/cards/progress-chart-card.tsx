@@ -1,62 +1,60 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ProgressChart } from '@/components/charts/progress-chart';
+import { AppText } from '@/components/common/app-text';
+import { color, radius } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
+import { useKeptPick } from '@/contexts/kept-state';
 import { dayOfIso, type Day } from '@/domain/calendar';
 import type { ProgressChartData } from '@/domain/charts/progress-chart';
-import { formatCount, formatDateWithWeekday, formatNearDate, formatNumber } from '@/domain/format';
+import { clamp } from '@/domain/charts/shapes';
+import { formatCount, formatDateWithWeekday, formatNumber } from '@/domain/format';
 import type { Project } from '@/domain/records';
-import { goalStatisticsOf, type GoalStatistics } from '@/domain/statistics/goal-statistics';
-import { runningTotalOf, type ProgressPoint } from '@/domain/statistics/running-total';
+import { goalStatisticsOf } from '@/domain/statistics/goal-statistics';
+import { runningTotalOf, totalOn } from '@/domain/statistics/running-total';
 import { useTally } from '@/hooks/use-statistics';
 
-import { whyNoProjection } from '../figures/project-figures';
-import { ChartCard, Readout } from './chart-card';
-
-function againstDeadline(finish: Day, deadline: Day | null): string {
-  if (deadline === null) return '';
-  if (finish === deadline) return ', on the deadline';
-  return `, ${formatCount(Math.abs(deadline - finish), 'day')} ${finish < deadline ? 'early' : 'after the deadline'}`;
-}
-
-function outlookOf(figures: GoalStatistics, deadline: Day | null, today: Day): string {
-  const finish = figures.projectedFinish;
-  if (figures.wordsRemaining === null) return 'Set a target to see when you would finish';
-  if (finish === null) return whyNoProjection(figures);
-  return `Finishes ${formatNearDate(finish, today)} if you write daily${againstDeadline(finish, deadline)}`;
-}
+import { verdictWording } from '../figures/verdict-wording';
+import { Stepper } from '../stepper';
+import { VerdictLine } from '../verdict';
+import { ChartCard } from './chart-card';
 
 export function ProgressChartCard({ project, width }: { project: Project; width: number }) {
   const { today } = useCalendar();
   const { days } = useTally(project);
-  const { startCount, targetWords: target } = project;
-  const totals = runningTotalOf(days, startCount, today);
-  const figures = goalStatisticsOf(project, totals.at(-1)!.total, days, today);
-  const deadline = project.deadline === null ? null : dayOfIso(project.deadline);
-  const data = { totals, startCount, target, deadline, projectedFinish: figures.projectedFinish, today };
-  const title = target === null ? 'Running total' : `Road to ${formatNumber(target)}`;
-  const outlook = outlookOf(figures, deadline, today);
+  const { data, verdict } = useMemo(() => {
+    const { startCount, targetWords: target } = project;
+    const running = runningTotalOf(days, startCount, today);
+    const figures = goalStatisticsOf(project, totalOn(running.last, running), days, today);
+    const { likelyFinish, projectedFinish } = figures;
+    const deadline = project.deadline === null ? null : dayOfIso(project.deadline);
+    return {
+      data: { running, startCount, target, deadline, likelyFinish, projectedFinish, today },
+      verdict: verdictWording(figures, today),
+    };
+  }, [project, days, today]);
+  const title = data.target === null ? 'Running total' : `Road to ${formatNumber(data.target)}`;
   return (
-    <ChartCard testID="card-progress" title={title} subtitle={outlook}>
-      <SelectableChart data={data} width={width} summary={`${title}. ${outlook}`} />
+    <ChartCard testID="card-progress" title={title} subtitle="Whole project">
+      <VerdictLine {...verdict} />
+      <SelectableChart data={data} width={width} summary={`${title}. ${verdict.headline}`} />
     </ChartCard>
   );
 }
 
-function SelectableChart({
-  data,
-  width,
-  summary,
-}: {
+interface ChartProps {
   data: ProgressChartData;
   width: number;
   summary: string;
-}) {
-  const { totals, today } = data;
-  const [picked, pick] = useState<ProgressPoint>();
-  const point = totals.find(({ day }) => day === picked?.day) ?? totals.at(-1)!;
-  const date = formatDateWithWeekday(point.day, today);
-  const total = `${formatCount(point.total, 'word')} in all`;
+}
+
+function SelectableChart({ data, width, summary }: ChartProps) {
+  const { running, today } = data;
+  const [picked, pick] = useKeptPick<Day>('progress');
+  const day = clamp(picked ?? running.last, running.first, running.last);
+  const date = formatDateWithWeekday(day, today);
+  const total = `${formatCount(totalOn(day, running), 'word')} in all`;
   return (
     <>
       <ProgressChart
@@ -64,11 +62,33 @@ function SelectableChart({
         width={width}
         height={width > 500 ? 240 : 180}
         summary={summary}
-        selected={totals.indexOf(point)}
+        selected={day}
         reading={`${date}: ${total}`}
-        onSelect={(index) => pick(totals[index])}
+        onSelect={pick}
       />
-      <Readout name={date} detail={total} />
+      {/* A long project has more days than the chart has pixels, so a finger needs the arrows. */}
+      <View style={styles.readout}>
+        <Stepper
+          unit="day"
+          hasEarlier={day > running.first}
+          hasLater={day < running.last}
+          onStep={(by) => pick(day + by)}
+        >
+          <View accessible testID="readout" style={styles.words}>
+            <AppText variant="small" centred>
+              {date}
+            </AppText>
+            <AppText variant="caption" centred>
+              {total}
+            </AppText>
+          </View>
+        </Stepper>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  readout: { borderRadius: radius.field, backgroundColor: color.page },
+  words: { flex: 1 },
+});

@@ -1,25 +1,41 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
-import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
+import { color, line, phaseLook, radius, space, typeScale } from '@/constants/tokens';
 import { textWidth } from '@/domain/charts/labels';
-import { NO_VALUE, formatDuration, formatNumber, formatSpeed } from '@/domain/format';
+import { NO_VALUE, formatDuration, formatNumber, capitalise } from '@/domain/format';
 import { PHASES, PHASE_NAMES } from '@/domain/phases';
-import { formatShortDuration } from '@/domain/statistics/format';
-import { averageSecondsOf, secondsOf, shownSpeedOf, type Totals } from '@/domain/statistics/totals';
+import { formatAxisNumber } from '@/domain/statistics/format';
+import { paceOf, type PaceKind } from '@/domain/statistics/pace';
+import { averageSecondsOf, type Totals } from '@/domain/statistics/totals';
 import { useTextScale } from '@/hooks/use-text-scale';
 
 import { ChartCard, type PeriodCardProps } from './chart-card';
+import { shortTimeOf } from './wording';
 
-const MEASURES: Record<string, (totals: Totals) => string> = {
-  Words: ({ words }) => formatNumber(words),
-  Time: (totals) => formatShortDuration(secondsOf(totals)),
-  Sessions: ({ sessions }) => formatNumber(sessions),
-  Average: (totals) => {
-    const seconds = averageSecondsOf(totals);
-    return seconds === null ? NO_VALUE : formatDuration(seconds);
+const SHORT_UNITS: Record<PaceKind, string> = {
+  netWords: 'words/h',
+  wordsRevised: 'revised/h',
+  wordsChanged: 'changed/h',
+  sessionMinutes: 'a session',
+};
+
+const lengthOf = (seconds: number | null) => (seconds === null ? NO_VALUE : formatDuration(seconds));
+
+/** Each gives a cell's lines. */
+const MEASURES: Record<string, (totals: Totals, kind: PaceKind) => string[]> = {
+  Words: ({ words }) => [
+    Math.abs(words) < 1_000_000 ? formatNumber(words) : formatAxisNumber(words, Math.abs(words)),
+  ],
+  Time: (totals) => [shortTimeOf(totals)],
+  Sessions: ({ sessions }) => [formatNumber(sessions)],
+  Average: (totals) => [lengthOf(averageSecondsOf(totals))],
+  Pace: (totals, kind) => {
+    const pace = paceOf(kind, totals);
+    if (pace === null) return [NO_VALUE];
+    const size = kind === 'sessionMinutes' ? lengthOf(pace * 60) : formatNumber(Math.abs(pace));
+    return [size, Math.round(pace) < 0 ? 'cut/h' : SHORT_UNITS[kind]];
   },
-  'Per hour': (totals) => formatSpeed(shownSpeedOf(totals)),
 };
 
 const NAME_COLUMN = 56;
@@ -29,10 +45,10 @@ export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps
   const textScale = useTextScale();
   const rows = Object.entries(MEASURES).map(([name, read]) => ({
     name,
-    cells: PHASES.map((phase) => ({ phase, text: read(report.totals[phase]) })),
+    cells: PHASES.map((phase) => ({ phase, lines: read(report.totals[phase], report.paceKinds[phase]) })),
   }));
   const cellWidths = rows.flatMap(({ cells }) =>
-    cells.map(({ text }) => textWidth(text, typeScale.caption.fontSize)),
+    cells.map(({ lines: [text = ''] }) => textWidth(text, typeScale.caption.fontSize) + space.sm),
   );
   const cellsWidth = PHASES.length * Math.max(NARROWEST_COLUMN, ...cellWidths) * textScale;
   // Each name moves above its row if that makes the table fit. If nothing does, the table scrolls.
@@ -42,7 +58,7 @@ export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps
   const cellWidth = Math.floor((tableWidth - nameWidth) / PHASES.length);
 
   return (
-    <ChartCard testID="card-side-by-side" title="Phases side by side" subtitle={scope}>
+    <ChartCard testID="card-side-by-side" title="Phases side by side" subtitle={capitalise(scope)}>
       <ScrollView horizontal scrollEnabled={tableWidth > width} tabIndex={tableWidth > width ? 0 : undefined}>
         <View style={{ width: tableWidth }}>
           {filter !== 'all' && (
@@ -80,16 +96,17 @@ export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps
                 >
                   {name}
                 </AppText>
-                {cells.map(({ phase, text }) => (
+                {cells.map(({ phase, lines: [text, unit] }) => (
                   <AppText
                     key={phase}
                     role="cell"
-                    aria-label={`${PHASE_NAMES[phase]}: ${text}`}
+                    aria-label={`${PHASE_NAMES[phase]}: ${text}${unit ? ` ${unit}` : ''}`}
                     variant="small"
                     centred
                     style={[styles.cell, { width: cellWidth }]}
                   >
                     {text}
+                    {unit && <AppText variant="tag" color={color.secondaryOnGrey}>{`\n${unit}`}</AppText>}
                   </AppText>
                 ))}
               </View>
@@ -104,7 +121,7 @@ export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps
 const styles = StyleSheet.create({
   band: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.chip },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: space.sm },
-  ruled: { borderTopWidth: 1, borderColor: color.greyFill },
+  ruled: { borderTopWidth: line.thin, borderColor: color.greyFill },
   nameAbove: { ...typeScale.label, width: '100%', textAlign: 'center', color: color.secondaryOnGrey },
   cell: { fontSize: typeScale.caption.fontSize },
 });

@@ -7,15 +7,16 @@ import { Tappable } from '@/components/common/tappable';
 import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
 import { fittedFontSize } from '@/domain/charts/labels';
 import { HOLE_SHARE } from '@/domain/charts/ring';
-import { NO_VALUE, formatDuration } from '@/domain/format';
+import { capitalise, formatDuration, NO_VALUE } from '@/domain/format';
 import { PHASES, PHASE_NAMES, type Phase, type PhaseFilter } from '@/domain/phases';
-import { formatShortDuration } from '@/domain/statistics/format';
 import { timeShareOf, wholePercents } from '@/domain/statistics/time-share';
 import { secondsOf } from '@/domain/statistics/totals';
 import { useTextScale } from '@/hooks/use-text-scale';
 
-import { formatShare } from '../figures/project-figures';
+import { NO_TIME } from '../figures/figure';
+import { formatShare } from '../figures/share-figures';
 import { ChartCard, type PeriodCardProps } from './chart-card';
+import { shortTimeOf } from './wording';
 
 const LARGEST_RING = 176;
 const SMALLEST_RING = 104;
@@ -29,24 +30,27 @@ export function TimeShareCard({ report, filter, scope, width, onFilter }: Props)
   const secondsIn = (some: PhaseFilter) => secondsOf(report.totals[some]);
   const share = timeShareOf(secondsIn);
   const percents = share && wholePercents(share);
-  const shareIn = (phase: Phase) => (percents ? formatShare(percents[phase], secondsIn(phase)) : NO_VALUE);
+  const shareIn = (phase: Phase) =>
+    percents && secondsIn(phase) > 0 ? formatShare(percents[phase], secondsIn(phase)) : NO_VALUE;
+  const timeIn = (phase: Phase) =>
+    secondsIn(phase) > 0
+      ? formatDuration(secondsIn(phase))
+      : report.totals[phase].sessions > 0
+        ? NO_TIME
+        : 'No sessions';
   const toggle = (phase: Phase) => onFilter(phase === filter ? 'all' : phase);
 
   const besideLegend = Math.min(width * 0.42, width - NARROWEST_LEGEND * useTextScale());
   const stacked = besideLegend < SMALLEST_RING;
   const diameter = Math.floor(stacked ? LARGEST_RING : Math.min(besideLegend, LARGEST_RING));
-  const total = formatShortDuration(secondsIn(filter));
+  const total = shortTimeOf(report.totals[filter]);
   const fontSize = fittedFontSize(total, diameter * HOLE_SHARE - space.md, typeScale.title.fontSize);
   const spoken = share
     ? PHASES.map((phase) => `${PHASE_NAMES[phase]} ${shareIn(phase)}`).join(', ')
-    : 'No sessions';
+    : NO_TIME;
 
   return (
-    <ChartCard
-      testID="card-time-share"
-      title="Minutes per phase"
-      subtitle={`${scope} · tap a phase to filter`}
-    >
+    <ChartCard testID="card-time-share" title="Minutes per phase" subtitle={capitalise(scope)}>
       <View style={[styles.chart, !stacked && styles.beside]}>
         <PhaseRing
           diameter={diameter}
@@ -66,7 +70,8 @@ export function TimeShareCard({ report, filter, scope, width, onFilter }: Props)
           {PHASES.map((phase) => (
             <Tappable
               key={phase}
-              aria-label={`${PHASE_NAMES[phase]}, ${formatDuration(secondsIn(phase))}, ${shareIn(phase)}`}
+              repeatable
+              aria-label={`${PHASE_NAMES[phase]}, ${timeIn(phase)}, ${shareIn(phase)}`}
               accessibilityHint={phase === filter ? 'Shows all phases' : 'Shows only this phase'}
               onPress={() => toggle(phase)}
               style={[styles.entry, phase === filter && { backgroundColor: phaseLook[phase].tint }]}
@@ -75,7 +80,7 @@ export function TimeShareCard({ report, filter, scope, width, onFilter }: Props)
               <View style={styles.names}>
                 <AppText variant="small">{PHASE_NAMES[phase]}</AppText>
                 <AppText variant="caption" color={color.secondaryOnGrey}>
-                  {formatDuration(secondsIn(phase))}
+                  {timeIn(phase)}
                 </AppText>
               </View>
               <AppText variant="small" tabular>
@@ -97,8 +102,8 @@ const styles = StyleSheet.create({
   entry: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 6,
+    gap: space.xs + space.xxs,
+    paddingHorizontal: space.xs + space.xxs,
     borderRadius: radius.chip,
   },
   names: { flex: 1 },

@@ -1,25 +1,41 @@
 import type { Day } from '@/domain/calendar';
-import { formatCount, formatDuration } from '@/domain/format';
+import { formatCount, formatDuration, formatNumber, NO_VALUE } from '@/domain/format';
 import { PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
-import { formatRange } from '@/domain/statistics/format';
+import { formatRange, formatShortDuration } from '@/domain/statistics/format';
 import type { PeriodReport } from '@/domain/statistics/period-report';
+import { isCalendarUnit } from '@/domain/statistics/periods';
 import { hasWords, secondsOf, type Totals } from '@/domain/statistics/totals';
 
 export function periodName({ period, range }: PeriodReport, today: Day): string {
-  if (period.length === 'all') return 'All time';
-  return period.stepsBack === 0 ? `Last ${period.length} days` : formatRange(range, today);
+  if (period.length === 'all') return 'all time';
+  if (period.length === 'range' || period.stepsBack > 0) return formatRange(range, today);
+  return isCalendarUnit(period.length) ? `this ${period.length}` : `last ${period.length} days`;
 }
 
-export const filterName = (filter: PhaseFilter) =>
-  filter === 'all' ? 'All phases' : `${PHASE_NAMES[filter]} only`;
+/** "Writing · last 30 days". */
+export const scopeOf = (filter: PhaseFilter, period: string) =>
+  `${filter === 'all' ? 'All phases' : PHASE_NAMES[filter]} · ${period}`;
 
-/** "705 words · 1h 12m", leaving the words out of work that had none. */
-export function wordsAndTime(totals: Totals): string {
+/** "705 words · 1h 12m", leaving out whichever the work did not have. */
+export function wordsAndTime(
+  { words, ms }: Pick<Totals, 'words' | 'ms'>,
+  showWords = Math.round(words) !== 0,
+): string {
+  const parts = [showWords && formatCount(words, 'word'), ms > 0 && formatDuration(secondsOf({ ms }))];
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function workDone(totals: Totals): string {
   if (totals.sessions === 0) return 'No sessions';
-  const time = formatDuration(secondsOf(totals));
-  return hasWords(totals) ? `${formatCount(totals.words, 'word')} · ${time}` : time;
+  const revised = totals.revised > 0 && `${formatNumber(totals.revised)} revised`;
+  return (
+    [wordsAndTime(totals, hasWords(totals)), revised].filter(Boolean).join(' · ') || 'No words or time logged'
+  );
 }
 
-export function wordsTimeAndSessions(totals: Totals): string {
-  return wordsAndTime(totals) + (totals.sessions > 0 ? ` · ${formatCount(totals.sessions, 'session')}` : '');
+/** For a table or a legend, where no time is a dash. */
+export const shortTimeOf = ({ ms }: Totals) => (ms > 0 ? formatShortDuration(secondsOf({ ms })) : NO_VALUE);
+
+export function workAndSessions(totals: Totals): string {
+  return workDone(totals) + (totals.sessions > 0 ? ` · ${formatCount(totals.sessions, 'session')}` : '');
 }

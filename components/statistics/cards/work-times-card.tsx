@@ -1,43 +1,43 @@
-import { useState } from 'react';
-
 import { ColumnChart } from '@/components/charts/column-chart';
 import { AppText } from '@/components/common/app-text';
+import { useKeptPick } from '@/contexts/kept-state';
 import { formatShortWeekday, formatWeekday } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
 import { formatHour } from '@/domain/statistics/format';
 import type { RankedBy, WorkTimes, Slot } from '@/domain/statistics/work-times';
 
 import { ChartCard, Readout, type PeriodCardProps } from './chart-card';
-import { filterName, wordsAndTime } from './wording';
+import { scopeOf, wordsAndTime } from './wording';
 
 const WEEKDAYS = { name: 'weekday', steps: [1, 2], tick: formatShortWeekday, nameOf: formatWeekday };
 const HOURS = {
-  name: 'starting hour',
+  name: 'hour',
   steps: [3, 6, 12],
   tick: formatHour,
   nameOf: (hour: number) => `${formatHour(hour)} – ${formatHour((hour + 1) % 24)}`,
 };
 
-function findingOf({ bestWeekday, bestHour, by }: WorkTimes): string {
-  if (!bestWeekday || !bestHour)
-    return 'Your best weekday and hour will show once this period has a session.';
-  const verb = by === 'words' ? 'add the most words' : 'put in the most time';
-  return `You ${verb} on a ${formatWeekday(bestWeekday.value)}, and when you start around ${formatHour(bestHour.value)}.`;
+const MOST: Record<RankedBy, string> = { words: 'add the most words', time: 'put in the most time' };
+
+function summaryOf({ bestWeekday, bestHour, by, hoursBy, totals }: WorkTimes): string {
+  if (!bestWeekday)
+    return `Your fullest weekday and hour will show once this period has a ${totals.sessions > 0 ? 'timed ' : ''}session.`;
+  const weekday = `You ${MOST[by]} on ${formatWeekday(bestWeekday.value)}s`;
+  if (!bestHour) return `${weekday}.`;
+  return `${weekday}, and ${hoursBy === by ? '' : `${MOST[hoursBy]} `}in the hour from ${formatHour(bestHour.value)}.`;
 }
 
 export function WorkTimesCard({ report, filter, scope, width }: PeriodCardProps) {
   const times = report.workTimes[filter];
-  const { bestWeekday, bestHour } = times;
-  const chart = { by: times.by, phase: filter, width };
+  const { bestWeekday, bestHour, by, hoursBy } = times;
+  const chart = { phase: filter, width };
   return (
-    <ChartCard
-      testID="card-work-times"
-      title="When you work best"
-      subtitle={`${scope} · ${filterName(filter)} · by ${times.by}`}
-    >
-      <AppText variant="small">{findingOf(times)}</AppText>
-      {bestWeekday && <SlotChart {...chart} kind={WEEKDAYS} slots={times.weekdays} best={bestWeekday} />}
-      {bestHour && <SlotChart {...chart} kind={HOURS} slots={times.hours} best={bestHour} />}
+    <ChartCard testID="card-work-times" title="When you work most" subtitle={scopeOf(filter, scope)}>
+      <AppText variant={bestWeekday ? 'small' : 'caption'}>{summaryOf(times)}</AppText>
+      {bestWeekday && (
+        <SlotChart {...chart} kind={WEEKDAYS} by={by} slots={times.weekdays} best={bestWeekday} />
+      )}
+      {bestHour && <SlotChart {...chart} kind={HOURS} by={hoursBy} slots={times.hours} best={bestHour} />}
     </ChartCard>
   );
 }
@@ -52,18 +52,19 @@ interface SlotChartProps {
 }
 
 function SlotChart({ kind, slots, best, by, phase, width }: SlotChartProps) {
-  // A pick belongs to the slots that it was made among; new ones start again from their best.
-  const [picked, pick] = useState<Slot>();
-  const slot = slots.find((each) => each === picked) ?? best;
+  // A pick belongs to the phase that it was made in; another starts again from its fullest slot.
+  const [picked, pick] = useKeptPick<{ value: number; phase: PhaseFilter }>(kind.name);
+  const slot = slots.find(({ value }) => value === picked?.value && phase === picked.phase) ?? best;
+  const detail = wordsAndTime(slot) || 'Nothing logged';
   const data = {
     columns: slots.map((each) =>
-      each.totals.sessions === 0
+      each.words === 0 && each.ms === 0
         ? []
         : [
             {
               phase,
               faded: each !== best,
-              value: by === 'words' ? each.totals.words : each.totals.ms,
+              value: by === 'words' ? each.words : each.ms,
             },
           ],
     ),
@@ -77,12 +78,12 @@ function SlotChart({ kind, slots, best, by, phase, width }: SlotChartProps) {
         data={data}
         width={width}
         height={96}
-        summary={`Your ${by} by ${kind.name}. Best: ${kind.nameOf(best.value)}`}
+        summary={`Your ${by} by ${kind.name}. Most: ${kind.nameOf(best.value)}`}
         selected={slots.indexOf(slot)}
-        reading={`${name}: ${wordsAndTime(slot.totals)}`}
-        onSelect={(index) => pick(slots[index])}
+        reading={`${name}: ${detail}`}
+        onSelect={(index) => pick({ value: slots[index]!.value, phase })}
       />
-      <Readout name={name} detail={wordsAndTime(slot.totals)} />
+      <Readout name={name} detail={detail} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import type { IconName } from '@/components/common/icon';
 import type { Calendar } from '@/domain/calendar';
 import { NO_VALUE } from '@/domain/format';
 import type { Phase, PhaseFilter } from '@/domain/phases';
@@ -8,18 +7,17 @@ import type { ProjectStatistics } from '@/domain/statistics/project-statistics';
 
 export interface Reading {
   value: string;
-  caption: string;
+  caption?: string;
 }
 
-/** A statistic in words, ready for a tile. */
+/** A statistic in words, ready to show. */
 export interface Figure extends Reading {
   label: string;
-  icon: IconName;
   explanation: string;
-  /** Against the period before. */
-  change?: string;
-  /** Gives the tile this phase's colours, whatever the filter. */
+  /** Marks the figure as this phase's, whatever the filter. */
   phase?: Phase;
+  /** A target that has been met. */
+  met?: boolean;
 }
 
 /** By the statistic's key, in the order shown. */
@@ -37,12 +35,23 @@ export interface FigureSource extends ProjectSource {
 
 export const NO_SESSIONS = 'No sessions yet';
 export const NO_WORDS = 'No words logged';
-export const TOO_BRIEF = 'Needs a full minute';
+export const NO_TIME = 'No time logged';
+export const NO_GAIN = 'No net gain yet';
 
 export const missing = (reason: string): Reading => ({ value: NO_VALUE, caption: reason });
 
 export function readingOf<T>(value: T | null, read: (value: T) => Reading, reason = NO_SESSIONS): Reading {
   return value === null ? missing(reason) : read(value);
+}
+
+export function whyNoSpeed(sessions: number, time: number): string {
+  if (sessions === 0) return NO_SESSIONS;
+  return time === 0 ? NO_TIME : 'Needs a full minute';
+}
+
+/** A rate below zero is told as a cut: a writer is never said to have a negative speed. */
+export function rateLabel(rate: number | null, per: 'an hour' | 'a day'): string {
+  return `${rate !== null && Math.round(rate) < 0 ? 'Cut' : 'Words'} ${per}`;
 }
 
 /** There are sessions, but none added or cut a word, as in most research. */

@@ -2,64 +2,61 @@ import { formatCount, formatDate, formatNumber, formatWeekday } from '@/domain/f
 import { formatHour } from '@/domain/statistics/format';
 import type { BestSlot, PhaseStatistics } from '@/domain/statistics/phase-statistics';
 
-import { NO_SESSIONS, readingOf, type FigureSource, type Figures } from './figure';
+import { NO_SESSIONS, NO_TIME, readingOf, type Figures, type FigureSource } from './figure';
 
-function streakCaption({ currentStreak, secondsToday }: PhaseStatistics): string {
+function streakCaption({ currentStreak, sessionsToday }: PhaseStatistics): string {
   if (currentStreak === 0) return 'Start one today';
-  return secondsToday > 0 ? 'Including today' : 'Keep it going today';
+  return sessionsToday > 0 ? 'Including today' : 'Keep it going today';
 }
-
-function longestStreakCaption({ currentStreak, longestStreak }: PhaseStatistics): string {
-  if (longestStreak === 0) return NO_SESSIONS;
-  return longestStreak === currentStreak ? 'The one you are on' : 'Your record';
-}
-
-const slotReading = (slot: BestSlot | null, format: (value: number) => string) =>
-  readingOf(slot, ({ value, by }) => ({ value: format(value), caption: `By ${by}` }));
 
 const BY_TIME_INSTEAD =
-  'Where words do not add up to a gain, as in most research and editing, it goes by time.';
+  'It goes by time for Research and Editing, and wherever the words do not add up to a gain.';
 
 export function habitFigures({ statistics, filter, calendar }: FigureSource) {
   const figures = statistics[filter];
   const [firstDay] = figures.days;
+  const slotReading = (slot: BestSlot | null, format: (value: number) => string) =>
+    readingOf(
+      slot,
+      ({ value, by }) => ({ value: format(value), caption: `By ${by}` }),
+      firstDay ? NO_TIME : NO_SESSIONS,
+    );
   return {
     currentStreak: {
-      label: 'Current streak',
-      icon: 'flame',
+      label: 'In a row',
       value: formatCount(figures.currentStreak, 'day'),
       caption: streakCaption(figures),
-      explanation: 'Days in a row with a session, up to today. Yesterday’s streak stands until midnight.',
+      explanation:
+        'Your current streak: days in a row with a session. Yesterday’s stands until today ends, and a running timer holds it.',
     },
     longestStreak: {
       label: 'Longest streak',
-      icon: 'ribbon',
       value: formatCount(figures.longestStreak, 'day'),
-      caption: longestStreakCaption(figures),
       explanation: 'The most days in a row that each had a session.',
     },
+    weekStreak: {
+      label: figures.weekStreak === 1 ? 'Week in a row' : 'Weeks in a row',
+      value: formatNumber(figures.weekStreak),
+      explanation: 'Calendar weeks in a row with a session. Last week’s streak stands until this week ends.',
+    },
     mostProductiveWeekday: {
-      label: 'Best weekday',
-      icon: 'today',
+      label: 'Top weekday',
       ...slotReading(figures.mostProductiveWeekday, formatWeekday),
       explanation: `The weekday with the most words in all. ${BY_TIME_INSTEAD}`,
     },
     mostProductiveHour: {
-      label: 'Best hour',
-      icon: 'alarm',
+      label: 'Top hour',
       ...slotReading(figures.mostProductiveHour, formatHour),
-      explanation: `The starting hour whose sessions have the most words in all. ${BY_TIME_INSTEAD}`,
+      explanation: `The hour with the most words in all, each session being spread evenly from its start to its end. ${BY_TIME_INSTEAD}`,
     },
     activeDays: {
-      label: 'Active days',
-      icon: 'checkmark-done',
+      label: figures.activeDays === 1 ? 'Active day' : 'Active days',
       value: formatNumber(figures.activeDays),
       caption: firstDay ? `Since ${formatDate(firstDay.day, calendar.today)}` : NO_SESSIONS,
       explanation: 'Days with at least one session, whether or not it added words.',
     },
     mostFrequentPlace: {
       label: 'Top place',
-      icon: 'location',
       ...readingOf(
         figures.mostFrequentPlace,
         ({ place, sessions }) => ({ value: place, caption: formatCount(sessions, 'session') }),

@@ -1,7 +1,9 @@
-import { dayCount } from '@/domain/calendar';
-import { formatDuration, formatNumber, formatSigned } from '@/domain/format';
+import { type IconName } from '@/components/common/icon';
+import { dayCount, type Day } from '@/domain/calendar';
+import { formatCount, formatDuration, formatNumber, formatSigned } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
 import type { PeriodReport } from '@/domain/statistics/period-report';
+import { isCalendarUnit, soFar } from '@/domain/statistics/periods';
 import {
   averageSecondsOf,
   gainedOf,
@@ -13,10 +15,20 @@ import {
   type Totals,
 } from '@/domain/statistics/totals';
 
-import { NO_WORDS, TOO_BRIEF, readingOf, type Figures } from './figure';
-import { speedCaption } from './speed-figures';
+import { NO_TIME, NO_WORDS, missing, rateLabel, readingOf, whyNoSpeed, type Figure } from './figure';
+import { writingAlone } from './speed-figures';
+
+export interface HeadlineFigure extends Figure {
+  icon: IconName;
+  /** Against the period before. */
+  change?: string;
+}
+
+type Headline = Record<string, HeadlineFigure>;
 
 const NONE_IN_PERIOD = 'No sessions';
+
+const isUntimed = ({ sessions, ms }: Totals) => sessions > 0 && ms === 0;
 
 const signedDuration = (minutes: number) =>
   (minutes < 0 ? '−' : '+') + formatDuration(Math.abs(minutes) * 60);
@@ -26,62 +38,85 @@ function addedAndCut(totals: Totals): string {
   return (totals.words < 0 ? parts.reverse() : parts).join(' · ');
 }
 
-export function headlineFigures(report: PeriodReport, filter: PhaseFilter): Figures {
+function nameOfBefore({ period: { length }, range }: PeriodReport, today: Day): string {
+  if (!isCalendarUnit(length))
+    return `prior\u00a0${length === '365' ? 'year' : formatCount(dayCount(range), 'day').replace(' ', '\u00a0')}`;
+  return range.last > today ? `this point last\u00a0${length}` : `prior\u00a0${length}`;
+}
+
+export function headlineFigures(report: PeriodReport, filter: PhaseFilter, today: Day): Headline {
   const totals = report.totals[filter];
-  const before = report.totalsBefore[filter];
+  const before = report.totalsBefore?.[filter];
   const noWords = totals.sessions > 0 ? NO_WORDS : NONE_IN_PERIOD;
   const averageSeconds = averageSecondsOf(totals);
 
-  const prior = `prior\u00a0${report.period.length === '365' ? 'year' : `${report.period.length}\u00a0days`}`;
+  const prior = nameOfBefore(report, today);
+  const speed = shownSpeedOf(totals);
+  const activeDays = report.activeDays[filter];
+  const daysSoFar = Math.max(activeDays, dayCount(soFar(report.range, today)));
 
   const change = (measure: (totals: Totals) => number | null, format = formatSigned) => {
+    if (!before || before.sessions + totals.sessions === 0) return undefined;
     const [now, then] = [measure(totals), measure(before)];
-    if (before.sessions === 0 || now === null || then === null) return undefined;
+    if (now === null || then === null) return undefined;
     return Math.abs(now - then) < 0.5 ? `Same as ${prior}` : `${format(now - then)} on ${prior}`;
   };
 
-  const words: Figures = {
+  const words: Headline = {
     periodWords: {
       label: 'Words',
       icon: 'document-text',
       value: formatNumber(totals.words),
       caption: hasWords(totals) ? addedAndCut(totals) : noWords,
-      change: hasWords(totals) || hasWords(before) ? change(({ words }) => words) : undefined,
+      change: hasWords(totals) || (before && hasWords(before)) ? change(({ words }) => words) : undefined,
       explanation: 'Words added less words cut, in the sessions that started in this period.',
     },
     periodWordsPerHour: {
-      label: 'Words / hour',
+      label: rateLabel(speed, 'an hour'),
       icon: 'speedometer',
       ...readingOf(
-        shownSpeedOf(totals),
-        (speed) => ({
-          value: formatNumber(speed),
-          caption: speedCaption(filter, speedOf(report.totals.writing)),
+        speed,
+        (known) => ({
+          value: formatNumber(Math.abs(known)),
+          caption: writingAlone(filter, known, speedOf(report.totals.writing)) ?? 'On average',
         }),
-        hasWords(totals) ? TOO_BRIEF : noWords,
+        hasWords(totals) ? whyNoSpeed(totals.sessions, totals.ms) : noWords,
       ),
-      change: change(shownSpeedOf),
-      explanation: 'This period’s words divided by its hours. Sessions under a minute are left out.',
+      // A cut is compared only with a cut.
+      change: change((some) => {
+        const other = shownSpeedOf(some);
+        return speed !== null && other !== null && other < 0 === speed < 0 ? Math.abs(other) : null;
+      }),
+      explanation:
+        'This period’s net change in words, divided by its hours. Sessions under a minute, or with no time, are left out.',
     },
   };
-  const time: Figures = {
+  const time: Headline = {
     periodSeconds: {
       label: 'Time',
       icon: 'time',
-      value: formatDuration(secondsOf(totals)),
-      caption:
-        totals.sessions > 0
-          ? `On ${formatNumber(report.activeDays[filter])} of ${formatNumber(dayCount(report.range))} days`
-          : NONE_IN_PERIOD,
-      change: change((some) => secondsOf(some) / 60, signedDuration),
-      explanation: 'The length of this period’s sessions added up, without pauses. ',
+      ...(isUntimed(totals)
+        ? missing(NO_TIME)
+        : {
+            value: formatDuration(secondsOf(totals)),
+            caption:
+              totals.sessions > 0
+                ? `On ${formatNumber(activeDays)} of ${formatCount(daysSoFar, 'day')}`
+                : NONE_IN_PERIOD,
+          }),
+      change: change((some) => (isUntimed(some) ? null : secondsOf(some) / 60), signedDuration),
+      explanation: 'The length of this period’s sessions added up, without pauses.',
     },
     periodSessions: {
       label: 'Sessions',
       icon: 'albums',
       value: formatNumber(totals.sessions),
       caption:
-        averageSeconds === null ? 'None in this period' : `${formatDuration(averageSeconds)} on average`,
+        averageSeconds !== null
+          ? `${formatDuration(averageSeconds)} on average`
+          : totals.sessions > 0
+            ? `On ${formatCount(activeDays, 'day')}`
+            : 'None in this period',
       change: change(({ sessions }) => sessions),
       explanation: 'The sessions that started in this period, however short.',
     },

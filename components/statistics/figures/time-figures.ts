@@ -1,71 +1,63 @@
-import { formatCount, formatDateWithWeekday, formatDuration, formatNumber } from '@/domain/format';
-import { secondsOf } from '@/domain/statistics/totals';
+import { weekOf } from '@/domain/calendar';
+import { formatDate, formatDuration, formatNumber } from '@/domain/format';
+import { secondsOf, totalsWithin } from '@/domain/statistics/totals';
 
-import { NO_SESSIONS, readingOf, type FigureSource, type Figures } from './figure';
-import { sinceWeekStart } from './word-figures';
+import { NO_SESSIONS, NO_TIME, missing, readingOf, type FigureSource, type Figures } from './figure';
 
-const lengthOf = (seconds: number | null, caption: string) =>
-  readingOf(seconds, (known) => ({ value: formatDuration(known), caption }));
-
-export function timeFigures(source: FigureSource) {
-  const figures = source.statistics[source.filter];
-  const { today } = source.calendar;
+export function timeFigures({ statistics, filter, calendar: { today, weekStart } }: FigureSource) {
+  const figures = statistics[filter];
+  const whyNone = figures.sessionCount > 0 ? NO_TIME : NO_SESSIONS;
+  const lengthOf = (seconds: number | null) =>
+    readingOf(seconds, (known) => ({ value: formatDuration(known) }), whyNone);
+  const neverTimed = figures.sessionCount > 0 && figures.totalSeconds === 0;
+  // Work that was logged without a time did not take none.
+  const sumOf = (seconds: number, sessions: number) =>
+    seconds === 0 && (sessions > 0 || neverTimed) ? missing(NO_TIME) : { value: formatDuration(seconds) };
   return {
     totalSeconds: {
-      label: 'Total time',
-      icon: 'time',
-      value: formatDuration(figures.totalSeconds),
-      caption: 'Without pauses',
+      label: 'In all',
+      ...sumOf(figures.totalSeconds, figures.sessionCount),
       explanation: 'The length of every session added up, leaving out the time that it was paused.',
     },
     sessionCount: {
-      label: 'Sessions',
-      icon: 'albums',
+      label: figures.sessionCount === 1 ? 'Session' : 'Sessions',
       value: formatNumber(figures.sessionCount),
-      caption: figures.activeDays > 0 ? `On ${formatCount(figures.activeDays, 'day')}` : NO_SESSIONS,
-      explanation: 'Every session, timed or logged by hand, however short.',
+      explanation: 'Every session, however short, and with or without a time.',
     },
     secondsToday: {
-      label: 'Time today',
-      icon: 'sunny',
-      value: formatDuration(figures.secondsToday),
-      caption: formatDateWithWeekday(today, today),
+      label: 'Today',
+      ...sumOf(figures.secondsToday, figures.sessionsToday),
       explanation:
-        'The time in sessions that started today. One that runs past midnight counts for the day it began.',
+        'The time in sessions that started today. One that runs into the next day counts for the day it began.',
     },
     secondsThisWeek: {
       label: 'This week',
-      icon: 'calendar',
-      value: formatDuration(figures.secondsThisWeek),
-      caption: sinceWeekStart(source),
+      ...sumOf(figures.secondsThisWeek, totalsWithin(figures.days, weekOf(today, weekStart)).sessions),
       explanation: 'The time in sessions that started in this calendar week.',
     },
     averageSessionSeconds: {
       label: 'Average',
-      icon: 'hourglass',
-      ...lengthOf(figures.averageSessionSeconds, 'Session length'),
-      explanation: 'Total time divided by the number of sessions.',
+      ...lengthOf(figures.averageSessionSeconds),
+      explanation: 'Total time divided by the number of sessions that have a time.',
     },
     medianSessionSeconds: {
       label: 'Median',
-      icon: 'git-commit',
-      ...lengthOf(figures.medianSessionSeconds, 'Your usual session'),
+      ...lengthOf(figures.medianSessionSeconds),
       explanation:
         'Half of your sessions are shorter than this and half are longer, so one marathon does not sway it.',
     },
     longestSessionSeconds: {
       label: 'Longest',
-      icon: 'resize',
-      ...lengthOf(figures.longestSessionSeconds, 'In one session'),
+      ...lengthOf(figures.longestSessionSeconds),
       explanation: 'Your longest single session, without its pauses.',
     },
     bestDayByTime: {
       label: 'Fullest day',
-      icon: 'trophy',
-      ...readingOf(figures.bestDayByTime, (best) => ({
-        value: formatDuration(secondsOf(best)),
-        caption: formatDateWithWeekday(best.day, today),
-      })),
+      ...readingOf(
+        figures.bestDayByTime,
+        (best) => ({ value: formatDuration(secondsOf(best)), caption: formatDate(best.day, today) }),
+        whyNone,
+      ),
       explanation: 'The day with the most time in sessions. Of equal days, the earliest.',
     },
   } satisfies Figures;

@@ -1,28 +1,52 @@
-import { weekOf } from '@/domain/calendar';
-import { formatDateWithWeekday, formatMonth, formatNumber, formatYear } from '@/domain/format';
+import { weekOf, type Day } from '@/domain/calendar';
+import { formatDate, formatDateWithWeekday, formatMonth, formatNumber, formatYear } from '@/domain/format';
 import { PHASE_NAMES } from '@/domain/phases';
+import type { PhaseStatistics } from '@/domain/statistics/phase-statistics';
 
-import { NO_WORDS, isWordless, missing, readingOf, type FigureSource, type Figures } from './figure';
+import {
+  NO_GAIN,
+  NO_SESSIONS,
+  NO_WORDS,
+  isMostlyCutting,
+  isWordless,
+  missing,
+  type Figure,
+  type FigureSource,
+  type Figures,
+} from './figure';
 
-export function sinceWeekStart({ calendar: { today, weekStart } }: FigureSource): string {
-  return `Since ${formatDateWithWeekday(weekOf(today, weekStart).first, today)}`;
-}
-
-function totalCaption({ statistics, filter, goals }: FigureSource): string {
+function totalCaption({ statistics, filter, goals }: FigureSource): string | undefined {
   if (filter !== 'all') return `Net, in ${PHASE_NAMES[filter]}`;
-  if (goals.startCount === 0) return 'Net of cuts';
+  if (goals.startCount === 0) return undefined;
   const logged = statistics.all.totalWords - goals.startCount;
   return `${formatNumber(goals.startCount)} at start ${logged < 0 ? '−' : '+'} ${formatNumber(Math.abs(logged))}`;
 }
 
+function recordDay(figures: PhaseStatistics, today: Day): Figure {
+  const { bestDayByWords: best, biggestCut } = figures;
+  const on = (day: Day, words: number) => ({ value: formatNumber(words), caption: formatDate(day, today) });
+  if (biggestCut && isMostlyCutting(figures)) {
+    return {
+      label: 'Biggest cut',
+      ...on(biggestCut.day, biggestCut.cut),
+      explanation: 'The day with the most words cut. It is the record here, as more was cut than added.',
+    };
+  }
+  const whyNone = best === null ? NO_SESSIONS : isWordless(figures) ? NO_WORDS : NO_GAIN;
+  return {
+    label: 'Best day',
+    ...(best && best.words > 0 ? on(best.day, best.words) : missing(whyNone)),
+    explanation: 'The day with the most words after cuts. Of equal days, the earliest.',
+  };
+}
+
 export function wordFigures(source: FigureSource) {
   const { statistics, filter, goals, calendar } = source;
-  const { today } = calendar;
+  const { today, weekStart } = calendar;
   const figures = statistics[filter];
   return {
     totalWords: {
-      label: 'Total words',
-      icon: 'document-text',
+      label: 'Total',
       value: formatNumber(figures.totalWords),
       caption: totalCaption(source),
       explanation:
@@ -31,61 +55,49 @@ export function wordFigures(source: FigureSource) {
           : 'Words added in this phase, less words cut in it. The start count belongs to no phase.',
     },
     wordsToday: {
-      label: 'Words today',
-      icon: 'sunny',
+      label: 'Today',
       value: formatNumber(figures.wordsToday),
       caption:
         filter === 'all' && goals.dailyGoalWords !== null
           ? `Daily goal ${formatNumber(goals.dailyGoalWords)} net`
-          : formatDateWithWeekday(today, today),
+          : undefined,
       explanation: 'Words added less words cut, in sessions that started today.',
     },
     wordsThisWeek: {
       label: 'This week',
-      icon: 'calendar',
       value: formatNumber(figures.wordsThisWeek),
-      caption: sinceWeekStart(source),
+      caption: `Since ${formatDateWithWeekday(weekOf(today, weekStart).first, today)}`,
       explanation:
         'Words added less words cut in this calendar week. Settings has the day that it starts on.',
     },
     wordsThisMonth: {
       label: 'This month',
-      icon: 'calendar-number',
       value: formatNumber(figures.wordsThisMonth),
       caption: formatMonth(today),
       explanation: 'Words added less words cut in this calendar month.',
     },
     wordsThisYear: {
       label: 'This year',
-      icon: 'planet',
       value: formatNumber(figures.wordsThisYear),
       caption: formatYear(today),
       explanation: 'Words added less words cut in this calendar year.',
     },
-    bestDayByWords: {
-      label: 'Best day',
-      icon: 'trophy',
-      ...(isWordless(figures)
-        ? missing(NO_WORDS)
-        : readingOf(figures.bestDayByWords, ({ words, day }) => ({
-            value: formatNumber(words),
-            caption: formatDateWithWeekday(day, today),
-          }))),
-      explanation: 'The day with the most words after cuts. Of equal days, the earliest.',
-    },
+    bestDayByWords: recordDay(figures, today),
     wordsGained: {
-      label: 'Words added',
-      icon: 'add-circle',
+      label: 'Added',
       value: formatNumber(figures.wordsGained),
-      caption: 'Before any cuts',
-      explanation: 'The words of every session that left the draft longer.',
+      explanation: 'Every word that your sessions added, before any cuts.',
     },
     wordsCut: {
-      label: 'Words cut',
-      icon: 'cut',
+      label: 'Cut',
       value: formatNumber(figures.wordsCut),
-      caption: figures.wordsCut > 0 ? 'Cutting is work too' : 'Nothing cut',
-      explanation: 'The words taken out by every session that left the draft shorter.',
+      explanation: 'Every word that your sessions took out. Cutting is work too.',
+    },
+    wordsRevised: {
+      label: 'Revised',
+      value: formatNumber(figures.wordsRevised),
+      explanation:
+        'The words that you worked through, as entered in Editing sessions. They do not change the total.',
     },
   } satisfies Figures;
 }

@@ -1,1 +1,1 @@
-export { Slot as default } from 'expo-router';
+export { ProjectLayout as default } from '@/components/projects/project-frame';
