@@ -4,7 +4,7 @@ import { FIRST_PREFERENCES } from '@/domain/account/preferences';
 import { firstPage } from '@/domain/wire/pages';
 import {
   AFTER_EVERYTHING,
-  changeJson,
+  bytesOfChange,
   encodeSync,
   groupChanges,
   listChanges,
@@ -38,7 +38,7 @@ export async function seedAccount(url: string, { email, password, records = {}, 
   const user = entitlement && { ...FIRST_PREFERENCES, entitlement: { ...PURCHASE, ...entitlement } };
   const unsent = listChanges(records);
   do {
-    const page = unsent.splice(0, firstPage(unsent, changeJson).length);
+    const page = unsent.splice(0, firstPage(unsent, bytesOfChange).length);
     await post('/sync', encodeSync({ ...AFTER_EVERYTHING, changes: groupChanges(page), user }), token);
   } while (unsent.length > 0);
   return token;

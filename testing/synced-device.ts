@@ -17,9 +17,11 @@ import { newEmail, PASSWORD } from './server';
 const byId = (rows) => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
 
 /** The app without its screens: the real services over a real SQLite, calling `server` over HTTP. */
-export async function openDevice(server, { db }: { db?: Database } = {}) {
+export async function openDevice(
+  server,
+  { db, backend: real = connectBackend(server.url) }: { db?: Database; backend?: Backend } = {},
+) {
   db ??= await openTestDatabase();
-  const real = connectBackend(server.url);
   const backend: Backend = {
     ...real,
     sync: (token, request) => device.aroundSync(() => real.sync(token, request), request),

@@ -5,13 +5,14 @@ const PAGE_BYTES = 256 * 1024;
 export const SYNC_BODY_BYTES = PAGE_BYTES + 64 * 1024;
 
 const utf8 = new TextEncoder();
+export const bytesOfText = (text: string) => utf8.encode(text).length;
 
 /** As many leading rows as one page holds, and always at least one. */
-export function firstPage<Row>(rows: readonly Row[], jsonOf: (row: Row) => string): Row[] {
+export function firstPage<Row>(rows: readonly Row[], bytesOf: (row: Row) => number): Row[] {
   const page: Row[] = [];
   let bytes = 0;
   for (const row of rows) {
-    bytes += utf8.encode(jsonOf(row)).length;
+    bytes += bytesOf(row);
     if (page.length === PAGE_ROWS || (page.length > 0 && bytes > PAGE_BYTES)) break;
     page.push(row);
   }

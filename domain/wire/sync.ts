@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Preferences } from '../account/preferences';
 import { instant, LATEST_DATE } from '../field-rules';
 import { KINDS, RECORD_FIELDS, RECORD_SCHEMAS, type Kind, type Records } from '../records';
-import { PAGE_ROWS } from './pages';
+import { bytesOfText, PAGE_ROWS } from './pages';
 import { timeCodec } from './times';
 import { encodeUser, wirePreferencesSchema, wireUserSchema } from './user';
 
@@ -60,7 +60,8 @@ const byKind = <T>(make: (kind: Kind) => T) => ({
 const recordTimes = byKind((kind) => timeCodec(RECORD_FIELDS[kind]));
 
 /** As it is sent, for measuring a page. */
-export const changeJson = ({ kind, record }: Change) => JSON.stringify(recordTimes[kind].encode(record));
+export const bytesOfChange = ({ kind, record }: Change) =>
+  bytesOfText(JSON.stringify(recordTimes[kind].encode(record)));
 
 /** A request or a response, ready for JSON. */
 export function encodeSync({ changes, user, ...rest }: SyncRequest | SyncResponse) {

@@ -25,7 +25,7 @@ export interface RecordRow {
 
 export interface SyncTables {
   records: RecordRow;
-  purgedIds: { userId: string; id: string; deletedAt: number };
+  purgedIds: { userId: string; id: string; updatedAt: number };
   /** See sync/checkpoints.ts. */
   checkpoints: { userId: string; id: string; number: number; stamp: number; createdAt: number };
   /** Projects whose children have yet to be deleted or brought back with them: see sync/cascade.ts. */

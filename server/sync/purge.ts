@@ -22,7 +22,7 @@ async function purgePage(store: RecordStore): Promise<boolean> {
   if (!(await continueCascades(store))) return false;
   const { db, userId, user } = store;
   const old = await store.records
-    .select(['id', 'stamp', 'updatedAt', 'deletedAt', BYTES_OF_ROW.as('bytes')])
+    .select(['id', 'stamp', 'updatedAt', BYTES_OF_ROW.as('bytes')])
     .where('deletedAt', 'is not', null)
     .where('stamp', '<=', await newestOldStamp(store))
     .orderBy('stamp')
@@ -33,9 +33,7 @@ async function purgePage(store: RecordStore): Promise<boolean> {
 
   await db
     .insertInto('purgedIds')
-    .values(
-      old.map(({ id, updatedAt, deletedAt }) => ({ userId, id, deletedAt: Math.max(updatedAt, deletedAt!) })),
-    )
+    .values(old.map(({ id, updatedAt }) => ({ userId, id, updatedAt })))
     .execute();
   await db
     .deleteFrom('records')

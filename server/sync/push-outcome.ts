@@ -9,8 +9,8 @@ import type { RecordStore, UnstampedRow } from './record-store';
 /** What the server knows that bears on one pushed row. */
 export interface Circumstances {
   stored: UnstampedRow | undefined;
-  /** When it was deleted, if its tombstone has been purged. */
-  purgedDeletion: number | undefined;
+  /** The `updatedAt` of its tombstone, if that has been purged. */
+  purgedVersion: number | undefined;
   /** It is a tombstone only because the device has deleted its project. */
   withProject: boolean;
   isLiveProject(id: string): boolean;
@@ -25,8 +25,8 @@ export type PushOutcome =
 const refused = (reason: string): PushOutcome => ({ outcome: 'refused', reason });
 
 function resolveVersion(kind: Kind, pushed: PushedRow, circumstances: Circumstances): PushOutcome {
-  const { stored, purgedDeletion, withProject, isLiveProject, storage } = circumstances;
-  if (purgedDeletion !== undefined && pushed.updatedAt <= purgedDeletion) {
+  const { stored, purgedVersion, withProject, isLiveProject, storage } = circumstances;
+  if (purgedVersion !== undefined && pushed.updatedAt <= purgedVersion) {
     const reason = `It was deleted on another device more than ${TOMBSTONE_DAYS} days ago.`;
     return { outcome: 'refused', reason, purged: true };
   }

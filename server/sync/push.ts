@@ -42,7 +42,7 @@ async function applyRows({ store, request, lostIds, refused }: Push, kind: Kind,
     const { id } = row;
     const resolved = resolvePush(kind, row, {
       stored: winners.get(id) ?? stored.get(id),
-      purgedDeletion: purged.get(id),
+      purgedVersion: purged.get(id),
       withProject: withProject.has(id) && !isLive(row),
       isLiveProject: (projectId) => liveProjects.has(projectId),
       storage: store.storage,

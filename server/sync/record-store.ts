@@ -58,7 +58,7 @@ function openRecordStore(db: Database, user: UserRow, now: number, storageLimitB
       return ids.length === 0 ? [] : records.selectAll().where('id', 'in', ids).execute();
     },
 
-    /** When each of these that has been purged was deleted. */
+    /** The last `updatedAt` of each of these that has been purged. */
     async purgedAmong(ids: string[]): Promise<Map<string, number>> {
       if (ids.length === 0) return new Map();
       const purged = db
@@ -66,11 +66,7 @@ function openRecordStore(db: Database, user: UserRow, now: number, storageLimitB
         .selectAll()
         .where('userId', '=', userId)
         .where('id', 'in', ids);
-      return new Map((await purged.execute()).map(({ id, deletedAt }) => [id, deletedAt]));
-    },
-
-    after(stamp: number, limit: number): Promise<RecordRow[]> {
-      return records.selectAll().where('stamp', '>', stamp).orderBy('stamp').limit(limit).execute();
+      return new Map((await purged.execute()).map(({ id, updatedAt }) => [id, updatedAt]));
     },
 
     async write(rows: UnstampedRow[]): Promise<void> {

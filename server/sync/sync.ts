@@ -1,14 +1,12 @@
 import { mergePreferences } from '@/domain/account/preferences';
-import { firstPage, PAGE_ROWS } from '@/domain/wire/pages';
-import { groupChanges, type Cursor, type ReceivedSync, type SyncResponse } from '@/domain/wire/sync';
+import type { Cursor, ReceivedSync, SyncResponse } from '@/domain/wire/sync';
 
 import { preferencesOf, profileOf } from '../accounts/users';
 import type { Context } from '../context';
 import { Rejection } from '../http/errors';
-import { continueCascades } from './cascade';
 import { hasCheckpoint, newestCheckpoint } from './checkpoints';
+import { pull } from './pull';
 import { applyPush } from './push';
-import { changeOfRow } from './record-rows';
 import { withRecordStore, type RecordStore } from './record-store';
 
 /** Whether a tombstone was purged that the device has neither pulled nor already made up for. */
@@ -22,19 +20,6 @@ async function push(store: RecordStore, request: ReceivedSync): Promise<string[]
   if (refused.length > 0)
     throw new Rejection(422, 'Some changes were refused, so none was saved.', { refused });
   return lostIds;
-}
-
-async function pull(store: RecordStore, cursor: number | null, lostIds: string[]) {
-  const cascadesDone = await continueCascades(store);
-  const waiting = await store.after(cursor ?? 0, PAGE_ROWS + 1);
-  const page = firstPage(waiting, ({ fields }) => fields);
-  const paged = new Set(page.map(({ id }) => id));
-  const winners = await store.find(lostIds.filter((id) => !paged.has(id)));
-  return {
-    changes: groupChanges([...page, ...winners].map(changeOfRow)),
-    lastPulledAt: page.at(-1)?.stamp ?? cursor,
-    hasMore: waiting.length > page.length || !cascadesDone,
-  };
 }
 
 export function sync(context: Context, userId: string, request: ReceivedSync): Promise<SyncResponse> {

@@ -4,7 +4,7 @@ import { nextUpdatedAt } from '@/domain/versions';
 
 import { requireSubscription } from '../account/access';
 import { tombstoneUnsettledChildren } from '../sync/project-deletions';
-import { idsOf } from '../sync/queue';
+import { idsOf, updateQueue } from '../sync/queue';
 import { findRecord, findRecords, findRecordsById, putRecords } from './rows';
 import { inTransaction, type Store, type Topic } from './store';
 
@@ -84,6 +84,8 @@ async function update<K extends Kind>(store: Store, kind: K, id: string, changes
   const stored = await findRecord(store, kind, id);
   if (stored?.deletedAt !== null) throw new RecordDeleted(kind);
   if (Object.keys(changes).length > 0) await put(store, kind, [{ ...stored, ...changes }]);
+  // No new version, but one that failed to sync is tried again.
+  else await updateQueue(store, kind).set({ failure: null }).where('id', '=', id).execute();
 }
 
 async function remove(store: Store, kind: Kind, ids: readonly string[]) {

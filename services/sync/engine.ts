@@ -10,17 +10,22 @@ import { readSetting } from '../database/settings';
 import type { Store } from '../database/store';
 import { applySyncResponse, CURSOR } from './apply-response';
 import { WITH_UNSEEN_WORK } from './project-deletions';
-import { idsOf, markAccepted, markRefused, nextPage } from './queue';
+import { hasWaitingChanges, idsOf, markAccepted, markRefused, nextPage } from './queue';
 import { isStartingOver } from './start-over';
 
 const OUTDATED_SERVER =
   'The server must be updated before this version of the app can sync. Your changes are kept here.';
 
+/** Undefined when nothing is left to push or pull. */
 async function readOutgoing(transaction: Store, pulledAll: boolean) {
+  const waiting = await hasWaitingChanges(transaction);
+  if (pulledAll && !waiting) return undefined;
   const cursor = await readSetting(transaction, CURSOR);
   // Nothing goes to a server that has yet to show its version, or before what it has lost can go too.
-  const mustWait = cursor.checkpoint === undefined || (await isStartingOver(transaction));
-  const sent = mustWait ? [] : await nextPage(transaction, pulledAll);
+  const mayPush = waiting && cursor.checkpoint !== undefined && !(await isStartingOver(transaction));
+  const sent = mayPush ? await nextPage(transaction, pulledAll) : [];
+  if (pulledAll && sent.length === 0) return undefined;
+
   const changes = groupChanges(sent);
   const withUnseenWork = changes.projects.length > 0 ? await readSetting(transaction, WITH_UNSEEN_WORK) : [];
   const request: SyncRequest = {
@@ -36,7 +41,7 @@ async function readOutgoing(transaction: Store, pulledAll: boolean) {
 async function exchangePages(store: Store, backend: Backend, token: string): Promise<void> {
   for (let pulledAll = false; ;) {
     const outgoing = await whileSignedIn(store, token, (transaction) => readOutgoing(transaction, pulledAll));
-    if (!outgoing || (pulledAll && outgoing.sent.length === 0)) return;
+    if (!outgoing) return;
     const { sent, request } = outgoing;
 
     const response = await backend

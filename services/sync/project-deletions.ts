@@ -70,6 +70,7 @@ async function tombstoneChildren(
  */
 export async function tombstoneUnsettledChildren(transaction: Scope, project: Deletion): Promise<void> {
   const { db, userId } = transaction;
+  await removeIds(transaction, WITH_UNSEEN_WORK, [project.id]);
   for (const kind of CHILD_KINDS) {
     await tombstoneChildren(transaction, kind, project, isUnsettled(transaction, kind));
     const children = db.selectFrom(kind).select('id').where('userId', '=', userId);

@@ -2,7 +2,7 @@ import type { Expression } from 'kysely';
 
 import { KINDS, type Kind, type Records } from '@/domain/records';
 import { firstPage, PAGE_ROWS } from '@/domain/wire/pages';
-import { changeJson, groupChanges, type Change, type Refusal } from '@/domain/wire/sync';
+import { bytesOfChange, groupChanges, type Change, type Refusal } from '@/domain/wire/sync';
 
 import { findRecords, findRecordsById } from '../database/rows';
 import type { Scope } from '../database/store';
@@ -44,6 +44,10 @@ export async function countQueue(scope: Scope): Promise<{ waiting: number; faile
   return { waiting: all - failed, failed };
 }
 
+export async function hasWaitingChanges(scope: Scope): Promise<boolean> {
+  return (await queueOf(scope).select('id').where('failure', 'is', null).limit(1).execute()).length > 0;
+}
+
 async function waitingChanges(transaction: Scope, kind: Kind, most: number, projects: 'live' | 'deleted') {
   const { db, userId } = transaction;
   const chosen = db
@@ -71,7 +75,7 @@ export async function nextPage(transaction: Scope, pulledAll: boolean): Promise<
     waiting.push(...(await waitingChanges(transaction, kind, PAGE_ROWS - waiting.length, 'live')));
   if (waiting.length === 0 && pulledAll)
     waiting.push(...(await waitingChanges(transaction, 'projects', PAGE_ROWS, 'deleted')));
-  return firstPage(waiting, changeJson);
+  return firstPage(waiting, bytesOfChange);
 }
 
 export const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);

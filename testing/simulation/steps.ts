@@ -1,52 +1,15 @@
 import fc from 'fast-check';
 
-import { CHILD_KINDS } from '@/domain/records';
 import { DAY_MS, MINUTE_MS } from '@/domain/time-units';
+import { purgeTombstones } from '@/server/sync/purge';
 import { failureOf } from '@/services/backend/failure';
 import { discardFailedChange, readFailedChanges } from '@/services/sync/failed-changes';
 import { purgeOldTombstones } from '@/services/sync/purge';
 
-import { aProject, aSession, aTask } from '../records';
-import { Killed } from './world';
-
-/** Twelve of these fill a page. */
-const LONG_NOTE = '📚'.repeat(4900);
-const choose = (list, pick) => list[pick % list.length];
-const isLive = ({ deletedAt }) => deletedAt === null;
-
-async function onScreen(device, pick) {
-  const records = await device.records();
-  const projects = records.projects.filter(isLive);
-  const children = CHILD_KINDS.flatMap((kind) => records[kind].map((record) => ({ kind, record }))).filter(
-    ({ record }) => isLive(record) && projects.some(({ id }) => id === record.projectId),
-  );
-  return { project: choose(projects, pick), child: choose(children, pick >> 2) };
-}
-
-const reworded = ({ kind, record }, text) => ({ ...record, [kind === 'tasks' ? 'title' : 'notes']: text });
-
-/** Each gets what the device shows, and does nothing when what it needs is not there. */
-const EDITS = {
-  addProject: (device, { id }) => device.save('projects', aProject({ id })),
-  addTask: (device, { id, project }) => project && device.save('tasks', aTask(project, { id })),
-  addSession: (device, { id, project }) => project && device.save('sessions', aSession(project, { id })),
-  async addLongSessions(device, { project, newId }) {
-    for (let made = 0; project && made < 14; made++) {
-      await device.save('sessions', aSession(project, { id: newId(), notes: LONG_NOTE }));
-    }
-  },
-  editProject: (device, { id, project }) => project && device.save('projects', { ...project, title: id }),
-  editChild: (device, { id, child }) => child && device.save(child.kind, reworded(child, id)),
-  moveChild: (device, { project, child }) =>
-    child && device.save(child.kind, { ...child.record, projectId: project.id }),
-  deleteChild: (device, { child }) => child && device.remove(child.kind, child.record),
-  deleteProject: (device, { project }) => project && device.remove('projects', project),
-};
-
-async function edit({ newId }, device, pick, name) {
-  await EDITS[name](device, { ...(await onScreen(device, pick)), id: newId(), newId });
-  await device.noteUnsent();
-}
+import { backUp } from '../backups';
+import { choose, edit, EDITS } from './edits';
+import { Killed } from './wiring';
+import { recordsOn } from './world';
 
 /** A sync in which `mishap` takes the place of one call to the server. */
 async function syncWith(world, device, callsBefore, mishap) {
@@ -68,20 +31,28 @@ const otherThan = (device, { devices }, pick) =>
     pick,
   );
 const kill = () => Promise.reject(new Killed());
-const unlessRefused = (error) => failureOf(error)?.kind === 'refused' || Promise.reject(error);
+const unlessAnswered = (error) => failureOf(error) || Promise.reject(error);
+
+/** Any earlier backup, so that a restore can also go forward, into a history that another had undone. */
+async function restore(world, _device, pick) {
+  if (world.backups.length === 0) return;
+  await choose(world.backups, pick)();
+  world.restored = true;
+  world.note('restores');
+}
 
 const EVENTS = {
   sync: (_, device) => device.sync(),
-  killBetweenPages: (world, device) => syncWith(world, device, 1, kill),
+  killBetweenPages: (world, device, pick) => syncWith(world, device, 1 + (pick % 2), kill),
   killWhileStoring: (world, device, pick) =>
     syncWith(world, device, pick % 2, (deliver) =>
-      deliver().finally(() => (device.fuse.queriesLeft = (pick >> 1) % 24)),
+      deliver().then((answer) => ((device.fuse.queriesLeft = (pick >> 1) % 32), answer)),
     ),
   loseAnswer: (world, device, pick) =>
-    syncWith(world, device, pick % 2, (deliver) => deliver().catch(unlessRefused).then(kill)),
-  timeOut: (world, device) =>
-    syncWith(world, device, 0, (deliver) => world.inTransit.push(deliver) && kill()),
-  arriveLate: (world) => world.inTransit.shift()?.().catch(unlessRefused),
+    syncWith(world, device, pick % 3, (deliver) => deliver().catch(unlessAnswered).then(kill)),
+  timeOut: (world, device, pick) =>
+    syncWith(world, device, pick % 2, (deliver) => world.inTransit.push(deliver) && kill()),
+  arriveLate: (world) => world.inTransit.shift()?.().catch(unlessAnswered),
   async editDuringSync(world, device, pick) {
     // Both times with one `pick`, so that the second edit is often to the very row being sent.
     const name = choose(['editChild', 'editProject', ...Object.keys(EDITS)], pick >> 4);
@@ -90,12 +61,23 @@ const EVENTS = {
   },
   otherSyncsMeanwhile: (world, device, pick) =>
     syncWith(world, device, 0, (deliver) => deliver().finally(otherThan(device, world, pick).sync)),
+
+  /** The other's work reaches the server before the deletion, between its pull and its push, or after it. */
   async deleteWhileOtherWorks(world, device, pick) {
     const other = otherThan(device, world, pick);
-    await edit(world, device, pick, 'deleteProject');
+    await edit(
+      world,
+      other,
+      pick,
+      choose(['addSession', 'addSession', 'editChild', 'editProject'], pick >> 3),
+    );
     world.server.clock.now += MINUTE_MS;
-    await edit(world, other, pick, choose(['addSession', 'editProject'], pick >> 4));
-    for (const each of pick & 32 ? [device, other] : [other, device]) await each.sync();
+    await edit(world, device, pick, 'deleteProject');
+    const order = (pick >> 5) % 3;
+    if (order === 0) await other.sync();
+    await syncWith(world, device, order === 1 ? 0 : -1, (deliver) => deliver().finally(other.sync));
+    await other.sync();
+    if (pick & 512) await edit(world, other, pick, 'bringProjectBack');
   },
   async discard(world, device, pick) {
     const change = choose(await readFailedChanges(device.store), pick);
@@ -104,24 +86,44 @@ const EVENTS = {
     device.owed.delete(change.record.id);
     world.note('discards');
   },
-  async monthPasses({ server }, device) {
+  async monthPasses({ server, purgedIds }, device) {
     server.clock.now += 31 * DAY_MS;
-    await server.runMaintenance();
+    await purgeTombstones(server);
+    const before = await recordsOn(device);
     await purgeOldTombstones(device.store);
+    const kept = new Set((await recordsOn(device)).map(({ id }) => id));
+    const onServer = await server.db.selectFrom('purgedIds').select('id').execute();
+    for (const { id } of [...before.filter(({ id }) => !kept.has(id)), ...onServer]) purgedIds.add(id);
+  },
+
+  backUp: async (world) => world.backups.push(await backUp(world.server, world.user.id)),
+  restore,
+  restoreDuringSync: (world, device, pick) =>
+    syncWith(world, device, pick % 2, (deliver) =>
+      deliver().finally(() => restore(world, device, pick >> 1)),
+    ),
+  signInAgain: (_, device) => device.signIn(),
+  async serverClockRunsFast(world, device, pick) {
+    const lead = choose([DAY_MS, 400 * DAY_MS, 200 * 365 * DAY_MS], pick);
+    await edit(world, device, pick, 'addSession');
+    world.server.clock.now += lead;
+    await device.sync();
+    world.server.clock.now -= lead;
   },
 };
 
 const WEIGHTS = {
-  sync: 3,
+  sync: 4,
   editProject: 3,
   editDuringSync: 2,
-  addSession: 2,
-  editChild: 3,
-  addProject: 3,
+  addSession: 3,
+  editChild: 4,
+  addProject: 4,
   deleteChild: 2,
-  discard: 3,
-  deleteWhileOtherWorks: 2,
-  monthPasses: 2,
+  discard: 2,
+  deleteWhileOtherWorks: 3,
+  backUp: 2,
+  restore: 2,
 };
 
 export const stepArbitrary = fc.record({

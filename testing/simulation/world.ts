@@ -1,67 +1,77 @@
-import { KINDS } from '@/domain/records';
 import { listChanges } from '@/domain/wire/sync';
-import { changePreferences } from '@/services/account/profile';
-import { queueOf } from '@/services/sync/queue';
+import { issueToken } from '@/server/accounts/tokens';
+import { applyServerProfile } from '@/services/account/profile';
+import { writeSignIn } from '@/services/account/sign-in';
 
-import { NOON, openTestDatabase } from '../device';
-import { newEmail } from '../server';
 import { openDevice } from '../synced-device';
+import { backendOf, resetServer } from './wiring';
 
-export class Killed extends Error {}
+export const isLive = (record) => record?.deletedAt === null;
+export const recordsOn = async (device) => Object.values(await device.records()).flat();
+
+async function joinWorld(world, { db, fuse, empty }, skew: number) {
+  const { server, user } = world;
+  await empty();
+  const device = (await openDevice(server, { db, backend: backendOf(server) })).adopt({ userId: user.id });
+  await applyServerProfile(device.store, user);
+  const signIn = async () =>
+    writeSignIn(db, { userId: user.id, token: await issueToken(server.db, user.id, 0) });
+  await signIn();
+
+  const syncOnce = device.sync;
+  async function sync() {
+    if ((await syncOnce()) === 'done') return;
+    world.note('sign-ins lost to a restore');
+    await signIn();
+    await syncOnce();
+  }
+
+  async function deliver(send, request) {
+    const answer = await send().catch((error) => {
+      for (const { id } of error.failure?.rows ?? []) world.refusedIds.add(id);
+      world.note('refusals');
+      throw error;
+    });
+    // A push that meets a fresh start may not have been applied.
+    const pushes = answer.startOver ? world.perhapsAccepted : world.accepted;
+    for (const { record } of listChanges(request.changes)) {
+      pushes.push(request.deletedWithProject.includes(record.id) ? { ...record, deletedAt: null } : record);
+    }
+    if (answer.startOver) world.note('fresh starts');
+    if (answer.hasMore) world.note('paged pulls');
+    return answer;
+  }
+
+  /** This device's newest unsent change to each record: it owes the writer an answer for each. */
+  const owed = new Map();
+  return Object.assign(device, { skew, fuse, owed, signIn, sync, deliver, aroundSync: deliver });
+}
 
 /** Three devices of one account, and a record of what they wrote and what the server accepted. */
-export async function createWorld(server, skews: number[], seen: Record<string, number>) {
-  server.clock.now = NOON;
-  const email = newEmail();
+export async function createWorld(server, databases, skews: number[], seen: Record<string, number>) {
   let serial = 0;
   const world = {
     server,
+    user: await resetServer(server),
     devices: [],
+    /** Each edit, as `{ device, before, after }`. A project's deletion adds the children that its device `knew`. */
+    edits: [],
     /** Every row of every push that got a 200, whether or not its device heard. */
     accepted: [],
+    perhapsAccepted: [],
+    refusedIds: new Set(),
+    /** Records whose tombstones have been purged anywhere. */
+    purgedIds: new Set(),
     /** Requests that their devices gave up on, and that may still reach the server. */
     inTransit: [],
+    backups: [],
+    restored: false,
     note: (event: string) => void (seen[event] = (seen[event] ?? 0) + 1),
     /** Counted, not random, so that a seed always gives the same run. */
     newId: () => `00000000-0000-4000-8000-${String(++serial).padStart(12, '0')}`,
+    newcomer: () => joinWorld(world, databases[skews.length], 0),
   };
-
-  for (const skew of skews) {
-    const fuse = { queriesLeft: Infinity };
-    // Failing a query rolls its transaction back, as SQLite does for a process that was killed.
-    const db = (await openTestDatabase()).withPlugin({
-      transformQuery({ node }) {
-        if (fuse.queriesLeft-- <= 0) throw new Killed();
-        return node;
-      },
-      transformResult: async ({ result }) => result,
-    });
-    const device = await openDevice(server, { db });
-    await (world.devices.length === 0 ? device.signUp(email) : device.signIn(email));
-    await changePreferences(device.store, ({ entitlement }) => ({
-      entitlement: { ...entitlement, active: true, source: 'purchase' },
-    }));
-
-    /** This device's newest unsent version of each record: it owes the writer an answer for each. */
-    const owed = new Map();
-    async function noteUnsent() {
-      const queued = new Set((await queueOf(device.store).select('id').execute()).map(({ id }) => id));
-      const records = await device.records();
-      for (const record of KINDS.flatMap((kind) => records[kind]))
-        if (queued.has(record.id)) owed.set(record.id, record);
-    }
-
-    async function deliver(send, request) {
-      const answer = await send().catch((error) => {
-        world.note('refusals');
-        throw error;
-      });
-      world.accepted.push(...listChanges(request.changes));
-      if (answer.startOver) world.note('fresh starts');
-      if (answer.hasMore) world.note('paged pulls');
-      return answer;
-    }
-    world.devices.push(Object.assign(device, { skew, fuse, owed, noteUnsent, deliver, aroundSync: deliver }));
-  }
+  for (const [place, skew] of skews.entries())
+    world.devices.push(await joinWorld(world, databases[place], skew));
   return world;
 }

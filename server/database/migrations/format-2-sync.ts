@@ -20,8 +20,8 @@ export async function migrateSync(db: Database): Promise<void> {
     'drop index "recordsByProject"',
     'create index "recordsByProject" on records ("userId", "projectId", "deletedWithProject", "deletedAt", stamp)',
     // The times of these deletions were not kept, and this is when the last of them arrived.
-    'alter table "purgedIds" add "deletedAt" bigint not null default 0',
-    'update "purgedIds" set "deletedAt" = (select "purgedThrough" from users where users.id = "userId")',
+    'alter table "purgedIds" add "updatedAt" bigint not null default 0',
+    'update "purgedIds" set "updatedAt" = (select "purgedThrough" from users where users.id = "userId")',
     'alter table users add "liveBytes" bigint not null default 0',
     'alter table users add "deletedBytes" bigint not null default 0',
     `update users set "liveBytes" = ${bytesOfRecords('"deletedAt" is null')},
@@ -41,7 +41,10 @@ async function mendUnreadableStamps(db: Database): Promise<void> {
       .where('userId', '=', userId)
       .orderBy('stamp')
       .execute();
-    let lastStamp = Math.max(Date.now(), stamps.findLast(({ stamp }) => stamp < unreadable)?.stamp ?? 0);
+    let lastStamp = Math.max(
+      Math.min(Date.now(), Date.parse('2190-01-01')),
+      stamps.findLast(({ stamp }) => stamp < unreadable)?.stamp ?? 0,
+    );
     for (const { stamp } of stamps.filter(({ stamp }) => stamp >= unreadable)) {
       await sql`update records set stamp = ${++lastStamp} where "userId" = ${userId} and stamp = ${stamp}`.execute(
         db,

@@ -1,0 +1,16 @@
+/** A long run, which is quicker outside Jest: `npx tsx testing/simulation/main.ts SCHEDULES FIRST_SEED`. */
+import { simulate } from './simulate';
+
+const BATCH = 100;
+const [schedules = 1000, firstSeed = 1] = process.argv.slice(2).map(Number);
+
+async function main() {
+  for (let done = 0, seed = firstSeed; done < schedules; done += BATCH, seed++) {
+    console.log(
+      `Seed ${seed}:`,
+      JSON.stringify(await simulate({ numRuns: Math.min(BATCH, schedules - done), seed })),
+    );
+  }
+}
+
+void main();
