@@ -1,0 +1,27 @@
+/** Imports a long log into the SQLite file it is given, and stops for good at a statement that matches. */
+import { connectDatabase } from '@/services/database/connect';
+
+import { nodeSqlite } from './device';
+import { importCsv, longLog, openDownloadedStore } from './import';
+
+const [path, rows, pattern, times] = process.argv.slice(2);
+
+async function main() {
+  const run = nodeSqlite(path);
+  // With so small a cache, half-done work reaches the file.
+  await run('pragma cache_size = 10', []);
+  let left = Infinity;
+  const db = await connectDatabase(async (sql, parameters) => {
+    const result = await run(sql, parameters);
+    if (new RegExp(pattern).test(sql) && --left === 0) {
+      console.log('there');
+      await new Promise(() => setInterval(() => {}, 1000));
+    }
+    return result;
+  });
+  const store = await openDownloadedStore({ db });
+  left = Number(times);
+  await importCsv(store, longLog(Number(rows)));
+}
+
+void main();
