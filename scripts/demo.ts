@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/domain/time-units';
 import { startStandIn } from '@/server/stand-in';
 
-import { finishWith, runExpo } from './expo';
+import { finishWith, startExpo } from './expo';
 import { sampleNovel } from './sample-data';
 import { seedAccount } from './seed-account';
 
@@ -19,7 +19,7 @@ async function demo(): Promise<number> {
   console.log('The demo keeps its data apart from your own, and starts afresh each time.\n');
 
   const environment = { EXPO_PUBLIC_DEMO_PORT: new URL(standIn.url).port };
-  return runExpo(['start', ...process.argv.slice(2)], environment).finally(standIn.close);
+  return startExpo(environment).finally(standIn.close);
 }
 
 finishWith(demo());

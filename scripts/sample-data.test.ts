@@ -3,7 +3,10 @@ import { deviceTimeZone } from '@/domain/time-zones';
 import { dateOf } from '../domain/calendar';
 import { PHASES } from '../domain/phases';
 import { KINDS, RECORD_SCHEMAS } from '../domain/records';
+import { withWorkedOutChanges } from '../domain/sessions/counts';
 import { projectTotal } from '../domain/statistics/progress';
+import { logged } from '../testing/calendar';
+import { findingsIn } from '../testing/simulated-writers';
 import { sampleHistory, sampleNovel } from './sample-data';
 
 const NOW = Date.parse('2027-01-06T18:00Z');
@@ -36,3 +39,25 @@ test.each(['2027-01-06T05:00:10Z', '2027-01-06T18:00Z', '2027-03-15T03:59Z'])(
     expect(projectTotal(novel, sessions)).toBeLessThan(85_000);
   },
 );
+
+test.each([4, 5, 6, 7, 8, 9, 10])(
+  'on %i January the novel shows what works for Writing and Editing',
+  (date) => {
+    setTimeZone('Australia/Sydney');
+    const { projects, sessions } = sampleNovel(Date.UTC(2027, 0, date, date * 2));
+    const own = sessions.filter(({ projectId }) => projectId === projects[0].id);
+    expect(
+      findingsIn(logged(own))
+        .map(({ phase, group }) => `${phase}: ${group}`)
+        .sort(),
+    ).toEqual(['editing: City library', 'writing: Train', 'writing: morning']);
+    expect(new Set(own.map(({ timing }) => timing)).size).toBe(3);
+    expect(withWorkedOutChanges(projects[0].startCount, own)).toBe(own);
+  },
+);
+
+test('the history has closing counts, notes and three zones', () => {
+  const { sessions } = sampleHistory(200, NOW);
+  expect(new Set(sessions.map(({ timeZone }) => timeZone)).size).toBe(3);
+  expect(sessions.filter(({ wordsEnd, notes }) => wordsEnd !== null && notes).length).toBeGreaterThan(20);
+});

@@ -99,7 +99,7 @@ function printedFigures({ biggestCut, fastestCutPerHour, sessionsToday, ...figur
 const isoOrNull = (day: Day | null) => (day === null ? null : isoOfDay(day));
 
 /** Sessions without an id keep the order of the file wherever ids would settle a tie. */
-export function liveSessionsOf({ timeZone, project, sessions }: StatisticsCase) {
+function liveSessionsOf({ timeZone, project, sessions }: StatisticsCase) {
   const live = sessions
     .map((session, index) => ({ ...session, id: session.id ?? String(index).padStart(9, '0') }))
     .filter(({ deletedAt }) => deletedAt === null)
@@ -108,9 +108,13 @@ export function liveSessionsOf({ timeZone, project, sessions }: StatisticsCase) 
   return withWorkedOutChanges(project.startCount, live);
 }
 
-export function answerCase(input: StatisticsCase) {
+export function tallyCase(input: StatisticsCase) {
   const calendar = calendarAt(input.now, input);
-  const tally = tallySessions(liveSessionsOf(input), calendar);
+  return { calendar, tally: tallySessions(liveSessionsOf(input), calendar) };
+}
+
+export function answerCase(input: StatisticsCase) {
+  const { calendar, tally } = tallyCase(input);
   const statistics = projectStatisticsOf(tally, input.project, calendar);
   const findings = findingsOf(tally);
   const { recentPace, realPace, realPaceDays, verdict, ...wholeProject } = statistics.project;

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { CASES_FOLDER, CASE_FILES, nearly, readCase } from '../testing/statistics-cases';
+import { CASES_FOLDER, CASE_FILES, nearly, readCase, withoutFindings } from '../testing/statistics-cases';
 
 const run = (...files) => spawnSync('npm', ['run', '-s', 'statistics', '--', ...files], { encoding: 'utf8' });
 
@@ -21,7 +21,7 @@ test('one call answers each file in its own time zone', () => {
   const answers = stdout
     .trimEnd()
     .split('\n')
-    .map((line) => JSON.parse(line));
+    .map((line) => withoutFindings(JSON.parse(line)));
   expect(answers).toEqual(CASE_FILES.map((file) => nearly(readCase(file).expected)));
 });
 
@@ -34,13 +34,17 @@ test('a bad file is named with its fault, and the good ones are still answered',
     save('zone.json', { ...good, timeZone: 'Mars/Olympus' }),
     save('no-offset.json', withSession({ startAt: '2027-01-06T09:00:00' })),
     save('backwards.json', withSession({ endAt: '2020-01-01T00:00Z' })),
+    save('own-zone.json', withSession({ timeZone: 'Moon/Tycho' })),
+    save('day-end.json', { ...good, dayEndHour: 7 }),
     save('windows.json', `\ufeff${JSON.stringify({ ...good, timeZone: good.timeZone.toLowerCase() })}\r\n`),
   );
   expect(status).toBe(1);
-  expect(JSON.parse(stdout)).toEqual(nearly(good.expected));
+  expect(withoutFindings(JSON.parse(stdout))).toEqual(nearly(good.expected));
   expect(stderr).toMatch(/absent\.json: .*no such file/);
   expect(stderr).toMatch(/cut-short\.json: not valid JSON/);
   expect(stderr).toMatch(/"Mars\/Olympus" is not a time zone/);
+  expect(stderr).toMatch(/"Moon\/Tycho" is not a time zone.*\n.*sessions\[0\]\.timeZone/);
+  expect(stderr).toMatch(/day-end\.json: .*\n.*\n.*dayEndHour/);
   expect(stderr).toMatch(/with its offset.*\n.*sessions\[0\]\.startAt/);
   expect(stderr).toMatch(/End must be after the start.*\n.*sessions\[0\]\.endAt/);
 });

@@ -16,6 +16,31 @@ export function byCountOrder(a: Counted, b: Counted): number {
   return (a.countedAt ?? a.endAt) - (b.countedAt ?? b.endAt) || (a.id < b.id ? -1 : 1);
 }
 
+/** With more moves than this for each session, a real sort is quicker. */
+const MOST_MOVES_EACH = 16;
+
+/** Sessions come in the order of their starts, which is nearly that of their counts, so few have to move. */
+function inCountOrder<S extends Counted>(sessions: readonly S[]): S[] {
+  const ordered = sessions.slice();
+  let movesLeft = sessions.length * MOST_MOVES_EACH;
+  let latest = -Infinity;
+  for (let index = 0, count = sessions.length; index < count; index++) {
+    const session = sessions[index]!;
+    const countedAt = session.countedAt ?? session.endAt;
+    if (countedAt > latest) {
+      latest = countedAt;
+      continue;
+    }
+    let place = index;
+    for (; place > 0 && byCountOrder(session, ordered[place - 1]!) < 0; place--)
+      ordered[place] = ordered[place - 1]!;
+    ordered[place] = session;
+    movesLeft -= index - place;
+    if (movesLeft < 0) return ordered.sort(byCountOrder);
+  }
+  return ordered;
+}
+
 /**
  * One project's live sessions, in the order given, with the change of each that follows worked out. This
  * happens on reading, because rewriting a session's neighbours would race with other devices.
@@ -24,19 +49,19 @@ export function withWorkedOutChanges<S extends Counted>(
   startCount: number,
   sessions: readonly S[],
 ): readonly S[] {
-  const stale = new Map<S, number>();
+  const ordered = inCountOrder(sessions);
+  const corrected = new Map<S, S>();
   let running = startCount;
-  for (const session of [...sessions].sort(byCountOrder)) {
-    const { wordsEnd, wordsAdded } = session;
-    if (wordsEnd !== null && session.wordsStart === null && wordsEnd - running !== wordsAdded) {
-      stale.set(session, wordsEnd - running);
-    }
-    running = wordsEnd ?? running + wordsAdded;
+  for (let index = 0, count = ordered.length; index < count; index++) {
+    const session = ordered[index]!;
+    const wordsEnd = session.wordsEnd;
+    running += session.wordsAdded;
+    if (wordsEnd === null || wordsEnd === running) continue;
+    if (follows(session))
+      corrected.set(session, { ...session, wordsAdded: session.wordsAdded + wordsEnd - running });
+    running = wordsEnd;
   }
-  if (stale.size === 0) return sessions;
-  return sessions.map((session) =>
-    stale.has(session) ? { ...session, wordsAdded: stale.get(session)! } : session,
-  );
+  return corrected.size === 0 ? sessions : sessions.map((session) => corrected.get(session) ?? session);
 }
 
 /** The count at the start, typed or not, of a session whose change has been worked out. */
@@ -53,7 +78,8 @@ type Changed = Pick<Session, 'wordsAdded' | 'wordsCut'>;
 
 /** A draft that shrank was cut by at least that much, whatever was typed. */
 export function cutOf({ wordsAdded, wordsCut }: Changed): number {
-  return Math.max(wordsCut ?? 0, -wordsAdded, 0);
+  const shrank = wordsAdded < 0 ? -wordsAdded : 0;
+  return wordsCut !== null && wordsCut > shrank ? wordsCut : shrank;
 }
 
 /** The words added before any cut. */

@@ -1,5 +1,5 @@
 import type { Day } from '../calendar';
-import { runUpTo } from './streaks';
+import { dayStreakOf } from './streaks';
 import type { DayTotals } from './totals';
 
 export interface DayRecords {
@@ -17,7 +17,7 @@ export function dayRecordsOf(
   today: Day,
   heldDays: readonly Day[] = [],
 ): DayRecords {
-  const currentStreak = runUpTo(days, ({ day }) => day, today, heldDays);
+  const currentStreak = dayStreakOf(days, ({ day }) => day, today, heldDays);
   let bestDayByWords: DayTotals | null = null;
   let bestDayByTime: DayTotals | null = null;
   let biggestCut: DayTotals | null = null;

@@ -1,12 +1,12 @@
-import { dayOfWallTime, weekdayOf } from '../calendar';
+import { weekdayOf, dayOfWallTime } from '../calendar';
 import type { Phase } from '../phases';
 import type { SessionFacts } from '../records';
 import { durationMs } from '../sessions/measures';
 import { HOUR_MS, MINUTE_MS } from '../time-units';
-import { paceKindOf, paceOf, type PaceKind } from './pace';
-import { labelOf } from './places';
+import { paceKindOf, paceOf, sessionsWithPace, type PaceKind } from './pace';
+import { mapSquare, nameOf, placesOf } from './places';
 import type { Tally } from './tally';
-import { SHORTEST_MS_WITH_SPEED, sumOf, totalsOfSessions } from './totals';
+import { addSession, noTotals, sumOf, without, type Totals } from './totals';
 
 export const FACTORS = ['timeOfDay', 'dayType', 'place', 'length'] as const;
 export type Factor = (typeof FACTORS)[number];
@@ -28,6 +28,92 @@ export interface PaceGroup {
   restSessions: number;
 }
 
+/** How one factor divides a phase's sessions. */
+export interface Split {
+  groups: PaceGroup[];
+  /** The index of a session's group: -1 if it is only ever among the rest, and null if the factor leaves it out. */
+  groupOf: (session: SessionFacts) => number | null;
+}
+
+function groupsOf(
+  kind: PaceKind,
+  whole: Totals,
+  names: readonly string[],
+  parts: readonly Totals[],
+): PaceGroup[] {
+  return parts.map((part, index) => {
+    const rest = without(whole, part);
+    const sessions = sessionsWithPace(kind, part);
+    return {
+      group: names[index]!,
+      pace: paceOf(kind, part),
+      sessions,
+      thin: sessions < FEWEST_SESSIONS,
+      restPace: paceOf(kind, rest),
+      restSessions: sessionsWithPace(kind, rest),
+    };
+  });
+}
+
+function gather(
+  names: readonly string[],
+  parts: readonly Totals[],
+  groupAt: (index: number) => number,
+): Totals[] {
+  return names.map((_, group) => sumOf(parts.filter((_part, index) => groupAt(index) === group)));
+}
+
+const timeOfDayAt = (hour: number) => (hour < 5 || hour >= 22 ? 3 : hour < 12 ? 0 : hour < 17 ? 1 : 2);
+const dayTypeOn = (weekday: number) => (weekday === 0 || weekday === 6 ? 1 : 0);
+
+export const SPLITS: Record<Factor, (tally: Tally, phase: Phase, kind: PaceKind) => Split> = {
+  timeOfDay(tally, phase, kind) {
+    const parts = gather(TIMES_OF_DAY, tally.phases[phase].middleHours, timeOfDayAt);
+    return {
+      groups: groupsOf(kind, sumOf(parts), TIMES_OF_DAY, parts),
+      groupOf: ({ timing, wallStart, startAt, endAt }) =>
+        timing === 'clock' ? timeOfDayAt(((wallStart + (endAt - startAt) / 2) / HOUR_MS) % 24) : null,
+    };
+  },
+
+  dayType(tally, phase, kind) {
+    const { totals, weekdays } = tally.phases[phase];
+    return {
+      groups: groupsOf(kind, totals, DAY_TYPES, gather(DAY_TYPES, weekdays, dayTypeOn)),
+      groupOf: ({ wallStart }) => dayTypeOn(weekdayOf(dayOfWallTime(wallStart, tally.dayEndHour))),
+    };
+  },
+
+  place(tally, phase, kind) {
+    const { totals, places: log } = tally.phases[phase];
+    const places = placesOf([log])
+      .filter((place) => sessionsWithPace(kind, place.totals) > 0)
+      .sort((a, b) => sessionsWithPace(kind, b.totals) - sessionsWithPace(kind, a.totals));
+    const indexes = new Map(places.flatMap(({ keys }, index) => keys.map((key) => [key, index] as const)));
+    return {
+      groups: groupsOf(
+        kind,
+        totals,
+        places.map(nameOf),
+        places.map((place) => place.totals),
+      ),
+      groupOf: (session) => indexes.get(session.placeName ?? mapSquare(session)) ?? -1,
+    };
+  },
+
+  /** No finding needs the lengths, so the tally leaves them to be added up here. */
+  length(tally, phase, kind) {
+    const groupOf = (session: SessionFacts) =>
+      Math.min(3, Math.floor(durationMs(session) / (30 * MINUTE_MS)));
+    if (kind === 'sessionMinutes') return { groups: [], groupOf: () => null };
+    const parts = LENGTHS.map(noTotals);
+    for (const session of tally.sessions) {
+      if (session.phase === phase) addSession(parts[groupOf(session)]!, session);
+    }
+    return { groups: groupsOf(kind, tally.phases[phase].totals, LENGTHS, parts), groupOf };
+  },
+};
+
 export interface PhasePace {
   kind: PaceKind;
   pace: number | null;
@@ -38,66 +124,16 @@ export interface PhasePace {
 }
 
 export function paceKindIn(tally: Tally, phase: Phase): PaceKind {
-  return paceKindOf(phase, sumOf(tally.phases[phase].weekdays));
+  return paceKindOf(phase, tally.phases[phase].totals);
 }
 
 export function phasePaceOf(tally: Tally, phase: Phase, kind = paceKindIn(tally, phase)): PhasePace {
-  const own = tally.phases[phase];
-  const paced = own.sessions.filter(
-    (session) =>
-      session.timing !== 'none' &&
-      durationMs(session) >= SHORTEST_MS_WITH_SPEED &&
-      (kind !== 'wordsRevised' || session.wordsRevised !== null),
-  );
-  const split = (
-    names: readonly string[],
-    nameOf: (session: SessionFacts) => string | undefined,
-    among = paced,
-  ) => {
-    const named = among.map(nameOf);
-    return names.map((group) => {
-      const inside = among.filter((_, index) => named[index] === group);
-      const rest = among.filter((_, index) => named[index] !== group);
-      return {
-        group,
-        pace: paceOf(kind, totalsOfSessions(inside)),
-        sessions: inside.length,
-        thin: inside.length < FEWEST_SESSIONS,
-        restPace: paceOf(kind, totalsOfSessions(rest)),
-        restSessions: rest.length,
-      };
-    });
-  };
-  const timeOf = ({ wallStart, startAt, endAt }: SessionFacts) => {
-    const hour = ((wallStart + (endAt - startAt) / 2) / HOUR_MS) % 24;
-    return TIMES_OF_DAY[hour < 5 || hour >= 22 ? 3 : hour < 12 ? 0 : hour < 17 ? 1 : 2];
-  };
-  const placeOf = (session: SessionFacts) =>
-    (session.placeName ?? session.latitude) === null ? undefined : labelOf(session);
+  const { totals } = tally.phases[phase];
+  const by = (factor: Factor) => SPLITS[factor](tally, phase, kind).groups;
   return {
     kind,
-    pace: paceOf(kind, totalsOfSessions(paced)),
-    sessions: paced.length,
-    factors: {
-      timeOfDay: split(
-        TIMES_OF_DAY,
-        timeOf,
-        paced.filter(({ timing }) => timing === 'clock'),
-      ),
-      dayType: split(
-        DAY_TYPES,
-        ({ wallStart }) => DAY_TYPES[weekdayOf(dayOfWallTime(wallStart, tally.dayEndHour)) % 6 ? 0 : 1],
-      ),
-      place: split([...new Set(paced.flatMap((session) => placeOf(session) ?? []))], placeOf).sort(
-        (a, b) => b.sessions - a.sessions,
-      ),
-      length:
-        phase === 'research'
-          ? []
-          : split(
-              LENGTHS,
-              (session) => LENGTHS[Math.min(3, Math.floor(durationMs(session) / (30 * MINUTE_MS)))],
-            ),
-    },
+    pace: paceOf(kind, totals),
+    sessions: sessionsWithPace(kind, totals),
+    factors: { timeOfDay: by('timeOfDay'), dayType: by('dayType'), place: by('place'), length: by('length') },
   };
 }

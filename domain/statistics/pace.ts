@@ -1,6 +1,9 @@
 import type { Phase } from '../phases';
+import type { SessionFacts } from '../records';
+import { cutOf } from '../sessions/counts';
+import { durationMs } from '../sessions/measures';
 import { HOUR_MS, MINUTE_MS } from '../time-units';
-import { speedOf, type Totals } from './totals';
+import { SHORTEST_MS_WITH_SPEED, speedOf, type Totals } from './totals';
 
 /** The first three are words an hour, and the last is minutes a session. */
 export type PaceKind = 'netWords' | 'wordsRevised' | 'wordsChanged' | 'sessionMinutes';
@@ -10,6 +13,10 @@ export function paceKindOf(phase: Phase, totals: Totals): PaceKind {
   if (phase === 'research') return 'sessionMinutes';
   if (phase !== 'editing') return 'netWords';
   return totals.revisingMs > 0 ? 'wordsRevised' : 'wordsChanged';
+}
+
+export function sessionsWithPace(kind: PaceKind, totals: Totals): number {
+  return kind === 'wordsRevised' ? totals.revisingSessions : totals.sessions - totals.briefSessions;
 }
 
 const per = (amount: number, base: number) => (base === 0 ? null : amount / base);
@@ -28,6 +35,16 @@ export function paceOf(kind: PaceKind, totals: Totals): number | null {
       return per((added + cut) * HOUR_MS, ms);
     }
     case 'sessionMinutes':
-      return per(ms / MINUTE_MS, totals.sessions - totals.briefSessions);
+      return per(ms / MINUTE_MS, sessionsWithPace(kind, totals));
   }
+}
+
+/** What `paceOf` gives for one session. */
+export function sessionPaceOf(kind: PaceKind, session: SessionFacts): number | null {
+  const ms = durationMs(session);
+  if (ms < SHORTEST_MS_WITH_SPEED || session.timing === 'none') return null;
+  if (kind === 'sessionMinutes') return ms / MINUTE_MS;
+  if (kind === 'netWords') return (session.wordsAdded * HOUR_MS) / ms;
+  const words = kind === 'wordsRevised' ? session.wordsRevised : session.wordsAdded + 2 * cutOf(session);
+  return words === null ? null : (words * HOUR_MS) / ms;
 }

@@ -70,7 +70,7 @@ export function phaseStatisticsOf(
     totalSeconds: secondsOf(totals),
     sessionCount: totals.sessions,
     averageSessionSeconds: averageSecondsOf(totals),
-    ...sessionLengthsOf(phases.map((phase) => phase.durationsMs)),
+    ...sessionLengthsOf(phases.map((phase) => phase.lengths)),
     averageWordsPerHour: speedOf(totals),
     bestWordsPerHour: finiteOrNull(Math.max(...phases.map((phase) => phase.fastest))),
     worstWordsPerHour: finiteOrNull(Math.min(...phases.map((phase) => phase.slowest))),

@@ -1,34 +1,13 @@
-import { dayOfWallTime, weekdayOf, type Calendar, type DayRules } from '../calendar';
+import { dayOfWallTime, wallStartOfDay, weekdayOf, type Calendar, type DayRules } from '../calendar';
 import { PHASES, byPhase, type Phase, type PhaseFilter } from '../phases';
 import type { SessionFacts } from '../records';
 import { cutOf } from '../sessions/counts';
-import { durationMs } from '../sessions/measures';
-import { HOUR_MS } from '../time-units';
-import { noteVisit, type PlaceLog } from './places';
-import {
-  SHORTEST_MS_WITH_SPEED,
-  addSession,
-  noDayTotals,
-  noTotals,
-  type DayTotals,
-  type Totals,
-} from './totals';
-
-export interface PhaseTally {
-  sessions: SessionFacts[];
-  /** The active days, in order. */
-  days: DayTotals[];
-  /** From Sunday on. */
-  weekdays: Totals[];
-  hourWords: Float64Array;
-  hourMs: Float64Array;
-  durationsMs: number[];
-  /** Words per hour; infinite while no session has a speed. */
-  fastest: number;
-  slowest: number;
-  fastestCut: number;
-  places: PlaceLog;
-}
+import { DAY_MS, HOUR_MS } from '../time-units';
+import { carryAcrossHours } from './hours';
+import { NO_CLOCK, SLOTS_IN_DAY, emptyPhaseSums, phaseTallyOf, type PhaseTally } from './phase-tally';
+import { mapSquare } from './places';
+import { BIN_BITS } from './session-lengths';
+import { SHORTEST_MS_WITH_SPEED, addSession, noDayTotals, noTotals, type DayTotals } from './totals';
 
 /** What one pass over the sessions learns. Every figure and chart is read from this. */
 export interface Tally {
@@ -40,54 +19,109 @@ export interface Tally {
   phases: Record<Phase, PhaseTally>;
 }
 
-function emptyPhaseTally(): PhaseTally {
-  return {
-    sessions: [],
-    days: [],
-    weekdays: Array.from({ length: 7 }, noTotals),
-    hourWords: new Float64Array(24),
-    hourMs: new Float64Array(24),
-    durationsMs: [],
-    fastest: -Infinity,
-    slowest: Infinity,
-    fastestCut: 0,
-    places: new Map(),
-  };
-}
+const byWallStart = (a: SessionFacts, b: SessionFacts) => a.wallStart - b.wallStart;
 
-/** Takes sessions in any order, and is quickest when they are oldest first. */
-export function tallySessions(given: readonly SessionFacts[], { dayEndHour }: DayRules): Tally {
-  const sessions = [...given].sort((a, b) => a.wallStart - b.wallStart);
-  const phases = byPhase(emptyPhaseTally);
+/**
+ * Takes sessions in any order, and is quickest when they are oldest first. Phones interpret this loop, so it counts
+ * by index, makes few calls, and turns times into small integers with `| 0`, which engines add without allocating.
+ */
+export function tallySessions(sessions: readonly SessionFacts[], rules: DayRules): Tally {
+  const { dayEndHour } = rules;
+  const phases = byPhase(emptyPhaseSums);
   const days: DayTotals[] = [];
-  for (const session of sessions) {
-    const { wallStart, wordsAdded } = session;
-    const day = dayOfWallTime(wallStart, dayEndHour);
+  let wholeDay = noDayTotals(0);
+  let day = 0;
+  let dayStart = -Infinity;
+  let dayEnd = -Infinity;
+  let midnight = 0;
+  let firstSlot = 0;
+
+  for (let index = 0, count = sessions.length; index < count; index++) {
+    const session = sessions[index]!;
+    const wallStart = session.wallStart;
+    if (wallStart >= dayEnd) {
+      day = dayOfWallTime(wallStart, dayEndHour);
+      dayStart = wallStartOfDay(day, dayEndHour);
+      dayEnd = dayStart + DAY_MS;
+      midnight = day * DAY_MS;
+      firstSlot = weekdayOf(day) * SLOTS_IN_DAY;
+      days.push((wholeDay = noDayTotals(day)));
+    } else if (wallStart < dayStart) {
+      return tallySessions([...sessions].sort(byWallStart), rules);
+    }
+
     const phase = phases[session.phase];
-    for (const list of [days, phase.days]) {
-      if (list.at(-1)?.day !== day) list.push(noDayTotals(day));
-      addSession(list.at(-1)!, session);
+    let phaseDay = phase.latestDay;
+    if (phaseDay === null || phaseDay.day !== day)
+      phase.days.push((phaseDay = phase.latestDay = noDayTotals(day)));
+
+    const words = session.wordsAdded;
+    const startAt = session.startAt;
+    let ms = 0;
+    let hour = NO_CLOCK;
+    if (session.timing !== 'none') {
+      const pausedMs = session.pausedSeconds * 1000;
+      ms = (session.endAt - startAt - pausedMs) | 0;
+      (phase.lengths[ms >> BIN_BITS] ??= []).push(ms);
+      if (session.timing === 'clock')
+        hour = carryAcrossHours(phase.carried, (wallStart - midnight) | 0, ms + pausedMs, words, ms);
     }
-    addSession(phase.weekdays[weekdayOf(day)]!, session);
-    phase.sessions.push(session);
-    noteVisit(phase.places, session);
-    if (session.timing === 'none') continue;
-    const ms = durationMs(session);
-    phase.durationsMs.push(ms);
-    if (ms >= SHORTEST_MS_WITH_SPEED) {
-      phase.fastest = Math.max(phase.fastest, (wordsAdded * HOUR_MS) / ms);
-      phase.slowest = Math.min(phase.slowest, (wordsAdded * HOUR_MS) / ms);
-      phase.fastestCut = Math.max(phase.fastestCut, (cutOf(session) * HOUR_MS) / ms);
+    const slot = (phase.slots[firstSlot + hour] ??= noTotals());
+
+    const key = session.placeName ?? mapSquare(session);
+    let visits = phase.places.get(key);
+    if (visits === undefined) phase.places.set(key, (visits = { totals: noTotals(), latest: session }));
+    else if (startAt > visits.latest.startAt) visits.latest = session;
+    const place = visits.totals;
+
+    if (ms < SHORTEST_MS_WITH_SPEED) {
+      addSession(wholeDay, session);
+      addSession(phaseDay, session);
+      addSession(slot, session);
+      addSession(place, session);
+      continue;
     }
-    if (session.timing === 'length') continue;
-    const span = session.endAt - session.startAt;
-    for (let hour = Math.floor(wallStart / HOUR_MS); hour * HOUR_MS < wallStart + span; hour++) {
-      const part = Math.min(wallStart + span, (hour + 1) * HOUR_MS) - Math.max(wallStart, hour * HOUR_MS);
-      phase.hourWords[hour % 24]! += (wordsAdded * part) / span;
-      phase.hourMs[hour % 24]! += (ms * part) / span;
+    wholeDay.words += words;
+    wholeDay.ms += ms;
+    wholeDay.sessions++;
+    phaseDay.words += words;
+    phaseDay.ms += ms;
+    phaseDay.sessions++;
+    slot.words += words;
+    slot.ms += ms;
+    slot.sessions++;
+    place.words += words;
+    place.ms += ms;
+    place.sessions++;
+    const speed = (words * HOUR_MS) / ms;
+    if (speed > phase.fastest) phase.fastest = speed;
+    if (speed < phase.slowest) phase.slowest = speed;
+    if (words < 0 || session.wordsCut !== null) {
+      const cut = cutOf(session);
+      wholeDay.cut += cut;
+      phaseDay.cut += cut;
+      slot.cut += cut;
+      place.cut += cut;
+      const cutSpeed = (cut * HOUR_MS) / ms;
+      if (cutSpeed > phase.fastestCut) phase.fastestCut = cutSpeed;
+    }
+    const revised = session.wordsRevised;
+    if (revised !== null) {
+      wholeDay.revised += revised;
+      wholeDay.revisingMs += ms;
+      wholeDay.revisingSessions++;
+      phaseDay.revised += revised;
+      phaseDay.revisingMs += ms;
+      phaseDay.revisingSessions++;
+      slot.revised += revised;
+      slot.revisingMs += ms;
+      slot.revisingSessions++;
+      place.revised += revised;
+      place.revisingMs += ms;
+      place.revisingSessions++;
     }
   }
-  return { sessions, dayEndHour, days, phases };
+  return { sessions, dayEndHour, days, phases: byPhase((phase) => phaseTallyOf(phases[phase])) };
 }
 
 const tallies = new WeakMap<readonly SessionFacts[], { dayEndHour: number; tally: Tally }>();

@@ -3,7 +3,7 @@ import type { SessionFacts } from '../records';
 import { sessionsOn } from './day-totals';
 import { targetFiguresOf, type Goals } from './goal-statistics';
 import type { RecentWork } from './recent-work';
-import { runUpTo } from './streaks';
+import { dayStreakOf } from './streaks';
 import { gainedOf, secondsOf, totalsOfSessions } from './totals';
 
 export interface TodayStatistics<S> {
@@ -36,7 +36,7 @@ export function todayStatisticsOf<S extends SessionFacts>(
     added: gainedOf(totals),
     cut: totals.cut,
     seconds: secondsOf(totals),
-    streak: runUpTo(work.activeDays, (day) => day, today, heldDays),
+    streak: dayStreakOf(work.activeDays, (day) => day, today, heldDays),
     todayTarget: targetFiguresOf(goals, goals.startCount + work.words, totals.words, today).todayTarget,
   };
 }

@@ -1,5 +1,6 @@
 import { type Day, type DayRange } from '../calendar';
 import type { SessionFacts } from '../records';
+import { bisect } from '../sessions/bisect';
 import { cutOf } from '../sessions/counts';
 import { SHORTEST_SECONDS_WITH_SPEED, durationMs, wordsPerHour } from '../sessions/measures';
 import { SECOND_MS } from '../time-units';
@@ -16,8 +17,9 @@ export interface Totals {
   sessions: number;
   /** How many of the sessions have no time at all. */
   untimed: number;
-  /** The time of the sessions that have a speed and give their words revised. */
+  /** Of the sessions that have a speed and give their words revised. */
   revisingMs: number;
+  revisingSessions: number;
   /** The part of each sum from sessions with no speed: those under a minute, and those with no time. */
   briefWords: number;
   briefCut: number;
@@ -40,6 +42,7 @@ export function noDayTotals(day: Day): DayTotals {
     sessions: 0,
     untimed: 0,
     revisingMs: 0,
+    revisingSessions: 0,
     briefWords: 0,
     briefCut: 0,
     briefRevised: 0,
@@ -48,11 +51,26 @@ export function noDayTotals(day: Day): DayTotals {
   };
 }
 
-/** It has the shape of a day's totals, as engines are quickest when a function sees one shape. */
-export const noTotals = (): Totals => noDayTotals(0);
+export function noTotals(): Totals {
+  return {
+    words: 0,
+    cut: 0,
+    revised: 0,
+    ms: 0,
+    sessions: 0,
+    untimed: 0,
+    revisingMs: 0,
+    revisingSessions: 0,
+    briefWords: 0,
+    briefCut: 0,
+    briefRevised: 0,
+    briefMs: 0,
+    briefSessions: 0,
+  };
+}
 
 export function addSession(totals: Totals, session: SessionFacts): void {
-  const ms = session.timing === 'none' ? 0 : durationMs(session);
+  const ms = session.timing === 'none' ? 0 : durationMs(session) | 0;
   const cut = cutOf(session);
   const revised = session.wordsRevised ?? 0;
   totals.words += session.wordsAdded;
@@ -61,7 +79,10 @@ export function addSession(totals: Totals, session: SessionFacts): void {
   totals.ms += ms;
   totals.sessions += 1;
   if (ms >= SHORTEST_MS_WITH_SPEED) {
-    if (revised > 0) totals.revisingMs += ms;
+    if (revised > 0) {
+      totals.revisingMs += ms;
+      totals.revisingSessions += 1;
+    }
     return;
   }
   if (ms === 0) totals.untimed += 1;
@@ -80,13 +101,17 @@ export function totalsOfSessions(sessions: readonly SessionFacts[]): Totals {
 
 export function sumOf(parts: readonly Totals[]): Totals {
   const sum = noTotals();
-  for (const part of parts) {
+  for (let index = 0, count = parts.length; index < count; index++) {
+    const part = parts[index]!;
     sum.words += part.words;
     sum.cut += part.cut;
-    sum.revised += part.revised;
     sum.ms += part.ms;
     sum.sessions += part.sessions;
-    sum.revisingMs += part.revisingMs;
+    if (part.revised > 0) {
+      sum.revised += part.revised;
+      sum.revisingMs += part.revisingMs;
+      sum.revisingSessions += part.revisingSessions;
+    }
     if (part.briefSessions === 0) continue;
     sum.untimed += part.untimed;
     sum.briefWords += part.briefWords;
@@ -96,6 +121,12 @@ export function sumOf(parts: readonly Totals[]): Totals {
     sum.briefSessions += part.briefSessions;
   }
   return sum;
+}
+
+export function without(whole: Totals, part: Totals): Totals {
+  const rest = noTotals();
+  for (const key of Object.keys(rest) as (keyof Totals)[]) rest[key] = whole[key] - part[key];
+  return rest;
 }
 
 export const secondsOf = (totals: Pick<Totals, 'ms'>) => totals.ms / SECOND_MS;
@@ -118,22 +149,11 @@ export function averageSecondsOf(totals: Totals): number | null {
   return timed === 0 ? null : secondsOf(totals) / timed;
 }
 
-/** How many of `items`, which are in the order of their days, come before `day`. */
-export function countBefore<T>(items: readonly T[], day: Day, dayOfItem: (item: T) => Day): number {
-  let low = 0;
-  let high = items.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (dayOfItem(items[middle]!) < day) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
+/** `items` are in the order of their days. */
 export function itemsWithin<T>(items: readonly T[], range: DayRange, dayOfItem: (item: T) => Day): T[] {
   return items.slice(
-    countBefore(items, range.first, dayOfItem),
-    countBefore(items, range.last + 1, dayOfItem),
+    bisect(items, (item) => dayOfItem(item) >= range.first),
+    bisect(items, (item) => dayOfItem(item) > range.last),
   );
 }
 

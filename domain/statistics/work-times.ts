@@ -53,8 +53,8 @@ export function workTimesOf(tally: Tally, filter: PhaseFilter, weekStart: WeekSt
     return { value, words: totals.words, ms: totals.ms, totals };
   });
   const hours = Array.from({ length: 24 }, (_, value) => {
-    const words = phases.reduce((sum, phase) => sum + phase.hourWords[value]!, 0);
-    const ms = phases.reduce((sum, phase) => sum + phase.hourMs[value]!, 0);
+    const words = phases.reduce((sum, phase) => sum + phase.hours[value]!.words, 0);
+    const ms = phases.reduce((sum, phase) => sum + phase.hours[value]!.ms, 0);
     return { value, words, ms, totals: { ...noTotals(), words, ms, sessions: Math.sign(ms) } };
   });
   const by = rankingOf(weekdays, filter);
