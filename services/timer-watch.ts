@@ -3,7 +3,7 @@ import type { ActiveTimer } from '@/domain/timer';
 
 import type { Store } from './database/store';
 import { changeActiveTimer, storeTransition } from './timer';
-import { withShownTime } from './timer-shown';
+import { shownSoFar } from './timer-shown';
 
 /** The most that is lost if the app dies in the foreground and the clock is set back before it opens again. */
 const STORE_READING_EVERY_MS = 10 * SECOND_MS;
@@ -16,7 +16,7 @@ export function watchClock(store: Store, timer: ActiveTimer) {
     const now = store.now();
     const justLeft = wasInFront && !inFront;
     wasInFront = inFront;
-    if (now < withShownTime(store, timer).seenAt) {
+    if (now < shownSoFar(store)(timer).seenAt) {
       await changeActiveTimer(store, (current) => current);
     } else if (justLeft || now - storedAt >= STORE_READING_EVERY_MS) {
       storedAt = now;

@@ -7,12 +7,12 @@ import { mayBeForgotten } from '@/domain/timer-corrections';
 import { relabelled } from '@/domain/timer-subject';
 import { NOON, openTestStore } from '@/testing/device';
 import { aProject, aTask } from '@/testing/records';
+import { openSessionForm } from '@/testing/session-form';
 
 import { PROFILE } from './account/profile';
 import { readSetting, writeSetting } from './database/settings';
 import { deleteRecord, updateRecord, writeRecord } from './database/write';
 import { readTimerDrafts, writeTyping } from './drafts';
-import { saveNewSession } from './sessions';
 import {
   attachFix,
   changeActiveTimer,
@@ -116,6 +116,16 @@ describe('the clock', () => {
     clock.now -= HOUR;
     const reopened = { ...store };
     expect(showElapsed(reopened, await noteReturn(reopened))).toBe(1203);
+  });
+
+  test('a tap that waits for a busy database counts from the tap, and moves nothing', async () => {
+    const { store, clock, moves, run, read } = await openTimer();
+    await run('start', 20);
+    const running = await read();
+    const pausing = moves.pause();
+    clock.now += 5000;
+    showElapsed(store, running);
+    expect(await pausing).toMatchObject({ startedAt: NOON, pauseStartedAt: NOON + 20 * MINUTE });
   });
 
   test('a second Start or Finish changes nothing', async () => {
@@ -311,7 +321,7 @@ describe('corrections', () => {
     const { store, run, moves } = await openTimer();
     await run('start', 30);
     const [saved] = await moves.finish();
-    await saveNewSession(store, saved);
+    await (await openSessionForm(store, { draft: saved.id })).save();
     expect((await continueTiming(store, saved)).status).toBe('idle');
     await run('start', 30);
     const [old] = await moves.finish();
@@ -325,7 +335,7 @@ test('after a lapse a timer can be finished, and its draft outlives the refused 
   await run('start', 1);
   await writeSetting(store, PROFILE, PROFILE.initial);
   const [session] = await moves.finish();
-  await expect(saveNewSession(store, session)).rejects.toThrow('subscription');
+  await expect((await openSessionForm(store, { draft: session.id })).save()).rejects.toThrow('subscription');
   expect(await minutes()).toEqual([1]);
 });
 

@@ -29,7 +29,7 @@ import { readLiveRecord } from './database/reads';
 import { amendSetting, defineSetting, readSetting, writeSetting } from './database/settings';
 import { inTransaction, type Store, type Topic } from './database/store';
 import { addTimerDraft, attachDraftFix, DRAFTS, readTimerDrafts, removeTimerDraft } from './drafts';
-import { withShownTime } from './timer-shown';
+import { shownSoFar } from './timer-shown';
 
 export const TIMER = defineSetting<TimerState>('timer', IDLE_TIMER, { parse: upgradeTimer });
 
@@ -38,10 +38,12 @@ type Transition<T> = (timer: T, now: number, transaction: Store) => TimerState |
 
 /** Applies a transition to the stored timer, at the time of the tap, and tells no screen. */
 export function storeTransition(store: Store, change: Transition<TimerState>): Promise<TimerState> {
+  // Both are taken before the wait for the database, or a later reading would pass for a clock set back.
   const now = store.now();
+  const withShownTime = shownSoFar(store);
   return inTransaction(store, async (transaction) => {
     const stored = await readSetting(transaction, TIMER);
-    const timer = stored.status === 'idle' ? stored : withClockReading(withShownTime(store, stored), now);
+    const timer = stored.status === 'idle' ? stored : withClockReading(withShownTime(stored), now);
     const changed = await change(timer, now, transaction);
     await writeSetting(transaction, TIMER, changed);
     return changed;
