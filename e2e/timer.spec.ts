@@ -33,7 +33,9 @@ test('a draft and its typing survive going back and a reload, until saved', asyn
   await openTab(page, 'Today');
   await expect(button(page, /^Not saved yet: 25m of writing/)).toBeVisible();
 
-  await page.reload();
+  await press(page, /^Not saved yet/);
+  await expect(field(page, 'Notes')).toHaveValue('The storm arrives');
+  await page.goto('/');
   await press(page, /^Not saved yet/);
   await expect(field(page, 'Words at end')).toHaveValue('1,250');
   await expect(field(page, 'Notes')).toHaveValue('The storm arrives');

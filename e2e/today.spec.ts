@@ -117,6 +117,7 @@ test('the idle timer follows its task when that is moved, and lets go when it is
   page,
 }) => {
   await press(page, 'Start Read the tide tables');
+  await expect(field(page, 'Phase')).toHaveValue('research');
   await openTab(page, 'Today');
   await press(page, /^Read the tide tables/);
   await field(page, 'Project').selectOption(novel.id);

@@ -29,12 +29,15 @@ export async function readSearchTexts(scope: Scope, sessions: readonly LoggedSes
   return texts;
 }
 
-/** As one JSON text, which crosses from SQLite quicker than rows do. */
+/** In the table's own order, so that each page is read once, and as one JSON text, which crosses quickest. */
 async function readNotes({ db, userId }: Scope, sessions: LoggedSession[]): Promise<Record<string, string>> {
   if (sessions.length === 0) return {};
   const ids = JSON.stringify(sessions.map(({ id }) => id));
   const { rows } = await sql<{ packed: string }>`
     select json_group_object(id, notes) as packed from sessions
-    where userId = ${userId} and id in (select value from json_each(${ids}))`.execute(db);
+    where rowid in (
+      select rowid from sessions where userId = ${userId} and id in (select value from json_each(${ids})))`.execute(
+    db,
+  );
   return JSON.parse(rows[0]!.packed);
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { IconButton } from '@/components/common/button';
 import { Page, PageBody } from '@/components/common/page';
 import { Toggle } from '@/components/forms/toggle';
+import { ReturnedProjectNotices } from '@/components/sync/returned-project-notices';
 import { formatCount, formatNumber } from '@/domain/format';
 import type { Project } from '@/domain/records';
 import { DAY_MS } from '@/domain/time-units';
@@ -40,6 +41,7 @@ export function ProjectListScreen() {
       }
     >
       <PageBody>
+        <ReturnedProjectNotices />
         {current.length === 0 && (
           <NoProjectsYet message="A novel, a thesis, a blog: give it a title and a target, and watch it grow." />
         )}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/app-text';
 import { Button } from '@/components/common/button';
 import { EmptyNotice } from '@/components/common/empty-notice';
+import { ListCell } from '@/components/common/list-cell';
 import { column } from '@/components/common/page';
 import { TextField } from '@/components/forms/text-field';
 import { ImportOffer } from '@/components/import/import-offer';
@@ -121,6 +122,8 @@ function SessionList({ projectId, filter, search, hasSessions }: Props) {
           )}
         </View>
       )}
+      CellRendererComponent={ListCell}
+      automaticallyAdjustKeyboardInsets
       onEndReached={() => setLimit(Math.min(limit * 2, Math.max(sessions.length, FIRST_ROWS)))}
       onEndReachedThreshold={3}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -8,6 +8,7 @@ import { SummaryTiles } from '@/components/common/summary-tiles';
 import { Tappable } from '@/components/common/tappable';
 import { WaitingDrafts } from '@/components/drafts/waiting-drafts';
 import { LogSessionButton } from '@/components/sessions/log-session-button';
+import { ReturnedProjectNotices } from '@/components/sync/returned-project-notices';
 import { useHeldTasks } from '@/components/tasks/held-tasks';
 import { NewTaskButton } from '@/components/tasks/new-task-button';
 import { ForgottenTimerNotice } from '@/components/timer/still-at-it';
@@ -46,6 +47,7 @@ export function TodayScreen() {
     <Page title="Today" subtitle={formatLongDay(calendar.today)} actions={<NewTaskButton />}>
       <PageBody>
         <AccountNotices />
+        <ReturnedProjectNotices />
         <ForgottenTimerNotice />
         <WaitingDrafts />
         <SummaryTiles

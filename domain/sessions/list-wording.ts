@@ -2,7 +2,7 @@ import { formatCoordinates, formatCount, formatDuration, formatNumber, formatWal
 import type { SessionFacts } from '../records';
 import { cutOf, gainOf } from './counts';
 import { fixOf } from './fix';
-import { durationSeconds, wordsPerHour } from './measures';
+import { knownSeconds, wordsPerHour } from './measures';
 
 export const describeChange = (words: number) => (words > 0 ? '+' : '') + formatCount(words, 'word');
 
@@ -14,7 +14,7 @@ export function describeAddedAndCut(added: number, cut: number): string | null {
 /** What a list says of a session. Each part is null where the session does not have it. */
 export function sessionWording(session: SessionFacts) {
   const { timing, wordsAdded, wordsRevised } = session;
-  const seconds = timing === 'none' ? null : durationSeconds(session);
+  const seconds = knownSeconds(session);
   const shrank = wordsAdded < 0;
   const words = shrank ? cutOf(session) : wordsAdded;
   const speed = seconds === null || words === 0 ? null : wordsPerHour(words, seconds);
