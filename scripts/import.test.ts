@@ -84,7 +84,12 @@ describe('the same two sessions, as people save them', () => {
     ['midnight after each date', dated('2026-03-14T00:00:00Z', '2026-03-15T00:00:00Z')],
     ['offsets', dated('2026-03-13T23:30:00Z', '2026-03-15T05:00:00.250-05:00')],
     ['the output of date', dated('Sat Mar 14 16:18:01 CET 2026', 'Sun 15 Mar 2026 09:00:00 PM CET')],
+    ['times with dots', dated('14.3.2026 9.30', '15.3.2026 21.00.15')],
     ['Unix time', dated('1773489600', '1773576000000')],
+    [
+      'notes under a heading like that of words',
+      timed('Minutes,What I wrote', '90,Chapter 3 at last', '45,Cuts'),
+    ],
     ['h:mm', timed('Duration', '1:30', '0:45')],
     ['h:mm:ss', timed('Minutes', '01:30:00', '00:45:00')],
     ['mm:ss', timed('Time', '90:00', '45:00')],
@@ -120,6 +125,7 @@ test.each([
   [lines('Date,Net,Duration', '2026-03-14,500,2', '2026-03-15,200,1.5'), "--column 'Duration=hours|minutes'"],
   [lines('Date,Net,Time', '2026-03-14,500,1:30'), "--column 'Time=minutes|start'"],
   [lines('Date,Novel written,Blog written', '2026-03-14,500,20'), '--column'],
+  [lines('Date,Novel,Blog', '2026-03-14,500,20'), "--column 'Novel="],
   [lines('Chapter,Words written', 'One,500'), 'No column holds dates'],
   [lines('Date,Net,Notes', '2026-03-14,5,"Fast', '2026-03-15,6,'), 'Row 2 has a quotation mark'],
   [Buffer.from('\uFEFFDate\tNet\n2026-03-14\t5', 'utf16le'), 'CSV UTF-8'],
@@ -177,7 +183,7 @@ test('each row that cannot be read is listed with its cause, and the rest go on'
     'no year',
     'no date',
     'whole number',
-    'more cells',
+    'one number or two',
     'not a time',
     'not a length',
     'must be between',
@@ -186,6 +192,15 @@ test('each row that cannot be read is listed with its cause, and the rest go on'
   expect(summary.skipped).toEqual(
     causes.map((cause, index) => ({ row: index + 3, reason: expect.stringContaining(cause) })),
   );
+});
+
+test.each([
+  ['Date,Net,Minutes,Notes', '2026-03-14,1,200,60'],
+  ['Date,Net,Minutes,Notes', '2026-03-14,1,200,,'],
+  ['Date,Net,Minutes,Notes', '2026-03-14,500,60,Fast, for once'],
+])('under %s, the stray comma in %s is not misread', async (header, row) => {
+  const file = lines(header, row, '2026-03-15,50,120,Slow');
+  expect(await answer(file)).toMatchObject({ totalWords: 50, totalSeconds: 7200, skippedRows: [2] });
 });
 
 test('a length that is impossible or unclear is dropped, and the words are kept', async () => {

@@ -1,7 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { SegmentedControl, type Choice } from '@/components/common/segmented-control';
 import { ChoiceField } from '@/components/forms/choice-field';
+import { space } from '@/constants/tokens';
 import { dateOfWallTime } from '@/domain/calendar';
 import { formatFullDate } from '@/domain/format';
 import { momentReader, type DateOrder } from '@/domain/import/dates';
@@ -79,7 +82,7 @@ export function Questions({
 export function ColumnChoices({ columns, answers, onAnswer }: Props) {
   const roles = rolesOf(columns, answers.roles);
   return (
-    <Card>
+    <Card style={styles.columns}>
       <AppText variant="heading" role="heading">
         Columns
       </AppText>
@@ -103,3 +106,7 @@ export function ColumnChoices({ columns, answers, onAnswer }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { gap: space.lg },
+});

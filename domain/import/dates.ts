@@ -1,5 +1,5 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { parse } from 'date-fns/parse';
+import { enUS } from 'date-fns/locale/en-US';
+import { parseISO } from 'date-fns/parseISO';
 
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time-units';
 import { instantOfWallTime } from '../time-zones';
@@ -21,11 +21,9 @@ export function instantOf({ wall, offset }: Moment, timeZone: string): number {
   return offset === null ? instantOfWallTime(wall, timeZone) : wall - offset;
 }
 
-/** Makes date-fns work in UTC, and puts two-digit years between 1970 and 2069. */
-const REFERENCE = new UTCDateMini(2020, 0, 1);
 const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 
-const TIME = String.raw`\d\d?(?::\d\d(?::\d\d(?:[.,]\d+)?)?(?:\s*[ap]\.?m\b\.?)?|\s*[ap]\.?m\b\.?)`;
+const TIME = String.raw`(?<=\d{4} )\d\d?\.\d\d(?:\.\d\d)?$|\d\d?(?::\d\d(?::\d\d(?:[.,]\d+)?)?(?:\s*[ap]\.?m\b\.?)?|\s*[ap]\.?m\b\.?)`;
 const OFFSET = String.raw`(?:\s*(z|utc|gmt)(?![a-z]))?(?:\s*([+-])(\d\d?):?(\d\d)?\b)?`;
 const TIME_IN_DATE = new RegExp(String.raw`(?:^|[\st_,])(${TIME})${OFFSET}`, 'i');
 const FILLERS =
@@ -51,17 +49,23 @@ function orderOf(parts: string[], asked: DateOrder): DateOrder {
   return isName(parts[1]!) ? 'dmy' : asked;
 }
 
+function monthNumber(part: string): string {
+  const named = (['wide', 'abbreviated'] as const)
+    .map((width) => enUS.match.month(part, { width }))
+    .find((match) => match?.rest === '');
+  return named ? String(named.value + 1) : part;
+}
+
+const wholeYear = (part: string) => (part.length === 2 ? (part < '70' ? '20' : '19') + part : part);
+
+/** Goes through ISO text with a zone, because the library's `parse` works in local time. */
 function wallOfDate(date: string, asked: DateOrder): number {
   const parts = partsOf(date);
   if (parts.length !== 3) return NaN;
-  const pattern = [...orderOf(parts, asked)].map((field, index) => {
-    const part = parts[index]!;
-    if (field === 'd') return 'd';
-    if (field === 'm') return isName(part) ? 'MMMM' : 'M';
-    return part.length === 4 ? 'yyyy' : 'yy';
-  });
-  if (parts[pattern.indexOf('yy')]?.length === 1) return NaN;
-  return parse(parts.join(' '), pattern.join(' '), REFERENCE).getTime();
+  const order = orderOf(parts, asked);
+  const [year = '', month = '', day = ''] = [...'ymd'].map((field) => parts[order.indexOf(field)]);
+  const iso = [wholeYear(year), monthNumber(month).padStart(2, '0'), day.padStart(2, '0')].join('-');
+  return /^\d{4}-\d\d-\d\d$/.test(iso) ? parseISO(`${iso}T00:00Z`).getTime() : NaN;
 }
 
 const UNIX_TIME = /^1\d{9}(\d{3}|\.\d+)?$/;

@@ -89,6 +89,14 @@ function holdCounts(all: Sample[]): boolean {
   return mostly(countsOf(words), (change, row) => ends[row]! - starts[row]! === change);
 }
 
+/** "Novel" over numbers names no project, and "What I wrote" over sentences counts no words. */
+function meaningWithValues(heading: string, values: string[]): Meaning | undefined {
+  const meaning = meaningOf(heading);
+  if (meaning === 'project' && mostly(values, isCount)) return undefined;
+  const isProse = values.every((text) => /\p{L}{3}/u.test(text) && !/^(\S+ )?\S?\d\S*( words?)?$/.test(text));
+  return isProse && (meaning === 'added' || meaning === 'change' || meaning === 'cut') ? 'notes' : meaning;
+}
+
 function guessByHeading(sample: Sample, all: Sample[]): Role[] {
   const { meaning, values } = sample;
   const has = (other: Meaning) => all.some((each) => each !== sample && each.meaning === other);
@@ -177,7 +185,7 @@ export function guessColumns({ header, rows, width }: Table): Column[] {
     // A column may be blank for the first years of a log.
     const firstValue = () => plainCell(rows.find((row) => plainCell(row.cells[index]))?.cells[index]);
     const values = (cells.some(Boolean) ? cells : [firstValue()]).filter(Boolean);
-    return { name, meaning: meaningOf(name), cells, values };
+    return { name, meaning: meaningWithValues(name, values), cells, values };
   });
   const used = samples.filter(({ values }) => values.length > 0);
   const guesses = samples.map((sample): Role[] =>

@@ -80,6 +80,22 @@ function readCounts(row: Row, { text, words }: Cells) {
   return { change, wordsStart, wordsEnd, wordsCut, wordsRevised: words(row, 'revised') || null };
 }
 
+const WORD_COUNTS: Role[] = ['change', 'total', 'wordsStart', 'added'];
+const TEXTS: Role[] = ['phase', 'project', 'place', 'notes'];
+
+/** Finds an unquoted 1,200 whose second half has moved the row's other cells into blank or text columns. */
+function splitNumberFinder({ rows, width, delimiter }: Table, roles: Role[]) {
+  const widest = Math.max(width, Math.min(...rows.slice(0, 1000).map(({ cells }) => cells.length)));
+  const columnsOf = (wanted: Role[]) => roles.flatMap((role, index) => (wanted.includes(role) ? index : []));
+  const [counts, texts] = [delimiter === ',' ? columnsOf(WORD_COUNTS) : [], columnsOf(TEXTS)];
+  return ({ cells }: Row): string | undefined => {
+    const split = counts.find((at) => /^\s*-?[1-9]\d{0,2},\d{3}$/.test(`${cells[at]},${cells[at + 1]}`));
+    if (split === undefined) return undefined;
+    const moved = cells.length > widest || texts.some((at) => at > split && /^\d+$/.test(cells[at] ?? ''));
+    return moved ? `${cells[split]},${cells[split + 1]}` : undefined;
+  };
+}
+
 /** Some programs write midnight after every date. */
 function datesOnly(rows: Row[], read: ReturnType<typeof momentReader>, { text }: Cells): typeof read {
   const hasClock = (row: Row) => (read(text(row, 'date'))?.wall ?? 0) % DAY_MS !== 0;
@@ -102,6 +118,7 @@ export async function readLogRows(
   const read = momentReader(dateOrder);
   const readMoment =
     roles.includes('start') || !roles.includes('date') ? read : datesOnly(table.rows, read, cells);
+  const splitNumberIn = splitNumberFinder(table, roles);
   const today = dayOf(clock.now, clock);
   const found: LogRow[] = [];
   let sumOfChanges = 0;
@@ -116,6 +133,9 @@ export async function readLogRows(
 
   await readEachRow(table.rows, notices, pause, (row) => {
     if (isSum(row) || roles.every((role) => role === 'unused' || text(row, role) === '')) return;
+    const split = splitNumberIn(row);
+    if (split)
+      throw new RowProblem(`${quoted(split)} may be one number or two cells. Quote it if it is one.`);
     requireAligned(row, table.width);
     const length =
       seconds(row, 'hours', 'hours') +

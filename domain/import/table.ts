@@ -20,6 +20,7 @@ export interface Table {
   /** Those below the header that are not blank. */
   rows: Row[];
   width: number;
+  delimiter: string;
 }
 
 export function requireSmallEnough(bytes: number): void {
@@ -144,7 +145,7 @@ export async function readTable(bytes: Uint8Array, pause: Pause): Promise<Table>
     throw new Error(`The file has over ${MOST_COLUMNS} columns. Give each day a row.`);
   if (width < 2)
     throw new Error('The file has one column. Separate its cells with commas, semicolons or tabs.');
-  return { header, rows, width };
+  return { header, rows, width, delimiter };
 }
 
 /** An unquoted 1,200 is two cells, and moves all that follow it. */
