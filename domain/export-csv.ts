@@ -5,7 +5,7 @@ import { FORMULA } from './formula-guard';
 import type { Project, Session, Task } from './records';
 import { follows, withWorkedOutChanges, wordsStartOf } from './sessions/counts';
 import { zoneOf } from './sessions/days';
-import { durationSeconds, wordsPerHour } from './sessions/measures';
+import { knownSeconds, speedOf } from './sessions/measures';
 import { MINUTE_MS } from './time-units';
 import { zoneOffsetMs } from './time-zones';
 
@@ -69,12 +69,11 @@ function cells(row: Record<string, unknown>, timeZone: string): unknown[] {
 }
 
 function sessionFigures(session: Session) {
-  const seconds = session.timing === 'none' ? null : durationSeconds(session);
-  const speed = seconds === null ? null : wordsPerHour(session.wordsAdded, seconds);
+  const speed = speedOf(session);
   return {
     wordsStart: wordsStartOf(session),
     follows: follows(session),
-    durationSeconds: seconds,
+    durationSeconds: knownSeconds(session),
     wordsPerHour: speed === null ? null : Math.round(speed * 100) / 100,
   };
 }

@@ -8,7 +8,7 @@ import { quoted } from '@/domain/import/problems';
 import { openFile, readFile, type Reading } from '@/domain/import/read-file';
 import { ROLES, rolesOf, withRole, type Column, type Role } from '@/domain/import/roles';
 import { sessionDay } from '@/domain/sessions/days';
-import { durationSeconds } from '@/domain/sessions/measures';
+import { knownSeconds } from '@/domain/sessions/measures';
 
 export interface Options {
   dates?: DateOrder;
@@ -74,7 +74,7 @@ function summaryOf({ projects, skipped }: Plan, clock: Clock) {
     sessions: sessions.length,
     startCount: sum(projects.map(({ project }) => project.startCount)),
     totalWords: sum(projects.map(({ total }) => total)),
-    totalSeconds: sum(sessions.filter(({ timing }) => timing !== 'none').map(durationSeconds)),
+    totalSeconds: sum(sessions.map((session) => knownSeconds(session) ?? 0)),
     days: Object.fromEntries(
       [...days].sort(([a], [b]) => a - b).map(([day, words]) => [isoOfDay(day), words]),
     ),

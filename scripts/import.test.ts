@@ -216,6 +216,17 @@ test('a length that is impossible or unclear is dropped, and the words are kept'
   expect(adjusted.map(({ row }) => row)).toEqual([2, 3, 4]);
 });
 
+test('a day off makes no session, but a day of research does', async () => {
+  const file = lines(
+    'Date,Net,Phase,Notes',
+    '2026-03-14,0,Research,',
+    '2026-03-15,0,Editing,',
+    '2026-03-16,0,,Ill',
+  );
+  const { days, skippedRows } = await answer(file);
+  expect([days, skippedRows]).toEqual([{ '2026-03-14': 0 }, [4]]);
+});
+
 test('a night when the clocks change has its true length', async () => {
   expect(await answer(lines('Date,Start,End,Net', '2026-03-29,01:30,03:30,5'))).toMatchObject({
     totalSeconds: 3600,

@@ -49,10 +49,12 @@ export function ImportPreview({ file, projectId, onChooseAnother }: Props) {
   const submission = useSubmission(form, async () => {
     if (!request) throw new Error(obstacle ?? 'Answer the questions at the top first.');
     setPercent(0);
-    const receipt = await runImport(store, request, screenPause(), (share) =>
+    const importing = runImport(store, request, screenPause(), (share) =>
       setPercent(Math.floor(share * 100)),
     );
-    // The writer may have closed the sheet meanwhile.
+    // The writer may close the sheet meanwhile, and must still hear of a failure.
+    importing.catch(() => navigation.isFocused() || reportFailure(importing));
+    const receipt = await importing;
     if (navigation.isFocused()) goBack();
     if (!receipt) return;
     showActionToast({

@@ -11,7 +11,8 @@ import { formatCount, formatDuration, formatFullDate, formatNumber, formatSigned
 import { changesProject, type Plan } from '@/domain/import/plan';
 import type { NewSession, ProjectPlan } from '@/domain/import/project-plan';
 import { sessionDay } from '@/domain/sessions/days';
-import { durationSeconds } from '@/domain/sessions/measures';
+import { joinDetails } from '@/domain/sessions/list-wording';
+import { knownSeconds } from '@/domain/sessions/measures';
 
 import { ShortList } from './short-list';
 
@@ -54,9 +55,7 @@ function ProjectSummary({ plan }: { plan: ProjectPlan }) {
         <AppText variant="heading" role="heading">
           {project.title}
         </AppText>
-        <AppText variant="caption">
-          {[!before && 'New project', ...contents].filter(Boolean).join(' · ')}
-        </AppText>
+        <AppText variant="caption">{joinDetails(!before && 'New project', ...contents)}</AppText>
       </View>
       <View>
         <Row wrap gap="xs" style={styles.total}>
@@ -79,13 +78,12 @@ function ProjectSummary({ plan }: { plan: ProjectPlan }) {
 
 function SessionLine({ session }: { session: NewSession }) {
   const day = sessionDay(session, useCalendar());
+  const seconds = knownSeconds(session);
   return (
     <Row wrap accessible testID="import-session" style={styles.session}>
       <View style={styles.when}>
         <AppText variant="small">{formatFullDate(day)}</AppText>
-        <AppText variant="caption">
-          {session.timing === 'none' ? 'No time' : formatDuration(durationSeconds(session))}
-        </AppText>
+        <AppText variant="caption">{seconds === null ? 'No time' : formatDuration(seconds)}</AppText>
       </View>
       <PhaseChip phase={session.phase} />
       <AppText variant="strong" tabular style={styles.words}>

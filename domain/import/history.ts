@@ -56,10 +56,11 @@ function merged(earlier: LogRow | undefined, later: LogRow): LogRow | null {
   return { ...later, session };
 }
 
-/** A day off must not lengthen a streak. */
+/** A day off must not lengthen a streak. Research and outlining are work even with no words. */
 function isWork({ session }: LogRow): boolean {
   const { wordsAdded, wordsCut, wordsRevised, timing, phase } = session;
-  return Boolean(wordsAdded || wordsCut || wordsRevised) || timing !== 'none' || phase !== 'writing';
+  const needsNoWords = (phase === 'research' || phase === 'outlining') && !follows(session);
+  return Boolean(wordsAdded || wordsCut || wordsRevised) || timing !== 'none' || needsNoWords;
 }
 
 async function historyOf(rows: LogRow[], { skipped, adjusted }: Notices, pause: Pause): Promise<History> {
@@ -88,10 +89,11 @@ async function historyOf(rows: LogRow[], { skipped, adjusted }: Notices, pause: 
     }
     if (wordsEnd !== null) opening ??= Math.max(0, wordsEnd - change - running);
     running = wordsEnd ?? running + change;
-    const entry = { ...row, key: `${row.key}#${times}`, session: { ...row.session, wordsAdded: change } };
-    const joined = merged(entries.at(-1), entry);
+    row.key += `#${times}`;
+    row.session.wordsAdded = change;
+    const joined = merged(entries.at(-1), row);
     if (joined) entries.pop();
-    entries.push(joined ?? entry);
+    entries.push(joined ?? row);
   });
 
   for (const entry of entries) {
@@ -104,6 +106,7 @@ async function historyOf(rows: LogRow[], { skipped, adjusted }: Notices, pause: 
 
 export const titleKey = (title: string) => title.normalize().toLowerCase().replace(/\s+/g, ' ');
 
+/** Takes the rows over, and changes them. */
 export async function historiesOf(rows: LogRow[], notices: Notices, pause: Pause): Promise<History[]> {
   const byProject = new Map<string, LogRow[]>();
   await forEachWithPauses(isNewestFirst(rows) ? rows.toReversed() : rows, pause, (row) => {

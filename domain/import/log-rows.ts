@@ -5,12 +5,12 @@ import { PHASES, type Phase } from '../phases';
 import { projectSchema, sessionSchema, type RecordInput, type Session } from '../records';
 import { blankSession } from '../sessions/blank-session';
 import { DAY_MS } from '../time-units';
-import { nameCell, plainCell, readLength, readWords, type LengthUnit } from './cells';
+import { nameCell, plainCell, readWords } from './cells';
 import { momentReader, type DateOrder } from './dates';
-import { holdsMinutesFirst } from './guess-columns';
 import type { Pause } from './pause';
 import { quoted, readEachRow, RowProblem, validated, type Notices, type Row } from './problems';
 import type { Role } from './roles';
+import { cellReaders, readCounts, splitNumberFinder, type Cells } from './row-cells';
 import { readRowTimes, type RowTimes } from './row-times';
 import { requireAligned, type Table } from './table';
 
@@ -42,60 +42,6 @@ function phaseNamedIn(text: string): Phase | undefined {
   return named.find((phase) => phase !== 'writing') ?? named[0];
 }
 
-function cellReaders({ rows }: Table, roles: Role[]) {
-  const text = (row: Row, role: Role) => plainCell(row.cells[roles.indexOf(role)]);
-  const minutesFirst = new Set(
-    roles.filter((role) => holdsMinutesFirst(rows.slice(0, 200).map((row) => text(row, role)))),
-  );
-  return {
-    text,
-    words(row: Row, role: Role): number | null {
-      const count = readWords(text(row, role));
-      if (Number.isNaN(count))
-        throw new RowProblem(`${quoted(text(row, role))} is not a whole number of words.`);
-      return count;
-    },
-    seconds(row: Row, role: Role, unit: LengthUnit): number {
-      const cell = text(row, role);
-      const seconds = cell ? readLength(cell, unit, unit === 'seconds' || minutesFirst.has(role)) : 0;
-      if (Number.isNaN(seconds))
-        throw new RowProblem(`${quoted(cell)} is not a length. Write it like 1h 30m.`);
-      return seconds;
-    },
-  };
-}
-type Cells = ReturnType<typeof cellReaders>;
-
-function readCounts(row: Row, { text, words }: Cells) {
-  const measure = text(row, 'measure');
-  if (measure && !/^words?$/i.test(measure)) throw new RowProblem(`It counts ${quoted(measure)}, not words.`);
-  const wordsCut = Math.abs(words(row, 'cut') ?? 0) || null;
-  const added = words(row, 'added');
-  const given =
-    words(row, 'change') ?? (added === null && wordsCut === null ? null : (added ?? 0) - (wordsCut ?? 0));
-  const start = words(row, 'wordsStart');
-  const wordsEnd = words(row, 'total') ?? (start === null || given === null ? null : start + given);
-  const wordsStart = wordsEnd === null ? null : start;
-  const change = wordsStart === null ? given : wordsEnd! - wordsStart;
-  return { change, wordsStart, wordsEnd, wordsCut, wordsRevised: words(row, 'revised') || null };
-}
-
-const WORD_COUNTS: Role[] = ['change', 'total', 'wordsStart', 'added'];
-const TEXTS: Role[] = ['phase', 'project', 'place', 'notes'];
-
-/** Finds an unquoted 1,200 whose second half has moved the row's other cells into blank or text columns. */
-function splitNumberFinder({ rows, width, delimiter }: Table, roles: Role[]) {
-  const widest = Math.max(width, Math.min(...rows.slice(0, 1000).map(({ cells }) => cells.length)));
-  const columnsOf = (wanted: Role[]) => roles.flatMap((role, index) => (wanted.includes(role) ? index : []));
-  const [counts, texts] = [delimiter === ',' ? columnsOf(WORD_COUNTS) : [], columnsOf(TEXTS)];
-  return ({ cells }: Row): string | undefined => {
-    const split = counts.find((at) => /^\s*-?[1-9]\d{0,2},\d{3}$/.test(`${cells[at]},${cells[at + 1]}`));
-    if (split === undefined) return undefined;
-    const moved = cells.length > widest || texts.some((at) => at > split && /^\d+$/.test(cells[at] ?? ''));
-    return moved ? `${cells[split]},${cells[split + 1]}` : undefined;
-  };
-}
-
 /** Some programs write midnight after every date. */
 function datesOnly(rows: Row[], read: ReturnType<typeof momentReader>, { text }: Cells): typeof read {
   const hasClock = (row: Row) => (read(text(row, 'date'))?.wall ?? 0) % DAY_MS !== 0;
@@ -125,10 +71,9 @@ export async function readLogRows(
 
   function isSum(row: Row): boolean {
     const date = text(row, 'date') || text(row, 'start');
-    if (readMoment(date)) return false;
-    const label = row.cells.map(plainCell).find(Boolean) ?? '';
+    const label = plainCell(row.cells.find((cell) => cell.trim() !== ''));
     const unlabelled = date === '' && found.length > 1 && readWords(text(row, 'change')) === sumOfChanges;
-    return unlabelled || SUM_LABEL.test(date) || SUM_LABEL.test(label);
+    return unlabelled || SUM_LABEL.test(date || label);
   }
 
   await readEachRow(table.rows, notices, pause, (row) => {
@@ -152,7 +97,7 @@ export async function readLogRows(
       readMoment,
       clock,
     );
-    const { change, ...counts } = readCounts(row, cells);
+    const { change, counts } = readCounts(row, cells);
     if (day > today || (times.timing === 'clock' ? times.endAt : (at ?? 0)) > clock.now) {
       // A calendar that is filled in ahead has days with nothing in them, or with the last total again.
       const totalMoves = counts.wordsEnd && counts.wordsEnd !== found.at(-1)?.session.wordsEnd;
@@ -162,14 +107,9 @@ export async function readLogRows(
 
     const phaseText = text(row, 'phase');
     const phase = phaseNamedIn(phaseText);
-    const {
-      updatedAt: _unset,
-      deletedAt: _live,
-      ...session
-    } = validated(sessionSchema, {
-      ...blankSession(NIL, NIL, phase ?? 'writing', clock.timeZone),
-      ...times,
-      ...counts,
+    const fields = blankSession(NIL, NIL, phase ?? 'writing', clock.timeZone);
+    // Spreading four objects into one is several times slower.
+    Object.assign(fields, times, counts, {
       wordsAdded: change ?? 0,
       notes: row.cells[roles.indexOf('notes')]?.trim() ?? '',
       placeName: nameCell(row.cells[roles.indexOf('place')]) || null,
@@ -177,6 +117,7 @@ export async function readLogRows(
       updatedAt: 0,
       deletedAt: null,
     });
+    const session = validated(sessionSchema, fields);
     const title = nameCell(row.cells[roles.indexOf('project')]);
     const projectTitle = title && validated(projectSchema.shape.title, title);
     const unknownPhase = phaseText && !phase && `${quoted(phaseText)} names no phase, so it is Writing.`;

@@ -13,12 +13,12 @@ import {
   type Records,
 } from '../records';
 import { zoneOf } from '../sessions/days';
+import { storableChange } from '../sessions/storable-change';
 import { plainCell, readDecimal, readWords } from './cells';
 import { instantOf, momentReader, whyNoDate, type DateOrder } from './dates';
 import { headingWords } from './headings';
 import type { Pause } from './pause';
 import { quoted, readEachRow, RowProblem, validated, type Notices, type Row } from './problems';
-import { storableChange } from './project-plan';
 import { requireAligned, type Table } from './table';
 
 export type Backup = { [K in Kind]: { row: number; record: Records[K] }[] };

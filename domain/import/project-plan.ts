@@ -1,6 +1,7 @@
 import type { Day } from '../calendar';
-import { MOST_SESSION_WORDS, type Project, type RecordInput, type Session, type Task } from '../records';
+import type { Project, RecordInput, Session, Task } from '../records';
 import { byCountOrder, countAfter, follows, type Counted } from '../sessions/counts';
+import { storableChange } from '../sessions/storable-change';
 import type { UsedIds } from './ids';
 
 export type NewSession = RecordInput<Session>;
@@ -26,11 +27,6 @@ export interface ProjectPlan {
   /** Sessions already there that get their start typed in, so that they keep their change. */
   fixedStarts: { id: string; wordsStart: number; wordsAdded: number }[];
   total: number;
-}
-
-/** The stored change of a session that follows is only a note, and must be within the limit. */
-export function storableChange(change: number): number {
-  return Math.max(-MOST_SESSION_WORDS, Math.min(MOST_SESSION_WORDS, change));
 }
 
 export function withoutCounts(session: NewSession): NewSession {

@@ -76,7 +76,7 @@ export function readRowTimes(cells: TimeCells, readMoment: ReadMoment, rules: Da
   const key = [start?.wall, end?.wall, cells.seconds].join();
   const clock = clockTimes(startAt, endAt, cells);
   if (clock && !timingProblem(clock)) {
-    return { day: dayOf(clock.startAt, rules), at: clock.startAt, times: { ...clock, timing: 'clock' }, key };
+    return { day: dayOf(clock.startAt, rules), at: clock.startAt, times: { timing: 'clock', ...clock }, key };
   }
 
   const at = startAt ?? endAt;

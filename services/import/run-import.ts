@@ -1,9 +1,9 @@
 import type { DayRules } from '@/domain/calendar';
 import type { Pause } from '@/domain/import/pause';
 import { changesProject, planImport, sessionCount, type Destination, type Plan } from '@/domain/import/plan';
-import { storableChange } from '@/domain/import/project-plan';
 import type { Content } from '@/domain/import/read-file';
 import { CHILD_KINDS } from '@/domain/records';
+import { storableChange } from '@/domain/sessions/storable-change';
 
 import { writeSetting } from '../database/settings';
 import { inTransaction, type Store } from '../database/store';
