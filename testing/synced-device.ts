@@ -7,11 +7,12 @@ import { sandboxBilling } from '@/services/billing/sandbox';
 import { findRecord, recordOfRow } from '@/services/database/rows';
 import type { Store } from '@/services/database/store';
 import type { Database } from '@/services/database/tables';
-import { deleteRecord, writeRecord } from '@/services/database/write';
+import { changeRecords, deleteRecord, writeRecord } from '@/services/database/write';
 import { countQueue } from '@/services/sync/queue';
 import { syncRound } from '@/services/sync/round';
 
 import { openTestDatabase } from './device';
+import { aSession } from './records';
 import { newEmail, PASSWORD } from './server';
 
 const byId = (rows) => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
@@ -98,4 +99,36 @@ export async function openDevices(server, count: number) {
   const devices = [first];
   while (devices.length < count) devices.push(await (await openDevice(server)).signIn(first.email));
   return devices;
+}
+
+export async function inTurn(...devices) {
+  for (const device of devices) await device.sync();
+}
+
+export const saveSessions = (device, project, count: number, fields = {}) =>
+  changeRecords(device.store, ({ put }) =>
+    put(
+      'sessions',
+      Array.from({ length: count }, () => aSession(project, fields)),
+    ),
+  );
+
+export function killAfterCalls(device, calls: number) {
+  device.aroundSync = (send) => (calls-- === 0 ? Promise.reject(new Error('killed')) : send());
+  return expect(device.sync()).rejects.toThrow('killed');
+}
+
+/** Each device, and a new one, has the same live records and an empty queue. `notes` are its sessions', sorted. */
+export async function expectAllToHold(server, devices, notes: string[]) {
+  const newcomer = await (await openDevice(server)).signIn(devices[0].email);
+  await newcomer.sync();
+  const liveOn = async (device) =>
+    Object.values(await device.records())
+      .flat()
+      .filter(({ deletedAt }) => deletedAt === null);
+  const onServer = await liveOn(newcomer);
+  expect(onServer.flatMap((record) => record.notes ?? []).sort()).toEqual(notes);
+  for (const device of devices) {
+    expect([await liveOn(device), await device.queue()]).toEqual([onServer, { waiting: 0, failed: 0 }]);
+  }
 }

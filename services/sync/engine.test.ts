@@ -2,32 +2,23 @@ import { DAY_MS, HOUR_MS } from '@/domain/time-units';
 import { NOON } from '@/testing/device';
 import { aProject, aSession, aTask } from '@/testing/records';
 import { serverForSuite } from '@/testing/server';
-import { openDevices } from '@/testing/synced-device';
+import { inTurn, killAfterCalls, openDevice, openDevices, saveSessions } from '@/testing/synced-device';
 
 import { readSetting } from '../database/settings';
 import { CURSOR } from './apply-response';
 import { discardFailedChange, readFailedChanges, retryFailedChanges } from './failed-changes';
+import { FIRST_DOWNLOAD_ENDED } from './first-download';
 import { purgeOldTombstones } from './purge';
 
 const server = serverForSuite();
 const EMPTY = { waiting: 0, failed: 0 };
 let phone, tablet, project, session;
 
-async function inTurn(...devices) {
-  for (const device of devices) await device.sync();
-}
 const later = (ms = 1000) => (server.clock.now += ms);
 const notesOn = async (device) => (await device.find('sessions', session)).notes;
 const reasonsOn = async (device) => (await readFailedChanges(device.store)).map(({ reason }) => reason);
 
-async function saveMany(device, count, fields = {}) {
-  for (let made = 0; made < count; made++) await device.save('sessions', aSession(project, fields));
-}
-
-function killAfterPages(device, pages) {
-  device.aroundSync = (send) => (pages-- === 0 ? Promise.reject(new Error('killed')) : send());
-  return expect(device.sync()).rejects.toThrow('killed');
-}
+const saveMany = (device, count, fields?) => saveSessions(device, project, count, fields);
 
 beforeEach(async () => {
   [phone, tablet] = await openDevices(server, 2);
@@ -46,6 +37,17 @@ test('the screens hear of a sync only when it changed something', async () => {
   await inTurn(phone, tablet, tablet);
   expect([phone.invalidated, tablet.invalidated]).toEqual([[], ['records']]);
   expect(await tablet.records()).toEqual(await phone.records());
+});
+
+test('a new device knows when its first download has ended', async () => {
+  await saveMany(phone, 510);
+  await phone.sync();
+  const laptop = await (await openDevice(server)).signIn(phone.email);
+  await killAfterCalls(laptop, 1);
+  expect(await readSetting(laptop.store, FIRST_DOWNLOAD_ENDED)).toBe(false);
+  await laptop.sync();
+  expect(await readSetting(laptop.store, FIRST_DOWNLOAD_ENDED)).toBe(true);
+  expect(laptop.invalidated).toContain(FIRST_DOWNLOAD_ENDED);
 });
 
 describe('rule 1: the cursor is the server’s', () => {
@@ -164,55 +166,6 @@ describe('rule 4: one bad row blocks nothing', () => {
   });
 });
 
-describe('rule 5: deleting a project never deletes newer work', () => {
-  test('its sessions go with it everywhere, the unsent ones too', async () => {
-    await saveMany(phone, 1);
-    await phone.remove('projects', project);
-    await inTurn(phone, tablet);
-    const { sessions } = await tablet.records();
-    expect(sessions.map(({ deletedAt }) => deletedAt)).toEqual([expect.any(Number), expect.any(Number)]);
-  });
-
-  test('a session logged later elsewhere brings the project back on the deleting device', async () => {
-    await phone.remove('projects', project);
-    later();
-    await saveMany(tablet, 1);
-    await inTurn(tablet, phone);
-    expect(await phone.records()).toEqual(await tablet.records());
-    expect((await phone.find('projects', project)).deletedAt).toBeNull();
-  });
-
-  describe('a session that arrives after the deletion', () => {
-    let orphan;
-    beforeEach(async () => {
-      orphan = aSession(project, { notes: 'written offline' });
-      await tablet.save('sessions', orphan);
-      await phone.remove('projects', project);
-      await inTurn(phone, tablet);
-      later();
-    });
-
-    test('stays on its device and can be moved', async () => {
-      expect(await reasonsOn(tablet)).toEqual([expect.stringContaining('project has been deleted')]);
-      const other = aProject();
-      await tablet.save('projects', other);
-      await tablet.save('sessions', { ...orphan, projectId: other.id });
-      await inTurn(tablet, phone);
-      expect(await phone.find('sessions', orphan)).toMatchObject({
-        notes: 'written offline',
-        deletedAt: null,
-      });
-    });
-
-    test('is queued again when the project comes back', async () => {
-      await phone.save('projects', project);
-      await inTurn(phone, tablet, phone);
-      expect((await phone.records()).sessions.map(({ deletedAt }) => deletedAt)).toEqual([null, null]);
-      expect(await tablet.queue()).toEqual(EMPTY);
-    });
-  });
-});
-
 describe('rule 6: both directions are paged', () => {
   function watchPushes(device) {
     const pushes = [];
@@ -241,6 +194,26 @@ describe('rule 6: both directions are paged', () => {
     expect((await tablet.records()).sessions).toHaveLength(31);
   });
 
+  test('the winners of a whole page of losers come down a page at a time', async () => {
+    await saveMany(phone, 30);
+    await inTurn(phone, tablet);
+    const { sessions } = await tablet.records();
+    for (const each of sessions) await tablet.save('sessions', { ...each, notes: 'earlier' });
+    later();
+    for (const each of sessions) await phone.save('sessions', { ...each, notes: '📚'.repeat(5000) });
+    await phone.sync();
+    server.setFault({ refuse: 'Not today.' });
+    await tablet.sync();
+    server.setFault();
+
+    const sizes = [];
+    tablet.aroundSync = (send) =>
+      send().then((answer) => sizes.push(answer.changes.sessions.length) && answer);
+    await retryFailedChanges(tablet.store);
+    await tablet.sync();
+    expect([sizes, await tablet.records()]).toEqual([[24, 7], await phone.records()]);
+  });
+
   test('a device killed between pages, holding sessions without their project, catches up', async () => {
     project = aProject();
     await phone.save('projects', project);
@@ -248,7 +221,7 @@ describe('rule 6: both directions are paged', () => {
     await phone.sync();
     await phone.save('projects', { ...project, title: 'Renamed' });
     await phone.sync();
-    await killAfterPages(tablet, 1);
+    await killAfterCalls(tablet, 1);
     expect([await tablet.find('projects', project), (await tablet.records()).sessions.length]).toEqual([
       undefined,
       501,
@@ -272,7 +245,7 @@ describe('rule 7: tombstones are purged after 30 days', () => {
     await inTurn(phone, tablet);
     await purgeSession();
     await saveMany(tablet, 1);
-    await killAfterPages(tablet, 1);
+    await killAfterCalls(tablet, 1);
     expect((await tablet.records()).sessions).toHaveLength(512);
     await inTurn(tablet, phone);
     expect(await tablet.find('sessions', session)).toBeUndefined();
