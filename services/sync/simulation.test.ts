@@ -2,6 +2,8 @@ import { postgresDialect } from '@/server/database/postgres';
 import { createPostgresDatabase, ENGINES } from '@/testing/server';
 import { simulate } from '@/testing/simulation/simulate';
 
+jest.mock('@/domain/wire/pages', () => jest.requireActual('@/testing/simulation/small-pages'));
+
 test.each(ENGINES)(
   'three devices and a server on %s converge, and no write vanishes except to a later write or a deletion that knew it',
   async (engine) => {

@@ -8,7 +8,7 @@ import { isLive, recordsOn } from './world';
 // These work from what the writers did and what the server accepted, with none of the protocol's logic.
 
 function check(holds, rule: string, about) {
-  if (!holds) throw new Error(`${rule}: ${JSON.stringify(about, null, 1).replaceAll('\\u0001', '')}`);
+  if (!holds) throw new Error(`${rule}: ${JSON.stringify(about, null, 1)}`);
 }
 
 const isSame = (record, other) => Object.keys(record).every((name) => record[name] === other?.[name]);
@@ -128,8 +128,13 @@ async function checkStorageIsCounted({ server: { db } }) {
 }
 
 export async function checkConvergence(world) {
-  // A pass can revive a project, which requeues another device's work, which a third must then pull.
-  for (let pass = 0; pass < 3; pass++) for (const device of world.devices) await device.sync();
+  // One device's push can bring back a project, which requeues another's work, which a third must then pull.
+  for (let turn = 0, quiet = 0; quiet < world.devices.length; turn++) {
+    check(turn < 20, 'The devices never come to rest', turn);
+    const pushed = world.accepted.length;
+    await world.devices[turn % world.devices.length].sync();
+    quiet = world.accepted.length === pushed ? quiet + 1 : 1;
+  }
 
   const newcomer = await world.newcomer();
   await newcomer.sync();

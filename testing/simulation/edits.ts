@@ -2,10 +2,9 @@ import { CHILD_KINDS } from '@/domain/records';
 import { readFailedChanges } from '@/services/sync/failed-changes';
 
 import { aProject, aSession, aTask } from '../records';
+import { PAGE_ROWS } from './small-pages';
 import { isLive } from './world';
 
-/** Eight of these fill a page, as each character is escaped to six. */
-const LONG_NOTE = '\u0001'.repeat(5000);
 export const choose = (list, pick) => list[pick % list.length];
 
 /** Saves and deletes through the device's write path, and keeps the world's record of it. */
@@ -33,9 +32,9 @@ export const EDITS = {
   addProject: ({ save, id }) => save('projects', aProject({ id })),
   addTask: ({ save, id, project }) => project && save('tasks', aTask(project, { id })),
   addSession: ({ save, id, project }) => project && save('sessions', aSession(project, { id })),
-  async addLongSessions({ save, project, newId }) {
-    for (let made = 0; project && made < 9; made++) {
-      await save('sessions', aSession(project, { id: newId(), notes: LONG_NOTE }));
+  async addManySessions({ save, project, newId }) {
+    for (let made = 0; project && made <= PAGE_ROWS; made++) {
+      await save('sessions', aSession(project, { id: newId() }));
     }
   },
   editProject: ({ save, id, project }) => project && save('projects', { ...project, title: id }),

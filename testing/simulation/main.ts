@@ -1,16 +1,18 @@
-/** A long run, which is quicker outside Jest: `npx tsx testing/simulation/main.ts SCHEDULES FIRST_SEED`. */
-import { simulate } from './simulate';
+/** `npx tsx testing/simulation/main.ts SCHEDULES FIRST_SEED`: a long run, bundled because that is quicker. */
+import { resolve } from 'node:path';
 
-const BATCH = 100;
-const [schedules = 1000, firstSeed = 1] = process.argv.slice(2).map(Number);
+import { buildSync } from 'esbuild';
 
-async function main() {
-  for (let done = 0, seed = firstSeed; done < schedules; done += BATCH, seed++) {
-    console.log(
-      `Seed ${seed}:`,
-      JSON.stringify(await simulate({ numRuns: Math.min(BATCH, schedules - done), seed })),
-    );
-  }
-}
-
-void main();
+// Inside the checkout, where the bundle finds SQLite.
+const outfile = resolve(`.scratch/simulation-${process.argv[3]}.js`);
+buildSync({
+  entryPoints: [resolve(__dirname, 'long-run.ts')],
+  alias: { '@/domain/wire/pages': resolve(__dirname, 'small-pages.ts') },
+  // Kysely freezes every node of every query, and V8 copies frozen objects slowly.
+  define: { 'Object.freeze': 'Object' },
+  external: ['libsql', '@node-rs/argon2', 'react-native', 'expo*'],
+  bundle: true,
+  platform: 'node',
+  outfile,
+});
+void import(outfile);
