@@ -36,3 +36,23 @@ test('a purchase beats a trial in either order, even from a clock that is behind
     purchase,
   ]);
 });
+
+test('devices that keep sending purchases and expiries come to agree, and without an expiry on the latest end', () => {
+  const paid = entitlement.filter(({ source }) => source === 'purchase' || source === 'expiry');
+  fc.assert(
+    fc.property(fc.array(paid, { minLength: 1, maxLength: 4 }), (sent) => {
+      let [server] = sent;
+      const devices = [...sent];
+      for (let round = 0; round <= sent.length; round++) {
+        for (const place of devices.keys())
+          devices[place] = server = mergeEntitlement(server, devices[place]);
+      }
+      for (const device of devices) expect(device).toEqual(server);
+      if (sent.some(({ source }) => source === 'expiry')) return;
+      expect(server.expiresAt ?? Infinity).toBe(
+        Math.max(...sent.map(({ expiresAt }) => expiresAt ?? Infinity)),
+      );
+    }),
+    { numRuns: 1000 },
+  );
+});

@@ -1,12 +1,14 @@
 import { sql } from 'kysely';
 
 import { aProject, aSession } from '@/testing/records';
-import { PASSWORD, serverForSuite } from '@/testing/server';
-import { openDevices } from '@/testing/synced-device';
+import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server';
+import { openDevice, openDevices } from '@/testing/synced-device';
 
 import { readProjects } from '../database/reads';
+import { queueSupportMessage } from '../support/messages';
 import { readProfile, setPreference } from './profile';
 import { readSignIn } from './sign-in';
+import { listUnsent } from './unsent';
 
 const server = serverForSuite();
 let phone, tablet, email, project;
@@ -26,11 +28,79 @@ test('a wrong password is explained and changes nothing', async () => {
   expect(await readSignIn(phone.db)).toEqual(before);
 });
 
-test('a reset signs this device in and the others out', async () => {
-  await phone.account.forgotPassword(email);
-  const [code] = server.mail.at(-1).text.match(/\d{8}/);
-  await phone.account.resetPassword({ email, code, password: 'a new password' });
-  expect([await phone.sync(), await tablet.sync()]).toEqual(['done', 'signed-out']);
+test('a device that has signed in before still can while a stranger guesses', async () => {
+  await phone.account.signOut();
+  const guess = () => server.call('POST /auth/login', { email, password: 'a wrong guess' });
+  await Promise.all(Array.from({ length: 10 }, guess));
+  await expect((await openDevice(server)).signIn(email)).rejects.toThrow('Too many wrong passwords');
+  expect(await (await phone.signIn(email)).sync()).toBe('done');
+});
+
+describe('a reset', () => {
+  let reset;
+  beforeEach(async () => {
+    await phone.account.forgotPassword(email);
+    reset = { email, code: server.mail.at(-1).text.match(/\d{8}/)[0], password: 'a new password' };
+  });
+
+  test('signs this device in and the others out', async () => {
+    await phone.account.resetPassword(reset);
+    expect([await phone.sync(), await tablet.sync()]).toEqual(['done', 'signed-out']);
+  });
+
+  test('that could not sign in afterwards is not called a failure', async () => {
+    jest.spyOn(phone.backend, 'signIn').mockRejectedValueOnce(new Error('The connection dropped.'));
+    expect(await phone.account.resetPassword(reset)).toBeNull();
+    await expect(phone.account.signIn(reset)).resolves.toMatchObject({ userId: phone.store.userId });
+  });
+
+  test('whose answer was lost signs in at the second try, though its code is used up', async () => {
+    server.setFault({ loseAnswer: true });
+    await expect(phone.account.resetPassword(reset)).rejects.toThrow('cannot be reached');
+    server.setFault();
+    await phone.account.resetPassword(reset);
+    expect(await phone.sync()).toBe('done');
+  });
+
+  test('with a wrong code says so, even if the password given is the old one', async () => {
+    const code = reset.code === '00000000' ? '11111111' : '00000000';
+    await expect(phone.account.resetPassword({ email, code, password: PASSWORD })).rejects.toThrow(
+      'code is wrong',
+    );
+  });
+});
+
+describe('signing out', () => {
+  test('offline ends the sign-in on the server as soon as it can, whoever is signed in by then', async () => {
+    const { token } = await readSignIn(phone.db);
+    const status = async () => (await server.call('POST /auth/user', {}, token)).status;
+    server.setFault({ fail: 503 });
+    await phone.account.signOut();
+    expect((await phone.account.settle()).finished).toBe(false);
+    server.setFault();
+    expect(await status()).toBe(200);
+
+    await phone.signUp();
+    expect((await phone.account.settle()).finished).toBe(true);
+    expect([await status(), await phone.sync()]).toEqual([401, 'done']);
+  });
+
+  test('can name everything that the server has yet to get', async () => {
+    await phone.signUp();
+    expect(await listUnsent(phone.store)).toEqual([]);
+    await phone.billing.purchase('monthly');
+    await phone.save('projects', project);
+    await setPreference(phone.store, 'dayEndHour', 3);
+    await queueSupportMessage(phone.store, aSupportRequest(), undefined);
+    expect(await listUnsent(phone.store)).toEqual([
+      '1 change',
+      '1 support message',
+      'your free trial',
+      'your settings',
+    ]);
+    await phone.sync();
+    expect(await listUnsent(phone.store)).toEqual([]);
+  });
 });
 
 describe('rule 8: accounts stay apart on a device', () => {

@@ -108,3 +108,35 @@ test('rule 9: between a purchase and an expiry, the last write wins', async () =
   await tablet.billing.expireNow();
   expect(await syncBoth()).toEqual({ active: false, expiresAt: NOON + DAY_MS, trialUsed: true });
 });
+
+describe('with a year bought on one device and not yet synced to the other', () => {
+  let year;
+  beforeEach(async () => {
+    await phone.billing.purchase('yearly');
+    await syncBoth();
+    server.clock.now += 8 * DAY_MS;
+    await phone.billing.purchase('yearly');
+    year = await phone.billing.getEntitlement();
+    server.clock.now += DAY_MS;
+  });
+
+  test('the other finds it before it asks for money', async () => {
+    await phone.sync();
+    const confirm = jest.fn();
+    expect(await sandboxBilling(tablet.store, tablet.backend, confirm).purchase('monthly')).toBe('cancelled');
+    expect(confirm).not.toHaveBeenCalled();
+    expect(await tablet.billing.getEntitlement()).toEqual(year);
+  });
+
+  test.each([
+    ['before', () => phone.sync()],
+    ['after', () => {}],
+  ])('a month bought offline does not shorten it, if the year reaches the server %s', async (_, first) => {
+    await first();
+    server.setFault({ fail: 503 });
+    expect(await tablet.billing.purchase('monthly')).toBe('purchased');
+    server.setFault();
+    await tablet.sync();
+    expect(await syncBoth()).toEqual(year);
+  });
+});

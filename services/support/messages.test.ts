@@ -2,7 +2,7 @@ import { serverForSuite } from '@/testing/server';
 import { openDevice } from '@/testing/synced-device';
 
 import { readSetting } from '../database/settings';
-import { queueSupportMessage, SUPPORT_MESSAGES } from './messages';
+import { queueSupportMessage, retrySupportMessage, SUPPORT_MESSAGES } from './messages';
 
 const server = serverForSuite();
 const FORM = { category: 'problem', body: 'The timer stopped overnight.', includeDiagnostics: false };
@@ -28,11 +28,15 @@ test.each([{ loseAnswer: true }, { fail: 503 }, { fail: 429 }])(
   },
 );
 
-test('a refused message keeps its text and shows the reason', async () => {
-  await queue();
+test('a refused message keeps its text, shows the reason and can be tried again', async () => {
+  const id = await queue();
   server.setFault({ refuse: 'Not today.' });
   await phone.sync();
   expect(await messages()).toMatchObject([{ status: 'failed', reason: 'Not today.', body: FORM.body }]);
+  server.setFault();
+  await retrySupportMessage(phone.store, id);
+  await phone.sync();
+  expect(await messages()).toMatchObject([{ status: 'sent', reason: null }]);
 });
 
 test('diagnostics leave the device only when asked for', async () => {
