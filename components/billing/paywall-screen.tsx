@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { LostHistoryOffer } from '@/components/auth/lost-history-offer';
 import { useSignOut } from '@/components/auth/use-sign-out';
 import { AppText } from '@/components/common/app-text';
 import { Button } from '@/components/common/button';
@@ -78,6 +79,7 @@ export function PaywallScreen() {
         failure: billingCall.error?.message,
       }}
     >
+      <LostHistoryOffer />
       <Card>
         {BENEFITS.map(({ icon, text }) => (
           <Row key={icon} gap="md">

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { LostHistoryOffer } from '@/components/auth/lost-history-offer';
 import { Callout } from '@/components/common/callout';
 import { formatCount } from '@/domain/format';
 import { useSubscription } from '@/hooks/use-subscription';
@@ -12,6 +13,7 @@ export function AccountNotices() {
   const fetching = !useFirstDownloadEnded();
   return (
     <>
+      <LostHistoryOffer />
       {fetching && (
         <Callout
           message={problem ? `Your work has not all arrived yet. ${problem}` : 'Fetching your work…'}

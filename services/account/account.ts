@@ -19,11 +19,7 @@ export type AccountActions = ReturnType<typeof accountActions>;
 const wasRefused = (error: unknown) => failureOf(error)?.kind === 'refused';
 
 /** What a writer can do with an account. A failure rejects with a message that is fit to show. */
-export function accountActions(
-  db: Database,
-  backend: Backend,
-  device: Device = { newId: () => crypto.randomUUID(), removeSharedFiles: async () => {} },
-) {
+export function accountActions(db: Database, backend: Backend, device: Device) {
   const keyed = <Body extends object>(body: Body) => withDeviceKey(db, device, body);
 
   async function enter({ token, user }: SignInResponse, { isNew = false } = {}): Promise<SignIn> {

@@ -8,6 +8,8 @@ import {
   type Driver,
 } from 'kysely';
 
+import { explainStorageFailure } from './storage-failure';
+
 export type SqlValue = string | number | null;
 export type RunSql = (sql: string, parameters: SqlValue[]) => Promise<unknown[]>;
 
@@ -15,7 +17,7 @@ export type RunSql = (sql: string, parameters: SqlValue[]) => Promise<unknown[]>
 export function singleConnectionDialect(runSql: RunSql): Dialect {
   const connection: DatabaseConnection = {
     executeQuery: async <Row>({ sql, parameters }: CompiledQuery) => ({
-      rows: (await runSql(sql, parameters as SqlValue[])) as Row[],
+      rows: (await runSql(sql, parameters as SqlValue[]).catch(explainStorageFailure)) as Row[],
     }),
     streamQuery() {
       throw new Error('The device database does not stream.');

@@ -1,8 +1,8 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-
 import { DEMO_PORT } from '../demo';
 import { claimStorage } from './claim-storage';
 import { connectDatabase } from './connect';
+import { openFile } from './open-file';
+import { explainStorageFailure } from './storage-failure';
 import type { Database } from './tables';
 
 const FILE_NAME = DEMO_PORT ? 'demo.db' : 'writing.db';
@@ -20,6 +20,5 @@ export function openDatabase(onWaiting: () => void): Promise<Database> {
 
 async function open(onWaiting: () => void): Promise<Database> {
   await claimStorage(onWaiting);
-  const file = await openDatabaseAsync(FILE_NAME);
-  return connectDatabase((sql, parameters) => file.getAllAsync(sql, parameters));
+  return connectDatabase(await openFile(FILE_NAME).catch(explainStorageFailure));
 }

@@ -1,0 +1,116 @@
+import { DAY_MS } from '@/domain/time-units';
+import { aProject, aSession, aTask } from '@/testing/records';
+import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server';
+import { openDevices } from '@/testing/synced-device';
+
+import { readUserIds } from '../database/account-rows';
+import { readDrafts, writeTyping } from '../drafts';
+import { queueSupportMessage } from '../support/messages';
+import { bringHistoryAlong, findLostHistory } from './lost-history';
+import { readProfile, setPreference } from './profile';
+
+const server = serverForSuite();
+let phone, tablet, email, lostId, project, session;
+
+const offerOn = async (device) => findLostHistory(device.store, (await device.account.settle()).accounts);
+const bring = (device) => bringHistoryAlong(device.store, device.backend, lostId);
+const loseDatabase = () => server.db.deleteFrom('users').execute();
+
+beforeEach(async () => {
+  [phone, tablet] = await openDevices(server, 2);
+  ({ email } = phone);
+  lostId = phone.store.userId;
+  project = aProject();
+  session = aSession(project, { notes: 'First' });
+  await phone.save('projects', project);
+  await phone.save('tasks', aTask(project));
+  await phone.save('sessions', session);
+  await setPreference(phone.store, 'dayEndHour', 3);
+  for (const device of [phone, tablet]) await device.sync();
+});
+
+test('signing up again brings back the records, drafts, messages, settings and subscription', async () => {
+  await loseDatabase();
+  await writeTyping(phone.store, { form: 'projects', id: 'new' }, { title: 'Sequel' });
+  await queueSupportMessage(phone.store, aSupportRequest(), undefined);
+  const before = { records: await phone.records(), entitlement: await phone.billing.getEntitlement() };
+  expect(await phone.sync()).toBe('signed-out');
+
+  await phone.signUp(email);
+  expect(await offerOn(phone)).toEqual({ userId: lostId, projects: 1, subscribed: true });
+  await bring(phone);
+  await phone.sync();
+  expect({ records: await phone.records(), entitlement: await phone.billing.getEntitlement() }).toEqual(
+    before,
+  );
+  expect(await readDrafts(phone.store)).toMatchObject([{ typed: { title: 'Sequel' } }]);
+  expect(server.mail.at(-1).replyTo).toBe(email);
+  expect([await offerOn(phone), await readUserIds(phone.db)]).toEqual([null, [phone.store.userId]]);
+
+  const onServer = await server.signIn(email);
+  expect(onServer.user).toMatchObject({ dayEndHour: 3, entitlementActive: true });
+  expect((await onServer.everything()).sessions).toMatchObject([{ id: session.id }]);
+});
+
+test('a second device adds what only it had, and nothing comes twice', async () => {
+  await loseDatabase();
+  server.clock.now += 1000;
+  await tablet.save('sessions', { ...session, notes: 'Edited' });
+  await tablet.save('sessions', aSession(project, { notes: 'Second' }));
+  await bring(await phone.signUp(email));
+  await phone.sync();
+  await (await tablet.signIn(email)).sync();
+  expect(await offerOn(tablet)).toMatchObject({ userId: lostId });
+  await bring(tablet);
+  for (const device of [tablet, phone]) await device.sync();
+
+  expect(await phone.records()).toEqual(await tablet.records());
+  expect((await phone.records()).sessions.map(({ notes }) => notes).sort()).toEqual(['Edited', 'Second']);
+});
+
+test('a subscription that had ended does not end the new trial', async () => {
+  await phone.billing.expireNow();
+  await loseDatabase();
+  server.clock.now += DAY_MS;
+  await (await phone.signUp(email)).billing.purchase('monthly');
+  await bring(phone);
+  expect((await readProfile(phone.store)).entitlement).toMatchObject({ active: true, source: 'trial' });
+});
+
+describe('nothing is offered', () => {
+  test('to another address', async () => {
+    await loseDatabase();
+    expect(await offerOn(await phone.signUp())).toBeNull();
+    expect(await offerOn(await phone.signUp(email))).not.toBeNull();
+  });
+
+  test('until the server has been asked', async () => {
+    await loseDatabase();
+    await phone.signUp(email);
+    server.setFault({ fail: 503 });
+    expect(await offerOn(phone)).toBeNull();
+  });
+
+  test('of a deleted account, to a device that had not heard of the deletion', async () => {
+    await tablet.account.deleteAccount(PASSWORD);
+    await phone.signUp(email);
+    await expect(bring(phone)).rejects.toThrow('no longer lost');
+    expect([await offerOn(phone), await readUserIds(phone.db)]).toEqual([null, [phone.store.userId]]);
+  });
+
+  test('of a history that was brought along on another device, and then deleted', async () => {
+    await loseDatabase();
+    await bring(await tablet.signUp(email));
+    await tablet.account.deleteAccount(PASSWORD);
+    await phone.signUp(email);
+    expect([await offerOn(phone), await readUserIds(phone.db)]).toEqual([null, [phone.store.userId]]);
+  });
+});
+
+test('an account that exists cannot be claimed, and so cannot be made to look deleted', async () => {
+  await tablet.signUp();
+  await expect(bring(tablet)).rejects.toThrow('no longer lost');
+  await tablet.account.deleteAccount(PASSWORD);
+  await loseDatabase();
+  expect(await phone.backend.accountState(lostId)).toBe('unknown');
+});

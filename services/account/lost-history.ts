@@ -1,0 +1,56 @@
+import { isEntitled, NO_ENTITLEMENT } from '@/domain/account/entitlement';
+import { mergePreferences } from '@/domain/account/preferences';
+
+import type { Backend } from '../backend/backend';
+import { moveAccountRows } from '../database/account-rows';
+import { readProjects } from '../database/reads';
+import { amendSetting, readSetting } from '../database/settings';
+import type { Store } from '../database/store';
+import { readDrafts } from '../drafts';
+import { SUPPORT_MESSAGES } from '../support/messages';
+import { adoptRecords } from '../sync/adopt';
+import type { KeptAccount } from './kept-accounts';
+import { PROFILE, readProfile } from './profile';
+import { tokenOf, whileSignedIn } from './sign-in';
+
+/** What the device holds of an earlier account with this one's address, which the server has lost. */
+export interface LostHistory {
+  userId: string;
+  projects: number;
+  subscribed: boolean;
+}
+
+export async function findLostHistory(store: Store, kept: KeptAccount[]): Promise<LostHistory | null> {
+  const own = await readProfile(store);
+  for (const { userId } of kept.filter(({ state, email }) => state === 'unknown' && email === own.email)) {
+    const lost = { db: store.db, userId };
+    const projects = (await readProjects(lost)).length;
+    const subscribed = isEntitled((await readProfile(lost)).entitlement, store.now());
+    if (projects > 0 || subscribed || (await readDrafts(lost)).length > 0)
+      return { userId, projects, subscribed };
+  }
+  return null;
+}
+
+/** Moves it all into the signed-in account, to be synced. Needs no subscription. Every screen must then read anew. */
+export async function bringHistoryAlong(store: Store, backend: Backend, lostId: string): Promise<void> {
+  const token = await tokenOf(store);
+  if (!token) throw new Error('Sign in to bring your work along.');
+  if ((await backend.claimLostAccount(token, lostId)) !== 'unknown') {
+    throw new Error('That account is no longer lost: it has been restored or deleted.');
+  }
+  await whileSignedIn(store, token, async (transaction) => {
+    const lost = { db: transaction.db, userId: lostId };
+    const profile = await readProfile(lost);
+    // A subscription that has ended must not end a new trial.
+    const entitlement = isEntitled(profile.entitlement, store.now()) ? profile.entitlement : NO_ENTITLEMENT;
+    await amendSetting(transaction, PROFILE, (own) => ({
+      ...own,
+      ...mergePreferences(own, { ...profile, entitlement }),
+    }));
+    const messages = await readSetting(lost, SUPPORT_MESSAGES);
+    await amendSetting(transaction, SUPPORT_MESSAGES, (own) => [...messages, ...own]);
+    await adoptRecords(transaction, lostId);
+    await moveAccountRows(lostId, transaction);
+  });
+}
