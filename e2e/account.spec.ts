@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 
 import { seedAccount } from '@/scripts/seed-account';
-import { aProject, aSession } from '@/testing/records';
+import { aProject, aSession, aTask } from '@/testing/records';
 
 import { expect, test } from './support/fixtures';
 import {
@@ -50,6 +50,56 @@ test('sign-in names what is wrong, and a forgotten password is reset by mail', a
   });
   await press(page, 'Set password and sign in');
   await expect(heading(page, 'Today')).toBeVisible();
+});
+
+test('a code can be entered after a restart, and a reset that cannot sign in says that it worked', async ({
+  page,
+  server,
+}) => {
+  await seedAccount(server.url, { ...WRITER, entitlement: {} });
+  await page.goto('/forgot-password');
+  await fill(page, { 'E-mail': WRITER.email });
+  await press(page, 'Send the code');
+  await expect(heading(page, 'Check your e-mail')).toBeVisible();
+
+  await page.goto('/');
+  await press(page, 'Forgot password?');
+  await fill(page, { 'E-mail': WRITER.email });
+  await press(page, 'I already have a code');
+  await fill(page, { Code: server.mail[0].text.match(/\d{8}/)[0], 'New password': 'a newer password' });
+  await page.route('**/auth/login', (route) => route.abort(), { times: 1 });
+  await press(page, 'Set password and sign in');
+  await expect(text(page, 'Your password has been changed')).toBeVisible();
+  await signIn(page, { ...WRITER, password: 'a newer password' });
+  await openTab(page, 'Settings');
+  await press(page, 'Sign out');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(text(page, 'Your password has been changed')).toBeHidden();
+});
+
+test('signing out offline names what waits, takes the toasts with it, and reaches the server later', async ({
+  page,
+  context,
+  server,
+  openApp,
+}) => {
+  await openApp({ projects: [novel], tasks: [aTask(novel, { title: 'A private task' })] });
+  const tokens = async () => (await server.db.selectFrom('tokens').selectAll().execute()).length;
+  const before = await tokens();
+  await context.setOffline(true);
+  await page.getByRole('checkbox').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await openTab(page, 'Settings');
+  await press(page, 'Sign out');
+  await expect(text(page, '1 change will wait on this device')).toBeVisible();
+  await answer(page, 'Sign out');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  // Sooner than the toast would go by itself.
+  await expect(page.getByText('A private task')).toHaveCount(0, { timeout: 3000 });
+
+  await context.setOffline(false);
+  await page.reload();
+  await expect.poll(tokens).toBe(before - 1);
 });
 
 test('a cancelled purchase stays on the Paywall with no error, and a restore says what it found', async ({
