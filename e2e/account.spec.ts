@@ -25,7 +25,7 @@ const novel = aProject();
 
 async function logWords(page, wordsAtEnd: string) {
   await press(page, 'Log a session');
-  await fill(page, { 'Words at end': wordsAtEnd });
+  await fill(page, { 'Words at end': wordsAtEnd, Minutes: '30' });
   await press(page, 'Save session');
   await expect(heading(page, 'Today')).toBeVisible();
 }
@@ -203,11 +203,12 @@ test('deleting the account needs the password, and leaves nothing to sign in to'
   await expect(page.getByRole('alert')).toContainText(/password/);
 });
 
-test('the week start is kept and moves the weekly figures', async ({ page, openApp }) => {
+test('the week start is kept and moves the weekly figures', async ({ page, server, openApp }) => {
   const sunday = aSession(novel, { startAt: Date.parse('2027-01-03T10:00Z') });
   await openApp({ projects: [novel], sessions: [sunday], path: '/settings' });
   await field(page, 'Week starts on').selectOption('sun');
-  await expect(field(page, 'Week starts on')).toHaveValue('sun');
+  const stored = server.db.selectFrom('users').select('preferences');
+  await expect.poll(async () => (await stored.executeTakeFirst()).preferences).toContain('"sun"');
   await page.goto(`/project/${novel.id}`);
   await expect(byTestId(page, 'stat-wordsThisWeek')).toContainText('600');
 });

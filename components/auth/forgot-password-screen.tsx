@@ -31,7 +31,10 @@ function AskForCode({ email, onSent }: { email: string; onSent: (email: string) 
   });
   return (
     <FormProvider {...form}>
-      <SignInLayout title="Forgot your password?" message="We will e-mail you a code to set a new one.">
+      <SignInLayout
+        title="Forgot your password?"
+        message="We will e-mail you a code with which to set a new one."
+      >
         <EmailField onSubmit={submission.submit} />
         <SubmitButton action="Send the code" submission={submission} />
         <Button

@@ -61,7 +61,7 @@ export function LostHistoryOffer() {
         busy={choice.isPending}
         onPress={() => choice.mutate(() => bringHistoryAlong(store, backend, history.userId))}
       />
-      <Button label="Discard it" tone="plain" disabled={choice.isPending} onPress={discard} />
+      <Button label="Discard it" tone="danger" disabled={choice.isPending} onPress={discard} />
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { FormText } from '@/components/forms/form-fields';
-import { color, radius, space } from '@/constants/tokens';
+import { color, radius, size, space } from '@/constants/tokens';
 
 /** Leaves room for the button under the last field. */
 const ABOVE_KEYBOARD = 96;
@@ -85,7 +85,13 @@ export function PasswordField({
 
 const styles = StyleSheet.create({
   screen: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.lg },
-  column: { width: '100%', maxWidth: 400, alignSelf: 'center', gap: space.sm },
-  icon: { width: 72, height: 72, alignSelf: 'center', marginBottom: space.sm, borderRadius: radius.card },
+  column: { width: '100%', maxWidth: size.narrow, alignSelf: 'center', gap: space.sm },
+  icon: {
+    width: size.logo,
+    height: size.logo,
+    alignSelf: 'center',
+    marginBottom: space.sm,
+    borderRadius: radius.card,
+  },
   card: { marginTop: space.lg },
 });

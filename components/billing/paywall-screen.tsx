@@ -26,7 +26,7 @@ import { describePlan, PLAN_WORDS, useBilling } from './use-billing';
 
 const BENEFITS = [
   { icon: 'stopwatch', text: 'Time and log every session' },
-  { icon: 'stats-chart', text: '33 statistics, for each phase' },
+  { icon: 'stats-chart', text: 'Over 30 statistics, phase by phase' },
   { icon: 'sync', text: 'One subscription for all your devices' },
 ] as const;
 

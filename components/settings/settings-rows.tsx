@@ -18,6 +18,11 @@ export function SettingsGroup({ title, children }: { title: string; children: Re
   );
 }
 
+/** Labelled fields need more room between them than rows do. */
+export function SettingsFields({ children }: { children: ReactNode }) {
+  return <View style={styles.fields}>{children}</View>;
+}
+
 interface Props {
   icon: IconName;
   title: string;
@@ -53,6 +58,13 @@ export function SettingsRow({ icon, title, detail, danger, onPress }: Props) {
 
 const styles = StyleSheet.create({
   group: { gap: space.sm },
-  row: { minHeight: size.control, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fields: { gap: space.md, marginTop: space.xs },
+  row: {
+    minHeight: size.control,
+    paddingVertical: space.xxs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
   words: { flex: 1 },
 });

@@ -13,7 +13,7 @@ import { reportFailure } from '@/hooks/failures';
 import { useSetting } from '@/hooks/records';
 import { PROFILE, setPreference } from '@/services/account/profile';
 
-import { SettingsGroup, SettingsRow } from './settings-rows';
+import { SettingsFields, SettingsGroup, SettingsRow } from './settings-rows';
 
 const WEEK_STARTS = [
   { value: 'mon', label: 'Monday' },
@@ -46,19 +46,21 @@ export function SettingsScreen() {
             title={timeZone.replaceAll('_', ' ')}
             detail="The time zone follows your device"
           />
-          <ChoiceField
-            label="Week starts on"
-            choices={WEEK_STARTS}
-            value={weekStart}
-            onChange={(day) => reportFailure(setPreference(store, 'weekStart', day))}
-          />
-          <ChoiceField
-            label="Day ends at"
-            hint="Work before this hour counts for the day before."
-            choices={DAY_ENDS}
-            value={String(dayEndHour)}
-            onChange={(hour) => reportFailure(setPreference(store, 'dayEndHour', Number(hour)))}
-          />
+          <SettingsFields>
+            <ChoiceField
+              label="Week starts on"
+              choices={WEEK_STARTS}
+              value={weekStart}
+              onChange={(day) => reportFailure(setPreference(store, 'weekStart', day))}
+            />
+            <ChoiceField
+              label="Day ends at"
+              hint="Work before this hour counts for the day before."
+              choices={DAY_ENDS}
+              value={String(dayEndHour)}
+              onChange={(hour) => reportFailure(setPreference(store, 'dayEndHour', Number(hour)))}
+            />
+          </SettingsFields>{' '}
         </SettingsGroup>
         <SettingsGroup title="Data and help">
           <DataRows />
