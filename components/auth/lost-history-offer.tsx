@@ -21,7 +21,7 @@ function describe({ projects, subscribed }: LostHistory): string {
   const held = [projects > 0 && formatCount(projects, 'project'), subscribed && 'your subscription'].filter(
     Boolean,
   );
-  return held.join(' and ') || 'your drafts';
+  return held.join(' and ') || 'its settings';
 }
 
 /** Shown to a writer who has signed up again after the server lost their account. */

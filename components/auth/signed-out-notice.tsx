@@ -19,7 +19,7 @@ export function SignedOutNotice() {
     );
   if (state === 'unknown') {
     return (
-      <Callout message="The server has lost your account, but your work is still on this device. Create an account with the same e-mail address to bring it along." />
+      <Callout message="The server has lost your account, but your work is still on this device. To bring it along, create an account with the same e-mail address, or sign in if you already have." />
     );
   }
   if (cause !== 'server') return null;

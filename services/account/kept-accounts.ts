@@ -8,13 +8,11 @@ import { inTransaction } from '../database/store';
 import type { Database } from '../database/tables';
 import { withDeviceKey, type Device } from './device';
 import { eraseAccount, finishErasing } from './erase';
-import { readProfile } from './profile';
 import { tokenOf } from './sign-in';
 
 /** An account that is not signed in here, and what the server says of it. */
 export interface KeptAccount {
   userId: string;
-  email: string;
   state: AccountState;
 }
 
@@ -35,11 +33,10 @@ async function revokeEndedTokens(db: Database, backend: Backend, device: Device)
 async function checkAccount(db: Database, backend: Backend, device: Device, userId: string) {
   const scope = { db, userId };
   if (await tokenOf(scope)) return [];
-  const { email } = await readProfile(scope);
   const state = await backend.accountState(userId);
   // On this answer alone. A 401 also follows a password reset, and a server's loss of its database.
   if (state === 'deleted') await eraseAccount(scope, device);
-  return [{ userId, email, state }];
+  return [{ userId, state }];
 }
 
 /**

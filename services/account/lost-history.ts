@@ -6,7 +6,6 @@ import { moveAccountRows } from '../database/account-rows';
 import { readProjects } from '../database/reads';
 import { amendSetting, readSetting } from '../database/settings';
 import type { Store } from '../database/store';
-import { readDrafts } from '../drafts';
 import { SUPPORT_MESSAGES } from '../support/messages';
 import { adoptRecords } from '../sync/adopt';
 import type { KeptAccount } from './kept-accounts';
@@ -22,12 +21,15 @@ export interface LostHistory {
 
 export async function findLostHistory(store: Store, kept: KeptAccount[]): Promise<LostHistory | null> {
   const own = await readProfile(store);
-  for (const { userId } of kept.filter(({ state, email }) => state === 'unknown' && email === own.email)) {
+  for (const { userId } of kept.filter(({ state }) => state === 'unknown')) {
     const lost = { db: store.db, userId };
-    const projects = (await readProjects(lost)).length;
-    const subscribed = isEntitled((await readProfile(lost)).entitlement, store.now());
-    if (projects > 0 || subscribed || (await readDrafts(lost)).length > 0)
-      return { userId, projects, subscribed };
+    const { email, entitlement } = await readProfile(lost);
+    if (email !== own.email) continue;
+    return {
+      userId,
+      projects: (await readProjects(lost)).length,
+      subscribed: isEntitled(entitlement, store.now()),
+    };
   }
   return null;
 }

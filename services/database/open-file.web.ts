@@ -14,9 +14,11 @@ const POOL_FILES = 6;
 async function completePool(): Promise<void> {
   const root = await navigator.storage.getDirectory();
   const folder = await root.getDirectoryHandle(POOL_FOLDER, { create: true });
-  let files = 0;
-  for await (const _ of folder.keys()) files++;
-  for (; files > 0 && files < POOL_FILES; files++) await folder.getFileHandle(randomUUID(), { create: true });
+  const names = [];
+  for await (const name of folder.keys()) names.push(name);
+  if (names.length === 0) return;
+  for (let made = names.length; made < POOL_FILES; made++)
+    await folder.getFileHandle(randomUUID(), { create: true });
 }
 
 let tried = false;
