@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/common/button';
@@ -7,7 +8,7 @@ import { RestoredNotice } from '@/components/drafts/restored-notice';
 import { FormText } from '@/components/forms/form-fields';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { SubjectFields } from '@/components/projects/subject-choices';
-import type { SessionInput, SessionOrigin } from '@/domain/forms/session-form';
+import type { SessionContext, SessionInput, SessionOrigin } from '@/domain/forms/session-form';
 import { reportFailure } from '@/hooks/failures';
 import { useSubmission } from '@/hooks/use-submission';
 import { useContinueTiming } from '@/hooks/use-timer';
@@ -31,10 +32,19 @@ interface Props {
 }
 
 export function SessionForm({ origin, session, subtitle, onDone }: Props) {
-  const { context, draft } = useSessionForm(origin, session);
+  const { context: latest, draft } = useSessionForm(origin, session);
+  // On its way out the form would otherwise be read again, against a history that holds its own session.
+  const [whileSaving, setWhileSaving] = useState<SessionContext>();
+  const context = whileSaving ?? latest;
 
   const submission = useSubmission(draft.form, async (save) => {
-    await draft.save((writer) => storeSession(writer, context, save));
+    setWhileSaving(context);
+    await draft
+      .save((writer) => storeSession(writer, context, save))
+      .catch((error: unknown) => {
+        setWhileSaving(undefined);
+        throw error;
+      });
     draft.leave(() => onDone(save.session));
   });
 

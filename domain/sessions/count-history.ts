@@ -14,11 +14,11 @@ export interface CountHistory {
   /** The project's total as it stands. */
   total: number;
   /** By slot: the running count. */
-  running: readonly number[];
+  running: ArrayLike<number>;
   /** By slot: the index of the next closing count, or the length if there is none. */
-  nextCount: readonly number[];
+  nextCount: ArrayLike<number>;
   /** By slot: Research and Outlining words since the last closing count. */
-  preparation: readonly number[];
+  preparation: ArrayLike<number>;
 }
 
 export function hasWords({ wordsEnd, wordsAdded }: Pick<Counted, 'wordsEnd' | 'wordsAdded'>): boolean {
@@ -52,17 +52,20 @@ function indexCounts(startCount: number, logged: readonly LoggedSession[], omitI
   }
   sessions.sort(byCountOrder);
 
-  const running = [startCount];
-  const preparation = [0];
-  const nextCount: number[] = [];
-  sessions.forEach((session, index) => {
-    const closes = session.wordsEnd !== null;
-    const prepares = session.phase === 'research' || session.phase === 'outlining';
-    running.push(countAfter(running[index]!, session));
-    preparation.push(closes ? 0 : preparation[index]! + (prepares ? session.wordsAdded : 0));
-    while (closes && nextCount.length <= index) nextCount.push(index);
-  });
-  while (nextCount.length <= sessions.length) nextCount.push(sessions.length);
+  const slots = sessions.length + 1;
+  const running = new Float64Array(slots).fill(startCount, 0, 1);
+  const preparation = new Float64Array(slots);
+  const nextCount = new Int32Array(slots).fill(sessions.length);
+  for (let index = 0, open = 0; index < sessions.length; index++) {
+    const session = sessions[index]!;
+    running[index + 1] = countAfter(running[index]!, session);
+    if (session.wordsEnd === null) {
+      const prepares = session.phase === 'research' || session.phase === 'outlining';
+      preparation[index + 1] = preparation[index]! + (prepares ? session.wordsAdded : 0);
+    } else {
+      while (open <= index) nextCount[open++] = index;
+    }
+  }
   return { sessions, omitted, total, running, nextCount, preparation };
 }
 
