@@ -8,12 +8,15 @@ import { STACK_OPTIONS } from './stack-options';
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: color.page } };
 
 export function RootStack() {
-  const signedIn = useSignIn().signIn !== null;
+  const { signIn, cause } = useSignIn();
+  const signedIn = signIn !== null;
+  // Until the account has opened, the router would put the group's first route in the address bar.
+  const firstScreen = cause === 'launch' ? undefined : { screen: '(tabs)' };
   return (
     <ThemeProvider value={THEME}>
       <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Protected guard={signedIn}>
-          <Stack.Screen name="(signed-in)" />
+          <Stack.Screen name="(signed-in)" initialParams={firstScreen} />
         </Stack.Protected>
         <Stack.Protected guard={!signedIn}>
           <Stack.Screen name="welcome" />
