@@ -55,7 +55,3 @@ export function shortTitle({ title }: Pick<Task, 'title'>): string {
     ? title
     : `${characters.slice(0, LONGEST_TOAST_TITLE).join('').trimEnd()}…`;
 }
-
-export function laterTasks(projectId: string, tasks: Task[], today: Day): Task[] {
-  return tasks.filter((task) => task.projectId === projectId && !task.done && dayOfIso(task.dueDate) > today);
-}

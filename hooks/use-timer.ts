@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { useStore } from '@/contexts/store-context';
 import type { RecordInput, Session } from '@/domain/records';
-import { pause, resume, stop, type ActiveTimer, type ChosenSubject, type Subject } from '@/domain/timer';
+import { pause, resume, stop, type ChosenSubject, type Subject } from '@/domain/timer';
 import { confirmed, runToContinue } from '@/domain/timer-corrections';
 import { followingTask, relabelled, type Choice } from '@/domain/timer-subject';
 import { hapticTap } from '@/services/haptics';
@@ -16,7 +16,9 @@ import {
   startTimer,
   switchFromNow,
   TIMER,
+  typeOnTimer,
 } from '@/services/timer';
+import { type TimerText } from '@/services/timer-typing';
 
 import { reportFailure } from './failures';
 import { usePickableProjects, useSetting } from './records';
@@ -61,8 +63,7 @@ export function useTimerActions() {
     keepGoing: press((timer, now) => resume(confirmed(timer, now), now)),
     relabel: press(relabelled),
     dropProposal: () => change((timer) => ({ ...timer, proposed: null })),
-    type: (text: Partial<Pick<ActiveTimer, 'notes' | 'placeName'>>) =>
-      change((timer) => ({ ...timer, ...text })),
+    type: (text: TimerText) => reportFailure(typeOnTimer(store, text)),
     choose: (choice: Choice) => reportFailure(chooseSubject(store, choice)),
     switchFromNow() {
       hapticTap();

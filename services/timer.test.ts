@@ -23,6 +23,7 @@ import {
   startTimer,
   switchFromNow,
   TIMER,
+  typeOnTimer,
 } from './timer';
 import { showElapsed } from './timer-shown';
 import { noteReturn, watchClock } from './timer-watch';
@@ -177,6 +178,20 @@ describe('the clock', () => {
     expect(sessionSchema.parse({ ...draft, updatedAt: NOON, deletedAt: null }).placeName).toBe('Shed');
     expect([durationSeconds(draft), draft.pausedSeconds]).toEqual([seconds, 120]);
   });
+});
+
+test('notes are stored soon after they are typed, and a Finish before then takes them along', async () => {
+  const { store, moves, read } = await openTimer();
+  const { sessionId } = await moves.start();
+  const type = (notes) => typeOnTimer(store, { sessionId, notes, placeName: '' });
+  await Promise.all(['T', 'Th', 'The'].map(type));
+  expect((await read()).notes).toBe('The');
+
+  const typing = type('The quay');
+  expect(await moves.finish()).toMatchObject([{ notes: 'The quay' }]);
+  await moves.start();
+  await typing;
+  expect((await read()).notes).toBe('');
 });
 
 describe('changing the subject', () => {

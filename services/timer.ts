@@ -28,8 +28,10 @@ import { followingTask, nextPart, relabelled, withChoice, type Choice } from '@/
 import { readLiveRecord } from './database/reads';
 import { amendSetting, defineSetting, readSetting, writeSetting } from './database/settings';
 import { inTransaction, type Store, type Topic } from './database/store';
+import { WRITE_INTERVAL_MS } from './draft-keeper';
 import { addTimerDraft, attachDraftFix, DRAFTS, readTimerDrafts, removeTimerDraft } from './drafts';
 import { shownSoFar } from './timer-shown';
+import { holdText, textSoFar, type TimerText } from './timer-typing';
 
 export const TIMER = defineSetting<TimerState>('timer', IDLE_TIMER, { parse: upgradeTimer });
 
@@ -37,17 +39,21 @@ type TimedSession = RecordInput<Session>;
 type Transition<T> = (timer: T, now: number, transaction: Store) => TimerState | Promise<TimerState>;
 
 /** Applies a transition to the stored timer, at the time of the tap, and tells no screen. */
-export function storeTransition(store: Store, change: Transition<TimerState>): Promise<TimerState> {
+export async function storeTransition(store: Store, change: Transition<TimerState>): Promise<TimerState> {
   // Both are taken before the wait for the database, or a later reading would pass for a clock set back.
   const now = store.now();
   const withShownTime = shownSoFar(store);
-  return inTransaction(store, async (transaction) => {
+  const text = textSoFar(store);
+  const result = await inTransaction(store, async (transaction) => {
     const stored = await readSetting(transaction, TIMER);
-    const timer = stored.status === 'idle' ? stored : withClockReading(withShownTime(stored), now);
+    const timer =
+      stored.status === 'idle' ? stored : withClockReading(withShownTime(text.apply(stored)), now);
     const changed = await change(timer, now, transaction);
     await writeSetting(transaction, TIMER, changed);
     return changed;
   });
+  text.release();
+  return result;
 }
 
 export async function changeTimer(store: Store, change: Transition<TimerState>, ...alsoChanged: Topic[]) {
@@ -63,6 +69,18 @@ export function changeActiveTimer(store: Store, change: Transition<ActiveTimer>,
     (timer, ...rest) => (timer.status === 'idle' ? timer : change(timer, ...rest)),
     ...alsoChanged,
   );
+}
+
+const writeDue = new WeakSet<Store>();
+
+/** Stores notes and place a few times a second at most. Any other change of the timer stores them at once. */
+export async function typeOnTimer(store: Store, text: TimerText): Promise<void> {
+  holdText(store, text);
+  if (writeDue.has(store)) return;
+  writeDue.add(store);
+  await new Promise((waited) => setTimeout(waited, WRITE_INTERVAL_MS));
+  writeDue.delete(store);
+  await changeActiveTimer(store, (timer) => timer);
 }
 
 export function startTimer(store: Store, subject: ChosenSubject, sessionId: string) {

@@ -46,7 +46,7 @@ function SessionFields({ timer }: { timer: ActiveTimer }) {
   const [typed, setTyped] = useState({ notes: timer.notes, placeName: timer.placeName });
   const change = (text: Partial<typeof typed>) => {
     setTyped({ ...typed, ...text });
-    type(text);
+    type({ ...typed, ...text, sessionId: timer.sessionId });
   };
   const obstacle = useLocationObstacle();
   const waited = useEachSecond((now) => now - timer.startedAt > FIX_LIMIT_SECONDS * SECOND_MS, !timer.fix);
