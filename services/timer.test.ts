@@ -266,6 +266,20 @@ describe('changing the subject', () => {
   });
 });
 
+test('a saved session sets the idle timer, unless an open task is waiting on it', async () => {
+  const { store, read } = await openTimer();
+  const task = aTask(novel);
+  const logEssay = async () =>
+    (await openSessionForm(store, { projectId: essay.id })).type({ wordsEnd: '1200' }).save();
+  await writeRecord(store, 'tasks', task);
+  await chooseSubject(store, { projectId: novel.id, phase: 'writing', taskId: task.id });
+  await logEssay();
+  expect(await read()).toMatchObject({ projectId: novel.id, taskId: task.id });
+  await deleteRecord(store, 'tasks', task.id);
+  await logEssay();
+  expect(await read()).toMatchObject({ projectId: essay.id, taskId: null });
+});
+
 describe('corrections', () => {
   test('the start moves either way, and a pause before it no longer counts', async () => {
     const { store, run, shown } = await openTimer();

@@ -14,6 +14,7 @@ import {
   withClockReading,
   type ActiveTimer,
   type ChosenSubject,
+  type IdleTimer,
   type TimerState,
 } from '@/domain/timer';
 import {
@@ -26,7 +27,7 @@ import {
 import { followingTask, nextPart, relabelled, withChoice, type Choice } from '@/domain/timer-subject';
 
 import { readLiveRecord } from './database/reads';
-import { amendSetting, defineSetting, readSetting, writeSetting } from './database/settings';
+import { defineSetting, readSetting, writeSetting } from './database/settings';
 import { inTransaction, type Store, type Topic } from './database/store';
 import { WRITE_INTERVAL_MS } from './draft-keeper';
 import { addTimerDraft, attachDraftFix, DRAFTS, readTimerDrafts, removeTimerDraft } from './drafts';
@@ -83,6 +84,11 @@ export async function typeOnTimer(store: Store, text: TimerText): Promise<void> 
   await changeActiveTimer(store, (timer) => timer);
 }
 
+async function withTaskAsItIs(transaction: Store, timer: IdleTimer): Promise<IdleTimer> {
+  const { taskId } = timer;
+  return followingTask(timer, taskId === null ? null : await readLiveRecord(transaction, 'tasks', taskId));
+}
+
 export function startTimer(store: Store, subject: ChosenSubject, sessionId: string) {
   return changeTimer(store, (timer, now) =>
     timer.status === 'idle' ? start({ ...timer, ...subject }, subject.projectId, sessionId, now) : timer,
@@ -96,8 +102,11 @@ export function startTimer(store: Store, subject: ChosenSubject, sessionId: stri
 export function chooseSubject(store: Store, choice: Choice, { afresh = false } = {}) {
   return changeTimer(store, async (timer, now, transaction) => {
     if (timer.status === 'idle') {
-      const task = timer.taskId === null ? null : await readLiveRecord(transaction, 'tasks', timer.taskId);
-      return withChoice(followingTask(timer, task), afresh ? { taskId: null, ...choice } : choice, now);
+      return withChoice(
+        await withTaskAsItIs(transaction, timer),
+        afresh ? { taskId: null, ...choice } : choice,
+        now,
+      );
     }
     const changed = withChoice(timer, choice, now);
     // Time cannot be left with a project that is gone.
@@ -178,9 +187,13 @@ export function attachFix(store: Store, sessionId: string, fix: Fix) {
  * waiting to be timed stays.
  */
 export async function rememberSubject(transaction: Store, { id, projectId, phase }: TimedSession) {
-  await amendSetting(transaction, TIMER, (timer) => {
-    if (timer.status !== 'idle') return timer;
-    const finished = timer.finished?.sessionId === id ? undefined : timer.finished;
-    return { ...timer, finished, ...(timer.taskId === null && { projectId, phase }) };
+  const stored = await readSetting(transaction, TIMER);
+  if (stored.status !== 'idle') return;
+  const timer = await withTaskAsItIs(transaction, stored);
+  const finished = timer.finished?.sessionId === id ? undefined : timer.finished;
+  await writeSetting(transaction, TIMER, {
+    ...timer,
+    finished,
+    ...(timer.taskId === null && { projectId, phase }),
   });
 }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { ProgressBar } from '@/components/common/progress-bar';
 import { Row } from '@/components/common/row';
+import { shieldTap } from '@/components/common/tap-shield';
 import { Tappable } from '@/components/common/tappable';
 import { TaskCard } from '@/components/tasks/task-group';
 import { color, space } from '@/constants/tokens';
@@ -28,11 +29,14 @@ export function ProjectToday({ project, today, tasks }: Props) {
       <Tappable
         testID="today-project"
         role="link"
-        onPress={() => router.push({ pathname: '/project/[id]', params: { id: project.id } })}
+        onPress={(event) => {
+          shieldTap(event);
+          router.push({ pathname: '/project/[id]', params: { id: project.id } });
+        }}
         style={styles.head}
       >
         <Row>
-          <AppText variant="heading" fill>
+          <AppText variant="heading" role="heading" fill>
             {project.title}
           </AppText>
           {today.streak > 0 && <Streak days={today.streak} />}
