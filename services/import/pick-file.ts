@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { requireSmallEnough } from '@/domain/import/table';
 
@@ -10,13 +11,15 @@ export interface PickedFile {
 
 /** Any type is offered, because Android's providers give CSV files many. Null if the writer cancels. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+  // Android reads the original in place, and Expo Go there may not read the picker's copy.
+  const copied = Platform.OS !== 'android';
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: copied })).assets?.[0];
   if (!asset) return null;
-  const copy = new File(asset.uri);
+  const file = new File(asset.uri);
   try {
-    requireSmallEnough(copy.size);
-    return { name: asset.name, bytes: await copy.bytes() };
+    requireSmallEnough(asset.size ?? 0);
+    return { name: asset.name, bytes: await file.bytes() };
   } finally {
-    copy.delete();
+    if (copied) file.delete();
   }
 }
