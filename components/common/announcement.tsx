@@ -1,6 +1,9 @@
 import { Children, isValidElement, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
+/** A message that changes with each keystroke is said once, when the typing pauses. */
+const SETTLE_MS = 400;
+
 interface Props {
   message: string;
   /** Says nothing until the message changes. */
@@ -12,8 +15,11 @@ export function Announcement({ message, changesOnly }: Props) {
   const said = useRef(changesOnly ? message : '');
   useEffect(() => {
     if (Platform.OS === 'web' || message === said.current) return;
-    said.current = message;
-    if (message !== '') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    const wait = setTimeout(() => {
+      said.current = message;
+      if (message !== '') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }, SETTLE_MS);
+    return () => clearTimeout(wait);
   }, [message]);
   return null;
 }

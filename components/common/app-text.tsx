@@ -23,11 +23,11 @@ export function PinnedText({ children }: { children: ReactNode }) {
 }
 
 /**
- * All the app's text. An `alert` is spoken when it appears, and `aria-live` text when it changes, which
- * `Text` by itself does only in a browser.
+ * All the app's text. An `alert` or a `status` is spoken when it appears, and `aria-live` text when it changes,
+ * which `Text` by itself does only in a browser.
  */
 export function AppText({ variant = 'body', color, centred, tabular, fill, style, ...props }: Props) {
-  const alert = props.role === 'alert';
+  const news = props.role === 'alert' || props.role === 'status';
   return (
     <>
       <Text
@@ -44,8 +44,8 @@ export function AppText({ variant = 'body', color, centred, tabular, fill, style
           props.adjustsFontSizeToFit && styles.shrinking,
         ]}
       />
-      {(alert || props['aria-live'] === 'polite') && (
-        <Announcement message={props['aria-label'] ?? textOf(props.children)} changesOnly={!alert} />
+      {(news || props['aria-live'] === 'polite') && (
+        <Announcement message={props['aria-label'] ?? textOf(props.children)} changesOnly={!news} />
       )}
     </>
   );

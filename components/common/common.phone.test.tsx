@@ -13,14 +13,14 @@ import { Page } from './page';
 
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
 
+jest.useFakeTimers();
+
 const onIos = Platform.OS === 'ios';
 const wrapper = ({ children }) => (
   <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>{children}</SafeAreaInsetsContext>
 );
 const QUESTION = { title: 'Delete?', message: 'For good.', accept: 'Delete' };
 const pressInAlert = (label) => (buttons) => buttons.find(({ text }) => text === label).onPress();
-
-afterEach(() => jest.useRealTimers());
 
 test.each([
   ['Delete', 'accept', pressInAlert('Delete')],
@@ -54,7 +54,7 @@ test('content grows to double size, while the header above it leaves it room', (
   ]);
 });
 
-test('live text is spoken when it changes, and a failure when it appears', () => {
+test('live text is spoken once it has settled on a change, and a failure or a remark when it appears', () => {
   const spoken = listenToScreenReader();
   const period = (days) => (
     <AppText aria-live="polite">
@@ -62,9 +62,13 @@ test('live text is spoken when it changes, and a failure when it appears', () =>
     </AppText>
   );
   render(period(7));
-  screen.rerender(period(30));
+  expect(spoken()).toEqual([]);
+  for (const days of [3, 30]) screen.rerender(period(days));
+  expect(spoken()).toEqual(['Last 30 days']);
   screen.rerender(<Callout tone="error" message="That was not saved." />);
-  expect(spoken()).toEqual(['Last 30 days', 'That was not saved.']);
+  expect(spoken()).toEqual(['That was not saved.']);
+  screen.rerender(<AppText role="status">That is a large cut.</AppText>);
+  expect(spoken()).toEqual(['That is a large cut.']);
 });
 
 test('on iOS, text that shrinks to fit has no fixed line height', () => {
@@ -90,7 +94,6 @@ test.each([false, true])('a sheet always reaches the bottom of the screen (table
 });
 
 test('the skeleton shows only once a read is slow', () => {
-  jest.useFakeTimers();
   render(<LoadingCards />, { wrapper });
   expect(screen.queryByRole('progressbar')).toBeNull();
   act(() => jest.advanceTimersByTime(200));

@@ -41,7 +41,12 @@ export function ChoiceField<T extends string>({
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />
       </Tappable>
       {open && (
-        <Picker selectedValue={shown} onValueChange={choose} itemStyle={typeScale.input}>
+        <Picker
+          accessibilityLabel={field.label}
+          selectedValue={shown}
+          onValueChange={choose}
+          itemStyle={typeScale.input}
+        >
           {choices.map((choice) => (
             <Picker.Item key={choice.value} value={choice.value} label={choice.label} />
           ))}
