@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import app from '@/app.json';
+
 /** Runs Expo's command line in this terminal, which it needs for its QR code. Resolves with its exit code. */
 export async function runExpo(args: string[], environment: Record<string, string> = {}): Promise<number> {
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
@@ -16,8 +18,10 @@ export async function runExpo(args: string[], environment: Record<string, string
 /** Serves the app, with this command's own arguments. */
 export function startExpo(environment: Record<string, string>): Promise<number> {
   const args = process.argv.slice(2);
-  // Expo would aim at development builds alone. With `--go` its QR code leads to a choice of that or Expo Go.
-  const target = args.includes('--dev-client') || args.includes('-d') ? [] : ['--go'];
+  // Expo would aim at development builds alone. With `--go` its QR code leads to a choice of that or Expo Go,
+  // and it must then be told the scheme that opens a development build.
+  const target =
+    args.includes('--dev-client') || args.includes('-d') ? [] : ['--go', '--scheme', app.expo.scheme];
   return runExpo(['start', ...target, ...args], environment);
 }
 
