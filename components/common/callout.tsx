@@ -17,10 +17,12 @@ const TONES = {
 interface Props {
   tone?: keyof typeof TONES;
   message: string;
+  /** A change of the message is spoken. An error always is. */
+  live?: boolean;
   onPress?: () => void;
 }
 
-export function Callout({ tone = 'info', message, onPress }: Props) {
+export function Callout({ tone = 'info', message, live, onPress }: Props) {
   const { textColor, fill, icon } = TONES[tone];
   const body = (
     <Row style={[styles.box, { backgroundColor: fill }]}>
@@ -29,6 +31,7 @@ export function Callout({ tone = 'info', message, onPress }: Props) {
         variant="small"
         color={textColor}
         role={tone === 'error' && !onPress ? 'alert' : undefined}
+        aria-live={live ? 'polite' : undefined}
         fill
       >
         {message}
