@@ -21,16 +21,18 @@ describe('typing', () => {
     const invalidate = jest.fn(async () => {});
     const store = await openTestStore({ invalidate });
     const writes = [];
-    const keeper = draftKeeper(store, key, timed, (write) => writes.push(write));
+    const shown = [];
+    const show = (change) => shown.splice(0, Infinity, ...change(shown));
+    const keeper = draftKeeper(store, key, { timed, show, report: (write) => writes.push(write) });
     const stored = async () => (
       await Promise.all(writes),
       (await readDrafts(store)).map(({ typed }) => typed)
     );
-    return { store, keeper, writes, stored, invalidate };
+    return { store, keeper, writes, stored, shown, invalidate };
   }
 
   test('is written at once, then once in each interval and on leaving, and only leaving reads anything again', async () => {
-    const { keeper, writes, stored, invalidate } = await openKeeper();
+    const { keeper, writes, stored, shown, invalidate } = await openKeeper();
     for (const title of ['N', 'No', 'Nov']) keeper.keep({ title });
     expect(await stored()).toEqual([{ title: 'N' }]);
     jest.advanceTimersByTime(WRITE_INTERVAL_MS);
@@ -38,6 +40,7 @@ describe('typing', () => {
     expect([writes.length, invalidate.mock.calls]).toEqual([2, []]);
     keeper.keep({ title: 'Novel' });
     keeper.close();
+    expect(shown).toEqual([{ ...KEY, session: null, typed: { title: 'Novel' } }]);
     expect(await stored()).toEqual([{ title: 'Novel' }]);
     expect(invalidate.mock.calls).toEqual([['drafts']]);
   });

@@ -8,7 +8,6 @@ import { changeRecords, type RecordWriter } from './database/write';
 import { DRAFTS, removeDraft } from './drafts';
 import { rememberSubject, TIMER } from './timer';
 
-/** How the time was given when a session was last logged by hand. */
 export const LAST_TIME_WAY = defineSetting<SessionFormValues['timeBy']>('lastTimeWay', 'minutes');
 
 /** By project: whether words from before it was created are in its start count. */
@@ -45,7 +44,7 @@ export async function storeSession(
     entries.map((entry) => ({ ...entry, id: transaction.newId() })),
   );
   if (startCount !== undefined) await update('projects', session.projectId, { startCount });
-  if (origin === 'manual') {
+  if (timeBy) {
     await writeSetting(transaction, LAST_TIME_WAY, timeBy);
     await transaction.invalidate(LAST_TIME_WAY);
   }

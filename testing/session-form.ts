@@ -13,10 +13,10 @@ import { readDrafts } from '@/services/drafts';
 import { LAST_TIME_WAY, START_COUNT_ANSWERS, storeSession } from '@/services/sessions';
 
 /** The session form without its screen. */
-export function formOn(context: SessionContext, typed = {}, lastWay = 'minutes') {
+export function formOn(context: SessionContext, typed = {}) {
   const form = {
     context,
-    values: { ...openingValues(context, lastWay), ...typed },
+    values: { ...openingValues(context), ...typed },
     /** One field after another, as a writer would, with whatever each one moves. */
     type(fields) {
       for (const [name, value] of Object.entries(fields)) {
@@ -67,11 +67,12 @@ export async function openSessionForm(store: Store, { projectId, draft, id }) {
         projects.find((project) => project.id === wanted),
       ),
     startCountAnswers: await readSetting(store, START_COUNT_ANSWERS),
+    lastTimeWay: await readSetting(store, LAST_TIME_WAY),
     calendar,
     now: store.now,
   };
-  const form = formOn(context, stored?.typed, await readSetting(store, LAST_TIME_WAY));
-  const keeper = draftKeeper(store, key, Boolean(draft), () => {});
+  const form = formOn(context, stored?.typed);
+  const keeper = draftKeeper(store, key, { timed: Boolean(draft), report() {}, show() {} });
   return Object.assign(form, {
     async save() {
       const save = sessionForm(context).parse(form.values);

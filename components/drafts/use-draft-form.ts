@@ -9,7 +9,7 @@ import { useStore } from '@/contexts/store-context';
 import { changedFields } from '@/domain/forms/changed-fields';
 import { NEW_RECORD, type FormName } from '@/domain/forms/draft';
 import { reportFailure } from '@/hooks/failures';
-import { useDraft } from '@/hooks/use-drafts';
+import { useAmendDrafts, useDraft } from '@/hooks/use-drafts';
 import { draftKeeper } from '@/services/draft-keeper';
 
 interface Options<Values, Read> {
@@ -29,9 +29,12 @@ export function useDraftForm<Values extends FieldValues, Read>({
   values,
 }: Options<Values, Read>) {
   const store = useStore();
+  const show = useAmendDrafts();
   const stored = useDraft({ form: name, id });
   const [{ opened, timed }] = useState({ opened: values, timed: Boolean(stored?.session) });
-  const [keeper] = useState(() => draftKeeper(store, { form: name, id }, timed, reportFailure));
+  const [keeper] = useState(() =>
+    draftKeeper(store, { form: name, id }, { timed, report: reportFailure, show }),
+  );
   const form = useForm<Values, unknown, Read>({
     resolver: zodResolver(schema),
     // The sheet scrolls to the first error, which need not be in a text field.
@@ -49,7 +52,7 @@ export function useDraftForm<Values extends FieldValues, Read>({
         const changed = changedFields(opened, typed);
         const touched = Object.keys(changed).length > 0;
         // A new record keeps its defaults too, as tomorrow's would be different.
-        keeper.keep(touched ? (id === NEW_RECORD ? typed : changed) : null);
+        keeper.keep(touched ? (id === NEW_RECORD ? { ...typed } : changed) : null);
         setUnsaved(touched && !timed);
       },
     });

@@ -44,8 +44,8 @@ export function SummaryRemark({ message, mistake }: { message: string; mistake?:
     <AppText
       variant="caption"
       color={mistake ? color.danger : color.caution}
-      role="status"
-      aria-live="polite"
+      role={mistake ? 'alert' : 'status'}
+      aria-live={mistake ? undefined : 'polite'}
     >
       {message}
     </AppText>

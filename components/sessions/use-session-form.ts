@@ -28,6 +28,7 @@ export function useSessionForm(origin: SessionOrigin, original: SessionInput) {
     projects: useProjects(),
     sessionsOf: useSessionLog(),
     startCountAnswers: useSetting(START_COUNT_ANSWERS),
+    lastTimeWay: useSetting(LAST_TIME_WAY),
     calendar: useCalendar(),
     now: useStore().now,
   };
@@ -35,7 +36,7 @@ export function useSessionForm(origin: SessionOrigin, original: SessionInput) {
     name: 'sessions',
     id: origin === 'manual' ? undefined : original.id,
     schema: sessionForm(context),
-    values: openingValues(context, useSetting(LAST_TIME_WAY)),
+    values: openingValues(context),
   });
   useLinkedFields(draft.form, context);
   return { context, draft };

@@ -28,3 +28,13 @@ export function timedSessionsOf(drafts: readonly Draft[]): SessionInput[] {
     return { ...session, projectId, phase, notes };
   });
 }
+
+export const isDraftOf = (key: DraftKey) => (draft: Draft) => draft.form === key.form && draft.id === key.id;
+
+/** `drafts` with one form's typing replaced. A draft with no typing goes, unless it holds timed work. */
+export function withTyping(drafts: readonly Draft[], key: DraftKey, typed: Draft['typed'] | null): Draft[] {
+  const own = drafts.find(isDraftOf(key));
+  if (!typed && !own?.session) return drafts.filter((draft) => draft !== own);
+  const updated = { session: null, ...own, ...key, typed: typed ?? {} };
+  return own ? drafts.map((draft) => (draft === own ? updated : draft)) : [...drafts, updated];
+}

@@ -20,6 +20,7 @@ function open(original = morning, { typed = {}, others = [], ...context } = {}) 
     origin: 'saved',
     projects: [project, essay],
     startCountAnswers: {},
+    lastTimeWay: 'minutes',
     calendar,
     now: () => NOW,
   };

@@ -38,6 +38,8 @@ export interface SessionContext {
   sessionsOf(projectId: string): readonly LoggedSession[];
   /** By project: what the writer has said before to `inStartCount`. */
   startCountAnswers: Readonly<Record<string, boolean>>;
+  /** How the time was given when a session was last logged by hand. */
+  lastTimeWay: TimeTexts['timeBy'];
   calendar: Calendar;
   now(): number;
 }

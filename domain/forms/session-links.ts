@@ -19,10 +19,10 @@ import { textOfInstant, wallTimeOfText } from './wall-text';
 type Changes = Partial<SessionFormValues>;
 
 /** A session logged by hand opens in the way of giving its time that was last used. */
-export function openingValues(context: SessionContext, lastWay: TimeTexts['timeBy']): SessionFormValues {
+export function openingValues(context: SessionContext): SessionFormValues {
   const values = sessionFormValues(context);
-  if (context.origin !== 'manual' || lastWay === values.timeBy) return values;
-  return { ...values, ...onOtherWay(values, timeContextOf(context)), timeBy: lastWay };
+  if (context.origin !== 'manual' || context.lastTimeWay === values.timeBy) return values;
+  return { ...values, ...onOtherWay(values, timeContextOf(context)), timeBy: context.lastTimeWay };
 }
 
 /** The other fields that move when the writer changes one, from `before` to `after`. */

@@ -37,7 +37,8 @@ export interface SessionSave {
   /** The project's new start count. */
   startCount?: number;
   inStartCount: boolean | null;
-  timeBy: SessionFormValues['timeBy'];
+  /** The way for the next form to open in, if that has changed. */
+  timeBy?: SessionFormValues['timeBy'];
 }
 
 /** The form as it stands. A part is missing while its fields cannot be read. */
@@ -119,7 +120,7 @@ export function readSessionForm(values: SessionFormValues, context: SessionConte
     entries: source && values.leaveWords ? [wordsLeftBy(source.session, clock)] : closing,
     startCount: startShift === 0 ? undefined : project.startCount + startShift,
     inStartCount: predated ? values.inStartCount : null,
-    timeBy: values.timeBy,
+    timeBy: origin === 'manual' && values.timeBy !== context.lastTimeWay ? values.timeBy : undefined,
   };
   return {
     ...around,

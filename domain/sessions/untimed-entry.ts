@@ -1,8 +1,9 @@
 import type { Day, DayRules } from '../calendar';
-import { MOST_SESSION_WORDS, type LoggedSession, type RecordInput, type Session } from '../records';
+import type { LoggedSession, RecordInput, Session } from '../records';
 import { blankSession } from './blank-session';
 import { countedAtOf } from './counts';
 import { sessionDay, timesWithoutClock } from './days';
+import { storableChange } from './storable-change';
 
 type Words = Pick<Session, 'projectId' | 'phase' | 'wordsStart' | 'wordsEnd' | 'wordsAdded'>;
 
@@ -19,8 +20,7 @@ export function untimedEntry(
     ...timesWithoutClock(day, null, timeZone),
     wordsStart,
     wordsEnd,
-    // Only a change that is worked out can be beyond the limit, and it will be worked out again.
-    wordsAdded: Math.max(-MOST_SESSION_WORDS, Math.min(wordsAdded, MOST_SESSION_WORDS)),
+    wordsAdded: storableChange(wordsAdded),
     countedAt,
     source: 'manual',
   };
