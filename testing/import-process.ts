@@ -8,11 +8,10 @@ const [path, rows, pattern, times] = process.argv.slice(2);
 
 async function main() {
   const run = nodeSqlite(path);
-  // With so small a cache, half-done work reaches the file.
-  await run('pragma cache_size = 10', []);
   let left = Infinity;
   const db = await connectDatabase(async (sql, parameters) => {
-    const result = await run(sql, parameters);
+    // With so small a cache, half-done work reaches the file.
+    const result = await run(sql.replace(/(?<=cache_size = ).*/, '10'), parameters);
     if (new RegExp(pattern).test(sql) && --left === 0) {
       console.log('there');
       await new Promise(() => setInterval(() => {}, 1000));

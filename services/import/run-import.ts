@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { DayRules } from '@/domain/calendar';
 import type { Pause } from '@/domain/import/pause';
 import { changesProject, planImport, sessionCount, type Destination, type Plan } from '@/domain/import/plan';
@@ -46,6 +48,13 @@ async function unusedTime({ db, userId, now }: Store): Promise<number> {
   return time;
 }
 
+/** Ids come in no order, so in SQLite's usual 2 MB their indexes would be read and written again for each row. */
+async function withLargeCache({ db }: Store, work: () => Promise<void>) {
+  const { rows } = await sql<{ cache_size: number }>`pragma cache_size`.execute(db);
+  await sql`pragma cache_size = -48000`.execute(db);
+  await work().finally(() => sql`pragma cache_size = ${sql.lit(rows[0]!.cache_size)}`.execute(db));
+}
+
 async function writePlan({ put, update }: RecordWriter, plan: Plan, onProgress: (share: number) => void) {
   const all = sessionCount(plan);
   let written = 0;
@@ -87,7 +96,7 @@ export async function runImport(
     }));
     if (projects.length === 0) return null;
 
-    await writePlan(writer, plan, onProgress);
+    await withLargeCache(transaction, () => writePlan(writer, plan, onProgress));
     const receipt = { fileName, writtenAt, sessions: sessionCount(plan), projects };
     await writeSetting(transaction, LAST_IMPORT, receipt);
     await transaction.invalidate(LAST_IMPORT);
