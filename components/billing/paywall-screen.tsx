@@ -14,7 +14,7 @@ import { Icon, IconBadge } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
 import { Tappable } from '@/components/common/tappable';
 import { FormSheet } from '@/components/forms/form-sheet';
-import { color, space } from '@/constants/tokens';
+import { color, line, space } from '@/constants/tokens';
 import { useStore, useSyncScheduler } from '@/contexts/store-context';
 import { goBack } from '@/hooks/navigation';
 import { useSubscription } from '@/hooks/use-subscription';
@@ -143,7 +143,7 @@ function PlanChoice({ plan, chosen, onPress }: { plan: Plan; chosen: boolean; on
 
 const styles = StyleSheet.create({
   plans: { gap: space.sm },
-  plan: { flexDirection: 'row', alignItems: 'center', borderWidth: 2 },
+  plan: { flexDirection: 'row', alignItems: 'center', borderWidth: line.medium },
   chosen: { borderColor: color.brand },
   planWords: { flex: 1 },
 });

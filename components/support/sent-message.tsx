@@ -1,6 +1,5 @@
 import { useNetInfo } from '@react-native-community/netinfo';
 
-import { Announcement } from '@/components/common/announcement';
 import { AppText } from '@/components/common/app-text';
 import { Button } from '@/components/common/button';
 import { Callout } from '@/components/common/callout';
@@ -32,9 +31,8 @@ export function SentMessage({ message, onEdit }: { message: SupportMessage; onEd
   const store = useStore();
   const { timeZone } = useCalendar();
   return (
-    <Card aria-live="polite">
-      <Callout tone={TONES[status]} message={statusText} />
-      {status !== 'failed' && <Announcement message={statusText} changesOnly />}
+    <Card>
+      <Callout tone={TONES[status]} message={statusText} live />
       <AppText variant="label">
         {category} · {formatFullDate(dateOf(createdAt, timeZone))}
       </AppText>
