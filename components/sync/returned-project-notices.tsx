@@ -1,6 +1,7 @@
+import { AppText } from '@/components/common/app-text';
 import { Button } from '@/components/common/button';
-import { Callout } from '@/components/common/callout';
 import { Card } from '@/components/common/card';
+import { color } from '@/constants/tokens';
 import { useStore } from '@/contexts/store-context';
 import { reportFailure } from '@/hooks/failures';
 import { useProjects, useSetting } from '@/hooks/records';
@@ -14,9 +15,13 @@ export function ReturnedProjectNotices() {
     .filter(({ id }) => returned.includes(id))
     .map(({ id, title }) => (
       <Card key={id}>
-        <Callout
-          message={`“${title}” was deleted, but it is back: another device had work in it that the deletion would have taken. Look it over, and delete it again if you still want to.`}
-        />
+        <AppText variant="heading" role="alert">
+          “{title}” is back
+        </AppText>
+        <AppText color={color.secondary}>
+          It was deleted, but another device had work in it that would have been lost. Look it over, and
+          delete it again if you still want to.
+        </AppText>
         <Button label="Got it" tone="soft" onPress={() => reportFailure(dismissReturned(store, id))} />
       </Card>
     ));
