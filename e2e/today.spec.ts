@@ -164,3 +164,20 @@ test('saving the task form keeps a tick made on another device', async ({ page, 
   await press(page, 'Done today (1)');
   await expect(box(page, 'Read the almanac')).toBeChecked();
 });
+
+test('a timer that runs past midnight holds the streak, and so does its draft', async ({ page }) => {
+  await page.clock.setFixedTime(Date.parse('2027-01-07T23:51Z'));
+  await openTab(page, 'Timer');
+  await press(page, 'Start');
+  await expect(button(page, 'Pause')).toBeVisible();
+  await page.clock.setFixedTime(Date.parse('2027-01-08T00:21Z'));
+  await page.goto('/');
+  const streak = page.getByRole('img', { name: 'Streak of 3 days' });
+  await expect(streak).toBeVisible();
+
+  await openTab(page, 'Timer');
+  await press(page, 'Finish');
+  await press(page, 'Close');
+  await openTab(page, 'Today');
+  await expect(streak).toBeVisible();
+});
