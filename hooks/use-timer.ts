@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { useStore } from '@/contexts/store-context';
 import type { RecordInput, Session } from '@/domain/records';
-import { pause, resume, stop, type ChosenSubject, type Subject } from '@/domain/timer';
+import { pause, resume, stop, type Subject } from '@/domain/timer';
 import { confirmed, runToContinue } from '@/domain/timer-corrections';
 import { followingTask, relabelled, type Choice } from '@/domain/timer-subject';
 import { hapticTap } from '@/services/haptics';
@@ -73,11 +73,11 @@ export function useTimerActions() {
     open(choice: Choice) {
       reportFailure(chooseSubject(store, choice, { afresh: true }).then(showTimer));
     },
-    start(subject: ChosenSubject) {
+    start(shownProjectId: string) {
       const sessionId = store.newId();
       hapticTap();
       reportFailure(
-        startTimer(store, subject, sessionId).then((timer) =>
+        startTimer(store, shownProjectId, sessionId).then((timer) =>
           timer.status !== 'idle' && timer.sessionId === sessionId ? locate(sessionId) : undefined,
         ),
       );

@@ -37,10 +37,10 @@ async function openTimer(subject = {}) {
   const clock = { now: NOON };
   const store = await openTestStore({ now: () => clock.now });
   for (const project of [novel, essay]) await writeRecord(store, 'projects', project);
+  await chooseSubject(store, subject);
   const read = () => readSetting(store, TIMER);
   const moves = {
-    start: () =>
-      startTimer(store, { projectId: novel.id, phase: 'writing', taskId: null, ...subject }, store.newId()),
+    start: () => startTimer(store, novel.id, store.newId()),
     pause: () => changeActiveTimer(store, pause),
     resume: () => changeActiveTimer(store, resume),
     finish: () => finishTimer(store),
@@ -239,7 +239,9 @@ describe('changing the subject', () => {
 
   test('opening what is already being timed asks nothing, and another task asks', async () => {
     const [first, second] = [aTask(novel), aTask(novel)];
-    const { store, run, drafts } = await openTimer({ taskId: first.id });
+    const { store, run, drafts } = await openTimer();
+    await writeRecord(store, 'tasks', first);
+    await chooseSubject(store, { taskId: first.id });
     await run('start', 10);
     expect((await chooseSubject(store, { projectId: novel.id }, { afresh: true })).proposed).toBeNull();
     await chooseSubject(
@@ -250,6 +252,18 @@ describe('changing the subject', () => {
     await switchFromNow(store);
     await run(5, 'finish');
     expect((await drafts()).map(({ taskId }) => taskId)).toEqual([first.id, second.id]);
+  });
+
+  test('Start takes a choice that the screen has yet to show, but not an archived project', async () => {
+    const { store, moves } = await openTimer();
+    const [, started] = await Promise.all([
+      chooseSubject(store, { projectId: essay.id, phase: 'editing' }),
+      moves.start(),
+    ]);
+    expect(started).toMatchObject({ projectId: essay.id, phase: 'editing' });
+    await moves.finish();
+    await updateRecord(store, 'projects', essay.id, { status: 'archived' });
+    expect(await moves.start()).toMatchObject({ projectId: novel.id });
   });
 
   test('a phase chosen on the idle timer applies to the project that its task has moved to', async () => {

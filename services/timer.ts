@@ -13,7 +13,6 @@ import {
   upgradeTimer,
   withClockReading,
   type ActiveTimer,
-  type ChosenSubject,
   type IdleTimer,
   type TimerState,
 } from '@/domain/timer';
@@ -89,10 +88,19 @@ async function withTaskAsItIs(transaction: Store, timer: IdleTimer): Promise<Idl
   return followingTask(timer, taskId === null ? null : await readLiveRecord(transaction, 'tasks', taskId));
 }
 
-export function startTimer(store: Store, subject: ChosenSubject, sessionId: string) {
-  return changeTimer(store, (timer, now) =>
-    timer.status === 'idle' ? start({ ...timer, ...subject }, subject.projectId, sessionId, now) : timer,
-  );
+/**
+ * Starts on the stored choice, which may be newer than the screen. The project that is shown stands in for one
+ * that is gone or archived, or was never chosen.
+ */
+export function startTimer(store: Store, shownProjectId: string, sessionId: string) {
+  return changeTimer(store, async (stored, now, transaction) => {
+    if (stored.status !== 'idle') return stored;
+    const timer = await withTaskAsItIs(transaction, stored);
+    const project = await readLiveRecord(transaction, 'projects', timer.projectId ?? shownProjectId);
+    return project && (project.status !== 'archived' || timer.taskId !== null)
+      ? start(timer, project.id, sessionId, now)
+      : start({ ...timer, taskId: null }, shownProjectId, sessionId, now);
+  });
 }
 
 /**

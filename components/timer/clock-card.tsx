@@ -31,7 +31,7 @@ export function IdleClock({ subject }: { subject: ChosenSubject }) {
           Pauses are left out of your time
         </AppText>
       )}
-      <Button label="Start" icon="play" onPress={gated(() => start(subject))} />
+      <Button label="Start" icon="play" onPress={gated(() => start(subject.projectId))} />
     </Card>
   );
 }
