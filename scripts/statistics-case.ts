@@ -56,6 +56,10 @@ const caseSession = z
     longitude: session.longitude.default(null),
     deletedAt: time.nullable().default(null),
   })
+  .refine(({ latitude, longitude }) => (latitude === null) === (longitude === null), {
+    path: ['latitude'],
+    error: 'Give both a latitude and a longitude, or neither.',
+  })
   .superRefine(
     (times, context) => {
       const problem = times.deletedAt === null && timingProblem(times);
@@ -80,6 +84,7 @@ export const caseSchema = z.object({
 
 export type StatisticsCase = z.output<typeof caseSchema>;
 
+/** Leaves out the few figures that only word a screen. */
 function printedFigures({ biggestCut, fastestCutPerHour, sessionsToday, ...figures }: PhaseStatistics) {
   const { bestDayByWords: byWords, bestDayByTime: byTime, mostProductiveWeekday: weekday } = figures;
   return {

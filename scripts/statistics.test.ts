@@ -35,6 +35,7 @@ test('a bad file is named with its fault, and the good ones are still answered',
     save('no-offset.json', withSession({ startAt: '2027-01-06T09:00:00' })),
     save('backwards.json', withSession({ endAt: '2020-01-01T00:00Z' })),
     save('own-zone.json', withSession({ timeZone: 'Moon/Tycho' })),
+    save('half-a-place.json', withSession({ latitude: 51.5 })),
     save('day-end.json', { ...good, dayEndHour: 7 }),
     save('windows.json', `\ufeff${JSON.stringify({ ...good, timeZone: good.timeZone.toLowerCase() })}\r\n`),
   );
@@ -45,6 +46,7 @@ test('a bad file is named with its fault, and the good ones are still answered',
   expect(stderr).toMatch(/"Mars\/Olympus" is not a time zone/);
   expect(stderr).toMatch(/"Moon\/Tycho" is not a time zone.*\n.*sessions\[0\]\.timeZone/);
   expect(stderr).toMatch(/day-end\.json: .*\n.*\n.*dayEndHour/);
+  expect(stderr).toMatch(/both a latitude and a longitude.*\n.*sessions\[0\]\.latitude/);
   expect(stderr).toMatch(/with its offset.*\n.*sessions\[0\]\.startAt/);
   expect(stderr).toMatch(/End must be after the start.*\n.*sessions\[0\]\.endAt/);
 });

@@ -25,6 +25,8 @@ interface Kind {
   placeByTime?: boolean;
   /** Each session stops at this many words. */
   quota?: number;
+  /** Starts at many hours, so that a long session can cross into the next time of day. */
+  anyHour?: boolean;
 }
 
 const PLAIN: Kind = {
@@ -50,6 +52,7 @@ export const WRITERS = {
   'several a day': { ...PLAIN, sessionsADay: [2, 5] },
   'one long sitting': { ...PLAIN, sessionsADay: [2, 5], oneSitting: true },
   'word quota': { ...PLAIN, quota: 500 },
+  'word quota, any hour': { ...PLAIN, quota: 1000, anyHour: true },
   'many places': { ...PLAIN, places: 25 },
   'place by time': { ...PLAIN, placeByTime: true },
   'four phases': { ...PLAIN, phases: PHASES },
@@ -64,6 +67,9 @@ export const FAST_GROUPS: Record<FindingFactor, string> = {
   place: 'Place 0',
 };
 const FIRST_HOURS = [6, 12, 17, 23];
+/** The first quarter is the morning, for a session of an hour or so. */
+const anyHourIn = (quarter: number, chance: Chance) =>
+  quarter === 0 ? chance.between(6, 10) : chance.between(12, 21);
 
 /** `count` sessions in each of the writer's phases. With `faster`, that group's drafting is 40% faster. */
 export function simulatedSessions(
@@ -102,7 +108,8 @@ export function simulatedSessions(
             ? (60 * kind.quota) / (800 * factor)
             : chance.between(15, 120);
       const words = Math.round((800 * factor * minutes) / 60);
-      const startAt = day * DAY_MS + FIRST_HOURS[time]! * HOUR_MS + chance.between(0, 55) * MINUTE_MS;
+      const hour = kind.anyHour ? anyHourIn(time, chance) : FIRST_HOURS[time]!;
+      const startAt = day * DAY_MS + hour * HOUR_MS + chance.between(0, 55) * MINUTE_MS;
       sessions.push({
         phase,
         timing: 'clock',

@@ -41,6 +41,21 @@ function inCountOrder<S extends Counted>(sessions: readonly S[]): S[] {
   return ordered;
 }
 
+/** A copy, with the right change, of each session whose stored change is out of date. */
+function correctionsOf<S extends Counted>(startCount: number, ordered: readonly S[]): Map<S, S> {
+  const corrections = new Map<S, S>();
+  let running = startCount;
+  for (let index = 0, count = ordered.length; index < count; index++) {
+    const session = ordered[index]!;
+    const { wordsEnd, wordsAdded } = session;
+    if (wordsEnd !== null && wordsEnd - running !== wordsAdded && follows(session)) {
+      corrections.set(session, { ...session, wordsAdded: wordsEnd - running });
+    }
+    running = wordsEnd ?? running + wordsAdded;
+  }
+  return corrections;
+}
+
 /**
  * One project's live sessions, in the order given, with the change of each that follows worked out. This
  * happens on reading, because rewriting a session's neighbours would race with other devices.
@@ -49,19 +64,8 @@ export function withWorkedOutChanges<S extends Counted>(
   startCount: number,
   sessions: readonly S[],
 ): readonly S[] {
-  const ordered = inCountOrder(sessions);
-  const corrected = new Map<S, S>();
-  let running = startCount;
-  for (let index = 0, count = ordered.length; index < count; index++) {
-    const session = ordered[index]!;
-    const wordsEnd = session.wordsEnd;
-    running += session.wordsAdded;
-    if (wordsEnd === null || wordsEnd === running) continue;
-    if (follows(session))
-      corrected.set(session, { ...session, wordsAdded: session.wordsAdded + wordsEnd - running });
-    running = wordsEnd;
-  }
-  return corrected.size === 0 ? sessions : sessions.map((session) => corrected.get(session) ?? session);
+  const corrections = correctionsOf(startCount, inCountOrder(sessions));
+  return corrections.size === 0 ? sessions : sessions.map((session) => corrections.get(session) ?? session);
 }
 
 /** The count at the start, typed or not, of a session whose change has been worked out. */

@@ -98,6 +98,26 @@ test('one good day in many sittings is not a finding about its place', () => {
   expect(findingsFor(days).writing.outcomes.place).toBe('noClearDifference');
 });
 
+test.each([60, 900])(
+  'in %i days of starting at 21:30, running late does not make the night slow or long',
+  (days) => {
+    const sessions = startsUpTo('2027-01-05T21:30Z', days).flatMap((start, back) =>
+      ['writing', 'research'].map((phase) => [start, 30 + (back % 5) * 15, 500, { phase }]),
+    );
+    expect(findingsFor(sessions).all).toMatchObject({
+      findings: [],
+      outcomes: { timeOfDay: 'noClearDifference' },
+    });
+  },
+);
+
+test('long sessions that start before noon are the afternoon’s', () => {
+  const long = startsUpTo('2027-01-05T11:00Z', 20).map((start) => [start, 180, 4500]);
+  expect(findingsFor([...long, ...habit(80, 7, 1000)]).writing.findings).toMatchObject([
+    { group: 'afternoon', ratio: 1.5 },
+  ]);
+});
+
 test('All has the strongest finding of each phase, each by its own pace', () => {
   const { all, writing } = findingsFor([
     ...habit(60, 8, 1600, { placeName: 'Home' }),

@@ -32,6 +32,7 @@ export interface Findings {
 const SMALLEST_DIFFERENCE = 0.15;
 /** The chance that a writer whose pace depends on nothing is given any finding, in any phase. */
 const RISK = 0.03;
+const RISK_ON_SECOND_LOOK = 0.05;
 /** What the latest sessions show beyond all doubt needs no test of the whole history. */
 const LATEST_SESSIONS = 500;
 const BEYOND_DOUBT = 1e-7;
@@ -52,59 +53,63 @@ const strongestFirst = (a: Finding, b: Finding) => strengthOf(b) - strengthOf(a)
 const fasterFirst = (a: Finding, b: Finding) =>
   Number(b.ratio > 1) - Number(a.ratio > 1) || strongestFirst(a, b);
 
-/** The groups whose difference is large enough to mention, in the order in which they would be chosen. */
-function candidatesOf(phase: Phase, kind: PaceKind, factor: FindingFactor, { groups }: Split) {
-  return groups
+/** A group whose difference is large enough to mention, by its index in the split. */
+interface Candidate {
+  index: number;
+  finding: Finding;
+  risk: number;
+}
+
+const withRisk = (candidates: Candidate[], risk: number) =>
+  candidates.map((candidate) => ({ ...candidate, risk }));
+
+/** A group has a share of the risk for each of its sessions, and spends more on being faster, as that is of more use. */
+function sharesOf({ ratio, sessions, restSessions }: Finding, index: number, { groups }: Split): number {
+  // When the rest is one group too, the two comparisons are the same.
+  const restIsAGroup = groups.some((other, at) => at !== index && other.sessions === restSessions);
+  return restIsAGroup ? sessions + restSessions : sessions * (ratio > 1 ? 1.4 : 0.6);
+}
+
+/** In the order in which they would be chosen. */
+function candidatesOf(
+  subject: Pick<Finding, 'phase' | 'kind' | 'factor'>,
+  split: Split,
+  riskPerSession: number,
+): Candidate[] {
+  return split.groups
     .flatMap((compared, index) => {
       const { group, pace, sessions, restPace, restSessions } = compared;
-      if (!isCompared(compared) || pace === null || restPace === null || pace <= 0 || restPace <= 0)
-        return [];
-      const finding = {
-        phase,
-        kind,
-        factor,
-        group,
-        ratio: pace / restPace,
-        pace,
-        sessions,
-        restPace,
-        restSessions,
-      };
+      if (!isCompared(compared) || !pace || !restPace || pace < 0 || restPace < 0) return [];
+      const ratio = pace / restPace;
       // The allowance is for rounding, which leaves 1.15 − 1 just short of 0.15.
-      return Math.abs(finding.ratio - 1) > SMALLEST_DIFFERENCE - 1e-9 ? { index, finding } : [];
+      if (Math.abs(ratio - 1) < SMALLEST_DIFFERENCE - 1e-9) return [];
+      const finding = { ...subject, group, ratio, pace, sessions, restPace, restSessions };
+      return { index, finding, risk: riskPerSession * sharesOf(finding, index, split) };
     })
     .sort((a, b) => fasterFirst(a.finding, b.finding));
 }
 
-function findingOf(
-  tally: Tally,
-  phase: Phase,
-  factor: FindingFactor,
-  split: Split,
-  riskPerSession: number,
-): Finding | null {
-  const candidates = candidatesOf(phase, paceKindIn(tally, phase), factor, split);
+/** Those whose difference, among the `latest` sessions, is less likely by chance than their `risk`. */
+function supported(tally: Tally, split: Split, candidates: Candidate[], latest: number): Candidate[] {
   const [first] = candidates;
-  if (!first) return null;
-  const holds = ({ index, finding }: typeof first, distances: number[], risk: number) =>
-    distances[index]! > 0 === finding.ratio > 1 && chanceOf(distances[index]!) < risk;
-
-  if (
-    tally.sessions.length > LATEST_SESSIONS &&
-    holds(first, distancesOf(tally, phase, split, LATEST_SESSIONS), BEYOND_DOUBT)
-  ) {
-    return first.finding;
-  }
-  const distances = distancesOf(tally, phase, split);
-  const found = candidates.find((candidate) => {
-    const { sessions, restSessions } = candidate.finding;
-    // When the rest is one group too, the two comparisons are the same, and it takes both their shares.
-    const restIsAGroup = split.groups.some(
-      (other, index) => index !== candidate.index && other.sessions === restSessions,
-    );
-    return holds(candidate, distances, riskPerSession * (sessions + (restIsAGroup ? restSessions : 0)));
+  if (!first) return [];
+  const distances = distancesOf(tally, first.finding.phase, split, latest);
+  const passed = candidates.filter(({ index, finding, risk }) => {
+    const distance = distances[index]!;
+    return distance > 0 === finding.ratio > 1 && chanceOf(distance) < risk;
   });
-  return found?.finding ?? null;
+  if (!split.atUsualLength || passed.length === 0) return passed;
+  // A session can have its middle in the night only because it ran long, which says nothing about the night.
+  const regrouped = { groups: split.groups, groupOf: split.atUsualLength(latest) };
+  return supported(tally, regrouped, withRisk(passed, RISK_ON_SECOND_LOOK), latest);
+}
+
+function findingOf(tally: Tally, split: Split, candidates: Candidate[]): Finding | null {
+  const isLong = tally.sessions.length > LATEST_SESSIONS;
+  const [plain] = isLong
+    ? supported(tally, split, withRisk(candidates.slice(0, 1), BEYOND_DOUBT), LATEST_SESSIONS)
+    : [];
+  return (plain ?? supported(tally, split, candidates, Infinity)[0])?.finding ?? null;
 }
 
 export function findingsOf(tally: Tally): Record<PhaseFilter, Findings> {
@@ -112,13 +117,14 @@ export function findingsOf(tally: Tally): Record<PhaseFilter, Findings> {
     byFactor((factor) => SPLITS[factor](tally, phase, paceKindIn(tally, phase))),
   );
   const compared = (phase: Phase, factor: FindingFactor) => splits[phase][factor].groups.filter(isCompared);
-  // The risk is shared out among all the groups that are compared, by their numbers of sessions.
   const shares = PHASES.flatMap((phase) => FINDING_FACTORS.flatMap((factor) => compared(phase, factor)));
   const riskPerSession = RISK / shares.reduce((sum, { sessions }) => sum + sessions, 0);
   const found = byPhase((phase) =>
-    FINDING_FACTORS.flatMap(
-      (factor) => findingOf(tally, phase, factor, splits[phase][factor], riskPerSession) ?? [],
-    ).sort(strongestFirst),
+    FINDING_FACTORS.flatMap((factor) => {
+      const split = splits[phase][factor];
+      const subject = { phase, kind: paceKindIn(tally, phase), factor };
+      return findingOf(tally, split, candidatesOf(subject, split, riskPerSession)) ?? [];
+    }).sort(strongestFirst),
   );
 
   return byFilter((filter) => {

@@ -28,11 +28,15 @@ export interface PaceGroup {
   restSessions: number;
 }
 
+type GroupOf = (session: SessionFacts) => number | null;
+
 /** How one factor divides a phase's sessions. */
 export interface Split {
   groups: PaceGroup[];
   /** The index of a session's group: -1 if it is only ever among the rest, and null if the factor leaves it out. */
-  groupOf: (session: SessionFacts) => number | null;
+  groupOf: GroupOf;
+  /** Where a session's length can change its group: the grouping of the `latest` sessions at their usual lengths. */
+  atUsualLength?: (latest: number) => GroupOf;
 }
 
 function groupsOf(
@@ -66,13 +70,34 @@ function gather(
 const timeOfDayAt = (hour: number) => (hour < 5 || hour >= 22 ? 3 : hour < 12 ? 0 : hour < 17 ? 1 : 2);
 const dayTypeOn = (weekday: number) => (weekday === 0 || weekday === 6 ? 1 : 0);
 
+/** The mean time from start to end of the phase's sessions that start in the same hour of the day. */
+function usualSpansOf(sessions: readonly SessionFacts[], phase: Phase): (session: SessionFacts) => number {
+  const hours = Array.from({ length: 24 }, () => ({ span: 0, count: 0 }));
+  const hourOf = ({ wallStart }: SessionFacts) => hours[Math.floor(wallStart / HOUR_MS) % 24]!;
+  for (const session of sessions) {
+    if (session.phase !== phase || session.timing !== 'clock') continue;
+    const hour = hourOf(session);
+    hour.span += session.endAt - session.startAt;
+    hour.count++;
+  }
+  return (session) => {
+    const { span, count } = hourOf(session);
+    return span / count;
+  };
+}
+
 export const SPLITS: Record<Factor, (tally: Tally, phase: Phase, kind: PaceKind) => Split> = {
   timeOfDay(tally, phase, kind) {
     const parts = gather(TIMES_OF_DAY, tally.phases[phase].middleHours, timeOfDayAt);
+    const groupOf = ({ timing, wallStart }: SessionFacts, span: number) =>
+      timing === 'clock' ? timeOfDayAt(((wallStart + span / 2) / HOUR_MS) % 24) : null;
     return {
       groups: groupsOf(kind, sumOf(parts), TIMES_OF_DAY, parts),
-      groupOf: ({ timing, wallStart, startAt, endAt }) =>
-        timing === 'clock' ? timeOfDayAt(((wallStart + (endAt - startAt) / 2) / HOUR_MS) % 24) : null,
+      groupOf: (session) => groupOf(session, session.endAt - session.startAt),
+      atUsualLength(latest) {
+        const usualSpanOf = usualSpansOf(tally.sessions.slice(-latest), phase);
+        return (session) => groupOf(session, usualSpanOf(session));
+      },
     };
   },
 

@@ -16,22 +16,22 @@ export function paceKindOf(phase: Phase, totals: Totals): PaceKind {
 }
 
 export function sessionsWithPace(kind: PaceKind, totals: Totals): number {
-  return kind === 'wordsRevised' ? totals.revisingSessions : totals.sessions - totals.briefSessions;
+  return kind === 'wordsRevised' ? totals.revisingSessions : totals.sessions - totals.brief.sessions;
 }
 
 const per = (amount: number, base: number) => (base === 0 ? null : amount / base);
 
 /** Over the sessions of a minute or more; null if there is none. */
 export function paceOf(kind: PaceKind, totals: Totals): number | null {
-  const ms = totals.ms - totals.briefMs;
+  const ms = totals.ms - totals.brief.ms;
   switch (kind) {
     case 'netWords':
       return speedOf(totals);
     case 'wordsRevised':
-      return per((totals.revised - totals.briefRevised) * HOUR_MS, totals.revisingMs);
+      return per((totals.revised - totals.brief.revised) * HOUR_MS, totals.revisingMs);
     case 'wordsChanged': {
-      const cut = totals.cut - totals.briefCut;
-      const added = totals.words - totals.briefWords + cut;
+      const cut = totals.cut - totals.brief.cut;
+      const added = totals.words - totals.brief.words + cut;
       return per((added + cut) * HOUR_MS, ms);
     }
     case 'sessionMinutes':

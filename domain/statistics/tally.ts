@@ -75,12 +75,11 @@ export function tallySessions(sessions: readonly SessionFacts[], rules: DayRules
     const place = visits.totals;
 
     if (ms < SHORTEST_MS_WITH_SPEED) {
-      addSession(wholeDay, session);
-      addSession(phaseDay, session);
-      addSession(slot, session);
-      addSession(place, session);
+      for (const totals of [wholeDay, phaseDay, slot, place]) addSession(totals, session);
       continue;
     }
+
+    // What `addSession` does, written out for the usual session, which has a speed.
     wholeDay.words += words;
     wholeDay.ms += ms;
     wholeDay.sessions++;

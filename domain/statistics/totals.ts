@@ -8,28 +8,43 @@ import { SECOND_MS } from '../time-units';
 export const SHORTEST_MS_WITH_SPEED = SHORTEST_SECONDS_WITH_SPEED * SECOND_MS;
 
 /** Sums over some sessions. All are whole numbers, so the order of adding cannot change them. */
-export interface Totals {
+interface Sums {
   /** Net of cuts. */
   words: number;
   cut: number;
   revised: number;
   ms: number;
   sessions: number;
-  /** How many of the sessions have no time at all. */
-  untimed: number;
+}
+
+/** Of the sessions that have no speed: those under a minute, and the `untimed`, which have no time at all. */
+type BriefSums = Readonly<Sums & { untimed: number }>;
+
+export interface Totals extends Sums {
   /** Of the sessions that have a speed and give their words revised. */
   revisingMs: number;
   revisingSessions: number;
-  /** The part of each sum from sessions with no speed: those under a minute, and those with no time. */
-  briefWords: number;
-  briefCut: number;
-  briefRevised: number;
-  briefMs: number;
-  briefSessions: number;
+  /** Most days have no such session and share one empty object, which keeps ten years of days small. */
+  brief: BriefSums;
 }
 
 export interface DayTotals extends Totals {
   day: Day;
+}
+
+const NONE_BRIEF: BriefSums = { words: 0, cut: 0, revised: 0, ms: 0, sessions: 0, untimed: 0 };
+
+export function noTotals(): Totals {
+  return {
+    words: 0,
+    cut: 0,
+    revised: 0,
+    ms: 0,
+    sessions: 0,
+    revisingMs: 0,
+    revisingSessions: 0,
+    brief: NONE_BRIEF,
+  };
 }
 
 export function noDayTotals(day: Day): DayTotals {
@@ -40,57 +55,41 @@ export function noDayTotals(day: Day): DayTotals {
     revised: 0,
     ms: 0,
     sessions: 0,
-    untimed: 0,
     revisingMs: 0,
     revisingSessions: 0,
-    briefWords: 0,
-    briefCut: 0,
-    briefRevised: 0,
-    briefMs: 0,
-    briefSessions: 0,
+    brief: NONE_BRIEF,
   };
 }
 
-export function noTotals(): Totals {
+/** With a `sign` of −1, it takes `part` away. */
+function withBrief(brief: BriefSums, part: BriefSums, sign = 1): BriefSums {
   return {
-    words: 0,
-    cut: 0,
-    revised: 0,
-    ms: 0,
-    sessions: 0,
-    untimed: 0,
-    revisingMs: 0,
-    revisingSessions: 0,
-    briefWords: 0,
-    briefCut: 0,
-    briefRevised: 0,
-    briefMs: 0,
-    briefSessions: 0,
+    words: brief.words + sign * part.words,
+    cut: brief.cut + sign * part.cut,
+    revised: brief.revised + sign * part.revised,
+    ms: brief.ms + sign * part.ms,
+    sessions: brief.sessions + sign * part.sessions,
+    untimed: brief.untimed + sign * part.untimed,
   };
 }
 
 export function addSession(totals: Totals, session: SessionFacts): void {
-  const ms = session.timing === 'none' ? 0 : durationMs(session) | 0;
+  const untimed = session.timing === 'none' ? 1 : 0;
+  const ms = untimed ? 0 : durationMs(session) | 0;
+  const words = session.wordsAdded;
   const cut = cutOf(session);
   const revised = session.wordsRevised ?? 0;
-  totals.words += session.wordsAdded;
+  totals.words += words;
   totals.cut += cut;
   totals.revised += revised;
   totals.ms += ms;
-  totals.sessions += 1;
-  if (ms >= SHORTEST_MS_WITH_SPEED) {
-    if (revised > 0) {
-      totals.revisingMs += ms;
-      totals.revisingSessions += 1;
-    }
-    return;
+  totals.sessions++;
+  if (ms < SHORTEST_MS_WITH_SPEED) {
+    totals.brief = withBrief(totals.brief, { words, cut, revised, ms, sessions: 1, untimed });
+  } else if (revised > 0) {
+    totals.revisingMs += ms;
+    totals.revisingSessions++;
   }
-  if (ms === 0) totals.untimed += 1;
-  totals.briefWords += session.wordsAdded;
-  totals.briefCut += cut;
-  totals.briefRevised += revised;
-  totals.briefMs += ms;
-  totals.briefSessions += 1;
 }
 
 export function totalsOfSessions(sessions: readonly SessionFacts[]): Totals {
@@ -105,28 +104,27 @@ export function sumOf(parts: readonly Totals[]): Totals {
     const part = parts[index]!;
     sum.words += part.words;
     sum.cut += part.cut;
+    sum.revised += part.revised;
     sum.ms += part.ms;
     sum.sessions += part.sessions;
-    if (part.revised > 0) {
-      sum.revised += part.revised;
-      sum.revisingMs += part.revisingMs;
-      sum.revisingSessions += part.revisingSessions;
-    }
-    if (part.briefSessions === 0) continue;
-    sum.untimed += part.untimed;
-    sum.briefWords += part.briefWords;
-    sum.briefCut += part.briefCut;
-    sum.briefRevised += part.briefRevised;
-    sum.briefMs += part.briefMs;
-    sum.briefSessions += part.briefSessions;
+    sum.revisingMs += part.revisingMs;
+    sum.revisingSessions += part.revisingSessions;
+    if (part.brief !== NONE_BRIEF) sum.brief = withBrief(sum.brief, part.brief);
   }
   return sum;
 }
 
 export function without(whole: Totals, part: Totals): Totals {
-  const rest = noTotals();
-  for (const key of Object.keys(rest) as (keyof Totals)[]) rest[key] = whole[key] - part[key];
-  return rest;
+  return {
+    words: whole.words - part.words,
+    cut: whole.cut - part.cut,
+    revised: whole.revised - part.revised,
+    ms: whole.ms - part.ms,
+    sessions: whole.sessions - part.sessions,
+    revisingMs: whole.revisingMs - part.revisingMs,
+    revisingSessions: whole.revisingSessions - part.revisingSessions,
+    brief: withBrief(whole.brief, part.brief, -1),
+  };
 }
 
 export const secondsOf = (totals: Pick<Totals, 'ms'>) => totals.ms / SECOND_MS;
@@ -138,14 +136,14 @@ export const hasWords = (totals: Totals) => totals.words !== 0 || totals.cut > 0
 export const isOnlyTime = (totals: Totals) => totals.sessions > 0 && !hasWords(totals);
 
 export function speedOf(totals: Totals): number | null {
-  return wordsPerHour(totals.words - totals.briefWords, (totals.ms - totals.briefMs) / SECOND_MS);
+  return wordsPerHour(totals.words - totals.brief.words, (totals.ms - totals.brief.ms) / SECOND_MS);
 }
 
 /** Work without words has no speed worth showing, rather than a speed of zero. */
 export const shownSpeedOf = (totals: Totals) => (hasWords(totals) ? speedOf(totals) : null);
 
 export function averageSecondsOf(totals: Totals): number | null {
-  const timed = totals.sessions - totals.untimed;
+  const timed = totals.sessions - totals.brief.untimed;
   return timed === 0 ? null : secondsOf(totals) / timed;
 }
 

@@ -1,17 +1,15 @@
 import { weekdaysFrom, type WeekStart } from '../calendar';
 import type { PhaseFilter } from '../phases';
+import type { Work } from './hours';
+import type { PhaseTally } from './phase-tally';
 import { phasesOf, type Tally } from './tally';
-import { noTotals, sumOf, type Totals } from './totals';
+import { sumOf, type Totals } from './totals';
 
 export type RankedBy = 'words' | 'time';
 
 /** A weekday (0 is Sunday) or an hour of the day. An hour has its share of each session, so its sums have fractions. */
-export interface Slot {
+export interface Slot extends Work {
   value: number;
-  words: number;
-  ms: number;
-  /** @deprecated Read `words` and `ms`. */
-  totals: Totals;
 }
 
 export interface WorkTimes {
@@ -26,9 +24,27 @@ export interface WorkTimes {
   bestHour: Slot | null;
 }
 
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+
+function slotsOf(
+  values: readonly number[],
+  phases: readonly PhaseTally[],
+  key: 'weekdays' | 'hours',
+): Slot[] {
+  return values.map((value) => {
+    const slot = { value, words: 0, ms: 0 };
+    for (const phase of phases) {
+      slot.words += phase[key][value]!.words;
+      slot.ms += phase[key][value]!.ms;
+    }
+    return slot;
+  });
+}
+
 /** Shares that are equal can differ in their last digits, by the order in which they were added. */
-const lead = (one: number, other: number) =>
-  Math.abs(one - other) > 1e-12 * (1e3 + Math.abs(one)) ? one - other : 0;
+function lead(one: number, other: number): number {
+  return Math.abs(one - other) > 1e-9 + 1e-12 * Math.abs(one) ? one - other : 0;
+}
 
 function rankingOf(slots: readonly Slot[], filter: PhaseFilter): RankedBy {
   // Research adds no words and editing takes them away, so time is the fairer measure of both.
@@ -48,21 +64,14 @@ function bestOf(slots: readonly Slot[], by: RankedBy): Slot | null {
 /** When in the week and in the day the work gets done. */
 export function workTimesOf(tally: Tally, filter: PhaseFilter, weekStart: WeekStart): WorkTimes {
   const phases = phasesOf(filter).map((phase) => tally.phases[phase]);
-  const weekdays = weekdaysFrom(weekStart).map((value) => {
-    const totals = sumOf(phases.map((phase) => phase.weekdays[value]!));
-    return { value, words: totals.words, ms: totals.ms, totals };
-  });
-  const hours = Array.from({ length: 24 }, (_, value) => {
-    const words = phases.reduce((sum, phase) => sum + phase.hours[value]!.words, 0);
-    const ms = phases.reduce((sum, phase) => sum + phase.hours[value]!.ms, 0);
-    return { value, words, ms, totals: { ...noTotals(), words, ms, sessions: Math.sign(ms) } };
-  });
+  const weekdays = slotsOf(weekdaysFrom(weekStart), phases, 'weekdays');
+  const hours = slotsOf(HOURS, phases, 'hours');
   const by = rankingOf(weekdays, filter);
   const hoursBy = rankingOf(hours, filter);
   return {
     weekdays,
     hours,
-    totals: sumOf(weekdays.map((slot) => slot.totals)),
+    totals: sumOf(phases.map(({ totals }) => totals)),
     by,
     hoursBy,
     bestWeekday: bestOf(weekdays, by),
