@@ -67,13 +67,14 @@ function gather(
   return names.map((_, group) => sumOf(parts.filter((_part, index) => groupAt(index) === group)));
 }
 
+const clockHourAt = (wall: number) => (((wall / HOUR_MS) % 24) + 24) % 24;
 const timeOfDayAt = (hour: number) => (hour < 5 || hour >= 22 ? 3 : hour < 12 ? 0 : hour < 17 ? 1 : 2);
 const dayTypeOn = (weekday: number) => (weekday === 0 || weekday === 6 ? 1 : 0);
 
 /** The mean time from start to end of the phase's sessions that start in the same hour of the day. */
 function usualSpansOf(sessions: readonly SessionFacts[], phase: Phase): (session: SessionFacts) => number {
   const hours = Array.from({ length: 24 }, () => ({ span: 0, count: 0 }));
-  const hourOf = ({ wallStart }: SessionFacts) => hours[Math.floor(wallStart / HOUR_MS) % 24]!;
+  const hourOf = ({ wallStart }: SessionFacts) => hours[Math.floor(clockHourAt(wallStart))]!;
   for (const session of sessions) {
     if (session.phase !== phase || session.timing !== 'clock') continue;
     const hour = hourOf(session);
@@ -90,7 +91,7 @@ export const SPLITS: Record<Factor, (tally: Tally, phase: Phase, kind: PaceKind)
   timeOfDay(tally, phase, kind) {
     const parts = gather(TIMES_OF_DAY, tally.phases[phase].middleHours, timeOfDayAt);
     const groupOf = ({ timing, wallStart }: SessionFacts, span: number) =>
-      timing === 'clock' ? timeOfDayAt(((wallStart + span / 2) / HOUR_MS) % 24) : null;
+      timing === 'clock' ? timeOfDayAt(clockHourAt(wallStart + span / 2)) : null;
     return {
       groups: groupsOf(kind, sumOf(parts), TIMES_OF_DAY, parts),
       groupOf: (session) => groupOf(session, session.endAt - session.startAt),
