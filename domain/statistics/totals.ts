@@ -47,18 +47,23 @@ export function noTotals(): Totals {
   };
 }
 
+/** A class, because V8 puts thousands of one literal in its old generation, where they cost more to make. */
+class EmptyDay implements DayTotals {
+  words = 0;
+  cut = 0;
+  revised = 0;
+  ms = 0;
+  sessions = 0;
+  revisingMs = 0;
+  revisingSessions = 0;
+  brief = NONE_BRIEF;
+  day = 0;
+}
+
 export function noDayTotals(day: Day): DayTotals {
-  return {
-    day,
-    words: 0,
-    cut: 0,
-    revised: 0,
-    ms: 0,
-    sessions: 0,
-    revisingMs: 0,
-    revisingSessions: 0,
-    brief: NONE_BRIEF,
-  };
+  const totals = new EmptyDay();
+  totals.day = day;
+  return totals;
 }
 
 /** With a `sign` of −1, it takes `part` away. */
