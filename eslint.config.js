@@ -91,7 +91,10 @@ module.exports = defineConfig([
     files: ['domain/**'],
     ignores: TESTS,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'kysely', 'axios', 'node:*'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react*', 'expo', 'expo-*', 'kysely', 'axios', 'node:*'] },
+      ],
       'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: 'Pass `now` in.' }],
     },
   },

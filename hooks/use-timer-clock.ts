@@ -4,9 +4,9 @@ import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
 import { onEachTurn } from '@/contexts/use-now';
 import { SECOND_MS } from '@/domain/time-units';
-import type { ActiveTimer, TimerState } from '@/domain/timer';
-import { mayBeForgotten } from '@/domain/timer-corrections';
-import { showElapsed } from '@/services/timer-shown';
+import { mayBeForgotten } from '@/domain/timer/corrections';
+import type { ActiveTimer, TimerState } from '@/domain/timer/state';
+import { showElapsed } from '@/services/timer/shown-time';
 
 const eachSecond = (listener: () => void) => onEachTurn(SECOND_MS, listener);
 const never = () => () => {};

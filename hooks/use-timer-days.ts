@@ -4,7 +4,7 @@ import { useCalendar } from '@/contexts/calendar-context';
 import type { Day } from '@/domain/calendar';
 import type { Phase, PhaseFilter } from '@/domain/phases';
 import { sessionDay } from '@/domain/sessions/days';
-import { TIMER } from '@/services/timer';
+import { TIMER } from '@/services/timer/timer';
 
 import { useSetting } from './records';
 import { useTimerDrafts } from './use-drafts';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import { useStore } from '@/contexts/store-context';
 import type { RecordInput, Session } from '@/domain/records';
-import { pause, resume, stop, type Subject } from '@/domain/timer';
-import { confirmed, runToContinue } from '@/domain/timer-corrections';
-import { followingTask, relabelled, type Choice } from '@/domain/timer-subject';
+import { confirmed, runToContinue } from '@/domain/timer/corrections';
+import { pause, resume, stop, type Subject } from '@/domain/timer/state';
+import { followingTask, relabelled, type Choice } from '@/domain/timer/subject';
 import { hapticTap } from '@/services/haptics';
 import { takeFix } from '@/services/location';
 import {
@@ -17,8 +17,8 @@ import {
   switchFromNow,
   TIMER,
   typeOnTimer,
-} from '@/services/timer';
-import { type TimerText } from '@/services/timer-typing';
+} from '@/services/timer/timer';
+import { type TimerText } from '@/services/timer/typing';
 
 import { reportFailure } from './failures';
 import { usePickableProjects, useSetting } from './records';

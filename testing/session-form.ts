@@ -8,9 +8,9 @@ import { readLiveRecord, readProjects } from '@/services/database/reads';
 import { readSessionLog, sessionsOfProject } from '@/services/database/session-log';
 import { readSetting } from '@/services/database/settings';
 import type { Store } from '@/services/database/store';
-import { draftKeeper } from '@/services/draft-keeper';
-import { readDrafts } from '@/services/drafts';
-import { LAST_TIME_WAY, START_COUNT_ANSWERS, storeSession } from '@/services/sessions';
+import { draftKeeper } from '@/services/drafts/draft-keeper';
+import { readDrafts } from '@/services/drafts/drafts';
+import { LAST_TIME_WAY, START_COUNT_ANSWERS, storeSession } from '@/services/sessions/store-session';
 
 /** The session form without its screen. */
 export function formOn(context: SessionContext, typed = {}) {

@@ -10,7 +10,7 @@ import { changedFields } from '@/domain/forms/changed-fields';
 import { NEW_RECORD, type FormName } from '@/domain/forms/draft';
 import { reportFailure } from '@/hooks/failures';
 import { useAmendDrafts, useDraft } from '@/hooks/use-drafts';
-import { draftKeeper } from '@/services/draft-keeper';
+import { draftKeeper } from '@/services/drafts/draft-keeper';
 
 interface Options<Values, Read> {
   name: FormName;

@@ -6,7 +6,7 @@ import { useStore } from '@/contexts/store-context';
 import { RECORD_NOUNS, type Kind, type Records } from '@/domain/records';
 import { reportFailure } from '@/hooks/failures';
 import { useRecord } from '@/hooks/records';
-import { discardDraft } from '@/services/drafts';
+import { discardDraft } from '@/services/drafts/drafts';
 
 interface Props<K extends Kind> {
   kind: K;

@@ -12,7 +12,7 @@ import type { SessionContext, SessionInput, SessionOrigin } from '@/domain/forms
 import { reportFailure } from '@/hooks/failures';
 import { useSubmission } from '@/hooks/use-submission';
 import { useContinueTiming } from '@/hooks/use-timer';
-import { storeSession } from '@/services/sessions';
+import { storeSession } from '@/services/sessions/store-session';
 
 import { LocationFields } from './location-fields';
 import { SessionPreview } from './session-preview';

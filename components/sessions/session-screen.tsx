@@ -36,7 +36,7 @@ import { reportFailure } from '@/hooks/failures';
 import { goBack } from '@/hooks/navigation';
 import { useProject, useRecord, useSessionLog } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
-import { deleteSession } from '@/services/sessions';
+import { deleteSession } from '@/services/sessions/store-session';
 
 export function SessionScreen({ id }: { id: string }) {
   const store = useStore();

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from '@/contexts/store-context';
 import type { LoggedSession } from '@/domain/records';
 import { excerptOf, searchTerms, sessionsMatching, type SearchText } from '@/domain/sessions/search';
-import { readSearchTexts } from '@/services/session-search';
+import { readSearchTexts } from '@/services/sessions/search';
 
 export type SessionSearch = ReturnType<typeof useSessionSearch>;
 

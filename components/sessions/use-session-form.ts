@@ -13,7 +13,7 @@ import type {
 import { linkedChanges, openingValues } from '@/domain/forms/session-links';
 import { sessionForm } from '@/domain/forms/session-reading';
 import { useProjects, useSessionLog, useSetting } from '@/hooks/records';
-import { LAST_TIME_WAY, START_COUNT_ANSWERS } from '@/services/sessions';
+import { LAST_TIME_WAY, START_COUNT_ANSWERS } from '@/services/sessions/store-session';
 
 type Form = Pick<UseFormReturn<SessionFormValues>, 'setValue'>;
 

@@ -1,5 +1,5 @@
-import type { HeldTasks } from '@/domain/agenda';
 import type { Task } from '@/domain/records';
+import type { HeldTasks } from '@/domain/today/agenda';
 import { createBriefState } from '@/hooks/brief-state';
 
 /** Counted from the last tick, so that no row moves while several are being ticked. */

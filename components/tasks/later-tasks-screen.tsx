@@ -1,7 +1,7 @@
 import { EmptyNotice } from '@/components/common/empty-notice';
 import { Page, PageBody } from '@/components/common/page';
 import { useCalendar } from '@/contexts/calendar-context';
-import { agendaOf } from '@/domain/agenda';
+import { agendaOf } from '@/domain/today/agenda';
 import { goBack } from '@/hooks/navigation';
 import { useProjects, useTasks } from '@/hooks/records';
 

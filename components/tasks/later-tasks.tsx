@@ -1,5 +1,5 @@
 import { useCalendar } from '@/contexts/calendar-context';
-import { agendaOf } from '@/domain/agenda';
+import { agendaOf } from '@/domain/today/agenda';
 import { useTasks } from '@/hooks/records';
 
 import { useHeldTasks } from './held-tasks';

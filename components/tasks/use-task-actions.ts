@@ -2,8 +2,8 @@ import { toast } from 'sonner-native';
 
 import { showActionToast } from '@/components/common/action-toast';
 import { useStore } from '@/contexts/store-context';
-import { shortTitle } from '@/domain/agenda';
 import type { Task } from '@/domain/records';
+import { shortTitle } from '@/domain/today/agenda';
 import { reportFailure } from '@/hooks/failures';
 import { hapticSuccess, hapticTap } from '@/services/haptics';
 import { deleteTask, restoreTask, setTaskDone } from '@/services/tasks';

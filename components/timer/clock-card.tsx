@@ -7,7 +7,7 @@ import { Card } from '@/components/common/card';
 import { Row } from '@/components/common/row';
 import { size, space } from '@/constants/tokens';
 import type { Task } from '@/domain/records';
-import type { ActiveTimer, ChosenSubject } from '@/domain/timer';
+import type { ActiveTimer, ChosenSubject } from '@/domain/timer/state';
 import { useAccessGate } from '@/hooks/use-access-gate';
 import { useTask } from '@/hooks/use-task';
 import { useTimerActions } from '@/hooks/use-timer';

@@ -8,9 +8,9 @@ import { color, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
 import { formatDuration } from '@/domain/format';
-import { pausedSeconds, type ActiveTimer } from '@/domain/timer';
-import { describeMoment } from '@/domain/timer-wording';
-import { moveStart } from '@/services/timer';
+import { pausedSeconds, type ActiveTimer } from '@/domain/timer/state';
+import { describeMoment } from '@/domain/timer/wording';
+import { moveStart } from '@/services/timer/timer';
 
 import { TimeQuestion } from './time-question';
 

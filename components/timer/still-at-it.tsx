@@ -8,13 +8,13 @@ import { color, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
 import { formatDuration } from '@/domain/format';
-import { elapsedSeconds, stoppedAt, type ActiveTimer } from '@/domain/timer';
-import { likelyStop } from '@/domain/timer-corrections';
-import { describeMoment } from '@/domain/timer-wording';
+import { likelyStop } from '@/domain/timer/corrections';
+import { elapsedSeconds, stoppedAt, type ActiveTimer } from '@/domain/timer/state';
+import { describeMoment } from '@/domain/timer/wording';
 import { useSetting } from '@/hooks/records';
 import { showTimer, useTimerActions } from '@/hooks/use-timer';
 import { useMayBeForgotten } from '@/hooks/use-timer-clock';
-import { TIMER } from '@/services/timer';
+import { TIMER } from '@/services/timer/timer';
 
 import { AnswerPair, TimeQuestion } from './time-question';
 

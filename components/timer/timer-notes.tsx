@@ -11,7 +11,7 @@ import { openSession } from '@/components/sessions/session-row';
 import { space } from '@/constants/tokens';
 import type { LoggedSession } from '@/domain/records';
 import { SECOND_MS } from '@/domain/time-units';
-import type { ActiveTimer } from '@/domain/timer';
+import type { ActiveTimer } from '@/domain/timer/state';
 import { useRecord, useSessionLog } from '@/hooks/records';
 import { useLocationObstacle } from '@/hooks/use-location-obstacle';
 import { useTimerActions } from '@/hooks/use-timer';

@@ -12,12 +12,12 @@ import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
 import { formatDuration } from '@/domain/format';
-import type { ActiveTimer, TimerState } from '@/domain/timer';
-import { describeMoment } from '@/domain/timer-wording';
+import type { ActiveTimer, TimerState } from '@/domain/timer/state';
+import { describeMoment } from '@/domain/timer/wording';
 import { useSetting } from '@/hooks/records';
 import { useLastSubject, useTimerActions } from '@/hooks/use-timer';
-import { TIMER } from '@/services/timer';
-import { showElapsed } from '@/services/timer-shown';
+import { showElapsed } from '@/services/timer/shown-time';
+import { TIMER } from '@/services/timer/timer';
 
 import { ActiveClock, IdleClock } from './clock-card';
 import { StillAtIt } from './still-at-it';

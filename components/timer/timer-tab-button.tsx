@@ -4,10 +4,10 @@ import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { color, line, phaseLook, radius, shadow, size, space } from '@/constants/tokens';
 import { formatStopwatch } from '@/domain/format';
-import type { ActiveTimer } from '@/domain/timer';
+import type { ActiveTimer } from '@/domain/timer/state';
 import { useSetting } from '@/hooks/records';
 import { useElapsedSeconds } from '@/hooks/use-timer-clock';
-import { TIMER } from '@/services/timer';
+import { TIMER } from '@/services/timer/timer';
 
 /** The raised middle tab. While a session is timed it takes the phase's colour, and shows the clock. */
 export function TimerTabButton({ textColor }: { textColor: string }) {

@@ -6,14 +6,14 @@ import { Announcement } from '@/components/common/announcement';
 import { useStore } from '@/contexts/store-context';
 import { onEachTurn } from '@/contexts/use-now';
 import { SECOND_MS } from '@/domain/time-units';
-import { elapsedSeconds, type ActiveTimer } from '@/domain/timer';
+import { elapsedSeconds, type ActiveTimer } from '@/domain/timer/state';
 import { reportFailure } from '@/hooks/failures';
 import { useSetting } from '@/hooks/records';
 import { useTask } from '@/hooks/use-task';
 import { useEachSecond } from '@/hooks/use-timer-clock';
 import { hapticSuccess } from '@/services/haptics';
-import { changeActiveTimer, TIMER } from '@/services/timer';
-import { noteReturn, watchClock } from '@/services/timer-watch';
+import { changeActiveTimer, TIMER } from '@/services/timer/timer';
+import { noteReturn, watchClock } from '@/services/timer/watch';
 
 const KEEP_AWAKE_TAG = 'timer';
 

@@ -9,10 +9,10 @@ import { shieldTap } from '@/components/common/tap-shield';
 import { Tappable } from '@/components/common/tappable';
 import { TaskCard } from '@/components/tasks/task-group';
 import { color, space } from '@/constants/tokens';
-import { dayProgressOf } from '@/domain/agenda-progress';
 import { formatCount } from '@/domain/format';
 import type { Project, Task } from '@/domain/records';
 import type { TodayStatistics } from '@/domain/statistics/today-statistics';
+import { dayProgressOf } from '@/domain/today/progress';
 
 interface Props {
   project: Project;

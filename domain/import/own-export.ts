@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
 import { dateOfWallTime, isoOfDay } from '../calendar';
+import { withoutFormulaGuard } from '../export/formula-guard';
 import { isInstant } from '../field-rules';
-import { withoutFormulaGuard } from '../formula-guard';
 import {
   KINDS,
   LARGEST_WORD_COUNT,

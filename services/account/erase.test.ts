@@ -10,7 +10,7 @@ import { tracesIn } from '@/testing/search-files';
 import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server';
 import { openDevice } from '@/testing/synced-device';
 
-import { writeTyping } from '../drafts';
+import { writeTyping } from '../drafts/drafts';
 import { queueSupportMessage } from '../support/messages';
 import { accountActions } from './account';
 import { readSignIn } from './sign-in';

@@ -4,7 +4,7 @@ import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server';
 import { openDevices } from '@/testing/synced-device';
 
 import { readUserIds } from '../database/account-rows';
-import { readDrafts, writeTyping } from '../drafts';
+import { readDrafts, writeTyping } from '../drafts/drafts';
 import { queueSupportMessage } from '../support/messages';
 import { bringHistoryAlong, findLostHistory } from './lost-history';
 import { readProfile, setPreference } from './profile';

@@ -11,10 +11,10 @@ import { openDevice } from '@/testing/synced-device';
 
 import { readProfile } from '../account/profile';
 import { readSignIn } from '../account/sign-in';
-import { readTimerDrafts } from '../drafts';
+import { readTimerDrafts } from '../drafts/drafts';
 import { SUPPORT_MESSAGES } from '../support/messages';
 import { readFailedChanges } from '../sync/failed-changes';
-import { TIMER } from '../timer';
+import { TIMER } from '../timer/timer';
 import { readProjects } from './reads';
 import { readSessionLog, sessionsOfProject } from './session-log';
 import { readSetting } from './settings';

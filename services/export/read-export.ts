@@ -1,4 +1,4 @@
-import { exportCsv } from '@/domain/export-csv';
+import { exportCsv } from '@/domain/export/csv';
 import type { Kind } from '@/domain/records';
 
 import { readProjects } from '../database/reads';

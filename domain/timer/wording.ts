@@ -1,7 +1,7 @@
-import { dateOf, type Calendar } from './calendar';
-import { formatClockTime, formatCount, formatDuration, formatNearDate } from './format';
-import { PHASE_NAMES } from './phases';
-import type { Subject } from './timer';
+import { dateOf, type Calendar } from '../calendar';
+import { formatClockTime, formatCount, formatDuration, formatNearDate } from '../format';
+import { PHASE_NAMES } from '../phases';
+import type { Subject } from './state';
 
 /** The time, after its date unless that is today's. */
 export function describeMoment(instant: number, { timeZone, today }: Calendar): string {

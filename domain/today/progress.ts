@@ -1,8 +1,8 @@
-import { formatCount, formatDuration, formatNumber } from './format';
-import type { Project } from './records';
-import { describeAddedAndCut } from './sessions/list-wording';
-import { progressPercent } from './statistics/progress';
-import type { TodayStatistics } from './statistics/today-statistics';
+import { formatCount, formatDuration, formatNumber } from '../format';
+import type { Project } from '../records';
+import { describeAddedAndCut } from '../sessions/list-wording';
+import { progressPercent } from '../statistics/progress';
+import type { TodayStatistics } from '../statistics/today-statistics';
 
 export interface DayProgress {
   words: string;

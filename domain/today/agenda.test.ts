@@ -1,10 +1,10 @@
 import { aCalendar, logged } from '@/testing/calendar';
 import { aProject, aSession, aTask } from '@/testing/records';
 
+import { recentWorkOf } from '../statistics/recent-work';
+import { todayStatisticsOf } from '../statistics/today-statistics';
 import { agendaOf, describeTask } from './agenda';
-import { dayProgressOf } from './agenda-progress';
-import { recentWorkOf } from './statistics/recent-work';
-import { todayStatisticsOf } from './statistics/today-statistics';
+import { dayProgressOf } from './progress';
 
 const calendar = aCalendar(Date.parse('2027-01-06T17:00Z'), { timeZone: 'America/New_York' });
 const [novel, essay, deleted] = [aProject(), aProject(), aProject()];

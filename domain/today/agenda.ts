@@ -1,7 +1,7 @@
-import { dayOf, dayOfIso, type Calendar, type Day } from './calendar';
-import { formatCount, formatNearDate, formatNumber } from './format';
-import type { Project, Task } from './records';
-import { joinDetails } from './sessions/list-wording';
+import { dayOf, dayOfIso, type Calendar, type Day } from '../calendar';
+import { formatCount, formatNearDate, formatNumber } from '../format';
+import type { Project, Task } from '../records';
+import { joinDetails } from '../sessions/list-wording';
 
 /** Tasks that were ticked or unticked a moment ago, and whether each was listed as done before. */
 export type HeldTasks = ReadonlyMap<string, boolean>;

@@ -1,9 +1,9 @@
-import type { Phase } from './phases';
-import type { RecordInput, Session } from './records';
-import { blankSession } from './sessions/blank-session';
-import type { Fix } from './sessions/fix';
-import { SECOND_MS } from './time-units';
-import { deviceTimeZone } from './time-zones';
+import type { Phase } from '../phases';
+import type { RecordInput, Session } from '../records';
+import { blankSession } from '../sessions/blank-session';
+import type { Fix } from '../sessions/fix';
+import { SECOND_MS } from '../time-units';
+import { deviceTimeZone } from '../time-zones';
 
 /** What is being worked on. */
 export interface Subject {

@@ -1,6 +1,6 @@
-import type { ActiveTimer } from '@/domain/timer';
+import type { ActiveTimer } from '@/domain/timer/state';
 
-import type { Store } from './database/store';
+import type { Store } from '../database/store';
 
 export type TimerText = Pick<ActiveTimer, 'sessionId' | 'notes' | 'placeName'>;
 

@@ -1,7 +1,7 @@
 import { isDraftOf, withTyping, type Draft, type DraftKey } from '@/domain/forms/draft';
 
-import type { Store } from './database/store';
-import { changeRecords, type RecordWriter } from './database/write';
+import type { Store } from '../database/store';
+import { changeRecords, type RecordWriter } from '../database/write';
 import { discardDraft, DRAFTS, removeDraft, writeTimerTyping, writeTyping } from './drafts';
 
 export const WRITE_INTERVAL_MS = 300;

@@ -1,8 +1,8 @@
-import { dayOf, type DayRules } from './calendar';
-import { LONGEST_SESSION_SECONDS, type RecordInput, type Session } from './records';
-import { fixOf } from './sessions/fix';
-import { HOUR_MS, SECOND_MS } from './time-units';
-import { countedUntil, timerNow, workedSeconds, type ActiveTimer, type TimerState } from './timer';
+import { dayOf, type DayRules } from '../calendar';
+import { LONGEST_SESSION_SECONDS, type RecordInput, type Session } from '../records';
+import { fixOf } from '../sessions/fix';
+import { HOUR_MS, SECOND_MS } from '../time-units';
+import { countedUntil, timerNow, workedSeconds, type ActiveTimer, type TimerState } from './state';
 
 const UNATTENDED_SECONDS = (3 * HOUR_MS) / SECOND_MS;
 

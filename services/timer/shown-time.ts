@@ -1,6 +1,6 @@
-import { elapsedSeconds, timerNow, type ActiveTimer } from '@/domain/timer';
+import { elapsedSeconds, timerNow, type ActiveTimer } from '@/domain/timer/state';
 
-import type { Store } from './database/store';
+import type { Store } from '../database/store';
 
 /** The latest reading that an account's timer has shown. It is newer than the stored one, and kept in memory. */
 const shown = new WeakMap<Store, Pick<ActiveTimer, 'sessionId' | 'startedAt' | 'seenAt'>>();

@@ -1,4 +1,4 @@
-import { describeSwitch } from './timer-wording';
+import { describeSwitch } from './wording';
 
 const current = { projectId: 'Novel', phase: 'writing', taskId: null };
 const titles = { project: (id) => id, task: (id) => id ?? undefined };

@@ -1,4 +1,4 @@
-import type { Task } from './records';
+import type { Task } from '../records';
 import {
   elapsedSeconds,
   newTimer,
@@ -9,7 +9,7 @@ import {
   type IdleTimer,
   type Subject,
   type TimerState,
-} from './timer';
+} from './state';
 
 /** Within this time another choice is a correction, and nothing is asked. */
 const CORRECTION_SECONDS = 60;

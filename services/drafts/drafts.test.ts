@@ -6,7 +6,7 @@ import { FORMAT_1, sqliteFileFrom } from '@/testing/format-1';
 import { aProject, aSession } from '@/testing/records';
 import { openSessionForm } from '@/testing/session-form';
 
-import { readSignIn } from './account/sign-in';
+import { readSignIn } from '../account/sign-in';
 import { draftKeeper, WRITE_INTERVAL_MS } from './draft-keeper';
 import { addTimerDraft, readDrafts, removeTimerDraft } from './drafts';
 

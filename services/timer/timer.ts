@@ -3,6 +3,13 @@ import type { RecordInput, Session } from '@/domain/records';
 import type { Fix } from '@/domain/sessions/fix';
 import { deviceTimeZone } from '@/domain/time-zones';
 import {
+  confirmed,
+  runToContinue,
+  startProblem,
+  stopProblem,
+  withDraftChanges,
+} from '@/domain/timer/corrections';
+import {
   elapsedSeconds,
   IDLE_TIMER,
   resume,
@@ -15,23 +22,16 @@ import {
   type ActiveTimer,
   type IdleTimer,
   type TimerState,
-} from '@/domain/timer';
-import {
-  confirmed,
-  runToContinue,
-  startProblem,
-  stopProblem,
-  withDraftChanges,
-} from '@/domain/timer-corrections';
-import { followingTask, nextPart, relabelled, withChoice, type Choice } from '@/domain/timer-subject';
+} from '@/domain/timer/state';
+import { followingTask, nextPart, relabelled, withChoice, type Choice } from '@/domain/timer/subject';
 
-import { readLiveRecord } from './database/reads';
-import { defineSetting, readSetting, writeSetting } from './database/settings';
-import { inTransaction, type Store, type Topic } from './database/store';
-import { WRITE_INTERVAL_MS } from './draft-keeper';
-import { addTimerDraft, attachDraftFix, DRAFTS, readTimerDrafts, removeTimerDraft } from './drafts';
-import { shownSoFar } from './timer-shown';
-import { holdText, textSoFar, type TimerText } from './timer-typing';
+import { readLiveRecord } from '../database/reads';
+import { defineSetting, readSetting, writeSetting } from '../database/settings';
+import { inTransaction, type Store, type Topic } from '../database/store';
+import { WRITE_INTERVAL_MS } from '../drafts/draft-keeper';
+import { addTimerDraft, attachDraftFix, DRAFTS, readTimerDrafts, removeTimerDraft } from '../drafts/drafts';
+import { shownSoFar } from './shown-time';
+import { holdText, textSoFar, type TimerText } from './typing';
 
 export const TIMER = defineSetting<TimerState>('timer', IDLE_TIMER, { parse: upgradeTimer });
 

@@ -4,7 +4,7 @@ import { timedSessionsOf, type Draft, type DraftKey } from '@/domain/forms/draft
 import type { SessionInput } from '@/domain/forms/session-form';
 import type { Fix } from '@/domain/sessions/fix';
 
-import type { Scope, Store } from './database/store';
+import type { Scope, Store } from '../database/store';
 
 /** Each write here joins the caller's transaction, and the caller invalidates this topic after it. */
 export const DRAFTS = 'drafts';

@@ -2,17 +2,18 @@ import fc from 'fast-check';
 
 import { sessionSchema } from '@/domain/records';
 import { durationSeconds } from '@/domain/sessions/measures';
-import { pause, resume } from '@/domain/timer';
-import { mayBeForgotten } from '@/domain/timer-corrections';
-import { relabelled } from '@/domain/timer-subject';
+import { mayBeForgotten } from '@/domain/timer/corrections';
+import { pause, resume } from '@/domain/timer/state';
+import { relabelled } from '@/domain/timer/subject';
 import { NOON, openTestStore } from '@/testing/device';
 import { aProject, aTask } from '@/testing/records';
 import { openSessionForm } from '@/testing/session-form';
 
-import { PROFILE } from './account/profile';
-import { readSetting, writeSetting } from './database/settings';
-import { deleteRecord, updateRecord, writeRecord } from './database/write';
-import { readTimerDrafts, writeTyping } from './drafts';
+import { PROFILE } from '../account/profile';
+import { readSetting, writeSetting } from '../database/settings';
+import { deleteRecord, updateRecord, writeRecord } from '../database/write';
+import { readTimerDrafts, writeTyping } from '../drafts/drafts';
+import { showElapsed } from './shown-time';
 import {
   attachFix,
   changeActiveTimer,
@@ -25,8 +26,7 @@ import {
   TIMER,
   typeOnTimer,
 } from './timer';
-import { showElapsed } from './timer-shown';
-import { noteReturn, watchClock } from './timer-watch';
+import { noteReturn, watchClock } from './watch';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;

@@ -6,10 +6,10 @@ import { NOON, openTestStore } from '@/testing/device';
 import { aProject, aSession } from '@/testing/records';
 import { openSessionForm, readProject } from '@/testing/session-form';
 
-import { readLiveRecord } from './database/reads';
-import { deleteRecord, updateRecord, writeRecord } from './database/write';
-import { addTimerDraft, readDrafts } from './drafts';
-import { deleteSession } from './sessions';
+import { readLiveRecord } from '../database/reads';
+import { deleteRecord, updateRecord, writeRecord } from '../database/write';
+import { addTimerDraft, readDrafts } from '../drafts/drafts';
+import { deleteSession } from './store-session';
 
 const [MONDAY, TUESDAY, WEDNESDAY, FRIDAY] = ['2026-12-28', '2026-12-29', '2026-12-30', '2027-01-01'];
 const at = (time) => Date.parse(`2027-01-06T${time}Z`);

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { LoggedSession } from '@/domain/records';
 import { searchTextOf, type SearchText } from '@/domain/sessions/search';
 
-import type { Scope } from './database/store';
+import type { Scope } from '../database/store';
 
 /** The log holds this much of each note. */
 const NOTE_START_CHARACTERS = 100;

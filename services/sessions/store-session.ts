@@ -2,11 +2,11 @@ import { changedFields } from '@/domain/forms/changed-fields';
 import type { SessionContext, SessionFormValues, SessionInput } from '@/domain/forms/session-form';
 import type { SessionSave } from '@/domain/forms/session-reading';
 
-import { amendSetting, defineSetting, writeSetting } from './database/settings';
-import type { Store } from './database/store';
-import { changeRecords, type RecordWriter } from './database/write';
-import { DRAFTS, removeDraft } from './drafts';
-import { rememberSubject, TIMER } from './timer';
+import { amendSetting, defineSetting, writeSetting } from '../database/settings';
+import type { Store } from '../database/store';
+import { changeRecords, type RecordWriter } from '../database/write';
+import { DRAFTS, removeDraft } from '../drafts/drafts';
+import { rememberSubject, TIMER } from '../timer/timer';
 
 export const LAST_TIME_WAY = defineSetting<SessionFormValues['timeBy']>('lastTimeWay', 'minutes');
 

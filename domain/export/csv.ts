@@ -1,13 +1,13 @@
 import { unparse } from 'papaparse';
 
-import { twoDigits } from './format';
+import { twoDigits } from '../format';
+import type { Project, Session, Task } from '../records';
+import { follows, withWorkedOutChanges, wordsStartOf } from '../sessions/counts';
+import { zoneOf } from '../sessions/days';
+import { knownSeconds, speedOf } from '../sessions/measures';
+import { MINUTE_MS } from '../time-units';
+import { zoneOffsetMs } from '../time-zones';
 import { FORMULA } from './formula-guard';
-import type { Project, Session, Task } from './records';
-import { follows, withWorkedOutChanges, wordsStartOf } from './sessions/counts';
-import { zoneOf } from './sessions/days';
-import { knownSeconds, speedOf } from './sessions/measures';
-import { MINUTE_MS } from './time-units';
-import { zoneOffsetMs } from './time-zones';
 
 /** Spreadsheets refer to columns by place, so a new one goes last. */
 const COLUMNS = [

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@/domain/time-units';
-import type { ActiveTimer } from '@/domain/timer';
+import type { ActiveTimer } from '@/domain/timer/state';
 
-import type { Store } from './database/store';
+import type { Store } from '../database/store';
+import { shownSoFar } from './shown-time';
 import { changeActiveTimer, storeTransition } from './timer';
-import { shownSoFar } from './timer-shown';
 
 /** The most that is lost if the app dies in the foreground and the clock is set back before it opens again. */
 const STORE_READING_EVERY_MS = 10 * SECOND_MS;
