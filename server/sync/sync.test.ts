@@ -311,6 +311,27 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
     });
   });
 
+  describe('rule 11: checkpoints', () => {
+    test('one that the server lacks starts the device over, and its push waits', async () => {
+      const { body } = await account.sync(
+        { tasks: [edited(task, 1)] },
+        { ...cursor, checkpoint: aProject().id },
+      );
+      expect(body).toMatchObject({ startOver: true, changes: { tasks: [onWire(task)] } });
+    });
+
+    test('the last 5,000 are kept', async () => {
+      const { checkpoint } = (await account.sync()).body;
+      const startsOver = async () => (await account.sync({}, { ...cursor, checkpoint })).body.startOver;
+      const skipped = { userId: account.user.id, id: aProject().id, number: 4999, stamp: 0, createdAt: NOON };
+      await server.db.insertInto('checkpoints').values(skipped).execute();
+      await account.sync({ tasks: [edited(task, 1)] });
+      expect(await startsOver()).toBe(false);
+      await account.sync({ tasks: [edited(task, 2)] });
+      expect(await startsOver()).toBe(true);
+    });
+  });
+
   describe.each([2150, 2200, 12_000])('after a write with the clock in %i', (year) => {
     beforeEach(async () => {
       server.clock.now = Date.UTC(year, 0);
