@@ -1,16 +1,16 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
 import type { Backend } from '@/services/backend/backend';
-import { readSetting } from '@/services/database/settings';
-import type { Scope, Store, Topic } from '@/services/database/store';
+import type { Scope, Store } from '@/services/database/store';
 import { syncWhileInUse } from '@/services/sync/device-events';
 import { createSyncScheduler, type SyncScheduler } from '@/services/sync/scheduler';
 
 import { draftsQuery } from './drafts-query';
 import { useSignIn } from './sign-in-context';
-import { openingSettingsQuery, projectsQuery, settingKey, tasksQuery } from './store-queries';
+import { openCache } from './store-cache';
+import { openingSettingsQuery, projectsQuery, tasksQuery } from './store-queries';
 
 const StoreContext = createContext<{ store: Store; scheduler: SyncScheduler } | null>(null);
 
@@ -24,22 +24,7 @@ export const useStore = () => useOpenAccount().store;
 export const useSyncScheduler = () => useOpenAccount().scheduler;
 
 function openAccount(scope: Scope, backend: Backend, onSignedOut: () => void) {
-  // The database is local: it needs no network, and nothing changes without invalidating its topic.
-  const cache = new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true },
-    },
-  });
-  cache.setQueryDefaults(['setting'], { gcTime: Infinity });
-  const refresh = async (...topics: Topic[]) => {
-    await Promise.all(
-      topics.map(async (topic) =>
-        typeof topic === 'string'
-          ? cache.invalidateQueries({ queryKey: [topic], refetchType: 'all' })
-          : cache.setQueryData(settingKey(topic), await readSetting(scope, topic)),
-      ),
-    );
-  };
+  const { cache, refresh } = openCache(scope);
   const syncStore: Store = { ...scope, now: () => Date.now(), newId: randomUUID, invalidate: refresh };
   const scheduler = createSyncScheduler(syncStore, backend, onSignedOut);
   const store: Store = {

@@ -9,13 +9,15 @@ import { knownSeconds, speedOf } from '@/domain/sessions/measures';
 import { useTasks } from '@/hooks/records';
 import { hapticSuccess } from '@/services/haptics';
 
+/** Drawing the toast with the screen behind the form would hold up the new total. */
+const AFTER_LEAVING_MS = 150;
+
 /** Confirms new sessions, and offers to tick the task that one of them was started from. */
 export function useSessionsSaved() {
   const tasks = useTasks();
   const { tick } = useTaskActions();
 
-  return (sessions: SessionInput[]) => {
-    if (sessions.length === 0) return;
+  const confirm = (sessions: SessionInput[]) => {
     const message = sessions.length === 1 ? 'Session saved' : `${sessions.length} sessions saved`;
     const description = sessions.map(describeSession).join(', then ');
     const task = tasks.find(({ id, done }) => !done && sessions.some(({ taskId }) => taskId === id));
@@ -27,6 +29,10 @@ export function useSessionsSaved() {
       action: 'Tick the task',
       onAccept: () => tick(task),
     });
+  };
+
+  return (sessions: SessionInput[]) => {
+    if (sessions.length > 0) setTimeout(() => confirm(sessions), AFTER_LEAVING_MS);
   };
 }
 

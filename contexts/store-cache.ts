@@ -1,0 +1,34 @@
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+import { readSetting } from '@/services/database/settings';
+import type { Scope, Topic } from '@/services/database/store';
+
+import { settingKey } from './store-queries';
+
+let refreshing: Promise<unknown> = Promise.resolve();
+
+// Screens hear of a change once all of it has been read, so they are drawn once and never from half of it.
+notifyManager.setScheduler((notify) => void refreshing.then(() => setTimeout(notify)));
+
+/** What screens read of one account, and how to read part of it again. */
+export function openCache(scope: Scope) {
+  // The database is local: it needs no network, and nothing changes without invalidating its topic.
+  const cache = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true },
+    },
+  });
+  cache.setQueryDefaults(['setting'], { gcTime: Infinity });
+
+  const readAgain = async (topic: Topic) =>
+    typeof topic === 'string'
+      ? cache.invalidateQueries({ queryKey: [topic], refetchType: 'all' })
+      : cache.setQueryData(settingKey(topic), await readSetting(scope, topic));
+
+  async function refresh(...topics: Topic[]): Promise<void> {
+    const reading = Promise.all(topics.map(readAgain));
+    refreshing = Promise.allSettled([refreshing, reading]).then(() => {});
+    await reading;
+  }
+  return { cache, refresh };
+}
