@@ -48,6 +48,16 @@ export const taskSchema = z.object({
 export const TIMINGS = ['clock', 'length', 'none'] as const;
 export type Timing = (typeof TIMINGS)[number];
 
+/** Added since format 1. Each has a default, which a session from an older app or file takes. */
+const newerSessionFields = {
+  wordsCut: wholeNumberBetween('Words cut', 0, MOST_SESSION_WORDS).nullable().default(null),
+  wordsRevised: wholeNumberBetween('Words revised', 1, MOST_REVISED_WORDS).nullable().default(null),
+  timing: z.enum(TIMINGS, 'The timing must be clock, length or none.').default('clock'),
+  /** Its place in the order of closing counts, where its end does not say. */
+  countedAt: instant('The time of the count').nullable().default(null),
+};
+export const NEWER_SESSION_DEFAULTS = z.object(newerSessionFields).parse({});
+
 export const sessionFields = z.object({
   id,
   projectId,
@@ -60,11 +70,7 @@ export const sessionFields = z.object({
   wordsEnd: wholeNumberBetween('Words at end', 0, LARGEST_WORD_COUNT).nullable(),
   /** Of a session that follows, only what it was when saved: see sessions/counts.ts. */
   wordsAdded: wholeNumberBetween('The change in words', -MOST_SESSION_WORDS, MOST_SESSION_WORDS),
-  wordsCut: wholeNumberBetween('Words cut', 0, MOST_SESSION_WORDS).nullable().default(null),
-  wordsRevised: wholeNumberBetween('Words revised', 1, MOST_REVISED_WORDS).nullable().default(null),
-  timing: z.enum(TIMINGS, 'The timing must be clock, length or none.').default('clock'),
-  /** Its place in the order of closing counts, where its end does not say. */
-  countedAt: instant('The time of the count').nullable().default(null),
+  ...newerSessionFields,
   notes: limitedText('Notes', MOST_NOTE_CHARACTERS),
   latitude: z.number().min(-90).max(90).nullable(),
   longitude: z.number().min(-180).max(180).nullable(),

@@ -1,4 +1,4 @@
-import type { Kind, Records, Session } from './records';
+import { NEWER_SESSION_DEFAULTS, type Kind, type Records, type Session } from './records';
 import { DAY_MS } from './time-units';
 
 export const TOMBSTONE_DAYS = 30;
@@ -18,20 +18,14 @@ type Version = Pick<Records[Kind], 'updatedAt' | 'deletedAt'>;
 export const wentWithProject = ({ updatedAt, deletedAt }: Version) =>
   deletedAt !== null && deletedAt !== updatedAt;
 
-/** The session fields that format 1 did not know, and what they are in a session that came through it. */
-const NEWER_FIELDS: Partial<Session> = {
-  timing: 'clock',
-  countedAt: null,
-  wordsCut: null,
-  wordsRevised: null,
-};
+const NEWER_FIELDS: Partial<Session> = NEWER_SESSION_DEFAULTS;
 
 function hasNewerFields(record: object): boolean {
   const fields: Record<string, unknown> = { ...NEWER_FIELDS, ...record };
   return Object.entries(NEWER_FIELDS).some(([name, unset]) => fields[name] !== unset);
 }
 
-/** Last write wins. Of two copies of one version, the one that did not come through format 1 wins. */
+/** Last write wins. Of two copies of one version, the one that has not lost its newer fields wins. */
 export function outranks(version: Version, other: Version): boolean {
   if (version.updatedAt !== other.updatedAt) return version.updatedAt > other.updatedAt;
   return (
@@ -52,7 +46,7 @@ export function withFieldsLeftOut(edit: object, stored: Record<string, unknown>)
   return retimed ? { ...merged, timing: 'clock' } : merged;
 }
 
-/** Gives a session that came through format 1 the newer fields of `stored`, except those set on it since. */
+/** Gives a session that came through an older app the newer fields of `stored`, except those set on it since. */
 export function withNewerFields(session: Session, stored: Session): Session {
   const known = Object.entries(session).filter(
     ([name, value]) => NEWER_FIELDS[name as keyof Session] !== value,

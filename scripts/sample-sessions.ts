@@ -1,4 +1,6 @@
 /** Single sessions of the imaginary writer in sample-writer.ts. */
+import { NEWER_SESSION_DEFAULTS } from '@/domain/records';
+
 import type { Day } from '../domain/calendar';
 import type { Phase } from '../domain/phases';
 import type { Project, Session } from '../domain/records';
@@ -45,13 +47,12 @@ export function timedSession(
     wordsStart: null,
     wordsEnd: null,
     wordsAdded: added - cut,
+    ...NEWER_SESSION_DEFAULTS,
     wordsCut: cut > 0 && chance.happens(phase === 'editing' ? 0.6 : 0.15) ? cut : null,
     wordsRevised:
       revisedPerHour && chance.happens(0.9)
         ? Math.round((chance.between(...revisedPerHour) * hours) / 10) * 10
         : null,
-    timing: 'clock',
-    countedAt: null,
     notes: chance.happens(0.45) ? chance.pick(notes) : '',
     latitude: near ? near[0] + drift() : null,
     longitude: near ? near[1] + drift() : null,

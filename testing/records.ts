@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Project, Session, Task } from '@/domain/records';
+import { NEWER_SESSION_DEFAULTS, type Project, type Session, type Task } from '@/domain/records';
 
 const MORNING = Date.parse('2027-01-06T09:00:00Z');
 const changeTimes = { updatedAt: MORNING, deletedAt: null };
@@ -43,10 +43,7 @@ export const aSession = (project: { id: string }, fields: Partial<Session> = {})
   wordsStart: null,
   wordsEnd: null,
   wordsAdded: 600,
-  wordsCut: null,
-  wordsRevised: null,
-  timing: 'clock',
-  countedAt: null,
+  ...NEWER_SESSION_DEFAULTS,
   notes: '',
   latitude: null,
   longitude: null,

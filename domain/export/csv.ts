@@ -1,7 +1,8 @@
 import { unparse } from 'papaparse';
 
+import { isInstant } from '../field-rules';
 import { twoDigits } from '../format';
-import type { Project, Session, Task } from '../records';
+import { RECORD_FIELDS, type Project, type Session, type Task } from '../records';
 import { follows, withWorkedOutChanges, wordsStartOf } from '../sessions/counts';
 import { zoneOf } from '../sessions/days';
 import { knownSeconds, speedOf } from '../sessions/measures';
@@ -9,8 +10,8 @@ import { MINUTE_MS } from '../time-units';
 import { zoneOffsetMs } from '../time-zones';
 import { FORMULA } from './formula-guard';
 
-/** Spreadsheets refer to columns by place, so a new one goes last. */
-const COLUMNS = [
+/** Spreadsheets refer to columns by place, so a released one never moves. */
+const RELEASED_COLUMNS = [
   'type',
   'projectTitle',
   'title',
@@ -49,7 +50,11 @@ const COLUMNS = [
   'wordsRevised',
   'follows',
 ];
-const INSTANTS = new Set(['startAt', 'endAt', 'countedAt', 'doneAt', 'createdAt', 'updatedAt']);
+const FIELDS = Object.values(RECORD_FIELDS)
+  .flatMap((fields) => Object.entries(fields))
+  .filter(([name]) => name !== 'deletedAt');
+const COLUMNS = [...new Set([...RELEASED_COLUMNS, ...FIELDS.map(([name]) => name)])];
+const INSTANTS = new Set(FIELDS.filter(([, rule]) => isInstant(rule)).map(([name]) => name));
 
 /** Spreadsheets need this to read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';

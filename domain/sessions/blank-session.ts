@@ -1,4 +1,5 @@
 import type { Phase } from '../phases';
+import { NEWER_SESSION_DEFAULTS } from '../records';
 
 export function blankSession(id: string, projectId: string, phase: Phase, timeZone: string) {
   return {
@@ -10,10 +11,7 @@ export function blankSession(id: string, projectId: string, phase: Phase, timeZo
     wordsStart: null,
     wordsEnd: null,
     wordsAdded: 0,
-    wordsCut: null,
-    wordsRevised: null,
-    timing: 'clock' as const,
-    countedAt: null,
+    ...NEWER_SESSION_DEFAULTS,
     notes: '',
     latitude: null,
     longitude: null,

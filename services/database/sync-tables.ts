@@ -20,6 +20,6 @@ export interface SyncTables {
   /** Empty except while sync is starting over: see sync/start-over.ts. */
   unconfirmedRecords: RecordKey & {
     /** 1 if it was stored by an app that dropped the newer session fields. */
-    fromFormat1: Generated<0 | 1>;
+    fromOlderApp: Generated<0 | 1>;
   };
 }

@@ -58,7 +58,7 @@ export async function takeRecords(transaction: Scope, kind: Kind, records: AnyRe
   for (const pulled of records) {
     const { id } = pulled;
     const before = stored.get(id);
-    const lacksFields = before && kind === 'sessions' && confirmed.get(id)?.fromFormat1;
+    const lacksFields = before && kind === 'sessions' && confirmed.get(id)?.fromOlderApp;
     const own = lacksFields ? withNewerFields(before as Session, pulled as Session) : before;
     const isUnsent = queued.get(id)?.resent === 0;
     const keeps = own && (isUnsent || ((confirmed.has(id) || queued.has(id)) && outranks(own, pulled)));
