@@ -3,7 +3,18 @@ import { aProject } from '@/testing/records';
 
 import { expectToFit, overflowsOf } from './support/fit';
 import { expect, NOW, test } from './support/fixtures';
-import { answer, button, expectAccessible, byTestId, fill, openTab, press, text } from './support/steps';
+import {
+  answer,
+  button,
+  byTestId,
+  choose,
+  expectAccessible,
+  field,
+  fill,
+  openTab,
+  press,
+  text,
+} from './support/steps';
 
 const sample = sampleNovel(NOW);
 const title = 'An Uncommonly Long Account of the Lighthouse Keeper’s Daughter and Her Sea';
@@ -32,8 +43,17 @@ for (const width of [320, 390, 768]) {
 
     await press(page, 'Start');
     await expect(button(page, 'Pause')).toBeVisible();
+    await page.clock.setFixedTime(NOW + 18 * 60_000);
+    await expect(page.getByRole('timer')).toHaveText('18:00');
+    await press(page, /^Started/);
+    await inspect('started-at');
+    await page.reload();
+    await field(page, 'Phase').selectOption({ label: 'Outlining' });
+    await inspect('switch-phase');
+    await answer(page, 'Cancel');
     await page.clock.setFixedTime(NOW + 11 * 3_600_000);
     await expect(page.getByRole('timer')).toHaveText('11:00:00');
+    await expect(text(page, 'Still at it?')).toBeVisible();
     await inspect('running');
     await press(page, 'Discard');
     await inspect('dialog');
@@ -52,16 +72,36 @@ for (const width of [320, 390, 768]) {
 
     await page.goto(`/project/${sample.projects[0].id}/sessions`);
     await inspect('sessions');
+    await fill(page, { 'Search notes and places': 'library' });
+    await inspect('search');
     await byTestId(page, 'session-row').nth(1).click();
     await inspect('session');
     await page.goto(`/project/${sample.projects.at(-1).id}`);
     await inspect('overview');
     await press(page, 'Edit project');
     await inspect('project-form');
-    for (const name of ['task-form', 'support', 'delete-account', 'nowhere']) {
+    for (const name of ['task-form', 'later-tasks', 'support', 'delete-account', 'nowhere']) {
       await page.goto(`/${name}`);
       await inspect(name);
     }
+
+    await page.goto(`/session-form?projectId=${sample.projects[0].id}`);
+    await choose(page, 'Manuscript count');
+    await fill(page, { 'Words at end': '500' });
+    await inspect('log-a-session');
+
+    await page.goto('/import');
+    await inspect('import');
+    const chooser = page.waitForEvent('filechooser');
+    await press(page, 'Choose a file');
+    await (await chooser).setFiles('fixtures/import/spreadsheet.csv');
+    await expect(button(page, /^Import \d+ sessions/)).toBeVisible();
+    await inspect('import-preview');
+
+    await page.goto('/statistics');
+    await field(page, 'Project').selectOption({ label: 'All projects' });
+    await byTestId(page, 'period-range').click();
+    await inspect('all-projects');
 
     await page.goto('/settings');
     await press(page, /^Expire now/);

@@ -4,7 +4,7 @@ import { AppText, PinnedText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { column } from '@/components/common/page';
 import { Tappable } from '@/components/common/tappable';
-import { color, phaseLook, radius, size, space } from '@/constants/tokens';
+import { color, line, phaseLook, radius, size, space } from '@/constants/tokens';
 import { PHASE_FILTERS, PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
 
 interface Props {
@@ -54,9 +54,9 @@ const styles = StyleSheet.create({
     minHeight: size.control,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: 3,
-    borderWidth: 1,
+    gap: space.xxs,
+    paddingHorizontal: space.xxs,
+    borderWidth: line.thin,
     borderColor: color.border,
     borderRadius: radius.field,
     backgroundColor: color.card,

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/common/button';
 import { NotFoundScreen } from '@/components/common/not-found-screen';
 import { Page } from '@/components/common/page';
 import { Tappable } from '@/components/common/tappable';
-import { color } from '@/constants/tokens';
+import { color, line } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { KeptStateProvider } from '@/contexts/kept-state';
 import { dayOfIso } from '@/domain/calendar';
@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderBottomWidth: 3,
+    borderBottomWidth: line.thick,
     borderColor: color.clear,
   },
   currentTab: { borderColor: color.brand },

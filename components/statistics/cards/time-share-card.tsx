@@ -4,7 +4,7 @@ import { PhaseMark } from '@/components/charts/chart-key';
 import { PhaseRing } from '@/components/charts/phase-ring';
 import { AppText } from '@/components/common/app-text';
 import { Tappable } from '@/components/common/tappable';
-import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
+import { color, phaseLook, radius, size, space, typeScale } from '@/constants/tokens';
 import { fittedFontSize } from '@/domain/charts/labels';
 import { HOLE_SHARE } from '@/domain/charts/ring';
 import { capitalise, formatDuration, NO_VALUE } from '@/domain/format';
@@ -97,7 +97,7 @@ export function TimeShareCard({ report, filter, scope, width, onFilter }: Props)
 const styles = StyleSheet.create({
   chart: { alignItems: 'center', gap: space.md },
   beside: { flexDirection: 'row', justifyContent: 'space-around' },
-  legendBeside: { flex: 1, maxWidth: 300 },
+  legendBeside: { flex: 1, maxWidth: size.narrow },
   legendBelow: { alignSelf: 'stretch' },
   entry: {
     flexDirection: 'row',
