@@ -26,6 +26,7 @@ export function boxPath({ x, y, width, height }: Box, radius: number): string {
   const r = tenths(Math.min(radius, width / 2, height / 2));
   const across = tenths(width - 2 * r);
   const down = tenths(height - 2 * r);
+  if (r === 0) return `M${tenths(x)} ${tenths(y)}h${across}v${down}h${-across}z`;
   return (
     `M${tenths(x + r)} ${tenths(y)}h${across}q${r} 0 ${r} ${r}v${down}q0 ${r} ${-r} ${r}` +
     `h${-across}q${-r} 0 ${-r} ${-r}v${-down}q0 ${-r} ${r} ${-r}z`

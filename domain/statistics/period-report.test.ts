@@ -41,8 +41,10 @@ test.each([
     fc.assert(
       fc.property(anyCase(span), fc.nat(2), ({ timeZone, now, weekStart, sessions }, stepsBack) => {
         setTimeZone(timeZone);
-        const read = clockIn(timeZone);
-        const dated = sessions.map((session) => ({ ...session, day: dayOfIso(read(session.startAt).date) }));
+        const dated = sessions.map((session) => ({
+          ...session,
+          day: dayOfIso(clockIn(session.timeZone ?? timeZone)(session.startAt).date),
+        }));
         const tally = tallySessions(logged(sessions), aCalendar(now));
         for (const length of PERIOD_LENGTHS) {
           const report = periodReportOf(tally, { length, stepsBack }, aCalendar(now, { weekStart }));
