@@ -51,7 +51,7 @@ export function whyNoSpeed(sessions: number, time: number): string {
 
 /** A rate below zero is told as a cut: a writer is never said to have a negative speed. */
 export function rateLabel(rate: number | null, per: 'an hour' | 'a day'): string {
-  return `${rate !== null && Math.round(rate) < 0 ? 'Cut' : 'Words'} ${per}`;
+  return `${rate !== null && Math.round(rate) < 0 ? 'Net cut' : 'Words'} ${per}`;
 }
 
 /** There are sessions, but none added or cut a word, as in most research. */

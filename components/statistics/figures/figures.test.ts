@@ -154,8 +154,8 @@ test('in a month of cuts the records are cuts, and a session of 0 words wins not
     bestDayByWords: { label: 'Biggest cut', value: '900' },
     worstWordsPerHour: { label: 'Fastest cut', value: '1,200' },
     bestWordsPerHour: { value: '—' },
-    averageWordsPerHour: { label: 'Cut an hour', value: '650' },
-    periodWordsPerHour: { label: 'Cut an hour', value: '650' },
+    averageWordsPerHour: { label: 'Net cut an hour', value: '650' },
+    periodWordsPerHour: { label: 'Net cut an hour', value: '650' },
   });
 });
 
