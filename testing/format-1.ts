@@ -3,13 +3,17 @@ import { join } from 'node:path';
 
 import Sqlite from 'libsql';
 
-const read = (name: string) => readFileSync(join(__dirname, '../fixtures/format-1', name), 'utf8');
+function readFormat(format: number) {
+  const read = (name: string) => readFileSync(join(__dirname, `../fixtures/format-${format}`, name), 'utf8');
+  return {
+    deviceSql: read('device.sql'),
+    serverSql: read('server.sql'),
+    ...JSON.parse(read('expected.json')),
+  };
+}
 
-export const FORMAT_1 = {
-  deviceSql: read('device.sql'),
-  serverSql: read('server.sql'),
-  ...JSON.parse(read('expected.json')),
-};
+export const FORMAT_1 = readFormat(1);
+export const FORMAT_2 = readFormat(2);
 
 /** Makes a SQLite file in `folder` from a dump, and returns its path. */
 export function sqliteFileFrom(dump: string, folder: string): string {

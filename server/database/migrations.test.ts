@@ -1,7 +1,7 @@
 import { sql, Kysely } from 'kysely';
 
 import { temporaryFolders } from '@/testing/folders';
-import { FORMAT_1, sqliteFileFrom } from '@/testing/format-1';
+import { FORMAT_1, FORMAT_2, sqliteFileFrom } from '@/testing/format-1';
 import {
   aSupportRequest,
   createPostgresDatabase,
@@ -31,14 +31,17 @@ describe.each(ENGINES)('on %s', (engine) => {
     return () => postgresDialect(database.url);
   }
 
-  test('a database of format 1 opens whole', async () => {
-    const server = await startTestServer('SQLite', { dialect: (await restore(FORMAT_1.serverSql))() });
+  test.each([
+    [1, FORMAT_1, 'WS-1002'],
+    [2, FORMAT_2, 'WS-1003'],
+  ])('a database of format %i opens whole', async (_, format, nextTicket) => {
+    const server = await startTestServer('SQLite', { dialect: (await restore(format.serverSql))() });
     try {
       const account = await server.signIn('writer@example.com');
       expect(account.user).toMatchObject({ weekStart: 'sun', entitlementActive: true, trialUsed: true });
-      expect(await account.everything()).toEqual(FORMAT_1.fromServer);
+      expect(await account.everything()).toEqual(format.fromServer);
       expect((await server.call('POST /support', aSupportRequest(), account.token)).body.ticketId).toBe(
-        'WS-1002',
+        nextTicket,
       );
     } finally {
       await server.close();

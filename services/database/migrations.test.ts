@@ -4,14 +4,14 @@ import { DAY_MS, HOUR_MS } from '@/domain/time-units';
 import { sqliteDialect } from '@/server/database/sqlite';
 import { NOON, openTestDatabase } from '@/testing/device';
 import { temporaryFolders } from '@/testing/folders';
-import { FORMAT_1, sqliteFileFrom } from '@/testing/format-1';
+import { FORMAT_1, FORMAT_2, sqliteFileFrom } from '@/testing/format-1';
 import { aSession } from '@/testing/records';
 import { startTestServer } from '@/testing/server';
 import { openDevice } from '@/testing/synced-device';
 
 import { readProfile } from '../account/profile';
 import { readSignIn } from '../account/sign-in';
-import { readTimerDrafts } from '../drafts/drafts';
+import { readDrafts, readTimerDrafts } from '../drafts/drafts';
 import { SUPPORT_MESSAGES } from '../support/messages';
 import { readFailedChanges } from '../sync/failed-changes';
 import { TIMER } from '../timer/timer';
@@ -53,6 +53,40 @@ test('a database of format 1 opens whole, still signed in, and sends what it was
     { ticketId: 'WS-1001' },
     { ticketId: 'WS-1002' },
   ]);
+});
+
+test('a database of format 2 opens whole, and sends what it was holding', async () => {
+  const own = await startTestServer('SQLite', {
+    dialect: sqliteDialect(sqliteFileFrom(FORMAT_2.serverSql, newFolder())),
+  });
+  try {
+    const db = await openTestDatabase(sqliteFileFrom(FORMAT_2.deviceSql, newFolder()));
+    const device = (await openDevice(own, { db })).adopt(await readSignIn(db));
+    const { store } = device;
+
+    expect(await device.records()).toMatchObject(FORMAT_2.onDevice);
+    expect(await readProfile(store)).toMatchObject({ weekStart: 'sun', dayEndHour: 3 });
+    expect(await readSetting(store, TIMER)).toMatchObject({
+      status: 'running',
+      notes: 'Jotted while timing',
+    });
+    expect(await readDrafts(store)).toMatchObject([
+      { session: { startAt: NOON }, typed: { wordsEnd: '2,750' } },
+      { form: 'projects', typed: { title: 'The Salt Roads' } },
+    ]);
+    const [project] = await readProjects(store);
+    expect(sessionsOfProject(await readSessionLog(store, 'UTC'), project).slice(0, 2)).toMatchObject([
+      { timing: 'none', wordsEnd: 900, wordsAdded: -100 },
+      { timing: 'length', wordsCut: 300, wordsRevised: 2500 },
+    ]);
+
+    await device.sync();
+    const { sessions } = await (await own.signIn('writer@example.com')).everything();
+    expect(sessions.map(({ notes }) => notes)).toContain('Still to send');
+    expect((await readSetting(store, SUPPORT_MESSAGES)).at(-1)).toMatchObject({ ticketId: 'WS-1003' });
+  } finally {
+    await own.close();
+  }
 });
 
 describe('no total or change moves on upgrade', () => {
