@@ -44,6 +44,15 @@ function decode(bytes: Uint8Array): string {
   return text;
 }
 
+/** Counting takes a fraction of the time that splitting does. Rows may be blank, and cells may hold line ends. */
+function requireFewEnoughRows(text: string): void {
+  const most = MOST_ROWS + TOP_ROWS;
+  if (text.split('\n', most + 1).length <= most) return;
+  let rows = 0;
+  for (const [row] of text.matchAll(/(?:[^"\n]+|"[^"]*")+/g))
+    if (/[^\s,;|"]/.test(row) && ++rows > most) throw tooManyRows();
+}
+
 const isDated = (cells: string[]) => cells.some((cell) => looksLikeDate(plainCell(cell)));
 const filled = (cells: string[]) => cells.filter((cell) => cell.trim() !== '');
 const headingCount = (cells: string[]) => cells.filter((cell) => meaningOf(cell) !== undefined).length;
@@ -129,6 +138,7 @@ function usualWidth(rows: Row[]): number {
 export async function readTable(bytes: Uint8Array, pause: Pause): Promise<Table> {
   requireSmallEnough(bytes.length);
   const text = decode(bytes);
+  requireFewEnoughRows(text);
   const { delimiter, newline, padded, score } = dialectOf(text);
   const all = await splitRows(padded ? withoutPadding(text, delimiter) : text, { delimiter, newline }, pause);
   // A script's log may have only spaces before its count.
