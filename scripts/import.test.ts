@@ -63,6 +63,33 @@ describe('the same two sessions, as people save them', () => {
         'Sun,2026-03-15,500,-300,-400,1%,45,135,2',
       ),
     ],
+    ['a difference from the goal', timed('Minutes,Goal,Difference', '90,1000,200', '45,1000,-1300')],
+    ['a difference from a goal that is not shown', timed('Minutes,Diff', '90,200', '45,-1300')],
+    [
+      'a difference between counts',
+      lines('Date,Word count,Difference,Goal,Mins', '2026-03-14,1200,1200,5,90', '2026-03-15,900,-300,9,45'),
+    ],
+    [
+      'totals of other things',
+      timed('Minutes,Expected total,Total days,Cumulative time', '90,500,1,90', '45,1000,2,135'),
+    ],
+    ['a total of the times', timed('Start,End,Total', '9:00,10:30,90', '9:00,9:45,45')],
+    [
+      'a total of the counts',
+      lines(
+        'Date,Start count,End count,Total,Mins',
+        '2026-03-14,0,1200,1200,90',
+        '2026-03-15,1200,900,-300,45',
+      ),
+    ],
+    [
+      'a form that was filled in later',
+      lines(
+        'Timestamp,Date,How many words did you write?,Minutes',
+        `2026-03-20 08:00,${ROWS[0]}`,
+        `2026-03-20 08:05,${ROWS[1]}`,
+      ),
+    ],
     ['added and cut', lines('Date,Added,Cut,Minutes', '2026-03-14,1300,100,90', '2026-03-15,,-300,45')],
     [
       'counts side by side',
@@ -119,6 +146,16 @@ test.each([
   [lines('Date,Words written', '26/03/02,500', '26/03/05,500'), '--dates dmy|ymd'],
   [lines('Date,Word count', '2026-03-14,500', '2026-03-15,900'), '--counts change|total'],
   [lines('Date,Total', ...[900, 200, 800, 100, 700].map((n, day) => `2026-03-1${day},${n}`)), '--counts'],
+  [
+    lines('Date,Total,Mood', ...[900, 600, 800, 500, 700].map((n, day) => `2026-03-1${day},${n},ok`)),
+    '--counts',
+  ],
+  [lines('Date,Total words', '2026-03-14,800', '2026-03-15,300', '2026-03-16,900'), '--counts'],
+  [lines('Date,Target,Actual,Difference', '2026-03-14,900,500,-400', '2026-03-15,900,700,-200'), '“Actual”'],
+  [
+    lines('Date,Net,Total earned', ...[5, 9, 12, 20].map((n, day) => `2026-03-1${day},500,${n}`)),
+    '“Total earned”',
+  ],
   [lines('Dag,Ord', '2026-03-14,500'), '--counts'],
   [lines('2026-03-14,500', '2026-03-15,200'), '--counts'],
   [lines('2026-03-14,4,500', '2026-03-15,4,900'), "--column 'Column 2="],
@@ -216,6 +253,16 @@ test('a length that is impossible or unclear is dropped, and the words are kept'
   expect(adjusted.map(({ row }) => row)).toEqual([2, 3, 4]);
 });
 
+test('a week’s sum is not counted again, though it has a date', async () => {
+  const file = lines(
+    'Date,Net,Notes',
+    '2026-03-14,5,Total mess',
+    '2026-03-15,6,',
+    '2026-03-15,11,Weekly total',
+  );
+  expect(await answer(file)).toMatchObject({ totalWords: 11, skippedRows: [4] });
+});
+
 test('a day off makes no session, but a day of research does', async () => {
   const file = lines(
     'Date,Net,Phase,Notes',
@@ -246,6 +293,27 @@ describe('running totals', () => {
       startCount: 10_000,
       days: { '2026-03-14': 500, '2026-03-15': 200, '2026-03-17': 300 },
       skippedRows: [4],
+    });
+  });
+
+  test('that start again each week give only their changes', async () => {
+    const rows = ['06,500,500', '07,300,800', '09,900,900', '10,,1000', '16,0,0', '17,200,200'];
+    expect(await answer(lines('Date,Net,Total', ...rows.map((row) => `2026-03-${row}`)))).toEqual({
+      sessions: 5,
+      startCount: 0,
+      totalWords: 2000,
+      totalSeconds: 0,
+      days: { '2026-03-06': 500, '2026-03-07': 300, '2026-03-09': 900, '2026-03-10': 100, '2026-03-17': 200 },
+      skippedRows: [],
+    });
+  });
+
+  test('that are blank cut nothing through the formula beside them', async () => {
+    const rows = ['10,9000,500', '11,,-9000', '12,8800,8800', '13,,-8800', '14,,0'];
+    expect(await answer(lines('Date,Total,Net', ...rows.map((row) => `2026-03-${row}`)))).toMatchObject({
+      totalWords: 8800,
+      days: { '2026-03-10': 500, '2026-03-12': -200 },
+      skippedRows: [3, 5],
     });
   });
 
@@ -283,8 +351,15 @@ describe('running totals', () => {
   });
 });
 
+test('blank rows and the lines of a note do not count towards the limit', async () => {
+  const many = (line: string) => line.repeat(MOST_ROWS + 100);
+  const file = `Date,Net,Notes,Draft\n2026-03-14,5,,"${many('a\n')}"\n${many(',,\n')}`;
+  expect(await answer(file)).toMatchObject({ totalWords: 5 });
+});
+
 test('a file over a limit is refused', async () => {
   const rows = (count: number) => 'Date,Net\n' + '2026-03-14,5\n'.repeat(count);
   await expect(summarise(rows(MOST_ROWS + 1))).rejects.toThrow('over 200,000 rows');
+  await expect(summarise(rows(MOST_ROWS * 2))).rejects.toThrow('over 200,000 rows');
   await expect(summarise(Buffer.alloc(MOST_BYTES + 1))).rejects.toThrow('over 50 MB');
 });

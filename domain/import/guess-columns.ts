@@ -1,6 +1,7 @@
+import { SECOND_MS } from '../time-units';
 import { plainCell, readDecimal, readLength, readTimeOfDay, readWords, WITH_COLONS } from './cells';
 import { looksLikeDate } from './dates';
-import { meaningOf, type Meaning } from './headings';
+import { headingWords, meaningOf, type Meaning } from './headings';
 import type { Column, Role } from './roles';
 import type { Table } from './table';
 
@@ -29,20 +30,89 @@ const middleOf = (numbers: number[]) =>
 
 const CHANGE_OR_TOTAL: Role[] = ['change', 'total'];
 
+const columnMeaning = (all: Sample[], ...meanings: Meaning[]) =>
+  all.find(({ meaning }) => meaning && meanings.includes(meaning));
+const changesAmong = (all: Sample[]) => columnMeaning(all, 'change', 'added', 'count');
+
+/** Each count with the one before it in the same project. */
+function stepsOf(counts: number[], all: Sample[]) {
+  const projects = columnMeaning(all, 'project')?.cells;
+  const lastRows = new Map<string | undefined, number>();
+  return counts.flatMap((count, row) => {
+    if (Number.isNaN(count)) return [];
+    const project = projects?.[row]!.toLowerCase();
+    const last = lastRows.get(project);
+    lastRows.set(project, row);
+    return last === undefined ? [] : { from: counts[last]!, to: count, rows: [last, row] };
+  });
+}
+
+/** How often the counts leap both up and down, to under `share` of their neighbour. */
+function leapsOf(counts: number[], all: Sample[], share: number): number {
+  const steps = stepsOf(counts, all);
+  const falls = steps.filter(({ from, to }) => to < from * share);
+  return Math.min(falls.length, steps.filter(({ from, to }) => from < to * share).length);
+}
+
 /** A manuscript's count is never negative, and does not keep leaping both up and down. */
-function cannotBeTotal(sample: Sample, all: Sample[]): boolean {
-  const counts = countsOf(sample).filter(Number.isFinite);
-  if (counts.some((count) => count < 0)) return true;
-  if (all.some(({ meaning }) => meaning === 'project' || meaning === undefined)) return false;
-  const leaps = (from: number[], to: number[]) => from.filter((count, at) => to[at]! < count * 0.8).length;
-  const fewer = Math.min(leaps(counts, counts.slice(1)), leaps(counts.slice(1), counts));
-  return fewer >= Math.max(2, counts.length / 5);
+function isUnlikeTotal(sample: Sample, all: Sample[]): boolean {
+  const counts = countsOf(sample);
+  const often = Math.max(2, sample.values.length / 5);
+  return counts.some((count) => count < 0) || leapsOf(counts, all, 0.8) >= often;
+}
+
+/** An unknown column may name projects, between whose totals the numbers leap. */
+const cannotBeTotal = (sample: Sample, all: Sample[]) =>
+  countsOf(sample).some((count) => count < 0) ||
+  (isUnlikeTotal(sample, all) && all.every(({ meaning }) => meaning !== 'project' && meaning !== undefined));
+
+/** For each step of the total, whether it is the change beside it, oldest first or newest first. */
+function stepsMatching(total: Sample, changed: Sample, all: Sample[]): boolean[] {
+  const changes = countsOf(changed);
+  return stepsOf(countsOf(total), all)
+    .filter(({ from, to, rows }) => from !== to && rows.some((row) => changes[row]))
+    .map(({ from, to, rows }) => to - from === changes[rows[1]!] || from - to === changes[rows[0]!]);
+}
+
+const addsUp = (total: Sample, changed: Sample, all: Sample[]) =>
+  mostly(stepsMatching(total, changed, all), Boolean);
+
+/** "Difference" is the step of a total, or else how far the words are from a goal. */
+function meaningOfDifference(sample: Sample, all: Sample[]): Meaning {
+  const isStep = all.some((other) => addsUp(other, sample, all));
+  return isStep || !(changesAmong(all) ?? columnMeaning(all, 'goal')) ? 'change' : 'unused';
+}
+
+/** Whether the column only takes the start from the end, be they word counts or times. */
+function isSpan({ cells }: Sample, all: Sample[]): boolean {
+  const [start, end] = [columnMeaning(all, 'wordsStart', 'start'), columnMeaning(all, 'total', 'end')];
+  if (!start || !end) return false;
+  return mostly(cells, (text, row) => {
+    const [from, to] = [start.cells[row]!, end.cells[row]!];
+    const seconds = (readTimeOfDay(to) - readTimeOfDay(from)) / SECOND_MS;
+    const lengths = [readLength(text, 'minutes'), readLength(text, 'hours')];
+    const words = (readWords(to) ?? NaN) - (readWords(from) ?? NaN);
+    return readWords(text) === words || lengths.some((length) => Math.abs(length - seconds) < 60);
+  });
+}
+
+/** "Total" also heads the sum of one day's words, and sums of other things. */
+function guessTotal(sample: Sample, all: Sample[]): Role[] {
+  if (spansProjects(sample, all)) return ['unused'];
+  const changed = changesAmong(all);
+  if (changed && addsUp(sample, changed, all)) return ['total'];
+  const counts = countsOf(sample).map((count) => count || NaN);
+  const halves = leapsOf(counts, all, 0.5) >= Math.max(1, sample.values.length / 10);
+  const isVague = /total/i.test(sample.name) && !/running|cumul/i.test(sample.name);
+  if (isUnlikeTotal(sample, all) || (halves && isVague && !changed)) return [...CHANGE_OR_TOTAL, 'unused'];
+  const matches = changed && !/word/i.test(sample.name) ? stepsMatching(sample, changed, all) : [];
+  return matches.length > 2 && !matches.includes(true) ? ['total', 'unused'] : ['total'];
 }
 
 /** Whether a total goes on from row to row whatever the project, and so is no one manuscript's count. */
 function spansProjects(total: Sample, all: Sample[]): boolean {
-  const projects = all.find(({ meaning }) => meaning === 'project')?.cells;
-  const changed = all.find(({ meaning }) => ['change', 'added', 'count'].includes(meaning ?? ''));
+  const projects = columnMeaning(all, 'project')?.cells;
+  const changed = changesAmong(all);
   if (!projects || !changed) return false;
   const [totals, changes] = [countsOf(total), countsOf(changed)];
   const switches = projects.flatMap((name, row) => (row > 0 && name !== projects[row - 1] ? row : []));
@@ -66,12 +136,12 @@ function guessLength({ values }: Sample): Role[] {
 /** "Time" heads both when the writer began and how long they wrote. */
 function guessTime(sample: Sample, all: Sample[]): Role[] {
   const { values } = sample;
-  const has = (...meanings: Meaning[]) => all.some(({ meaning }) => meaning && meanings.includes(meaning));
-  if (has('start') || !mostly(values, (text) => isTime(text) && /[:ap]/i.test(text)))
+  if (columnMeaning(all, 'start') || !mostly(values, (text) => isTime(text) && /[:ap]/i.test(text)))
     return guessLength(sample);
   const hours = values.map((text) => parseInt(text, 10));
   if (hours.some((hour) => hour > 24)) return ['minutes'];
-  const isClock = has('hours', 'minutes', 'seconds', 'length', 'end') || /[ap]/i.test(values.join());
+  const isClock =
+    columnMeaning(all, 'hours', 'minutes', 'seconds', 'length', 'end') || /[ap]/i.test(values.join());
   return isClock || middleOf(hours) >= 6 ? ['start'] : ['minutes', 'start'];
 }
 
@@ -82,7 +152,7 @@ function holdCounts(all: Sample[]): boolean {
   const sample = start ?? end;
   if (!sample || !mostly(sample.values, isCount) || values.some((text) => /^0\d/.test(text))) return false;
   if (/time/i.test(sample.name)) return false;
-  const words = all.find(({ meaning }) => ['change', 'added', 'count'].includes(meaning ?? ''));
+  const words = changesAmong(all);
   if (!words || !values.every(isTime)) return true;
   if (!start || !end) return false;
   const [starts, ends] = [countsOf(start), countsOf(end)];
@@ -100,7 +170,7 @@ function meaningWithValues(heading: string, values: string[]): Meaning | undefin
 function guessByHeading(sample: Sample, all: Sample[]): Role[] {
   const { meaning, values } = sample;
   const has = (other: Meaning) => all.some((each) => each !== sample && each.meaning === other);
-  if (mostly(values, looksLikeDate) && meaning !== 'unused') {
+  if (mostly(values, looksLikeDate) && meaning !== 'unused' && meaning !== 'goal') {
     const timed = mostly(values, (text) => /:|^\d{10}|[ap]m/i.test(text));
     return timed && (meaning === 'start' || meaning === 'end') ? [meaning] : ['date'];
   }
@@ -117,12 +187,16 @@ function guessByHeading(sample: Sample, all: Sample[]): Role[] {
       if (has('change')) return ['unused'];
       return [has('cut') ? 'added' : 'change'];
     case 'total':
-      if (spansProjects(sample, all)) return ['unused'];
-      return cannotBeTotal(sample, all) ? [...CHANGE_OR_TOTAL, 'unused'] : ['total'];
-    case 'count':
+      return guessTotal(sample, all);
+    case 'goal':
+    case 'difference':
+      return ['unused'];
+    case 'count': {
       if (has('measure') || has('total') || (has('end') && holdCounts(all))) return ['change'];
-      if (has('change') || has('added')) return ['total', 'unused'];
+      const changed = columnMeaning(all, 'change', 'added');
+      if (changed) return addsUp(sample, changed, all) ? ['total'] : ['total', 'unused'];
       return cannotBeTotal(sample, all) ? ['change'] : CHANGE_OR_TOTAL;
+    }
     case 'tags':
       return [has('phase') ? 'unused' : 'phase'];
     case 'title':
@@ -141,10 +215,12 @@ const sure = (guesses: Role[] | undefined, role: Role) => guesses?.length === 1 
 
 /** Of several columns that could hold the date, the one with dates in it and the plainest heading. */
 function keepOneDate(samples: Sample[], guesses: Role[][]): void {
-  const rank = ({ meaning, values }: Sample) =>
-    (mostly(values, looksLikeDate) ? 4 : 0) +
-    (meaning === 'date' ? 2 : 0) +
-    (mostly(values, (text) => text.length > 4 && /\d/.test(text)) ? 1 : 0);
+  const rank = ({ name, meaning, values }: Sample) =>
+    (mostly(values, looksLikeDate) ? 8 : 0) +
+    (meaning === 'date' ? 4 : 0) +
+    (mostly(values, (text) => text.length > 4 && /\d/.test(text)) ? 2 : 0) +
+    // A form stamps each row with the time that it was filled in.
+    (/stamp|created|logged|entered/i.test(name) ? 0 : 1);
   const dates = samples.filter((_, index) => sure(guesses[index], 'date')).sort((a, b) => rank(b) - rank(a));
   for (const loser of dates.slice(1)) guesses[samples.indexOf(loser)] = ['unused'];
 }
@@ -188,6 +264,11 @@ export function guessColumns({ header, rows, width }: Table): Column[] {
     return { name, meaning: meaningWithValues(name, values), cells, values };
   });
   const used = samples.filter(({ values }) => values.length > 0);
+  for (const sample of used) {
+    const others = used.filter((other) => other !== sample);
+    if (sample.meaning === 'difference') sample.meaning = meaningOfDifference(sample, others);
+    if (headingWords(sample.name) === 'total' && isSpan(sample, others)) sample.meaning = 'unused';
+  }
   const guesses = samples.map((sample): Role[] =>
     used.includes(sample) ? guessByHeading(sample, used) : ['unused'],
   );

@@ -1,7 +1,7 @@
 import type { Role } from './roles';
 
 /** A role, or a kind of column whose role depends on its values and its neighbours. */
-export type Meaning = Role | 'count' | 'length' | 'time' | 'tags' | 'title';
+export type Meaning = Role | 'count' | 'difference' | 'goal' | 'length' | 'time' | 'tags' | 'title';
 
 /** `Idle Time (sec)`, `idle_time_sec` and `idleTimeSec` all give `idle time sec`. */
 export function headingWords(heading: string): string {
@@ -24,15 +24,20 @@ const END = 'end|ending|ended|endtime|finish|finished|stop|stopped|until|after|c
 const PAUSE = 'idle|paused?|pauses|breaks?';
 const SECONDS = 's|secs?|seconds?|sekunden';
 const LENGTH = 'duration|length|elapsed|spent|dauer|duree|duracion';
+const RUNNING = 'running|cumulative|so far|to date|overall';
+const GOAL = 'goal|target|quota|par|needed|required|expected|planned|projected|ideal|to write|ziel';
 
 /** The first that matches wins. */
 const MEANINGS: [RegExp, Meaning][] = [
-  [any('ids?|uuid|goal|target|quota|due|deadline|remaining|left|to go|needed|note words'), 'unused'],
+  [any(GOAL), 'goal'],
+  [any('ids?|uuid|due|deadline|remaining|left|to go|ahead|behind|best|note words'), 'unused'],
   [
     any('average|avg|mean|wph|wpm|speed|rate|pace|percent|streak|updated|zone|per (hour|min|minute)'),
     'unused',
   ],
   [/^(?!.*\bdate\b).*\b(week|weekly|month|monthly|year|yearly|ytd|pages?|characters?|chars)\b/, 'unused'],
+  [/^(?!.*word).*\b(days|sessions|sprints|chapters|scenes)$/, 'unused'],
+  [both(RUNNING, 'time|hours|hrs|minutes|mins'), 'unused'],
   [both(PAUSE, SECONDS), 'pausedSeconds'],
   [any(PAUSE), 'pausedMinutes'],
   [both(START, WORDS), 'wordsStart'],
@@ -44,15 +49,16 @@ const MEANINGS: [RegExp, Meaning][] = [
   [any(`(?<!(today|day) )(${SECONDS})|(?<!hh )mm ss`), 'seconds'],
   [/\b(manuscript|draft|novel|book) length\b/, 'total'],
   [any(`${LENGTH}|(total|writing|session|editing) time|time (writing|written|taken|worked)`), 'length'],
-  [any('running|cumulative|so far|to date|overall'), 'total'],
+  [any(RUNNING), 'total'],
   [any('date|datetime|timestamp|when|datum|fecha|^day$'), 'date'],
   [any('time|zeit|uhrzeit'), 'time'],
   [any('cut|deleted|removed'), 'cut'],
   [both('revised|edited', WORDS), 'revised'],
-  [any('net|changed?|delta|diff|difference'), 'change'],
+  [any('net|changed?'), 'change'],
+  [any('delta|diff|difference'), 'difference'],
   [both('daily|today|day|session|new', WORDS), 'change'],
   [both('total', 'written|added'), 'count'],
-  [any('written|wrote|added|wordswritten|wordsadded|geschrieben|ecrits|escritas'), 'added'],
+  [any('written|wrote|you write|added|wordswritten|wordsadded|geschrieben|ecrits|escritas'), 'added'],
   [any('total|totalwords|gesamt'), 'total'],
   [both('manuscript|novel|draft|book|project|current', WORDS), 'total'],
   [any(WORDS), 'count'],

@@ -4,6 +4,7 @@ import { follows } from '../sessions/counts';
 import type { LogRow } from './log-rows';
 import { forEachWithPauses, type Pause } from './pause';
 import type { Notices } from './problems';
+import { withoutCounts } from './project-plan';
 
 /** What a log says of one project. */
 export interface History {
@@ -63,15 +64,31 @@ function isWork({ session }: LogRow): boolean {
   return Boolean(wordsAdded || wordsCut || wordsRevised) || timing !== 'none' || needsNoWords;
 }
 
+/** The first row whose total falls back to just its own words, as one that is kept by month or chapter does. */
+function firstRestart(ordered: LogRow[]): LogRow | undefined {
+  let last = 0;
+  return ordered.find(({ change, session }) => {
+    const total = follows(session) ? session.wordsEnd : null;
+    const restarts = total && total === change && total < last;
+    last = total || (change === -last ? 0 : last);
+    return restarts;
+  });
+}
+
 async function historyOf(rows: LogRow[], { skipped, adjusted }: Notices, pause: Pause): Promise<History> {
   const entries: LogRow[] = [];
   const seen = new Map<string, { times: number; row: number }>();
   let opening: number | null = null;
   /** Counts from 0 until the first total says where the log began. */
   let running = 0;
+  const ordered = inOrder(rows);
+  const restart = firstRestart(ordered);
+  if (restart)
+    adjusted.push({ row: restart.number, reason: 'Its total starts again, so only the changes are kept.' });
 
-  await forEachWithPauses(inOrder(rows), pause, (row) => {
+  await forEachWithPauses(ordered, pause, (row) => {
     const { wordsEnd } = row.session;
+    if (restart && wordsEnd === (row.change ?? 0)) running = 0;
     const { times, row: first } = seen.get(row.key) ?? { times: 0, row: row.number };
     // Two sprints of 500 words on one day are likely; two at the same minute are not.
     if (times > 0 && row.at !== null && !isBareTotal(row)) {
@@ -79,6 +96,13 @@ async function historyOf(rows: LogRow[], { skipped, adjusted }: Notices, pause: 
     }
     if (follows(row.session) && wordsEnd === 0 && running > 0 && row.change !== -running) {
       return void skipped.push({ row: row.number, reason: 'Its total is 0, which would cut every word.' });
+    }
+    // A formula takes a blank total for 0.
+    if (wordsEnd === null && opening !== null && running > 0 && row.change === -running) {
+      return void skipped.push({
+        row: row.number,
+        reason: 'Its total is blank, and it would cut every word.',
+      });
     }
     seen.set(row.key, { times: times + 1, row: first });
 
@@ -91,6 +115,7 @@ async function historyOf(rows: LogRow[], { skipped, adjusted }: Notices, pause: 
     running = wordsEnd ?? running + change;
     row.key += `#${times}`;
     row.session.wordsAdded = change;
+    if (restart) row.session = withoutCounts(row.session);
     const joined = merged(entries.at(-1), row);
     if (joined) entries.pop();
     entries.push(joined ?? row);
@@ -101,7 +126,7 @@ async function historyOf(rows: LogRow[], { skipped, adjusted }: Notices, pause: 
       skipped.push({ row: entry.number, reason: 'It has a note, but no words and no time.' });
     }
   }
-  return { title: rows[0]!.projectTitle, opening, entries: entries.filter(isWork) };
+  return { title: rows[0]!.projectTitle, opening: restart ? null : opening, entries: entries.filter(isWork) };
 }
 
 export const titleKey = (title: string) => title.normalize().toLowerCase().replace(/\s+/g, ' ');

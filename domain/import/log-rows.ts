@@ -34,7 +34,10 @@ const PHASE_WORDS: Record<Phase, RegExp> = {
   editing: /\b(edit|revis|rewrit|redraft|proof)/i,
   writing: /\b(writ|wrote|draft)/i,
 };
-const SUM_LABEL = /^(\w+ )?((sub)?totals?|sum|summe|gesamt|average|avg|mean)\b/i;
+const SUM_LABEL = /^(\w+ ){0,2}((sub)?totals?|sum|summe|gesamt|average|avg|mean)\b/i;
+/** A whole cell, on a row that has the last date of its week or month. */
+const PERIOD_SUM =
+  /^\s*(((week|month)(ly)?( \d+)?|grand) (sub)?total|subtotal|total for (the )?(week|month)):?\s*$/i;
 
 /** "Editing, draft 2" is Editing. */
 function phaseNamedIn(text: string): Phase | undefined {
@@ -78,6 +81,8 @@ export async function readLogRows(
 
   await readEachRow(table.rows, notices, pause, (row) => {
     if (isSum(row) || roles.every((role) => role === 'unused' || text(row, role) === '')) return;
+    const sum = row.cells.find((cell) => PERIOD_SUM.test(cell));
+    if (sum) throw new RowProblem(`${quoted(sum)} marks it as a sum of other rows.`);
     const split = splitNumberIn(row);
     if (split)
       throw new RowProblem(`${quoted(split)} may be one number or two cells. Quote it if it is one.`);
