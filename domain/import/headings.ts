@@ -25,7 +25,7 @@ const PAUSE = 'idle|paused?|pauses|breaks?';
 const SECONDS = 's|secs?|seconds?|sekunden';
 const LENGTH = 'duration|length|elapsed|spent|dauer|duree|duracion';
 const RUNNING = 'running|cumulative|so far|to date|overall';
-const GOAL = 'goal|target|quota|par|needed|required|expected|planned|projected|ideal|to write|ziel';
+const GOAL = 'goal|target|quota|^par$|needed|required|expected|planned|projected|ideal|to write|ziel';
 
 /** The first that matches wins. */
 const MEANINGS: [RegExp, Meaning][] = [
@@ -36,7 +36,7 @@ const MEANINGS: [RegExp, Meaning][] = [
     'unused',
   ],
   [/^(?!.*\bdate\b).*\b(week|weekly|month|monthly|year|yearly|ytd|pages?|characters?|chars)\b/, 'unused'],
-  [/^(?!.*word).*\b(days|sessions|sprints|chapters|scenes)$/, 'unused'],
+  [/^(?!.*word).*\b(total|cumulative|running)\b.*\b(days|sessions|sprints|chapters|scenes)$/, 'unused'],
   [both(RUNNING, 'time|hours|hrs|minutes|mins'), 'unused'],
   [both(PAUSE, SECONDS), 'pausedSeconds'],
   [any(PAUSE), 'pausedMinutes'],
