@@ -37,6 +37,22 @@ export function withoutCounts(session: NewSession): NewSession {
 export const sumOfChanges = (sessions: readonly Counted[]) =>
   sessions.reduce((sum, { wordsAdded }) => sum + wordsAdded, 0);
 
+/** The closing count that comes next among the sessions already there, for each place in the order. */
+function nextKnownCounts(ordered: (KnownSession | NewSession)[]): number[] {
+  let next = Infinity;
+  return ordered
+    .toReversed()
+    .map((session) => (next = ('day' in session ? session.wordsEnd : null) ?? next))
+    .reverse();
+}
+
+/** Counts that start below the project's, or leap past its next, are those of some other text. */
+function countsOtherText(session: NewSession, running: number, nextKnown: number): boolean {
+  const { wordsStart, wordsEnd, wordsAdded } = session;
+  if (wordsEnd === null) return false;
+  return (wordsStart ?? running) < running || (wordsEnd > nextKnown && wordsEnd - running > wordsAdded);
+}
+
 /**
  * Works out every change with the new sessions among those that are there. Where a closing count would become
  * a cut that it was not, the session keeps its change, unless `mayShrink` says that the cut is true.
@@ -59,7 +75,11 @@ export function planProject(
   };
 
   let running = project.startCount;
-  for (let session of [...known, ...sessions].sort(byCountOrder)) {
+  const ordered = [...known, ...sessions].sort(byCountOrder);
+  const nextKnown = nextKnownCounts(ordered);
+  for (let [place, session] of ordered.entries()) {
+    if (!('day' in session) && !mayShrink(session.id) && countsOtherText(session, running, nextKnown[place]!))
+      session = withoutCounts(session);
     if (follows(session)) {
       const { id, wordsAdded } = session;
       const change = session.wordsEnd! - running;

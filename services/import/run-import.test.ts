@@ -102,6 +102,28 @@ describe('into a project that has words', () => {
       [600, 70, 30],
     ],
     [
+      'totals that leap past the next closing count',
+      log('Net,Total', [5, 700, 12_700], [6, 300, 13_000]),
+      0,
+      [
+        [1, { wordsEnd: 1000 }],
+        [9, { wordsEnd: 2500 }],
+      ],
+      0,
+      [1000, 700, 300, 500],
+    ],
+    [
+      'the counts of a chapter between two closing counts',
+      log('Start count,End count', [5, 0, 300]),
+      0,
+      [
+        [1, { wordsEnd: 1000 }],
+        [9, { wordsEnd: 1500 }],
+      ],
+      0,
+      [1000, 300, 200],
+    ],
+    [
       'a total between two closing counts',
       log('Total,Net', [5, 1300, 1]),
       0,
