@@ -4,8 +4,10 @@ import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server';
 import { openDevices } from '@/testing/synced-device';
 
 import { readUserIds } from '../database/account-rows';
-import { readDrafts, writeTyping } from '../drafts/drafts';
+import { readSetting } from '../database/settings';
+import { readDrafts, readTimerDrafts, writeTyping } from '../drafts/drafts';
 import { queueSupportMessage } from '../support/messages';
+import { chooseSubject, startTimer, TIMER } from '../timer/timer';
 import { bringHistoryAlong, findLostHistory } from './lost-history';
 import { readProfile, setPreference } from './profile';
 
@@ -75,6 +77,32 @@ test('a subscription that had ended does not end the new trial', async () => {
   await (await phone.signUp(email)).billing.purchase('monthly');
   await bring(phone);
   expect((await readProfile(phone.store)).entitlement).toMatchObject({ active: true, source: 'trial' });
+});
+
+describe('a timer that was running', () => {
+  let timedId;
+  beforeEach(async () => {
+    timedId = phone.store.newId();
+    await startTimer(phone.store, project.id, timedId);
+    await loseDatabase();
+    server.clock.now += 600_000;
+    await phone.signUp(email);
+  });
+
+  test('runs on, though the new account’s has been touched', async () => {
+    await chooseSubject(phone.store, { phase: 'editing' });
+    await bring(phone);
+    expect(await readSetting(phone.store, TIMER)).toMatchObject({ status: 'running', sessionId: timedId });
+  });
+
+  test('waits to be saved if the new account’s is running', async () => {
+    const sessionId = phone.store.newId();
+    await startTimer(phone.store, project.id, sessionId);
+    await bring(phone);
+    expect(await readSetting(phone.store, TIMER)).toMatchObject({ sessionId });
+    const drafts = await readTimerDrafts(phone.store);
+    expect(drafts.map(({ id, startAt, endAt }) => [id, endAt - startAt])).toEqual([[timedId, 600_000]]);
+  });
 });
 
 describe('nothing is offered', () => {

@@ -1,13 +1,16 @@
 import { isEntitled, NO_ENTITLEMENT } from '@/domain/account/entitlement';
 import { mergePreferences } from '@/domain/account/preferences';
+import { timedSession } from '@/domain/timer/state';
 
 import type { Backend } from '../backend/backend';
 import { moveAccountRows } from '../database/account-rows';
 import { readProjects } from '../database/reads';
-import { amendSetting, readSetting } from '../database/settings';
+import { amendSetting, readSetting, writeSetting } from '../database/settings';
 import type { Store } from '../database/store';
+import { addTimerDraft } from '../drafts/drafts';
 import { SUPPORT_MESSAGES } from '../support/messages';
 import { adoptRecords } from '../sync/adopt';
+import { TIMER } from '../timer/timer';
 import type { KeptAccount } from './kept-accounts';
 import { PROFILE, readProfile } from './profile';
 import { tokenOf, whileSignedIn } from './sign-in';
@@ -34,6 +37,15 @@ export async function findLostHistory(store: Store, kept: KeptAccount[]): Promis
   return null;
 }
 
+/** An account has one timer, so beside one that is running the other becomes a session to save. */
+async function bringTimer(transaction: Store, lostId: string): Promise<void> {
+  const timer = await readSetting({ db: transaction.db, userId: lostId }, TIMER);
+  if (timer.status === 'idle') return;
+  if ((await readSetting(transaction, TIMER)).status === 'idle')
+    await writeSetting(transaction, TIMER, timer);
+  else await addTimerDraft(transaction, timedSession(timer, transaction.now()));
+}
+
 /** Moves it all into the signed-in account, to be synced. Needs no subscription. Every screen must then read anew. */
 export async function bringHistoryAlong(store: Store, backend: Backend, lostId: string): Promise<void> {
   const token = await tokenOf(store);
@@ -52,6 +64,7 @@ export async function bringHistoryAlong(store: Store, backend: Backend, lostId: 
     }));
     const messages = await readSetting(lost, SUPPORT_MESSAGES);
     await amendSetting(transaction, SUPPORT_MESSAGES, (own) => [...messages, ...own]);
+    await bringTimer(transaction, lostId);
     await adoptRecords(transaction, lostId);
     await moveAccountRows(lostId, transaction);
   });
