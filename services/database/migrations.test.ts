@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { NEWER_SESSION_DEFAULTS } from '@/domain/records';
 import { DAY_MS, HOUR_MS } from '@/domain/time-units';
 import { sqliteDialect } from '@/server/database/sqlite';
 import { NOON, openTestDatabase } from '@/testing/device';
@@ -103,8 +104,7 @@ describe('no total or change moves on upgrade', () => {
       { id: projectId },
       { ...words, startAt: NOON - (9 - day) * DAY_MS, timeZone: 'America/New_York' },
     );
-    const { timing: _t, countedAt: _a, wordsCut: _c, wordsRevised: _r, ...session } = all;
-    return session;
+    return Object.fromEntries(Object.entries(all).filter(([name]) => !(name in NEWER_SESSION_DEFAULTS)));
   });
   const insert = (table, row) =>
     `insert into ${table} (${Object.keys(row).map((name) => `"${name}"`)})
