@@ -22,7 +22,7 @@ function layoutFaults() {
       if (data.trim() === '') continue;
       // The last line's box, as a text that wraps may begin beside another.
       const box = data.startsWith('\n') ? [...range.getClientRects()].at(-1) : range.getBoundingClientRect();
-      const frame = (parentElement.closest('svg') ?? card).getBoundingClientRect();
+      const frame = (parentElement.closest('svg, [data-testid^=card-]') ?? card).getBoundingClientRect();
       if (/NaN|Infinity|undefined|[-−]0\b(?!\.)/.test(data)) faults.push(`"${data}" is no value`);
       if (box.left < frame.left - 1 || box.right > frame.right + 1 || box.bottom > frame.bottom + 1)
         faults.push(`"${data}" is cut off`);

@@ -27,6 +27,7 @@ const FACTOR_CHOICES = [
 ] as const;
 
 const MOST_PLACES = 6;
+const LONGEST_NAME_BESIDE = 16;
 
 /** Paces of different phases cannot be compared, so All shows one: Writing, or else the phase with the most time. */
 function mainPhaseOf({ totals, paceKinds }: PeriodReport): Phase {
@@ -86,6 +87,9 @@ function PaceRows({ groups, factor, kind, phase }: RowsProps) {
   const paces = groups.map(({ pace }) => (pace === null ? NO_VALUE : formatPace(pace)));
   const counts = groups.map(({ sessions }) => formatNumber(sessions));
   const widths = { pace: widthOf(paces, typeScale.small), count: widthOf(counts, typeScale.caption) };
+  const namesAbove = groups.some(
+    ({ group }) => groupName(factor, group).length * textScale > LONGEST_NAME_BESIDE,
+  );
   const highest = (some: PaceGroup[]) => Math.max(0, ...some.map(({ pace }) => pace ?? 0));
   const [fullWidth, leading] = [highest(groups) || 1, highest(groups.filter(({ thin }) => !thin))];
   return (
@@ -101,12 +105,18 @@ function PaceRows({ groups, factor, kind, phase }: RowsProps) {
             ? 'no sessions'
             : `${paceReading(kind, pace)}, ${formatCount(sessions, 'session')}${thin ? ', too few to tell' : ''}`;
         return (
-          <Row key={index} accessible role="group" aria-label={`${name}: ${spoken}`} testID="pace-row">
+          <Row
+            key={index}
+            wrap={namesAbove}
+            accessible
+            role="group"
+            aria-label={`${name}: ${spoken}`}
+            testID="pace-row"
+          >
             <AppText
               variant="small"
               color={leads ? color.textStrong : color.secondaryOnGrey}
-              numberOfLines={2}
-              style={styles.name}
+              style={namesAbove ? styles.nameAbove : styles.name}
             >
               {name}
             </AppText>
@@ -140,6 +150,7 @@ function PaceRows({ groups, factor, kind, phase }: RowsProps) {
 const styles = StyleSheet.create({
   rows: { gap: space.sm },
   name: { width: '29%', flexShrink: 1 },
+  nameAbove: { width: '100%' },
   track: { flex: 1 },
   number: { textAlign: 'right' },
 });

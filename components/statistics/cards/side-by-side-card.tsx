@@ -5,7 +5,7 @@ import { color, line, phaseLook, radius, space, typeScale } from '@/constants/to
 import { textWidth } from '@/domain/charts/labels';
 import { NO_VALUE, formatDuration, formatNumber, capitalise } from '@/domain/format';
 import { PHASES, PHASE_NAMES } from '@/domain/phases';
-import { formatAxisNumber } from '@/domain/statistics/format';
+import { formatShortNumber } from '@/domain/statistics/format';
 import { paceOf, type PaceKind } from '@/domain/statistics/pace';
 import { averageSecondsOf, type Totals } from '@/domain/statistics/totals';
 import { useTextScale } from '@/hooks/use-text-scale';
@@ -23,10 +23,8 @@ const SHORT_UNITS: Record<PaceKind, string> = {
 const lengthOf = (seconds: number | null) => (seconds === null ? NO_VALUE : formatDuration(seconds));
 
 /** Each gives a cell's lines. */
-const MEASURES: Record<string, (totals: Totals, kind: PaceKind) => string[]> = {
-  Words: ({ words }) => [
-    Math.abs(words) < 1_000_000 ? formatNumber(words) : formatAxisNumber(words, Math.abs(words)),
-  ],
+const MEASURES: Record<string, (totals: Totals, kind: PaceKind, isNarrow: boolean) => string[]> = {
+  Words: ({ words }, _, isNarrow) => [isNarrow ? formatShortNumber(words) : formatNumber(words)],
   Time: (totals) => [shortTimeOf(totals)],
   Sessions: ({ sessions }) => [formatNumber(sessions)],
   Average: (totals) => [lengthOf(averageSecondsOf(totals))],
@@ -38,6 +36,7 @@ const MEASURES: Record<string, (totals: Totals, kind: PaceKind) => string[]> = {
   },
 };
 
+const NARROW_TABLE = 300;
 const NAME_COLUMN = 56;
 const NARROWEST_COLUMN = 60;
 
@@ -45,7 +44,10 @@ export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps
   const textScale = useTextScale();
   const rows = Object.entries(MEASURES).map(([name, read]) => ({
     name,
-    cells: PHASES.map((phase) => ({ phase, lines: read(report.totals[phase], report.paceKinds[phase]) })),
+    cells: PHASES.map((phase) => ({
+      phase,
+      lines: read(report.totals[phase], report.paceKinds[phase], width < NARROW_TABLE),
+    })),
   }));
   const cellWidths = rows.flatMap(({ cells }) =>
     cells.map(({ lines: [text = ''] }) => textWidth(text, typeScale.caption.fontSize) + space.sm),
