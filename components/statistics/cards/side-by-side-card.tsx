@@ -23,15 +23,15 @@ const SHORT_UNITS: Record<PaceKind, string> = {
 const lengthOf = (seconds: number | null) => (seconds === null ? NO_VALUE : formatDuration(seconds));
 
 /** Each gives a cell's lines. */
-const MEASURES: Record<string, (totals: Totals, kind: PaceKind, isNarrow: boolean) => string[]> = {
-  Words: ({ words }, _, isNarrow) => [isNarrow ? formatShortNumber(words) : formatNumber(words)],
+const MEASURES: Record<string, (totals: Totals, kind: PaceKind, count: typeof formatNumber) => string[]> = {
+  Words: ({ words }, _, count) => [count(words)],
   Time: (totals) => [shortTimeOf(totals)],
   Sessions: ({ sessions }) => [formatNumber(sessions)],
   Average: (totals) => [lengthOf(averageSecondsOf(totals))],
-  Pace: (totals, kind) => {
+  Pace: (totals, kind, count) => {
     const pace = paceOf(kind, totals);
     if (pace === null) return [NO_VALUE];
-    const size = kind === 'sessionMinutes' ? lengthOf(pace * 60) : formatNumber(Math.abs(pace));
+    const size = kind === 'sessionMinutes' ? lengthOf(pace * 60) : count(Math.abs(pace));
     return [size, Math.round(pace) < 0 ? 'cut/h' : SHORT_UNITS[kind]];
   },
 };
@@ -46,7 +46,11 @@ export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps
     name,
     cells: PHASES.map((phase) => ({
       phase,
-      lines: read(report.totals[phase], report.paceKinds[phase], width < NARROW_TABLE),
+      lines: read(
+        report.totals[phase],
+        report.paceKinds[phase],
+        width < NARROW_TABLE ? formatShortNumber : formatNumber,
+      ),
     })),
   }));
   const cellWidths = rows.flatMap(({ cells }) =>
