@@ -238,6 +238,26 @@ describe('times', () => {
     expect(open({ ...morning, timeZone: 'Asia/Tokyo' }).values.startAt).toBe('2027-01-06T18:00');
   });
 
+  test('after a flight over the date line, a count comes after one that is dated a day later', () => {
+    const now = at('2027-01-07T06:00Z');
+    const inTokyo = {
+      timeZone: 'Asia/Tokyo',
+      startAt: at('2027-01-06T22:00Z'),
+      wordsEnd: 12_500,
+      wordsAdded: 200,
+    };
+    const form = byHand({
+      others: [aSession(project, inTokyo)],
+      calendar: calendarAt(now, { ...calendar, timeZone: 'Pacific/Honolulu' }),
+      now: () => now,
+    });
+    expect(form.values.day).toBe('2027-01-06');
+    expect(form.type({ wordsEnd: '13,000' }).read()).toMatchObject({
+      questions: [{ after: true }],
+      outcome: { total: 13_000 },
+    });
+  });
+
   test('before the day’s end, Today is still the day before', () => {
     const now = at('2027-01-06T01:30Z');
     const form = byHand({ calendar: calendarAt(now, { ...calendar, dayEndHour: 4 }), now: () => now });

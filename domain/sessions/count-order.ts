@@ -33,7 +33,8 @@ export interface Placing extends Omit<Counted, 'countedAt'>, Pick<Session, 'timi
  */
 export function placeInOrder(history: CountHistory, session: Placing, rules: DayRules, now: number) {
   const { sessions } = history;
-  const { first, last } = openSlots(history, session, rules);
+  const wish = session.timing === 'clock' ? session.endAt : latestOnDay(session.day, rules, now);
+  const { first, last } = openSlots(history, session, wish, rules);
   const asked: number[] = [];
   for (let index = first; index < last && hasWords(session); index++) {
     if (session.wordsEnd !== null || sessions[index]!.wordsEnd !== null) asked.push(index);
@@ -49,7 +50,6 @@ export function placeInOrder(history: CountHistory, session: Placing, rules: Day
     if (gap !== asked.filter((index) => index < slot).length) slot = asked[gap] ?? last;
   }
 
-  const wish = session.timing === 'clock' ? session.endAt : latestOnDay(session.day, rules, now);
   const instant = slot === slotSoFar ? placedAt! : instantInSlot(history, slot, wish, session);
   const shownFrom = Math.max(
     0,
@@ -63,29 +63,32 @@ export function placeInOrder(history: CountHistory, session: Placing, rules: Day
 }
 
 /** The slots that the times allow. */
-function openSlots({ sessions }: CountHistory, session: Placing, rules: DayRules) {
+function openSlots({ sessions }: CountHistory, session: Placing, latest: number, rules: DayRules) {
   const slotAt = (instant: number) => bisect(sessions, (other) => countedAtOf(other) > instant);
   // Wide enough for any zone, and for a session that runs into the next day.
   const end = slotAt(session.endAt + 2 * DAY_MS);
   let first = slotAt((session.day - 2) * DAY_MS);
   for (let index = first; index < end; index++) {
-    if (compareByTimes(sessions[index]!, session, rules) < 0) first = index + 1;
+    if (compareByTimes(sessions[index]!, session, latest, rules) < 0) first = index + 1;
   }
   let last = first;
-  while (last < end && compareByTimes(sessions[last]!, session, rules) === 0) last++;
+  while (last < end && compareByTimes(sessions[last]!, session, latest, rules) === 0) last++;
   return { first, last };
 }
 
 const minuteOf = (instant: number) => Math.floor(instant / MINUTE_MS);
 const bothHaveClocks = (a: LoggedSession, b: Placing) => a.timing === 'clock' && b.timing === 'clock';
 
-/** Below zero if `other` came first, and zero if the times do not say. */
-function compareByTimes(other: LoggedSession, session: Placing, rules: DayRules): number {
+/** Below zero if `other` came first, and zero if the times do not say. The session ended by `latest`. */
+function compareByTimes(other: LoggedSession, session: Placing, latest: number, rules: DayRules): number {
   const { endAt, measured } = session;
   if (bothHaveClocks(other, session)) {
     return measured ? other.endAt - endAt || -1 : minuteOf(other.endAt) - minuteOf(endAt);
   }
-  return sessionDay(other, rules) - session.day || (measured && countedAtOf(other) <= endAt ? -1 : 0);
+  const daysLater = sessionDay(other, rules) - session.day;
+  // After a flight over the date line, or a change of the day's end, a later day can have come first.
+  if (daysLater >= 0 && countedAtOf(other) <= latest) return measured ? -1 : 0;
+  return daysLater;
 }
 
 /** The one in which counts rise, or else where the session's end falls, or with no clock the last. */
