@@ -1,12 +1,9 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { LoadingCards } from '@/components/common/loading-cards';
-import { NotFoundScreen } from '@/components/common/not-found-screen';
-import { useStore } from '@/contexts/store-context';
-import { RECORD_NOUNS, type Kind, type Records } from '@/domain/records';
-import { reportFailure } from '@/hooks/failures';
+import { OrphanedTyping } from '@/components/drafts/orphaned-typing';
+import type { Kind, Records } from '@/domain/records';
 import { useRecord } from '@/hooks/records';
-import { discardDraft } from '@/services/drafts/drafts';
 
 interface Props<K extends Kind> {
   kind: K;
@@ -19,11 +16,6 @@ export function WithRecord<K extends Kind>({ kind, id, children }: Props<K>) {
   const stored = useRecord(kind, id);
   const [record, setRecord] = useState(stored);
   if (record === undefined && stored !== undefined) setRecord(stored);
-  const store = useStore();
-  useEffect(() => {
-    // Changes to a record that is gone would be offered for ever.
-    if (record === null) reportFailure(discardDraft(store, { form: kind, id }));
-  }, [id, kind, record, store]);
   if (record === undefined) return <LoadingCards />;
-  return record ? children(record) : <NotFoundScreen what={RECORD_NOUNS[kind]} />;
+  return record ? children(record) : <OrphanedTyping kind={kind} id={id} />;
 }
