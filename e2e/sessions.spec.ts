@@ -17,6 +17,7 @@ import {
   press,
   signIn,
   text,
+  waitForSync,
 } from './support/steps';
 
 const novel = aProject({ createdAt: Date.parse('2026-12-01') });
@@ -148,6 +149,72 @@ test('deleting a session can leave its words on their day', async ({ page, openA
   await byTestId(page, 'session-row').filter({ hasText: '+600' }).click();
   await expect(byTestId(page, 'session-words')).toHaveText('+600');
   await expect(byTestId(page, 'session-speed')).toBeHidden();
+});
+
+test('words from before the project go back into its start count when they are deleted', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ projects: [aProject({ createdAt: NOW })] });
+  await press(page, 'Log a session');
+  await choose(page, 'Added and cut');
+  await fill(page, { Added: '300' });
+  await press(page, 'Yesterday');
+  await press(page, 'Yes, take it out');
+  await press(page, 'Save session');
+  await openProject(page, 'Novel', 'Sessions');
+  await byTestId(page, 'session-row').click();
+  await press(page, 'Delete session');
+  await expect(text(page, 'The start count goes back to 1,000')).toBeVisible();
+  await answer(page, 'Delete');
+  await expect(heading(page, 'No sessions yet')).toBeVisible();
+  await openTab(page, 'Overview');
+  await expect(byTestId(page, 'project-total')).toHaveText('1,000');
+});
+
+test('a toast stays clear of the next form’s foot, and "Session saved" leaves it', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ projects: [novel], tasks: [aTask(novel)] });
+  await press(page, 'Log a session');
+  await press(page, 'Save session');
+  await expect(text(page, 'Session saved')).toBeVisible();
+  await page.getByRole('checkbox').click();
+  await press(page, 'Log a session');
+  // Sooner than it would go by itself.
+  await expect(text(page, 'Session saved')).toBeHidden({ timeout: 2000 });
+  await expect(async () => {
+    const undo = await button(page, 'Undo').boundingBox();
+    const foot = await text(page, 'Project total').boundingBox();
+    expect(undo.y + undo.height).toBeLessThan(foot.y);
+  }).toPass();
+  await press(page, 'Save session');
+  await expect(text(page, 'Session saved')).toBeVisible();
+});
+
+test('notes typed for a session that another device deletes can still be read', async ({
+  page,
+  openApp,
+  secondDevice,
+}) => {
+  const session = aSession(novel);
+  await openApp({ projects: [novel], sessions: [session], path: `/session-form?id=${session.id}` });
+  await fill(page, { Notes: 'The ending, at last' });
+  const tablet = await secondDevice();
+  await byTestId(tablet, 'today-session').click();
+  await press(tablet, 'Delete session');
+  await answer(tablet, 'Delete');
+  await waitForSync(tablet);
+
+  await page.goto('/');
+  await expect(byTestId(page, 'today-words')).toHaveText('0');
+  await press(page, /^Not saved yet/);
+  await expect(text(page, 'The ending, at last')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Discard what I typed');
+  await expect(button(page, 'Log a session')).toBeVisible();
+  await expect(text(page, 'Not saved yet')).toBeHidden();
 });
 
 test('typing survives a reload, with no false error, and a forced sign-out', async ({

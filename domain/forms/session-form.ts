@@ -36,7 +36,7 @@ export interface SessionContext {
   original: SessionInput;
   projects: readonly Project[];
   sessionsOf(projectId: string): readonly LoggedSession[];
-  /** By project: what the writer has said before to `inStartCount`. */
+  /** What the writer said to `inStartCount`, by the id of each session, and last of all by its project's. */
   startCountAnswers: Readonly<Record<string, boolean>>;
   /** How the time was given when a session was last logged by hand. */
   lastTimeWay: TimeTexts['timeBy'];

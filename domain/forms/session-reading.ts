@@ -23,7 +23,7 @@ import {
   type SessionFormValues,
   type SessionInput,
 } from './session-form';
-import { takeOutOfStartCount, type TakeOut } from './session-start-count';
+import { takeOutOfStartCount, wordsToReturn, type TakeOut } from './session-start-count';
 import { readTimes, type TimeContext, type Times } from './session-times';
 import { checkChange, readWords, wordsUntouched, type Words } from './session-words';
 
@@ -36,7 +36,10 @@ export interface SessionSave {
   entries: SessionInput[];
   /** The project's new start count. */
   startCount?: number;
-  inStartCount: boolean | null;
+  /** The new start count of the project that the session is moved out of. */
+  sourceStartCount?: number;
+  /** To remember. */
+  startCountAnswers?: SessionContext['startCountAnswers'];
   /** The way for the next form to open in, if that has changed. */
   timeBy?: SessionFormValues['timeBy'];
 }
@@ -59,7 +62,7 @@ export interface SessionReading {
   /** It is dated before its project, and could come out of the start count; `taken` is the writer's answer. */
   predated?: TakeOut & { taken: boolean | null };
   /** It is being moved out of this project. */
-  source?: { project: Project; session: LoggedSession; outcome: Outcome };
+  source?: { project: Project; session: LoggedSession; outcome: Outcome; returned: number };
   save?: SessionSave;
 }
 
@@ -91,12 +94,11 @@ export function readSessionForm(values: SessionFormValues, context: SessionConte
   const slot = slotOf(history, placed);
   const first = restsOnStartCount(history, slot);
 
-  const asks = origin !== 'saved' && values.startCount === null;
-  const takeOut = asks ? takeOutOfStartCount(project, history, placed, day, clock) : undefined;
-  const predated = takeOut && {
-    ...takeOut,
-    taken: values.inStartCount ?? context.startCountAnswers[project.id] ?? null,
-  };
+  const answers = context.startCountAnswers;
+  const remembered = (staysPut ? answers[original.id] : undefined) ?? answers[project.id];
+  const facts = { project, history, rules: clock, answers };
+  const takeOut = typed && values.startCount === null ? takeOutOfStartCount(facts, placed, day) : undefined;
+  const predated = takeOut && { ...takeOut, taken: values.inStartCount ?? remembered ?? null };
   const startShift = predated?.taken
     ? -predated.words
     : (values.startCount ?? project.startCount) - project.startCount;
@@ -119,7 +121,11 @@ export function readSessionForm(values: SessionFormValues, context: SessionConte
     session,
     entries: source && values.leaveWords ? [wordsLeftBy(source.session, clock)] : closing,
     startCount: startShift === 0 ? undefined : project.startCount + startShift,
-    inStartCount: predated ? values.inStartCount : null,
+    sourceStartCount: source?.returned ? source.project.startCount + source.returned : undefined,
+    startCountAnswers:
+      predated && predated.taken !== null
+        ? { [project.id]: predated.taken, [session.id]: predated.taken }
+        : undefined,
     timeBy: origin === 'manual' && values.timeBy !== context.lastTimeWay ? values.timeBy : undefined,
   };
   return {
@@ -203,5 +209,8 @@ function sourceOf(context: SessionContext, leaveWords: boolean): SessionReading[
   if (context.origin !== 'saved' || !project) return undefined;
   const history = historyOf(project, context);
   const session = history.omitted;
-  return session && { project, session, outcome: outcomeOf(history, leaveWords ? [session] : []) };
+  if (!session) return undefined;
+  const { calendar: rules, startCountAnswers: answers } = context;
+  const returned = leaveWords ? 0 : wordsToReturn({ project, history, rules, answers });
+  return { project, session, returned, outcome: outcomeOf(history, leaveWords ? [session] : [], returned) };
 }

@@ -42,6 +42,7 @@ export function sessionRemarks(
   const aboutWords =
     startCountRemark(facts) ?? preparationRemark(facts) ?? cutRemark(facts) ?? speedRemark(facts);
   return [
+    predatedRemark(facts),
     aboutWords,
     lengthRemark(facts),
     overlapRemark(facts),
@@ -61,27 +62,11 @@ function withoutTime({ times, context }: Facts): Fix[] {
 }
 
 function startCountRemark(facts: Facts): Remark | undefined {
-  const { values, project, words, first, predated } = facts;
+  const { values, project, words, first } = facts;
   if (!project) return undefined;
   if (values.startCount !== null) {
     const undo = { label: 'Undo', value: { startCount: null } };
     return { message: `The start count becomes ${formatNumber(values.startCount)}.`, fixes: [undo] };
-  }
-  if (predated?.taken === null) {
-    return {
-      message: `This is from before you created the project. Is it already in the start count of ${formatNumber(project.startCount)}?`,
-      fixes: [
-        { label: 'Yes, take it out', value: { inStartCount: true } },
-        { label: 'No, it is extra', value: { inStartCount: false } },
-      ],
-    };
-  }
-  if (predated?.taken) {
-    const lowered = `The start count held this already, so it becomes ${formatNumber(project.startCount - predated.words)}.`;
-    const rest =
-      predated.entry &&
-      ` An entry with no time keeps the rest, up to ${formatNumber(predated.entry.wordsEnd!)}.`;
-    return { message: lowered + (rest ?? ''), fixes: [{ label: 'Undo', value: { inStartCount: false } }] };
   }
   if (!words || !first || !follows(words) || words.wordsAdded <= LARGE_FIRST_COUNT) return undefined;
   const startCount = project.startCount + words.wordsAdded;
@@ -90,6 +75,29 @@ function startCountRemark(facts: Facts): Remark | undefined {
     fixes: [
       { label: 'This is my start count', value: { startCount } },
       ...(speedRemark(facts) ? withoutTime(facts) : []),
+    ],
+  };
+}
+
+function predatedRemark({ project, predated }: Facts): Remark | undefined {
+  if (!project || !predated) return undefined;
+  if (predated.taken) {
+    const lowered = `The start count held this already, so it becomes ${formatNumber(project.startCount - predated.words)}.`;
+    const rest =
+      predated.entry &&
+      ` An entry with no time keeps the rest, up to ${formatNumber(predated.entry.wordsEnd!)}.`;
+    return { message: lowered + (rest ?? ''), fixes: [{ label: 'Undo', value: { inStartCount: false } }] };
+  }
+  const startCount = formatNumber(project.startCount);
+  if (predated.taken === false) {
+    const fix = { label: 'Take this out of it', value: { inStartCount: true } };
+    return { message: `The start count stays at ${startCount}.`, fixes: [fix] };
+  }
+  return {
+    message: `This is from before you created the project. Is it already in the start count of ${startCount}?`,
+    fixes: [
+      { label: 'Yes, take it out', value: { inStartCount: true } },
+      { label: 'No, it is extra', value: { inStartCount: false } },
     ],
   };
 }

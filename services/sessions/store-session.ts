@@ -1,6 +1,7 @@
 import { changedFields } from '@/domain/forms/changed-fields';
 import type { SessionContext, SessionFormValues, SessionInput } from '@/domain/forms/session-form';
 import type { SessionSave } from '@/domain/forms/session-reading';
+import type { Project } from '@/domain/records';
 
 import { amendSetting, defineSetting, writeSetting } from '../database/settings';
 import type { Store } from '../database/store';
@@ -10,7 +11,7 @@ import { rememberSubject, TIMER } from '../timer/timer';
 
 export const LAST_TIME_WAY = defineSetting<SessionFormValues['timeBy']>('lastTimeWay', 'minutes');
 
-/** By project: whether words from before it was created are in its start count. */
+/** By project and by session: whether words from before the project was created came out of its start count. */
 export const START_COUNT_ANSWERS = defineSetting<Record<string, boolean>>('startCountAnswers', {});
 
 /** Fields that state one fact together. Mixing two devices' halves of it would make a third. */
@@ -30,7 +31,7 @@ function changesTo(original: SessionInput, session: SessionInput): Partial<Sessi
 export async function storeSession(
   { put, update, transaction }: RecordWriter,
   { origin, original }: Pick<SessionContext, 'origin' | 'original'>,
-  { session, entries, startCount, inStartCount, timeBy }: SessionSave,
+  { session, entries, startCount, sourceStartCount, startCountAnswers, timeBy }: SessionSave,
 ): Promise<void> {
   if (origin === 'saved') {
     await update('sessions', session.id, changesTo(original, session));
@@ -44,24 +45,31 @@ export async function storeSession(
     entries.map((entry) => ({ ...entry, id: transaction.newId() })),
   );
   if (startCount !== undefined) await update('projects', session.projectId, { startCount });
+  if (sourceStartCount !== undefined)
+    await update('projects', original.projectId, { startCount: sourceStartCount });
   if (timeBy) {
     await writeSetting(transaction, LAST_TIME_WAY, timeBy);
     await transaction.invalidate(LAST_TIME_WAY);
   }
-  if (inStartCount !== null) {
-    await amendSetting(transaction, START_COUNT_ANSWERS, (answers) => ({
-      ...answers,
-      [session.projectId]: inStartCount,
-    }));
+  if (startCountAnswers) {
+    await amendSetting(transaction, START_COUNT_ANSWERS, (answers) => ({ ...answers, ...startCountAnswers }));
     await transaction.invalidate(START_COUNT_ANSWERS);
   }
 }
 
-/** `entry` takes its place, to hold its words. */
-export function deleteSession(store: Store, id: string, entry?: SessionInput): Promise<void> {
-  return changeRecords(store, async ({ put, remove, transaction }) => {
+/** Where a deleted session's words go, if not to the next closing count. */
+interface WordsKept {
+  /** Takes its place. */
+  entry?: SessionInput;
+  /** Has them back in its start count. */
+  project?: Pick<Project, 'id' | 'startCount'>;
+}
+
+export function deleteSession(store: Store, id: string, { entry, project }: WordsKept = {}): Promise<void> {
+  return changeRecords(store, async ({ put, update, remove, transaction }) => {
     await remove('sessions', [id]);
     if (entry) await put('sessions', [{ ...entry, id: store.newId() }]);
+    if (project) await update('projects', project.id, { startCount: project.startCount });
     await removeDraft(transaction, { form: 'sessions', id });
     await transaction.invalidate(DRAFTS);
   });
