@@ -142,7 +142,7 @@ test('editing and deleting a session update figures and charts', async ({ page, 
   await openTab(page, 'Sessions');
   await byTestId(page, 'session-row').first().click();
   await press(page, 'Edit session');
-  await fill(page, { 'Words added': '900' });
+  await fill(page, { Added: '900' });
   await press(page, 'Save session');
   await expect(byTestId(page, 'session-words')).toHaveText('+900');
   await press(page, 'Back');
