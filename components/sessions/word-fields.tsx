@@ -35,6 +35,8 @@ export function WordFields({ autoFocus, onSubmit }: { autoFocus: boolean; onSubm
             label="Words at end"
             placeholder="Same"
             autoFocus={autoFocus}
+            // In a browser the selection comes a moment after the focus, and would take the first digit.
+            selectTextOnFocus={!autoFocus}
             onSubmitEditing={onSubmit}
           />
         </FieldPair>
