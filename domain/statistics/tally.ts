@@ -7,7 +7,7 @@ import { carryAcrossHours } from './hours';
 import { NO_CLOCK, SLOTS_IN_DAY, emptyPhaseSums, phaseTallyOf, type PhaseTally } from './phase-tally';
 import { mapSquare } from './places';
 import { BIN_BITS } from './session-lengths';
-import { DayTotals, SHORTEST_MS_WITH_SPEED, addBrief, briefSumsOf, noDayTotals, noTotals } from './totals';
+import { SHORTEST_MS_WITH_SPEED, addSession, noDayTotals, noTotals, type DayTotals } from './totals';
 
 /** What one pass over the sessions learns. Every figure and chart is read from this. */
 export interface Tally {
@@ -24,7 +24,6 @@ const byWallStart = (a: SessionFacts, b: SessionFacts) => a.wallStart - b.wallSt
 /**
  * Takes sessions in any order, and is quickest when they are oldest first. Phones interpret this loop, so it counts
  * by index, makes few calls, and turns times into small integers with `| 0`, which engines add without allocating.
- * For the same reason it writes out what `addSession` does, for the whole day, the phase's day, the slot and the place.
  */
 export function tallySessions(sessions: readonly SessionFacts[], rules: DayRules): Tally {
   const { dayEndHour } = rules;
@@ -39,91 +38,86 @@ export function tallySessions(sessions: readonly SessionFacts[], rules: DayRules
 
   for (let index = 0, count = sessions.length; index < count; index++) {
     const session = sessions[index]!;
-    const { wallStart, startAt, timing, wordsAdded: words } = session;
-    const pausedMs = session.pausedSeconds * 1000;
-    const ms = timing === 'none' ? 0 : (session.endAt - startAt - pausedMs) | 0;
-
+    const wallStart = session.wallStart;
     if (wallStart >= dayEnd) {
       day = dayOfWallTime(wallStart, dayEndHour);
       dayStart = wallStartOfDay(day, dayEndHour);
       dayEnd = dayStart + DAY_MS;
       midnight = day * DAY_MS;
       firstSlot = weekdayOf(day) * SLOTS_IN_DAY;
-      days.push((wholeDay = new DayTotals(day, words, ms, 1)));
+      days.push((wholeDay = noDayTotals(day)));
     } else if (wallStart < dayStart) {
       return tallySessions([...sessions].sort(byWallStart), rules);
-    } else {
-      wholeDay.words += words;
-      wholeDay.ms += ms;
-      wholeDay.sessions++;
     }
 
     const phase = phases[session.phase];
     let phaseDay = phase.latestDay;
-    if (phaseDay === null || phaseDay.day !== day) {
-      phase.days.push((phaseDay = phase.latestDay = new DayTotals(day, words, ms, 1)));
-    } else {
-      phaseDay.words += words;
-      phaseDay.ms += ms;
-      phaseDay.sessions++;
-    }
+    if (phaseDay === null || phaseDay.day !== day)
+      phase.days.push((phaseDay = phase.latestDay = noDayTotals(day)));
 
-    if (timing !== 'none') (phase.lengths[ms >> BIN_BITS] ??= []).push(ms);
-    const hour =
-      timing === 'clock'
-        ? carryAcrossHours(phase.carried, (wallStart - midnight) | 0, ms + pausedMs, words, ms)
-        : NO_CLOCK;
+    const words = session.wordsAdded;
+    const startAt = session.startAt;
+    let ms = 0;
+    let hour = NO_CLOCK;
+    if (session.timing !== 'none') {
+      const pausedMs = session.pausedSeconds * 1000;
+      ms = (session.endAt - startAt - pausedMs) | 0;
+      (phase.lengths[ms >> BIN_BITS] ??= []).push(ms);
+      if (session.timing === 'clock')
+        hour = carryAcrossHours(phase.carried, (wallStart - midnight) | 0, ms + pausedMs, words, ms);
+    }
     const slot = (phase.slots[firstSlot + hour] ??= noTotals());
-    slot.words += words;
-    slot.ms += ms;
-    slot.sessions++;
 
     const key = session.placeName ?? mapSquare(session);
     let visits = phase.places.get(key);
     if (visits === undefined) phase.places.set(key, (visits = { totals: noTotals(), latest: session }));
     else if (startAt > visits.latest.startAt) visits.latest = session;
     const place = visits.totals;
+
+    if (ms < SHORTEST_MS_WITH_SPEED) {
+      for (const totals of [wholeDay, phaseDay, slot, place]) addSession(totals, session);
+      continue;
+    }
+
+    // What `addSession` does, written out for the usual session, which has a speed.
+    wholeDay.words += words;
+    wholeDay.ms += ms;
+    wholeDay.sessions++;
+    phaseDay.words += words;
+    phaseDay.ms += ms;
+    phaseDay.sessions++;
+    slot.words += words;
+    slot.ms += ms;
+    slot.sessions++;
     place.words += words;
     place.ms += ms;
     place.sessions++;
-
-    const hasSpeed = ms >= SHORTEST_MS_WITH_SPEED;
-    if (hasSpeed) {
-      const speed = (words * HOUR_MS) / ms;
-      if (speed > phase.fastest) phase.fastest = speed;
-      if (speed < phase.slowest) phase.slowest = speed;
-    } else {
-      const brief = briefSumsOf(session, ms);
-      addBrief(wholeDay, brief);
-      addBrief(phaseDay, brief);
-      addBrief(slot, brief);
-      addBrief(place, brief);
-    }
+    const speed = (words * HOUR_MS) / ms;
+    if (speed > phase.fastest) phase.fastest = speed;
+    if (speed < phase.slowest) phase.slowest = speed;
     if (words < 0 || session.wordsCut !== null) {
       const cut = cutOf(session);
       wholeDay.cut += cut;
       phaseDay.cut += cut;
       slot.cut += cut;
       place.cut += cut;
-      const cutSpeed = hasSpeed ? (cut * HOUR_MS) / ms : 0;
+      const cutSpeed = (cut * HOUR_MS) / ms;
       if (cutSpeed > phase.fastestCut) phase.fastestCut = cutSpeed;
     }
     const revised = session.wordsRevised;
     if (revised !== null) {
       wholeDay.revised += revised;
+      wholeDay.revisingMs += ms;
+      wholeDay.revisingSessions++;
       phaseDay.revised += revised;
+      phaseDay.revisingMs += ms;
+      phaseDay.revisingSessions++;
       slot.revised += revised;
+      slot.revisingMs += ms;
+      slot.revisingSessions++;
       place.revised += revised;
-      if (hasSpeed) {
-        wholeDay.revisingMs += ms;
-        wholeDay.revisingSessions++;
-        phaseDay.revisingMs += ms;
-        phaseDay.revisingSessions++;
-        slot.revisingMs += ms;
-        slot.revisingSessions++;
-        place.revisingMs += ms;
-        place.revisingSessions++;
-      }
+      place.revisingMs += ms;
+      place.revisingSessions++;
     }
   }
   return { sessions, dayEndHour, days, phases: byPhase((phase) => phaseTallyOf(phases[phase])) };

@@ -47,25 +47,24 @@ export function noTotals(): Totals {
   };
 }
 
-/**
- * A class, because V8 puts thousands of one literal in its old generation, where they cost more to make. Its fields
- * come from the interface of the same name, since listing them here would store each twice.
- */
-export class DayTotals {
-  constructor(day: Day, words: number, ms: number, sessions: number) {
-    this.words = words;
-    this.cut = 0;
-    this.revised = 0;
-    this.ms = ms;
-    this.sessions = sessions;
-    this.revisingMs = 0;
-    this.revisingSessions = 0;
-    this.brief = NONE_BRIEF;
-    this.day = day;
-  }
+/** A class, because V8 puts thousands of one literal in its old generation, where they cost more to make. */
+class EmptyDay implements DayTotals {
+  words = 0;
+  cut = 0;
+  revised = 0;
+  ms = 0;
+  sessions = 0;
+  revisingMs = 0;
+  revisingSessions = 0;
+  brief = NONE_BRIEF;
+  day = 0;
 }
 
-export const noDayTotals = (day: Day) => new DayTotals(day, 0, 0, 0);
+export function noDayTotals(day: Day): DayTotals {
+  const totals = new EmptyDay();
+  totals.day = day;
+  return totals;
+}
 
 /** With a `sign` of −1, it takes `part` away. */
 function withBrief(brief: BriefSums, part: BriefSums, sign = 1): BriefSums {
@@ -79,32 +78,19 @@ function withBrief(brief: BriefSums, part: BriefSums, sign = 1): BriefSums {
   };
 }
 
-/** Of one session that has no speed and lasted `ms`. */
-export function briefSumsOf(session: SessionFacts, ms: number): BriefSums {
-  return {
-    words: session.wordsAdded,
-    cut: cutOf(session),
-    revised: session.wordsRevised ?? 0,
-    ms,
-    sessions: 1,
-    untimed: session.timing === 'none' ? 1 : 0,
-  };
-}
-
-export function addBrief(totals: Totals, part: BriefSums): void {
-  totals.brief = totals.brief === NONE_BRIEF ? part : withBrief(totals.brief, part);
-}
-
 export function addSession(totals: Totals, session: SessionFacts): void {
-  const ms = session.timing === 'none' ? 0 : durationMs(session) | 0;
+  const untimed = session.timing === 'none' ? 1 : 0;
+  const ms = untimed ? 0 : durationMs(session) | 0;
+  const words = session.wordsAdded;
+  const cut = cutOf(session);
   const revised = session.wordsRevised ?? 0;
-  totals.words += session.wordsAdded;
-  totals.cut += cutOf(session);
+  totals.words += words;
+  totals.cut += cut;
   totals.revised += revised;
   totals.ms += ms;
   totals.sessions++;
   if (ms < SHORTEST_MS_WITH_SPEED) {
-    addBrief(totals, briefSumsOf(session, ms));
+    totals.brief = withBrief(totals.brief, { words, cut, revised, ms, sessions: 1, untimed });
   } else if (revised > 0) {
     totals.revisingMs += ms;
     totals.revisingSessions++;
@@ -128,7 +114,7 @@ export function sumOf(parts: readonly Totals[]): Totals {
     sum.sessions += part.sessions;
     sum.revisingMs += part.revisingMs;
     sum.revisingSessions += part.revisingSessions;
-    if (part.brief !== NONE_BRIEF) addBrief(sum, part.brief);
+    if (part.brief !== NONE_BRIEF) sum.brief = withBrief(sum.brief, part.brief);
   }
   return sum;
 }
