@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -67,7 +67,8 @@ export function PageBody({ ref, keyboardGap, contentContainerStyle, ...rest }: B
     contentContainerStyle: [column.centred, styles.cards, { paddingBottom }, contentContainerStyle],
     ...rest,
   };
-  return keyboardGap === undefined ? (
+  // A browser keeps the focused field in view by itself.
+  return keyboardGap === undefined || Platform.OS === 'web' ? (
     <ScrollView {...props} ref={ref} />
   ) : (
     <KeyboardAwareScrollView
