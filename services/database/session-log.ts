@@ -84,9 +84,13 @@ export function readSessionLog(scope: Scope, deviceZone: string, previous?: Sess
   });
 }
 
+/** How much of each note the log holds. The `sessionLog` index was made with the same length. */
+export const NOTE_START_CHARACTERS = 100;
+
 /** All that statistics and lists read. The `sessionLog` index holds these, so no note is touched. */
 const COLUMNS = sql`id, projectId, phase, startAt, endAt, pausedSeconds, wordsAdded, placeName, latitude, longitude,
-  substr(notes, 1, 100), timing, wordsStart, wordsEnd, countedAt, wordsCut, wordsRevised, startAt + utcOffset`;
+  substr(notes, 1, ${sql.lit(NOTE_START_CHARACTERS)}), timing, wordsStart, wordsEnd, countedAt, wordsCut,
+  wordsRevised, startAt + utcOffset`;
 
 /** One JSON text crosses from SQLite several times quicker than thousands of row objects do. */
 async function readSessions(

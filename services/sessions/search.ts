@@ -3,10 +3,8 @@ import { sql } from 'kysely';
 import type { LoggedSession } from '@/domain/records';
 import { searchTextOf, type SearchText } from '@/domain/sessions/search';
 
+import { NOTE_START_CHARACTERS } from '../database/session-log';
 import type { Scope } from '../database/store';
-
-/** The log holds this much of each note. */
-const NOTE_START_CHARACTERS = 100;
 
 /** The log replaces a session's object when it changes, so nothing here goes stale. */
 const known = new WeakMap<LoggedSession, SearchText>();
