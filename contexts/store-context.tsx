@@ -7,7 +7,7 @@ import type { Scope, Store } from '@/services/database/store';
 import { syncWhileInUse } from '@/services/sync/device-events';
 import { createSyncScheduler, type SyncScheduler } from '@/services/sync/scheduler';
 
-import { draftsQuery } from './drafts-query';
+import { unsavedQuery } from './unsaved-query';
 import { useSignIn } from './sign-in-context';
 import { openCache } from './store-cache';
 import { openingSettingsQuery, projectsQuery, tasksQuery } from './store-queries';
@@ -56,7 +56,7 @@ export function StoreProvider({ userId, fallback, children }: Props) {
       cache.prefetchQuery(openingSettingsQuery(store)),
       cache.prefetchQuery(projectsQuery(store)),
       cache.prefetchQuery(tasksQuery(store)),
-      cache.prefetchQuery(draftsQuery(store)),
+      cache.prefetchQuery(unsavedQuery(store)),
     ]).then(() => setReady(true));
   }, [cache, store]);
 

@@ -1,5 +1,5 @@
 import { sampleHistory } from '@/scripts/sample-data';
-import { WRITE_INTERVAL_MS } from '@/services/drafts/draft-keeper';
+import { WRITE_INTERVAL_MS } from '@/services/unsaved/typing-keeper';
 import { aProject, aSession, aTask } from '@/testing/records';
 
 import { expect, NOW, test } from './support/fixtures';

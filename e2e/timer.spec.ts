@@ -24,7 +24,10 @@ async function runFor(page, minutes: number) {
   await page.clock.setFixedTime(NOW + minutes * MINUTE);
 }
 
-test('a draft and its typing survive going back and a reload, until saved', async ({ page, openApp }) => {
+test('an unsaved form and its typing survive going back and a reload, until saved', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ projects: [novel] });
   await runFor(page, 25);
   await press(page, 'Finish');
@@ -171,7 +174,7 @@ test('a task’s target gives one cue and keeps counting, and its link wraps at 
   expect(await page.evaluate('cues')).toBe(1);
 });
 
-test('discarding a timer or a draft asks first', async ({ page, openApp }) => {
+test('discarding a timer or an unsaved form asks first', async ({ page, openApp }) => {
   await openApp({ projects: [novel] });
   await runFor(page, 5);
   await press(page, 'Discard');

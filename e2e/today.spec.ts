@@ -165,7 +165,7 @@ test('saving the task form keeps a tick made on another device', async ({ page, 
   await expect(box(page, 'Read the almanac')).toBeChecked();
 });
 
-test('a timer that runs past midnight holds the streak, and so does its draft', async ({ page }) => {
+test('a timer that runs past midnight holds the streak, and so does its unsaved form', async ({ page }) => {
   await page.clock.setFixedTime(Date.parse('2027-01-07T23:51Z'));
   await openTab(page, 'Timer');
   await press(page, 'Start');

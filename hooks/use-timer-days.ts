@@ -7,7 +7,7 @@ import { sessionDay } from '@/domain/sessions/days';
 import { TIMER } from '@/services/timer/timer';
 
 import { useSetting } from './records';
-import { useTimerDrafts } from './use-drafts';
+import { useUnsavedParts } from './use-unsaved';
 
 interface TimedWork {
   projectId: string;
@@ -35,7 +35,7 @@ export function useRunningTimer(): TimedWork | null {
 export function useHeldDays(): (projectId: string | null, filter?: PhaseFilter) => Day[] {
   const calendar = useCalendar();
   const running = useRunningTimer();
-  const finished = useTimerDrafts().map((draft) => ({ ...draft, day: sessionDay(draft, calendar) }));
+  const finished = useUnsavedParts().map((part) => ({ ...part, day: sessionDay(part, calendar) }));
   const unsaved: TimedWork[] = running ? [...finished, running] : finished;
   return (projectId, filter = 'all') =>
     unsaved

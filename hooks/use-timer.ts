@@ -52,7 +52,7 @@ export function useTimerActions() {
   const finishAt = async (stopAt?: number) => {
     hapticTap();
     const parts = await finishTimer(store, stopAt);
-    if (parts[0]) router.push({ pathname: '/session-form', params: { draft: parts[0].id } });
+    if (parts[0]) router.push({ pathname: '/session-form', params: { unsaved: parts[0].id } });
     return parts.at(-1);
   };
 
@@ -90,7 +90,7 @@ export function useTimerActions() {
   };
 }
 
-/** For a draft that was finished within the hour, while no other timer has been started. */
+/** For an unsaved part that was finished within the hour, while no other timer has been started. */
 export function useContinueTiming(session: RecordInput<Session>): (() => Promise<void>) | undefined {
   const store = useStore();
   const timer = useSetting(TIMER);

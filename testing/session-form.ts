@@ -8,8 +8,8 @@ import { readLiveRecord, readProjects } from '@/services/database/reads';
 import { readSessionLog, sessionsOfProject } from '@/services/database/session-log';
 import { readSetting } from '@/services/database/settings';
 import type { Store } from '@/services/database/store';
-import { draftKeeper } from '@/services/drafts/draft-keeper';
-import { readDrafts } from '@/services/drafts/drafts';
+import { typingKeeper } from '@/services/unsaved/typing-keeper';
+import { readUnsavedForms } from '@/services/unsaved/unsaved-forms';
 import { LAST_TIME_WAY, START_COUNT_ANSWERS, storeSession } from '@/services/sessions/store-session';
 
 /** The session form without its screen. */
@@ -46,15 +46,15 @@ export async function readProject(store: Store, id: string) {
   return { project, sessions, changes, total: projectTotal(project, sessions) };
 }
 
-/** Opens it on a real store: by hand for `projectId`, on the timer's `draft`, or on the saved session `id`. */
-export async function openSessionForm(store: Store, { projectId, draft, id }) {
+/** Opens it on a real store: by hand for `projectId`, on the timer's `unsaved`, or on the saved session `id`. */
+export async function openSessionForm(store: Store, { projectId, unsaved, id }) {
   const calendar = calendarAt(store.now(), { weekStart: 'mon', dayEndHour: 0, timeZone: 'UTC' });
-  const key = { form: 'sessions', id: draft ?? id ?? 'new' };
-  const stored = (await readDrafts(store)).find((other) => other.id === key.id);
+  const key = { form: 'sessions', id: unsaved ?? id ?? 'new' };
+  const stored = (await readUnsavedForms(store)).find((other) => other.id === key.id);
   const projects = await readProjects(store);
   const log = await readSessionLog(store, 'UTC');
   const context = {
-    origin: draft ? 'timer' : id ? 'saved' : 'manual',
+    origin: unsaved ? 'timer' : id ? 'saved' : 'manual',
     original:
       stored?.session ??
       (id
@@ -72,7 +72,7 @@ export async function openSessionForm(store: Store, { projectId, draft, id }) {
     now: store.now,
   };
   const form = formOn(context, stored?.typed);
-  const keeper = draftKeeper(store, key, { timed: Boolean(draft), report() {}, show() {} });
+  const keeper = typingKeeper(store, key, { timed: Boolean(unsaved), report() {}, show() {} });
   return Object.assign(form, {
     async save() {
       const save = sessionForm(context).parse(form.values);

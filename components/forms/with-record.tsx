@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { LoadingCards } from '@/components/common/loading-cards';
-import { OrphanedTyping } from '@/components/drafts/orphaned-typing';
+import { OrphanedTyping } from '@/components/unsaved/orphaned-typing';
 import type { Kind, Records } from '@/domain/records';
 import { useRecord } from '@/hooks/records';
 

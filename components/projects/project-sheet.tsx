@@ -5,8 +5,8 @@ import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { confirm } from '@/components/common/confirm';
-import { RestoredNotice } from '@/components/drafts/restored-notice';
-import { useDraftForm } from '@/components/drafts/use-draft-form';
+import { RestoredNotice } from '@/components/unsaved/restored-notice';
+import { useUnsavedForm } from '@/components/unsaved/use-unsaved-form';
 import { FieldPair } from '@/components/forms/field';
 import { FormChoice, FormCount, FormDate, FormText } from '@/components/forms/form-fields';
 import { FormSheet } from '@/components/forms/form-sheet';
@@ -43,16 +43,16 @@ function ProjectFields({ saved }: { saved?: Project }) {
   const [id] = useState(() => saved?.id ?? store.newId());
   const sessionCount = useSessionLog()(id).length;
   const beingTimed = useRunningTimer()?.projectId === id;
-  const draft = useDraftForm({
+  const unsaved = useUnsavedForm({
     name: 'projects',
     id: saved?.id,
     schema: projectForm(today, saved),
     values: projectFormValues(saved),
   });
-  const { form, leave } = draft;
+  const { form, leave } = unsaved;
 
   const submission = useSubmission(form, async (fields) => {
-    await draft.save(({ put, update }) =>
+    await unsaved.save(({ put, update }) =>
       saved
         ? update('projects', id, changedFields(saved, fields))
         : put('projects', [{ ...fields, id, createdAt: store.now() }]),
@@ -66,7 +66,7 @@ function ProjectFields({ saved }: { saved?: Project }) {
       : '';
     const message = `Its ${formatCount(sessionCount, 'session')} and its tasks go too, on all your devices. This cannot be undone.${timer}`;
     if (!(await confirm({ title: `Delete “${title}”?`, message, accept: 'Delete' }))) return;
-    draft.discard();
+    unsaved.discard();
     leave(() => router.dismissTo('/projects'));
     reportFailure(deleteRecord(store, 'projects', id));
   };
@@ -79,7 +79,7 @@ function ProjectFields({ saved }: { saved?: Project }) {
         submission={submission}
         summary={saved && <StartCountPreview saved={saved} />}
       >
-        <RestoredNotice {...draft} />
+        <RestoredNotice {...unsaved} />
         <Card>
           <FormText name="title" label="Title" autoFocus={!saved} autoCapitalize="words" />
           <FormCount

@@ -4,7 +4,7 @@ import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { confirm } from '@/components/common/confirm';
-import { RestoredNotice } from '@/components/drafts/restored-notice';
+import { RestoredNotice } from '@/components/unsaved/restored-notice';
 import { FormText } from '@/components/forms/form-fields';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { SubjectFields } from '@/components/projects/subject-choices';
@@ -32,32 +32,32 @@ interface Props {
 }
 
 export function SessionForm({ origin, session, subtitle, onDone }: Props) {
-  const { context: latest, draft } = useSessionForm(origin, session);
+  const { context: latest, unsaved } = useSessionForm(origin, session);
   // On its way out the form would otherwise be read again, against a history that holds its own session.
   const [whileSaving, setWhileSaving] = useState<SessionContext>();
   const context = whileSaving ?? latest;
 
-  const submission = useSubmission(draft.form, async (save) => {
+  const submission = useSubmission(unsaved.form, async (save) => {
     setWhileSaving(context);
-    await draft
+    await unsaved
       .save((writer) => storeSession(writer, context, save))
       .catch((error: unknown) => {
         setWhileSaving(undefined);
         throw error;
       });
-    draft.leave(() => onDone(save.session));
+    unsaved.leave(() => onDone(save.session));
   });
 
   const discard = async () => {
     const message = 'The time on the clock will not be saved.';
     if (!(await confirm({ title: 'Discard this session?', message, accept: 'Discard', decline: 'Keep it' })))
       return;
-    draft.discard();
+    unsaved.discard();
     onDone();
   };
 
   return (
-    <FormProvider {...draft.form}>
+    <FormProvider {...unsaved.form}>
       <SessionReadingProvider context={context}>
         <FormSheet
           title={TITLES[origin]}
@@ -66,7 +66,7 @@ export function SessionForm({ origin, session, subtitle, onDone }: Props) {
           submission={submission}
           summary={<SessionPreview context={context} />}
         >
-          <RestoredNotice {...draft} />
+          <RestoredNotice {...unsaved} />
           <SubjectFields />
           <WordFields
             autoFocus={origin === 'timer' && session.phase !== 'research'}

@@ -8,17 +8,17 @@ import { useStore } from '@/contexts/store-context';
 import { manualSession, type SessionInput } from '@/domain/forms/session-form';
 import { PHASES } from '@/domain/phases';
 import { goBack } from '@/hooks/navigation';
-import { useDrafts } from '@/hooks/use-drafts';
+import { useUnsavedForms } from '@/hooks/use-unsaved';
 import { useLastSubject } from '@/hooks/use-timer';
 
 import { SessionForm } from './session-form';
 import { useSessionsSaved } from './use-session-saved';
 
-export type SessionSheetParams = { draft?: string; id?: string; projectId?: string; phase?: string };
+export type SessionSheetParams = { unsaved?: string; id?: string; projectId?: string; phase?: string };
 
-/** Finds what the session form starts from: a timer's draft, a saved session, or a blank day. */
-export function SessionSheet({ draft, id, projectId, phase }: SessionSheetParams) {
-  if (draft !== undefined) return <TimedParts id={draft} />;
+/** Finds what the session form starts from: a timer's unsaved form, a saved session, or a blank day. */
+export function SessionSheet({ unsaved, id, projectId, phase }: SessionSheetParams) {
+  if (unsaved !== undefined) return <TimedParts id={unsaved} />;
   if (id === undefined) return <ManualSheet projectId={projectId} phase={phase} />;
   return (
     <WithRecord kind="sessions" id={id}>
@@ -30,14 +30,14 @@ export function SessionSheet({ draft, id, projectId, phase }: SessionSheetParams
 /** Takes the timer's unsaved parts in order, from this one on, so that each gets its own words. */
 function TimedParts({ id }: { id: string }) {
   const confirmSaved = useSessionsSaved();
-  const waiting = useDrafts().flatMap(({ session }) => session ?? []);
+  const waiting = useUnsavedForms().flatMap(({ session }) => session ?? []);
   const [parts] = useState(() => {
     const first = waiting.findIndex((session) => session.id === id);
     return first < 0 ? [] : waiting.slice(first);
   });
   const [saved, setSaved] = useState<SessionInput[]>([]);
   const index = parts.findIndex((part) => part.id === id);
-  // A fix may arrive late, and saving removes the draft while the form is still on its way out.
+  // A fix may arrive late, and saving removes the unsaved form while the form is still on its way out.
   const session = waiting.find((part) => part.id === id) ?? parts[index];
   if (!session) return <NotFoundScreen what="session" />;
 
@@ -46,7 +46,7 @@ function TimedParts({ id }: { id: string }) {
     const next = parts[index + 1];
     if (next) {
       setSaved(soFar);
-      router.setParams({ draft: next.id });
+      router.setParams({ unsaved: next.id });
     } else {
       goBack();
       confirmSaved(soFar);

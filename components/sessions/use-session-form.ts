@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { useDraftForm } from '@/components/drafts/use-draft-form';
+import { useUnsavedForm } from '@/components/unsaved/use-unsaved-form';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
 import type {
@@ -32,14 +32,14 @@ export function useSessionForm(origin: SessionOrigin, original: SessionInput) {
     calendar: useCalendar(),
     now: useStore().now,
   };
-  const draft = useDraftForm({
+  const unsaved = useUnsavedForm({
     name: 'sessions',
     id: origin === 'manual' ? undefined : original.id,
     schema: sessionForm(context),
     values: openingValues(context),
   });
-  useLinkedFields(draft.form, context);
-  return { context, draft };
+  useLinkedFields(unsaved.form, context);
+  return { context, unsaved };
 }
 
 function useLinkedFields<Read>(

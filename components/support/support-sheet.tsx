@@ -3,8 +3,8 @@ import { FormProvider } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { Card } from '@/components/common/card';
-import { RestoredNotice } from '@/components/drafts/restored-notice';
-import { useDraftForm } from '@/components/drafts/use-draft-form';
+import { RestoredNotice } from '@/components/unsaved/restored-notice';
+import { useUnsavedForm } from '@/components/unsaved/use-unsaved-form';
 import { FormChoice, FormText, FormToggle } from '@/components/forms/form-fields';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { useStore, useSyncScheduler } from '@/contexts/store-context';
@@ -30,14 +30,14 @@ export function SupportSheet() {
   const store = useStore();
   const scheduler = useSyncScheduler();
   const [latest, ...earlier] = [...useSetting(SUPPORT_MESSAGES)].reverse();
-  const draft = useDraftForm({ name: 'support', schema: supportFormSchema, values: BLANK });
-  const { form } = draft;
+  const unsaved = useUnsavedForm({ name: 'support', schema: supportFormSchema, values: BLANK });
+  const { form } = unsaved;
   const [sentId, setSentId] = useState<string>();
 
   const submission = useSubmission(form, async (message) => {
     setSentId(await queueSupportMessage(store, message, describeDevice()));
     scheduler.requestSync('now');
-    draft.reset();
+    unsaved.reset();
     Keyboard.dismiss();
   });
   // The second tap of a double tap finds the form emptied, which is no mistake of the writer's.
@@ -66,7 +66,7 @@ export function SupportSheet() {
         action="Send"
         submission={{ ...submission, submit }}
       >
-        <RestoredNotice {...draft} />
+        <RestoredNotice {...unsaved} />
         {latest && cardOf(latest)}
         <Card>
           <FormChoice name="category" label="Category" choices={CATEGORIES} />

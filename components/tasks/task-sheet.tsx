@@ -5,8 +5,8 @@ import { FormProvider } from 'react-hook-form';
 import { showActionToast } from '@/components/common/action-toast';
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
-import { RestoredNotice } from '@/components/drafts/restored-notice';
-import { useDraftForm } from '@/components/drafts/use-draft-form';
+import { RestoredNotice } from '@/components/unsaved/restored-notice';
+import { useUnsavedForm } from '@/components/unsaved/use-unsaved-form';
 import { FieldPair } from '@/components/forms/field';
 import { FormCount, FormDate, FormText } from '@/components/forms/form-fields';
 import { FormSheet } from '@/components/forms/form-sheet';
@@ -52,13 +52,13 @@ function TaskFields({ saved }: { saved?: Task }) {
     targetWords: null,
     targetMinutes: null,
   };
-  const draft = useDraftForm({
+  const unsaved = useUnsavedForm({
     name: 'tasks',
     id: saved?.id,
     schema: taskForm,
     values: taskFormValues(saved ?? blank),
   });
-  const { form, leave } = draft;
+  const { form, leave } = unsaved;
 
   // Follows a first project that is created from here.
   useEffect(() => {
@@ -68,7 +68,7 @@ function TaskFields({ saved }: { saved?: Task }) {
   }, [form, projectId]);
 
   const submission = useSubmission(form, async (fields) => {
-    await draft.save(({ put, update }) =>
+    await unsaved.save(({ put, update }) =>
       saved
         ? update('tasks', id, changedFields(saved, fields))
         : put('tasks', [{ ...fields, id, done: false, doneAt: null }]),
@@ -88,7 +88,7 @@ function TaskFields({ saved }: { saved?: Task }) {
   return (
     <FormProvider {...form}>
       <FormSheet title={saved ? 'Edit task' : 'New task'} action="Save task" submission={submission}>
-        <RestoredNotice {...draft} />
+        <RestoredNotice {...unsaved} />
         <Card>
           <FormText name="title" label="Title" autoFocus={!saved} />
           <SubjectFields labelled />
@@ -105,7 +105,7 @@ function TaskFields({ saved }: { saved?: Task }) {
             icon="trash-outline"
             tone="danger"
             onPress={() => {
-              draft.discard();
+              unsaved.discard();
               leave();
               remove(saved);
             }}

@@ -4,7 +4,7 @@ import { Suspense } from 'react';
 import { Button } from '@/components/common/button';
 import { confirm } from '@/components/common/confirm';
 import { Page, PageBody } from '@/components/common/page';
-import { WaitingDrafts } from '@/components/drafts/waiting-drafts';
+import { UnsavedNotices } from '@/components/unsaved/unsaved-notices';
 import { NoProjectsYet } from '@/components/projects/no-projects-yet';
 import { SubjectChoices } from '@/components/projects/subject-choices';
 import { LogSessionButton } from '@/components/sessions/log-session-button';
@@ -35,7 +35,7 @@ export function TimerScreen() {
   return (
     <Page title="Timer" subtitle={useStatusLine(timer)}>
       <PageBody keyboardGap={space.xl}>
-        <WaitingDrafts />
+        <UnsavedNotices />
         {active && <StillAtIt timer={active} />}
         {projectId === null ? (
           <NoProjectsYet message="Every session belongs to a project. Create one, then start the clock." />

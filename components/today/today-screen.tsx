@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/icon';
 import { Page, PageBody } from '@/components/common/page';
 import { SummaryTiles } from '@/components/common/summary-tiles';
 import { Tappable } from '@/components/common/tappable';
-import { WaitingDrafts } from '@/components/drafts/waiting-drafts';
+import { UnsavedNotices } from '@/components/unsaved/unsaved-notices';
 import { LogSessionButton } from '@/components/sessions/log-session-button';
 import { ReturnedProjectNotices } from '@/components/sync/returned-project-notices';
 import { useHeldTasks } from '@/components/tasks/held-tasks';
@@ -49,7 +49,7 @@ export function TodayScreen() {
         <AccountNotices />
         <ReturnedProjectNotices />
         <ForgottenTimerNotice />
-        <WaitingDrafts />
+        <UnsavedNotices />
         <SummaryTiles
           tiles={[
             { label: 'Words', value: formatNumber(sum('words')), testID: 'today-words' },

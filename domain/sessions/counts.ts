@@ -80,7 +80,7 @@ export function countAfter(running: number, { wordsEnd, wordsAdded }: Counted): 
 
 type Changed = Pick<Session, 'wordsAdded' | 'wordsCut'>;
 
-/** A draft that shrank was cut by at least that much, whatever was typed. */
+/** A manuscript that shrank was cut by at least that much, whatever was typed. */
 export function cutOf({ wordsAdded, wordsCut }: Changed): number {
   const shrank = wordsAdded < 0 ? -wordsAdded : 0;
   return wordsCut !== null && wordsCut > shrank ? wordsCut : shrank;

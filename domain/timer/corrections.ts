@@ -54,9 +54,9 @@ export function runToContinue(timer: TimerState, sessionId: string, now: number)
   return [...run.earlierParts, run.sessionId].includes(sessionId) ? run : undefined;
 }
 
-/** Takes in what was changed on the run's draft since Finish. */
-export function withDraftChanges(run: ActiveTimer, draft: RecordInput<Session>): ActiveTimer {
-  const { projectId, phase, notes, placeName } = draft;
+/** Takes in what was changed on the run's unsaved part since Finish. */
+export function withFormChanges(run: ActiveTimer, part: RecordInput<Session>): ActiveTimer {
+  const { projectId, phase, notes, placeName } = part;
   return {
     ...run,
     projectId,
@@ -64,6 +64,6 @@ export function withDraftChanges(run: ActiveTimer, draft: RecordInput<Session>):
     taskId: projectId === run.projectId ? run.taskId : null,
     notes,
     placeName: placeName ?? '',
-    fix: fixOf(draft),
+    fix: fixOf(part),
   };
 }

@@ -33,7 +33,7 @@ export interface ActiveTimer extends ChosenSubject {
   /** When the writer last said that they were at work, and when they last came back to the app. */
   confirmedAt: number;
   returnedAt: number;
-  /** The drafts that switches have split from this run, oldest first. */
+  /** The unsaved parts that switches have split from this run, oldest first. */
   earlierParts: string[];
   /** Chosen after the first minute, and waiting for the writer to say from when. */
   proposed: ChosenSubject | null;

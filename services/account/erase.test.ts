@@ -10,7 +10,7 @@ import { tracesIn } from '@/testing/search-files';
 import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server';
 import { openDevice } from '@/testing/synced-device';
 
-import { writeTyping } from '../drafts/drafts';
+import { writeTyping } from '../unsaved/unsaved-forms';
 import { queueSupportMessage } from '../support/messages';
 import { accountActions } from './account';
 import { readSignIn } from './sign-in';
@@ -35,14 +35,14 @@ beforeEach(async () => {
   await phone.save('tasks', aTask(project, { title: 'Secret task' }));
   await phone.save('sessions', aSession(project, { notes: 'Secret note', placeName: 'Secret place' }));
   await queueSupportMessage(phone.store, aSupportRequest({ body: 'Secret message' }), undefined);
-  await writeTyping(phone.store, { form: 'projects', id: 'new' }, { title: 'Secret draft' });
+  await writeTyping(phone.store, { form: 'projects', id: 'new' }, { title: 'Secret typing' });
   // Format 1 left the text of what it deleted in the file.
   await sql`pragma secure_delete = off`.execute(phone.db);
   await writeTyping(phone.store, { form: 'tasks', id: 'new' }, { title: 'Secret of old '.repeat(3000) });
-  await phone.db.deleteFrom('drafts').where('form', '=', 'tasks').execute();
+  await phone.db.deleteFrom('unsavedForms').where('form', '=', 'tasks').execute();
   await sql`pragma secure_delete = on`.execute(phone.db);
 
-  const secrets = ['title', 'task', 'note', 'place', 'message', 'draft', 'of old'].map(
+  const secrets = ['title', 'task', 'note', 'place', 'message', 'typing', 'of old'].map(
     (word) => `Secret ${word}`,
   );
   traces = [phone.email, phone.store.userId, project.id, ...secrets];
@@ -104,12 +104,12 @@ test('a plain 401 clears nothing, whether the account is there, lost, or cannot 
   expect(left()).toEqual(traces);
 });
 
-test('an erasure that was cut short is finished later, as is a draft that was written after it', async () => {
+test('an erasure that was cut short is finished later, as is an unsaved form that was written after it', async () => {
   removeSharedFiles.mockRejectedValueOnce(new Error('Busy'));
   await account.deleteAccount(PASSWORD);
   await account.settle();
   expect(removeSharedFiles).toHaveBeenCalledTimes(2);
-  await writeTyping(phone.store, { form: 'projects', id: 'new' }, { title: 'Secret draft' });
+  await writeTyping(phone.store, { form: 'projects', id: 'new' }, { title: 'Secret typing' });
   await account.settle();
   await expectErased();
 });

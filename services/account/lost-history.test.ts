@@ -5,7 +5,7 @@ import { openDevices } from '@/testing/synced-device';
 
 import { readUserIds } from '../database/account-rows';
 import { readSetting } from '../database/settings';
-import { readDrafts, readTimerDrafts, writeTyping } from '../drafts/drafts';
+import { readUnsavedForms, readUnsavedParts, writeTyping } from '../unsaved/unsaved-forms';
 import { queueSupportMessage } from '../support/messages';
 import { chooseSubject, startTimer, TIMER } from '../timer/timer';
 import { bringHistoryAlong, findLostHistory } from './lost-history';
@@ -31,7 +31,7 @@ beforeEach(async () => {
   for (const device of [phone, tablet]) await device.sync();
 });
 
-test('signing up again brings back the records, drafts, messages, settings and subscription', async () => {
+test('signing up again brings back the records, unsaved parts, messages, settings and subscription', async () => {
   await loseDatabase();
   await writeTyping(phone.store, { form: 'projects', id: 'new' }, { title: 'Sequel' });
   await queueSupportMessage(phone.store, aSupportRequest(), undefined);
@@ -45,7 +45,7 @@ test('signing up again brings back the records, drafts, messages, settings and s
   expect({ records: await phone.records(), entitlement: await phone.billing.getEntitlement() }).toEqual(
     before,
   );
-  expect(await readDrafts(phone.store)).toMatchObject([{ typed: { title: 'Sequel' } }]);
+  expect(await readUnsavedForms(phone.store)).toMatchObject([{ typed: { title: 'Sequel' } }]);
   expect(server.mail.at(-1).replyTo).toBe(email);
   expect([await offerOn(phone), await readUserIds(phone.db)]).toEqual([null, [phone.store.userId]]);
 
@@ -100,8 +100,8 @@ describe('a timer that was running', () => {
     await startTimer(phone.store, project.id, sessionId);
     await bring(phone);
     expect(await readSetting(phone.store, TIMER)).toMatchObject({ sessionId });
-    const drafts = await readTimerDrafts(phone.store);
-    expect(drafts.map(({ id, startAt, endAt }) => [id, endAt - startAt])).toEqual([[timedId, 600_000]]);
+    const unsavedParts = await readUnsavedParts(phone.store);
+    expect(unsavedParts.map(({ id, startAt, endAt }) => [id, endAt - startAt])).toEqual([[timedId, 600_000]]);
   });
 });
 

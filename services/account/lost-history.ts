@@ -7,7 +7,7 @@ import { moveAccountRows } from '../database/account-rows';
 import { readProjects } from '../database/reads';
 import { amendSetting, readSetting, writeSetting } from '../database/settings';
 import type { Store } from '../database/store';
-import { addTimerDraft } from '../drafts/drafts';
+import { addUnsavedPart } from '../unsaved/unsaved-forms';
 import { SUPPORT_MESSAGES } from '../support/messages';
 import { adoptRecords } from '../sync/adopt';
 import { TIMER } from '../timer/timer';
@@ -43,7 +43,7 @@ async function bringTimer(transaction: Store, lostId: string): Promise<void> {
   if (timer.status === 'idle') return;
   if ((await readSetting(transaction, TIMER)).status === 'idle')
     await writeSetting(transaction, TIMER, timer);
-  else await addTimerDraft(transaction, timedSession(timer, transaction.now()));
+  else await addUnsavedPart(transaction, timedSession(timer, transaction.now()));
 }
 
 /** Moves it all into the signed-in account, to be synced. Needs no subscription. Every screen must then read anew. */

@@ -12,7 +12,7 @@ import { openDevice } from '@/testing/synced-device';
 
 import { readProfile } from '../account/profile';
 import { readSignIn } from '../account/sign-in';
-import { readDrafts, readTimerDrafts } from '../drafts/drafts';
+import { readUnsavedForms, readUnsavedParts } from '../unsaved/unsaved-forms';
 import { SUPPORT_MESSAGES } from '../support/messages';
 import { readFailedChanges } from '../sync/failed-changes';
 import { TIMER } from '../timer/timer';
@@ -42,7 +42,7 @@ test('a database of format 1 opens whole, still signed in, and sends what it was
     entitlement: { active: true },
   });
   expect(await readSetting(store, TIMER)).toMatchObject({ status: 'running', startedAt: NOON + 25 * 60_000 });
-  expect(await readTimerDrafts(store)).toMatchObject([{ startAt: NOON, endAt: NOON + 25 * 60_000 }]);
+  expect(await readUnsavedParts(store)).toMatchObject([{ startAt: NOON, endAt: NOON + 25 * 60_000 }]);
   expect(await readFailedChanges(store)).toMatchObject([
     { record: { notes: 'Refused' }, reason: 'Not today.' },
   ]);
@@ -71,7 +71,7 @@ test('a database of format 2 opens whole, and sends what it was holding', async 
       status: 'running',
       notes: 'Jotted while timing',
     });
-    expect(await readDrafts(store)).toMatchObject([
+    expect(await readUnsavedForms(store)).toMatchObject([
       { session: { startAt: NOON }, typed: { wordsEnd: '2,750' } },
       { form: 'projects', typed: { title: 'The Salt Roads' } },
     ]);

@@ -1,16 +1,18 @@
 import { sql } from 'kysely';
 
 import { toFormat1 } from './migrations/format-1';
-import { migrateDrafts } from './migrations/format-2-drafts';
+import { migrateUnsavedForms } from './migrations/format-2-unsaved';
 import { migrateSessions } from './migrations/format-2-sessions';
 import { migrateSync } from './migrations/format-2-sync';
+import { renameUnsavedForms } from './migrations/format-3-unsaved';
 import { pullAgain } from './migrations/pull-again';
 import type { Database } from './tables';
 
 /** Entry N holds the steps that turn format N − 1 into format N. Released ones never change; add to the end. */
 const MIGRATIONS: ((transaction: Database) => Promise<void>)[][] = [
   [toFormat1],
-  [migrateSessions, migrateDrafts, migrateSync, pullAgain],
+  [migrateSessions, migrateUnsavedForms, migrateSync, pullAgain],
+  [renameUnsavedForms],
 ];
 
 export async function migrate(db: Database): Promise<void> {

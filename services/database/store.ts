@@ -7,8 +7,8 @@ export interface Scope {
   userId: string;
 }
 
-/** What can be read again by itself: the projects, tasks and sessions, the drafts, or one setting. */
-export type Topic = 'records' | 'drafts' | Setting<unknown>;
+/** What can be read again by itself: the projects, tasks and sessions, the unsaved forms, or one setting. */
+export type Topic = 'records' | 'unsaved' | Setting<unknown>;
 
 /** One account's part of the device database, with what writing to it needs. */
 export interface Store extends Scope {

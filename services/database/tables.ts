@@ -1,6 +1,6 @@
 import type { Kysely } from 'kysely';
 
-import type { DraftKey } from '@/domain/forms/draft';
+import type { FormKey } from '@/domain/forms/unsaved';
 import type { Project, Session, Task } from '@/domain/records';
 
 import type { SyncTables } from './sync-tables';
@@ -14,8 +14,8 @@ export interface Tables extends SyncTables {
   tasks: Omit<Task, 'done'> & Owned & { done: 0 | 1 };
   /** `utcOffset` is that of the session's zone at its start, kept so that reading looks nothing up. */
   sessions: Session & Owned & { utcOffset: number | null };
-  /** `typed` and `session` are JSON: see domain/forms/draft.ts. */
-  drafts: Owned & DraftKey & { typed: string; session: string | null };
+  /** `typed` and `session` are JSON: see domain/forms/unsaved.ts. */
+  unsavedForms: Owned & FormKey & { typed: string; session: string | null };
   settings: Owned & { key: string; value: string };
   /** Temporary, and filled by triggers: see session-log.ts. */
   touchedSessions: Owned & { serial: number; id: string };

@@ -8,7 +8,7 @@ import { openSessionForm, readProject } from '@/testing/session-form';
 
 import { readLiveRecord } from '../database/reads';
 import { deleteRecord, updateRecord, writeRecord } from '../database/write';
-import { addTimerDraft, readDrafts } from '../drafts/drafts';
+import { addUnsavedPart, readUnsavedForms } from '../unsaved/unsaved-forms';
 import { deleteSession } from './store-session';
 
 const [MONDAY, TUESDAY, WEDNESDAY, FRIDAY] = ['2026-12-28', '2026-12-29', '2026-12-30', '2027-01-01'];
@@ -48,16 +48,16 @@ describe('the total ends on the manuscript’s count', () => {
     expect(await shown()).toMatchObject({ total: 13_500, changes: [900, 600] });
   });
 
-  test('when the newer of two timer drafts is saved first', async () => {
+  test('when the newer of two timed sessions is saved first', async () => {
     const { store, project, log, shown } = await writerWith(13_700);
     const [older, newer] = ['09:00', '10:00'].map((time) =>
       aSession(project, { startAt: at(time), wordsAdded: 0, source: 'timer' }),
     );
-    for (const draft of [older, newer]) await addTimerDraft(store, draft);
-    await log({ wordsEnd: '14,500' }, { draft: newer.id });
-    await log({ wordsEnd: '14,200' }, { draft: older.id });
+    for (const unsaved of [older, newer]) await addUnsavedPart(store, unsaved);
+    await log({ wordsEnd: '14,500' }, { unsaved: newer.id });
+    await log({ wordsEnd: '14,200' }, { unsaved: older.id });
     expect(await shown()).toMatchObject({ total: 14_500, changes: [500, 300] });
-    expect(await readDrafts(store)).toEqual([]);
+    expect(await readUnsavedForms(store)).toEqual([]);
   });
 
   test('when two sessions end in the same minute, even on a lower count', async () => {
@@ -73,8 +73,8 @@ describe('the total ends on the manuscript’s count', () => {
     await log({ wordsEnd: '1,600' });
     store.now = () => NOON;
     const timed = aSession(project, { wordsAdded: 0, source: 'timer' });
-    await addTimerDraft(store, timed);
-    const form = await open({ wordsEnd: '1,500' }, { draft: timed.id });
+    await addUnsavedPart(store, timed);
+    const form = await open({ wordsEnd: '1,500' }, { unsaved: timed.id });
     expect(form.read()).toMatchObject({ runningCount: 1600, questions: [] });
     await form.save();
     expect((await shown()).total).toBe(1500);

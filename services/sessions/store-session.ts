@@ -6,7 +6,7 @@ import type { Project } from '@/domain/records';
 import { amendSetting, defineSetting, writeSetting } from '../database/settings';
 import type { Store } from '../database/store';
 import { changeRecords, type RecordWriter } from '../database/write';
-import { DRAFTS, removeDraft } from '../drafts/drafts';
+import { UNSAVED, removeUnsaved } from '../unsaved/unsaved-forms';
 import { rememberSubject, TIMER } from '../timer/timer';
 
 export const LAST_TIME_WAY = defineSetting<SessionFormValues['timeBy']>('lastTimeWay', 'minutes');
@@ -70,7 +70,7 @@ export function deleteSession(store: Store, id: string, { entry, project }: Word
     await remove('sessions', [id]);
     if (entry) await put('sessions', [{ ...entry, id: store.newId() }]);
     if (project) await update('projects', project.id, { startCount: project.startCount });
-    await removeDraft(transaction, { form: 'sessions', id });
-    await transaction.invalidate(DRAFTS);
+    await removeUnsaved(transaction, { form: 'sessions', id });
+    await transaction.invalidate(UNSAVED);
   });
 }

@@ -12,7 +12,7 @@ import { openSessionForm } from '@/testing/session-form';
 import { PROFILE } from '../account/profile';
 import { readSetting, writeSetting } from '../database/settings';
 import { deleteRecord, updateRecord, writeRecord } from '../database/write';
-import { readTimerDrafts, writeTyping } from '../drafts/drafts';
+import { readUnsavedParts, writeTyping } from '../unsaved/unsaved-forms';
 import { showElapsed } from './shown-time';
 import {
   attachFix,
@@ -62,8 +62,8 @@ async function openTimer(subject = {}) {
       }
     },
     shown: async () => showElapsed(store, await read()),
-    drafts: () => readTimerDrafts(store),
-    minutes: async () => (await readTimerDrafts(store)).map((draft) => durationSeconds(draft) / 60),
+    unsavedParts: () => readUnsavedParts(store),
+    minutes: async () => (await readUnsavedParts(store)).map((part) => durationSeconds(part) / 60),
   };
 }
 
@@ -74,17 +74,17 @@ const scripts = (jump) =>
   });
 
 describe('the clock', () => {
-  test('whatever the clock does, the drafts add up to the time that it moved forwards while running', async () => {
+  test('whatever the clock does, the unsaved parts add up to the time that it moved forwards while running', async () => {
     await fc.assert(
       fc.asyncProperty(scripts(fc.integer({ min: -4000, max: 8000 })), async (script) => {
-        const { clock, moves, read, shown, drafts } = await openTimer();
+        const { clock, moves, read, shown, unsavedParts } = await openTimer();
         let worked = 0;
         for (const [seconds, move] of [...script, [1, 'finish']]) {
           if ((await read()).status === 'running') worked += Math.max(0, seconds);
           clock.now += seconds * 1000;
           await moves[move]();
           const counting = (await read()).status === 'idle' ? 0 : await shown();
-          expect((await drafts()).reduce((sum, draft) => sum + durationSeconds(draft), counting)).toBe(
+          expect((await unsavedParts()).reduce((sum, part) => sum + durationSeconds(part), counting)).toBe(
             worked,
           );
         }
@@ -94,7 +94,7 @@ describe('the clock', () => {
   });
 
   test('set back an hour after 20 minutes, it reads 20:00 and goes on counting', async () => {
-    const { store, clock, run, read, shown, drafts } = await openTimer();
+    const { store, clock, run, read, shown, unsavedParts } = await openTimer();
     await run('start', 20);
     const look = watchClock(store, await read());
     expect(await shown()).toBe(1200);
@@ -104,7 +104,7 @@ describe('the clock', () => {
     await run(5);
     expect(await shown()).toBe(1500);
     await run('finish');
-    expect(await drafts()).toMatchObject([{ startAt: clock.now - 25 * MINUTE, endAt: clock.now }]);
+    expect(await unsavedParts()).toMatchObject([{ startAt: clock.now - 25 * MINUTE, endAt: clock.now }]);
   });
 
   test('the time shown on leaving the app outlives a kill and a clock set back', async () => {
@@ -139,25 +139,25 @@ describe('the clock', () => {
   });
 
   test('finishing while paused ends the session where the pause began', async () => {
-    const { run, drafts } = await openTimer();
+    const { run, unsavedParts } = await openTimer();
     await run('start', 10, 'pause', 2, 'resume', 20, 'pause', 600, 'finish');
-    expect(await drafts()).toMatchObject([{ endAt: NOON + 32 * MINUTE, pausedSeconds: 120 }]);
+    expect(await unsavedParts()).toMatchObject([{ endAt: NOON + 32 * MINUTE, pausedSeconds: 120 }]);
   });
 
   test('the session keeps the zone that it was started in', async () => {
-    const { run, drafts } = await openTimer();
+    const { run, unsavedParts } = await openTimer();
     setTimeZone('America/New_York');
     await run('start', 30);
     setTimeZone('Europe/London');
     await run('finish');
-    expect(await drafts()).toMatchObject([{ timeZone: 'America/New_York' }]);
+    expect(await unsavedParts()).toMatchObject([{ timeZone: 'America/New_York' }]);
   });
 
   test.each([
     ['running', null, 30 * 60],
     ['paused', NOON + 20 * MINUTE, 18 * 60],
   ])('a %s timer of format 1 keeps its time', async (status, pauseStartedAt, seconds) => {
-    const { store, run, shown, drafts } = await openTimer();
+    const { store, run, shown, unsavedParts } = await openTimer();
     await writeSetting(store, TIMER, {
       status,
       projectId: novel.id,
@@ -174,9 +174,9 @@ describe('the clock', () => {
     await run(32);
     expect(await shown()).toBe(seconds);
     await run('finish');
-    const [draft] = await drafts();
-    expect(sessionSchema.parse({ ...draft, updatedAt: NOON, deletedAt: null }).placeName).toBe('Shed');
-    expect([durationSeconds(draft), draft.pausedSeconds]).toEqual([seconds, 120]);
+    const [part] = await unsavedParts();
+    expect(sessionSchema.parse({ ...part, updatedAt: NOON, deletedAt: null }).placeName).toBe('Shed');
+    expect([durationSeconds(part), part.pausedSeconds]).toEqual([seconds, 120]);
   });
 });
 
@@ -215,7 +215,7 @@ describe('changing the subject', () => {
   });
 
   test('the other answer, the first minute and a deleted project each relabel it all', async () => {
-    const { store, run, drafts } = await openTimer();
+    const { store, run, unsavedParts } = await openTimer();
     await run('start', 0.5);
     expect(await chooseSubject(store, { phase: 'research' })).toMatchObject({
       phase: 'research',
@@ -227,19 +227,19 @@ describe('changing the subject', () => {
     await deleteRecord(store, 'projects', novel.id);
     await chooseSubject(store, { projectId: essay.id });
     await run('finish');
-    expect(await drafts()).toMatchObject([{ projectId: essay.id, phase: 'editing', startAt: NOON }]);
+    expect(await unsavedParts()).toMatchObject([{ projectId: essay.id, phase: 'editing', startAt: NOON }]);
   });
 
-  test('a switch while paused begins the next part at Resume, and one that is never used leaves no draft', async () => {
-    const { run, drafts, minutes } = await openTimer();
+  test('a switch while paused begins the next part at Resume, and one that is never used leaves no unsaved part', async () => {
+    const { run, unsavedParts, minutes } = await openTimer();
     await run('start', 10, 'pause', 5, 'switch', 5, 'resume', 20, 'pause', 'switch', 5, 'finish');
     expect(await minutes()).toEqual([10, 20]);
-    expect((await drafts())[1]).toMatchObject({ startAt: NOON + 20 * MINUTE, pausedSeconds: 0 });
+    expect((await unsavedParts())[1]).toMatchObject({ startAt: NOON + 20 * MINUTE, pausedSeconds: 0 });
   });
 
   test('opening what is already being timed asks nothing, and another task asks', async () => {
     const [first, second] = [aTask(novel), aTask(novel)];
-    const { store, run, drafts } = await openTimer();
+    const { store, run, unsavedParts } = await openTimer();
     await writeRecord(store, 'tasks', first);
     await chooseSubject(store, { taskId: first.id });
     await run('start', 10);
@@ -251,7 +251,7 @@ describe('changing the subject', () => {
     );
     await switchFromNow(store);
     await run(5, 'finish');
-    expect((await drafts()).map(({ taskId }) => taskId)).toEqual([first.id, second.id]);
+    expect((await unsavedParts()).map(({ taskId }) => taskId)).toEqual([first.id, second.id]);
   });
 
   test('Start takes a choice that the screen has yet to show, but not an archived project', async () => {
@@ -364,7 +364,7 @@ describe('corrections', () => {
     const { store, run, moves } = await openTimer();
     await run('start', 30);
     const [saved] = await moves.finish();
-    await (await openSessionForm(store, { draft: saved.id })).save();
+    await (await openSessionForm(store, { unsaved: saved.id })).save();
     expect((await continueTiming(store, saved)).status).toBe('idle');
     await run('start', 30);
     const [old] = await moves.finish();
@@ -373,21 +373,23 @@ describe('corrections', () => {
   });
 });
 
-test('after a lapse a timer can be finished, and its draft outlives the refused save', async () => {
+test('after a lapse a timer can be finished, and its unsaved part outlives the refused save', async () => {
   const { store, run, moves, minutes } = await openTimer();
   await run('start', 1);
   await writeSetting(store, PROFILE, PROFILE.initial);
   const [session] = await moves.finish();
-  await expect((await openSessionForm(store, { draft: session.id })).save()).rejects.toThrow('subscription');
+  await expect((await openSessionForm(store, { unsaved: session.id })).save()).rejects.toThrow(
+    'subscription',
+  );
   expect(await minutes()).toEqual([1]);
 });
 
 test('a late fix goes to its own session, and only the first counts', async () => {
-  const { store, run, read, drafts } = await openTimer();
+  const { store, run, read, unsavedParts } = await openTimer();
   await run('start', 1, 'finish', 'start');
-  const [{ id }] = await drafts();
+  const [{ id }] = await unsavedParts();
   await attachFix(store, id, { latitude: 1, longitude: 2 });
   await attachFix(store, id, { latitude: 3, longitude: 4 });
-  expect(await drafts()).toMatchObject([{ latitude: 1, longitude: 2 }]);
+  expect(await unsavedParts()).toMatchObject([{ latitude: 1, longitude: 2 }]);
   expect((await read()).fix).toBeNull();
 });

@@ -7,7 +7,7 @@ import {
   runToContinue,
   startProblem,
   stopProblem,
-  withDraftChanges,
+  withFormChanges,
 } from '@/domain/timer/corrections';
 import {
   elapsedSeconds,
@@ -28,8 +28,14 @@ import { followingTask, nextPart, relabelled, withChoice, type Choice } from '@/
 import { readLiveRecord } from '../database/reads';
 import { defineSetting, readSetting, writeSetting } from '../database/settings';
 import { inTransaction, type Store, type Topic } from '../database/store';
-import { WRITE_INTERVAL_MS } from '../drafts/draft-keeper';
-import { addTimerDraft, attachDraftFix, DRAFTS, readTimerDrafts, removeTimerDraft } from '../drafts/drafts';
+import { WRITE_INTERVAL_MS } from '../unsaved/typing-keeper';
+import {
+  addUnsavedPart,
+  attachPartFix,
+  UNSAVED,
+  readUnsavedParts,
+  removeUnsavedPart,
+} from '../unsaved/unsaved-forms';
 import { shownSoFar } from './shown-time';
 import { holdText, textSoFar, type TimerText } from './typing';
 
@@ -123,21 +129,21 @@ export function chooseSubject(store: Store, choice: Choice, { afresh = false } =
   });
 }
 
-/** Keeps the time so far as a draft, and runs on with the proposed subject. */
+/** Keeps the time so far as an unsaved part, and runs on with the proposed subject. */
 export function switchFromNow(store: Store) {
   const split: Transition<ActiveTimer> = async (timer, now, transaction) => {
     if (!timer.proposed) return timer;
-    await addTimerDraft(transaction, timedSession(timer, now));
+    await addUnsavedPart(transaction, timedSession(timer, now));
     return nextPart(timer, timer.proposed, store.newId(), now);
   };
-  return changeActiveTimer(store, split, DRAFTS);
+  return changeActiveTimer(store, split, UNSAVED);
 }
 
 export function moveStart(store: Store, startedAt: number) {
   return changeActiveTimer(store, async (timer, now, transaction) => {
     const problem = startProblem(timer, startedAt, now);
     if (problem) throw new Error(problem);
-    const before = (await readTimerDrafts(transaction)).find(({ id }) => id === timer.earlierParts.at(-1));
+    const before = (await readUnsavedParts(transaction)).find(({ id }) => id === timer.earlierParts.at(-1));
     if (before && startedAt < Math.min(before.endAt, timer.startedAt)) {
       const end = formatClockTime(before.endAt, deviceTimeZone());
       throw new Error(`The part before this one ends at ${end}. Save that first, with its true end.`);
@@ -147,7 +153,7 @@ export function moveStart(store: Store, startedAt: number) {
 }
 
 /**
- * Idles the timer and stores its draft in one transaction. Gives the run's unsaved parts in order, and none
+ * Idles the timer and stores its unsaved part in one transaction. Gives the run's unsaved parts in order, and none
  * if it was already idle.
  */
 export async function finishTimer(store: Store, stopAt?: number) {
@@ -157,12 +163,12 @@ export async function finishTimer(store: Store, stopAt?: number) {
     if (problem) throw new Error(problem);
     const finished = stoppedAt(timer, stopAt ?? timer.seenAt);
     const unused = timer.earlierParts.length > 0 && timer.notes === '' && elapsedSeconds(finished, now) === 0;
-    if (!unused) await addTimerDraft(transaction, timedSession(finished, now));
+    if (!unused) await addUnsavedPart(transaction, timedSession(finished, now));
     const ids = [...timer.earlierParts, timer.sessionId];
-    parts = (await readTimerDrafts(transaction)).filter(({ id }) => ids.includes(id));
+    parts = (await readUnsavedParts(transaction)).filter(({ id }) => ids.includes(id));
     return { ...stop(timer), finished };
   };
-  await changeActiveTimer(store, finish, DRAFTS);
+  await changeActiveTimer(store, finish, UNSAVED);
   return parts;
 }
 
@@ -171,23 +177,23 @@ export function continueTiming(store: Store, shown: TimedSession) {
   const undoFinish: Transition<TimerState> = async (timer, now, transaction) => {
     const run = runToContinue(timer, shown.id, now);
     if (!run) return timer;
-    const draft = [shown, ...(await readTimerDrafts(transaction))].find(({ id }) => id === run.sessionId);
-    await removeTimerDraft(transaction, run.sessionId);
-    const restored = withClockReading(draft ? withDraftChanges(run, draft) : run, now);
+    const part = [shown, ...(await readUnsavedParts(transaction))].find(({ id }) => id === run.sessionId);
+    await removeUnsavedPart(transaction, run.sessionId);
+    const restored = withClockReading(part ? withFormChanges(run, part) : run, now);
     return resume(confirmed(restored, now), now);
   };
-  return changeTimer(store, undoFinish, DRAFTS);
+  return changeTimer(store, undoFinish, UNSAVED);
 }
 
 /** The timer may have finished while the fix was on its way. The first fix to arrive stays. */
 export function attachFix(store: Store, sessionId: string, fix: Fix) {
   const attach: Transition<TimerState> = async (timer, _, transaction) => {
-    await attachDraftFix(transaction, sessionId, fix);
+    await attachPartFix(transaction, sessionId, fix);
     return timer.status !== 'idle' && timer.sessionId === sessionId
       ? { ...timer, fix: timer.fix ?? fix }
       : timer;
   };
-  return changeTimer(store, attach, DRAFTS);
+  return changeTimer(store, attach, UNSAVED);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { calendarAt } from '@/domain/calendar';
-import { describeDraft } from '@/domain/forms/draft-wording';
+import { describeUnsaved } from '@/domain/forms/unsaved-wording';
 import { NOON, openTestDatabase, openTestStore } from '@/testing/device';
 import { temporaryFolders } from '@/testing/folders';
 import { FORMAT_1, sqliteFileFrom } from '@/testing/format-1';
@@ -7,8 +7,8 @@ import { aProject, aSession } from '@/testing/records';
 import { openSessionForm } from '@/testing/session-form';
 
 import { readSignIn } from '../account/sign-in';
-import { draftKeeper, WRITE_INTERVAL_MS } from './draft-keeper';
-import { addTimerDraft, readDrafts, removeTimerDraft } from './drafts';
+import { typingKeeper, WRITE_INTERVAL_MS } from './typing-keeper';
+import { addUnsavedPart, readUnsavedForms, removeUnsavedPart } from './unsaved-forms';
 
 const newFolder = temporaryFolders();
 const KEY = { form: 'projects', id: 'new' };
@@ -23,10 +23,10 @@ describe('typing', () => {
     const writes = [];
     const shown = [];
     const show = (change) => shown.splice(0, Infinity, ...change(shown));
-    const keeper = draftKeeper(store, key, { timed, show, report: (write) => writes.push(write) });
+    const keeper = typingKeeper(store, key, { timed, show, report: (write) => writes.push(write) });
     const stored = async () => (
       await Promise.all(writes),
-      (await readDrafts(store)).map(({ typed }) => typed)
+      (await readUnsavedForms(store)).map(({ typed }) => typed)
     );
     return { store, keeper, writes, stored, shown, invalidate };
   }
@@ -42,7 +42,7 @@ describe('typing', () => {
     keeper.close();
     expect(shown).toEqual([{ ...KEY, session: null, typed: { title: 'Novel' } }]);
     expect(await stored()).toEqual([{ title: 'Novel' }]);
-    expect(invalidate.mock.calls).toEqual([['drafts']]);
+    expect(invalidate.mock.calls).toEqual([['unsaved']]);
   });
 
   test('outlasts a failed save, and does not come back after one that works', async () => {
@@ -58,11 +58,11 @@ describe('typing', () => {
     expect(await stored()).toEqual([]);
   });
 
-  test('does not bring back a draft that the timer has continued', async () => {
+  test('does not bring back an unsaved form that the timer has continued', async () => {
     const session = aSession(aProject());
     const { store, keeper, stored } = await openKeeper({ form: 'sessions', id: session.id }, true);
-    await addTimerDraft(store, session);
-    await removeTimerDraft(store, session.id);
+    await addUnsavedPart(store, session);
+    await removeUnsavedPart(store, session.id);
     keeper.keep({ notes: 'Late' });
     expect(await stored()).toEqual([]);
   });
@@ -70,8 +70,8 @@ describe('typing', () => {
 
 test('the banner follows a changed phase and a corrected end', () => {
   const calendar = calendarAt(NOON, { weekStart: 'mon', dayEndHour: 0, timeZone: 'UTC' });
-  const draft = { session: aSession(aProject()), typed: { phase: 'editing', endAt: '2027-01-06T09:20' } };
-  expect(describeDraft(draft, calendar)).toMatch(/^20m of editing from today at 0?9:00/);
+  const unsaved = { session: aSession(aProject()), typed: { phase: 'editing', endAt: '2027-01-06T09:20' } };
+  expect(describeUnsaved(unsaved, calendar)).toMatch(/^20m of editing from today at 0?9:00/);
 });
 
 test.each([
@@ -92,7 +92,7 @@ test.each([
     { startAt: '2027-01-06T11:50', endAt: '2027-01-06T12:20', pausedMinutes: '5' },
     { timing: 'clock', startAt: NOON - 600_000, endAt: NOON + 1_200_000, pausedSeconds: 300 },
   ],
-])('a draft of format 1 with %j typed is saved as it was left', async (typed, saved) => {
+])('an unsaved form of format 1 with %j typed is saved as it was left', async (typed, saved) => {
   const dump = FORMAT_1.deviceSql.replace('"typed":{}', `"typed":${JSON.stringify(typed)}`);
   const db = await openTestDatabase(sqliteFileFrom(dump, newFolder()));
   const store = await openTestStore({
@@ -100,8 +100,8 @@ test.each([
     userId: (await readSignIn(db)).userId,
     now: () => NOON + 3_600_000,
   });
-  const [{ id }] = await readDrafts(store);
-  expect(await (await openSessionForm(store, { draft: id })).save()).toMatchObject({
+  const [{ id }] = await readUnsavedForms(store);
+  expect(await (await openSessionForm(store, { unsaved: id })).save()).toMatchObject({
     id,
     source: 'timer',
     ...saved,

@@ -1,23 +1,23 @@
-import { isDraftOf, withTyping, type Draft, type DraftKey } from '@/domain/forms/draft';
+import { hasKey, withTyping, type UnsavedForm, type FormKey } from '@/domain/forms/unsaved';
 
 import type { Store } from '../database/store';
 import { changeRecords, type RecordWriter } from '../database/write';
-import { discardDraft, DRAFTS, removeDraft, writeTimerTyping, writeTyping } from './drafts';
+import { discardUnsaved, UNSAVED, removeUnsaved, writeTimerTyping, writeTyping } from './unsaved-forms';
 
 export const WRITE_INTERVAL_MS = 300;
 
 interface Options {
-  /** The draft is the timer's, and so is there with or without typing. */
+  /** The unsaved form is the timer's, and so is there with or without typing. */
   timed: boolean;
   report(write: Promise<void>): void;
-  /** Changes the drafts that screens see, ahead of the database. */
-  show(change: (drafts: Draft[]) => Draft[]): void;
+  /** Changes the unsaved forms that screens see, ahead of the database. */
+  show(change: (forms: UnsavedForm[]) => UnsavedForm[]): void;
 }
 
 /** Stores one open form's typing: the first keystroke at once, then at most one write in each interval. */
-export function draftKeeper(store: Store, key: DraftKey, { timed, report, show }: Options) {
+export function typingKeeper(store: Store, key: FormKey, { timed, report, show }: Options) {
   /** Null is a form that is back as it opened, and undefined one that was never touched. */
-  let latest: Draft['typed'] | null | undefined;
+  let latest: UnsavedForm['typed'] | null | undefined;
   let unwritten = false;
   let interval: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
@@ -27,12 +27,12 @@ export function draftKeeper(store: Store, key: DraftKey, { timed, report, show }
     interval = undefined;
     if (!unwritten || stopped) return;
     if (timed) report(writeTimerTyping(store, key, latest ?? {}));
-    else report(latest ? writeTyping(store, key, latest) : removeDraft(store, key));
+    else report(latest ? writeTyping(store, key, latest) : removeUnsaved(store, key));
     unwritten = false;
     interval = setTimeout(flush, WRITE_INTERVAL_MS);
   }
 
-  /** A write that came after the draft's removal would bring it back. */
+  /** A write that came after the unsaved form's removal would bring it back. */
   async function endWith<T>(removal: () => Promise<T>): Promise<T> {
     stopped = true;
     try {
@@ -45,7 +45,7 @@ export function draftKeeper(store: Store, key: DraftKey, { timed, report, show }
   }
 
   return {
-    keep(typed: Draft['typed'] | null) {
+    keep(typed: UnsavedForm['typed'] | null) {
       latest = typed;
       unwritten = true;
       if (interval === undefined) flush();
@@ -56,20 +56,20 @@ export function draftKeeper(store: Store, key: DraftKey, { timed, report, show }
       flush();
       const typed = latest;
       if (typed === undefined || stopped) return;
-      show((drafts) => (timed && !drafts.some(isDraftOf(key)) ? drafts : withTyping(drafts, key, typed)));
-      report(store.invalidate(DRAFTS));
+      show((forms) => (timed && !forms.some(hasKey(key)) ? forms : withTyping(forms, key, typed)));
+      report(store.invalidate(UNSAVED));
     },
     discard() {
-      show((drafts) => drafts.filter((draft) => !isDraftOf(key)(draft)));
-      return endWith(() => discardDraft(store, key));
+      show((forms) => forms.filter((unsaved) => !hasKey(key)(unsaved)));
+      return endWith(() => discardUnsaved(store, key));
     },
-    /** The draft goes in the transaction that stores the work, so a kill leaves exactly one of them. */
+    /** The unsaved form goes in the transaction that stores the work, so a kill leaves exactly one of them. */
     save: (work: (writer: RecordWriter) => Promise<void>) =>
       endWith(() =>
         changeRecords(store, async (writer) => {
           await work(writer);
-          await removeDraft(writer.transaction, key);
-          await writer.transaction.invalidate(DRAFTS);
+          await removeUnsaved(writer.transaction, key);
+          await writer.transaction.invalidate(UNSAVED);
         }),
       ),
   };

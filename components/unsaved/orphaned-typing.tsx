@@ -9,8 +9,8 @@ import { useStore } from '@/contexts/store-context';
 import { RECORD_NOUNS, type Kind } from '@/domain/records';
 import { reportFailure } from '@/hooks/failures';
 import { goBack } from '@/hooks/navigation';
-import { useDraft } from '@/hooks/use-drafts';
-import { discardDraft } from '@/services/drafts/drafts';
+import { useUnsaved } from '@/hooks/use-unsaved';
+import { discardUnsaved } from '@/services/unsaved/unsaved-forms';
 
 /** The fields that still mean something without their record. */
 const PROSE_FIELDS = { title: 'Title', notes: 'Notes', placeName: 'Place name' };
@@ -18,7 +18,7 @@ const PROSE_FIELDS = { title: 'Title', notes: 'Notes', placeName: 'Place name' }
 /** Stands in for the form of a record that is gone, and shows any text that was typed for it. */
 export function OrphanedTyping({ kind, id }: { kind: Kind; id: string }) {
   const store = useStore();
-  const typed = useDraft({ form: kind, id })?.typed;
+  const typed = useUnsaved({ form: kind, id })?.typed;
   const [texts] = useState(() =>
     Object.entries(PROSE_FIELDS)
       .map(([name, label]) => ({ label, text: String(typed?.[name] ?? '').trim() }))
@@ -26,13 +26,13 @@ export function OrphanedTyping({ kind, id }: { kind: Kind; id: string }) {
   );
   useEffect(() => {
     // It would be offered for ever.
-    if (texts.length === 0) reportFailure(discardDraft(store, { form: kind, id }));
+    if (texts.length === 0) reportFailure(discardUnsaved(store, { form: kind, id }));
   }, [id, kind, store, texts]);
   if (texts.length === 0) return <NotFoundScreen what={RECORD_NOUNS[kind]} />;
 
   const discard = () => {
     goBack();
-    reportFailure(discardDraft(store, { form: kind, id }));
+    reportFailure(discardUnsaved(store, { form: kind, id }));
   };
   return (
     <Page title="Not saved" onBack={goBack} sheet>

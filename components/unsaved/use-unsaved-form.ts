@@ -7,10 +7,10 @@ import type { z } from 'zod';
 import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { useStore } from '@/contexts/store-context';
 import { changedFields } from '@/domain/forms/changed-fields';
-import { NEW_RECORD, type FormName } from '@/domain/forms/draft';
+import { NEW_RECORD, type FormName } from '@/domain/forms/unsaved';
 import { reportFailure } from '@/hooks/failures';
-import { useAmendDrafts, useDraft } from '@/hooks/use-drafts';
-import { draftKeeper } from '@/services/drafts/draft-keeper';
+import { useAmendUnsaved, useUnsaved } from '@/hooks/use-unsaved';
+import { typingKeeper } from '@/services/unsaved/typing-keeper';
 
 interface Options<Values, Read> {
   name: FormName;
@@ -22,18 +22,18 @@ interface Options<Values, Read> {
 }
 
 /** A form whose typing survives a kill, a reload and a forced sign-out. Never give it a password. */
-export function useDraftForm<Values extends FieldValues, Read>({
+export function useUnsavedForm<Values extends FieldValues, Read>({
   name,
   id = NEW_RECORD,
   schema,
   values,
 }: Options<Values, Read>) {
   const store = useStore();
-  const show = useAmendDrafts();
-  const stored = useDraft({ form: name, id });
+  const show = useAmendUnsaved();
+  const stored = useUnsaved({ form: name, id });
   const [{ opened, timed }] = useState({ opened: values, timed: Boolean(stored?.session) });
   const [keeper] = useState(() =>
-    draftKeeper(store, { form: name, id }, { timed, report: reportFailure, show }),
+    typingKeeper(store, { form: name, id }, { timed, report: reportFailure, show }),
   );
   const form = useForm<Values, unknown, Read>({
     resolver: zodResolver(schema),
@@ -71,11 +71,11 @@ export function useDraftForm<Values extends FieldValues, Read>({
     form,
     /** It opened on typing from an earlier visit. */
     restored,
-    /** Changes records and removes the draft, together. */
+    /** Changes records and removes the unsaved form, together. */
     save: keeper.save,
     discard,
     leave,
-    /** Empties the form and its draft, and stays. */
+    /** Empties the form and its unsaved form, and stays. */
     reset() {
       form.reset(opened);
       keeper.keep(null);

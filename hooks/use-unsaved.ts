@@ -1,0 +1,26 @@
+import { useQueryClient, useSuspenseQuery } from '@tanstack/react-query';
+
+import { unsavedQuery } from '@/contexts/unsaved-query';
+import { useStore } from '@/contexts/store-context';
+import { hasKey, timedSessionsOf, type UnsavedForm, type FormKey } from '@/domain/forms/unsaved';
+import type { SessionInput } from '@/domain/forms/session-form';
+
+/** As they were when a form was last left: typing reads nothing again. */
+export function useUnsavedForms(): UnsavedForm[] {
+  return useSuspenseQuery(unsavedQuery(useStore())).data;
+}
+
+export function useUnsaved(key: FormKey): UnsavedForm | undefined {
+  return useUnsavedForms().find(hasKey(key));
+}
+
+export function useUnsavedParts(): SessionInput[] {
+  return timedSessionsOf(useUnsavedForms());
+}
+
+/** Shows a change before the database has it, as a form that is opened again at once must not miss it. */
+export function useAmendUnsaved(): (change: (forms: UnsavedForm[]) => UnsavedForm[]) => void {
+  const cache = useQueryClient();
+  const { queryKey } = unsavedQuery(useStore());
+  return (change) => void cache.setQueryData(queryKey, (forms) => forms && change(forms));
+}
