@@ -151,27 +151,6 @@ test('deleting a session can leave its words on their day', async ({ page, openA
   await expect(byTestId(page, 'session-speed')).toBeHidden();
 });
 
-test('words from before the project go back into its start count when they are deleted', async ({
-  page,
-  openApp,
-}) => {
-  await openApp({ projects: [aProject({ createdAt: NOW })] });
-  await press(page, 'Log a session');
-  await choose(page, 'Added and cut');
-  await fill(page, { Added: '300' });
-  await press(page, 'Yesterday');
-  await press(page, 'Yes, take it out');
-  await press(page, 'Save session');
-  await openProject(page, 'Novel', 'Sessions');
-  await byTestId(page, 'session-row').click();
-  await press(page, 'Delete session');
-  await expect(text(page, 'The start count goes back to 1,000')).toBeVisible();
-  await answer(page, 'Delete');
-  await expect(heading(page, 'No sessions yet')).toBeVisible();
-  await openTab(page, 'Overview');
-  await expect(byTestId(page, 'project-total')).toHaveText('1,000');
-});
-
 test('a toast stays clear of the next form’s foot, and "Session saved" leaves it', async ({
   page,
   openApp,

@@ -10,7 +10,7 @@ import { readSetting } from '@/services/database/settings';
 import type { Store } from '@/services/database/store';
 import { typingKeeper } from '@/services/unsaved/typing-keeper';
 import { readUnsavedForms } from '@/services/unsaved/unsaved-forms';
-import { LAST_TIME_WAY, START_COUNT_ANSWERS, storeSession } from '@/services/sessions/store-session';
+import { LAST_TIME_WAY, storeSession } from '@/services/sessions/store-session';
 
 /** The session form without its screen. */
 export function formOn(context: SessionContext, typed = {}) {
@@ -66,7 +66,6 @@ export async function openSessionForm(store: Store, { projectId, unsaved, id }) 
         log,
         projects.find((project) => project.id === wanted),
       ),
-    startCountAnswers: await readSetting(store, START_COUNT_ANSWERS),
     lastTimeWay: await readSetting(store, LAST_TIME_WAY),
     calendar,
     now: store.now,

@@ -24,7 +24,6 @@ import {
   formatSigned,
   formatSpeed,
 } from '@/domain/format';
-import { wordsToReturn } from '@/domain/forms/session-start-count';
 import type { Session } from '@/domain/records';
 import { countHistory, outcomeOf } from '@/domain/sessions/count-history';
 import { describeOutcome } from '@/domain/sessions/count-wording';
@@ -35,9 +34,9 @@ import { knownSeconds, speedOf } from '@/domain/sessions/measures';
 import { wordsLeftBy } from '@/domain/sessions/untimed-entry';
 import { reportFailure } from '@/hooks/failures';
 import { goBack } from '@/hooks/navigation';
-import { useProject, useRecord, useSessionLog, useSetting } from '@/hooks/records';
+import { useProject, useRecord, useSessionLog } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
-import { deleteSession, START_COUNT_ANSWERS } from '@/services/sessions/store-session';
+import { deleteSession } from '@/services/sessions/store-session';
 
 export function SessionScreen({ id }: { id: string }) {
   const store = useStore();
@@ -47,7 +46,6 @@ export function SessionScreen({ id }: { id: string }) {
   const project = useProject(stored?.projectId);
   const task = useRecord('tasks', stored?.taskId ?? '');
   const sessions = useSessionLog()(project?.id ?? '');
-  const answers = useSetting(START_COUNT_ANSWERS);
   const logged = sessions.find((other) => other.id === id);
   if (stored === undefined) return <LoadingCards />;
   if (!stored || !project) return <NotFoundScreen what="session" />;
@@ -58,24 +56,20 @@ export function SessionScreen({ id }: { id: string }) {
   const edit = () => router.push({ pathname: '/session-form', params: { id } });
   const remove = async () => {
     const history = countHistory(project.startCount, sessions, id);
-    const returned = wordsToReturn({ project, history, rules: calendar, answers });
-    const startCount = project.startCount + returned;
-    const outcome = outcomeOf(history, [], returned);
-    const returns = returned === 0 ? '' : `The start count goes back to ${formatNumber(startCount)}. `;
+    const outcome = outcomeOf(history, []);
     const handsOn = outcome.knockOns.length > 0;
     const offer = handsOn ? ' Or its words can stay, as an entry with no time or notes.' : '';
     const answer = await choose({
       title: 'Delete this session?',
-      message: `${returns}${describeOutcome(outcome, calendar)} This cannot be undone.${offer}`,
+      message: `${describeOutcome(outcome, calendar)} This cannot be undone.${offer}`,
       accept: 'Delete',
       alternative: handsOn ? 'Leave the words on their day' : undefined,
     });
     if (answer === null) return;
     goBack();
-    if (answer === 'alternative')
-      reportFailure(deleteSession(store, id, { entry: wordsLeftBy(logged, calendar) }));
-    else
-      reportFailure(deleteSession(store, id, returned === 0 ? {} : { project: { ...project, startCount } }));
+    reportFailure(
+      deleteSession(store, id, answer === 'alternative' ? wordsLeftBy(logged, calendar) : undefined),
+    );
   };
   const words = { label: 'Words', value: formatSigned(session.wordsAdded), testID: 'session-words' };
 

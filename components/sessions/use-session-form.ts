@@ -13,7 +13,7 @@ import type {
 import { linkedChanges, openingValues } from '@/domain/forms/session-links';
 import { sessionForm } from '@/domain/forms/session-reading';
 import { useProjects, useSessionLog, useSetting } from '@/hooks/records';
-import { LAST_TIME_WAY, START_COUNT_ANSWERS } from '@/services/sessions/store-session';
+import { LAST_TIME_WAY } from '@/services/sessions/store-session';
 
 type Form = Pick<UseFormReturn<SessionFormValues>, 'setValue'>;
 
@@ -27,7 +27,6 @@ export function useSessionForm(origin: SessionOrigin, original: SessionInput) {
     original,
     projects: useProjects(),
     sessionsOf: useSessionLog(),
-    startCountAnswers: useSetting(START_COUNT_ANSWERS),
     lastTimeWay: useSetting(LAST_TIME_WAY),
     calendar: useCalendar(),
     now: useStore().now,

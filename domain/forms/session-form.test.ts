@@ -19,7 +19,6 @@ function open(original = morning, { typed = {}, others = [], ...context } = {}) 
   const base = {
     origin: 'saved',
     projects: [project, essay],
-    startCountAnswers: {},
     lastTimeWay: 'minutes',
     calendar,
     now: () => NOW,

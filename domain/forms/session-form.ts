@@ -23,8 +23,6 @@ export interface SessionFormValues extends TimeTexts, WordTexts {
   order: OrderAnswer | null;
   /** A new start count for the project, from "This is my start count". */
   startCount: number | null;
-  /** Whether words from before the project was created are in its start count already. */
-  inStartCount: boolean | null;
   /** On a move to another project, whether the old one keeps the words as an entry with no time. */
   leaveWords: boolean;
 }
@@ -36,8 +34,6 @@ export interface SessionContext {
   original: SessionInput;
   projects: readonly Project[];
   sessionsOf(projectId: string): readonly LoggedSession[];
-  /** What the writer said to `inStartCount`, by the id of each session, and last of all by its project's. */
-  startCountAnswers: Readonly<Record<string, boolean>>;
   /** How the time was given when a session was last logged by hand. */
   lastTimeWay: TimeTexts['timeBy'];
   calendar: Calendar;
@@ -80,7 +76,6 @@ export function sessionFormValues(context: SessionContext): SessionFormValues {
     fix: 'kept',
     order: null,
     startCount: null,
-    inStartCount: null,
     leaveWords: false,
   };
 }

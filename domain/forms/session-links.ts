@@ -44,7 +44,7 @@ export function linkedChanges(
 /** A saved session's counts are those of its own manuscript, so only its change goes with it. */
 function onOtherProject(before: SessionFormValues, projectId: string, context: SessionContext): Changes {
   const { origin, original } = context;
-  const forgotten = { order: null, startCount: null, inStartCount: null, leaveWords: false };
+  const forgotten = { order: null, startCount: null, leaveWords: false };
   if (origin !== 'saved' || original.wordsEnd === null) return forgotten;
   if (projectId === original.projectId) return { ...forgotten, ...wordTexts(original) };
   const change = before.countBy === 'totals' && asChange(before, readSessionForm(before, context).words);

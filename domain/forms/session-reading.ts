@@ -23,7 +23,6 @@ import {
   type SessionFormValues,
   type SessionInput,
 } from './session-form';
-import { takeOutOfStartCount, wordsToReturn, type TakeOut } from './session-start-count';
 import { readTimes, type TimeContext, type Times } from './session-times';
 import { checkChange, readWords, wordsUntouched, type Words } from './session-words';
 
@@ -36,10 +35,6 @@ export interface SessionSave {
   entries: SessionInput[];
   /** The project's new start count. */
   startCount?: number;
-  /** The new start count of the project that the session is moved out of. */
-  sourceStartCount?: number;
-  /** To remember. */
-  startCountAnswers?: SessionContext['startCountAnswers'];
   /** The way for the next form to open in, if that has changed. */
   timeBy?: SessionFormValues['timeBy'];
 }
@@ -59,10 +54,8 @@ export interface SessionReading {
   preparation?: number;
   questions: OrderQuestion[];
   outcome?: Outcome;
-  /** It is dated before its project, and could come out of the start count; `taken` is the writer's answer. */
-  predated?: TakeOut & { taken: boolean | null };
   /** It is being moved out of this project. */
-  source?: { project: Project; session: LoggedSession; outcome: Outcome; returned: number };
+  source?: { project: Project; session: LoggedSession; outcome: Outcome };
   save?: SessionSave;
 }
 
@@ -88,23 +81,15 @@ export function readSessionForm(values: SessionFormValues, context: SessionConte
 
   const history = historyOf(project, context);
   const unplaced = { ...original, ...details, ...times, ...(typed ?? NO_WORDS) };
-  const day = dayOf(unplaced.startAt, clock);
   const { countedAt, questions } = place(history, unplaced, values, context, clock);
   const placed = { ...unplaced, countedAt };
   const slot = slotOf(history, placed);
   const first = restsOnStartCount(history, slot);
 
-  const answers = context.startCountAnswers;
-  const remembered = (staysPut ? answers[original.id] : undefined) ?? answers[project.id];
-  const facts = { project, history, rules: clock, answers };
-  const takeOut = typed && values.startCount === null ? takeOutOfStartCount(facts, placed, day) : undefined;
-  const predated = takeOut && { ...takeOut, taken: values.inStartCount ?? remembered ?? null };
-  const startShift = predated?.taken
-    ? -predated.words
-    : (values.startCount ?? project.startCount) - project.startCount;
+  const startShift = (values.startCount ?? project.startCount) - project.startCount;
   const runningCount = history.running[slot]! + (first ? startShift : 0);
   const source = staysPut ? undefined : sourceOf(context, values.leaveWords);
-  const around = { mistakes, times, project, runningCount, first, questions, predated, source };
+  const around = { mistakes, times, project, runningCount, first, questions, source };
   if (!typed) return around;
 
   // A start that only repeats the running count was not meant as another, unless it was stored so.
@@ -116,23 +101,17 @@ export function readSessionForm(values: SessionFormValues, context: SessionConte
       : typed;
   if (!untouched) checkChange(reader, words);
   const session = { ...placed, ...(untouched ? typed : words) };
-  const closing = predated?.taken && predated.entry ? [predated.entry] : [];
   const save = {
     session,
-    entries: source && values.leaveWords ? [wordsLeftBy(source.session, clock)] : closing,
+    entries: source && values.leaveWords ? [wordsLeftBy(source.session, clock)] : [],
     startCount: startShift === 0 ? undefined : project.startCount + startShift,
-    sourceStartCount: source?.returned ? source.project.startCount + source.returned : undefined,
-    startCountAnswers:
-      predated && predated.taken !== null
-        ? { [project.id]: predated.taken, [session.id]: predated.taken }
-        : undefined,
     timeBy: origin === 'manual' && values.timeBy !== context.lastTimeWay ? values.timeBy : undefined,
   };
   return {
     ...around,
     words,
     preparation: history.preparation[slot],
-    outcome: outcomeOf(history, [session, ...closing], startShift),
+    outcome: outcomeOf(history, [session], startShift),
     save: Object.keys(mistakes).length === 0 ? save : undefined,
   };
 }
@@ -210,7 +189,5 @@ function sourceOf(context: SessionContext, leaveWords: boolean): SessionReading[
   const history = historyOf(project, context);
   const session = history.omitted;
   if (!session) return undefined;
-  const { calendar: rules, startCountAnswers: answers } = context;
-  const returned = leaveWords ? 0 : wordsToReturn({ project, history, rules, answers });
-  return { project, session, returned, outcome: outcomeOf(history, leaveWords ? [session] : [], returned) };
+  return { project, session, outcome: outcomeOf(history, leaveWords ? [session] : []) };
 }

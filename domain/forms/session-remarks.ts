@@ -42,7 +42,6 @@ export function sessionRemarks(
   const aboutWords =
     startCountRemark(facts) ?? preparationRemark(facts) ?? cutRemark(facts) ?? speedRemark(facts);
   return [
-    predatedRemark(facts),
     aboutWords,
     lengthRemark(facts),
     overlapRemark(facts),
@@ -75,29 +74,6 @@ function startCountRemark(facts: Facts): Remark | undefined {
     fixes: [
       { label: 'This is my start count', value: { startCount } },
       ...(speedRemark(facts) ? withoutTime(facts) : []),
-    ],
-  };
-}
-
-function predatedRemark({ project, predated }: Facts): Remark | undefined {
-  if (!project || !predated) return undefined;
-  if (predated.taken) {
-    const lowered = `The start count held this already, so it becomes ${formatNumber(project.startCount - predated.words)}.`;
-    const rest =
-      predated.entry &&
-      ` An entry with no time keeps the rest, up to ${formatNumber(predated.entry.wordsEnd!)}.`;
-    return { message: lowered + (rest ?? ''), fixes: [{ label: 'Undo', value: { inStartCount: false } }] };
-  }
-  const startCount = formatNumber(project.startCount);
-  if (predated.taken === false) {
-    const fix = { label: 'Take this out of it', value: { inStartCount: true } };
-    return { message: `The start count stays at ${startCount}.`, fixes: [fix] };
-  }
-  return {
-    message: `This is from before you created the project. Is it already in the start count of ${startCount}?`,
-    fixes: [
-      { label: 'Yes, take it out', value: { inStartCount: true } },
-      { label: 'No, it is extra', value: { inStartCount: false } },
     ],
   };
 }

@@ -135,90 +135,6 @@ test('a large first count, even beyond a session’s limit, can become the start
   expect(await shown()).toMatchObject({ project: { startCount: 145_000 }, changes: [400] });
 });
 
-describe('words from before the project was created', () => {
-  test('are asked about once, and then come out of its start count', async () => {
-    const { open, log, shown } = await writerWith(10_000, { createdAt: NOON });
-    await log({ wordsEnd: '10,400' });
-    await (await open({ day: MONDAY, countBy: 'change', added: '500' })).tap('Yes, take it out').save();
-    await log({ day: TUESDAY, countBy: 'change', added: '300' });
-    expect(await shown()).toMatchObject({
-      project: { startCount: 9200 },
-      total: 10_400,
-      changes: [500, 300, 400],
-    });
-  });
-
-  test('are added if the writer says so', async () => {
-    const { open, shown } = await writerWith(10_000, { createdAt: NOON });
-    const { id } = await (
-      await open({ day: MONDAY, countBy: 'change', added: '500' })
-    )
-      .tap('No, it is extra')
-      .save();
-    const form = await open({ day: TUESDAY, countBy: 'change', added: '300' });
-    expect(form.messages()).toEqual(['The start count stays at 10,000.']);
-    expect(form.read().outcome.total).toBe(10_800);
-    await form.tap('Take this out of it').save();
-    expect(await shown()).toMatchObject({ project: { startCount: 9700 }, total: 10_500 });
-    await (await open({ added: '600' }, { id })).save();
-    expect(await shown()).toMatchObject({ project: { startCount: 9700 }, total: 10_600 });
-  });
-
-  test('get the same cautions as any others', async () => {
-    const { open } = await writerWith(12_300, { createdAt: NOON });
-    const form = (await open({ day: MONDAY, wordsEnd: '500', minutes: '5' })).tap('I added 500 words');
-    expect(form.tap('Yes, take it out').messages()).toEqual([
-      expect.stringContaining('becomes 11,800'),
-      expect.stringContaining('6,000 words an hour'),
-    ]);
-  });
-
-  test('keep the total when they are corrected, put on another day or moved away', async () => {
-    const { store, open, log, shown } = await writerWith(10_000, { createdAt: NOON });
-    const { id } = await log({ countBy: 'change', added: '5,000' });
-    await (await open({ day: MONDAY }, { id })).tap('Yes, take it out').save();
-    const after = async (typed) => {
-      await log(typed, { id });
-      const { project, total } = await shown();
-      return [project.startCount, total];
-    };
-    expect(await after({ notes: 'Only a note' })).toEqual([5000, 10_000]);
-    expect(await after({ added: '500' })).toEqual([9500, 10_000]);
-    expect(await after({ day: '2027-01-06' })).toEqual([10_000, 10_500]);
-    expect(await after({ day: TUESDAY })).toEqual([9500, 10_000]);
-    const essay = aProject({ createdAt: 0 });
-    await writeRecord(store, 'projects', essay);
-    expect(await after({ projectId: essay.id })).toEqual([10_000, 10_000]);
-  });
-
-  test('invent no words when the earliest closing count is corrected', async () => {
-    const { open, log, shown } = await writerWith(10_000, { createdAt: NOON });
-    const { id } = await log({ day: MONDAY, wordsEnd: '900' });
-    await (await open({}, { id })).tap('Yes, take it out').save();
-    for (const [typed, changes] of [
-      [{ wordsEnd: '9,000' }, [0, 1000]],
-      [{ wordsStart: '8,000' }, [1000, 1000]],
-      [{ wordsStart: '8,500' }, [500, 1000]],
-      [{ wordsEnd: '9,100' }, [600, 900]],
-    ]) {
-      await log(typed, { id });
-      expect(await shown()).toMatchObject({ total: 10_000, changes });
-    }
-  });
-
-  test('invent no cut and keep the total, given as closing counts in any order', async () => {
-    const { open, log, shown } = await writerWith(10_000, { createdAt: NOON });
-    await (await open({ day: TUESDAY, wordsEnd: '9,000' })).tap('Yes, take it out').save();
-    await log({ day: FRIDAY, wordsEnd: '9,700' });
-    await log({ day: MONDAY, wordsStart: '8,000', wordsEnd: '8,200' });
-    expect(await shown()).toMatchObject({
-      project: { startCount: 8000 },
-      total: 10_000,
-      changes: [200, 800, 700, 300],
-    });
-  });
-});
-
 describe('a session that leaves', () => {
   async function twoDays() {
     const writer = await writerWith(1000);
@@ -234,7 +150,7 @@ describe('a session that leaves', () => {
     expect(describeOutcome(outcomeOf(history, []), calendar)).toBe(
       'Friday ends on 2,000, so it becomes +1,000 where it was +200. The project’s total stays at 2,000.',
     );
-    await deleteSession(store, id, { entry: wordsLeftBy(history.omitted, calendar) });
+    await deleteSession(store, id, wordsLeftBy(history.omitted, calendar));
     expect(await shown()).toMatchObject({
       changes: [800, 200],
       sessions: [{ timing: 'none' }, { timing: 'length' }],
