@@ -7,7 +7,7 @@ const LAYERS = {
   app: ['components', 'hooks', 'contexts', 'constants', 'domain'],
   components: ['hooks', 'contexts', 'services', 'constants', 'domain'],
   hooks: ['contexts', 'services', 'constants', 'domain'],
-  contexts: ['services', 'constants', 'domain'],
+  contexts: ['hooks', 'services', 'constants', 'domain'],
   services: ['domain'],
   constants: ['domain'],
   server: ['domain'],

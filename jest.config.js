@@ -30,8 +30,8 @@ const phone = (platform) => ({
       'react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
   },
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/testing/phone-setup.js'],
-  setupFilesAfterEnv: ['<rootDir>/testing/phone-console.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/testing/phone/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/phone/console.js'],
 });
 
 module.exports = {
@@ -40,9 +40,9 @@ module.exports = {
     {
       ...shared,
       displayName: 'node',
-      testEnvironment: '<rootDir>/testing/zoned-environment.js',
+      testEnvironment: '<rootDir>/testing/setup/zoned-environment.js',
       testMatch: ['<rootDir>/**/*.test.ts', '!**/*.phone.test.ts'],
-      setupFiles: ['<rootDir>/testing/seed-properties.js'],
+      setupFiles: ['<rootDir>/testing/setup/seed-properties.js'],
       transform: {
         '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
       },

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { LAUNCH_OPTIONS } from './testing/browser';
+import { LAUNCH_OPTIONS } from './testing/setup/browser';
 
 export default defineConfig({
   testDir: 'e2e',

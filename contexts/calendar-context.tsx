@@ -4,7 +4,7 @@ import { dayOf, type Calendar } from '@/domain/calendar';
 import { MINUTE_MS } from '@/domain/time-units';
 import { deviceTimeZone } from '@/domain/time-zones';
 
-import { useNow } from './use-now';
+import { useNow } from '@/hooks/use-now';
 
 const CalendarContext = createContext<Calendar | null>(null);
 

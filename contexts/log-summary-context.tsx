@@ -12,7 +12,7 @@ import {
 
 import { useCalendar } from './calendar-context';
 import { useStore } from './store-context';
-import { logQuery, openingSetting, projectsQuery } from './store-queries';
+import { logQuery, openingSetting, projectsQuery } from '@/services/cache/queries';
 
 const LogSummaryContext = createContext<LogSummary | null>(null);
 

@@ -10,7 +10,7 @@ import { connectBackend, type Backend } from '@/services/backend/backend';
 import type { Database } from '@/services/database/tables';
 import { removeSharedFiles } from '@/services/export/share-csv';
 
-import { useKeptAccounts } from './use-kept-accounts';
+import { useKeptAccounts } from '@/hooks/use-kept-accounts';
 
 interface SignInState {
   signIn: SignIn | null;

@@ -7,10 +7,9 @@ import type { Scope, Store } from '@/services/database/store';
 import { syncWhileInUse } from '@/services/sync/device-events';
 import { createSyncScheduler, type SyncScheduler } from '@/services/sync/scheduler';
 
-import { unsavedQuery } from './unsaved-query';
 import { useSignIn } from './sign-in-context';
-import { openCache } from './store-cache';
-import { openingSettingsQuery, projectsQuery, tasksQuery } from './store-queries';
+import { openCache } from '@/services/cache/open-cache';
+import { openingSettingsQuery, projectsQuery, tasksQuery, unsavedQuery } from '@/services/cache/queries';
 
 const StoreContext = createContext<{ store: Store; scheduler: SyncScheduler } | null>(null);
 

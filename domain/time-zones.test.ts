@@ -1,6 +1,6 @@
-import { clockIn } from '@/testing/naive-statistics';
-import { imitatePhoneIntl } from '@/testing/phone-intl';
-import { AWKWARD_TIMES } from '@/testing/statistics-cases';
+import { clockIn } from '@/testing/statistics/naive-statistics';
+import { imitatePhoneIntl } from '@/testing/phone/intl';
+import { AWKWARD_TIMES } from '@/testing/statistics/cases';
 
 import { dayOf, isoOfDay } from './calendar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time-units';

@@ -1,5 +1,12 @@
 import { sampleNovel } from '@/scripts/sample-data';
-import { NOVEL_CASE, NOW, novelRecords, opening, recordsOf, session } from '@/testing/hard-histories';
+import {
+  NOVEL_CASE,
+  NOW,
+  novelRecords,
+  opening,
+  recordsOf,
+  session,
+} from '@/testing/statistics/hard-histories';
 
 import { expect, test } from './support/fixtures';
 import { button, byTestId, choose, field, fill, heading, openTab, press, text } from './support/steps';

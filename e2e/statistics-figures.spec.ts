@@ -1,4 +1,4 @@
-import { NOVEL_CASE, novelRecords, opening, recordsOf, session } from '@/testing/hard-histories';
+import { NOVEL_CASE, novelRecords, opening, recordsOf, session } from '@/testing/statistics/hard-histories';
 
 import { expect, test } from './support/fixtures';
 import { answer, button, byTestId, choose, field, fill, openTab, press, text } from './support/steps';

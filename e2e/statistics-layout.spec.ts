@@ -1,5 +1,5 @@
 import { sampleNovel } from '@/scripts/sample-data';
-import { HARD_RECORDS, NOVEL_CASE, novelRecords, NOW, opening } from '@/testing/hard-histories';
+import { HARD_RECORDS, NOVEL_CASE, novelRecords, NOW, opening } from '@/testing/statistics/hard-histories';
 
 import { expectToFit } from './support/fit';
 import { expect, test } from './support/fixtures';

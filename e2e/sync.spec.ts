@@ -1,6 +1,6 @@
 import { AFTER_EVERYTHING } from '@/domain/wire/sync';
 import { aProject, aSession } from '@/testing/records';
-import { callerOf } from '@/testing/server';
+import { callerOf } from '@/testing/server/test-server';
 
 import { expect, NOW, test } from './support/fixtures';
 import {

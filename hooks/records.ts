@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, useSuspenseQuery } from '@tanstack/react-quer
 
 import { useLogSummary } from '@/contexts/log-summary-context';
 import { useStore } from '@/contexts/store-context';
-import { logQuery, projectsQuery, settingQuery, tasksQuery } from '@/contexts/store-queries';
+import { logQuery, projectsQuery, settingQuery, tasksQuery } from '@/services/cache/queries';
 import type { Kind, LoggedSession, Project, Records, Task } from '@/domain/records';
 import type { RecentWork } from '@/domain/statistics/recent-work';
 import { readLiveRecord } from '@/services/database/reads';

@@ -1,4 +1,4 @@
-import { useNow } from '@/contexts/use-now';
+import { useNow } from './use-now';
 import { isEntitled, type EntitlementStatus } from '@/domain/account/entitlement';
 import { MINUTE_MS } from '@/domain/time-units';
 import { BILLING_ANSWER } from '@/services/account/access';

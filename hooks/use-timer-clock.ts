@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
-import { onEachTurn } from '@/contexts/use-now';
+import { onEachTurn } from './use-now';
 import { SECOND_MS } from '@/domain/time-units';
 import { mayBeForgotten } from '@/domain/timer/corrections';
 import type { ActiveTimer, TimerState } from '@/domain/timer/state';

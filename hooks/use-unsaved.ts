@@ -1,6 +1,6 @@
 import { useQueryClient, useSuspenseQuery } from '@tanstack/react-query';
 
-import { unsavedQuery } from '@/contexts/unsaved-query';
+import { unsavedQuery } from '@/services/cache/queries';
 import { useStore } from '@/contexts/store-context';
 import { hasKey, timedSessionsOf, type UnsavedForm, type FormKey } from '@/domain/forms/unsaved';
 import type { SessionInput } from '@/domain/forms/session-form';

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { MOST_BYTES, MOST_ROWS } from '@/domain/import/table';
-import { NOON } from '@/testing/device';
+import { NOON } from '@/testing/device/store';
 
 import { summariseImport } from './import-summary';
 

@@ -6,7 +6,7 @@ import { KINDS, RECORD_SCHEMAS } from '../domain/records';
 import { withWorkedOutChanges } from '../domain/sessions/counts';
 import { projectTotal } from '../domain/statistics/progress';
 import { logged } from '../testing/calendar';
-import { findingsIn } from '../testing/simulated-writers';
+import { findingsIn } from '@/testing/statistics/simulated-writers';
 import { sampleHistory, sampleNovel } from './sample-data';
 
 const NOW = Date.parse('2027-01-06T18:00Z');

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { CASES_FOLDER, CASE_FILES, nearly, readCase, withoutFindings } from '../testing/statistics-cases';
+import { CASES_FOLDER, CASE_FILES, nearly, readCase, withoutFindings } from '@/testing/statistics/cases';
 
 const run = (...files) => spawnSync('npm', ['run', '-s', 'statistics', '--', ...files], { encoding: 'utf8' });
 

@@ -8,10 +8,10 @@ import pg from 'pg';
 
 import { AFTER_EVERYTHING } from '@/domain/wire/sync';
 import { aProject, aSession } from '@/testing/records';
-import { aSupportRequest, ENGINES, PASSWORD, runOnPostgres } from '@/testing/server';
-import { builtServerForSuite, eventually } from '@/testing/server-build';
-import { syncSideBySide } from '@/testing/side-by-side';
-import { startSmtpListener } from '@/testing/smtp-listener';
+import { aSupportRequest, ENGINES, PASSWORD, runOnPostgres } from '@/testing/server/test-server';
+import { builtServerForSuite, eventually } from '@/testing/server/build';
+import { syncSideBySide } from '@/testing/statistics/side-by-side';
+import { startSmtpListener } from '@/testing/server/smtp-listener';
 
 import { dependencies } from '../package.json';
 

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import { openTestStore } from '@/testing/device';
-import { resetLocationSystem, locationSystem as system } from '@/testing/phone-location';
+import { openTestStore } from '@/testing/device/store';
+import { resetLocationSystem, locationSystem as system } from '@/testing/phone/location';
 
 import { defineSetting, readSetting, writeSetting } from './database/settings';
 import { checkLocationAccess, LOCATION_OBSTACLE, takeFix } from './location';

@@ -1,8 +1,8 @@
-import { NOON, openTestStore } from '@/testing/device';
+import { NOON, openTestStore, updateRecord } from '@/testing/device/store';
 import { aProject, aTask } from '@/testing/records';
 
 import { readLiveRecord } from './database/reads';
-import { updateRecord, writeRecord } from './database/write';
+import { writeRecord } from './database/write';
 import { deleteTask, restoreTask, setTaskDone } from './tasks';
 
 const project = aProject();

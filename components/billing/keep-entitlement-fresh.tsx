@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useStore } from '@/contexts/store-context';
-import { useNow } from '@/contexts/use-now';
+import { useNow } from '@/hooks/use-now';
 import { MINUTE_MS } from '@/domain/time-units';
 import { useSetting } from '@/hooks/records';
 import { refreshEntitlement } from '@/services/account/access';

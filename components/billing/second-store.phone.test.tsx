@@ -6,7 +6,7 @@ import type { Billing } from '@/services/billing/billing';
 import { openDatabase } from '@/services/database/open';
 import { writeSetting } from '@/services/database/settings';
 import { FIRST_DOWNLOAD_ENDED } from '@/services/sync/first-download';
-import { NOON } from '@/testing/device';
+import { NOON } from '@/testing/device/store';
 
 let held = { active: false, expiresAt: null, trialUsed: true };
 

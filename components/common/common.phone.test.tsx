@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Alert, Linking, Platform, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { listenToScreenReader } from '@/testing/phone-screen-reader';
+import { listenToScreenReader } from '@/testing/phone/screen-reader';
 
 import { AppText } from './app-text';
 import { Callout } from './callout';

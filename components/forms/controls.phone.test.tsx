@@ -2,8 +2,8 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { pickDate } from '@/testing/phone-pickers';
-import { listenToScreenReader } from '@/testing/phone-screen-reader';
+import { pickDate } from '@/testing/phone/pickers';
+import { listenToScreenReader } from '@/testing/phone/screen-reader';
 
 import { ChoiceField } from './choice-field';
 import { DateField } from './date-field';

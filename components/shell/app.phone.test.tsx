@@ -9,11 +9,11 @@ import { writeSetting } from '@/services/database/settings';
 import { writeRecord } from '@/services/database/write';
 import { readExport } from '@/services/export/read-export';
 import { FIRST_DOWNLOAD_ENDED } from '@/services/sync/first-download';
-import { NOON, openTestStore } from '@/testing/device';
-import { APP_TEST_LIMIT_MS, fill, launchApp, letTimePass, press } from '@/testing/phone-app';
-import { imitatePhoneIntl } from '@/testing/phone-intl';
-import { locationSystem, resetLocationSystem } from '@/testing/phone-location';
-import { pickChoice, pickDate } from '@/testing/phone-pickers';
+import { NOON, openTestStore } from '@/testing/device/store';
+import { APP_TEST_LIMIT_MS, fill, launchApp, letTimePass, press } from '@/testing/phone/app';
+import { imitatePhoneIntl } from '@/testing/phone/intl';
+import { locationSystem, resetLocationSystem } from '@/testing/phone/location';
+import { pickChoice, pickDate } from '@/testing/phone/pickers';
 import { aProject, aSession, aTask } from '@/testing/records';
 
 jest.mock('@/services/backend/address', () => ({ backendAddress: () => '' }));

@@ -4,10 +4,10 @@ import { Alert } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/time-units';
 import { connectBackend } from '@/services/backend/backend';
-import { temporaryFolders } from '@/testing/folders';
-import { APP_TEST_LIMIT_MS, fill, launchApp, letTimePass, press } from '@/testing/phone-app';
-import { imitatePhoneIntl } from '@/testing/phone-intl';
-import { spawnServer } from '@/testing/server-process';
+import { temporaryFolders } from '@/testing/files/folders';
+import { APP_TEST_LIMIT_MS, fill, launchApp, letTimePass, press } from '@/testing/phone/app';
+import { imitatePhoneIntl } from '@/testing/phone/intl';
+import { spawnServer } from '@/testing/server/process';
 
 // The preset's network module sends nothing, so requests go through Node's.
 jest.mock('axios', () => {

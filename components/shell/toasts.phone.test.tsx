@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { toast } from 'sonner-native';
 
 import { useToastsAbove } from '@/components/common/foot-height';
-import { listenToScreenReader } from '@/testing/phone-screen-reader';
+import { listenToScreenReader } from '@/testing/phone/screen-reader';
 
 import { Toasts } from './toasts';
 

@@ -6,7 +6,7 @@ import { periodReportOf } from '@/domain/statistics/period-report';
 import { ALL_TIME } from '@/domain/statistics/periods';
 import { tallySessions } from '@/domain/statistics/tally';
 import { aCalendar, logged } from '@/testing/calendar';
-import { NOW, recordsOf, session } from '@/testing/hard-histories';
+import { NOW, recordsOf, session } from '@/testing/statistics/hard-histories';
 
 import { CalendarCard } from './cards/calendar-card';
 import { PaceCard } from './cards/pace-card';

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { Announcement } from '@/components/common/announcement';
 import { useStore } from '@/contexts/store-context';
-import { onEachTurn } from '@/contexts/use-now';
+import { onEachTurn } from '@/hooks/use-now';
 import { SECOND_MS } from '@/domain/time-units';
 import { elapsedSeconds, type ActiveTimer } from '@/domain/timer/state';
 import { reportFailure } from '@/hooks/failures';

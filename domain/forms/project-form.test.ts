@@ -1,4 +1,4 @@
-import { mistakesIn } from '@/testing/forms';
+import { mistakesIn } from '@/testing/forms/read-form';
 import { aProject } from '@/testing/records';
 
 import { dayOfIso } from '../calendar';

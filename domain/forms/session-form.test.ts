@@ -1,6 +1,6 @@
 import { logged } from '@/testing/calendar';
 import { aProject, aSession } from '@/testing/records';
-import { formOn } from '@/testing/session-form';
+import { formOn } from '@/testing/forms/session-form';
 
 import { calendarAt } from '../calendar';
 import { durationSeconds } from '../sessions/measures';

@@ -1,4 +1,4 @@
-import { mistakesIn } from '@/testing/forms';
+import { mistakesIn } from '@/testing/forms/read-form';
 import { aProject, aTask } from '@/testing/records';
 
 import { taskForm, taskFormValues } from './task-form';

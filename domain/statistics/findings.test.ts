@@ -1,6 +1,6 @@
 import { answerCase, tallyCase } from '../../scripts/statistics-case';
-import { WRITERS, falseRate, foundRate } from '../../testing/simulated-writers';
-import { aCase, startsUpTo } from '../../testing/statistics-cases';
+import { WRITERS, falseRate, foundRate } from '@/testing/statistics/simulated-writers';
+import { aCase, startsUpTo } from '@/testing/statistics/cases';
 import { HOUR_MS } from '../time-units';
 import { FINDING_FACTORS, findingsOf } from './findings';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { answerCase, tallyCase } from '../../scripts/statistics-case';
-import { aCase, startsUpTo } from '../../testing/statistics-cases';
+import { aCase, startsUpTo } from '@/testing/statistics/cases';
 import { dayOfIso, isoOfDay } from '../calendar';
 import { goalStatisticsOf } from './goal-statistics';
 import { projectStatisticsOf } from './project-statistics';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { tallyCase } from '../../scripts/statistics-case';
-import { naivePaces } from '../../testing/naive-statistics';
-import { aCase, anyCase, nearly } from '../../testing/statistics-cases';
+import { naivePaces } from '@/testing/statistics/naive-statistics';
+import { aCase, anyCase, nearly } from '@/testing/statistics/cases';
 import { PHASES } from '../phases';
 import { paceOf, sessionPaceOf } from './pace';
 import { FACTORS, SPLITS, paceKindIn, phasePaceOf } from './pace-groups';

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { aCalendar, logged } from '@/testing/calendar';
 
-import { clockIn } from '../../testing/naive-statistics';
-import { anyCase } from '../../testing/statistics-cases';
+import { clockIn } from '@/testing/statistics/naive-statistics';
+import { anyCase } from '@/testing/statistics/cases';
 import { dayOfIso, isoOfDay } from '../calendar';
 import { PHASE_FILTERS } from '../phases';
 import { periodReportOf } from './period-report';

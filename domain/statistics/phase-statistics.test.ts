@@ -1,5 +1,5 @@
 import { tallyCase } from '../../scripts/statistics-case';
-import { aCase, startsUpTo } from '../../testing/statistics-cases';
+import { aCase, startsUpTo } from '@/testing/statistics/cases';
 import { dayOfIso } from '../calendar';
 import { projectStatisticsOf } from './project-statistics';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { answerCase, caseSchema } from '../../scripts/statistics-case';
-import { naiveAnswer } from '../../testing/naive-statistics';
-import { CASE_FILES, anyCase, nearly, readCase, withoutFindings } from '../../testing/statistics-cases';
+import { naiveAnswer } from '@/testing/statistics/naive-statistics';
+import { CASE_FILES, anyCase, nearly, readCase, withoutFindings } from '@/testing/statistics/cases';
 import { PHASES } from '../phases';
 
 const answer = (input) => withoutFindings(answerCase(input));

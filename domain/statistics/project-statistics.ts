@@ -12,7 +12,7 @@ export interface ProjectStatistics extends Record<PhaseFilter, PhaseStatistics> 
 
 /**
  * Every figure under all five filters at once, so that changing the filter computes nothing. A held day is one on
- * which a running timer or an unsaved form began, and does not break a streak.
+ * which a running timer or an unsaved part began, and does not break a streak.
  */
 export function projectStatisticsOf(
   tally: Tally,

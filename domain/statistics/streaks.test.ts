@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { answerCase, tallyCase } from '../../scripts/statistics-case';
-import { aCase, anyCase, startsUpTo } from '../../testing/statistics-cases';
+import { aCase, anyCase, startsUpTo } from '@/testing/statistics/cases';
 import { dayOfIso, weekOf } from '../calendar';
 import { projectStatisticsOf } from './project-statistics';
 import { recentWorkOf } from './recent-work';

@@ -19,7 +19,7 @@ export interface TodayStatistics<S> {
 
 /**
  * What Today shows of one project, without the tally of its history. `heldDays` are those on which
- * a timer that is still running, or an unsaved form not yet saved, began.
+ * a timer that is still running, or an unsaved part, began.
  */
 export function todayStatisticsOf<S extends SessionFacts>(
   work: RecentWork<S>,

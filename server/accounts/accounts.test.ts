@@ -1,9 +1,16 @@
 import { sql } from 'kysely';
 
 import { DAY_MS, MINUTE_MS } from '@/domain/time-units';
-import { NOON } from '@/testing/device';
+import { NOON } from '@/testing/device/store';
 import { aProject, aTask } from '@/testing/records';
-import { aSupportRequest, ENGINES, iso, newEmail, PASSWORD, serverForSuite } from '@/testing/server';
+import {
+  aSupportRequest,
+  ENGINES,
+  iso,
+  newEmail,
+  PASSWORD,
+  serverForSuite,
+} from '@/testing/server/test-server';
 
 describe.each(ENGINES)('accounts on %s', (engine) => {
   const server = serverForSuite(engine);

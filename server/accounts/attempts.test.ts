@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { ENGINES, newEmail, PASSWORD } from '@/testing/server';
-import { builtServerForSuite } from '@/testing/server-build';
+import { ENGINES, newEmail, PASSWORD } from '@/testing/server/test-server';
+import { builtServerForSuite } from '@/testing/server/build';
 
 const { start, storageOn } = builtServerForSuite();
 const NEW_PASSWORD = 'a new password';

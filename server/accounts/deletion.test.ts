@@ -4,11 +4,11 @@ import { join } from 'node:path';
 
 import Sqlite from 'libsql';
 
-import { FORMAT_1, sqliteFileFrom } from '@/testing/format-1';
+import { FORMAT_1, sqliteFileFrom } from '@/testing/files/released-formats';
 import { aProject, aSession } from '@/testing/records';
-import { tracesIn } from '@/testing/search-files';
-import { aSupportRequest, PASSWORD } from '@/testing/server';
-import { builtServerForSuite, eventually } from '@/testing/server-build';
+import { tracesIn } from '@/testing/files/search-files';
+import { aSupportRequest, PASSWORD } from '@/testing/server/test-server';
+import { builtServerForSuite, eventually } from '@/testing/server/build';
 
 const { start, storageOn } = builtServerForSuite();
 let storage;

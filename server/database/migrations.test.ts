@@ -1,14 +1,14 @@
 import { sql, Kysely } from 'kysely';
 
-import { temporaryFolders } from '@/testing/folders';
-import { FORMAT_1, FORMAT_2, sqliteFileFrom } from '@/testing/format-1';
+import { temporaryFolders } from '@/testing/files/folders';
+import { FORMAT_1, FORMAT_2, sqliteFileFrom } from '@/testing/files/released-formats';
 import {
   aSupportRequest,
   createPostgresDatabase,
   ENGINES,
   runOnPostgres,
   startTestServer,
-} from '@/testing/server';
+} from '@/testing/server/test-server';
 
 import { openDatabase } from './open';
 import { postgresDialect } from './postgres';

@@ -2,8 +2,8 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { temporaryFolders } from '@/testing/folders';
-import { aSupportRequest, newEmail, PASSWORD, serverForSuite } from '@/testing/server';
+import { temporaryFolders } from '@/testing/files/folders';
+import { aSupportRequest, newEmail, PASSWORD, serverForSuite } from '@/testing/server/test-server';
 
 const newFolder = temporaryFolders();
 

@@ -8,7 +8,14 @@ import fc from 'fast-check';
 import { FIRST_PREFERENCES } from '@/domain/account/preferences';
 import { encodeUser } from '@/domain/wire/user';
 import { aProject, aSession, aTask } from '@/testing/records';
-import { aSupportRequest, ENGINES, newEmail, onWire, PASSWORD, serverForSuite } from '@/testing/server';
+import {
+  aSupportRequest,
+  ENGINES,
+  newEmail,
+  onWire,
+  PASSWORD,
+  serverForSuite,
+} from '@/testing/server/test-server';
 
 const AWKWARD = [
   ...[undefined, null, true, '', -1, 0.5, 2 ** 31, 1e308, [], {}, [null], 'a\0b', '\uD800', 'x'.repeat(6000)],

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { sql } from 'kysely';
 
 import { aProject, aSession } from '@/testing/records';
-import { serverForSuite } from '@/testing/server';
+import { serverForSuite } from '@/testing/server/test-server';
 
 import { sqliteStorage } from '../database/storage';
 

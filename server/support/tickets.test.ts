@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@/domain/time-units';
-import { aSupportRequest, ENGINES, serverForSuite } from '@/testing/server';
+import { aSupportRequest, ENGINES, serverForSuite } from '@/testing/server/test-server';
 
 describe.each(ENGINES)('POST /support on %s', (engine) => {
   const onMail = jest.fn();

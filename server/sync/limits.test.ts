@@ -6,11 +6,11 @@ import Sqlite from 'libsql';
 import { PAGE_ROWS, SYNC_BODY_BYTES } from '@/domain/wire/pages';
 import { encodeSync } from '@/domain/wire/sync';
 import { readFailedChanges, retryFailedChanges } from '@/services/sync/failed-changes';
-import { NOON } from '@/testing/device';
+import { NOON } from '@/testing/device/store';
 import { aProject, aSession } from '@/testing/records';
-import { ENGINES, iso } from '@/testing/server';
-import { builtServerForSuite } from '@/testing/server-build';
-import { expectAllToHold, inTurn, openDevices, saveSessions } from '@/testing/synced-device';
+import { ENGINES, iso } from '@/testing/server/test-server';
+import { builtServerForSuite } from '@/testing/server/build';
+import { expectAllToHold, inTurn, openDevices, saveSessions } from '@/testing/device/synced-device';
 
 const built = builtServerForSuite();
 const start = async (settings = {}) => ({

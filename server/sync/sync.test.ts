@@ -2,10 +2,10 @@ import { FIRST_PREFERENCES } from '@/domain/account/preferences';
 import { DAY_MS } from '@/domain/time-units';
 import { AFTER_EVERYTHING, syncResponseSchema } from '@/domain/wire/sync';
 import { encodeUser } from '@/domain/wire/user';
-import { NOON } from '@/testing/device';
+import { NOON } from '@/testing/device/store';
 import { aProject, aSession, aTask } from '@/testing/records';
-import { ENGINES, iso, onWire, serverForSuite } from '@/testing/server';
-import { syncSideBySide } from '@/testing/side-by-side';
+import { ENGINES, iso, onWire, serverForSuite } from '@/testing/server/test-server';
+import { syncSideBySide } from '@/testing/statistics/side-by-side';
 
 const edited = (record, by, fields = {}) => ({ ...record, updatedAt: record.updatedAt + by, ...fields });
 const deleted = (record, by) => edited(record, by, { deletedAt: record.updatedAt + by });

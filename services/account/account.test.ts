@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
 import { aProject, aSession } from '@/testing/records';
-import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server';
-import { openDevice, openDevices } from '@/testing/synced-device';
+import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server/test-server';
+import { openDevice, openDevices } from '@/testing/device/synced-device';
 
 import { readProjects } from '../database/reads';
 import { queueSupportMessage } from '../support/messages';

@@ -3,12 +3,12 @@ import { join } from 'node:path';
 
 import { sql } from 'kysely';
 
-import { openTestDatabase } from '@/testing/device';
-import { temporaryFolders } from '@/testing/folders';
+import { openTestDatabase } from '@/testing/device/store';
+import { temporaryFolders } from '@/testing/files/folders';
 import { aProject, aSession, aTask } from '@/testing/records';
-import { tracesIn } from '@/testing/search-files';
-import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server';
-import { openDevice } from '@/testing/synced-device';
+import { tracesIn } from '@/testing/files/search-files';
+import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server/test-server';
+import { openDevice } from '@/testing/device/synced-device';
 
 import { writeTyping } from '../unsaved/unsaved-forms';
 import { queueSupportMessage } from '../support/messages';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/domain/time-units';
 import { aProject, aSession, aTask } from '@/testing/records';
-import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server';
-import { openDevices } from '@/testing/synced-device';
+import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server/test-server';
+import { openDevices } from '@/testing/device/synced-device';
 
 import { readUserIds } from '../database/account-rows';
 import { readSetting } from '../database/settings';

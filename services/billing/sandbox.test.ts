@@ -1,8 +1,8 @@
 import { DAY_MS } from '@/domain/time-units';
-import { NOON } from '@/testing/device';
+import { NOON } from '@/testing/device/store';
 import { aProject } from '@/testing/records';
-import { serverForSuite } from '@/testing/server';
-import { openDevice } from '@/testing/synced-device';
+import { serverForSuite } from '@/testing/server/test-server';
+import { openDevice } from '@/testing/device/synced-device';
 
 import { SubscriptionNeeded } from '../account/access';
 import { sandboxBilling } from './sandbox';

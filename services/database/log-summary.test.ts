@@ -1,6 +1,6 @@
 import { DAY_MS } from '@/domain/time-units';
 import { aCalendar } from '@/testing/calendar';
-import { NOON, openTestStore } from '@/testing/device';
+import { NOON, openTestStore } from '@/testing/device/store';
 import { aProject, aSession } from '@/testing/records';
 
 import { writeSignIn } from '../account/sign-in';

@@ -3,12 +3,12 @@ import { readFileSync } from 'node:fs';
 import { NEWER_SESSION_DEFAULTS } from '@/domain/records';
 import { DAY_MS, HOUR_MS } from '@/domain/time-units';
 import { sqliteDialect } from '@/server/database/sqlite';
-import { NOON, openTestDatabase } from '@/testing/device';
-import { temporaryFolders } from '@/testing/folders';
-import { FORMAT_1, FORMAT_2, sqliteFileFrom } from '@/testing/format-1';
+import { NOON, openTestDatabase } from '@/testing/device/store';
+import { temporaryFolders } from '@/testing/files/folders';
+import { FORMAT_1, FORMAT_2, sqliteFileFrom } from '@/testing/files/released-formats';
 import { aSession } from '@/testing/records';
-import { startTestServer } from '@/testing/server';
-import { openDevice } from '@/testing/synced-device';
+import { startTestServer } from '@/testing/server/test-server';
+import { openDevice } from '@/testing/device/synced-device';
 
 import { readProfile } from '../account/profile';
 import { readSignIn } from '../account/sign-in';

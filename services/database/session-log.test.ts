@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { NOON, openTestStore } from '@/testing/device';
+import { NOON, openTestStore } from '@/testing/device/store';
 import { aProject, aSession } from '@/testing/records';
 
 import { putRecords } from './rows';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { openTestStore } from '@/testing/device';
+import { openTestStore } from '@/testing/device/store';
 import { aProject, aSession } from '@/testing/records';
 
 import { writeRecord } from './write';

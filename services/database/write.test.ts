@@ -1,9 +1,9 @@
-import { NOON, openTestStore } from '@/testing/device';
+import { NOON, openTestStore, updateRecord } from '@/testing/device/store';
 import { aProject, aSession, aTask } from '@/testing/records';
 
 import { readCurrentTasks, readLiveRecord, readProjects } from './reads';
 import { findRecord, putRecords } from './rows';
-import { changeRecords, deleteRecord, RecordDeleted, updateRecord, writeRecord } from './write';
+import { changeRecords, deleteRecord, RecordDeleted, writeRecord } from './write';
 
 const queue = (store) => store.db.selectFrom('pendingChanges').selectAll().execute();
 

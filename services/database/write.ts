@@ -47,9 +47,6 @@ export async function changeRecords<T>(store: Store, work: (writer: RecordWriter
 export const writeRecord = <K extends Kind>(store: Store, kind: K, input: RecordInput<Records[K]>) =>
   changeRecords(store, (writer) => writer.put(kind, [input]));
 
-export const updateRecord = <K extends Kind>(store: Store, kind: K, id: string, changes: Changes<K>) =>
-  changeRecords(store, (writer) => writer.update(kind, id, changes));
-
 export const deleteRecord = (store: Store, kind: Kind, id: string) =>
   changeRecords(store, (writer) => writer.remove(kind, [id]));
 

@@ -3,7 +3,7 @@ import { parse } from 'papaparse';
 
 import { timesWithoutClock } from '@/domain/sessions/days';
 import { deviceTimeZone } from '@/domain/time-zones';
-import { NOON, openTestStore } from '@/testing/device';
+import { NOON, openTestStore } from '@/testing/device/store';
 import { aProject, aSession, aTask } from '@/testing/records';
 
 import { putRecords } from '../database/rows';

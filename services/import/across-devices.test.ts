@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/domain/time-units';
-import { importCsv, longLog } from '@/testing/import';
-import { serverForSuite } from '@/testing/server';
-import { openDevices } from '@/testing/synced-device';
+import { importCsv, longLog } from '@/testing/import/import-csv';
+import { serverForSuite } from '@/testing/server/test-server';
+import { openDevices } from '@/testing/device/synced-device';
 
 import { readExport } from '../export/read-export';
 import { purgeOldTombstones } from '../sync/purge';

@@ -2,9 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
-import { openTestDatabase } from '@/testing/device';
-import { temporaryFolders } from '@/testing/folders';
-import { importCsv, longLog, openDownloadedStore } from '@/testing/import';
+import { openTestDatabase } from '@/testing/device/store';
+import { temporaryFolders } from '@/testing/files/folders';
+import { importCsv, longLog, openDownloadedStore } from '@/testing/import/import-csv';
 
 const newFolder = temporaryFolders();
 const ROWS = 1000;
@@ -15,7 +15,7 @@ test.each([
   ['just after the commit', '^commit', 1, ROWS],
 ])('a process killed %s leaves all of the import or none', async (_when, statement, times, expected) => {
   const path = join(newFolder(), 'device.sqlite');
-  const script = join(__dirname, '../../testing/import-process.ts');
+  const script = join(__dirname, '../../testing/import/process.ts');
   const child = spawn(process.execPath, ['--import', 'tsx', script, path, `${ROWS}`, statement, `${times}`], {
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -7,8 +7,8 @@ import { neverPause } from '@/domain/import/pause';
 import { KINDS } from '@/domain/records';
 import { follows } from '@/domain/sessions/counts';
 import { timesWithoutClock } from '@/domain/sessions/days';
-import { NOON } from '@/testing/device';
-import { importCsv, openDownloadedStore, requestFor, RULES } from '@/testing/import';
+import { NOON } from '@/testing/device/store';
+import { importCsv, openDownloadedStore, requestFor, RULES } from '@/testing/import/import-csv';
 import { aProject, aSession, aTask } from '@/testing/records';
 
 import { recordOfRow } from '../database/rows';

@@ -2,14 +2,14 @@ import fc from 'fast-check';
 
 import { isoOfDay } from '@/domain/calendar';
 import { neverPause } from '@/domain/import/pause';
-import { openTestStore } from '@/testing/device';
-import { importCsv, openDownloadedStore, requestFor, RULES } from '@/testing/import';
+import { openTestStore, updateRecord } from '@/testing/device/store';
+import { importCsv, openDownloadedStore, requestFor, RULES } from '@/testing/import/import-csv';
 import { aProject, aSession } from '@/testing/records';
 
 import { PROFILE } from '../account/profile';
 import { readProjects } from '../database/reads';
 import { readSetting, writeSetting } from '../database/settings';
-import { deleteRecord, updateRecord, writeRecord } from '../database/write';
+import { deleteRecord, writeRecord } from '../database/write';
 import { readExport } from '../export/read-export';
 import { readAccount } from './read-account';
 import { previewImport } from './run-import';

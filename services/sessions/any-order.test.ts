@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { isoOfDay } from '@/domain/calendar';
 import { DAY_MS } from '@/domain/time-units';
 import { aProject } from '@/testing/records';
-import { startTestServer } from '@/testing/server';
-import { openSessionForm, readProject } from '@/testing/session-form';
-import { openDevices } from '@/testing/synced-device';
+import { startTestServer } from '@/testing/server/test-server';
+import { openSessionForm, readProject } from '@/testing/forms/session-form';
+import { openDevices } from '@/testing/device/synced-device';
 
 const START_COUNT = 20_000;
 const RUNS = 20;

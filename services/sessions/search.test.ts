@@ -1,9 +1,9 @@
 import { sessionsMatching } from '@/domain/sessions/search';
-import { openTestStore } from '@/testing/device';
+import { openTestStore, updateRecord } from '@/testing/device/store';
 import { aProject, aSession } from '@/testing/records';
 
 import { readSessionLog, sessionsOfProject } from '../database/session-log';
-import { updateRecord, writeRecord } from '../database/write';
+import { writeRecord } from '../database/write';
 import { readSearchTexts } from './search';
 
 test('a search reaches the end of the longest note, and follows an edit there', async () => {

@@ -2,12 +2,12 @@ import { countHistory, outcomeOf } from '@/domain/sessions/count-history';
 import { describeOutcome } from '@/domain/sessions/count-wording';
 import { speedOf } from '@/domain/sessions/measures';
 import { wordsLeftBy } from '@/domain/sessions/untimed-entry';
-import { NOON, openTestStore } from '@/testing/device';
+import { NOON, openTestStore, updateRecord } from '@/testing/device/store';
 import { aProject, aSession } from '@/testing/records';
-import { openSessionForm, readProject } from '@/testing/session-form';
+import { openSessionForm, readProject } from '@/testing/forms/session-form';
 
 import { readLiveRecord } from '../database/reads';
-import { deleteRecord, updateRecord, writeRecord } from '../database/write';
+import { deleteRecord, writeRecord } from '../database/write';
 import { addUnsavedPart, readUnsavedForms } from '../unsaved/unsaved-forms';
 import { deleteSession } from './store-session';
 

@@ -1,5 +1,5 @@
-import { serverForSuite } from '@/testing/server';
-import { openDevice } from '@/testing/synced-device';
+import { serverForSuite } from '@/testing/server/test-server';
+import { openDevice } from '@/testing/device/synced-device';
 
 import { readSetting } from '../database/settings';
 import { queueSupportMessage, retrySupportMessage, SUPPORT_MESSAGES } from './messages';

@@ -1,6 +1,6 @@
 import { aProject, aSession } from '@/testing/records';
-import { serverForSuite } from '@/testing/server';
-import { expectAllToHold, inTurn, openDevices } from '@/testing/synced-device';
+import { serverForSuite } from '@/testing/server/test-server';
+import { expectAllToHold, inTurn, openDevices } from '@/testing/device/synced-device';
 
 import { inTransaction } from '../database/store';
 import { adoptRecords } from './adopt';

@@ -1,8 +1,14 @@
 import { DAY_MS, HOUR_MS } from '@/domain/time-units';
-import { NOON } from '@/testing/device';
+import { NOON } from '@/testing/device/store';
 import { aProject, aSession, aTask } from '@/testing/records';
-import { serverForSuite } from '@/testing/server';
-import { inTurn, killAfterCalls, openDevice, openDevices, saveSessions } from '@/testing/synced-device';
+import { serverForSuite } from '@/testing/server/test-server';
+import {
+  inTurn,
+  killAfterCalls,
+  openDevice,
+  openDevices,
+  saveSessions,
+} from '@/testing/device/synced-device';
 
 import { readSetting } from '../database/settings';
 import { CURSOR } from './apply-response';

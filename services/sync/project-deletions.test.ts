@@ -1,7 +1,13 @@
 import { DAY_MS } from '@/domain/time-units';
 import { aProject, aSession } from '@/testing/records';
-import { serverForSuite } from '@/testing/server';
-import { expectAllToHold, inTurn, killAfterCalls, openDevices, saveSessions } from '@/testing/synced-device';
+import { serverForSuite } from '@/testing/server/test-server';
+import {
+  expectAllToHold,
+  inTurn,
+  killAfterCalls,
+  openDevices,
+  saveSessions,
+} from '@/testing/device/synced-device';
 
 import { readSetting } from '../database/settings';
 import { readFailedChanges } from './failed-changes';

@@ -1,8 +1,14 @@
 import { DAY_MS } from '@/domain/time-units';
-import { backUp } from '@/testing/backups';
+import { backUp } from '@/testing/server/backups';
 import { aProject, aSession, aTask } from '@/testing/records';
-import { ENGINES, serverForSuite } from '@/testing/server';
-import { expectAllToHold, inTurn, killAfterCalls, openDevices, saveSessions } from '@/testing/synced-device';
+import { ENGINES, serverForSuite } from '@/testing/server/test-server';
+import {
+  expectAllToHold,
+  inTurn,
+  killAfterCalls,
+  openDevices,
+  saveSessions,
+} from '@/testing/device/synced-device';
 
 import { readFailedChanges } from './failed-changes';
 import { purgeOldTombstones } from './purge';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/domain/time-units';
 import { aProject } from '@/testing/records';
-import { serverForSuite } from '@/testing/server';
-import { openDevices } from '@/testing/synced-device';
+import { serverForSuite } from '@/testing/server/test-server';
+import { openDevices } from '@/testing/device/synced-device';
 
 import { readSignIn } from '../account/sign-in';
 import { readFailedChanges } from './failed-changes';

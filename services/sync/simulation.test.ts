@@ -1,5 +1,5 @@
 import { postgresDialect } from '@/server/database/postgres';
-import { createPostgresDatabase, ENGINES } from '@/testing/server';
+import { createPostgresDatabase, ENGINES } from '@/testing/server/test-server';
 import { simulate } from '@/testing/simulation/simulate';
 
 jest.mock('@/domain/wire/pages', () => jest.requireActual('@/testing/simulation/small-pages'));

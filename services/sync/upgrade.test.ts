@@ -1,14 +1,13 @@
 import { sqliteDialect } from '@/server/database/sqlite';
-import { NOON, openTestDatabase } from '@/testing/device';
-import { temporaryFolders } from '@/testing/folders';
-import { FORMAT_1, sqliteFileFrom } from '@/testing/format-1';
+import { NOON, openTestDatabase, updateRecord } from '@/testing/device/store';
+import { temporaryFolders } from '@/testing/files/folders';
+import { FORMAT_1, sqliteFileFrom } from '@/testing/files/released-formats';
 import { aSession } from '@/testing/records';
-import { startTestServer } from '@/testing/server';
-import { inTurn, openDevice } from '@/testing/synced-device';
+import { startTestServer } from '@/testing/server/test-server';
+import { inTurn, openDevice } from '@/testing/device/synced-device';
 
 import { readSignIn } from '../account/sign-in';
 import { readSetting } from '../database/settings';
-import { updateRecord } from '../database/write';
 import { retryFailedChanges } from './failed-changes';
 import { FIRST_DOWNLOAD_ENDED } from './first-download';
 

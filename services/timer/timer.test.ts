@@ -5,13 +5,13 @@ import { durationSeconds } from '@/domain/sessions/measures';
 import { mayBeForgotten } from '@/domain/timer/corrections';
 import { pause, resume } from '@/domain/timer/state';
 import { relabelled } from '@/domain/timer/subject';
-import { NOON, openTestStore } from '@/testing/device';
+import { NOON, openTestStore, updateRecord } from '@/testing/device/store';
 import { aProject, aTask } from '@/testing/records';
-import { openSessionForm } from '@/testing/session-form';
+import { openSessionForm } from '@/testing/forms/session-form';
 
 import { PROFILE } from '../account/profile';
 import { readSetting, writeSetting } from '../database/settings';
-import { deleteRecord, updateRecord, writeRecord } from '../database/write';
+import { deleteRecord, writeRecord } from '../database/write';
 import { readUnsavedParts, writeTyping } from '../unsaved/unsaved-forms';
 import { showElapsed } from './shown-time';
 import {

@@ -1,10 +1,10 @@
 import { calendarAt } from '@/domain/calendar';
 import { describeUnsaved } from '@/domain/forms/unsaved-wording';
-import { NOON, openTestDatabase, openTestStore } from '@/testing/device';
-import { temporaryFolders } from '@/testing/folders';
-import { FORMAT_1, sqliteFileFrom } from '@/testing/format-1';
+import { NOON, openTestDatabase, openTestStore } from '@/testing/device/store';
+import { temporaryFolders } from '@/testing/files/folders';
+import { FORMAT_1, sqliteFileFrom } from '@/testing/files/released-formats';
 import { aProject, aSession } from '@/testing/records';
-import { openSessionForm } from '@/testing/session-form';
+import { openSessionForm } from '@/testing/forms/session-form';
 
 import { readSignIn } from '../account/sign-in';
 import { typingKeeper, WRITE_INTERVAL_MS } from './typing-keeper';

@@ -6,7 +6,7 @@ import { failureOf } from '@/services/backend/failure';
 import { discardFailedChange, readFailedChanges } from '@/services/sync/failed-changes';
 import { purgeOldTombstones } from '@/services/sync/purge';
 
-import { backUp } from '../backups';
+import { backUp } from '../server/backups';
 import { choose, edit, EDITS } from './edits';
 import { Killed } from './wiring';
 import { recordsOn } from './world';

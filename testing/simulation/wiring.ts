@@ -13,7 +13,7 @@ import { sync } from '@/server/sync/sync';
 import { BackendError } from '@/services/backend/failure';
 import { connectDatabase } from '@/services/database/connect';
 
-import { NOON } from '../device';
+import { NOON } from '../device/store';
 
 // The real sync code of both sides on real SQLite, without what would take most of a schedule's time and has
 // tests of its own: HTTP, hashing passwords, migrating databases and preparing statements afresh.

@@ -3,7 +3,7 @@ import { issueToken } from '@/server/accounts/tokens';
 import { applyServerProfile } from '@/services/account/profile';
 import { writeSignIn } from '@/services/account/sign-in';
 
-import { openDevice } from '../synced-device';
+import { openDevice } from '../device/synced-device';
 import { backendOf, resetServer } from './wiring';
 
 export const isLive = (record) => record?.deletedAt === null;

@@ -7,8 +7,8 @@ import { periodReportOf } from '@/domain/statistics/period-report';
 import { projectStatisticsOf } from '@/domain/statistics/project-statistics';
 import { tallySessions } from '@/domain/statistics/tally';
 import { aCalendar, logged } from '@/testing/calendar';
-import { HARD_RECORDS, NOW, recordsOf, session } from '@/testing/hard-histories';
-import { anyCase } from '@/testing/statistics-cases';
+import { HARD_RECORDS, NOW, recordsOf, session } from '@/testing/statistics/hard-histories';
+import { anyCase } from '@/testing/statistics/cases';
 
 import { goalReading } from '../cards/bar-reading';
 import { paceColumns, timeColumns, wordColumns } from '../cards/daily-columns';

@@ -2,10 +2,10 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('expo-location', () => require('./phone-location').expoLocation);
+jest.mock('expo-location', () => require('./location').expoLocation);
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () => ({ getAllAsync: require('./device').nodeSqlite() }),
+  openDatabaseAsync: async () => ({ getAllAsync: require('../device/store').nodeSqlite() }),
 }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),

@@ -11,9 +11,9 @@ import { changeRecords, deleteRecord, writeRecord } from '@/services/database/wr
 import { countQueue } from '@/services/sync/queue';
 import { syncRound } from '@/services/sync/round';
 
-import { openTestDatabase } from './device';
-import { aSession } from './records';
-import { newEmail, PASSWORD } from './server';
+import { openTestDatabase } from './store';
+import { aSession } from '../records';
+import { newEmail, PASSWORD } from '../server/test-server';
 
 const byId = (rows) => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
 

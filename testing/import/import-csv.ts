@@ -5,7 +5,7 @@ import type { Store } from '@/services/database/store';
 import { runImport, type ImportRequest } from '@/services/import/run-import';
 import { FIRST_DOWNLOAD_ENDED } from '@/services/sync/first-download';
 
-import { openTestStore } from './device';
+import { openTestStore } from '../device/store';
 
 export const RULES = { timeZone: 'Europe/London', dayEndHour: 0 };
 

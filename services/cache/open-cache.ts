@@ -1,17 +1,17 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query';
 
-import { readSetting } from '@/services/database/settings';
-import type { Scope, Topic } from '@/services/database/store';
+import { readSetting } from '../database/settings';
+import type { Scope, Topic } from '../database/store';
 
-import { settingKey } from './store-queries';
-
-let refreshing: Promise<unknown> = Promise.resolve();
-
-// Screens hear of a change once all of it has been read, so they are drawn once and never from half of it.
-notifyManager.setScheduler((notify) => void refreshing.then(() => setTimeout(notify)));
+import { settingKey } from './queries';
 
 /** What screens read of one account, and how to read part of it again. */
 export function openCache(scope: Scope) {
+  let refreshing: Promise<unknown> = Promise.resolve();
+  // Screens hear of a change once all of it has been read, so they are drawn once and never from half of it.
+  // The library has one scheduler, and one account is open at a time.
+  notifyManager.setScheduler((notify) => void refreshing.then(() => setTimeout(notify)));
+
   // The database is local: it needs no network, and nothing changes without invalidating its topic.
   const cache = new QueryClient({
     defaultOptions: {

@@ -7,6 +7,7 @@ import { connectDatabase } from '@/services/database/connect';
 import type { RunSql } from '@/services/database/dialect';
 import { writeSetting } from '@/services/database/settings';
 import type { Store } from '@/services/database/store';
+import { changeRecords } from '@/services/database/write';
 
 export const NOON = Date.parse('2027-01-06T12:00:00Z');
 
@@ -37,3 +38,6 @@ export async function openTestStore(overrides: Partial<Store> = {}): Promise<Sto
   await writeSetting(store, PROFILE, { ...PROFILE.initial, entitlement: { ...entitlement, active: true } });
   return store;
 }
+
+export const updateRecord = (store, kind, id, changes) =>
+  changeRecords(store, (writer) => writer.update(kind, id, changes));

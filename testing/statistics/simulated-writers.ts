@@ -1,11 +1,11 @@
 /** Writers whose true habits are known, to judge the findings by. docs/findings.md describes them. */
-import { weekdayOf } from '../domain/calendar';
-import { PHASES, type Phase } from '../domain/phases';
-import type { SessionFacts } from '../domain/records';
-import { findingsOf, type Finding, type FindingFactor } from '../domain/statistics/findings';
-import { tallySessions } from '../domain/statistics/tally';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time-units';
-import { seededChance, type Chance } from '../scripts/sample-chance';
+import { weekdayOf } from '../../domain/calendar';
+import { PHASES, type Phase } from '../../domain/phases';
+import type { SessionFacts } from '../../domain/records';
+import { findingsOf, type Finding, type FindingFactor } from '../../domain/statistics/findings';
+import { tallySessions } from '../../domain/statistics/tally';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time-units';
+import { seededChance, type Chance } from '../../scripts/sample-chance';
 
 /** A factor of about 1 that varies by `spread`. */
 type Noise = (chance: Chance, spread: number) => number;

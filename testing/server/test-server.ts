@@ -5,7 +5,7 @@ import pg from 'pg';
 import { postgresDialect } from '@/server/database/postgres';
 import { startStandIn, type StandInOptions } from '@/server/stand-in';
 
-import { NOON } from './device';
+import { NOON } from '../device/store';
 
 export const PASSWORD = 'correct horse';
 export const newEmail = () => `${randomUUID()}@example.com`;

@@ -1,4 +1,4 @@
-import { aSession } from './records';
+import { aSession } from '../records';
 
 /** Each sign-in pushes 100 sessions while the others do. Returns how many sessions each one ended up pulling. */
 export async function syncSideBySide(signIns, project) {

@@ -1,8 +1,8 @@
 /** Imports a long log into the SQLite file it is given, and stops for good at a statement that matches. */
 import { connectDatabase } from '@/services/database/connect';
 
-import { nodeSqlite } from './device';
-import { importCsv, longLog, openDownloadedStore } from './import';
+import { nodeSqlite } from '../device/store';
+import { importCsv, longLog, openDownloadedStore } from './import-csv';
 
 const [path, rows, pattern, times] = process.argv.slice(2);
 

@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import Sqlite from 'libsql';
 
 function readFormat(format: number) {
-  const read = (name: string) => readFileSync(join(__dirname, `../fixtures/format-${format}`, name), 'utf8');
+  const read = (name: string) =>
+    readFileSync(join(__dirname, `../../fixtures/format-${format}`, name), 'utf8');
   return {
     deviceSql: read('device.sql'),
     serverSql: read('server.sql'),

@@ -5,11 +5,11 @@ import fc from 'fast-check';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time-units';
 
-import { WEEK_STARTS, isoOfDay } from '../domain/calendar';
-import { PHASES } from '../domain/phases';
-import { caseSchema } from '../scripts/statistics-case';
+import { WEEK_STARTS, isoOfDay } from '../../domain/calendar';
+import { PHASES } from '../../domain/phases';
+import { caseSchema } from '../../scripts/statistics-case';
 
-export const CASES_FOLDER = join(__dirname, '../fixtures/statistics');
+export const CASES_FOLDER = join(__dirname, '../../fixtures/statistics');
 export const CASE_FILES = readdirSync(CASES_FOLDER);
 export const readCase = (file) => JSON.parse(readFileSync(join(CASES_FOLDER, file), 'utf8'));
 

@@ -5,14 +5,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { bundleServer } from '@/scripts/bundle-server';
 
-import { temporaryFolders } from './folders';
-import { callerOf, createPostgresDatabase } from './server';
-import { spawnServer } from './server-process';
+import { temporaryFolders } from '../files/folders';
+import { callerOf, createPostgresDatabase } from './test-server';
+import { spawnServer } from './process';
 
 /** Call it at the top of a test file. Bundles the server as it is shipped; each test's processes end with it. */
 export function builtServerForSuite() {
   // Inside the checkout, where the bundle finds its libraries.
-  const bundle = { path: join(__dirname, `../.scratch/server-${randomUUID()}.js`), metafile: undefined };
+  const bundle = { path: join(__dirname, `../../.scratch/server-${randomUUID()}.js`), metafile: undefined };
   const newFolder = temporaryFolders();
   const cleanUps = [];
   const afterTest = (cleanUp) => void cleanUps.push(cleanUp);

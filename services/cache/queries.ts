@@ -2,10 +2,11 @@ import { queryOptions, type QueryClient } from '@tanstack/react-query';
 
 import { DAY_MS } from '@/domain/time-units';
 import { deviceTimeZone } from '@/domain/time-zones';
-import { readCurrentTasks, readProjects } from '@/services/database/reads';
-import { readSessionLog, type SessionLog } from '@/services/database/session-log';
-import { readAllSettings, readSetting, settingOfJson, type Setting } from '@/services/database/settings';
-import type { Store } from '@/services/database/store';
+import { readCurrentTasks, readProjects } from '../database/reads';
+import { readSessionLog, type SessionLog } from '../database/session-log';
+import { readAllSettings, readSetting, settingOfJson, type Setting } from '../database/settings';
+import type { Store } from '../database/store';
+import { readUnsavedForms, UNSAVED } from '../unsaved/unsaved-forms';
 
 // A key that starts with `records` is read again whenever that topic is invalidated.
 
@@ -44,3 +45,6 @@ export const logQuery = (store: Store) =>
     structuralSharing: false,
     gcTime: Infinity,
   });
+
+export const unsavedQuery = (store: Store) =>
+  queryOptions({ queryKey: [UNSAVED], queryFn: () => readUnsavedForms(store), gcTime: Infinity });
