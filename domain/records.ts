@@ -19,17 +19,44 @@ const changeTimes = {
   deletedAt: instant('The time of deletion').nullable(),
 };
 
-export const projectSchema = z.object({
-  id,
-  title: requiredText('Title', 80),
+/** What each draft has of its own. A project's are those of draft 1. */
+const draftTargets = {
   targetWords: wholeNumberBetween('Target word count', 1, 10_000_000).nullable(),
   startCount: wholeNumberBetween('Start count', 0, LARGEST_WORD_COUNT),
   dailyGoalWords: wholeNumberBetween('Daily word goal', 1, MOST_SESSION_WORDS).nullable(),
   deadline: calendarDate('Deadline').nullable(),
+};
+
+export const projectSchema = z.object({
+  id,
+  title: requiredText('Title', 80),
+  ...draftTargets,
+  /** When the start count was true. Null is before everything and not yet asked; 0 is the same, but answered. */
+  startCountAt: instant('The time of the start count').nullable().default(null),
   status: z.enum(PROJECT_STATUSES, 'Choose a status.'),
   createdAt: instant('The time of creation'),
   ...changeTimes,
 });
+
+export const DRAFT_GOALS = ['write', 'revise', 'cut'] as const;
+
+export const draftFields = z.object({
+  id,
+  projectId,
+  goal: z.enum(DRAFT_GOALS, 'Choose what this draft is for.'),
+  startedAt: instant('The start of the draft'),
+  ...draftTargets,
+  ...changeTimes,
+});
+
+/** A draft after the first. */
+export const draftSchema = draftFields.refine(
+  ({ goal, targetWords }) => goal === 'write' || targetWords !== null,
+  {
+    path: ['targetWords'],
+    error: 'A revision or a cut needs a target.',
+  },
+);
 
 export const taskSchema = z.object({
   id,
@@ -41,6 +68,8 @@ export const taskSchema = z.object({
   targetMinutes: wholeNumberBetween('Target minutes', 1, LONGEST_SESSION_SECONDS / 60).nullable(),
   done: z.boolean('Done must be true or false.'),
   doneAt: instant('The time of completion').nullable(),
+  /** Null for a task from before format 3. */
+  createdAt: instant('The time of creation').nullable().default(null),
   ...changeTimes,
 });
 
@@ -55,6 +84,8 @@ const newerSessionFields = {
   timing: z.enum(TIMINGS, 'The timing must be clock, length or none.').default('clock'),
   /** Its place in the order of closing counts, where its end does not say. */
   countedAt: instant('The time of the count').nullable().default(null),
+  /** The closing count is true, but not all of the step up to it was written in this session. */
+  countJumped: z.boolean('Count jumped must be true or false.').default(false),
 };
 export const NEWER_SESSION_DEFAULTS = z.object(newerSessionFields).parse({});
 
@@ -68,7 +99,7 @@ export const sessionFields = z.object({
   pausedSeconds: z.int('Paused time must be whole seconds.').min(0, 'Paused time cannot be negative.'),
   wordsStart: wholeNumberBetween('Words at start', 0, LARGEST_WORD_COUNT).nullable(),
   wordsEnd: wholeNumberBetween('Words at end', 0, LARGEST_WORD_COUNT).nullable(),
-  /** Of a session that follows, only what it was when saved: see sessions/counts.ts. */
+  /** Of a session that follows, only what it was when saved: see sessions/manuscript.ts. */
   wordsAdded: wholeNumberBetween('The change in words', -MOST_SESSION_WORDS, MOST_SESSION_WORDS),
   ...newerSessionFields,
   notes: limitedText('Notes', MOST_NOTE_CHARACTERS),
@@ -102,36 +133,46 @@ export const sessionSchema = sessionFields.superRefine((session, context) => {
   if (wordsStart !== null && wordsEnd !== null && wordsEnd - wordsStart !== wordsAdded) {
     complain('wordsAdded', 'Words added must equal words at end minus words at start.');
   }
+  if (session.countJumped && wordsEnd === null) complain('countJumped', 'A jump needs words at end.');
   if ((session.latitude === null) !== (session.longitude === null)) {
     complain('latitude', 'A location needs both a latitude and a longitude.');
   }
 });
 
 export type Project = z.output<typeof projectSchema>;
+export type Draft = z.output<typeof draftSchema>;
 export type Task = z.output<typeof taskSchema>;
 export type Session = z.output<typeof sessionSchema>;
 
 export interface Records {
   projects: Project;
+  drafts: Draft;
   tasks: Task;
   sessions: Session;
 }
 export type Kind = keyof Records;
 
 /** Parents first. */
-export const KINDS = ['projects', 'tasks', 'sessions'] as const;
-export const CHILD_KINDS = ['tasks', 'sessions'] as const;
+export const KINDS = ['projects', 'drafts', 'tasks', 'sessions'] as const;
+export const CHILD_KINDS = ['drafts', 'tasks', 'sessions'] as const;
 
-export const RECORD_NOUNS = { projects: 'project', tasks: 'task', sessions: 'session' } as const;
+export const RECORD_NOUNS = {
+  projects: 'project',
+  drafts: 'draft',
+  tasks: 'task',
+  sessions: 'session',
+} as const;
 
 export const RECORD_FIELDS = {
   projects: projectSchema.shape,
+  drafts: draftFields.shape,
   tasks: taskSchema.shape,
   sessions: sessionFields.shape,
 };
 
 export const RECORD_SCHEMAS: { [K in Kind]: z.ZodType<Records[K]> } = {
   projects: projectSchema,
+  drafts: draftSchema,
   tasks: taskSchema,
   sessions: sessionSchema,
 };
@@ -139,27 +180,40 @@ export const RECORD_SCHEMAS: { [K in Kind]: z.ZodType<Records[K]> } = {
 /** A record as the writer states it; the write path adds the times of change. */
 export type RecordInput<R> = Omit<R, 'updatedAt' | 'deletedAt'>;
 
+/** What a session's neighbours add to it on reading: see sessions/manuscript.ts. */
+export interface WorkedOutFacts {
+  /** It gives a closing count, and nothing says where it started. Its change is taken as 0. */
+  changeUnknown?: true;
+  /** The words that its speed rests on, where they are not its change. Null if it has no speed. */
+  speedWords?: number | null;
+}
+
 /** What statistics need of a session that is not deleted. */
-export interface SessionFacts extends Pick<
-  Session,
-  | 'phase'
-  | 'timing'
-  | 'startAt'
-  | 'endAt'
-  | 'pausedSeconds'
-  | 'wordsAdded'
-  | 'wordsCut'
-  | 'wordsRevised'
-  | 'placeName'
-  | 'latitude'
-  | 'longitude'
-> {
+export interface SessionFacts
+  extends
+    WorkedOutFacts,
+    Pick<
+      Session,
+      | 'phase'
+      | 'timing'
+      | 'startAt'
+      | 'endAt'
+      | 'pausedSeconds'
+      | 'wordsAdded'
+      | 'wordsCut'
+      | 'wordsRevised'
+      | 'placeName'
+      | 'latitude'
+      | 'longitude'
+    > {
   /** What the clock read at its start, in its own zone. */
   wallStart: number;
 }
 
 /** A session as lists show it. */
 export interface LoggedSession
-  extends SessionFacts, Pick<Session, 'id' | 'projectId' | 'wordsStart' | 'wordsEnd' | 'countedAt'> {
+  extends
+    SessionFacts,
+    Pick<Session, 'id' | 'projectId' | 'wordsStart' | 'wordsEnd' | 'countedAt' | 'countJumped'> {
   noteStart: string;
 }

@@ -3,31 +3,32 @@ import { useQuery, useQueryClient, useSuspenseQuery } from '@tanstack/react-quer
 import { useLogSummary } from '@/contexts/log-summary-context';
 import { useStore } from '@/contexts/store-context';
 import { logQuery, projectsQuery, settingQuery, tasksQuery } from '@/services/cache/queries';
-import type { Kind, LoggedSession, Project, Records, Task } from '@/domain/records';
+import type { DraftedProject } from '@/domain/drafts/drafts';
+import type { Kind, LoggedSession, Records, Task } from '@/domain/records';
 import type { RecentWork } from '@/domain/statistics/recent-work';
 import { readLiveRecord } from '@/services/database/reads';
 import { sessionsOfProject } from '@/services/database/session-log';
 import type { Setting } from '@/services/database/settings';
 
 const NO_SESSIONS: readonly LoggedSession[] = [];
-const NO_WORK: RecentWork<LoggedSession> = { words: 0, activeDays: [], sessions: [] };
+const NO_WORK: RecentWork<LoggedSession> = { total: 0, gained: 0, activeDays: [], sessions: [] };
 
-export function useProjects(): Project[] {
+export function useProjects(): DraftedProject[] {
   return useSuspenseQuery(projectsQuery(useStore())).data;
 }
 
-export function useProject(id: string | null | undefined): Project | undefined {
+export function useProject(id: string | null | undefined): DraftedProject | undefined {
   return useProjects().find((project) => project.id === id);
 }
 
 /** Archived projects are left out, unless one is the current choice. */
-export function usePickableProjects(currentId?: string | null): Project[] {
+export function usePickableProjects(currentId?: string | null): DraftedProject[] {
   return useProjects().filter(({ id, status }) => status !== 'archived' || id === currentId);
 }
 
 /**
  * Looks up a project's sessions, in the order of their days and with their changes worked out. The array
- * keeps its identity until one of them, or the start count, changes.
+ * keeps its identity until one of them, the start count or a draft changes.
  */
 export function useSessionLog(): (projectId: string) => readonly LoggedSession[] {
   const log = useSuspenseQuery(logQuery(useStore())).data;

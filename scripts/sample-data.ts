@@ -1,6 +1,6 @@
 /** Seeded sample records for the demo, the browser tests and the benchmark. Times follow this process's zone. */
 import { dateOf, isoOfDay, wallStartOfDay } from '../domain/calendar';
-import type { Project, Session, Task } from '../domain/records';
+import type { Draft, Project, Session, Task } from '../domain/records';
 import { DAY_MS, MINUTE_MS } from '../domain/time-units';
 import { deviceTimeZone, instantOfWallTime } from '../domain/time-zones';
 import { seededChance, type Chance } from './sample-chance';
@@ -9,6 +9,7 @@ import { LATER_HOURS, MORNING_HOURS, NOVEL_STAGES, NOVEL_TASKS } from './sample-
 
 export interface Sample {
   projects: Project[];
+  drafts: Draft[];
   tasks: Task[];
   /** Oldest first within each project. */
   sessions: Session[];
@@ -19,7 +20,13 @@ function makeProject(
   createdAt: number,
   fields: Pick<Project, 'title'> & Partial<Project>,
 ): Project {
-  const goals = { targetWords: null, startCount: 0, dailyGoalWords: null, deadline: null };
+  const goals = {
+    targetWords: null,
+    startCount: 0,
+    startCountAt: null,
+    dailyGoalWords: null,
+    deadline: null,
+  };
   return {
     id: chance.id(),
     ...goals,
@@ -89,10 +96,12 @@ export function sampleNovel(now: number): Sample {
     doneAt: done ? now : null,
     updatedAt: now,
     deletedAt: null,
+    createdAt: null,
     ...task,
   }));
   return {
     projects: [novel, essay],
+    drafts: [],
     tasks,
     sessions: [...withClosingCounts(novel, sessions), ...essaySessions],
   };
@@ -140,5 +149,5 @@ export function sampleHistory(sessionCount: number, now: number, seed = 1): Samp
     });
     return { ...session, updatedAt: Math.min(session.updatedAt, now) };
   });
-  return { projects: [project], tasks: [], sessions: withClosingCounts(project, sessions) };
+  return { projects: [project], drafts: [], tasks: [], sessions: withClosingCounts(project, sessions) };
 }

@@ -5,8 +5,8 @@ import { WEEK_STARTS, calendarAt, isoOfDay, type Day } from '../domain/calendar'
 import { instant, wholeNumberBetween } from '../domain/field-rules';
 import { byPhase } from '../domain/phases';
 import { projectSchema, sessionFields, timingProblem } from '../domain/records';
-import { withWorkedOutChanges } from '../domain/sessions/counts';
 import { withWallStart } from '../domain/sessions/days';
+import { workOutManuscript } from '../domain/sessions/manuscript';
 import { findingsOf } from '../domain/statistics/findings';
 import type { PhaseStatistics } from '../domain/statistics/phase-statistics';
 import { projectStatisticsOf } from '../domain/statistics/project-statistics';
@@ -46,6 +46,7 @@ const caseSession = z
     wordsStart: session.wordsStart.default(null),
     wordsEnd: session.wordsEnd.default(null),
     wordsAdded: session.wordsAdded,
+    countJumped: session.countJumped,
     wordsCut: session.wordsCut,
     wordsRevised: session.wordsRevised,
     placeName: z
@@ -110,7 +111,7 @@ function liveSessionsOf({ timeZone, project, sessions }: StatisticsCase) {
     .filter(({ deletedAt }) => deletedAt === null)
     .map((session) => withWallStart(session, timeZone))
     .sort((a, b) => a.wallStart - b.wallStart);
-  return withWorkedOutChanges(project.startCount, live);
+  return workOutManuscript({ ...project, startCountAt: null, drafts: [] }, live).sessions;
 }
 
 export function tallyCase(input: StatisticsCase) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { NEWER_SESSION_DEFAULTS, type Project, type Session, type Task } from '@/domain/records';
+import { NEWER_SESSION_DEFAULTS, type Draft, type Project, type Session, type Task } from '@/domain/records';
 
 const MORNING = Date.parse('2027-01-06T09:00:00Z');
 const changeTimes = { updatedAt: MORNING, deletedAt: null };
@@ -10,10 +10,24 @@ export const aProject = (fields: Partial<Project> = {}): Project => ({
   title: 'Novel',
   targetWords: 80_000,
   startCount: 1000,
+  startCountAt: null,
   dailyGoalWords: null,
   deadline: null,
   status: 'active',
   createdAt: MORNING,
+  ...changeTimes,
+  ...fields,
+});
+
+export const aDraft = (project: { id: string }, fields: Partial<Draft> = {}): Draft => ({
+  id: randomUUID(),
+  projectId: project.id,
+  goal: 'write',
+  startedAt: MORNING,
+  startCount: 0,
+  targetWords: 80_000,
+  deadline: null,
+  dailyGoalWords: null,
   ...changeTimes,
   ...fields,
 });
@@ -28,6 +42,7 @@ export const aTask = (project: { id: string }, fields: Partial<Task> = {}): Task
   targetMinutes: null,
   done: false,
   doneAt: null,
+  createdAt: null,
   ...changeTimes,
   ...fields,
 });

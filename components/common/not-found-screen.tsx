@@ -5,7 +5,7 @@ import { EmptyNotice } from './empty-notice';
 import { Page, PageBody } from './page';
 
 /** For an unknown address or a deleted record. */
-export function NotFoundScreen({ what }: { what: 'page' | 'project' | 'session' | 'task' }) {
+export function NotFoundScreen({ what }: { what: 'page' | 'project' | 'draft' | 'session' | 'task' }) {
   const message = what === 'page' ? 'The link may be mistyped or out of date.' : 'It may have been deleted.';
   return (
     <Page title="Not found">

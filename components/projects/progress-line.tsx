@@ -12,7 +12,7 @@ import { useRecentWork } from '@/hooks/records';
 /** The project's total, above a bar where it has a target. */
 export function ProgressLine({ project, large }: { project: Project; large?: boolean }) {
   const { targetWords } = project;
-  const total = project.startCount + useRecentWork()(project.id).words;
+  const { total } = useRecentWork()(project.id);
   const percent = progressPercent(total, targetWords);
   const reached = percent === 100;
   return (

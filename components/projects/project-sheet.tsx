@@ -55,7 +55,7 @@ function ProjectFields({ saved }: { saved?: Project }) {
     await unsaved.save(({ put, update }) =>
       saved
         ? update('projects', id, changedFields(saved, fields))
-        : put('projects', [{ ...fields, id, createdAt: store.now() }]),
+        : put('projects', [{ ...fields, id, startCountAt: null, createdAt: store.now() }]),
     );
     leave();
   });

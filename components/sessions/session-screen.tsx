@@ -27,7 +27,7 @@ import {
 import type { Session } from '@/domain/records';
 import { countHistory, outcomeOf } from '@/domain/sessions/count-history';
 import { describeOutcome } from '@/domain/sessions/count-wording';
-import { cutOf, gainOf, wordsStartOf } from '@/domain/sessions/counts';
+import { addedOf, cutOf, wordsStartOf } from '@/domain/sessions/counts';
 import { sessionDay, zoneOf } from '@/domain/sessions/days';
 import { fixOf } from '@/domain/sessions/fix';
 import { knownSeconds, speedOf } from '@/domain/sessions/measures';
@@ -137,7 +137,7 @@ function factsOf(session: Session, calendar: Calendar, taskTitle?: string) {
       : { Day: formatDateWithWeekday(sessionDay(session, calendar), today) }),
     'Words at start': count(wordsStartOf(session)),
     'Words at end': count(session.wordsEnd),
-    Added: addedAndCut && count(gainOf(session) || null),
+    Added: addedAndCut && count(addedOf(session) || null),
     Cut: addedAndCut && count(cutOf(session) || null),
     'Words revised': count(session.wordsRevised),
     Place: session.placeName,

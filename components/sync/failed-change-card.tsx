@@ -19,9 +19,15 @@ import { useAccessGate } from '@/hooks/use-access-gate';
 import { writeRecord } from '@/services/database/write';
 import { discardFailedChange, type FailedChange } from '@/services/sync/failed-changes';
 
-const FORMS = { projects: '/project-form', tasks: '/task-form', sessions: '/session-form' } as const;
+const FORMS = {
+  projects: '/project-form',
+  drafts: '/draft-form',
+  tasks: '/task-form',
+  sessions: '/session-form',
+} as const;
 
 function nameOf({ kind, record }: FailedChange, calendar: Calendar): string {
+  if (kind === 'drafts') return 'A draft';
   if (kind !== 'sessions') return record.title;
   const session = withWallStart(record, calendar.timeZone);
   const { timeOfDay, change, duration } = sessionWording(session);

@@ -71,7 +71,7 @@ function TaskFields({ saved }: { saved?: Task }) {
     await unsaved.save(({ put, update }) =>
       saved
         ? update('tasks', id, changedFields(saved, fields))
-        : put('tasks', [{ ...fields, id, done: false, doneAt: null }]),
+        : put('tasks', [{ ...fields, id, done: false, doneAt: null, createdAt: store.now() }]),
     );
     leave();
     const due = dayOfIso(fields.dueDate);

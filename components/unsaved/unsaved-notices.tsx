@@ -8,6 +8,7 @@ import { useUnsavedForms } from '@/hooks/use-unsaved';
 
 const FORM_PATHS = {
   projects: '/project-form',
+  drafts: '/draft-form',
   tasks: '/task-form',
   sessions: '/session-form',
   support: '/support',

@@ -1,10 +1,12 @@
 import { unparse } from 'papaparse';
 
+import type { DraftedProject } from '../drafts/drafts';
 import { isInstant } from '../field-rules';
 import { twoDigits } from '../format';
-import { RECORD_FIELDS, type Project, type Session, type Task } from '../records';
-import { follows, withWorkedOutChanges, wordsStartOf } from '../sessions/counts';
+import { RECORD_FIELDS, type Session, type Task } from '../records';
+import { follows, wordsStartOf } from '../sessions/counts';
 import { zoneOf } from '../sessions/days';
+import { workOutManuscript } from '../sessions/manuscript';
 import { knownSeconds, speedOf } from '../sessions/measures';
 import { MINUTE_MS } from '../time-units';
 import { zoneOffsetMs } from '../time-zones';
@@ -83,18 +85,19 @@ function sessionFigures(session: Session) {
   };
 }
 
-function workedOutById(projects: Project[], sessions: Session[]): Map<string, Session> {
-  const workedOut = projects.flatMap(({ id, startCount }) =>
-    withWorkedOutChanges(
-      startCount,
-      sessions.filter(({ projectId }) => projectId === id),
-    ),
+function workedOutById(projects: DraftedProject[], sessions: Session[]): Map<string, Session> {
+  const workedOut = projects.flatMap(
+    (project) =>
+      workOutManuscript(
+        project,
+        sessions.filter(({ projectId }) => projectId === project.id),
+      ).sessions,
   );
   return new Map(workedOut.map((session) => [session.id, session]));
 }
 
 interface Exported {
-  projects: Project[];
+  projects: DraftedProject[];
   tasks: Task[];
   sessions: Session[];
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { sessionFields, type Session } from '../records';
-import { cutOf, gainOf } from '../sessions/counts';
+import { addedOf, cutOf } from '../sessions/counts';
 import { changedFields } from './changed-fields';
 import { countText, countTextOrZero, readCount, textOfCount } from './count-text';
 import type { FieldReader } from './field-reader';
@@ -21,7 +21,7 @@ export interface WordTexts {
 }
 
 function changeTexts(words: Pick<Words, 'wordsAdded' | 'wordsCut'>) {
-  return { added: textOfCount(gainOf(words) || null), cut: textOfCount(cutOf(words) || null) };
+  return { added: textOfCount(addedOf(words) || null), cut: textOfCount(cutOf(words) || null) };
 }
 
 export function wordTexts(words: Words): WordTexts {

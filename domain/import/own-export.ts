@@ -88,7 +88,7 @@ export async function readBackup(
     return instantOf(moment, zoneOf({ timeZone: cell(row, 'timeZone') }, timeZone));
   }
 
-  const backup: Backup = { projects: [], tasks: [], sessions: [] };
+  const backup: Backup = { projects: [], drafts: [], tasks: [], sessions: [] };
   const rowOfId = new Map<string, number>();
   function take<K extends Kind>(kind: K, row: Row) {
     const fields: Record<string, unknown> = { updatedAt: 0, deletedAt: null };

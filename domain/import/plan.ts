@@ -49,7 +49,13 @@ function projectFor(
   }
   const { title } = wanted;
   const { id } = account.ids.resolve(idOfContent(titleKey(title)));
-  const blank = { targetWords: null, startCount: 0, dailyGoalWords: null, deadline: null };
+  const blank = {
+    targetWords: null,
+    startCount: 0,
+    startCountAt: null,
+    dailyGoalWords: null,
+    deadline: null,
+  };
   return (
     projectTitled(account.projects, title) ?? byId(id) ?? { ...blank, id, title, status: 'active', createdAt }
   );

@@ -1,6 +1,6 @@
 import { formatCoordinates, formatCount, formatDuration, formatNumber, formatWallClock } from '../format';
 import type { SessionFacts } from '../records';
-import { cutOf, gainOf } from './counts';
+import { addedOf, cutOf } from './counts';
 import { fixOf } from './fix';
 import { knownSeconds, wordsPerHour } from './measures';
 
@@ -23,7 +23,7 @@ export function sessionWording(session: SessionFacts) {
     timeOfDay: timing === 'clock' ? formatWallClock(session.wallStart) : null,
     duration: seconds === null ? null : formatDuration(seconds),
     change: wordsAdded === 0 && cutOf(session) === 0 ? null : describeChange(wordsAdded),
-    addedAndCut: describeAddedAndCut(gainOf(session), cutOf(session)),
+    addedAndCut: describeAddedAndCut(addedOf(session), cutOf(session)),
     revised: wordsRevised === null ? null : `${formatNumber(wordsRevised)} revised`,
     speed: speed === null ? null : `${formatNumber(speed)} ${shrank ? 'cut' : 'words'}/h`,
     place: session.placeName ?? (fix && formatCoordinates(fix.latitude, fix.longitude)),

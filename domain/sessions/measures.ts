@@ -23,6 +23,10 @@ export function knownSeconds(session: Timed & { timing: string }): number | null
   return session.timing === 'none' ? null : durationSeconds(session);
 }
 
-export function speedOf(session: Timed & { timing: string; wordsAdded: number }): number | null {
-  return wordsPerHour(session.wordsAdded, knownSeconds(session) ?? 0);
+type Paced = Timed & { timing: string; wordsAdded: number; speedWords?: number | null };
+
+/** Net words an hour, from the session's share of the words. */
+export function speedOf(session: Paced): number | null {
+  const { wordsAdded, speedWords = wordsAdded } = session;
+  return speedWords === null ? null : wordsPerHour(speedWords, knownSeconds(session) ?? 0);
 }

@@ -30,7 +30,7 @@ test('a timer started at 23:51 on Sunday holds both streaks at 00:21', () => {
     const { tally, calendar } = tallyCase(input);
     const { all } = projectStatisticsOf(tally, input.project, calendar, () => held);
     const { streak } = todayStatisticsOf(
-      recentWorkOf(tally.sessions, calendar),
+      recentWorkOf({ sessions: tally.sessions, total: 0, gained: 0 }, calendar),
       input.project,
       calendar,
       held,
@@ -93,7 +93,11 @@ test('Today’s figures, which need no tally, are those of Overview', () => {
     fc.property(anyCase(9), (input) => {
       const { tally, calendar } = tallyCase(input);
       const { all, project } = answerCase(input);
-      const today = todayStatisticsOf(recentWorkOf(tally.sessions, calendar), input.project, calendar);
+      const today = todayStatisticsOf(
+        recentWorkOf({ sessions: tally.sessions, total: 0, gained: 0 }, calendar),
+        input.project,
+        calendar,
+      );
       expect(today).toMatchObject({
         words: all.wordsToday,
         cut: tally.days.find(({ day }) => day === calendar.today)?.cut ?? 0,

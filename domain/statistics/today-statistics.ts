@@ -37,6 +37,6 @@ export function todayStatisticsOf<S extends SessionFacts>(
     cut: totals.cut,
     seconds: secondsOf(totals),
     streak: dayStreakOf(work.activeDays, (day) => day, today, heldDays),
-    todayTarget: targetFiguresOf(goals, goals.startCount + work.words, totals.words, today).todayTarget,
+    todayTarget: targetFiguresOf(goals, work.total, totals.words, today).todayTarget,
   };
 }

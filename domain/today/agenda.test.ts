@@ -1,6 +1,7 @@
 import { aCalendar, logged } from '@/testing/calendar';
 import { aProject, aSession, aTask } from '@/testing/records';
 
+import { workOutManuscript } from '../sessions/manuscript';
 import { recentWorkOf } from '../statistics/recent-work';
 import { todayStatisticsOf } from '../statistics/today-statistics';
 import { agendaOf, describeTask } from './agenda';
@@ -58,7 +59,10 @@ test.each([
   [{}, { wordsAdded: 0 }, { words: '30m today', percent: null }],
 ])('a project with %j and a session of %j shows %j', (goals, fields, expected) => {
   const project = aProject(goals);
-  const work = recentWorkOf(logged(fields ? [aSession(project, fields)] : [], 'UTC'), calendar);
+  const work = recentWorkOf(
+    workOutManuscript({ ...project, drafts: [] }, logged(fields ? [aSession(project, fields)] : [], 'UTC')),
+    calendar,
+  );
   const progress = dayProgressOf(project, todayStatisticsOf(work, project, calendar));
   expect(progress).toEqual(expected && expect.objectContaining(expected));
 });

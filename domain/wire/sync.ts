@@ -15,7 +15,7 @@ export interface Change {
 }
 
 export function groupChanges(list: readonly Change[]): Changes {
-  const changes: Record<Kind, Records[Kind][]> = { projects: [], tasks: [], sessions: [] };
+  const changes: Record<Kind, Records[Kind][]> = { projects: [], drafts: [], tasks: [], sessions: [] };
   for (const { kind, record } of list) changes[kind].push(record);
   return changes as Changes;
 }
@@ -54,6 +54,7 @@ const cursorTimes = timeCodec(cursorFields);
 
 const byKind = <T>(make: (kind: Kind) => T) => ({
   projects: make('projects'),
+  drafts: make('drafts'),
   tasks: make('tasks'),
   sessions: make('sessions'),
 });
@@ -111,6 +112,7 @@ export const syncResponseSchema = cursorTimes.decoding(
     ...cursorFields,
     changes: z.object({
       projects: pulledRows('projects'),
+      drafts: pulledRows('drafts'),
       tasks: pulledRows('tasks'),
       sessions: pulledRows('sessions'),
     }),

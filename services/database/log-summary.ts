@@ -1,37 +1,38 @@
 import type { Calendar } from '@/domain/calendar';
-import type { LoggedSession, Project } from '@/domain/records';
+import type { DraftedProject } from '@/domain/drafts/drafts';
+import type { LoggedSession } from '@/domain/records';
 import { recentWorkOf, type RecentWork } from '@/domain/statistics/recent-work';
 
 import { tokenOf } from '../account/sign-in';
-import { isUpToDate, LOG_SUMMARY_KEY, sessionsOfProject, type SessionLog } from './session-log';
+import { basisKeyOf, isUpToDate, LOG_SUMMARY_KEY, manuscriptOf, type SessionLog } from './session-log';
 import { defineSetting, readSetting, writeSetting } from './settings';
 import { inTransaction, type Scope } from './store';
 
 /** What Today shows, stored so that start-up need not wait for the whole session log. */
 export interface LogSummary {
   calendar: Calendar;
-  projects: Record<string, RecentWork<LoggedSession> & Pick<Project, 'startCount'>>;
+  projects: Record<string, RecentWork<LoggedSession> & { basis: string }>;
 }
 
 /** Removed by the triggers of session-log.ts, in the transaction of any change to a session. */
 export const LOG_SUMMARY = defineSetting<LogSummary | null>(LOG_SUMMARY_KEY, null);
 
-export function summariseLog(log: SessionLog, projects: Project[], calendar: Calendar): LogSummary {
+export function summariseLog(log: SessionLog, projects: DraftedProject[], calendar: Calendar): LogSummary {
   const entries = projects.map((project) => [
     project.id,
-    { ...recentWorkOf(sessionsOfProject(log, project), calendar), startCount: project.startCount },
+    { ...recentWorkOf(manuscriptOf(log, project), calendar), basis: basisKeyOf(project) },
   ]);
   return { calendar, projects: Object.fromEntries(entries) };
 }
 
 /** Whether the log would give the same today. */
-export function summaryHolds(summary: LogSummary, projects: Project[], calendar: Calendar): boolean {
+export function summaryHolds(summary: LogSummary, projects: DraftedProject[], calendar: Calendar): boolean {
   const then = summary.calendar;
   return (
     then.today <= calendar.today &&
     then.dayEndHour === calendar.dayEndHour &&
     then.timeZone === calendar.timeZone &&
-    projects.every(({ id, startCount }) => summary.projects[id]?.startCount === startCount)
+    projects.every((project) => summary.projects[project.id]?.basis === basisKeyOf(project))
   );
 }
 

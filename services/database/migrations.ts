@@ -4,6 +4,7 @@ import { toFormat1 } from './migrations/format-1';
 import { migrateUnsavedForms } from './migrations/format-2-unsaved';
 import { migrateSessions } from './migrations/format-2-sessions';
 import { migrateSync } from './migrations/format-2-sync';
+import { migrateCounts } from './migrations/format-3-counts';
 import { renameUnsavedForms } from './migrations/format-3-unsaved';
 import { pullAgain } from './migrations/pull-again';
 import type { Database } from './tables';
@@ -12,7 +13,7 @@ import type { Database } from './tables';
 const MIGRATIONS: ((transaction: Database) => Promise<void>)[][] = [
   [toFormat1],
   [migrateSessions, migrateUnsavedForms, migrateSync, pullAgain],
-  [renameUnsavedForms],
+  [renameUnsavedForms, migrateCounts],
 ];
 
 export async function migrate(db: Database): Promise<void> {

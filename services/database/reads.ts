@@ -1,18 +1,28 @@
-import type { Kind, Project, Records, Task } from '@/domain/records';
+import { byDraftOrder, type DraftedProject } from '@/domain/drafts/drafts';
+import type { Kind, Records, Task } from '@/domain/records';
 
 import { findRecord, recordOfRow } from './rows';
 import type { Scope } from './store';
 
-export async function readProjects({ db, userId }: Scope): Promise<Project[]> {
-  const rows = await db
+export async function readProjects({ db, userId }: Scope): Promise<DraftedProject[]> {
+  const live = { userId, deletedAt: null };
+  const projects = await db
     .selectFrom('projects')
     .selectAll()
-    .where('userId', '=', userId)
-    .where('deletedAt', 'is', null)
+    .where((where) => where.and(live))
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
-  return rows.map(recordOfRow<'projects'>);
+  const drafts = await db
+    .selectFrom('drafts')
+    .selectAll()
+    .where((where) => where.and(live))
+    .execute();
+  const inOrder = drafts.map(recordOfRow<'drafts'>).sort(byDraftOrder);
+  return projects.map((row) => ({
+    ...recordOfRow<'projects'>(row),
+    drafts: inOrder.filter(({ projectId }) => projectId === row.id),
+  }));
 }
 
 /** The open tasks, and those ticked since `doneSince`, soonest due first. */

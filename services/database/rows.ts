@@ -4,9 +4,13 @@ import { isKnownZone, zoneOffsetMs } from '@/domain/time-zones';
 import type { Scope } from './store';
 import type { Tables } from './tables';
 
+/** SQLite holds these as 0 or 1. */
+const FLAGS = ['done', 'countJumped'];
+
 export function recordOfRow<K extends Kind>(row: Tables[K]): Records[K] {
-  const { userId: _owner, utcOffset: _offset, ...record } = row as Tables[K] & { utcOffset?: unknown };
-  return ('done' in record ? { ...record, done: record.done === 1 } : record) as unknown as Records[K];
+  const { userId: _owner, utcOffset: _offset, ...record } = row as unknown as Record<string, unknown>;
+  for (const flag of FLAGS) if (flag in record) record[flag] = record[flag] === 1;
+  return record as Records[K];
 }
 
 export function utcOffsetOf({ startAt, timeZone }: Pick<Session, 'startAt' | 'timeZone'>): number | null {
@@ -14,8 +18,10 @@ export function utcOffsetOf({ startAt, timeZone }: Pick<Session, 'startAt' | 'ti
 }
 
 function rowOfRecord(userId: string, record: Records[Kind]): Tables[Kind] {
-  if ('startAt' in record) return { ...record, userId, utcOffset: utcOffsetOf(record) };
-  return 'done' in record ? { ...record, userId, done: record.done ? 1 : 0 } : { ...record, userId };
+  const row: Record<string, unknown> = { ...record, userId };
+  for (const flag of FLAGS) if (flag in row) row[flag] = Number(row[flag]);
+  if ('startAt' in record) row.utcOffset = utcOffsetOf(record);
+  return row as unknown as Tables[Kind];
 }
 
 /** Finds tombstones too. */

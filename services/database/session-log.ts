@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 
-import type { LoggedSession, Project } from '@/domain/records';
-import { byCountOrder, withWorkedOutChanges } from '@/domain/sessions/counts';
+import type { DraftedProject } from '@/domain/drafts/drafts';
+import type { LoggedSession } from '@/domain/records';
+import { byCountOrder } from '@/domain/sessions/counts';
+import { workOutManuscript, type CountBasis, type Manuscript } from '@/domain/sessions/manuscript';
 import { wallTime } from '@/domain/time-zones';
 
 import { inTransaction, type Scope } from './store';
@@ -20,19 +22,29 @@ export interface SessionLog {
 
 const workedOut = new WeakMap<
   readonly LoggedSession[],
-  { startCount: number; sessions: readonly LoggedSession[] }
+  { basis: string; manuscript: Manuscript<LoggedSession> }
 >();
 const NO_SESSIONS: readonly LoggedSession[] = [];
 
-/** The project's sessions as every screen shows them, with their changes worked out. */
-export function sessionsOfProject(log: SessionLog, { id, startCount }: Pick<Project, 'id' | 'startCount'>) {
-  const stored = log.byProject.get(id) ?? NO_SESSIONS;
-  const known = workedOut.get(stored);
-  if (known?.startCount === startCount) return known.sessions;
-  const sessions = withWorkedOutChanges(startCount, stored);
-  workedOut.set(stored, { startCount, sessions });
-  return sessions;
+/** Changes whenever the project would work its sessions out differently. */
+export function basisKeyOf({ startCount, startCountAt, drafts }: CountBasis): string {
+  const starts = drafts.map((draft) => [draft.goal, draft.startedAt, draft.startCount]);
+  return JSON.stringify([startCount, startCountAt, starts]);
 }
+
+/** The project's sessions as every screen shows them, with their changes worked out, and its total. */
+export function manuscriptOf(log: SessionLog, project: DraftedProject): Manuscript<LoggedSession> {
+  const stored = log.byProject.get(project.id) ?? NO_SESSIONS;
+  const basis = basisKeyOf(project);
+  const known = workedOut.get(stored);
+  if (known?.basis === basis) return known.manuscript;
+  const manuscript = workOutManuscript(project, stored);
+  workedOut.set(stored, { basis, manuscript });
+  return manuscript;
+}
+
+export const sessionsOfProject = (log: SessionLog, project: DraftedProject) =>
+  manuscriptOf(log, project).sessions;
 
 export const LOG_SUMMARY_KEY = 'logSummary';
 
@@ -90,7 +102,7 @@ export const NOTE_START_CHARACTERS = 100;
 /** All that statistics and lists read. The `sessionLog` index holds these, so no note is touched. */
 const COLUMNS = sql`id, projectId, phase, startAt, endAt, pausedSeconds, wordsAdded, placeName, latitude, longitude,
   substr(notes, 1, ${sql.lit(NOTE_START_CHARACTERS)}), timing, wordsStart, wordsEnd, countedAt, wordsCut,
-  wordsRevised, startAt + utcOffset`;
+  wordsRevised, startAt + utcOffset, countJumped`;
 
 /** One JSON text crosses from SQLite several times quicker than thousands of row objects do. */
 async function readSessions(
@@ -125,6 +137,7 @@ async function readSessions(
     wordsCut: row[15]!,
     wordsRevised: row[16]!,
     wallStart: row[17] ?? wallTime(row[3]!, deviceZone),
+    countJumped: row[18] === 1,
   }));
 }
 

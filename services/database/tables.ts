@@ -1,7 +1,7 @@
 import type { Kysely } from 'kysely';
 
 import type { FormKey } from '@/domain/forms/unsaved';
-import type { Project, Session, Task } from '@/domain/records';
+import type { Draft, Project, Session, Task } from '@/domain/records';
 
 import type { SyncTables } from './sync-tables';
 
@@ -11,9 +11,10 @@ interface Owned {
 
 export interface Tables extends SyncTables {
   projects: Project & Owned;
+  drafts: Draft & Owned;
   tasks: Omit<Task, 'done'> & Owned & { done: 0 | 1 };
   /** `utcOffset` is that of the session's zone at its start, kept so that reading looks nothing up. */
-  sessions: Session & Owned & { utcOffset: number | null };
+  sessions: Omit<Session, 'countJumped'> & Owned & { countJumped: 0 | 1; utcOffset: number | null };
   /** `typed` and `session` are JSON: see domain/forms/unsaved.ts. */
   unsavedForms: Owned & FormKey & { typed: string; session: string | null };
   settings: Owned & { key: string; value: string };

@@ -1,8 +1,8 @@
 import type { DayRules } from '@/domain/calendar';
 import { usedIds } from '@/domain/import/ids';
 import type { Account, KnownSession } from '@/domain/import/project-plan';
-import { withWorkedOutChanges } from '@/domain/sessions/counts';
 import { sessionDay } from '@/domain/sessions/days';
+import { workOutManuscript, type CountedSession } from '@/domain/sessions/manuscript';
 
 import { readProjects } from '../database/reads';
 import type { Scope } from '../database/store';
@@ -14,7 +14,8 @@ function sessionsAfter({ db, userId }: Scope, id: string) {
   return db
     .selectFrom('sessions')
     .select(['id', 'projectId', 'deletedAt', 'startAt', 'endAt', 'timeZone'])
-    .select(['countedAt', 'wordsStart', 'wordsEnd', 'wordsAdded'])
+    .select(['countedAt', 'wordsStart', 'wordsEnd', 'wordsAdded', 'countJumped'])
+    .select(['phase', 'timing', 'pausedSeconds', 'wordsCut', 'wordsRevised'])
     .where('userId', '=', userId)
     .where('id', '>', id)
     .orderBy('id')
@@ -26,7 +27,7 @@ function sessionsAfter({ db, userId }: Scope, id: string) {
 export async function readAccount(scope: Scope, rules: DayRules): Promise<Account> {
   const { db, userId } = scope;
   const projects = await readProjects(scope);
-  const stored = new Map(projects.map(({ id }) => [id, [] as KnownSession[]]));
+  const stored = new Map(projects.map(({ id }) => [id, [] as (KnownSession & CountedSession)[]]));
   const ids = usedIds();
 
   for (const { id } of await db.selectFrom('projects').select('id').where('userId', '=', userId).execute()) {
@@ -41,12 +42,12 @@ export async function readAccount(scope: Scope, rules: DayRules): Promise<Accoun
     for (const session of page) {
       const siblings = session.deletedAt === null ? stored.get(session.projectId) : undefined;
       ids.add(session.id, siblings !== undefined);
-      siblings?.push({ ...session, day: sessionDay(session, rules) });
+      siblings?.push({ ...session, countJumped: session.countJumped === 1, day: sessionDay(session, rules) });
     }
     page = await sessionsAfter(scope, page.at(-1)!.id);
   }
   const sessions = new Map(
-    projects.map(({ id, startCount }) => [id, withWorkedOutChanges(startCount, stored.get(id)!)]),
+    projects.map((project) => [project.id, workOutManuscript(project, stored.get(project.id)!).sessions]),
   );
   return { projects, sessions, ids };
 }

@@ -41,7 +41,7 @@ async function undoProject(
       .where('deletedAt', 'is', null)
       .where('projectId', '=', id);
 
-  const removed = { tasks: 0, sessions: 0 };
+  const removed = { drafts: 0, tasks: 0, sessions: 0 };
   const wereThere = new Set(fixedStarts.map((session) => session.id));
   let isEmpty = true;
   for (const kind of CHILD_KINDS) {

@@ -31,7 +31,9 @@ async function readOutgoing(transaction: Store, pulledAll: boolean) {
   const request: SyncRequest = {
     ...cursor,
     changes,
-    deletedWithProject: idsOf([...changes.tasks, ...changes.sessions].filter(wentWithProject)),
+    deletedWithProject: idsOf(
+      [...changes.drafts, ...changes.tasks, ...changes.sessions].filter(wentWithProject),
+    ),
     deletedWithUnseenWork: idsOf(changes.projects).filter((id) => withUnseenWork.includes(id)),
     user: parsePreferences(await readProfile(transaction)),
   };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import Sqlite from 'libsql';
 
+import type { Kind } from '@/domain/records';
 import { PROFILE } from '@/services/account/profile';
 import { connectDatabase } from '@/services/database/connect';
 import type { RunSql } from '@/services/database/dialect';
@@ -39,5 +40,5 @@ export async function openTestStore(overrides: Partial<Store> = {}): Promise<Sto
   return store;
 }
 
-export const updateRecord = (store, kind, id, changes) =>
+export const updateRecord = (store: Store, kind: Kind, id: string, changes: object) =>
   changeRecords(store, (writer) => writer.update(kind, id, changes));

@@ -3,9 +3,8 @@ import { manualSession, type SessionContext } from '@/domain/forms/session-form'
 import { linkedChanges, openingValues } from '@/domain/forms/session-links';
 import { readSessionForm, sessionForm } from '@/domain/forms/session-reading';
 import { sessionRemarks } from '@/domain/forms/session-remarks';
-import { projectTotal } from '@/domain/statistics/progress';
 import { readLiveRecord, readProjects } from '@/services/database/reads';
-import { readSessionLog, sessionsOfProject } from '@/services/database/session-log';
+import { manuscriptOf, readSessionLog, sessionsOfProject } from '@/services/database/session-log';
 import { readSetting } from '@/services/database/settings';
 import type { Store } from '@/services/database/store';
 import { typingKeeper } from '@/services/unsaved/typing-keeper';
@@ -40,10 +39,10 @@ export function formOn(context: SessionContext, typed = {}) {
 
 /** What the screens would show of a project. */
 export async function readProject(store: Store, id: string) {
-  const project = await readLiveRecord(store, 'projects', id);
-  const sessions = sessionsOfProject(await readSessionLog(store, 'UTC'), project);
+  const project = (await readProjects(store)).find((other) => other.id === id);
+  const { sessions, total } = manuscriptOf(await readSessionLog(store, 'UTC'), project);
   const changes = sessions.map(({ wordsAdded }) => wordsAdded);
-  return { project, sessions, changes, total: projectTotal(project, sessions) };
+  return { project, sessions, changes, total };
 }
 
 /** Opens it on a real store: by hand for `projectId`, on the timer's `unsaved`, or on the saved session `id`. */

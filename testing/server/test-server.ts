@@ -56,7 +56,7 @@ export function callerOf(url: string) {
     const sync = (changes = {}, rest = {}) =>
       call('POST /sync', { lastPulledAt: null, changes, ...rest }, token);
     async function everything() {
-      const all = { projects: [], tasks: [], sessions: [] };
+      const all = { projects: [], drafts: [], tasks: [], sessions: [] };
       for (let page = { lastPulledAt: null, hasMore: true, purgedThrough: null }; page.hasMore;) {
         const { lastPulledAt, purgedThrough } = page;
         page = (await sync({}, { lastPulledAt, purgedThrough })).body;
