@@ -1,4 +1,4 @@
-/** Whether a group's pace differs from the rest by more than chance explains. docs/findings.md has the method. */
+/** Whether a group's pace differs from the rest by more than chance explains. docs/development/findings.md has the method. */
 import { dayOfWallTime, type Day } from '../calendar';
 import type { Phase } from '../phases';
 import { sessionPaceOf } from './pace';

@@ -1,4 +1,4 @@
-/** Writers whose true habits are known, to judge the findings by. docs/findings.md describes them. */
+/** Writers whose true habits are known, to judge the findings by. docs/development/findings.md describes them. */
 import { weekdayOf } from '../../domain/calendar';
 import { PHASES, type Phase } from '../../domain/phases';
 import type { SessionFacts } from '../../domain/records';
