@@ -94,7 +94,7 @@ test('Today’s figures, which need no tally, are those of Overview', () => {
       const { tally, calendar } = tallyCase(input);
       const { all, project } = answerCase(input);
       const today = todayStatisticsOf(
-        recentWorkOf({ sessions: tally.sessions, total: 0, gained: 0 }, calendar),
+        recentWorkOf({ sessions: tally.sessions, total: all.totalWords, gained: 0 }, calendar),
         input.project,
         calendar,
       );

@@ -39,7 +39,7 @@ describe.each(ENGINES)('on %s', (engine) => {
     try {
       const account = await server.signIn('writer@example.com');
       expect(account.user).toMatchObject({ weekStart: 'sun', entitlementActive: true, trialUsed: true });
-      expect(await account.everything()).toEqual(format.fromServer);
+      expect(await account.everything()).toEqual({ drafts: [], ...format.fromServer });
       expect((await server.call('POST /support', aSupportRequest(), account.token)).body.ticketId).toBe(
         nextTicket,
       );

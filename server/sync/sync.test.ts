@@ -10,7 +10,7 @@ import { syncSideBySide } from '@/testing/statistics/side-by-side';
 const edited = (record, by, fields = {}) => ({ ...record, updatedAt: record.updatedAt + by, ...fields });
 const deleted = (record, by) => edited(record, by, { deletedAt: record.updatedAt + by });
 const many = (count, make) => Array.from({ length: count }, make);
-const NOTHING = { projects: [], tasks: [], sessions: [] };
+const NOTHING = { projects: [], drafts: [], tasks: [], sessions: [] };
 
 describe.each(ENGINES)('POST /sync on %s', (engine) => {
   const server = serverForSuite(engine);
@@ -144,6 +144,7 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
       expect(body.changes).toEqual(
         onWire({
           projects: [tombstone],
+          drafts: [],
           tasks: [{ ...task, deletedAt }],
           sessions: [{ ...session, deletedAt }],
         }),
@@ -155,7 +156,7 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
       const unseen = aSession(project, { updatedAt: 5 });
       await account.sync({ sessions: [unseen] });
       const { body } = await account.sync({ projects: [deleted(project, 400 * DAY_MS)] }, cursor);
-      expect(body.changes).toEqual(onWire({ projects: [project], tasks: [], sessions: [unseen] }));
+      expect(body.changes).toEqual(onWire({ ...NOTHING, projects: [project], sessions: [unseen] }));
     });
 
     test('takes a child that the device has pulled, whatever its date', async () => {
@@ -196,7 +197,12 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
       ).toMatchObject([{ deletedAt: expect.any(String) }]);
       await account.sync({ projects: [edited(project, 3)] });
       expect(await account.everything()).toEqual(
-        onWire({ projects: [edited(project, 3)], tasks: [deleted(task, 1)], sessions: [session] }),
+        onWire({
+          ...NOTHING,
+          projects: [edited(project, 3)],
+          tasks: [deleted(task, 1)],
+          sessions: [session],
+        }),
       );
     });
 
@@ -269,7 +275,7 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
       await purgeAfter(30 * DAY_MS + 1);
       expect((await account.sync()).body.purgedThrough).toBe(stamp);
       expect(await account.everything()).toEqual(
-        onWire({ projects: [project], tasks: [], sessions: [session] }),
+        onWire({ ...NOTHING, projects: [project], sessions: [session] }),
       );
     });
 

@@ -9,7 +9,7 @@ import { putRecords } from './rows';
 import { readSessionLog } from './session-log';
 import { readSetting } from './settings';
 
-const project = aProject({ startCount: 1000 });
+const project = { ...aProject({ startCount: 1000 }), drafts: [] };
 const calendar = aCalendar(NOON);
 const daysAgo = (days, fields = {}) => aSession(project, { startAt: NOON - days * DAY_MS, ...fields });
 
@@ -21,11 +21,11 @@ async function summarised() {
   return { store, log, summary: summariseLog(log, [project], calendar) };
 }
 
-test('it holds the net words, the active days and the latest sessions, with their changes worked out', async () => {
+test('it holds the total, the active days and the latest sessions, with their changes worked out', async () => {
   const { store, log, summary } = await summarised();
   await storeLogSummary(store, log, summary);
   expect((await readSetting(store, LOG_SUMMARY)).projects[project.id]).toMatchObject({
-    words: 2000,
+    total: 3000,
     activeDays: [9, 2, 1].map((days) => calendar.today - days),
     sessions: [{ wordsAdded: 200 }],
   });
@@ -53,7 +53,7 @@ test.each([
   ['with another day end', [project], { dayEndHour: 3 }, false],
   ['in another zone', [project], { timeZone: 'Asia/Tokyo' }, false],
   ['with another start count', [{ ...project, startCount: 5 }], {}, false],
-  ['with a new project', [project, aProject()], {}, false],
+  ['with a new project', [project, { ...project, id: 'new' }], {}, false],
 ])('whether it holds %s', async (_, projects, change, holds) => {
   const { summary } = await summarised();
   expect(summaryHolds(summary, projects, { ...calendar, ...change })).toBe(holds);

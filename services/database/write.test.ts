@@ -16,7 +16,7 @@ async function storeWithProject() {
 
 test('a write is dated, stored and queued', async () => {
   const { store, project } = await storeWithProject();
-  expect(await readProjects(store)).toEqual([{ ...project, updatedAt: NOON }]);
+  expect(await readProjects(store)).toEqual([{ ...project, drafts: [], updatedAt: NOON }]);
   expect(await queue(store)).toMatchObject([{ kind: 'projects', id: project.id, serverCopy: null }]);
 });
 

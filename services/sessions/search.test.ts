@@ -8,7 +8,7 @@ import { readSearchTexts } from './search';
 
 test('a search reaches the end of the longest note, and follows an edit there', async () => {
   const store = await openTestStore();
-  const project = aProject();
+  const project = { ...aProject(), drafts: [] };
   const padding = 'and so on '.repeat(499);
   const [long, short] = [`${padding}"Inês"`, 'Ines again'].map((notes) => aSession(project, { notes }));
   await writeRecord(store, 'projects', project);
