@@ -17,16 +17,17 @@ export function useCalendar(): Calendar {
 
 export function CalendarProvider({
   weekStart,
+  daysOff,
   dayEndHour,
   children,
-}: Pick<Calendar, 'weekStart' | 'dayEndHour'> & { children: ReactNode }) {
+}: Pick<Calendar, 'weekStart' | 'daysOff' | 'dayEndHour'> & { children: ReactNode }) {
   // Looking on each minute catches the end of the day, and also a clock or zone that is changed under us.
   const now = useNow(MINUTE_MS);
   const timeZone = useTimeZoneAt(now);
   const today = dayOf(now, { timeZone, dayEndHour });
   const calendar = useMemo(
-    () => ({ today, weekStart, dayEndHour, timeZone }),
-    [today, weekStart, dayEndHour, timeZone],
+    () => ({ today, weekStart, daysOff, dayEndHour, timeZone }),
+    [today, weekStart, daysOff, dayEndHour, timeZone],
   );
   return <CalendarContext value={calendar}>{children}</CalendarContext>;
 }

@@ -18,6 +18,8 @@ export interface DayRules {
 export interface Calendar extends DayRules {
   today: Day;
   weekStart: WeekStart;
+  /** The weekdays on which the writer plans no work. 0 is Sunday. */
+  daysOff: readonly number[];
 }
 
 export interface DayRange {
@@ -50,9 +52,9 @@ export function dateOf(instant: number, timeZone: string): Day {
 
 export function calendarAt(
   now: number,
-  { weekStart, dayEndHour, timeZone }: Omit<Calendar, 'today'>,
+  { weekStart, daysOff, dayEndHour, timeZone }: Omit<Calendar, 'today'>,
 ): Calendar {
-  return { today: dayOf(now, { timeZone, dayEndHour }), weekStart, dayEndHour, timeZone };
+  return { today: dayOf(now, { timeZone, dayEndHour }), weekStart, daysOff, dayEndHour, timeZone };
 }
 
 export function dayCount({ first, last }: DayRange): number {
@@ -70,6 +72,10 @@ export function dayOfIso(date: string): Day {
 /** 0 is Sunday. */
 export function weekdayOf(day: Day): number {
   return (((day + 4) % 7) + 7) % 7;
+}
+
+export function isDayOff(day: Day, { daysOff }: Pick<Calendar, 'daysOff'>): boolean {
+  return daysOff.includes(weekdayOf(day));
 }
 
 /** The seven weekdays in the order of the writer's week. */

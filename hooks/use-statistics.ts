@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useCalendar } from '@/contexts/calendar-context';
 import type { Project } from '@/domain/records';
+import { measuresOf, type Measures } from '@/domain/statistics/measure';
 import { projectStatisticsOf, type ProjectStatistics } from '@/domain/statistics/project-statistics';
 import { tallyOf, type Tally } from '@/domain/statistics/tally';
 
@@ -29,5 +30,16 @@ export function useProjectStatistics(project: Project): ProjectStatistics {
   return useMemo(
     () => projectStatisticsOf(tally, project, calendar, (filter) => heldDaysOf(project.id, filter)),
     [tally, project, calendar, heldDaysOf],
+  );
+}
+
+/** Each phase's measure in one project, or with null in all of them. It waits for the session log. */
+export function useMeasures(projectId: string | null): Measures {
+  const projects = useProjects();
+  const sessionsOf = useSessionLog();
+  return useMemo(
+    () =>
+      measuresOf(projectId === null ? projects.flatMap(({ id }) => sessionsOf(id)) : sessionsOf(projectId)),
+    [projectId, projects, sessionsOf],
   );
 }

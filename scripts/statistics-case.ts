@@ -1,6 +1,7 @@
 /** The file format of fixtures/statistics/: a project and its sessions in, every figure out. */
 import { z } from 'zod';
 
+import { preferenceFields } from '../domain/account/preferences';
 import { WEEK_STARTS, calendarAt, isoOfDay, type Day } from '../domain/calendar';
 import { instant, wholeNumberBetween } from '../domain/field-rules';
 import { byPhase } from '../domain/phases';
@@ -73,6 +74,11 @@ export const caseSchema = z.object({
   timeZone,
   now: time,
   weekStart: z.enum(WEEK_STARTS).default('mon'),
+  daysOff: z
+    .array(z.enum(WEEKDAY_KEYS).transform((key) => WEEKDAY_KEYS.indexOf(key)))
+    .nullish()
+    .transform((weekdays) => weekdays ?? [])
+    .pipe(preferenceFields.daysOff.unwrap()),
   dayEndHour: wholeNumberBetween('The hour at which the day ends', 0, 6).default(0),
   project: z.object({
     targetWords: project.targetWords.default(null),

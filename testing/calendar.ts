@@ -4,7 +4,7 @@ import { deviceTimeZone } from '@/domain/time-zones';
 
 /** In the process's time zone, unless `rules` names another. */
 export const aCalendar = (now: number, rules = {}) =>
-  calendarAt(now, { weekStart: 'mon', dayEndHour: 0, timeZone: deviceTimeZone(), ...rules });
+  calendarAt(now, { weekStart: 'mon', daysOff: [], dayEndHour: 0, timeZone: deviceTimeZone(), ...rules });
 
 /** Sessions as the session log would hold them. */
 export const logged = (sessions, timeZone = deviceTimeZone()) =>

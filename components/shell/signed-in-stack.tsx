@@ -38,10 +38,10 @@ export function SignedInStack() {
 }
 
 function SignedInScreens() {
-  const { weekStart, dayEndHour } = useSetting(PROFILE);
+  const { weekStart, daysOff, dayEndHour } = useSetting(PROFILE);
   useEffect(() => dismissQuestions, []);
   return (
-    <CalendarProvider weekStart={weekStart} dayEndHour={dayEndHour}>
+    <CalendarProvider weekStart={weekStart} daysOff={daysOff} dayEndHour={dayEndHour}>
       <LogSummaryProvider fallback={<LoadingCards />}>
         <TimerWatch />
         <Stack screenOptions={STACK_OPTIONS}>

@@ -29,7 +29,7 @@ const card = { report, filter: 'all', scope: 'All time', width: 254 };
 
 async function show(element) {
   render(
-    <CalendarProvider weekStart="mon" dayEndHour={0}>
+    <CalendarProvider weekStart="mon" daysOff={[]} dayEndHour={0}>
       {element}
     </CalendarProvider>,
   );

@@ -9,6 +9,16 @@ import { mergeEntitlement, NO_ENTITLEMENT, type Entitlement } from './entitlemen
 const PREFERENCES = {
   weekStart: z.enum(WEEK_STARTS, 'The week starts on mon or sun.').default('mon'),
   dayEndHour: wholeNumberBetween('The hour at which the day ends', 0, 6).default(0),
+  /** 0 is Sunday. */
+  daysOff: z
+    .array(wholeNumberBetween('A day off', 0, 6), 'Days off must be a list of weekdays.')
+    .overwrite((weekdays) => [...new Set(weekdays)].sort())
+    .max(6, 'Leave at least one working day.')
+    .default([]),
+  /** For all projects together. */
+  weeklyGoalHours: wholeNumberBetween('The weekly goal', 1, 7 * 24)
+    .nullable()
+    .default(null),
 };
 
 export type PreferenceName = keyof typeof PREFERENCES;
