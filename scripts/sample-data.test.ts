@@ -1,17 +1,19 @@
 import { deviceTimeZone } from '@/domain/time-zones';
 
 import { dateOf } from '../domain/calendar';
+import { draftProgressOf } from '../domain/drafts/drafts';
 import { PHASES } from '../domain/phases';
 import { KINDS, RECORD_SCHEMAS } from '../domain/records';
 import { workOutManuscript } from '../domain/sessions/manuscript';
 import { logged } from '../testing/calendar';
+import { SAMPLE_WRITERS } from '@/testing/statistics/sample-writers';
 import { findingsIn } from '@/testing/statistics/simulated-writers';
 import { sampleHistory, sampleNovel } from './sample-data';
 
 const NOW = Date.parse('2027-01-06T18:00Z');
 
 test.each([
-  ['novel', () => sampleNovel(NOW)],
+  ...Object.entries(SAMPLE_WRITERS).map(([name, make]) => [name, () => make(NOW)]),
   ['history', () => sampleHistory(2000, NOW)],
 ])('the sample %s is valid, repeatable and has no id twice', (_, make) => {
   const sample = make();
@@ -24,7 +26,7 @@ test.each([
 });
 
 test.each(['2027-01-06T05:00:10Z', '2027-01-06T18:00Z', '2027-03-15T03:59Z'])(
-  'at %s the novel has every phase, ends today and is most of the way to its target',
+  'at %s the novel has every phase, ends today, and has a finished draft and a revision under way',
   (time) => {
     setTimeZone('America/New_York');
     const now = Date.parse(time);
@@ -34,8 +36,14 @@ test.each(['2027-01-06T05:00:10Z', '2027-01-06T18:00Z', '2027-03-15T03:59Z'])(
     expect(new Set(sessions.map(({ phase }) => phase))).toEqual(new Set(PHASES));
     expect(dateOf(sessions.at(-1).startAt, deviceTimeZone())).toBe(dateOf(now, deviceTimeZone()));
     expect(sessions.at(-1).startAt).toBeLessThanOrEqual(now);
-    expect(workOutManuscript({ ...novel, drafts: [] }, sessions).total).toBeGreaterThan(60_000);
-    expect(workOutManuscript({ ...novel, drafts: [] }, sessions).total).toBeLessThan(85_000);
+    const [revision] = sample.drafts;
+    expect(revision.targetWords).toBeGreaterThan(novel.targetWords);
+    const { percent } = draftProgressOf(
+      revision,
+      workOutManuscript({ ...novel, drafts: [revision] }, sessions),
+    );
+    expect(percent).toBeGreaterThan(40);
+    expect(percent).toBeLessThan(85);
   },
 );
 

@@ -1,11 +1,20 @@
 /** Seeded sample records for the demo, the browser tests and the benchmark. Times follow this process's zone. */
 import { dateOf, isoOfDay, wallStartOfDay } from '../domain/calendar';
+import type { DraftGoal } from '../domain/drafts/drafts';
+import type { Phase } from '../domain/phases';
 import type { Draft, Project, Session, Task } from '../domain/records';
 import { DAY_MS, MINUTE_MS } from '../domain/time-units';
 import { deviceTimeZone, instantOfWallTime } from '../domain/time-zones';
 import { seededChance, type Chance } from './sample-chance';
 import { anySession, timedSession, withClosingCounts } from './sample-sessions';
-import { LATER_HOURS, MORNING_HOURS, NOVEL_STAGES, NOVEL_TASKS } from './sample-writer';
+import {
+  LATER_HOURS,
+  MORNING_HOURS,
+  NOVEL_STAGES,
+  NOVEL_TASKS,
+  SECOND_DRAFTS,
+  type Stage,
+} from './sample-writer';
 
 export interface Sample {
   projects: Project[];
@@ -15,7 +24,7 @@ export interface Sample {
   sessions: Session[];
 }
 
-function makeProject(
+export function makeProject(
   chance: Chance,
   createdAt: number,
   fields: Pick<Project, 'title'> & Partial<Project>,
@@ -38,50 +47,88 @@ function makeProject(
   };
 }
 
+/** The stages one after another, the last of them ending yesterday. No day of the last eleven is missed. */
+export function sessionsThrough(chance: Chance, project: Project, stages: Stage[], now: number): Session[] {
+  const timeZone = deviceTimeZone();
+  const today = dateOf(now, timeZone);
+  const sessions: Session[] = [];
+  let day = today - daysIn(stages);
+  for (const { days, phases, twice = 0.6 } of stages) {
+    for (const end = day + days; day < end; day++) {
+      if (chance.happens(0.13) && day < today - 11) continue;
+      const sittings = chance.happens(twice)
+        ? [MORNING_HOURS, LATER_HOURS]
+        : [chance.pick([MORNING_HOURS, LATER_HOURS])];
+      for (const hours of sittings) {
+        const sitting = { phase: chance.pick(phases), day, hour: chance.pick(hours), timeZone };
+        sessions.push(anySession(chance, project, sitting));
+      }
+    }
+  }
+  return sessions;
+}
+
+const daysIn = (stages: Stage[]) => stages.reduce((sum, { days }) => sum + days, 0);
+
 /** The latest session, placed so that today is active at whatever hour the sample is made. */
-function justFinished(chance: Chance, project: Project, now: number, timeZone: string): Session {
+function justFinished(chance: Chance, project: Project, phase: Phase, now: number): Session {
+  const timeZone = deviceTimeZone();
   const day = dateOf(now, timeZone);
-  const session = timedSession(chance, project, { phase: 'writing', day, hour: 12, timeZone });
+  const session = timedSession(chance, project, { phase, day, hour: 12, timeZone });
   const span = 40 * MINUTE_MS;
   const midnight = instantOfWallTime(wallStartOfDay(day, 0), timeZone, now);
   const startAt = Math.max(now - span - 45 * MINUTE_MS, midnight);
-  const work = { pausedSeconds: 0, wordsAdded: 470, wordsCut: 90 };
-  return { ...session, ...work, startAt, endAt: startAt + span, updatedAt: now };
+  const work =
+    phase === 'editing'
+      ? { wordsAdded: -120, wordsCut: 260, wordsRevised: 1650 }
+      : { wordsAdded: 470, wordsCut: 90 };
+  return { ...session, ...work, pausedSeconds: 0, startAt, endAt: startAt + span, updatedAt: now };
 }
 
 const ESSAY_PHASES = ['research', 'research', 'outlining', 'writing', 'research', 'writing'] as const;
 
-/** Five months of a novel through all four phases, a short essay beside it, and a few tasks. */
-export function sampleNovel(now: number): Sample {
+/**
+ * Five months of a novel's first draft through all four phases, a short essay beside it, and a few tasks. With a
+ * `goal`, that draft is finished and a second is a month old.
+ */
+export function sampleNovel(now: number, goal: DraftGoal | null = 'revise'): Sample {
   const chance = seededChance(191);
   const timeZone = deviceTimeZone();
   const today = dateOf(now, timeZone);
-  const age = NOVEL_STAGES.reduce((days, stage) => days + stage.days, 0);
-  const novel = makeProject(chance, now - (age + 1) * DAY_MS, {
+  const second = goal && { goal, ...SECOND_DRAFTS[goal] };
+  const stages = second ? [...NOVEL_STAGES, second] : NOVEL_STAGES;
+  const novel = makeProject(chance, now - (daysIn(stages) + 1) * DAY_MS, {
     title: 'The Salt Road',
-    targetWords: 90_000,
+    targetWords: second ? 72_000 : 90_000,
     startCount: 1000,
     dailyGoalWords: 750,
-    deadline: isoOfDay(today + 53),
+    deadline: isoOfDay(second ? today - second.days + 4 : today + 53),
   });
   const essay = makeProject(chance, now - 20 * DAY_MS, { title: 'Essay on tides', targetWords: 4000 });
 
-  const sessions: Session[] = [];
-  let day = today - age;
-  for (const { days, phases } of NOVEL_STAGES) {
-    for (const end = day + days; day < end; day++) {
-      if (chance.happens(0.13) && day < today - 11) continue;
-      const sittings = chance.happens(0.6)
-        ? [MORNING_HOURS, LATER_HOURS]
-        : [chance.pick([MORNING_HOURS, LATER_HOURS])];
-      for (const hours of sittings) {
-        sessions.push(
-          anySession(chance, novel, { phase: chance.pick(phases), day, hour: chance.pick(hours), timeZone }),
-        );
-      }
-    }
-  }
-  sessions.push(justFinished(chance, novel, now, timeZone));
+  const work = sessionsThrough(chance, novel, stages, now);
+  work.push(justFinished(chance, novel, second?.phases[0] ?? 'writing', now));
+  const startedAt = second
+    ? instantOfWallTime(wallStartOfDay(today - second.days, 0), timeZone, now)
+    : Infinity;
+  const firstDraft = work.filter(({ startAt }) => startAt < startedAt);
+  const length = firstDraft.reduce((sum, { wordsAdded }) => sum + wordsAdded, novel.startCount);
+  const sessions = [
+    ...withClosingCounts(novel.startCount, firstDraft),
+    ...withClosingCounts(goal === 'write' ? 0 : length, work.slice(firstDraft.length)),
+  ];
+  const drafts = (second ? [second] : []).map(({ goal, targetWords = length, dueIn }) => ({
+    id: chance.id(),
+    projectId: novel.id,
+    goal,
+    startedAt,
+    startCount: 0,
+    targetWords,
+    deadline: isoOfDay(today + dueIn),
+    dailyGoalWords: null,
+    updatedAt: startedAt,
+    deletedAt: null,
+  }));
   const essaySessions = ESSAY_PHASES.map((phase, index) =>
     timedSession(chance, essay, { phase, day: today - 18 + index * 3, hour: 17, timeZone }),
   );
@@ -99,12 +146,7 @@ export function sampleNovel(now: number): Sample {
     createdAt: null,
     ...task,
   }));
-  return {
-    projects: [novel, essay],
-    drafts: [],
-    tasks,
-    sessions: [...withClosingCounts(novel, sessions), ...essaySessions],
-  };
+  return { projects: [novel, essay], drafts, tasks, sessions: [...sessions, ...essaySessions] };
 }
 
 const HISTORY_DAYS = 3652;
@@ -149,5 +191,5 @@ export function sampleHistory(sessionCount: number, now: number, seed = 1): Samp
     });
     return { ...session, updatedAt: Math.min(session.updatedAt, now) };
   });
-  return { projects: [project], drafts: [], tasks: [], sessions: withClosingCounts(project, sessions) };
+  return { projects: [project], drafts: [], tasks: [], sessions: withClosingCounts(0, sessions) };
 }

@@ -75,7 +75,7 @@ export function anySession(chance: Chance, project: Project, sitting: Sitting): 
 }
 
 /** Drafting and editing end on the manuscript's count, unless the writer gave what was added and cut. */
-export function withClosingCounts({ startCount }: Project, sessions: Session[]): Session[] {
+export function withClosingCounts(startCount: number, sessions: Session[]): Session[] {
   let count = startCount;
   return sessions
     .toSorted(byCountOrder)

@@ -1,4 +1,5 @@
 /** The imaginary writer whose records sample-data.ts makes. */
+import type { DraftGoal } from '../domain/drafts/drafts';
 import type { Phase } from '../domain/phases';
 import type { Task } from '../domain/records';
 
@@ -88,12 +89,38 @@ export const PLACES: { placeName: string | null; near: readonly [number, number]
 
 const parts = (count: number, phase: Phase) => Array<Phase>(count).fill(phase);
 
-export const NOVEL_STAGES: { days: number; phases: Phase[] }[] = [
+export interface Stage {
+  days: number;
+  /** One that is listed more often is worked more often. */
+  phases: Phase[];
+  /** How likely a day is to have two sessions. */
+  twice?: number;
+}
+
+export const NOVEL_STAGES: Stage[] = [
   { days: 14, phases: [...parts(3, 'research'), 'outlining'] },
   { days: 14, phases: [...parts(3, 'outlining'), 'research', 'writing'] },
   { days: 77, phases: [...parts(12, 'writing'), ...parts(2, 'editing'), 'research', 'outlining'] },
   { days: 45, phases: [...parts(8, 'writing'), ...parts(9, 'editing'), 'research'] },
 ];
+
+const REWORKING = {
+  days: 30,
+  phases: [...parts(12, 'editing'), 'writing', 'research'],
+  twice: 0.1,
+} satisfies Stage;
+
+/** Without a target, the whole manuscript is worked through. */
+export const SECOND_DRAFTS: Record<DraftGoal, Stage & { dueIn: number; targetWords?: number }> = {
+  write: {
+    days: 30,
+    phases: [...parts(8, 'writing'), 'outlining', 'editing'],
+    dueIn: 60,
+    targetWords: 80_000,
+  },
+  revise: { ...REWORKING, dueIn: 23 },
+  cut: { ...REWORKING, phases: parts(1, 'editing'), dueIn: 30, targetWords: 66_000 },
+};
 
 type PlannedTask = Pick<Task, 'title' | 'phase'> & Partial<Task> & { dueIn: number; forEssay?: boolean };
 
