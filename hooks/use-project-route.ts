@@ -1,27 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { dayOfIso, type DayRange } from '@/domain/calendar';
 import { readPhaseFilter, type PhaseFilter } from '@/domain/phases';
 
-/** The phase filter lives in the route, so that it survives a reload and travels with a link. */
-export function usePhaseFilter(): [PhaseFilter, (filter: PhaseFilter) => void] {
-  const routed = readPhaseFilter(useLocalSearchParams<{ phase?: string }>().phase);
-  const [filter, setFilter] = useState(routed);
-  const [lastRouted, setLastRouted] = useState(routed);
-  if (routed !== lastRouted) {
-    setLastRouted(routed);
-    setFilter(routed);
-  }
-  // A change of route renders every navigator again, so it waits until the new phase has been painted.
-  useEffect(() => {
-    if (filter === routed) return;
-    let frame = requestAnimationFrame(() => {
-      frame = requestAnimationFrame(() => router.setParams({ phase: phaseParam(filter) }));
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [filter, routed]);
-  return [filter, setFilter];
+/** It starts on the phase that a link names. It stays out of the route, since a change there renders every navigator. */
+export function usePhaseFilter() {
+  return useState(readPhaseFilter(useLocalSearchParams<{ phase?: string }>().phase));
 }
 
 export function phaseParam(filter: PhaseFilter): string | undefined {

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { Icon, type IconName } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
+import { Tappable } from '@/components/common/tappable';
 import { color, line, phaseLook, radius, space } from '@/constants/tokens';
 import type { PhaseFilter } from '@/domain/phases';
 import type { PeriodReport } from '@/domain/statistics/period-report';
@@ -57,6 +58,34 @@ export function ChartCard({ testID, title, subtitle, children }: Props) {
   );
 }
 
+interface FoldedProps extends Pick<HeadingProps, 'title' | 'icon' | 'filter'> {
+  testID: string;
+  /** Why there is nothing to show, in two or three words. */
+  note: string;
+  /** What it opens to. */
+  children: ReactNode;
+}
+
+/** A card with nothing to say takes one line. */
+export function FoldedCard({ testID, title, icon, filter = 'all', note, children }: FoldedProps) {
+  const [open, setOpen] = useState(false);
+  return (
+    <Card testID={testID} style={styles.folded}>
+      <Tappable repeatable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.fold}>
+        {icon && <Icon name={icon} size={16} color={phaseLook[filter].text} />}
+        <AppText variant="heading" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText variant="caption" style={styles.note}>
+          {note}
+        </AppText>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} color={color.secondary} />
+      </Tappable>
+      {open && <View style={styles.opened}>{children}</View>}
+    </Card>
+  );
+}
+
 /** Spells out what is selected in the chart above it. */
 export function Readout({ name, detail }: { name: string; detail: string }) {
   return (
@@ -83,4 +112,8 @@ export const readout = StyleSheet.create({
 const styles = StyleSheet.create({
   heading: { rowGap: 0 },
   title: { flexGrow: 1, flexShrink: 1 },
+  folded: { gap: 0, paddingVertical: space.xs },
+  fold: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  note: { flexShrink: 2, textAlign: 'right' },
+  opened: { paddingBottom: space.sm },
 });
