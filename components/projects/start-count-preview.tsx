@@ -16,7 +16,7 @@ export function StartCountPreview({ saved }: { saved: Project }) {
   const typed = startCountText.safeParse(useWatch({ name: 'startCount' })).data;
   if (!project || typed === undefined || typed === saved.startCount) return null;
 
-  const outcome = outcomeOf(countHistory(project.startCount, sessions), [], typed - project.startCount);
+  const outcome = outcomeOf(countHistory(project, sessions), [], { ...project, startCount: typed });
   return (
     <>
       <SummaryFigure label="Project total" id="total" value={formatTotals(outcome)} />

@@ -55,7 +55,7 @@ export function SessionScreen({ id }: { id: string }) {
   const seconds = knownSeconds(session);
   const edit = () => router.push({ pathname: '/session-form', params: { id } });
   const remove = async () => {
-    const history = countHistory(project.startCount, sessions, id);
+    const history = countHistory(project, sessions, id);
     const outcome = outcomeOf(history, []);
     const handsOn = outcome.knockOns.length > 0;
     const offer = handsOn ? ' Or its words can stay, as an entry with no time or notes.' : '';

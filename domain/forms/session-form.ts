@@ -1,6 +1,7 @@
 import type { Calendar } from '../calendar';
+import type { DraftedProject } from '../drafts/drafts';
 import type { Phase } from '../phases';
-import type { LoggedSession, Project, RecordInput, Session } from '../records';
+import type { LoggedSession, RecordInput, Session } from '../records';
 import { blankSession } from '../sessions/blank-session';
 import type { OrderAnswer } from '../sessions/count-order';
 import { timesWithoutClock, zoneOf } from '../sessions/days';
@@ -32,7 +33,7 @@ export interface SessionContext {
   origin: SessionOrigin;
   /** The session as the form opened on it. */
   original: SessionInput;
-  projects: readonly Project[];
+  projects: readonly DraftedProject[];
   sessionsOf(projectId: string): readonly LoggedSession[];
   /** How the time was given when a session was last logged by hand. */
   lastTimeWay: TimeTexts['timeBy'];

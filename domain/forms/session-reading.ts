@@ -1,15 +1,16 @@
 import { z } from 'zod';
 
 import { dayOf } from '../calendar';
+import type { DraftedProject } from '../drafts/drafts';
 import { sessionFields, type LoggedSession, type Project } from '../records';
 import {
   countHistory,
-  hasWords,
+  changesCount,
   outcomeOf,
-  restsOnStartCount,
+  runningCountAt,
   slotOf,
   type CountHistory,
-  type Outcome,
+  type CountOutcome,
 } from '../sessions/count-history';
 import { placeInOrder, type OrderQuestion } from '../sessions/count-order';
 import { countedAtOf, follows } from '../sessions/counts';
@@ -53,9 +54,9 @@ export interface SessionReading {
   /** Research and Outlining words within the running count. */
   preparation?: number;
   questions: OrderQuestion[];
-  outcome?: Outcome;
+  outcome?: CountOutcome;
   /** It is being moved out of this project. */
-  source?: { project: Project; session: LoggedSession; outcome: Outcome };
+  source?: { project: Project; session: LoggedSession; outcome: CountOutcome };
   save?: SessionSave;
 }
 
@@ -84,10 +85,10 @@ export function readSessionForm(values: SessionFormValues, context: SessionConte
   const { countedAt, questions } = place(history, unplaced, values, context, clock);
   const placed = { ...unplaced, countedAt };
   const slot = slotOf(history, placed);
-  const first = restsOnStartCount(history, slot);
+  const first = history.nextCount[0]! >= slot;
 
   const startShift = (values.startCount ?? project.startCount) - project.startCount;
-  const runningCount = history.running[slot]! + (first ? startShift : 0);
+  const runningCount = (runningCountAt(history, placed) ?? 0) + (first ? startShift : 0);
   const source = staysPut ? undefined : sourceOf(context, values.leaveWords);
   const around = { mistakes, times, project, runningCount, first, questions, source };
   if (!typed) return around;
@@ -110,8 +111,8 @@ export function readSessionForm(values: SessionFormValues, context: SessionConte
   return {
     ...around,
     words,
-    preparation: history.preparation[slot],
-    outcome: outcomeOf(history, [session], startShift),
+    preparation: 0,
+    outcome: outcomeOf(history, [session], { ...project, startCount: project.startCount + startShift }),
     save: Object.keys(mistakes).length === 0 ? save : undefined,
   };
 }
@@ -133,8 +134,8 @@ const wordsOf = ({ wordsStart, wordsEnd, wordsAdded, wordsCut }: Words) => ({
   wordsCut,
 });
 
-const historyOf = (project: Project, { sessionsOf, original }: SessionContext) =>
-  countHistory(project.startCount, sessionsOf(project.id), original.id);
+const historyOf = (project: DraftedProject, { sessionsOf, original }: SessionContext) =>
+  countHistory(project, sessionsOf(project.id), original.id);
 
 const placeRule = z
   .string()
@@ -171,7 +172,7 @@ function place(
   // The place of a session with no words was never asked about.
   const settled =
     origin === 'saved'
-      ? session.projectId === original.projectId && hasWords(original) === hasWords(session)
+      ? session.projectId === original.projectId && changesCount(original) === changesCount(session)
       : origin === 'timer' && session.timing !== 'clock';
   const placing = {
     ...session,

@@ -3,7 +3,7 @@ import type { LoggedSession, Session } from '../records';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time-units';
 import { instantOfWallTime } from '../time-zones';
 import { bisect } from './bisect';
-import { hasWords, slotOf, type CountHistory } from './count-history';
+import { changesCount, runningCountAt, slotOf, type CountHistory } from './count-history';
 import { countedAtOf, type Counted } from './counts';
 import { sessionDay } from './days';
 
@@ -36,8 +36,9 @@ export function placeInOrder(history: CountHistory, session: Placing, rules: Day
   const wish = session.timing === 'clock' ? session.endAt : latestOnDay(session.day, rules, now);
   const { first, last } = openSlots(history, session, wish, rules);
   const asked: number[] = [];
-  for (let index = first; index < last && hasWords(session); index++) {
-    if (session.wordsEnd !== null || sessions[index]!.wordsEnd !== null) asked.push(index);
+  for (let index = first; index < last && changesCount(session); index++) {
+    if (changesCount(sessions[index]!) && (session.wordsEnd !== null || sessions[index]!.wordsEnd !== null))
+      asked.push(index);
   }
 
   const { placedAt, answer } = session;
@@ -93,12 +94,13 @@ function compareByTimes(other: LoggedSession, session: Placing, latest: number, 
 
 /** The one in which counts rise, or else where the session's end falls, or with no clock the last. */
 function likeliestSlot(history: CountHistory, session: Placing, first: number, last: number): number {
-  const { sessions, running } = history;
+  const { sessions } = history;
   let earliest = last;
   while (earliest > first && !bothHaveClocks(sessions[earliest - 1]!, session)) earliest--;
   const count = session.wordsEnd === null ? null : (session.wordsStart ?? session.wordsEnd);
   for (let slot = last; count !== null && slot >= earliest; slot--) {
-    if (running[slot]! <= count) return slot;
+    const next = sessions[slot] ?? { id: '', endAt: 9e15, countedAt: null };
+    if ((runningCountAt(history, { ...next, id: '' }) ?? 0) <= count) return slot;
   }
   if (session.timing !== 'clock') return last;
   return Math.min(last, Math.max(earliest, slotOf(history, { ...session, countedAt: null })));

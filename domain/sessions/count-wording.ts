@@ -9,7 +9,7 @@ import {
   nearDayName,
 } from '../format';
 import type { LoggedSession } from '../records';
-import type { KnockOn, Outcome } from './count-history';
+import type { KnockOn, CountOutcome } from './count-history';
 import { sessionDay } from './days';
 import { describeChange } from './list-wording';
 
@@ -18,23 +18,28 @@ function nameSession(session: LoggedSession, calendar: Calendar): string {
   const near = nearDayName(day, calendar.today);
   if (near) return `${capitalise(near)}’s session`;
   const withinWeek = day < calendar.today && day > calendar.today - 7;
-  return withinWeek ? formatWeekday(weekdayOf(day)) : `The session of ${formatDate(day, calendar.today)}`;
+  return withinWeek
+    ? `${formatWeekday(weekdayOf(day))}’s session`
+    : `The session of ${formatDate(day, calendar.today)}`;
 }
 
-export function describeKnockOn({ session, wordsAdded }: KnockOn, calendar: Calendar): string {
-  const change = `${formatSigned(wordsAdded)} where it was ${formatSigned(session.wordsAdded)}`;
-  return `${nameSession(session, calendar)} ends on ${formatNumber(session.wordsEnd!)}, so it becomes ${change}.`;
+export function describeKnockOn({ session, change }: KnockOn, calendar: Calendar): string {
+  const name = nameSession(session, calendar);
+  if (change === null)
+    return `${name} keeps its count of ${formatNumber(session.wordsEnd!)}, with no change.`;
+  const before = session.changeUnknown ? '' : ` instead of ${formatSigned(session.wordsAdded)}`;
+  return `${name} becomes ${formatSigned(change)}${before}.`;
 }
 
 /** For a form's foot. */
-export function formatTotals({ totalBefore, total }: Outcome): string {
+export function formatTotals({ totalBefore, total }: CountOutcome): string {
   return total === totalBefore
     ? `${formatNumber(total)}, as before`
     : `${formatNumber(totalBefore)} → ${formatNumber(total)}`;
 }
 
 /** What else moves, and what the total will be. */
-export function describeOutcome({ totalBefore, total, knockOns }: Outcome, calendar: Calendar): string {
+export function describeOutcome({ totalBefore, total, knockOns }: CountOutcome, calendar: Calendar): string {
   const totals =
     total === totalBefore
       ? `stays at ${formatNumber(total)}`

@@ -10,18 +10,43 @@ export function follows({ wordsStart, wordsEnd }: Pick<Session, 'wordsStart' | '
   return wordsEnd !== null && wordsStart === null;
 }
 
+export type Place = Pick<Session, 'id' | 'endAt' | 'countedAt'>;
+
 /** The session's place in the order of counts. */
 export function countedAtOf({ countedAt, endAt }: Pick<Session, 'countedAt' | 'endAt'>): number {
   return countedAt ?? endAt;
 }
 
-export function byCountOrder(a: Counted, b: Counted): number {
+export function byCountOrder(a: Place, b: Place): number {
   return (a.countedAt ?? a.endAt) - (b.countedAt ?? b.endAt) || (a.id < b.id ? -1 : 1);
 }
 
 /** The count at the start, typed or not, of a session whose change has been worked out. */
 export function wordsStartOf({ wordsStart, wordsEnd, wordsAdded }: Counted): number | null {
   return wordsStart ?? (wordsEnd === null ? null : wordsEnd - wordsAdded);
+}
+
+/** Where a project stands at some point in the order of counts. */
+export interface RunningCount {
+  /** The manuscript's count, or null before any is known. */
+  running: number | null;
+  total: number;
+}
+
+/** Moves `count` past one session, and gives the session's change, or null if that is unknown. */
+export function countSession(count: RunningCount, session: Counted): number | null {
+  const { wordsEnd, wordsAdded, countJumped } = session;
+  const { running } = count;
+  if (wordsEnd === null) {
+    count.total += wordsAdded;
+    if (running !== null) count.running = running + wordsAdded;
+    return wordsAdded;
+  }
+  const step = running === null ? null : wordsEnd - running;
+  const change = session.wordsStart !== null ? wordsAdded : countJumped ? null : step;
+  count.total += (countJumped ? (step ?? change) : change) ?? 0;
+  count.running = wordsEnd;
+  return change;
 }
 
 /** The manuscript's count after the session, given the count before it. */

@@ -146,7 +146,11 @@ describe('a session that leaves', () => {
   test('by deletion says what moves, and can leave its words on their day', async () => {
     const { store, id, open, shown } = await twoDays();
     const { calendar } = (await open()).context;
-    const history = countHistory(1000, (await shown()).sessions, id);
+    const history = countHistory(
+      { startCount: 1000, startCountAt: null, drafts: [] },
+      (await shown()).sessions,
+      id,
+    );
     expect(describeOutcome(outcomeOf(history, []), calendar)).toBe(
       'Friday ends on 2,000, so it becomes +1,000 where it was +200. The project’s total stays at 2,000.',
     );
