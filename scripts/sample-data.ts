@@ -89,7 +89,7 @@ const ESSAY_PHASES = ['research', 'research', 'outlining', 'writing', 'research'
 
 /**
  * Five months of a novel's first draft through all four phases, a short essay beside it, and a few tasks. With a
- * `goal`, that draft is finished and a second is a month old.
+ * `goal`, that draft is finished and a second is under way.
  */
 export function sampleNovel(now: number, goal: DraftGoal | null = 'revise'): Sample {
   const chance = seededChance(191);

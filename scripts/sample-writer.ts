@@ -105,7 +105,7 @@ export const NOVEL_STAGES: Stage[] = [
 ];
 
 const REWORKING = {
-  days: 30,
+  days: 22,
   phases: [...parts(12, 'editing'), 'writing', 'research'],
   twice: 0.1,
 } satisfies Stage;
