@@ -57,6 +57,16 @@ const NOT_ON_HERMES = [
   },
 ];
 
+/** A browser draws text anywhere. A phone reports an error for any that is outside a `Text`, even one space. */
+const NOT_TEXT = ':matches(JSXElement[openingElement.name.name!=/^(AppText|ChartText|Text)$/], JSXFragment)';
+const WORDS = ':matches(Literal[value=type(string)], TemplateLiteral)';
+const BARE_TEXT = [
+  `${NOT_TEXT} > JSXText[value=/\\S|^ +$/]`,
+  `${NOT_TEXT} > JSXExpressionContainer > ${WORDS}`,
+  `${NOT_TEXT} > JSXExpressionContainer > :matches(ConditionalExpression, LogicalExpression) > ${WORDS}`,
+  `${NOT_TEXT} > JSXExpressionContainer > LogicalExpression[operator="&&"] > .left[property.name=/^(length|size)$/]`,
+].map((selector) => ({ selector, message: 'On a phone, text outside AppText is an error.' }));
+
 const TESTS = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**'];
 
 module.exports = defineConfig([
@@ -85,7 +95,7 @@ module.exports = defineConfig([
   {
     files: ['{app,components,contexts,hooks,services,domain}/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES] },
+    rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES, ...BARE_TEXT] },
   },
   {
     files: ['domain/**'],
