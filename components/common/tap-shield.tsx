@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { size } from '@/constants/tokens';
@@ -21,6 +22,19 @@ export function shieldTap(event: GestureResponderEvent | undefined): void {
 export function TapShield() {
   const tap = useLastTap();
   return tap && <View collapsable={false} style={[styles.shield, { left: tap.x, top: tap.y }]} />;
+}
+
+/**
+ * A stack's `screenLayout`. iOS draws a sheet above the app's root too, and measures a tap from the sheet's own
+ * corner, so only a shield inside the sheet covers the spot.
+ */
+export function withTapShield({ children }: { children: ReactElement }) {
+  return (
+    <>
+      {children}
+      <TapShield />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

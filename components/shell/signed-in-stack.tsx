@@ -5,6 +5,7 @@ import { KeepEntitlementFresh } from '@/components/billing/keep-entitlement-fres
 import { dismissQuestions } from '@/components/common/confirm';
 import { LoadingCards } from '@/components/common/loading-cards';
 import { SHEET_PRESENTATION } from '@/components/common/sheet-presentation';
+import { withTapShield } from '@/components/common/tap-shield';
 import { TimerWatch } from '@/components/timer/timer-watch';
 import { CalendarProvider } from '@/contexts/calendar-context';
 import { LogSummaryProvider } from '@/contexts/log-summary-context';
@@ -44,7 +45,7 @@ function SignedInScreens() {
     <CalendarProvider weekStart={weekStart} daysOff={daysOff} dayEndHour={dayEndHour}>
       <LogSummaryProvider fallback={<LoadingCards />}>
         <TimerWatch />
-        <Stack screenOptions={STACK_OPTIONS}>
+        <Stack screenOptions={STACK_OPTIONS} screenLayout={withTapShield}>
           <Stack.Screen name="(tabs)" />
           {SHEETS.map((name) => (
             <Stack.Screen key={name} name={name} options={{ presentation: SHEET_PRESENTATION }} />
