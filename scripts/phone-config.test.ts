@@ -29,12 +29,17 @@ test('a development build has the launcher, which tells the app where its comput
 });
 
 test('the app asks for nothing but its location, while in use', () => {
-  // The launcher takes its request for the local network out of release builds.
+  // The launcher takes its request for the local network out of release builds. Motion is never asked for, but
+  // expo-location links its API, and App Store Connect refuses a build that does so without a purpose text.
   expect(
     Object.keys(infoPlist)
       .filter((key) => key.endsWith('UsageDescription'))
       .sort(),
-  ).toEqual(['NSLocalNetworkUsageDescription', 'NSLocationWhenInUseUsageDescription']);
+  ).toEqual([
+    'NSLocalNetworkUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+  ]);
   const kept = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
   expect(kept.map(({ $ }) => $['android:name'].split('.').pop()).sort()).toEqual([
     'ACCESS_COARSE_LOCATION',

@@ -43,7 +43,11 @@ export function WelcomeScreen() {
             setIsNew(!isNew);
           }}
         />
-        {!isNew && <Button label="Forgot password?" tone="plain" onPress={forgot} />}
+        {isNew ? (
+          <Button label="Privacy" tone="plain" onPress={() => router.push('/privacy')} />
+        ) : (
+          <Button label="Forgot password?" tone="plain" onPress={forgot} />
+        )}
       </SignInLayout>
     </FormProvider>
   );

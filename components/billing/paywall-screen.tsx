@@ -114,6 +114,7 @@ export function PaywallScreen() {
           onPress={() => billingCall.mutate(restore)}
         />
         <Button label="Continue read-only" tone="plain" onPress={goBack} />
+        <Button label="Privacy" tone="plain" onPress={() => router.push('/privacy')} />
         <Button label="Sign out" tone="plain" onPress={signOut} />
       </View>
     </FormSheet>

@@ -60,7 +60,7 @@ export function SettingsScreen() {
               value={String(dayEndHour)}
               onChange={(hour) => reportFailure(setPreference(store, 'dayEndHour', Number(hour)))}
             />
-          </SettingsFields>{' '}
+          </SettingsFields>
         </SettingsGroup>
         <SettingsGroup title="Data and help">
           <DataRows />
@@ -69,6 +69,7 @@ export function SettingsScreen() {
             title="Contact support"
             onPress={() => router.push('/support')}
           />
+          <SettingsRow icon="shield-checkmark" title="Privacy" onPress={() => router.push('/privacy')} />
           <SettingsRow
             icon="trash"
             title="Delete account"

@@ -1,5 +1,7 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 
+import { SHEET_PRESENTATION } from '@/components/common/sheet-presentation';
+import { withTapShield } from '@/components/common/tap-shield';
 import { color } from '@/constants/tokens';
 import { useSignIn } from '@/contexts/sign-in-context';
 
@@ -14,7 +16,7 @@ export function RootStack() {
   const firstScreen = cause === 'launch' ? undefined : { screen: '(tabs)' };
   return (
     <ThemeProvider value={THEME}>
-      <Stack screenOptions={STACK_OPTIONS}>
+      <Stack screenOptions={STACK_OPTIONS} screenLayout={withTapShield}>
         <Stack.Protected guard={signedIn}>
           <Stack.Screen name="(signed-in)" initialParams={firstScreen} />
         </Stack.Protected>
@@ -22,6 +24,7 @@ export function RootStack() {
           <Stack.Screen name="welcome" />
           <Stack.Screen name="forgot-password" />
         </Stack.Protected>
+        <Stack.Screen name="privacy" options={{ presentation: SHEET_PRESENTATION }} />
       </Stack>
     </ThemeProvider>
   );

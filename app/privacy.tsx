@@ -1,0 +1,1 @@
+export { PrivacySheet as default } from '@/components/settings/privacy-sheet';
