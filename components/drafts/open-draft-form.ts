@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import type { DraftGoal } from '@/domain/drafts/drafts';
 
-/** A saved draft's id, or else the project of a new one, with the goal and target that it opens on. */
-export type DraftFormParams = { id?: string; projectId?: string; goal?: DraftGoal; target?: string };
+/** A saved draft's id, or else the project of a new one and the goal that it opens on. */
+export type DraftFormParams = { id?: string; projectId?: string; goal?: DraftGoal };
 
-export function openDraftForm(params: DraftFormParams): void {
-  router.push({ pathname: '/draft-form', params });
+export function openDraftForm(params: DraftFormParams, how: 'push' | 'replace' = 'push'): void {
+  router[how]({ pathname: '/draft-form', params });
 }

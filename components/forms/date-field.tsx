@@ -15,18 +15,24 @@ export interface DateFieldProps extends FieldProps, Omit<DateControlProps, 'valu
   onChange: (value: string | null) => void;
   /** Makes the date optional, and is where a new one starts. */
   suggestion?: string;
+  /** What holds while an optional date is not given, such as "Now". */
+  unset?: string;
 }
 
-export function DateField({ mode, value, onChange, suggestion, ...field }: DateFieldProps) {
+export function DateField({ mode, value, onChange, suggestion, unset, ...field }: DateFieldProps) {
   const name = field.label.toLowerCase();
   const box = [fieldBox.box, fieldBox.row, field.error !== undefined && fieldBox.invalid];
   return (
     <Field {...field}>
       {value === null ? (
-        <Tappable onPress={() => onChange(suggestion ?? null)} style={box}>
+        <Tappable
+          aria-label={unset && `${field.label}: ${unset}`}
+          onPress={() => onChange(suggestion ?? null)}
+          style={box}
+        >
           <Icon name="calendar-outline" size={18} color={color.brandDark} />
           <AppText variant="input" color={color.brandDark} fill>
-            Add a {name}
+            {unset ?? `Add a ${name}`}
           </AppText>
         </Tappable>
       ) : (
@@ -34,7 +40,7 @@ export function DateField({ mode, value, onChange, suggestion, ...field }: DateF
           <DateControl label={field.label} mode={mode} value={value} onChange={onChange} />
           {suggestion !== undefined && (
             <IconButton
-              label={`Remove the ${name}`}
+              label={unset ? `Back to “${unset}”` : `Remove the ${name}`}
               icon="close"
               tone="plain"
               onPress={() => onChange(null)}

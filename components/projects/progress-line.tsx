@@ -4,28 +4,32 @@ import { AppText } from '@/components/common/app-text';
 import { ProgressBar } from '@/components/common/progress-bar';
 import { Row } from '@/components/common/row';
 import { color, space } from '@/constants/tokens';
-import { formatNumber, formatProgress } from '@/domain/format';
+import { currentDraftOf, draftProgressOf } from '@/domain/drafts/drafts';
+import { describeProgress } from '@/domain/drafts/wording';
+import { formatProgress } from '@/domain/format';
 import type { Project } from '@/domain/records';
-import { progressPercent } from '@/domain/statistics/progress';
-import { useRecentWork } from '@/hooks/records';
+import { useProject, useRecentWork } from '@/hooks/records';
 
-/** The project's total, above a bar where it has a target. */
+/** How far the current draft has come, in its own unit, above a bar where it has a target. */
 export function ProgressLine({ project, large }: { project: Project; large?: boolean }) {
-  const { targetWords } = project;
-  const { total } = useRecentWork()(project.id);
-  const percent = progressPercent(total, targetWords);
-  const reached = percent === 100;
+  const draft = currentDraftOf(useProject(project.id)!);
+  const progress = draftProgressOf(draft, useRecentWork()(project.id));
+  const { figure, rest } = describeProgress(draft, progress);
+  const { percent } = progress;
   return (
     <View style={styles.line}>
-      <Row wrap gap="xs" style={styles.figures}>
-        <AppText variant={large ? 'leadNumber' : 'largeNumber'} testID="project-total">
-          {formatNumber(total)}
+      <Row wrap gap="xs" style={styles.figures} testID="draft-progress">
+        <AppText
+          variant={large ? 'leadNumber' : 'largeNumber'}
+          testID={draft.goal === 'write' ? 'project-total' : undefined}
+        >
+          {figure}
         </AppText>
         <AppText variant="caption" style={styles.target}>
-          {targetWords === null ? `word${total === 1 ? '' : 's'}` : `of ${formatNumber(targetWords)} words`}
+          {rest}
         </AppText>
         {percent !== null && (
-          <AppText testID="value" variant="strong" color={reached ? color.success : color.brandDark}>
+          <AppText testID="value" variant="strong" color={percent === 100 ? color.success : color.brandDark}>
             {formatProgress(percent)}
           </AppText>
         )}

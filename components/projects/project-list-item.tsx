@@ -9,8 +9,10 @@ import { Tappable } from '@/components/common/tappable';
 import { color, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { dayOfIso } from '@/domain/calendar';
-import { capitalise, formatNearDate } from '@/domain/format';
-import type { Project } from '@/domain/records';
+import { currentDraftOf, type DraftedProject } from '@/domain/drafts/drafts';
+import { draftName } from '@/domain/drafts/wording';
+import { capitalise, formatCount, formatNearDate } from '@/domain/format';
+import { joinDetails } from '@/domain/sessions/list-wording';
 import { useRecentWork } from '@/hooks/records';
 
 import { ProgressLine } from './progress-line';
@@ -22,9 +24,11 @@ const STATUS_LOOK = {
   archived: { accent: color.outline, text: color.secondaryOnGrey, tint: color.greyFill },
 };
 
-export function ProjectListItem({ project }: { project: Project }) {
+export function ProjectListItem({ project }: { project: DraftedProject }) {
   const { today } = useCalendar();
-  const lastDay = useRecentWork()(project.id).activeDays.at(-1);
+  const { total, activeDays } = useRecentWork()(project.id);
+  const lastDay = activeDays.at(-1);
+  const draft = currentDraftOf(project);
   const { accent, text, tint } = STATUS_LOOK[project.status];
 
   return (
@@ -39,13 +43,18 @@ export function ProjectListItem({ project }: { project: Project }) {
         </AppText>
         <Pill label={capitalise(project.status)} text={text} tint={tint} />
       </Row>
+      {draft.number > 1 && (
+        <AppText variant="small" color={color.secondary} style={styles.draft}>
+          {joinDetails(draftName(draft), draft.goal !== 'write' && formatCount(total, 'word'))}
+        </AppText>
+      )}
       <ProgressLine project={project} />
       <Row wrap style={styles.dates}>
         <AppText variant="caption">
           {lastDay === undefined ? 'No sessions yet' : `Last session ${formatNearDate(lastDay, today)}`}
         </AppText>
-        {project.deadline !== null && (
-          <AppText variant="caption">Due {formatNearDate(dayOfIso(project.deadline), today)}</AppText>
+        {draft.deadline !== null && (
+          <AppText variant="caption">Due {formatNearDate(dayOfIso(draft.deadline), today)}</AppText>
         )}
       </Row>
     </Tappable>
@@ -55,5 +64,6 @@ export function ProjectListItem({ project }: { project: Project }) {
 const styles = StyleSheet.create({
   entry: { overflow: 'hidden', paddingTop: space.lg + space.xs },
   accent: { position: 'absolute', top: 0, left: 0, right: 0, height: space.xs },
+  draft: { marginTop: -space.sm },
   dates: { justifyContent: 'space-between' },
 });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { IconButton } from '@/components/common/button';
 import { Page, PageBody } from '@/components/common/page';
 import { Toggle } from '@/components/forms/toggle';
+import { DownloadNotice } from '@/components/sync/download-notice';
 import { ReturnedProjectNotices } from '@/components/sync/returned-project-notices';
 import { formatCount, formatNumber } from '@/domain/format';
 import type { Project } from '@/domain/records';
@@ -41,6 +42,7 @@ export function ProjectListScreen() {
       }
     >
       <PageBody>
+        {projects.length > 0 && <DownloadNotice />}
         <ReturnedProjectNotices />
         {current.length === 0 && (
           <NoProjectsYet message="A novel, a thesis, a blog: give it a title and a target, and watch it grow." />

@@ -19,6 +19,7 @@ import { STACK_OPTIONS } from './stack-options';
 
 const SHEETS = [
   'project-form',
+  'draft-form',
   'session-form',
   'task-form',
   'import',

@@ -10,6 +10,7 @@ import { color } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
 import type { Calendar } from '@/domain/calendar';
+import { describeLaterDraft } from '@/domain/drafts/wording';
 import { capitalise, formatFullDate } from '@/domain/format';
 import { RECORD_NOUNS } from '@/domain/records';
 import { sessionDay, withWallStart } from '@/domain/sessions/days';
@@ -27,7 +28,7 @@ const FORMS = {
 } as const;
 
 function nameOf({ kind, record }: FailedChange, calendar: Calendar): string {
-  if (kind === 'drafts') return 'A draft';
+  if (kind === 'drafts') return describeLaterDraft(record, calendar);
   if (kind !== 'sessions') return record.title;
   const session = withWallStart(record, calendar.timeZone);
   const { timeOfDay, change, duration } = sessionWording(session);

@@ -2,7 +2,7 @@ import type { Draft, Project, SessionFacts } from '../records';
 
 export type DraftGoal = Draft['goal'];
 type Targets = Pick<Draft, 'startCount' | 'targetWords' | 'deadline' | 'dailyGoalWords'>;
-type LaterDraft = Targets & Pick<Draft, 'id' | 'goal' | 'startedAt'>;
+export type LaterDraft = Targets & Pick<Draft, 'id' | 'goal' | 'startedAt'>;
 
 /** A project as screens read it: with its later drafts, in order. */
 export type DraftedProject = Project & { drafts: readonly Draft[] };

@@ -1,4 +1,5 @@
-import { formatCount, formatNumber } from '../format';
+import { dayOf, type Calendar } from '../calendar';
+import { capitalise, formatCount, formatNearDate, formatNumber } from '../format';
 import type { Phase } from '../phases';
 import type { DraftGoal, DraftProgress, NumberedDraft } from './drafts';
 
@@ -42,4 +43,13 @@ export function describeProgress(
     figure: formatNumber(done),
     rest: targetWords === null ? untargeted : `of ${formatGain(goal, targetWords)}`,
   };
+}
+
+/** "Revision, from 3 Jan". */
+export function describeLaterDraft(
+  { goal, startedAt }: Pick<NumberedDraft, 'goal' | 'startedAt'>,
+  calendar: Calendar,
+): string {
+  const start = formatNearDate(dayOf(startedAt, calendar), calendar.today);
+  return `${capitalise(DRAFT_WORDING[goal].noun)}, from ${start}`;
 }

@@ -1,39 +1,59 @@
 import { z } from 'zod';
 
-import { isoOfDay, type Day } from '../calendar';
-import { projectSchema, type Project } from '../records';
-import { countText, countTextOrZero, textOfCount } from './count-text';
+import { dayOf, isoOfDay, type Calendar } from '../calendar';
+import { currentDraftOf, type DraftedProject } from '../drafts/drafts';
+import { projectSchema } from '../records';
+import { BEFORE_EVERYTHING, startCountOn } from '../sessions/start-count';
+import { textOfCount } from './count-text';
+import { optionalDayUpTo, startCountText, TARGET_NEEDED, targetFields, targetTexts } from './target-fields';
 
 const rules = projectSchema.shape;
 
-export const startCountText = countTextOrZero.pipe(rules.startCount);
+export interface ProjectContext {
+  saved?: DraftedProject;
+  calendar: Calendar;
+  now(): number;
+}
 
-export function projectForm(today: Day, saved?: Project) {
+const startCountDayOf = ({ saved, calendar }: ProjectContext) =>
+  saved?.startCountAt ? dayOf(saved.startCountAt, calendar) : null;
+
+/** The start count and when it was true. The form shows only the day, so an untouched day keeps its moment. */
+export function startCountForm(context: ProjectContext) {
+  const { saved, calendar, now } = context;
+  const savedDay = startCountDayOf(context);
   return z.object({
-    title: rules.title,
-    targetWords: countText.pipe(rules.targetWords),
     startCount: startCountText,
-    dailyGoalWords: countText.pipe(rules.dailyGoalWords),
-    deadline: z
-      .string()
-      .nullable()
-      .transform((date) => date || null)
-      .pipe(rules.deadline)
-      .refine(
-        (date) => date === null || date === saved?.deadline || date >= isoOfDay(today),
-        'The deadline must be today or later.',
-      ),
-    status: rules.status,
+    startCountAt: optionalDayUpTo(Math.max(calendar.today, savedDay ?? 0)).transform((day) => {
+      if (day === savedDay) return saved?.startCountAt ?? null;
+      return day === null ? BEFORE_EVERYTHING : startCountOn(day, calendar, now());
+    }),
   });
 }
 
-export function projectFormValues(saved?: Project): z.input<ReturnType<typeof projectForm>> {
+/** Its target, daily goal and deadline are the current draft's. */
+export function projectForm(context: ProjectContext) {
+  const draft = context.saved && currentDraftOf(context.saved);
+  const targets = targetFields(context.calendar.today, draft);
+  const needed = TARGET_NEEDED[draft?.goal ?? 'write'];
+  return startCountForm(context).extend({
+    title: rules.title,
+    status: rules.status,
+    ...targets,
+    targetWords: targets.targetWords.refine((target) => target !== null || !needed, {
+      error: needed ?? undefined,
+    }),
+  });
+}
+
+export function projectFormValues(context: ProjectContext): z.input<ReturnType<typeof projectForm>> {
+  const { saved } = context;
+  const day = startCountDayOf(context);
   return {
     title: saved?.title ?? '',
-    targetWords: textOfCount(saved?.targetWords ?? null),
     startCount: textOfCount(saved?.startCount ?? null),
-    dailyGoalWords: textOfCount(saved?.dailyGoalWords ?? null),
-    deadline: saved?.deadline ?? null,
+    startCountAt: day === null ? null : isoOfDay(day),
     status: saved?.status ?? 'active',
+    ...targetTexts(saved && currentDraftOf(saved)),
   };
 }
