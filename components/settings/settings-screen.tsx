@@ -14,6 +14,7 @@ import { useSetting } from '@/hooks/records';
 import { PROFILE, setPreference } from '@/services/account/profile';
 
 import { SettingsFields, SettingsGroup, SettingsRow } from './settings-rows';
+import { DaysOffField, WeeklyGoalField } from './week-settings';
 
 const WEEK_STARTS = [
   { value: 'mon', label: 'Monday' },
@@ -60,6 +61,8 @@ export function SettingsScreen() {
               value={String(dayEndHour)}
               onChange={(hour) => reportFailure(setPreference(store, 'dayEndHour', Number(hour)))}
             />
+            <DaysOffField />
+            <WeeklyGoalField />
           </SettingsFields>
         </SettingsGroup>
         <SettingsGroup title="Data and help">
