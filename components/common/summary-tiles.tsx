@@ -8,6 +8,7 @@ import { Card } from './card';
 export interface SummaryTile {
   label: string;
   value: string;
+  note?: string;
   testID: string;
 }
 
@@ -15,12 +16,17 @@ export interface SummaryTile {
 export function SummaryTiles({ tiles }: { tiles: SummaryTile[] }) {
   return (
     <View style={styles.strip}>
-      {tiles.map(({ label, value, testID }) => (
+      {tiles.map(({ label, value, note, testID }) => (
         <Card key={label} accessible style={styles.tile}>
           <AppText variant="largeNumber" testID={testID}>
             {value}
           </AppText>
           <AppText variant="label">{label}</AppText>
+          {note !== undefined && (
+            <AppText variant="tag" centred testID={`${testID}-note`}>
+              {note}
+            </AppText>
+          )}
         </Card>
       ))}
     </View>
@@ -33,7 +39,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '30%',
     alignItems: 'center',
-    gap: space.xs,
+    gap: space.xxs,
     paddingHorizontal: space.xs,
     paddingVertical: space.md,
     borderRadius: radius.tile,

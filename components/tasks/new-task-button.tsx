@@ -10,6 +10,13 @@ export function NewTaskButton() {
   return <IconButton label="New task" icon="add" tone="primary" onPress={useAddTask()} />;
 }
 
-export function AddTaskButton() {
-  return <Button label="Add a task" icon="checkbox-outline" tone="soft" onPress={useAddTask()} />;
+export function AddTaskButton({ tone = 'soft' }: { tone?: 'soft' | 'plain' }) {
+  return (
+    <Button
+      label="Add a task"
+      icon={tone === 'soft' ? 'checkbox-outline' : undefined}
+      tone={tone}
+      onPress={useAddTask()}
+    />
+  );
 }

@@ -8,7 +8,8 @@ import { Icon } from '@/components/common/icon';
 import { PhaseChip } from '@/components/common/pill';
 import { Row } from '@/components/common/row';
 import { Tappable } from '@/components/common/tappable';
-import { color, line, radius, space } from '@/constants/tokens';
+import { StartButton } from '@/components/timer/start-button';
+import { color, line, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { dayOfIso } from '@/domain/calendar';
 import type { Task } from '@/domain/records';
@@ -80,17 +81,11 @@ export function TaskRow({ task, namesProject }: { task: Task; namesProject?: boo
             </AppText>
           </Row>
         </Tappable>
-        <Tappable
-          aria-label={`Start ${title}`}
+        <StartButton
+          name={title}
           disabled={done}
           onPress={() => onTap(() => timer.open({ projectId, phase, taskId: id }))}
-          style={styles.start}
-        >
-          <Icon name="play" size={13} color={color.brandDark} />
-          <AppText variant="small" color={color.brandDark}>
-            Start
-          </AppText>
-        </Tappable>
+        />
       </Row>
     </Swipeable>
   );
@@ -120,13 +115,5 @@ const styles = StyleSheet.create({
   done: { textDecorationLine: 'line-through' },
   words: { flex: 1, minWidth: 0, gap: space.xs },
   details: { flexShrink: 1 },
-  start: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    borderRadius: radius.round,
-    backgroundColor: color.brandTint,
-  },
   backdrop: { flex: 1, justifyContent: 'flex-end', paddingRight: space.lg, backgroundColor: color.danger },
 });

@@ -1,15 +1,16 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { EmptyNotice } from '@/components/common/empty-notice';
 import { CreateProjectButton } from '@/components/projects/no-projects-yet';
 import { AddTaskButton } from '@/components/tasks/new-task-button';
+import { color } from '@/constants/tokens';
 
 const NO_TASKS = 'No tasks for today';
 
-/** With a project it is one small card, which leaves the day's work in view. */
-export function NoTasks({ hasProject, allDone }: { hasProject: boolean; allDone: boolean }) {
+/** With a project it is one line, which leaves the day's work in view. */
+export function NoTasks({ hasProject }: { hasProject: boolean }) {
   if (!hasProject) {
     return (
       <EmptyNotice
@@ -23,16 +24,15 @@ export function NoTasks({ hasProject, allDone }: { hasProject: boolean; allDone:
     );
   }
   return (
-    <Card>
-      <View>
-        <AppText variant="heading" role="heading">
-          {NO_TASKS}
-        </AppText>
-        <AppText variant="caption">
-          {allDone ? 'Everything you planned is done.' : 'Plan one small thing, or just start the timer.'}
-        </AppText>
-      </View>
-      <AddTaskButton />
+    <Card style={styles.line}>
+      <AppText variant="small" color={color.secondary} role="heading" fill>
+        {NO_TASKS}
+      </AppText>
+      <AddTaskButton tone="plain" />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: 0, paddingRight: 0 },
+});

@@ -69,7 +69,7 @@ export function TodayScreen() {
             tasks={due.filter(({ projectId }) => projectId === project.id)}
           />
         ))}
-        {due.length === 0 && downloaded && <NoTasks hasProject={hasProject} allDone={doneCount > 0} />}
+        {due.length === 0 && downloaded && <NoTasks hasProject={hasProject} />}
         {done.length > 0 && <DoneToday tasks={done} namesProjects={projects.length > 1} />}
         <SessionsToday sessions={sessions} />
         {hasProject && <LogSessionButton tone="soft" />}
