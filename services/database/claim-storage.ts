@@ -1,2 +1,2 @@
 /** A phone runs one copy of the app, so the storage is always ours. */
-export async function claimStorage(_onWaiting: () => void): Promise<void> {}
+export async function claimStorage(): Promise<void> {}

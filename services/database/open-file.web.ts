@@ -36,7 +36,8 @@ export async function openFile(name: string): Promise<RunSql> {
       return await (await statement.executeAsync(parameters)).getAllAsync();
     } finally {
       // After a failure this fails too, and its "Error finalizing statement" would hide the cause.
-      await statement.finalizeAsync().catch(() => {});
+      // The worker takes its messages in order, so nothing need wait for it.
+      statement.finalizeAsync().catch(() => {});
     }
   };
 }

@@ -1,24 +1,25 @@
-import { DEMO_PORT } from '../demo';
 import { claimStorage } from './claim-storage';
 import { connectDatabase } from './connect';
-import { openFile } from './open-file';
-import { explainStorageFailure } from './storage-failure';
+import { forgetOpening, openStorage } from './open-storage';
 import type { Database } from './tables';
 
-const FILE_NAME = DEMO_PORT ? 'demo.db' : 'writing.db';
+/** A reload frees the storage within moments; only a longer wait means another tab. */
+const OTHER_TAB_MS = 500;
 
-let opening: Promise<Database> | undefined;
+let connecting: Promise<Database> | undefined;
 
 /** `onWaiting` is called while another browser tab has the database. */
 export function openDatabase(onWaiting: () => void): Promise<Database> {
-  opening ??= open(onWaiting).catch((error: unknown) => {
-    opening = undefined;
+  connecting ??= connect(onWaiting).catch((error: unknown) => {
+    connecting = undefined;
+    forgetOpening();
     throw error;
   });
-  return opening;
+  return connecting;
 }
 
-async function open(onWaiting: () => void): Promise<Database> {
-  await claimStorage(onWaiting);
-  return connectDatabase(await openFile(FILE_NAME).catch(explainStorageFailure));
+async function connect(onWaiting: () => void): Promise<Database> {
+  const notice = setTimeout(onWaiting, OTHER_TAB_MS);
+  await claimStorage().finally(() => clearTimeout(notice));
+  return connectDatabase(await openStorage());
 }
