@@ -23,9 +23,9 @@ export function useElapsedSeconds(timer: ActiveTimer, inView = true): number {
 }
 
 export function useMayBeForgotten(timer: TimerState): boolean {
-  const calendar = useCalendar();
+  const { dayEndHour } = useCalendar();
   return useEachSecond(
-    (now) => timer.status !== 'idle' && mayBeForgotten(timer, now, calendar),
-    timer.status === 'running',
+    (now) => timer.status !== 'idle' && mayBeForgotten(timer, now, dayEndHour),
+    timer.status !== 'idle',
   );
 }

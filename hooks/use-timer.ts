@@ -1,101 +1,93 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { useStore } from '@/contexts/store-context';
-import type { RecordInput, Session } from '@/domain/records';
-import { confirmed, runToContinue } from '@/domain/timer/corrections';
-import { pause, resume, stop, type Subject } from '@/domain/timer/state';
-import { followingTask, relabelled, type Choice } from '@/domain/timer/subject';
+import { wantsFix } from '@/domain/timer/corrections';
+import { pause, stop, type Subject, type TimerState } from '@/domain/timer/state';
+import { followingTask, onProject, relabelled, type Choice, type LastPhase } from '@/domain/timer/subject';
+import { logQuery } from '@/services/cache/queries';
+import type { SessionLog } from '@/services/database/session-log';
 import { hapticTap } from '@/services/haptics';
 import { takeFix } from '@/services/location';
 import {
   attachFix,
   changeActiveTimer,
   chooseSubject,
-  continueTiming,
   finishTimer,
+  keepGoing,
+  resumeTimer,
   startTimer,
   switchFromNow,
   TIMER,
   typeOnTimer,
+  type TimerText,
 } from '@/services/timer/timer';
-import { type TimerText } from '@/services/timer/typing';
 
 import { reportFailure } from './failures';
 import { usePickableProjects, useSetting } from './records';
 import { useTask } from './use-task';
-import { useEachSecond } from './use-timer-clock';
 
-/** The last project and phase. The first project stands in for one that is gone or was never chosen. */
+const lastPhaseIn =
+  (log: SessionLog | undefined): LastPhase =>
+  (projectId) =>
+    log?.byProject.get(projectId)?.at(-1)?.phase;
+
+/** It does not wait for the log. */
+export const useLastPhase = () => lastPhaseIn(useQuery(logQuery(useStore())).data);
+
+/** What Start would time. The first project stands in for one that is gone or was never chosen. */
 export function useLastSubject(): Subject {
-  const timer = useSetting(TIMER);
-  const task = useTask(timer.taskId);
-  const { projectId, phase, taskId } = timer.status === 'idle' ? followingTask(timer, task) : timer;
+  const stored = useSetting(TIMER);
+  const task = useTask(stored.taskId);
+  const lastPhaseOf = useLastPhase();
+  const timer = stored.status === 'idle' ? followingTask(stored, task) : stored;
   // A task may be started from an archived project, and must not be timed into another.
-  const projects = usePickableProjects(taskId && projectId);
-  return projects.some(({ id }) => id === projectId)
-    ? { projectId, phase, taskId }
-    : { projectId: projects[0]?.id ?? null, phase, taskId: null };
+  const projects = usePickableProjects(timer.taskId && timer.projectId);
+  const project = projects.find(({ id }) => id === timer.projectId) ?? projects[0];
+  const subject =
+    project?.id === timer.projectId ? timer : { ...timer, projectId: project?.id ?? null, taskId: null };
+  return project && subject.status === 'idle' ? onProject(subject, project.id, lastPhaseOf) : subject;
 }
 
 export function useTimerActions() {
   const store = useStore();
-  const change = (transition: Parameters<typeof changeActiveTimer>[1]) =>
-    reportFailure(changeActiveTimer(store, transition));
-  const press = (transition: Parameters<typeof change>[0]) => () => {
+  const cache = useQueryClient();
+  const tap = (work: Promise<unknown>) => {
     hapticTap();
-    change(transition);
+    reportFailure(work);
   };
-  const locate = async (sessionId: string) => {
+  const locate = async (timer: TimerState | undefined) => {
+    if (!timer || timer.status === 'idle' || !wantsFix(timer, store.now())) return;
     const fix = await takeFix(store);
-    if (fix) await attachFix(store, sessionId, fix);
+    if (fix) await attachFix(store, timer.sessionId, fix);
   };
+  const locateNewPart = (timer: TimerState) =>
+    timer.status === 'running' && timer.startedAt === timer.seenAt ? locate(timer) : undefined;
   const finishAt = async (stopAt?: number) => {
     hapticTap();
-    const parts = await finishTimer(store, stopAt);
-    if (parts[0]) router.push({ pathname: '/session-form', params: { unsaved: parts[0].id } });
-    return parts.at(-1);
+    const { run, firstPartId } = (await finishTimer(store, stopAt)) ?? {};
+    if (firstPartId) router.push({ pathname: '/session-form', params: { unsaved: firstPartId } });
+    reportFailure(locate(run));
   };
 
   return {
-    pause: press(pause),
-    resume: press(resume),
-    discard: press(stop),
-    keepGoing: press((timer, now) => resume(confirmed(timer, now), now)),
-    relabel: press(relabelled),
-    dropProposal: () => change((timer) => ({ ...timer, proposed: null })),
-    type: (text: TimerText) => reportFailure(typeOnTimer(store, text)),
-    choose: (choice: Choice) => reportFailure(chooseSubject(store, choice)),
-    switchFromNow() {
-      hapticTap();
-      reportFailure(switchFromNow(store));
-    },
-    /** Shows the Timer with this chosen, or asking about it if it is counting something else. */
-    open(choice: Choice) {
-      reportFailure(chooseSubject(store, choice, { afresh: true }).then(showTimer));
-    },
     start(shownProjectId: string) {
-      const sessionId = store.newId();
-      hapticTap();
-      reportFailure(
-        startTimer(store, shownProjectId, sessionId).then((timer) =>
-          timer.status !== 'idle' && timer.sessionId === sessionId ? locate(sessionId) : undefined,
-        ),
-      );
+      const lastPhaseOf = lastPhaseIn(cache.getQueryData(logQuery(store).queryKey));
+      tap(startTimer(store, shownProjectId, lastPhaseOf).then(locate));
     },
-    finish() {
-      reportFailure(finishAt().then((last) => (last?.latitude === null ? locate(last.id) : undefined)));
-    },
-    /** Takes no fix: where the writer is now says nothing about a session that ended earlier. */
+    pause: () => tap(changeActiveTimer(store, pause)),
+    resume: () => tap(resumeTimer(store).then(locateNewPart)),
+    keepGoing: () => tap(keepGoing(store).then(locateNewPart)),
     finishAt,
+    discard: () => tap(changeActiveTimer(store, stop)),
+    relabel: () => tap(changeActiveTimer(store, relabelled)),
+    switchFromNow: () => tap(switchFromNow(store)),
+    dropProposal: () => reportFailure(changeActiveTimer(store, (timer) => ({ ...timer, proposed: null }))),
+    type: (text: TimerText) => typeOnTimer(store, text, reportFailure),
+    choose: (choice: Choice) => reportFailure(chooseSubject(store, choice)),
+    /** Shows the Timer with this chosen, or asking about it if it is counting something else. */
+    open: (choice: Choice) => reportFailure(chooseSubject(store, choice, { afresh: true }).then(showTimer)),
   };
-}
-
-/** For an unsaved part that was finished within the hour, while no other timer has been started. */
-export function useContinueTiming(session: RecordInput<Session>): (() => Promise<void>) | undefined {
-  const store = useStore();
-  const timer = useSetting(TIMER);
-  const possible = useEachSecond((now) => runToContinue(timer, session.id, now) !== undefined, false);
-  return possible ? () => continueTiming(store, session).then(showTimer) : undefined;
 }
 
 export function showTimer() {

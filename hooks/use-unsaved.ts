@@ -1,8 +1,9 @@
 import { useQueryClient, useSuspenseQuery } from '@tanstack/react-query';
 
 import { unsavedQuery } from '@/services/cache/queries';
+import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
-import { hasKey, timedSessionsOf, type UnsavedForm, type FormKey } from '@/domain/forms/unsaved';
+import { hasKey, partAsTyped, type UnsavedForm, type FormKey } from '@/domain/forms/unsaved';
 import type { SessionInput } from '@/domain/forms/session-form';
 
 /** As they were when a form was last left: typing reads nothing again. */
@@ -15,7 +16,10 @@ export function useUnsaved(key: FormKey): UnsavedForm | undefined {
 }
 
 export function useUnsavedParts(): SessionInput[] {
-  return timedSessionsOf(useUnsavedForms());
+  const calendar = useCalendar();
+  return useUnsavedForms().flatMap(({ session, typed }) =>
+    session ? partAsTyped(session, typed, calendar) : [],
+  );
 }
 
 /** Shows a change before the database has it, as a form that is opened again at once must not miss it. */

@@ -27,14 +27,14 @@ function openDialog(mode: 'date' | 'time', wall: number): Promise<number | null>
 
 /** Android has no combined dialog, so the time follows the date. */
 export function DateControl({ label, mode, value, onChange }: DateControlProps) {
-  const wall = wallTimeOfText(value);
-  const date = formatFullDate(dateOfWallTime(wall));
-  const shown = mode === 'date' ? date : `${date}, ${formatWallClock(wall)}`;
+  const wall = wallTimeOfText(value || '12:00');
+  const [date, time] = [formatFullDate(dateOfWallTime(wall)), formatWallClock(wall)];
+  const shown = value === '' ? 'Not set' : { date, time, datetime: `${date}, ${time}` }[mode];
   const pick = async () => {
-    const onDate = await openDialog('date', wall);
-    if (onDate === null) return;
-    const atTime = mode === 'datetime' ? await openDialog('time', onDate) : null;
-    onChange(textOfWallTime(atTime ?? onDate, mode));
+    const first = await openDialog(mode === 'time' ? 'time' : 'date', wall);
+    if (first === null) return;
+    const atTime = mode === 'datetime' ? await openDialog('time', first) : null;
+    onChange(textOfWallTime(atTime ?? first, mode));
   };
   return (
     <Tappable aria-label={`${label}, ${shown}`} onPress={pick} style={styles.control}>

@@ -1,12 +1,20 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/common/button';
 import { color } from '@/constants/tokens';
-import { textOfWallTime, wallTimeOfText } from '@/domain/forms/wall-text';
+import { textOfInstant, textOfWallTime, wallTimeOfText } from '@/domain/forms/wall-text';
+import { deviceTimeZone } from '@/domain/time-zones';
 
 import type { DateControlProps } from './date-props';
 
 /** The picker is set to UTC so that it deals in plain clock readings; the form applies the zone. */
 export function DateControl({ label, mode, value, onChange }: DateControlProps) {
+  // The picker cannot be blank, so it appears only when the writer asks for it.
+  if (value === '') {
+    const begin = () => onChange(textOfInstant(Date.now(), deviceTimeZone(), mode));
+    return <Button label="Set" aria-label={`Set ${label}`} tone="plain" onPress={begin} style={styles.set} />;
+  }
   return (
     <DateTimePicker
       accessibilityLabel={label}
@@ -20,3 +28,5 @@ export function DateControl({ label, mode, value, onChange }: DateControlProps) 
     />
   );
 }
+
+const styles = StyleSheet.create({ set: { flex: 1 } });

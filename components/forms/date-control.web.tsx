@@ -8,14 +8,16 @@ const HALF_TYPED = 'half-typed';
 
 export function DateControl({ label, mode, value, onChange }: DateControlProps) {
   const time = mode === 'date' ? '' : 'T00:00';
+  const limits = mode !== 'time' && { min: EARLIEST_DATE + time, max: LATEST_DATE + time };
   return (
     <input
       aria-label={label}
-      type={mode === 'date' ? 'date' : 'datetime-local'}
-      min={EARLIEST_DATE + time}
-      max={LATEST_DATE + time}
+      type={mode === 'datetime' ? 'datetime-local' : mode}
+      {...limits}
       value={value === HALF_TYPED ? '' : value}
       onChange={({ target }) => onChange(target.validity.badInput ? HALF_TYPED : target.value)}
+      // A blank field reports no change until it is whole.
+      onBlur={({ target }) => target.validity.badInput && onChange(HALF_TYPED)}
       style={style}
     />
   );

@@ -1,7 +1,9 @@
+import type { WallMode } from '@/domain/forms/wall-text';
+
 export interface DateControlProps {
   label: string;
-  mode: 'date' | 'datetime';
-  /** A clock reading with no zone: `2027-01-06`, or `2027-01-06T09:30`. */
+  mode: WallMode;
+  /** A clock reading with no zone. A time may be blank. */
   value: string;
   onChange: (value: string) => void;
 }

@@ -1,13 +1,15 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 
-import { Card } from '@/components/common/card';
 import { LocationHint } from '@/components/common/location-hint';
 import { useBoundField } from '@/components/forms/form-fields';
 import { Toggle } from '@/components/forms/toggle';
 import { useStore } from '@/contexts/store-context';
 import { formatCoordinates } from '@/domain/format';
 import { chosenFix, type SessionInput } from '@/domain/forms/session-form';
-import { fixOf } from '@/domain/sessions/fix';
+import { fixOf, type Fix } from '@/domain/sessions/fix';
+import { placeNameAt } from '@/domain/sessions/places';
+import { useProjects, useSessionLog } from '@/hooks/records';
 import { useLocationObstacle } from '@/hooks/use-location-obstacle';
 import { takeFix } from '@/services/location';
 
@@ -19,14 +21,34 @@ const SEARCH_HINTS = {
   failed: 'No location found. Name the place instead.',
 };
 
-export function LocationFields({ session }: { session: SessionInput }) {
+export function LocationFields({ session, timed = false }: { session: SessionInput; timed?: boolean }) {
   const store = useStore();
+  const { getValues } = useFormContext();
   const obstacle = useLocationObstacle();
   const field = useBoundField('fix');
   const ownFix = fixOf(session);
   const fix = chosenFix(field.value, session);
   const [search, setSearch] = useState<keyof typeof SEARCH_HINTS>('idle');
   const latestToggle = useRef(0);
+
+  const name = useBoundField('placeName');
+  const projects = useProjects();
+  const sessionsOf = useSessionLog();
+  const takeNameAt = (spot: Fix | null) => {
+    const known =
+      spot &&
+      placeNameAt(
+        projects.map(({ id }) => sessionsOf(id)),
+        spot,
+      );
+    if (known && getValues('placeName') === '') name.onChange(known);
+  };
+  // The timer's fix may arrive after the form has opened.
+  const onTimerFix = useEffectEvent(() => takeNameAt(fix));
+  const hasTimerFix = timed && ownFix !== null;
+  useEffect(() => {
+    if (hasTimerFix) onTimerFix();
+  }, [hasTimerFix]);
 
   const toggle = async (on: boolean) => {
     const turn = ++latestToggle.current;
@@ -37,10 +59,12 @@ export function LocationFields({ session }: { session: SessionInput }) {
     if (turn !== latestToggle.current) return;
     setSearch(on && !found ? 'failed' : 'idle');
     field.onChange(found);
+    takeNameAt(found);
   };
 
   return (
-    <Card>
+    <>
+      <PlaceNameField {...name} />
       {(ownFix || fix || !obstacle) && (
         <Toggle
           label="Use current location"
@@ -50,7 +74,6 @@ export function LocationFields({ session }: { session: SessionInput }) {
         />
       )}
       {obstacle && !ownFix && !fix && <LocationHint obstacle={obstacle} />}
-      <PlaceNameField {...useBoundField('placeName')} />
-    </Card>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { Chips } from '@/components/forms/form-chips';
 import { TextField } from '@/components/forms/text-field';
-import { recentPlaces } from '@/domain/sessions/recent-places';
+import { recentPlaces } from '@/domain/sessions/places';
 import { useProjects, useSessionLog } from '@/hooks/records';
 
 interface Props {

@@ -8,15 +8,14 @@ import { RestoredNotice } from '@/components/unsaved/restored-notice';
 import { FormText } from '@/components/forms/form-fields';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { SubjectFields } from '@/components/projects/subject-choices';
+import { ContinueButton } from '@/components/timer/continue-button';
 import type { SessionContext, SessionInput, SessionOrigin } from '@/domain/forms/session-form';
-import { reportFailure } from '@/hooks/failures';
 import { useSubmission } from '@/hooks/use-submission';
-import { useContinueTiming } from '@/hooks/use-timer';
 import { storeSession } from '@/services/sessions/store-session';
 
 import { LocationFields } from './location-fields';
 import { SessionPreview } from './session-preview';
-import { SessionReadingProvider, useSessionReading } from './session-reading-context';
+import { SessionReadingProvider } from './session-reading-context';
 import { TimeFields } from './time-fields';
 import { useSessionForm } from './use-session-form';
 import { WordFields } from './word-fields';
@@ -27,6 +26,7 @@ interface Props {
   origin: SessionOrigin;
   session: SessionInput;
   subtitle?: string;
+  wordsEndLabel?: string;
   /** Leaves the form, once its session is saved or discarded. */
   onDone: (saved?: SessionInput) => void;
 }
@@ -72,7 +72,7 @@ export function SessionForm({ origin, session, subtitle, onDone }: Props) {
             autoFocus={origin === 'timer' && session.phase !== 'research'}
             onSubmit={submission.submit}
           />
-          <TimeFields session={session} />
+          <TimeFields session={session} timed={origin === 'timer'} />
           {origin === 'timer' && <ContinueButton session={session} />}
           <Card>
             <FormText
@@ -81,28 +81,13 @@ export function SessionForm({ origin, session, subtitle, onDone }: Props) {
               placeholder="What did you work on? What comes next?"
               multiline
             />
+            <LocationFields session={session} timed={origin === 'timer'} />
           </Card>
-          <LocationFields session={session} />
           {origin === 'timer' && (
             <Button label="Discard session" icon="trash-outline" tone="danger" onPress={discard} />
           )}
         </FormSheet>
       </SessionReadingProvider>
     </FormProvider>
-  );
-}
-
-/** For a Finish that was a slip. What was typed about the session goes back to the timer. */
-function ContinueButton({ session }: { session: SessionInput }) {
-  const { projectId, phase, notes, placeName } = useSessionReading().values;
-  const continueTiming = useContinueTiming({ ...session, projectId, phase, notes, placeName });
-  if (!continueTiming) return null;
-  return (
-    <Button
-      label="Continue timing"
-      icon="play"
-      tone="plain"
-      onPress={() => reportFailure(continueTiming())}
-    />
   );
 }

@@ -14,7 +14,7 @@ import { knownSeconds, speedOf } from '@/domain/sessions/measures';
 import { useSessionReading } from './session-reading-context';
 import { setFields } from './use-session-form';
 
-const TIME_FIELDS = ['day', 'startAt', 'endAt', 'pausedMinutes'] as const;
+const TIME_FIELDS = ['day', 'start', 'end', 'pausedMinutes'] as const;
 const TYPING_PAUSE_MS = 500;
 
 /** What saving would record and move, renewed as the form is typed in. */

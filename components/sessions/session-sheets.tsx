@@ -7,9 +7,12 @@ import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
 import { manualSession, type SessionInput } from '@/domain/forms/session-form';
 import { PHASES } from '@/domain/phases';
+import { wordsEndLabelOf } from '@/domain/timer/wording';
+import { useSetting } from '@/hooks/records';
 import { goBack } from '@/hooks/navigation';
 import { useUnsavedForms } from '@/hooks/use-unsaved';
-import { useLastSubject } from '@/hooks/use-timer';
+import { useLastPhase, useLastSubject } from '@/hooks/use-timer';
+import { TIMER } from '@/services/timer/timer';
 
 import { SessionForm } from './session-form';
 import { useSessionsSaved } from './use-session-saved';
@@ -29,6 +32,7 @@ export function SessionSheet({ unsaved, id, projectId, phase }: SessionSheetPara
 
 /** Takes the timer's unsaved parts in order, from this one on, so that each gets its own words. */
 function TimedParts({ id }: { id: string }) {
+  const calendar = useCalendar();
   const confirmSaved = useSessionsSaved();
   const waiting = useUnsavedForms().flatMap(({ session }) => session ?? []);
   const [parts] = useState(() => {
@@ -53,17 +57,30 @@ function TimedParts({ id }: { id: string }) {
     }
   };
   const subtitle = parts.length > 1 ? `Part ${index + 1} of ${parts.length}` : 'With the timer';
-  return <SessionForm key={id} origin="timer" session={session} subtitle={subtitle} onDone={onDone} />;
+  return (
+    <SessionForm
+      key={id}
+      origin="timer"
+      session={session}
+      subtitle={subtitle}
+      wordsEndLabel={wordsEndLabelOf(session, calendar)}
+      onDone={onDone}
+    />
+  );
 }
 
 function ManualSheet({ projectId, phase }: SessionSheetParams) {
   const store = useStore();
   const calendar = useCalendar();
   const last = useLastSubject();
+  const timer = useSetting(TIMER);
+  const lastPhaseOf = useLastPhase();
   const confirmSaved = useSessionsSaved();
   const [session] = useState(() => {
-    const chosenPhase = PHASES.find((name) => name === phase) ?? last.phase;
-    return manualSession(store.newId(), projectId ?? last.projectId ?? '', chosenPhase, calendar);
+    const id = projectId ?? last.projectId ?? '';
+    // Back-filling goes on in the phase last saved, which need not be the latest session's.
+    const usual = timer.projectId === id ? timer.phase : (lastPhaseOf(id) ?? last.phase);
+    return manualSession(store.newId(), id, PHASES.find((name) => name === phase) ?? usual, calendar);
   });
   const onDone = (saved?: SessionInput) => {
     goBack();

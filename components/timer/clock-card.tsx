@@ -1,13 +1,15 @@
 import { useIsFocused } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { Row } from '@/components/common/row';
 import { size, space } from '@/constants/tokens';
+import { formatCount } from '@/domain/format';
 import type { Task } from '@/domain/records';
 import type { ActiveTimer, ChosenSubject } from '@/domain/timer/state';
+import { reportFailure } from '@/hooks/failures';
 import { useAccessGate } from '@/hooks/use-access-gate';
 import { useTask } from '@/hooks/use-task';
 import { useTimerActions } from '@/hooks/use-timer';
@@ -36,7 +38,7 @@ export function IdleClock({ subject }: { subject: ChosenSubject }) {
   );
 }
 
-export function ActiveClock({ timer }: { timer: ActiveTimer }) {
+export function ActiveClock({ timer, stopAt }: { timer: ActiveTimer; stopAt?: number }) {
   const actions = useTimerActions();
   const task = useTask(timer.taskId);
   const running = timer.status === 'running';
@@ -53,7 +55,12 @@ export function ActiveClock({ timer }: { timer: ActiveTimer }) {
           onPress={running ? actions.pause : actions.resume}
           style={styles.half}
         />
-        <Button label="Finish" icon="checkmark" onPress={actions.finish} style={styles.half} />
+        <Button
+          label="Finish"
+          icon="checkmark"
+          onPress={() => reportFailure(actions.finishAt(stopAt))}
+          style={styles.half}
+        />
       </Row>
     </Card>
   );
@@ -69,9 +76,16 @@ function TickingFace({ timer, targetMinutes }: { timer: ActiveTimer; targetMinut
 function TaskTitle({ task }: { task?: Task }) {
   return (
     task && (
-      <AppText variant="strong" centred style={styles.title}>
-        {task.title}
-      </AppText>
+      <View style={styles.title}>
+        <AppText variant="strong" centred>
+          {task.title}
+        </AppText>
+        {task.targetWords !== null && (
+          <AppText variant="caption" centred>
+            Target: {formatCount(task.targetWords, 'word')}
+          </AppText>
+        )}
+      </View>
     )
   );
 }

@@ -10,31 +10,38 @@ import { useStore } from '@/contexts/store-context';
 import { formatDuration } from '@/domain/format';
 import { pausedSeconds, type ActiveTimer } from '@/domain/timer/state';
 import { describeMoment } from '@/domain/timer/wording';
+import { reportFailure } from '@/hooks/failures';
 import { moveStart } from '@/services/timer/timer';
 
 import { TimeQuestion } from './time-question';
 
-/** When the timer started, which a tap lets the writer move. */
+/** When the timer started, which a tap lets the writer move. It moves as it is typed, so no other tap drops it. */
 export function StartTime({ timer }: { timer: ActiveTimer }) {
   const store = useStore();
   const calendar = useCalendar();
-  const [moving, setMoving] = useState(false);
+  const [before, setBefore] = useState<number>();
   const paused = pausedSeconds(timer);
 
-  if (moving) {
+  if (before !== undefined) {
+    const close = (instant: number) => moveStart(store, instant).then(() => setBefore(undefined));
     return (
       <TimeQuestion
         label="Started at"
-        action="Move the start"
-        suggestion={timer.startedAt}
-        hintFor={(instant) => describeMove((instant - timer.startedAt) / 1000)}
-        onAccept={(instant) => moveStart(store, instant).then(() => setMoving(false))}
-        onCancel={() => setMoving(false)}
+        action="Done"
+        suggestion={before}
+        hintFor={(instant) => describeMove((instant - before) / 1000)}
+        onChange={(instant) => moveStart(store, instant)}
+        onAccept={close}
+        onCancel={() => (before === timer.startedAt ? setBefore(undefined) : reportFailure(close(before)))}
       />
     );
   }
   return (
-    <Tappable accessibilityHint="Moves the start" onPress={() => setMoving(true)} style={styles.button}>
+    <Tappable
+      accessibilityHint="Moves the start"
+      onPress={() => setBefore(timer.startedAt)}
+      style={styles.button}
+    >
       <AppText variant="small" color={color.brandDark} centred style={styles.text}>
         Started {describeMoment(timer.startedAt, calendar)}
         {paused > 0 && ` · ${formatDuration(paused)} paused`}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
@@ -27,17 +27,27 @@ export function ForgottenTimerNotice() {
   );
 }
 
-/** It sits above the clock and blocks nothing, since the writer may well be in mid-sentence. */
-export function StillAtIt({ timer }: { timer: ActiveTimer }) {
-  return useMayBeForgotten(timer) && <Question timer={timer} />;
+interface Props {
+  timer: ActiveTimer;
+  /** Hears of the time under "Stopped at", so that Finish can take it too. */
+  onStopAt: (instant?: number) => void;
 }
 
-function Question({ timer }: { timer: ActiveTimer }) {
+/** It sits above the clock and blocks nothing, since the writer may well be in mid-sentence. */
+export function StillAtIt(props: Props) {
+  return useMayBeForgotten(props.timer) && <Question {...props} />;
+}
+
+function Question({ timer, onStopAt }: Props) {
   const store = useStore();
   const calendar = useCalendar();
   const { keepGoing, finishAt } = useTimerActions();
   const [suggestion, setSuggestion] = useState<number>();
   const { pauseStartedAt, startedAt } = timer;
+  useEffect(() => {
+    onStopAt(suggestion);
+    return () => onStopAt(undefined);
+  }, [onStopAt, suggestion]);
 
   const lengthUntil = (instant: number) =>
     instant > startedAt
@@ -67,6 +77,7 @@ function Question({ timer }: { timer: ActiveTimer }) {
           action="Finish then"
           suggestion={suggestion}
           hintFor={lengthUntil}
+          onChange={onStopAt}
           onAccept={finishAt}
           onCancel={() => setSuggestion(undefined)}
         />

@@ -15,35 +15,40 @@ interface Props {
   suggestion: number;
   /** Says what a time would come to. */
   hintFor: (instant: number) => string | undefined;
-  /** If it fails, the reason is shown under the field. */
+  /** If either fails, the reason is shown under the field. */
+  onChange: (instant: number) => unknown;
   onAccept: (instant: number) => Promise<unknown>;
   onCancel: () => void;
 }
 
 /** Asks in place for one date and time. */
-export function TimeQuestion({ label, action, suggestion, hintFor, onAccept, onCancel }: Props) {
+export function TimeQuestion({ label, action, suggestion, hintFor, onChange, onAccept, onCancel }: Props) {
   const { timeZone } = useCalendar();
   const [text, setText] = useState(() => textOfInstant(suggestion, timeZone));
-  const [error, setError] = useState<string>();
-  const instant = instantOfText(text, suggestion, timeZone);
+  const [refused, setRefused] = useState<{ text: string; reason: string }>();
+  const instantOf = (typed: string) => instantOfText(typed, suggestion, timeZone);
+  const attempt = (work: Props['onChange'], typed: string) =>
+    Promise.resolve(work(instantOf(typed))).catch((failure: unknown) =>
+      setRefused({ text: typed, reason: messageOf(failure) }),
+    );
   return (
     <View style={styles.question}>
       <DateField
         label={label}
         mode="datetime"
         value={text}
-        hint={hintFor(instant)}
-        error={error}
+        hint={hintFor(instantOf(text))}
+        error={refused?.text === text ? refused.reason : undefined}
         onChange={(typed) => {
-          setText(typed ?? '');
-          setError(undefined);
+          setText(typed!);
+          void attempt(onChange, typed!);
         }}
       />
       <AnswerPair
         decline="Cancel"
         onDecline={onCancel}
         accept={action}
-        onAccept={() => onAccept(instant).catch((failure: unknown) => setError(messageOf(failure)))}
+        onAccept={() => attempt(onAccept, text)}
       />
     </View>
   );

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { Suspense } from 'react';
+import { Suspense, useState } from 'react';
 
 import { Button } from '@/components/common/button';
 import { confirm } from '@/components/common/confirm';
@@ -28,6 +28,7 @@ export function TimerScreen() {
   const timer = useSetting(TIMER);
   const last = useLastSubject();
   const { choose } = useTimerActions();
+  const [stopAt, setStopAt] = useState<number>();
   const focused = useIsFocused();
   const active = timer.status === 'idle' ? undefined : timer;
   const { projectId, phase } = active?.proposed ?? active ?? last;
@@ -36,7 +37,7 @@ export function TimerScreen() {
     <Page title="Timer" subtitle={useStatusLine(timer)}>
       <PageBody keyboardGap={space.xl}>
         <UnsavedNotices />
-        {active && <StillAtIt timer={active} />}
+        {active && <StillAtIt timer={active} onStopAt={setStopAt} />}
         {projectId === null ? (
           <NoProjectsYet message="Every session belongs to a project. Create one, then start the clock." />
         ) : (
@@ -45,11 +46,15 @@ export function TimerScreen() {
               project={{ value: projectId, onChange: (chosen) => choose({ projectId: chosen }) }}
               phase={{ value: phase, onChange: (chosen) => choose({ phase: chosen }) }}
             />
-            {active ? <ActiveClock timer={active} /> : <IdleClock subject={{ ...last, projectId }} />}
+            {active ? (
+              <ActiveClock timer={active} stopAt={stopAt} />
+            ) : (
+              <IdleClock subject={{ ...last, projectId }} />
+            )}
             <Suspense>
               <TimerNotes projectId={active?.projectId ?? projectId} timer={active} />
             </Suspense>
-            {active ? <DiscardButton timer={active} /> : <LogSessionButton tone="plain" />}
+            {active ? <DiscardButton timer={active} /> : <LogSessionButton tone="plain" phase={phase} />}
           </>
         )}
       </PageBody>

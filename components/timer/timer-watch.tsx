@@ -13,7 +13,7 @@ import { useTask } from '@/hooks/use-task';
 import { useEachSecond } from '@/hooks/use-timer-clock';
 import { hapticSuccess } from '@/services/haptics';
 import { changeActiveTimer, TIMER } from '@/services/timer/timer';
-import { noteReturn, watchClock } from '@/services/timer/watch';
+import { watchClock } from '@/services/timer/watch';
 
 const KEEP_AWAKE_TAG = 'timer';
 
@@ -23,7 +23,6 @@ const ignore = () => {};
 /** What a timer needs on whichever screen is showing. */
 export function TimerWatch() {
   const timer = useSetting(TIMER);
-  useReturnNoted(timer.status !== 'idle');
   return timer.status === 'running' && <RunningWatch timer={timer} />;
 }
 
@@ -33,25 +32,14 @@ function RunningWatch({ timer }: { timer: ActiveTimer }) {
   return useTargetCue(timer) && <Announcement message="Target minutes reached" />;
 }
 
-/** Runs `work` now and whenever the app comes back to the front. Gives a way to stop. */
-function nowAndOnReturn(work: () => Promise<unknown>): () => void {
-  const run = () => void work().catch(ignore);
-  run();
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && run());
-  return () => foreground.remove();
-}
-
-function useReturnNoted(counting: boolean) {
-  const store = useStore();
-  useEffect(() => (counting ? nowAndOnReturn(() => noteReturn(store)) : undefined), [counting, store]);
-}
-
 function useKeepAwake() {
   useEffect(() => {
+    const hold = () => void activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignore);
+    hold();
     // A browser lets go of the lock whenever its tab is hidden.
-    const stopHolding = nowAndOnReturn(() => activateKeepAwakeAsync(KEEP_AWAKE_TAG));
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && hold());
     return () => {
-      stopHolding();
+      foreground.remove();
       deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignore);
     };
   }, []);

@@ -7,9 +7,9 @@ import type { z } from 'zod';
 import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { useStore } from '@/contexts/store-context';
 import { changedFields } from '@/domain/forms/changed-fields';
-import { NEW_RECORD, type FormName } from '@/domain/forms/unsaved';
+import { findNewForm, hasKey, NEW_RECORD, type FormName } from '@/domain/forms/unsaved';
 import { reportFailure } from '@/hooks/failures';
-import { useAmendUnsaved, useUnsaved } from '@/hooks/use-unsaved';
+import { useAmendUnsaved, useUnsavedForms } from '@/hooks/use-unsaved';
 import { typingKeeper } from '@/services/unsaved/typing-keeper';
 
 interface Options<Values, Read> {
@@ -24,17 +24,20 @@ interface Options<Values, Read> {
 /** A form whose typing survives a kill, a reload and a forced sign-out. Never give it a password. */
 export function useUnsavedForm<Values extends FieldValues, Read>({
   name,
-  id = NEW_RECORD,
+  id,
   schema,
   values,
 }: Options<Values, Read>) {
   const store = useStore();
   const show = useAmendUnsaved();
-  const stored = useUnsaved({ form: name, id });
+  const forms = useUnsavedForms();
+  const [key] = useState(() => ({
+    form: name,
+    id: id ?? findNewForm(forms, name, values.projectId)?.id ?? `${NEW_RECORD} ${store.newId()}`,
+  }));
+  const stored = forms.find(hasKey(key));
   const [{ opened, timed }] = useState({ opened: values, timed: Boolean(stored?.session) });
-  const [keeper] = useState(() =>
-    typingKeeper(store, { form: name, id }, { timed, report: reportFailure, show }),
-  );
+  const [keeper] = useState(() => typingKeeper(store, key, { timed, report: reportFailure, show }));
   const form = useForm<Values, unknown, Read>({
     resolver: zodResolver(schema),
     // The sheet scrolls to the first error, which need not be in a text field.
@@ -52,7 +55,7 @@ export function useUnsavedForm<Values extends FieldValues, Read>({
         const changed = changedFields(opened, typed);
         const touched = Object.keys(changed).length > 0;
         // A new record keeps its defaults too, as tomorrow's would be different.
-        keeper.keep(touched ? (id === NEW_RECORD ? { ...typed } : changed) : null);
+        keeper.keep(touched ? (id === undefined ? { ...typed } : changed) : null);
         setUnsaved(touched && !timed);
       },
     });

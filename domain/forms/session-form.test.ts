@@ -77,8 +77,8 @@ describe('limits', () => {
   });
 
   test('every mistake shows at once', () => {
-    const typed = { endAt: '', wordsEnd: '12k', notes: 'n'.repeat(5001) };
-    expect(Object.keys(mistakes(typed)).sort()).toEqual(['endAt', 'notes', 'wordsEnd']);
+    const typed = { end: '', wordsEnd: '12k', notes: 'n'.repeat(5001) };
+    expect(Object.keys(mistakes(typed)).sort()).toEqual(['end', 'notes', 'wordsEnd']);
   });
 });
 
@@ -170,8 +170,8 @@ describe('cautions', () => {
   const earlier = [aSession(project, { startAt: at('2027-01-06T08:00Z'), wordsAdded: 0 })];
 
   test.each([
-    ['four hours', [], { startAt: '2027-01-06T05:30' }, { startAt: '2027-01-06T05:29' }],
-    ['overlaps', earlier, { startAt: '2027-01-06T08:30' }, { startAt: '2027-01-06T08:29' }],
+    ['four hours', [], { start: '05:30' }, { start: '05:29' }],
+    ['overlaps', earlier, { start: '08:30' }, { start: '08:29' }],
     ['very fast', [], change('added', '2500'), change('added', '2501')],
     ['three times your usual 600 for Writing', usual, change('added', '900'), change('added', '901')],
     ['very fast for that time', [], change('cut', '5000'), change('cut', '5001')],

@@ -1,38 +1,47 @@
 import { z } from 'zod';
 
-import { dateOf, dayOf, dayOfIso, isoOfDay, type DayRules } from '../calendar';
+import {
+  dateOf,
+  dateOfWallTime,
+  dayOf,
+  dayOfIso,
+  dayOfWallTime,
+  isoOfDay,
+  type Day,
+  type DayRules,
+} from '../calendar';
 import { calendarDate, wholeNumberBetween } from '../field-rules';
 import { LONGEST_SESSION_SECONDS, sessionFields, timingProblem, type Session } from '../records';
 import { timesWithoutClock } from '../sessions/days';
 import { knownSeconds, type Timed } from '../sessions/measures';
+import { pausedMs, type Pause } from '../sessions/pauses';
 import { DAY_MS, SECOND_MS } from '../time-units';
 import { instantOfWallTime, wallTime } from '../time-zones';
 import { countText, countTextOrZero, textOfCount } from './count-text';
 import type { FieldReader } from './field-reader';
-import { instantOfText, textOfInstant } from './wall-text';
+import { instantOfText, textOfInstant, textOfWallTime, wallTimeOfText } from './wall-text';
 
 const rules = sessionFields.shape;
 
 export type Times = Timed & Pick<Session, 'timing'>;
 
 export interface TimeTexts {
-  /** The two ways to give the time: a day and perhaps its minutes, or a start and an end. */
+  /** The two ways to give the time on a day: perhaps its minutes, or a start and an end. */
   timeBy: 'minutes' | 'clock';
   day: string;
   minutes: string;
-  startAt: string;
-  endAt: string;
-  /** Null until it is typed in, while the field shows the session's own pause. */
+  /** Times of day, blank until they are given. */
+  start: string;
+  end: string;
+  /** These two are null until they are typed in, while their fields show what follows from the rest. */
+  endDate: string | null;
   pausedMinutes: string | null;
-  /** A date picker cannot be blank, so Start and End both at this reading mean that no time was given. */
-  unsetAt: string | null;
-  /** Where Start was before it was half typed. */
-  lastStart: string | null;
 }
 
 /** What the time fields are read by. `timeZone` is the session's own. */
 export interface TimeContext extends DayRules {
-  original: Times;
+  /** The timer also knows when it was paused. */
+  original: Times & { pauses?: Pause[] };
   now: number;
 }
 
@@ -46,20 +55,22 @@ export function minuteTexts(times: Times, dayRules: DayRules) {
 
 export function timeTexts(times: Times, dayRules: DayRules): TimeTexts {
   const clock = (instant: number) =>
-    times.timing === 'clock' ? textOfInstant(instant, dayRules.timeZone) : '';
+    times.timing === 'clock' ? textOfInstant(instant, dayRules.timeZone, 'time') : '';
   return {
     timeBy: times.timing === 'clock' ? 'clock' : 'minutes',
     ...minuteTexts(times, dayRules),
-    startAt: clock(times.startAt),
-    endAt: clock(times.endAt),
+    start: clock(times.startAt),
+    end: clock(times.endAt),
+    endDate: null,
     pausedMinutes: null,
-    unsetAt: null,
-    lastStart: null,
   };
 }
 
+/** With neither a start nor an end, the day and any minutes stand. */
+export const givesClock = ({ timeBy, start, end }: TimeTexts) => timeBy === 'clock' && start + end !== '';
+
 export function readTimes(reader: FieldReader<TimeTexts>, context: TimeContext): Times | undefined {
-  return reader.values.timeBy === 'clock' ? readClock(reader, context) : readMinutes(reader, context);
+  return givesClock(reader.values) ? readClock(reader, context) : readMinutes(reader, context);
 }
 
 const dayRule = calendarDate('Day').transform(dayOfIso);
@@ -88,51 +99,102 @@ function timesOf({ timing, startAt, endAt, pausedSeconds }: Times): Times {
   return { timing, startAt, endAt, pausedSeconds };
 }
 
+const endDateRule = calendarDate('End date').nullable();
 const pauseRule = countTextOrZero.pipe(z.number().min(0, 'Paused minutes cannot be negative.'));
 
-export function isClockUnset({ startAt, endAt, unsetAt }: TimeTexts): boolean {
-  return startAt === unsetAt && endAt === unsetAt;
+/** The dates of the start and the end, NaN where they cannot be told. A night owl's day runs past midnight. */
+export function clockDates({ day, start, end, endDate }: TimeTexts, context: Omit<TimeContext, 'now'>) {
+  const startWall = wallTimeOfText(day) + wallTimeOfText(start);
+  const date = dateOfWallTime(startWall);
+  const startDate = dayOfWallTime(startWall, context.dayEndHour) < date ? date + 1 : date;
+  if (endDate !== null) return { startDate, endDate: dateOfWallTime(wallTimeOfText(endDate)) };
+  const own = timeTexts(context.original, context);
+  const untouched = day === own.day && end === own.end;
+  const ownDate = untouched ? dateOf(context.original.endAt, context.timeZone) : startDate;
+  return { startDate, endDate: Math.max(startDate, ownDate) };
 }
 
-function readClock({ values, read, refuse }: FieldReader<TimeTexts>, context: TimeContext) {
-  const { original, now, timeZone } = context;
-  const known = original.timing === 'clock' ? original : undefined;
-  const readInstant = (field: 'startAt' | 'endAt') => {
-    const instant = instantOfText(values[field], known?.[field] ?? original.startAt, timeZone);
-    if (Number.isNaN(instant)) return refuse(field, 'Enter a full date and time.');
-    if (read(field, rules[field], instant) === undefined) return undefined;
-    if (textOfInstant(instant, timeZone) === values[field]) return instant;
-    return refuse(field, 'That time was skipped when the clocks went forward.');
+function readInstant(
+  reader: FieldReader<TimeTexts>,
+  field: 'start' | 'end',
+  date: Day,
+  context: TimeContext,
+) {
+  const { original, timeZone } = context;
+  const text = textOfWallTime(date * DAY_MS + wallTimeOfText(reader.values[field]), 'datetime');
+  const instant = instantOfText(
+    text,
+    original[original.timing === 'clock' ? (`${field}At` as const) : 'startAt'],
+    timeZone,
+  );
+  if (reader.read(field, rules[`${field}At`], instant) === undefined) return undefined;
+  if (textOfInstant(instant, timeZone) === text) return instant;
+  return reader.refuse(field, 'That time was skipped when the clocks went forward.');
+}
+
+/** An end before the start, on the same date, means the next day. */
+function readSpan(reader: FieldReader<TimeTexts>, context: TimeContext) {
+  const { values, read, refuse } = reader;
+  const isWhole = (field: 'start' | 'end') =>
+    !Number.isNaN(wallTimeOfText(values[field])) ||
+    refuse(field, values[field] === '' ? `Give the ${field} too, or use Minutes.` : 'Enter a full time.');
+  const checks = [read('day', dayRule), isWhole('start'), isWhole('end'), read('endDate', endDateRule)];
+  if (checks.includes(undefined)) return undefined;
+
+  const { startDate, endDate } = clockDates(values, context);
+  const startAt = readInstant(reader, 'start', startDate, context);
+  if (startAt === undefined) return undefined;
+  const endOn = (date: Day) => {
+    const typed = readInstant(reader, 'end', date, context);
+    return typed === undefined || typed === context.original.endAt
+      ? typed
+      : endAfter(startAt, typed, context);
   };
-  const startAt = readInstant('startAt');
-  const typedEnd = readInstant('endAt');
+  let endAt = endOn(endDate);
+  if (endAt !== undefined && endAt < startAt && endDate === startDate && values.end < values.start)
+    endAt = endOn(endDate + 1);
+  return endAt === undefined ? undefined : { startAt, endAt };
+}
+
+function readClock(reader: FieldReader<TimeTexts>, context: TimeContext) {
+  const { values, read, refuse } = reader;
+  const { original, now } = context;
+  const span = readSpan(reader, context);
   const pausedMinutes = values.pausedMinutes === null ? null : read('pausedMinutes', pauseRule);
-  if (startAt === undefined || typedEnd === undefined || pausedMinutes === undefined) return undefined;
-  if (isClockUnset(values)) return timesWithoutClock(dayOf(startAt, context), null, timeZone);
+  if (!span || pausedMinutes === undefined) return undefined;
 
   // A time that is already stored stands, even if the device's clock has since been set back.
-  if (startAt > now && startAt !== known?.startAt)
-    return refuse('startAt', 'The start cannot be in the future.');
-  const endAt = typedEnd === known?.endAt ? typedEnd : endAfter(startAt, typedEnd, context);
-  if (endAt > now && endAt !== known?.endAt) return refuse('endAt', 'The end cannot be in the future.');
-  const ownPause = pauseWithin(endAt - startAt, original);
+  const isFuture = (field: keyof typeof span) =>
+    span[field] > now && !(original.timing === 'clock' && span[field] === original[field]);
+  if (isFuture('startAt')) return refuse('start', 'The start cannot be in the future.');
+  if (isFuture('endAt')) {
+    const overnight = values.end < values.start ? 'That means the next day. ' : '';
+    return refuse('end', `${overnight}The end cannot be in the future.`);
+  }
+  const ownPause = pauseWithin(span.startAt, span.endAt, original);
   const samePause = pausedMinutes === null || pausedMinutes === Math.round(ownPause / 60);
   const times = {
     timing: 'clock' as const,
-    startAt,
-    endAt,
+    ...span,
     pausedSeconds: samePause ? ownPause : pausedMinutes * 60,
   };
   const problem = timingProblem(times);
   return problem
-    ? refuse(problem.field === 'pausedSeconds' ? 'pausedMinutes' : problem.field, problem.message)
+    ? refuse(problem.field === 'pausedSeconds' ? 'pausedMinutes' : 'end', problem.message)
     : times;
 }
 
-/** A pause that no longer fits must have been in the part that was cut off, as with one left on overnight. */
-function pauseWithin(spanMs: number, { startAt, endAt, pausedSeconds }: Timed): number {
-  if (pausedSeconds * SECOND_MS < spanMs) return pausedSeconds;
-  return Math.max(0, Math.floor(pausedSeconds - (endAt - startAt - spanMs) / SECOND_MS));
+/**
+ * The session's own pause, between corrected times. Where only its length is known, one that no longer fits
+ * must have been in the part that was cut off, as with one left on overnight.
+ */
+function pauseWithin(startAt: number, endAt: number, original: TimeContext['original']): number {
+  const { pauses, pausedSeconds } = original;
+  const overlaps = startAt < original.endAt && endAt > original.startAt;
+  if (pauses && overlaps) return pausedMs(pauses, startAt, endAt) / SECOND_MS;
+  if (pausedSeconds * SECOND_MS < endAt - startAt) return pausedSeconds;
+  const cutOffMs = original.endAt - original.startAt - (endAt - startAt);
+  return Math.max(0, Math.floor(pausedSeconds - cutOffMs / SECOND_MS));
 }
 
 /** In the hour that comes twice when clocks go back, takes the reading that follows the start. */

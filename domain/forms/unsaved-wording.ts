@@ -4,30 +4,27 @@ import { PHASE_NAMES } from '../phases';
 import { RECORD_NOUNS } from '../records';
 import { zoneOf } from '../sessions/days';
 import { knownSeconds } from '../sessions/measures';
-import { DAY_MS } from '../time-units';
-import { NEW_RECORD, timedSessionsOf, type UnsavedForm } from './unsaved';
-import { fieldReader } from './field-reader';
-import type { SessionInput } from './session-form';
-import { readTimes, timeTexts } from './session-times';
+import { isForNewRecord, partAsTyped, type UnsavedForm } from './unsaved';
 
-export function describeUnsaved(unsaved: UnsavedForm, calendar: Calendar): string {
-  const [session] = timedSessionsOf([unsaved]);
-  if (session) return describeTimed(session, unsaved.typed, calendar);
-  if (unsaved.form === 'support') return 'your message to support';
-  const noun = RECORD_NOUNS[unsaved.form];
-  if (unsaved.id !== NEW_RECORD) return `your changes to a ${noun}`;
-  const title = String(unsaved.typed.title ?? '').trim();
-  return title ? `the ${noun} “${title}”` : `a new ${noun}`;
-}
-
-/** As its form would show it, with any times that were corrected there. */
-function describeTimed(session: SessionInput, typed: UnsavedForm['typed'], calendar: Calendar): string {
-  const timeZone = zoneOf(session, calendar.timeZone);
-  const context = { ...calendar, timeZone, original: session, now: session.endAt + DAY_MS };
-  const times = readTimes(fieldReader({ ...timeTexts(session, context), ...typed }), context) ?? session;
-  const seconds = knownSeconds(times);
-  const length = seconds === null ? '' : `${formatDuration(seconds)} of `;
-  const day = formatNearDate(dayOf(times.startAt, context), calendar.today);
-  const clock = times.timing === 'clock' ? ` at ${formatClockTime(times.startAt, timeZone)}` : '';
-  return `${length}${PHASE_NAMES[session.phase].toLowerCase()} from ${day}${clock}`;
+/** `project` is the title of the project that it belongs to, or is. */
+export function describeUnsaved(unsaved: UnsavedForm, calendar: Calendar, project?: string): string {
+  const { form, typed, session } = unsaved;
+  if (form === 'support') return 'your message to support';
+  const within = project === undefined ? '' : ` in “${project}”`;
+  if (session) {
+    const part = partAsTyped(session, typed, calendar);
+    const timeZone = zoneOf(part, calendar.timeZone);
+    const seconds = knownSeconds(part);
+    const length = seconds === null ? '' : `${formatDuration(seconds)} of `;
+    const day = formatNearDate(dayOf(part.startAt, { ...calendar, timeZone }), calendar.today);
+    const clock = part.timing === 'clock' ? ` at ${formatClockTime(part.startAt, timeZone)}` : '';
+    return `${length}${PHASE_NAMES[part.phase].toLowerCase()}${within}, from ${day}${clock}`;
+  }
+  const noun = RECORD_NOUNS[form];
+  if (!isForNewRecord(unsaved))
+    return form === 'projects' && project
+      ? `your changes to “${project}”`
+      : `your changes to a ${noun}${within}`;
+  const title = String(typed.title ?? '').trim();
+  return (title ? `the ${noun} “${title}”` : `a new ${noun}`) + within;
 }

@@ -1,13 +1,27 @@
-import { dayOf, type DayRules } from '../calendar';
-import { LONGEST_SESSION_SECONDS, type RecordInput, type Session } from '../records';
+import { dayOf } from '../calendar';
+import { LONGEST_SESSION_SECONDS } from '../records';
 import { fixOf } from '../sessions/fix';
-import { HOUR_MS, SECOND_MS } from '../time-units';
-import { countedUntil, timerNow, workedSeconds, type ActiveTimer, type TimerState } from './state';
+import { durationMs } from '../sessions/measures';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time-units';
+import {
+  countedUntil,
+  timerNow,
+  workedSeconds,
+  type ActiveTimer,
+  type TimedPart,
+  type TimerState,
+} from './state';
 
 const UNATTENDED_SECONDS = (3 * HOUR_MS) / SECOND_MS;
 
 /** How long after Finish a run can still be continued. */
 const CONTINUE_WITHIN_MS = HOUR_MS;
+
+/** A shorter pause is a break within one sitting, even across midnight. */
+const OVERNIGHT_PAUSE_MS = HOUR_MS;
+
+/** After this long the writer may be somewhere else. */
+const STILL_THERE_MS = 10 * MINUTE_MS;
 
 const NOT_A_TIME = 'Enter a date and a time.';
 const OVER_A_DAY = 'A session can last at most 24 hours.';
@@ -32,13 +46,25 @@ export function confirmed(timer: ActiveTimer, now: number): ActiveTimer {
   return { ...timer, confirmedAt: timerNow(timer, now) };
 }
 
-/** After three hours on the clock with no word from the writer, or on their return another day. */
-export function mayBeForgotten(timer: ActiveTimer, now: number, rules: DayRules): boolean {
-  const { confirmedAt, returnedAt } = timer;
+/** A session belongs to the day of its start, so work after such a pause needs a session of its own. */
+export function isPausedOvernight(timer: ActiveTimer, now: number, dayEndHour: number): boolean {
+  const rules = { timeZone: timer.timeZone, dayEndHour };
   return (
-    workedSeconds(timer, confirmedAt, countedUntil(timer, now)) >= UNATTENDED_SECONDS ||
-    dayOf(returnedAt, rules) > dayOf(confirmedAt, rules)
+    now - countedUntil(timer, now) >= OVERNIGHT_PAUSE_MS && dayOf(now, rules) > dayOf(timer.startedAt, rules)
   );
+}
+
+const isUnattended = (timer: ActiveTimer, now: number) =>
+  workedSeconds(timer, timer.confirmedAt, countedUntil(timer, now)) >= UNATTENDED_SECONDS;
+
+export function mayBeForgotten(timer: ActiveTimer, now: number, dayEndHour: number): boolean {
+  return isUnattended(timer, now) || isPausedOvernight(timer, now, dayEndHour);
+}
+
+/** Whether the timer has no fix, and one taken now would say where its work is done. */
+export function wantsFix(timer: ActiveTimer, now: number): boolean {
+  const stillThere = now - countedUntil(timer, now) <= STILL_THERE_MS && !isUnattended(timer, now);
+  return timer.fix === null && !timer.locationOff && stillThere;
 }
 
 /** Where the question starts: the pause, or else an hour after the last sign of work. */
@@ -55,15 +81,31 @@ export function runToContinue(timer: TimerState, sessionId: string, now: number)
 }
 
 /** Takes in what was changed on the run's unsaved part since Finish. */
-export function withFormChanges(run: ActiveTimer, part: RecordInput<Session>): ActiveTimer {
+export function withFormChanges(run: ActiveTimer, part: TimedPart, locationOff: boolean): ActiveTimer {
   const { projectId, phase, notes, placeName } = part;
   return {
     ...run,
+    ...timesOfPart(run, part),
     projectId,
     phase,
     taskId: projectId === run.projectId ? run.taskId : null,
     notes,
     placeName: placeName ?? '',
     fix: fixOf(part),
+    locationOff: locationOff || (run.locationOff && fixOf(part) === null),
   };
+}
+
+function timesOfPart(run: ActiveTimer, part: TimedPart): Partial<ActiveTimer> {
+  if (part.timing === 'none') return {};
+  const { startAt, endAt, pausedSeconds } = part;
+  // Minutes alone are counted back from where the timer stopped.
+  if (part.timing === 'length') return { startedAt: run.pauseStartedAt! - durationMs(part), pauses: [] };
+  const pausedAsTimed = workedSeconds(run, startAt, endAt) * SECOND_MS === durationMs(part);
+  const pauses = pausedAsTimed
+    ? run.pauses
+        .filter(({ from }) => from < endAt)
+        .map(({ from, until }) => ({ from, until: Math.min(until, endAt) }))
+    : [{ from: endAt - pausedSeconds * SECOND_MS, until: endAt }];
+  return { startedAt: startAt, pauseStartedAt: endAt, pauses };
 }

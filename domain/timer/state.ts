@@ -2,6 +2,7 @@ import type { Phase } from '../phases';
 import type { RecordInput, Session } from '../records';
 import { blankSession } from '../sessions/blank-session';
 import type { Fix } from '../sessions/fix';
+import { pausedMs, type Pause } from '../sessions/pauses';
 import { SECOND_MS } from '../time-units';
 import { deviceTimeZone } from '../time-zones';
 
@@ -14,9 +15,12 @@ export interface Subject {
 
 export type ChosenSubject = Subject & { projectId: string };
 
-interface Pause {
-  from: number;
-  until: number;
+/** What the timer measured of one session, until that is saved. */
+export interface TimedPart extends RecordInput<Session> {
+  /** Left out by format 2 and earlier. */
+  pauses?: Pause[];
+  /** Why the run went on in another part. */
+  endedBy?: 'switch' | 'pause';
 }
 
 export interface ActiveTimer extends ChosenSubject {
@@ -30,16 +34,17 @@ export interface ActiveTimer extends ChosenSubject {
   pauseStartedAt: number | null;
   /** The clock's last reading. A clock that steps back cannot undo the time counted up to here. */
   seenAt: number;
-  /** When the writer last said that they were at work, and when they last came back to the app. */
+  /** When the writer last said that they were at work. */
   confirmedAt: number;
-  returnedAt: number;
-  /** The unsaved parts that switches have split from this run, oldest first. */
+  /** The parts that have been split from this run, oldest first. */
   earlierParts: string[];
   /** Chosen after the first minute, and waiting for the writer to say from when. */
   proposed: ChosenSubject | null;
   /** The task whose target minutes have been signalled. */
   cuedTaskId: string | null;
   fix: Fix | null;
+  /** The writer turned the location off, so no fix is taken. */
+  locationOff?: boolean;
   placeName: string;
   notes: string;
 }
@@ -47,7 +52,7 @@ export interface ActiveTimer extends ChosenSubject {
 /** It keeps the last choice. */
 export interface IdleTimer extends Subject {
   status: 'idle';
-  /** The phase was chosen after the task, so it no longer follows the task's. */
+  /** The phase was chosen, so it follows neither the task nor the project's last session. */
   ownPhase?: boolean;
   /** The run that was just finished, paused at its end, in case that was a mistake. */
   finished?: ActiveTimer;
@@ -64,15 +69,8 @@ export const timerNow = (timer: ActiveTimer, now: number) => Math.max(wholeSecon
 /** Where the counted time ends: now, or where the open pause began. */
 export const countedUntil = (timer: ActiveTimer, now: number) => timer.pauseStartedAt ?? timerNow(timer, now);
 
-function pausedMs({ pauses }: ActiveTimer, from: number, until: number): number {
-  return pauses.reduce(
-    (sum, pause) => sum + Math.max(0, Math.min(pause.until, until) - Math.max(pause.from, from)),
-    0,
-  );
-}
-
 export function workedSeconds(timer: ActiveTimer, from: number, until: number): number {
-  return Math.max(0, until - from - pausedMs(timer, from, until)) / SECOND_MS;
+  return Math.max(0, until - from - pausedMs(timer.pauses, from, until)) / SECOND_MS;
 }
 
 export function elapsedSeconds(timer: ActiveTimer, now: number): number {
@@ -81,7 +79,7 @@ export function elapsedSeconds(timer: ActiveTimer, now: number): number {
 
 /** Of the pauses that are over. */
 export function pausedSeconds(timer: ActiveTimer): number {
-  return pausedMs(timer, timer.startedAt, timer.pauseStartedAt ?? Infinity) / SECOND_MS;
+  return pausedMs(timer.pauses, timer.startedAt, timer.pauseStartedAt ?? Infinity) / SECOND_MS;
 }
 
 export function newTimer(
@@ -102,7 +100,6 @@ export function newTimer(
     pauseStartedAt: null,
     seenAt: startedAt,
     confirmedAt: startedAt,
-    returnedAt: startedAt,
     earlierParts: [],
     proposed: null,
     cuedTaskId: null,
@@ -110,10 +107,6 @@ export function newTimer(
     placeName: '',
     notes: '',
   };
-}
-
-export function start(timer: TimerState, projectId: string, sessionId: string, now: number): TimerState {
-  return timer.status === 'idle' ? newTimer({ ...timer, projectId }, sessionId, now) : timer;
 }
 
 export function pause(timer: TimerState, now: number): TimerState {
@@ -132,7 +125,7 @@ export function resume(timer: TimerState, now: number): TimerState {
 }
 
 export function stop({ projectId, phase }: TimerState): IdleTimer {
-  return { status: 'idle', projectId, phase, taskId: null };
+  return { status: 'idle', projectId, phase, taskId: null, ownPhase: true };
 }
 
 /** Paused at `instant`, or where the pause that holds it began. Later pauses are dropped. */
@@ -151,7 +144,7 @@ export function stoppedAt(timer: ActiveTimer, instant: number): ActiveTimer {
   };
 }
 
-export function timedSession(timer: ActiveTimer, now: number): RecordInput<Session> {
+export function timedPart(timer: ActiveTimer, now: number): TimedPart {
   return {
     ...blankSession(timer.sessionId, timer.projectId, timer.phase, timer.timeZone),
     ...timer.fix,
@@ -162,6 +155,7 @@ export function timedSession(timer: ActiveTimer, now: number): RecordInput<Sessi
     placeName: timer.placeName.trim() || null,
     notes: timer.notes,
     source: 'timer',
+    pauses: timer.pauses,
   };
 }
 
@@ -179,7 +173,6 @@ export function withClockReading(timer: ActiveTimer, now: number): ActiveTimer {
     pauses: timer.pauses.map(({ from, until }) => ({ from: from + step, until: until + step })),
     pauseStartedAt: timer.pauseStartedAt === null ? null : timer.pauseStartedAt + step,
     confirmedAt: timer.confirmedAt + step,
-    returnedAt: timer.returnedAt + step,
   };
 }
 

@@ -1,3 +1,4 @@
+import type { Phase } from '../phases';
 import type { Task } from '../records';
 import {
   elapsedSeconds,
@@ -29,9 +30,18 @@ export function followingTask(timer: IdleTimer, task: Task | null | undefined): 
   return { ...timer, projectId: task.projectId, phase: timer.ownPhase ? timer.phase : task.phase };
 }
 
+/** The phase of the latest session in a project, if it has one. */
+export type LastPhase = (projectId: string) => Phase | undefined;
+
+/** An idle timer with no task starts on the phase last worked in its project, unless another was chosen. */
+export function onProject(timer: IdleTimer, projectId: string, lastPhaseOf: LastPhase) {
+  const follows = timer.taskId === null && !timer.ownPhase;
+  return { ...timer, projectId, phase: (follows && lastPhaseOf(projectId)) || timer.phase };
+}
+
 export function withChoice(timer: TimerState, choice: Choice, now: number): TimerState {
   if (timer.status === 'idle') {
-    const ownPhase = choice.taskId === undefined && (timer.ownPhase || choice.phase !== undefined);
+    const ownPhase = !choice.taskId && (choice.phase !== undefined || choice.projectId === undefined);
     return { ...timer, ...chosen(timer, choice), ownPhase };
   }
   const proposed = chosen(timer, choice);
@@ -47,14 +57,21 @@ export function relabelled(timer: ActiveTimer): ActiveTimer {
   return { ...timer, ...timer.proposed, proposed: null };
 }
 
-/** The timer that takes over from this one, with no gap. The notes and the task stay with the time so far. */
-export function nextPart(timer: ActiveTimer, subject: ChosenSubject, sessionId: string, now: number) {
+/** The timer that takes over from this one, in the same place. The notes stay with the time so far. */
+export function nextPart(
+  timer: ActiveTimer,
+  subject: ChosenSubject,
+  sessionId: string,
+  now: number,
+): ActiveTimer {
+  const { fix, locationOff, placeName } = timer;
+  const earlierParts = [...timer.earlierParts, timer.sessionId];
+  return { ...newTimer(subject, sessionId, timerNow(timer, now)), earlierParts, fix, locationOff, placeName };
+}
+
+/** A task that was not chosen again stays with the time so far. */
+export function switched(timer: ActiveTimer, subject: ChosenSubject, sessionId: string, now: number) {
   const taskId = subject.taskId === timer.taskId ? null : subject.taskId;
-  const next: ActiveTimer = {
-    ...newTimer({ ...subject, taskId }, sessionId, timerNow(timer, now)),
-    earlierParts: [...timer.earlierParts, timer.sessionId],
-    fix: timer.fix,
-    placeName: timer.placeName,
-  };
+  const next = nextPart(timer, { ...subject, taskId }, sessionId, now);
   return timer.status === 'paused' ? pause(next, now) : next;
 }

@@ -1,7 +1,8 @@
 import { dateOf, type Calendar } from '../calendar';
 import { formatClockTime, formatCount, formatDuration, formatNearDate } from '../format';
 import { PHASE_NAMES } from '../phases';
-import type { Subject } from './state';
+import { zoneOf } from '../sessions/days';
+import type { Subject, TimedPart } from './state';
 
 /** The time, after its date unless that is today's. */
 export function describeMoment(instant: number, { timeZone, today }: Calendar): string {
@@ -9,6 +10,12 @@ export function describeMoment(instant: number, { timeZone, today }: Calendar): 
   const time = formatClockTime(instant, timeZone);
   // Before the writer's day ends, the date is already tomorrow's.
   return date >= today ? time : `${formatNearDate(date, today)}, ${time}`;
+}
+
+/** An earlier part's count is not the one that the manuscript shows at Finish, so its field says which it is. */
+export function wordsEndLabelOf(part: TimedPart, { timeZone }: Calendar): string | undefined {
+  const time = formatClockTime(part.endAt, zoneOf(part, timeZone));
+  return part.endedBy && `Words at ${time}, when you ${part.endedBy === 'switch' ? 'switched' : 'paused'}`;
 }
 
 interface Titles {

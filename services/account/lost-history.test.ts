@@ -5,7 +5,7 @@ import { openDevices } from '@/testing/device/synced-device';
 
 import { readUserIds } from '../database/account-rows';
 import { readSetting } from '../database/settings';
-import { readUnsavedForms, readUnsavedParts, writeTyping } from '../unsaved/unsaved-forms';
+import { readUnsavedForms, writeTyping } from '../unsaved/unsaved-forms';
 import { queueSupportMessage } from '../support/messages';
 import { chooseSubject, startTimer, TIMER } from '../timer/timer';
 import { bringHistoryAlong, findLostHistory } from './lost-history';
@@ -83,7 +83,7 @@ describe('a timer that was running', () => {
   let timedId;
   beforeEach(async () => {
     timedId = phone.store.newId();
-    await startTimer(phone.store, project.id, timedId);
+    await startTimer({ ...phone.store, newId: () => timedId }, project.id, () => undefined);
     await loseDatabase();
     server.clock.now += 600_000;
     await phone.signUp(email);
@@ -97,10 +97,10 @@ describe('a timer that was running', () => {
 
   test('waits to be saved if the new account’s is running', async () => {
     const sessionId = phone.store.newId();
-    await startTimer(phone.store, project.id, sessionId);
+    await startTimer({ ...phone.store, newId: () => sessionId }, project.id, () => undefined);
     await bring(phone);
     expect(await readSetting(phone.store, TIMER)).toMatchObject({ sessionId });
-    const unsavedParts = await readUnsavedParts(phone.store);
+    const unsavedParts = (await readUnsavedForms(phone.store)).map(({ session }) => session);
     expect(unsavedParts.map(({ id, startAt, endAt }) => [id, endAt - startAt])).toEqual([[timedId, 600_000]]);
   });
 });

@@ -1,6 +1,6 @@
 import { isEntitled, NO_ENTITLEMENT } from '@/domain/account/entitlement';
 import { mergePreferences } from '@/domain/account/preferences';
-import { timedSession } from '@/domain/timer/state';
+import { timedPart } from '@/domain/timer/state';
 
 import type { Backend } from '../backend/backend';
 import { moveAccountRows } from '../database/account-rows';
@@ -43,7 +43,7 @@ async function bringTimer(transaction: Store, lostId: string): Promise<void> {
   if (timer.status === 'idle') return;
   if ((await readSetting(transaction, TIMER)).status === 'idle')
     await writeSetting(transaction, TIMER, timer);
-  else await addUnsavedPart(transaction, timedSession(timer, transaction.now()));
+  else await addUnsavedPart(transaction, timedPart(timer, transaction.now()));
 }
 
 /** Moves it all into the signed-in account, to be synced. Needs no subscription. Every screen must then read anew. */

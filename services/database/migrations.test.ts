@@ -12,7 +12,7 @@ import { openDevice } from '@/testing/device/synced-device';
 
 import { readProfile } from '../account/profile';
 import { readSignIn } from '../account/sign-in';
-import { readUnsavedForms, readUnsavedParts } from '../unsaved/unsaved-forms';
+import { readUnsavedForms } from '../unsaved/unsaved-forms';
 import { SUPPORT_MESSAGES } from '../support/messages';
 import { readFailedChanges } from '../sync/failed-changes';
 import { TIMER } from '../timer/timer';
@@ -42,7 +42,9 @@ test('a database of format 1 opens whole, still signed in, and sends what it was
     entitlement: { active: true },
   });
   expect(await readSetting(store, TIMER)).toMatchObject({ status: 'running', startedAt: NOON + 25 * 60_000 });
-  expect(await readUnsavedParts(store)).toMatchObject([{ startAt: NOON, endAt: NOON + 25 * 60_000 }]);
+  expect((await readUnsavedForms(store)).map(({ session }) => session)).toMatchObject([
+    { startAt: NOON, endAt: NOON + 25 * 60_000 },
+  ]);
   expect(await readFailedChanges(store)).toMatchObject([
     { record: { notes: 'Refused' }, reason: 'Not today.' },
   ]);

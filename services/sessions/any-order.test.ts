@@ -59,10 +59,10 @@ function historyOf(sittings) {
 }
 
 function fieldsOf({ day, place, timing, closes, count, change }) {
-  const hour = `${isoOfDay(day)}T${String(8 + place).padStart(2, '0')}`;
+  const hour = String(8 + place).padStart(2, '0');
   return {
     ...(timing === 'clock'
-      ? { timeBy: 'clock', startAt: `${hour}:00`, endAt: `${hour}:40` }
+      ? { timeBy: 'clock', day: isoOfDay(day), start: `${hour}:00`, end: `${hour}:40` }
       : { timeBy: 'minutes', day: isoOfDay(day), minutes: timing === 'length' ? '40' : '' }),
     ...(closes
       ? { countBy: 'totals', wordsEnd: String(count) }

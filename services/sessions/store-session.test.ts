@@ -62,7 +62,7 @@ describe('the total ends on the manuscript’s count', () => {
 
   test('when two sessions end in the same minute, even on a lower count', async () => {
     const { log, shown } = await writerWith(1000);
-    const times = { timeBy: 'clock', startAt: '2027-01-06T09:00', endAt: '2027-01-06T10:00' };
+    const times = { timeBy: 'clock', start: '09:00', end: '10:00' };
     for (const wordsEnd of ['1,900', '1,600', '1,700']) await log({ ...times, wordsEnd });
     expect(await shown()).toMatchObject({ total: 1700, changes: [900, -300, 100] });
   });
@@ -85,7 +85,7 @@ test('a count alone has no speed, and the next form opens in the way last used',
   const { log, open } = await writerWith(1000);
   const session = await log({ wordsEnd: '2,150' });
   expect([session.timing, session.wordsAdded, speedOf(session)]).toEqual(['none', 1150, null]);
-  await log({ timeBy: 'clock', startAt: '2027-01-06T11:00' });
+  await log({ timeBy: 'clock', start: '11:00', end: '11:30' });
   const form = await open();
   expect(form.values.timeBy).toBe('clock');
   expect(form.read().times.timing).toBe('none');

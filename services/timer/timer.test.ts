@@ -2,17 +2,18 @@ import fc from 'fast-check';
 
 import { sessionSchema } from '@/domain/records';
 import { durationSeconds } from '@/domain/sessions/measures';
-import { mayBeForgotten } from '@/domain/timer/corrections';
-import { pause, resume } from '@/domain/timer/state';
+import { mayBeForgotten, wantsFix } from '@/domain/timer/corrections';
+import { pause } from '@/domain/timer/state';
 import { relabelled } from '@/domain/timer/subject';
 import { NOON, openTestStore, updateRecord } from '@/testing/device/store';
 import { aProject, aTask } from '@/testing/records';
 import { openSessionForm } from '@/testing/forms/session-form';
 
-import { PROFILE } from '../account/profile';
+import { PROFILE, setPreference } from '../account/profile';
+import { readLiveRecord } from '../database/reads';
 import { readSetting, writeSetting } from '../database/settings';
 import { deleteRecord, writeRecord } from '../database/write';
-import { readUnsavedParts, writeTyping } from '../unsaved/unsaved-forms';
+import { discardUnsaved, readUnsavedForms, writeTyping } from '../unsaved/unsaved-forms';
 import { showElapsed } from './shown-time';
 import {
   attachFix,
@@ -21,29 +22,30 @@ import {
   continueTiming,
   finishTimer,
   moveStart,
+  resumeTimer,
   startTimer,
   switchFromNow,
   TIMER,
   typeOnTimer,
 } from './timer';
-import { noteReturn, watchClock } from './watch';
+import { watchClock } from './watch';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
-const UTC = { timeZone: 'UTC', dayEndHour: 0 };
 const [novel, essay] = [aProject(), aProject()];
 
-async function openTimer(subject = {}) {
+async function openTimer(subject = {}, lastPhaseOf = () => undefined) {
   const clock = { now: NOON };
   const store = await openTestStore({ now: () => clock.now });
   for (const project of [novel, essay]) await writeRecord(store, 'projects', project);
   await chooseSubject(store, subject);
   const read = () => readSetting(store, TIMER);
+  const unsavedParts = async () => (await readUnsavedForms(store)).map(({ session }) => session);
   const moves = {
-    start: () => startTimer(store, novel.id, store.newId()),
+    start: () => startTimer(store, novel.id, lastPhaseOf),
     pause: () => changeActiveTimer(store, pause),
-    resume: () => changeActiveTimer(store, resume),
-    finish: () => finishTimer(store),
+    resume: () => resumeTimer(store),
+    finish: async (stopAt) => ((await finishTimer(store, stopAt)) ? unsavedParts() : []),
     async switch() {
       await chooseSubject(store, { phase: (await read()).phase === 'writing' ? 'editing' : 'writing' });
       await switchFromNow(store);
@@ -62,8 +64,8 @@ async function openTimer(subject = {}) {
       }
     },
     shown: async () => showElapsed(store, await read()),
-    unsavedParts: () => readUnsavedParts(store),
-    minutes: async () => (await readUnsavedParts(store)).map((part) => durationSeconds(part) / 60),
+    unsavedParts,
+    minutes: async () => (await unsavedParts()).map((part) => durationSeconds(part) / 60),
   };
 }
 
@@ -116,7 +118,7 @@ describe('the clock', () => {
     await look(false);
     clock.now -= HOUR;
     const reopened = { ...store };
-    expect(showElapsed(reopened, await noteReturn(reopened))).toBe(1203);
+    expect(showElapsed(reopened, await read())).toBe(1203);
   });
 
   test('a tap that waits for a busy database counts from the tap, and moves nothing', async () => {
@@ -180,18 +182,105 @@ describe('the clock', () => {
   });
 });
 
-test('notes are stored soon after they are typed, and a Finish before then takes them along', async () => {
+test('the first keystroke of a note is stored at once, and Finish takes the later ones along', async () => {
   const { store, moves, read } = await openTimer();
   const { sessionId } = await moves.start();
-  const type = (notes) => typeOnTimer(store, { sessionId, notes, placeName: '' });
-  await Promise.all(['T', 'Th', 'The'].map(type));
-  expect((await read()).notes).toBe('The');
-
-  const typing = type('The quay');
+  const writes = [];
+  const type = (notes) =>
+    typeOnTimer(store, { sessionId, notes, placeName: '' }, (write) => writes.push(write));
+  ['T', 'Th', 'The quay'].forEach(type);
+  await writes[0];
+  expect((await read()).notes).toBe('T');
   expect(await moves.finish()).toMatchObject([{ notes: 'The quay' }]);
-  await moves.start();
-  await typing;
-  expect((await read()).notes).toBe('');
+  expect(writes).toHaveLength(2);
+
+  type('Late');
+  expect((await moves.start()).notes).toBe('');
+});
+
+describe('overnight', () => {
+  const EVENING = Date.parse('2027-01-06T22:00Z');
+  const HERE = { latitude: 51.5, longitude: -0.1 };
+  async function startInTheEvening(...opening) {
+    setTimeZone('UTC');
+    const timer = await openTimer(...opening);
+    timer.clock.now = EVENING;
+    return { ...timer, sessionId: (await timer.moves.start()).sessionId };
+  }
+
+  test('Resume in the morning begins a new part, on the same task and with no place yet', async () => {
+    const task = aTask(novel);
+    const { store, clock, run, moves, read, sessionId } = await startInTheEvening();
+    await writeRecord(store, 'tasks', task);
+    await chooseSubject(store, { taskId: task.id });
+    await attachFix(store, sessionId, HERE);
+    await run(20, 'pause', 580, 'resume');
+    expect(wantsFix(await read(), clock.now)).toBe(true);
+    await run(60);
+    expect(await moves.finish()).toMatchObject([
+      { startAt: EVENING, endAt: EVENING + 20 * MINUTE, endedBy: 'pause', taskId: task.id, ...HERE },
+      { startAt: EVENING + 10 * HOUR, endAt: EVENING + 11 * HOUR, taskId: task.id, latitude: null },
+    ]);
+  });
+
+  test('a break across midnight, or before the writer’s day ends, is only a pause', async () => {
+    const { store, run, minutes } = await startInTheEvening();
+    await run(115, 'pause', 10, 'resume', 5, 'pause');
+    await setPreference(store, 'dayEndHour', 4);
+    await run(120, 'resume', 10, 'finish');
+    expect(await minutes()).toEqual([130]);
+  });
+
+  test.each([
+    [[20], true],
+    [[20, 'pause', 5], true],
+    [[20, 'pause', 580], false],
+    [[600], false],
+  ])('after %j, Finish takes a fix: %p', async (steps, wanted) => {
+    const { store, clock, run } = await startInTheEvening();
+    await run(...steps);
+    expect(wantsFix((await finishTimer(store)).run, clock.now)).toBe(wanted);
+  });
+
+  test('a pause in the morning is not taken off an end corrected to last night', async () => {
+    const { store, run, sessionId } = await startInTheEvening();
+    await run(10, 'pause', 5, 'resume', 585, 'pause', 10, 'resume', 5, 'finish');
+    const form = await openSessionForm(store, { unsaved: sessionId });
+    expect(form.read().times.pausedSeconds).toBe(900);
+    await form.type({ end: '23:00', wordsEnd: '1,500' }).save();
+    const saved = await readLiveRecord(store, 'sessions', sessionId);
+    expect(saved).toMatchObject({ endAt: EVENING + HOUR, pausedSeconds: 300 });
+  });
+
+  test('it asks after three hours of counting or a night’s pause, and not at midnight', async () => {
+    const { clock, run, read } = await startInTheEvening();
+    const asks = async () => mayBeForgotten(await read(), clock.now, 0);
+    await run(110, 'finish', 'start', 12);
+    expect(await asks()).toBe(false);
+    await run('pause', 59);
+    expect(await asks()).toBe(false);
+    await run(1);
+    expect(await asks()).toBe(true);
+
+    await run('finish', 'start', 60, 'pause', 240, 'resume', 119);
+    expect(await asks()).toBe(false);
+    await run(1, 'pause');
+    expect(await asks()).toBe(true);
+  });
+});
+
+test('the timer starts on the phase last worked in its project, unless another is chosen', async () => {
+  const lastPhases = { [novel.id]: 'editing', [essay.id]: 'research' };
+  const { store, moves } = await openTimer({ projectId: novel.id }, (id) => lastPhases[id]);
+  const startAfter = async (...choices) => {
+    await moves.finish();
+    for (const choice of choices) await chooseSubject(store, choice, { afresh: 'projectId' in choice });
+    return (await moves.start()).phase;
+  };
+  expect(await startAfter()).toBe('editing');
+  expect(await startAfter({ projectId: essay.id })).toBe('research');
+  expect(await startAfter({ projectId: novel.id }, { phase: 'outlining' })).toBe('outlining');
+  expect(await startAfter({ projectId: essay.id, phase: 'writing' })).toBe('writing');
 });
 
 describe('changing the subject', () => {
@@ -322,29 +411,56 @@ describe('corrections', () => {
     [12, 10, 0],
     [45, 45, 300],
   ])('stopping at minute %d ends at minute %d, with only the pauses before it', async (stop, end, paused) => {
-    const { store, run } = await openTimer();
+    const { store, run, moves } = await openTimer();
     await run('start', 10, 'pause', 5, 'resume', 600, 'pause', 5, 'resume', 1);
     await expect(finishTimer(store, NOON)).rejects.toThrow('not after the start');
     await expect(finishTimer(store, NOON + 11 * HOUR)).rejects.toThrow('future');
-    expect(await finishTimer(store, NOON + stop * MINUTE)).toMatchObject([
+    expect(await moves.finish(NOON + stop * MINUTE)).toMatchObject([
       { endAt: NOON + end * MINUTE, pausedSeconds: paused },
     ]);
   });
 
-  test('it asks after three hours of counting, and on a return the next day', async () => {
-    const { store, clock, run, read } = await openTimer();
-    const asks = async (rules = UTC) => mayBeForgotten(await read(), clock.now, rules);
-    await run('start', 60, 'pause', 240, 'resume', 119);
-    expect(await asks()).toBe(false);
-    await run(1, 'pause');
-    expect(await asks()).toBe(true);
+  test.each([
+    [{ start: '11:45' }, NOON - 15 * MINUTE, 40],
+    [{ end: '12:20' }, NOON, 15],
+    [{ end: '12:12' }, NOON, 10],
+    [{ pausedMinutes: '12' }, NOON, 18],
+    [{ timeBy: 'minutes', minutes: '20' }, NOON + 10 * MINUTE, 20],
+  ])('Continue keeps the times as corrected by %j', async (typed, startAt, worked) => {
+    setTimeZone('UTC');
+    const { store, run, moves, shown } = await openTimer();
+    await run('start', 10, 'pause', 5, 'resume', 15);
+    const [{ id }] = await moves.finish();
+    await run(2);
+    await continueTiming(store, id, typed);
+    expect(await shown()).toBe(worked * 60);
+    await run(5);
+    const [part] = await moves.finish();
+    expect([part.startAt, durationSeconds(part) / 60]).toEqual([startAt, worked + 5]);
+  });
 
-    await run('finish');
-    clock.now = Date.parse('2027-01-06T23:51Z');
-    await run('start', 30);
-    expect(await asks()).toBe(false);
-    await noteReturn(store);
-    expect([await asks(), await asks({ ...UTC, dayEndHour: 3 })]).toEqual([true, false]);
+  test('a location turned off before Continue stays off, in later parts too', async () => {
+    const { store, clock, run, moves, unsavedParts } = await openTimer();
+    const { sessionId } = await moves.start();
+    await attachFix(store, sessionId, { latitude: 1, longitude: 2 });
+    await run(10, 'finish');
+    await continueTiming(store, sessionId, { fix: null });
+    await attachFix(store, sessionId, { latitude: 1, longitude: 2 });
+    await run(5, 'finish');
+    await continueTiming(store, sessionId);
+    await run(5, 'switch', 5);
+    expect(wantsFix((await finishTimer(store)).run, clock.now)).toBe(false);
+    expect(await unsavedParts()).toMatchObject([{ latitude: null }, { latitude: null }]);
+  });
+
+  test('Continue does not bring back a part that was discarded', async () => {
+    const { store, run, moves, minutes } = await openTimer();
+    await run('start', 30, 'switch', 10);
+    const [first, last] = await moves.finish();
+    await discardUnsaved(store, { form: 'sessions', id: last.id });
+    await continueTiming(store, first.id);
+    await run(5, 'finish');
+    expect(await minutes()).toEqual([30, 5]);
   });
 
   test('Continue from the first part’s form resumes the last part, with what was typed on it', async () => {
@@ -353,7 +469,7 @@ describe('corrections', () => {
     const [first, last] = await moves.finish();
     await writeTyping(store, { form: 'sessions', id: last.id }, { notes: 'Typed' });
     await run(2);
-    await Promise.all([continueTiming(store, first), continueTiming(store, first)]);
+    await Promise.all([continueTiming(store, first.id), continueTiming(store, first.id)]);
     expect(await read()).toMatchObject({ status: 'running', sessionId: last.id, notes: 'Typed' });
     expect([await shown(), await minutes()]).toEqual([600, [30]]);
     await run(5, 'finish');
@@ -364,12 +480,12 @@ describe('corrections', () => {
     const { store, run, moves } = await openTimer();
     await run('start', 30);
     const [saved] = await moves.finish();
-    await (await openSessionForm(store, { unsaved: saved.id })).save();
-    expect((await continueTiming(store, saved)).status).toBe('idle');
+    await (await openSessionForm(store, { unsaved: saved.id })).type({ wordsEnd: '1,200' }).save();
+    expect((await continueTiming(store, saved.id)).status).toBe('idle');
     await run('start', 30);
     const [old] = await moves.finish();
     await run(61);
-    expect((await continueTiming(store, old)).status).toBe('idle');
+    expect((await continueTiming(store, old.id)).status).toBe('idle');
   });
 });
 

@@ -24,7 +24,3 @@ export function watchClock(store: Store, timer: ActiveTimer) {
     }
   };
 }
-
-export function noteReturn(store: Store) {
-  return changeActiveTimer(store, (timer) => ({ ...timer, returnedAt: timer.seenAt }));
-}

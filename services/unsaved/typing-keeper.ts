@@ -2,9 +2,8 @@ import { hasKey, withTyping, type UnsavedForm, type FormKey } from '@/domain/for
 
 import type { Store } from '../database/store';
 import { changeRecords, type RecordWriter } from '../database/write';
+import { throttle } from '../throttle';
 import { discardUnsaved, UNSAVED, removeUnsaved, writeTimerTyping, writeTyping } from './unsaved-forms';
-
-export const WRITE_INTERVAL_MS = 300;
 
 interface Options {
   /** The unsaved form is the timer's, and so is there with or without typing. */
@@ -14,23 +13,16 @@ interface Options {
   show(change: (forms: UnsavedForm[]) => UnsavedForm[]): void;
 }
 
-/** Stores one open form's typing: the first keystroke at once, then at most one write in each interval. */
+/** Stores one open form's typing. */
 export function typingKeeper(store: Store, key: FormKey, { timed, report, show }: Options) {
   /** Null is a form that is back as it opened, and undefined one that was never touched. */
   let latest: UnsavedForm['typed'] | null | undefined;
-  let unwritten = false;
-  let interval: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
-
-  function flush() {
-    clearTimeout(interval);
-    interval = undefined;
-    if (!unwritten || stopped) return;
-    if (timed) report(writeTimerTyping(store, key, latest ?? {}));
-    else report(latest ? writeTyping(store, key, latest) : removeUnsaved(store, key));
-    unwritten = false;
-    interval = setTimeout(flush, WRITE_INTERVAL_MS);
-  }
+  const writes = throttle((typed: UnsavedForm['typed'] | null) => {
+    if (stopped) return;
+    if (timed) report(writeTimerTyping(store, key, typed ?? {}));
+    else report(typed ? writeTyping(store, key, typed) : removeUnsaved(store, key));
+  });
 
   /** A write that came after the unsaved form's removal would bring it back. */
   async function endWith<T>(removal: () => Promise<T>): Promise<T> {
@@ -39,7 +31,8 @@ export function typingKeeper(store: Store, key: FormKey, { timed, report, show }
       return await removal();
     } catch (error) {
       stopped = false;
-      flush();
+      if (latest !== undefined) writes.keep(latest);
+      writes.flush();
       throw error;
     }
   }
@@ -47,13 +40,12 @@ export function typingKeeper(store: Store, key: FormKey, { timed, report, show }
   return {
     keep(typed: UnsavedForm['typed'] | null) {
       latest = typed;
-      unwritten = true;
-      if (interval === undefined) flush();
+      writes.keep(typed);
     },
-    flush,
+    flush: writes.flush,
     /** Lets the other screens see what is left. */
     close() {
-      flush();
+      writes.flush();
       const typed = latest;
       if (typed === undefined || stopped) return;
       show((forms) => (timed && !forms.some(hasKey(key)) ? forms : withTyping(forms, key, typed)));

@@ -1,4 +1,5 @@
 import { calendarAt } from '@/domain/calendar';
+import { findNewForm } from '@/domain/forms/unsaved';
 import { describeUnsaved } from '@/domain/forms/unsaved-wording';
 import { NOON, openTestDatabase, openTestStore } from '@/testing/device/store';
 import { temporaryFolders } from '@/testing/files/folders';
@@ -7,7 +8,8 @@ import { aProject, aSession } from '@/testing/records';
 import { openSessionForm } from '@/testing/forms/session-form';
 
 import { readSignIn } from '../account/sign-in';
-import { typingKeeper, WRITE_INTERVAL_MS } from './typing-keeper';
+import { WRITE_INTERVAL_MS } from '../throttle';
+import { typingKeeper } from './typing-keeper';
 import { addUnsavedPart, readUnsavedForms, removeUnsavedPart } from './unsaved-forms';
 
 const newFolder = temporaryFolders();
@@ -70,11 +72,26 @@ describe('typing', () => {
 
 test('the banner follows a changed phase and a corrected end', () => {
   const calendar = calendarAt(NOON, { weekStart: 'mon', dayEndHour: 0, timeZone: 'UTC' });
-  const unsaved = { session: aSession(aProject()), typed: { phase: 'editing', endAt: '2027-01-06T09:20' } };
-  expect(describeUnsaved(unsaved, calendar)).toMatch(/^20m of editing from today at 0?9:00/);
+  const unsaved = { session: aSession(aProject()), typed: { phase: 'editing', end: '09:20' } };
+  expect(describeUnsaved(unsaved, calendar, 'Novel')).toMatch(
+    /^20m of editing in “Novel”, from today at 0?9:00/,
+  );
+});
+
+test('a new form is found again only in its own project', () => {
+  const [novel, essay, task] = [
+    { form: 'sessions', id: 'new', typed: { projectId: 'novel' } },
+    { form: 'sessions', id: 'new 2', typed: { projectId: 'essay' } },
+    { form: 'tasks', id: 'new 3', typed: { projectId: '' } },
+  ];
+  const forms = [{ form: 'sessions', id: 'edited', typed: { projectId: 'poems' } }, novel, essay, task];
+  const found = ['novel', 'essay', 'poems'].map((projectId) => findNewForm(forms, 'sessions', projectId));
+  expect(found).toEqual([novel, essay, undefined]);
+  expect(findNewForm(forms, 'tasks', 'novel')).toBe(task);
 });
 
 test.each([
+  [{ startAt: '2027-01-05T23:50' }, { startAt: Date.parse('2027-01-05T23:50Z'), timing: 'clock' }],
   [
     { wordsStart: '900', wordsEnd: '1,500' },
     { wordsStart: 900, wordsEnd: 1500, wordsAdded: 600 },

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
-import { timedSessionsOf, type UnsavedForm, type FormKey } from '@/domain/forms/unsaved';
-import type { SessionInput } from '@/domain/forms/session-form';
+import type { FormKey, UnsavedForm } from '@/domain/forms/unsaved';
 import type { Fix } from '@/domain/sessions/fix';
+import type { TimedPart } from '@/domain/timer/state';
 
 import type { Scope, Store } from '../database/store';
 
@@ -57,11 +57,7 @@ export async function discardUnsaved(store: Store, key: FormKey): Promise<void> 
   await store.invalidate(UNSAVED);
 }
 
-export async function readUnsavedParts(scope: Scope): Promise<SessionInput[]> {
-  return timedSessionsOf(await readUnsavedForms(scope));
-}
-
-export async function addUnsavedPart({ db, userId }: Scope, session: SessionInput): Promise<void> {
+export async function addUnsavedPart({ db, userId }: Scope, session: TimedPart): Promise<void> {
   await db
     .replaceInto('unsavedForms')
     .values({ userId, ...sessionKey(session.id), typed: '{}', session: JSON.stringify(session) })

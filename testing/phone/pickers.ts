@@ -12,6 +12,8 @@ const labelled = (type, label: string) =>
  */
 export async function pickDate(label: string, ...readings: string[]) {
   if (Platform.OS === 'ios') {
+    const blank = screen.queryByRole('button', { name: `Set ${label}` });
+    if (blank) await act(async () => fireEvent.press(blank));
     const picker = labelled(DateTimePicker, label);
     const opened = picker.props;
     await act(async () => fireEvent(picker, 'valueChange', {}, new Date(readings.at(-1)!)));
