@@ -78,6 +78,13 @@ export function isDayOff(day: Day, { daysOff }: Pick<Calendar, 'daysOff'>): bool
   return daysOff.includes(weekdayOf(day));
 }
 
+export function workingDaysIn(range: DayRange, calendar: Pick<Calendar, 'daysOff'>): number {
+  const weeks = Math.floor(dayCount(range) / 7);
+  let count = weeks * (7 - calendar.daysOff.length);
+  for (let day = range.first + 7 * weeks; day <= range.last; day++) if (!isDayOff(day, calendar)) count++;
+  return count;
+}
+
 /** The seven weekdays in the order of the writer's week. */
 export function weekdaysFrom(weekStart: WeekStart): number[] {
   return weekStart === 'mon' ? [1, 2, 3, 4, 5, 6, 0] : [0, 1, 2, 3, 4, 5, 6];

@@ -186,6 +186,8 @@ export interface WorkedOutFacts {
   changeUnknown?: true;
   /** The words that its speed rests on, where they are not its change. Null if it has no speed. */
   speedWords?: number | null;
+  /** Of a jump: how far it moved the total beyond its own change. */
+  uncredited?: number;
 }
 
 /** What statistics need of a session that is not deleted. */

@@ -3,9 +3,10 @@ import { z } from 'zod';
 
 import { preferenceFields } from '../domain/account/preferences';
 import { WEEK_STARTS, calendarAt, isoOfDay, type Day } from '../domain/calendar';
-import { instant, wholeNumberBetween } from '../domain/field-rules';
+import { byDraftOrder } from '../domain/drafts/drafts';
+import { instant } from '../domain/field-rules';
 import { byPhase } from '../domain/phases';
-import { projectSchema, sessionFields, timingProblem } from '../domain/records';
+import { draftFields, projectSchema, sessionFields, timingProblem } from '../domain/records';
 import { withWallStart } from '../domain/sessions/days';
 import { workOutManuscript } from '../domain/sessions/manuscript';
 import { findingsOf } from '../domain/statistics/findings';
@@ -62,6 +63,10 @@ const caseSession = z
     path: ['latitude'],
     error: 'Give both a latitude and a longitude, or neither.',
   })
+  .refine(({ countJumped, wordsEnd }) => !countJumped || wordsEnd !== null, {
+    path: ['countJumped'],
+    error: 'A jump needs words at end.',
+  })
   .superRefine(
     (times, context) => {
       const problem = times.deletedAt === null && timingProblem(times);
@@ -70,34 +75,62 @@ const caseSession = z
     { when: ({ issues }) => issues.length === 0 },
   );
 
+const targets = {
+  targetWords: project.targetWords.default(null),
+  startCount: project.startCount.default(0),
+  dailyGoalWords: project.dailyGoalWords.default(null),
+  deadline: project.deadline.default(null),
+};
+
+const caseDraft = z
+  .object({
+    ...targets,
+    goal: draftFields.shape.goal,
+    startedAt: time,
+    deletedAt: time.nullable().default(null),
+  })
+  .refine(({ goal, targetWords }) => goal === 'write' || targetWords !== null, {
+    path: ['targetWords'],
+    error: 'A revision or a cut needs a target.',
+  });
+
+const listOf = <Item extends z.ZodType>(item: Item) =>
+  z
+    .array(item)
+    .nullish()
+    .transform((items) => items ?? []);
+
 export const caseSchema = z.object({
   timeZone,
   now: time,
   weekStart: z.enum(WEEK_STARTS).default('mon'),
-  daysOff: z
-    .array(z.enum(WEEKDAY_KEYS).transform((key) => WEEKDAY_KEYS.indexOf(key)))
-    .nullish()
-    .transform((weekdays) => weekdays ?? [])
-    .pipe(preferenceFields.daysOff.unwrap()),
-  dayEndHour: wholeNumberBetween('The hour at which the day ends', 0, 6).default(0),
+  daysOff: listOf(z.enum(WEEKDAY_KEYS).transform((key) => WEEKDAY_KEYS.indexOf(key))).pipe(
+    preferenceFields.daysOff.unwrap(),
+  ),
+  dayEndHour: preferenceFields.dayEndHour,
   project: z.object({
-    targetWords: project.targetWords.default(null),
-    startCount: project.startCount.default(0),
-    dailyGoalWords: project.dailyGoalWords.default(null),
-    deadline: project.deadline.default(null),
+    ...targets,
+    startCountAt: time.nullable().default(null),
+    status: project.status.default('active'),
   }),
+  drafts: listOf(caseDraft),
   sessions: z.array(caseSession),
 });
 
 export type StatisticsCase = z.output<typeof caseSchema>;
 
-/** Leaves out the few figures that only word a screen. */
-function printedFigures({ biggestCut, fastestCutPerHour, sessionsToday, ...figures }: PhaseStatistics) {
+const isoOrNull = (day: Day | null) => (day === null ? null : isoOfDay(day));
+
+/** Leaves out the figures that only word a screen. */
+function printedFigures(statistics: PhaseStatistics) {
+  const { measure, pace, topPace, lowestPace, ...rest } = statistics;
+  const { amount, amountToday, amountThisWeek, bestDayByAmount, sessionsToday, ...figures } = rest;
   const { bestDayByWords: byWords, bestDayByTime: byTime, mostProductiveWeekday: weekday } = figures;
   return {
     ...figures,
     bestDayByWords: byWords && { date: isoOfDay(byWords.day), words: byWords.words },
     bestDayByTime: byTime && { date: isoOfDay(byTime.day), seconds: secondsOf(byTime) },
+    lastActiveDay: isoOrNull(figures.lastActiveDay),
     mostProductiveWeekday: weekday && { ...weekday, value: WEEKDAY_KEYS[weekday.value] },
     days: Object.fromEntries(
       figures.days.map((totals) => [
@@ -108,38 +141,58 @@ function printedFigures({ biggestCut, fastestCutPerHour, sessionsToday, ...figur
   };
 }
 
-const isoOrNull = (day: Day | null) => (day === null ? null : isoOfDay(day));
+/** Records without an id keep the order of the file wherever ids would settle a tie. */
+const live = <R extends { id?: string; deletedAt: number | null }>(records: R[]) =>
+  records
+    .map((record, index) => ({ ...record, id: record.id ?? String(index).padStart(9, '0') }))
+    .filter(({ deletedAt }) => deletedAt === null);
 
-/** Sessions without an id keep the order of the file wherever ids would settle a tie. */
-function liveSessionsOf({ timeZone, project, sessions }: StatisticsCase) {
-  const live = sessions
-    .map((session, index) => ({ ...session, id: session.id ?? String(index).padStart(9, '0') }))
-    .filter(({ deletedAt }) => deletedAt === null)
-    .map((session) => withWallStart(session, timeZone))
-    .sort((a, b) => a.wallStart - b.wallStart);
-  return workOutManuscript({ ...project, startCountAt: null, drafts: [] }, live).sessions;
+function withTypedChange<S extends StatisticsCase['sessions'][number]>(session: S): S {
+  const { wordsStart, wordsEnd } = session;
+  return wordsStart === null || wordsEnd === null
+    ? session
+    : { ...session, wordsAdded: wordsEnd - wordsStart };
 }
 
+/** A case as the app would hold it. */
 export function tallyCase(input: StatisticsCase) {
   const calendar = calendarAt(input.now, input);
-  return { calendar, tally: tallySessions(liveSessionsOf(input), calendar) };
+  const project = { ...input.project, drafts: live(input.drafts).sort(byDraftOrder) };
+  const sessions = live(input.sessions)
+    .map((session) => withWallStart(withTypedChange(session), input.timeZone))
+    .sort((a, b) => a.wallStart - b.wallStart);
+  const manuscript = workOutManuscript(project, sessions);
+  const tally = tallySessions(manuscript.sessions, calendar);
+  return {
+    calendar,
+    project,
+    manuscript,
+    tally,
+    statistics: projectStatisticsOf(tally, project, manuscript, calendar),
+  };
 }
 
 export function answerCase(input: StatisticsCase) {
-  const { calendar, tally } = tallyCase(input);
-  const statistics = projectStatisticsOf(tally, input.project, calendar);
+  const { tally, statistics } = tallyCase(input);
   const findings = findingsOf(tally);
-  const { recentPace, realPace, realPaceDays, verdict, ...wholeProject } = statistics.project;
+  const { workingDaysLeft, gainToday, recentPace, realPace, realPaceDays, verdict, ...wholeProject } =
+    statistics.project;
   return {
     project: {
       ...wholeProject,
       projectedFinish: isoOrNull(wholeProject.projectedFinish),
       likelyFinish: isoOrNull(wholeProject.likelyFinish),
+      earliestFinish: isoOrNull(wholeProject.earliestFinish),
+      latestFinish: isoOrNull(wholeProject.latestFinish),
     },
     all: printedFigures(statistics.all),
     ...byPhase((phase) => ({
+      measure: statistics[phase].measure,
+      pace: statistics[phase].pace,
       ...printedFigures(statistics[phase]),
-      findings: findings[phase].findings.map(({ factor, group, ratio }) => ({ factor, group, ratio })),
+      findings: findings[phase].findings.flatMap(({ factor, group, ratio }) =>
+        ratio === null ? [] : { factor, group, ratio },
+      ),
     })),
   };
 }

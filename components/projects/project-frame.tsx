@@ -13,6 +13,7 @@ import { KeptStateProvider } from '@/contexts/kept-state';
 import { dayOfIso } from '@/domain/calendar';
 import { capitalise, formatDate } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
+import type { DraftedProject } from '@/domain/drafts/drafts';
 import type { Project } from '@/domain/records';
 import { goBack } from '@/hooks/navigation';
 import { useProject } from '@/hooks/records';
@@ -28,7 +29,7 @@ const TABS = [
 ] as const;
 
 export interface ProjectTabProps {
-  project: Project;
+  project: DraftedProject;
   filter: PhaseFilter;
   onFilter: (filter: PhaseFilter) => void;
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Callout } from '@/components/common/callout';
@@ -7,7 +7,8 @@ import type { ProjectTabProps } from '@/components/projects/project-frame';
 import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { PHASE_NAMES } from '@/domain/phases';
-import type { Project } from '@/domain/records';
+import type { DraftedProject as Project } from '@/domain/drafts/drafts';
+import type { Factor } from '@/domain/statistics/pace-groups';
 import { findingsOf } from '@/domain/statistics/findings';
 import { periodReportOf } from '@/domain/statistics/period-report';
 import { ALL_TIME } from '@/domain/statistics/periods';
@@ -50,6 +51,7 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
   const report = useMemo(() => periodReportOf(tally, period, calendar), [tally, period, calendar]);
   const findings = useMemo(() => findingsOf(tally), [tally]);
   const heldDays = useHeldDays()(project?.id ?? null, filter);
+  const [factor, setFactor] = useState<Factor>('timeOfDay');
   const scroll = useKeptScroll('statistics scroll');
   const [columnWidth, onLayout] = useContentWidth();
 
@@ -61,7 +63,7 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
   return (
     <PageBody {...scroll} maintainVisibleContentPosition={HOLD_VIEW} contentContainerStyle={styles.body}>
       {days.length > 0 ? (
-        <FindingsCard {...findings[filter]} filter={filter} />
+        <FindingsCard {...findings[filter]} filter={filter} onOpen={(found) => setFactor(found.factor)} />
       ) : (
         <Callout message={`No ${sessions} yet. Time or log one, and it will show here.`} />
       )}
@@ -82,7 +84,7 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
         </View>
       </View>
       {!project && <ProjectsCard {...card} />}
-      <PaceCard {...card} />
+      <PaceCard {...card} factor={factor} onFactor={setFactor} />
       <DailyCard {...card} project={project} tally={tally} />
       <TimeShareCard {...card} onFilter={onFilter} />
       <SideBySideCard {...card} />

@@ -22,14 +22,14 @@ const PREFERENCES = {
 };
 
 export type PreferenceName = keyof typeof PREFERENCES;
-const NAMES = Object.keys(PREFERENCES) as PreferenceName[];
-const updatedAtOf = (name: PreferenceName) => `${name}UpdatedAt` as const;
+export const PREFERENCE_NAMES = Object.keys(PREFERENCES) as PreferenceName[];
+export const updatedAtOf = (name: PreferenceName) => `${name}UpdatedAt` as const;
 const updatedAt = instant('The time of a preference').default(0);
 
 /** Each preference, and beside it the time of its last change. */
 export const preferenceFields = {
   ...PREFERENCES,
-  ...(Object.fromEntries(NAMES.map((name) => [updatedAtOf(name), updatedAt])) as Record<
+  ...(Object.fromEntries(PREFERENCE_NAMES.map((name) => [updatedAtOf(name), updatedAt])) as Record<
     `${PreferenceName}UpdatedAt`,
     typeof updatedAt
   >),
@@ -65,7 +65,7 @@ export function preferenceChange<Name extends PreferenceName>(
 
 /** Each preference goes to whichever side changed it later. */
 export function mergePreferences(stored: Preferences, incoming: Preferences): Preferences {
-  const later = NAMES.filter((name) => incoming[updatedAtOf(name)] > stored[updatedAtOf(name)]);
+  const later = PREFERENCE_NAMES.filter((name) => incoming[updatedAtOf(name)] > stored[updatedAtOf(name)]);
   const taken = later.flatMap((name) => [name, updatedAtOf(name)]).map((field) => [field, incoming[field]]);
   return {
     ...parsePreferences(stored),

@@ -1,8 +1,8 @@
 /** Whether a group's pace differs from the rest by more than chance explains. docs/development/findings.md has the method. */
 import { dayOfWallTime, type Day } from '../calendar';
 import type { Phase } from '../phases';
-import { sessionPaceOf } from './pace';
-import { paceKindIn, type Split } from './pace-groups';
+import { sessionPaceOf } from './measure';
+import type { Split } from './pace-groups';
 import type { Tally } from './tally';
 
 /** A pace beyond this many times the typical one, either way, counts as no more than that. */
@@ -18,12 +18,12 @@ interface Observation {
 
 function observationsOf(tally: Tally, phase: Phase, split: Split, latest: number): Observation[] {
   const { sessions, dayEndHour } = tally;
-  const kind = paceKindIn(tally, phase);
+  const measure = tally.measures[phase];
   const observations: Observation[] = [];
   for (let index = Math.max(0, sessions.length - latest); index < sessions.length; index++) {
     const session = sessions[index]!;
     if (session.phase !== phase) continue;
-    const pace = sessionPaceOf(kind, session);
+    const pace = sessionPaceOf(measure, session);
     const group = split.groupOf(session);
     if (pace !== null && group !== null)
       observations.push({ day: dayOfWallTime(session.wallStart, dayEndHour), group, pace });

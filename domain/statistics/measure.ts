@@ -2,16 +2,21 @@ import { byPhase, type Phase } from '../phases';
 import type { SessionFacts } from '../records';
 import { cutOf } from '../sessions/counts';
 import { SHORTEST_SECONDS_WITH_SPEED, knownSeconds, speedOf, wordsPerHour } from '../sessions/measures';
+import { HOUR_MS, MINUTE_MS } from '../time-units';
+import { secondsOf, type Totals } from './totals';
 
 /** What a phase's work is counted in: net words, words revised, words added plus words cut, or time. */
 export type Measure = 'words' | 'revised' | 'changed' | 'time';
 export type Measures = Record<Phase, Measure>;
 
 /** How many sessions a phase has, how many of them added or cut, and how many give words revised. */
-interface SessionCounts {
-  sessions: number;
-  changing: number;
-  revising: number;
+export const noSessionCounts = () => ({ sessions: 0, changing: 0, revising: 0 });
+type SessionCounts = ReturnType<typeof noSessionCounts>;
+
+export function addToCounts(counts: SessionCounts, session: SessionFacts): void {
+  counts.sessions++;
+  if (session.wordsAdded || session.wordsCut) counts.changing++;
+  if (session.wordsRevised) counts.revising++;
 }
 
 const ENOUGH_REVISING_SESSIONS = 8;
@@ -26,12 +31,8 @@ export function chooseMeasure(phase: Phase, { sessions, changing, revising }: Se
 
 /** Give all the sessions in view, with their changes worked out, so that no period changes a measure. */
 export function measuresOf(sessions: readonly SessionFacts[]): Measures {
-  const counts = byPhase(() => ({ sessions: 0, changing: 0, revising: 0 }));
-  for (const { phase, wordsAdded, wordsCut, wordsRevised } of sessions) {
-    counts[phase].sessions++;
-    if (wordsAdded || wordsCut) counts[phase].changing++;
-    if (wordsRevised) counts[phase].revising++;
-  }
+  const counts = byPhase(noSessionCounts);
+  for (const session of sessions) addToCounts(counts[session.phase], session);
   return byPhase((phase) => chooseMeasure(phase, counts[phase]));
 }
 
@@ -54,3 +55,41 @@ export function sessionPaceOf(measure: Measure, session: Measured): number | nul
     measure === 'changed' && session.speedWords === null ? null : sessionAmountOf(measure, session);
   return words === null ? null : wordsPerHour(words, seconds);
 }
+
+/** Words, or seconds. */
+export function amountOf(measure: Measure, totals: Totals): number {
+  if (measure === 'words') return totals.words;
+  if (measure === 'time') return secondsOf(totals);
+  return measure === 'revised' ? totals.revised : totals.words + 2 * totals.cut;
+}
+
+/** A pace is `work` ÷ `base`, over these `sessions`. Those of two groups can be added or subtracted. */
+export interface PaceSums {
+  work: number;
+  base: number;
+  sessions: number;
+}
+
+export function paceSumsOf(measure: Measure, totals: Totals): PaceSums {
+  if (measure === 'revised')
+    return {
+      work: totals.revisingWords * HOUR_MS,
+      base: totals.revisingMs,
+      sessions: totals.revisingSessions,
+    };
+  if (measure === 'time') {
+    const sessions = totals.sessions - totals.briefSessions;
+    return { work: totals.ms - totals.briefMs, base: sessions * MINUTE_MS, sessions };
+  }
+  const cut = measure === 'changed' ? totals.cut - totals.speedlessCut : 0;
+  return {
+    work: (totals.words - totals.wordsOutsideSpeed + 2 * cut) * HOUR_MS,
+    base: totals.ms - totals.speedlessMs,
+    sessions: totals.sessions - totals.speedlessSessions,
+  };
+}
+
+export const paceOfSums = ({ work, base }: PaceSums) => (base === 0 ? null : work / base);
+
+/** Words an hour, or minutes a session. Null if no session has a pace in this measure. */
+export const paceOf = (measure: Measure, totals: Totals) => paceOfSums(paceSumsOf(measure, totals));

@@ -1,8 +1,7 @@
 import type { Calendar, DayRange, WeekStart } from '../calendar';
-import { byFilter, byPhase, PHASES, type Phase, type PhaseFilter } from '../phases';
+import { byFilter, byPhase, PHASES, type PhaseFilter } from '../phases';
 import { sessionDay } from '../sessions/days';
-import { type PaceKind } from './pace';
-import { paceKindIn } from './pace-groups';
+import type { Measures } from './measure';
 import { barUnitFor, rangeOf, rangeToCompare, splitRange, type BarUnit, type Period } from './periods';
 import { activeDaysOf, tallySessions, type Tally } from './tally';
 import { itemsWithin, sumOf, totalsWithin, type Totals } from './totals';
@@ -25,8 +24,8 @@ export interface PeriodReport {
   totalsBefore: TotalsByFilter | null;
   /** Of the period's own sessions. */
   tally: Tally;
-  /** Those of the whole history, so that a pace keeps its unit from one period to the next. */
-  paceKinds: Record<Phase, PaceKind>;
+  /** Those of the whole history, so that a phase keeps its unit from one period to the next. */
+  measures: Measures;
   activeDays: Record<PhaseFilter, number>;
   barUnit: BarUnit;
   bars: Bar[];
@@ -58,7 +57,7 @@ export function periodReportOf(tally: Tally, period: Period, calendar: Calendar)
   const range = rangeOf(period, tally.days, calendar);
   const before = rangeToCompare(period, tally.days, calendar);
   const ownTally = period.length === 'all' ? tally : tallyWithin(tally, range, calendar);
-  const workTimes = byFilter((filter) => workTimesOf(ownTally, filter, weekStart));
+  const workTimes = byFilter((filter) => workTimesOf(ownTally, filter, weekStart, tally.measures));
   const barUnit = barUnitFor(range);
   return {
     period,
@@ -67,7 +66,7 @@ export function periodReportOf(tally: Tally, period: Period, calendar: Calendar)
     totals: byFilter((filter) => workTimes[filter].totals),
     totalsBefore: before && totalsByFilter(tally, before),
     tally: ownTally,
-    paceKinds: byPhase((phase) => paceKindIn(tally, phase)),
+    measures: tally.measures,
     activeDays: byFilter((filter) => activeDaysOf(ownTally, filter).length),
     barUnit,
     bars: barsOf(tally, range, barUnit, weekStart),

@@ -1,12 +1,22 @@
-import { monthOf, weekOf, yearOf, type Calendar, type Day } from '../calendar';
+import { monthOf, weekOf, yearOf, type Calendar, type Day, type DayRange } from '../calendar';
 import type { PhaseFilter } from '../phases';
-import { dayRecordsOf, type DayRecords } from './day-records';
-import { paceOf } from './pace';
+import { MINUTE_MS, SECOND_MS } from '../time-units';
+import { amountOf, paceOf, type Measure } from './measure';
+import { medianOf } from './median';
+import type { PaceRange, PhaseTally } from './phase-tally';
 import { mostFrequentPlace, type FrequentPlace } from './places';
-import { sessionLengthsOf, type SessionLengths } from './session-lengths';
-import { weekStreakOf } from './streaks';
+import { streaksOf, type Streaks } from './streaks';
 import { activeDaysOf, phasesOf, type Tally } from './tally';
-import { averageSecondsOf, gainedOf, secondsOf, speedOf, totalsWithin, type DayTotals } from './totals';
+import {
+  SHORTEST_MS_WITH_PACE,
+  averageSecondsOf,
+  daysWithin,
+  gainedOf,
+  secondsOf,
+  totalsWithin,
+  type DayTotals,
+} from './totals';
+import { usualWeekSecondsOf } from './usual-week';
 import { workTimesOf, type RankedBy, type Slot } from './work-times';
 
 export interface BestSlot {
@@ -15,7 +25,17 @@ export interface BestSlot {
 }
 
 /** The figures that follow the phase filter. docs/statistics.md defines each. */
-export interface PhaseStatistics extends DayRecords, SessionLengths {
+export interface PhaseStatistics extends Streaks {
+  /** For All, `words`. The next seven are in it. */
+  measure: Measure;
+  amount: number;
+  amountToday: number;
+  amountThisWeek: number;
+  bestDayByAmount: DayTotals | null;
+  pace: number | null;
+  topPace: number | null;
+  lowestPace: number | null;
+
   totalWords: number;
   wordsGained: number;
   wordsCut: number;
@@ -24,20 +44,23 @@ export interface PhaseStatistics extends DayRecords, SessionLengths {
   totalSeconds: number;
   sessionCount: number;
   averageSessionSeconds: number | null;
+  medianSessionSeconds: number | null;
+  longestSessionSeconds: number | null;
   averageWordsPerHour: number | null;
   bestWordsPerHour: number | null;
   worstWordsPerHour: number | null;
-  /** The most words cut an hour in one session, as a positive number. */
-  fastestCutPerHour: number | null;
   wordsToday: number;
   wordsThisWeek: number;
   wordsThisMonth: number;
   wordsThisYear: number;
   secondsToday: number;
   secondsThisWeek: number;
+  usualWeekSeconds: number | null;
   sessionsToday: number;
-  weekStreak: number;
+  bestDayByWords: DayTotals | null;
+  bestDayByTime: DayTotals | null;
   activeDays: number;
+  lastActiveDay: Day | null;
   averageWordsPerActiveDay: number | null;
   mostProductiveWeekday: BestSlot | null;
   mostProductiveHour: BestSlot | null;
@@ -48,43 +71,98 @@ export interface PhaseStatistics extends DayRecords, SessionLengths {
 const finiteOrNull = (value: number) => (Number.isFinite(value) ? value : null);
 const bestSlot = (slot: Slot | null, by: RankedBy) => slot && { value: slot.value, by };
 
+/** The earliest of equal days is the best. Only net words have a best day that is no gain. */
+function bestDayBy(measure: Measure, days: readonly DayTotals[]): DayTotals | null {
+  let best: DayTotals | null = null;
+  let most = measure === 'words' ? -Infinity : 0;
+  for (let index = 0, count = days.length; index < count; index++) {
+    const totals = days[index]!;
+    // The two that every filter needs are read directly, as a call for each day is slow on a phone.
+    const amount =
+      measure === 'words' ? totals.words : measure === 'time' ? totals.ms : amountOf(measure, totals);
+    if (amount > most) {
+      most = amount;
+      best = totals;
+    }
+  }
+  return best;
+}
+
+/** `lengths` are in order. */
+function paceRangeOf(measure: Measure, phases: readonly PhaseTally[], lengths: Uint32Array): PaceRange {
+  if (measure === 'time') {
+    const shortest = lengths.find((ms) => ms >= SHORTEST_MS_WITH_PACE) ?? NaN;
+    return { top: Math.max(shortest, lengths.at(-1) ?? NaN) / MINUTE_MS, lowest: shortest / MINUTE_MS };
+  }
+  return {
+    top: Math.max(...phases.map(({ paces }) => paces[measure].top)),
+    lowest: Math.min(...phases.map(({ paces }) => paces[measure].lowest)),
+  };
+}
+
+/** `total` is the manuscript's, which All shows. */
 export function phaseStatisticsOf(
   tally: Tally,
   filter: PhaseFilter,
-  startCount: number,
-  { today, weekStart }: Calendar,
+  total: number,
+  calendar: Calendar,
   heldDays: readonly Day[],
 ): PhaseStatistics {
+  const { today, weekStart } = calendar;
+  const measure = filter === 'all' ? 'words' : tally.measures[filter];
   const phases = phasesOf(filter).map((phase) => tally.phases[phase]);
   const days = activeDaysOf(tally, filter);
+  const sumWithin = (range: DayRange, name: 'words' | 'ms') =>
+    daysWithin(days, range).reduce((sum, totals) => sum + totals[name], 0);
   const times = workTimesOf(tally, filter, weekStart);
   const { totals } = times;
   const thisDay = totalsWithin(days, { first: today, last: today });
   const thisWeek = totalsWithin(days, weekOf(today, weekStart));
+  // A typed array sorts with no call back into JavaScript for each comparison.
+  const lengths = new Uint32Array(([] as number[]).concat(...phases.map((phase) => phase.lengths))).sort();
+  const paces = paceRangeOf(measure, phases, lengths);
+  const speeds = paceRangeOf('words', phases, lengths);
+  const bestDays = { words: bestDayBy('words', days), time: bestDayBy('time', days) };
   return {
-    totalWords: totals.words + (filter === 'all' ? startCount : 0),
+    measure,
+    amount: amountOf(measure, totals),
+    amountToday: amountOf(measure, thisDay),
+    amountThisWeek: amountOf(measure, thisWeek),
+    bestDayByAmount: measure === 'words' || measure === 'time' ? bestDays[measure] : bestDayBy(measure, days),
+    pace: paceOf(measure, totals),
+    topPace: finiteOrNull(paces.top),
+    lowestPace: finiteOrNull(paces.lowest),
+
+    totalWords: filter === 'all' ? total : totals.words,
     wordsGained: gainedOf(totals),
     wordsCut: totals.cut,
     wordsRevised: totals.revised,
-    revisedPerHour: paceOf('wordsRevised', totals),
+    revisedPerHour: paceOf('revised', totals),
     totalSeconds: secondsOf(totals),
     sessionCount: totals.sessions,
     averageSessionSeconds: averageSecondsOf(totals),
-    ...sessionLengthsOf(phases.map((phase) => phase.lengths)),
-    averageWordsPerHour: speedOf(totals),
-    bestWordsPerHour: finiteOrNull(Math.max(...phases.map((phase) => phase.fastest))),
-    worstWordsPerHour: finiteOrNull(Math.min(...phases.map((phase) => phase.slowest))),
-    fastestCutPerHour: Math.max(...phases.map((phase) => phase.fastestCut)) || null,
+    medianSessionSeconds: lengths.length === 0 ? null : medianOf(lengths) / SECOND_MS,
+    longestSessionSeconds: lengths.length === 0 ? null : lengths[lengths.length - 1]! / SECOND_MS,
+    averageWordsPerHour: paceOf('words', totals),
+    bestWordsPerHour: finiteOrNull(speeds.top),
+    worstWordsPerHour: finiteOrNull(speeds.lowest),
     wordsToday: thisDay.words,
     wordsThisWeek: thisWeek.words,
-    wordsThisMonth: totalsWithin(days, monthOf(today)).words,
-    wordsThisYear: totalsWithin(days, yearOf(today)).words,
+    wordsThisMonth: sumWithin(monthOf(today), 'words'),
+    wordsThisYear: sumWithin(yearOf(today), 'words'),
     secondsToday: secondsOf(thisDay),
     secondsThisWeek: secondsOf(thisWeek),
+    usualWeekSeconds: usualWeekSecondsOf(
+      (range) => sumWithin(range, 'ms') / SECOND_MS,
+      days[0]?.day,
+      calendar,
+    ),
     sessionsToday: thisDay.sessions,
-    ...dayRecordsOf(days, today, heldDays),
-    weekStreak: weekStreakOf(days, today, weekStart, heldDays),
+    ...streaksOf(days, calendar, heldDays),
+    bestDayByWords: bestDays.words,
+    bestDayByTime: bestDays.time,
     activeDays: days.length,
+    lastActiveDay: days.at(-1)?.day ?? null,
     averageWordsPerActiveDay: days.length === 0 ? null : totals.words / days.length,
     mostProductiveWeekday: bestSlot(times.bestWeekday, times.by),
     mostProductiveHour: bestSlot(times.bestHour, times.hoursBy),

@@ -1,50 +1,84 @@
-import { noWorkByHour, workByHour, type Work } from './hours';
-import type { PlaceLog } from './places';
-import type { LengthBins } from './session-lengths';
+import type { SessionFacts } from '../records';
+import { noWork } from './hours';
+import { noSessionCounts } from './measure';
+import type { PlaceKey, PlaceLog } from './places';
 import { sumOf, type DayTotals, type Totals } from './totals';
 
-/** Each weekday has a slot for each hour, and one more for the sessions that have no clock. */
-export const NO_CLOCK = 24;
-export const SLOTS_IN_DAY = 25;
+export const TIMES_OF_DAY = ['morning', 'afternoon', 'evening', 'night'] as const;
+export const DAY_TYPES = ['weekday', 'weekend'] as const;
+
+/** Indexes into those two lists. */
+export const timeOfDayAt = (hour: number) => (hour < 5 || hour >= 22 ? 3 : hour < 12 ? 0 : hour < 17 ? 1 : 2);
+export const dayTypeOn = (weekday: number) => (weekday === 0 || weekday === 6 ? 1 : 0);
+
+/** A place has a cell for each type of day and time of day, and for each type of day with no clock. */
+export const NO_CLOCK = TIMES_OF_DAY.length;
+export const CELLS_IN_DAY = NO_CLOCK + 1;
+
+export interface PaceRange {
+  top: number;
+  lowest: number;
+}
+
+const noPaces = (): PaceRange => ({ top: -Infinity, lowest: Infinity });
 
 /** What the tally adds to as it reads one phase's sessions. */
-export function emptyPhaseSums() {
+export const noPhaseSums = () => ({
+  /** The active days, in order. */
+  days: [] as DayTotals[],
+  /** Cells with no session are holes. */
+  places: new Map<PlaceKey, { cells: Totals[]; latest: SessionFacts }>(),
+  /** From Sunday on. */
+  weekdays: noWork(7),
+  /** Each hour's share of the sessions that lie in it. */
+  hours: noWork(24),
+  /** Of the timed sessions, in milliseconds. */
+  lengths: [] as number[],
+  /** Of single sessions, and infinite while there is none. */
+  paces: { words: noPaces(), revised: noPaces(), changed: noPaces() },
+  counts: noSessionCounts(),
+});
+
+export type PhaseSums = ReturnType<typeof noPhaseSums>;
+
+const copyOf = <T extends object>(sums: T) => ({ ...sums });
+
+/** Only the last day can still be added to. */
+export const copyDays = (days: readonly DayTotals[]) => days.slice(0, -1).concat(days.slice(-1).map(copyOf));
+
+export function copyPhaseSums(sums: PhaseSums): PhaseSums {
+  const { words, revised, changed } = sums.paces;
   return {
-    /** The active days, in order. */
-    days: [] as DayTotals[],
-    latestDay: null as DayTotals | null,
-    /** From Sunday on, by the hour of each session's middle. Empty slots are holes. */
-    slots: new Array<Totals>(7 * SLOTS_IN_DAY),
-    carried: noWorkByHour(),
-    lengths: [] as LengthBins,
-    places: new Map() as PlaceLog,
-    /** Words an hour; infinite while no session has a speed. */
-    fastest: -Infinity,
-    slowest: Infinity,
-    fastestCut: 0,
+    days: copyDays(sums.days),
+    places: new Map(
+      Array.from(sums.places, ([key, { cells, latest }]) => [key, { cells: cells.map(copyOf), latest }]),
+    ),
+    weekdays: sums.weekdays.map(copyOf),
+    hours: sums.hours.map(copyOf),
+    lengths: sums.lengths.slice(),
+    paces: { words: copyOf(words), revised: copyOf(revised), changed: copyOf(changed) },
+    counts: copyOf(sums.counts),
   };
 }
 
-type PhaseSums = ReturnType<typeof emptyPhaseSums>;
-
-export interface PhaseTally extends Omit<PhaseSums, 'latestDay' | 'slots' | 'carried'> {
+export interface PhaseTally extends Omit<PhaseSums, 'places'> {
   totals: Totals;
-  /** From Sunday on. */
-  weekdays: Totals[];
-  /** Whole sessions, by the hour of their middle. */
-  middleHours: Totals[];
-  /** Each hour's share of the sessions that lie in it. */
-  hours: Work[];
+  places: PlaceLog;
+  /** Whole sessions, by their middle, in the order of `TIMES_OF_DAY`. */
+  timesOfDay: Totals[];
+  dayTypes: Totals[];
 }
 
-export function phaseTallyOf({ latestDay, slots, carried, ...sums }: PhaseSums): PhaseTally {
-  const byWeekday = Array.from({ length: 7 }, (): Totals[] => []);
-  const byHour = Array.from({ length: SLOTS_IN_DAY }, (): Totals[] => []);
-  slots.forEach((totals, slot) => {
-    byWeekday[(slot / SLOTS_IN_DAY) | 0]!.push(totals);
-    byHour[slot % SLOTS_IN_DAY]!.push(totals);
+/** Folds the cells by place, by time of day and by type of day. */
+export function phaseTallyOf(sums: PhaseSums): PhaseTally {
+  const places: PlaceLog = new Map();
+  const byCell = Array.from({ length: DAY_TYPES.length * CELLS_IN_DAY }, (): Totals[] => []);
+  sums.places.forEach(({ cells, latest }, key) => {
+    places.set(key, { totals: sumOf(cells.filter(Boolean)), latest });
+    cells.forEach((cell, index) => byCell[index]!.push(cell));
   });
-  const weekdays = byWeekday.map(sumOf);
-  const middleHours = byHour.slice(0, NO_CLOCK).map(sumOf);
-  return { ...sums, totals: sumOf(weekdays), weekdays, middleHours, hours: workByHour(middleHours, carried) };
+  const anywhere = byCell.map(sumOf);
+  const dayTypes = [anywhere.slice(0, CELLS_IN_DAY), anywhere.slice(CELLS_IN_DAY)].map(sumOf);
+  const timesOfDay = TIMES_OF_DAY.map((_, time) => sumOf([anywhere[time]!, anywhere[CELLS_IN_DAY + time]!]));
+  return { ...sums, totals: sumOf(dayTypes), places, timesOfDay, dayTypes };
 }

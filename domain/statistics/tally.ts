@@ -1,13 +1,40 @@
-import { dayOfWallTime, wallStartOfDay, weekdayOf, type Calendar, type DayRules } from '../calendar';
+import { dayOfWallTime, wallStartOfDay, weekdayOf, type Day, type DayRules } from '../calendar';
 import { PHASES, byPhase, type Phase, type PhaseFilter } from '../phases';
 import type { SessionFacts } from '../records';
-import { cutOf } from '../sessions/counts';
-import { DAY_MS, HOUR_MS } from '../time-units';
-import { carryAcrossHours } from './hours';
-import { NO_CLOCK, SLOTS_IN_DAY, emptyPhaseSums, phaseTallyOf, type PhaseTally } from './phase-tally';
+import { checkpointsThatHold, nextCheckpoint } from '../sessions/checkpoints';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../time-units';
+import { spreadOverHours } from './hours';
+import { addToCounts, chooseMeasure, sessionPaceOf, type Measures } from './measure';
+import {
+  CELLS_IN_DAY,
+  NO_CLOCK,
+  copyDays,
+  copyPhaseSums,
+  dayTypeOn,
+  noPhaseSums,
+  phaseTallyOf,
+  timeOfDayAt,
+  type PaceRange,
+  type PhaseSums,
+  type PhaseTally,
+} from './phase-tally';
 import { mapSquare } from './places';
-import { BIN_BITS } from './session-lengths';
-import { SHORTEST_MS_WITH_SPEED, addSession, noDayTotals, noTotals, type DayTotals } from './totals';
+import {
+  SHORTEST_MS_WITH_PACE,
+  addSession,
+  msOf,
+  noDayTotals,
+  noTotals,
+  type DayTotals,
+  type Totals,
+} from './totals';
+
+/** The sums of the first `walked` sessions. */
+interface Sums {
+  walked: number;
+  days: DayTotals[];
+  phases: Record<Phase, PhaseSums>;
+}
 
 /** What one pass over the sessions learns. Every figure and chart is read from this. */
 export interface Tally {
@@ -17,122 +44,122 @@ export interface Tally {
   /** The active days of all phases together, in order. */
   days: DayTotals[];
   phases: Record<Phase, PhaseTally>;
+  measures: Measures;
+  checkpoints: readonly Sums[];
 }
 
-const byWallStart = (a: SessionFacts, b: SessionFacts) => a.wallStart - b.wallStart;
+const copySums = ({ walked, days, phases }: Sums): Sums => ({
+  walked,
+  days: copyDays(days),
+  phases: byPhase((phase) => copyPhaseSums(phases[phase])),
+});
 
-/**
- * Takes sessions in any order, and is quickest when they are oldest first. Phones interpret this loop, so it counts
- * by index, makes few calls, and turns times into small integers with `| 0`, which engines add without allocating.
- */
-export function tallySessions(sessions: readonly SessionFacts[], rules: DayRules): Tally {
-  const { dayEndHour } = rules;
-  const phases = byPhase(emptyPhaseSums);
-  const days: DayTotals[] = [];
-  let wholeDay = noDayTotals(0);
+function dayIn(days: DayTotals[], day: Day, session: SessionFacts): DayTotals {
+  let totals = days[days.length - 1];
+  if (totals?.day !== day) days.push((totals = noDayTotals(day, (session.wallStart - session.startAt) | 0)));
+  return totals;
+}
+
+function widen(range: PaceRange, pace: number | null): void {
+  if (pace === null) return;
+  if (pace > range.top) range.top = pace;
+  if (pace < range.lowest) range.lowest = pace;
+}
+
+/** Phones interpret this loop, so it works out each day's facts once, and counts by index. */
+function addSessions(sums: Sums, sessions: readonly SessionFacts[], end: number, dayEndHour: number): void {
+  const { phases } = sums;
+  // The session's day, that day in its phase, and its cell.
+  const cells: Totals[] = [];
   let day = 0;
-  let dayStart = -Infinity;
   let dayEnd = -Infinity;
   let midnight = 0;
-  let firstSlot = 0;
+  let weekday = 0;
+  let firstCell = 0;
 
-  for (let index = 0, count = sessions.length; index < count; index++) {
+  for (let index = sums.walked; index < end; index++) {
     const session = sessions[index]!;
-    const wallStart = session.wallStart;
+    const { wallStart, wordsAdded: words } = session;
     if (wallStart >= dayEnd) {
       day = dayOfWallTime(wallStart, dayEndHour);
-      dayStart = wallStartOfDay(day, dayEndHour);
-      dayEnd = dayStart + DAY_MS;
+      dayEnd = wallStartOfDay(day + 1, dayEndHour);
       midnight = day * DAY_MS;
-      firstSlot = weekdayOf(day) * SLOTS_IN_DAY;
-      days.push((wholeDay = noDayTotals(day)));
-    } else if (wallStart < dayStart) {
-      return tallySessions([...sessions].sort(byWallStart), rules);
+      weekday = weekdayOf(day);
+      firstCell = dayTypeOn(weekday) * CELLS_IN_DAY;
+      cells[0] = dayIn(sums.days, day, session);
     }
-
     const phase = phases[session.phase];
-    let phaseDay = phase.latestDay;
-    if (phaseDay === null || phaseDay.day !== day)
-      phase.days.push((phaseDay = phase.latestDay = noDayTotals(day)));
+    const ms = msOf(session);
+    if (ms > 0) phase.lengths.push(ms);
 
-    const words = session.wordsAdded;
-    const startAt = session.startAt;
-    let ms = 0;
-    let hour = NO_CLOCK;
-    if (session.timing !== 'none') {
-      const pausedMs = session.pausedSeconds * 1000;
-      ms = (session.endAt - startAt - pausedMs) | 0;
-      (phase.lengths[ms >> BIN_BITS] ??= []).push(ms);
-      if (session.timing === 'clock')
-        hour = carryAcrossHours(phase.carried, (wallStart - midnight) | 0, ms + pausedMs, words, ms);
+    let timeOfDay: number = NO_CLOCK;
+    if (session.timing === 'clock') {
+      const start = (wallStart - midnight) | 0;
+      const span = ms + session.pausedSeconds * SECOND_MS;
+      spreadOverHours(phase.hours, start, span, words, ms);
+      timeOfDay = timeOfDayAt((((start + start + span) / (2 * HOUR_MS)) | 0) % 24);
     }
-    const slot = (phase.slots[firstSlot + hour] ??= noTotals());
+    const work = phase.weekdays[weekday]!;
+    work.words += words;
+    work.ms += ms;
 
     const key = session.placeName ?? mapSquare(session);
-    let visits = phase.places.get(key);
-    if (visits === undefined) phase.places.set(key, (visits = { totals: noTotals(), latest: session }));
-    else if (startAt > visits.latest.startAt) visits.latest = session;
-    const place = visits.totals;
+    let place = phase.places.get(key);
+    if (place === undefined) phase.places.set(key, (place = { cells: [], latest: session }));
+    else if (session.startAt > place.latest.startAt) place.latest = session;
 
-    if (ms < SHORTEST_MS_WITH_SPEED) {
-      for (const totals of [wholeDay, phaseDay, slot, place]) addSession(totals, session);
-      continue;
-    }
+    cells[1] = dayIn(phase.days, day, session);
+    cells[2] = place.cells[firstCell + timeOfDay] ??= noTotals();
+    addSession(cells, session, ms);
+    addToCounts(phase.counts, session);
 
-    // What `addSession` does, written out for the usual session, which has a speed.
-    wholeDay.words += words;
-    wholeDay.ms += ms;
-    wholeDay.sessions++;
-    phaseDay.words += words;
-    phaseDay.ms += ms;
-    phaseDay.sessions++;
-    slot.words += words;
-    slot.ms += ms;
-    slot.sessions++;
-    place.words += words;
-    place.ms += ms;
-    place.sessions++;
-    const speed = (words * HOUR_MS) / ms;
-    if (speed > phase.fastest) phase.fastest = speed;
-    if (speed < phase.slowest) phase.slowest = speed;
-    if (words < 0 || session.wordsCut !== null) {
-      const cut = cutOf(session);
-      wholeDay.cut += cut;
-      phaseDay.cut += cut;
-      slot.cut += cut;
-      place.cut += cut;
-      const cutSpeed = (cut * HOUR_MS) / ms;
-      if (cutSpeed > phase.fastestCut) phase.fastestCut = cutSpeed;
-    }
-    const revised = session.wordsRevised;
-    if (revised !== null) {
-      wholeDay.revised += revised;
-      wholeDay.revisingMs += ms;
-      wholeDay.revisingSessions++;
-      phaseDay.revised += revised;
-      phaseDay.revisingMs += ms;
-      phaseDay.revisingSessions++;
-      slot.revised += revised;
-      slot.revisingMs += ms;
-      slot.revisingSessions++;
-      place.revised += revised;
-      place.revisingMs += ms;
-      place.revisingSessions++;
+    const { speedWords = words } = session;
+    if (ms >= SHORTEST_MS_WITH_PACE && speedWords !== null)
+      widen(phase.paces.words, (speedWords * HOUR_MS) / ms);
+    if (phase === phases.editing) {
+      widen(phase.paces.revised, sessionPaceOf('revised', session));
+      widen(phase.paces.changed, sessionPaceOf('changed', session));
     }
   }
-  return { sessions, dayEndHour, days, phases: byPhase((phase) => phaseTallyOf(phases[phase])) };
+  sums.walked = end;
 }
 
-const tallies = new WeakMap<readonly SessionFacts[], { dayEndHour: number; tally: Tally }>();
-
-/** A list of sessions is never changed in place, so its tally holds until the day's end is moved. */
-export function tallyOf(sessions: readonly SessionFacts[], calendar: Calendar): Tally {
-  const known = tallies.get(sessions);
-  if (known?.dayEndHour === calendar.dayEndHour) return known.tally;
-  const tally = tallySessions(sessions, calendar);
-  tallies.set(sessions, { dayEndHour: calendar.dayEndHour, tally });
-  return tally;
+/** `sessions` are in the order of their days. With the tally from before a save, older history is not read again. */
+export function tallySessions(
+  sessions: readonly SessionFacts[],
+  { dayEndHour }: DayRules,
+  before?: Tally,
+): Tally {
+  const checkpoints =
+    before?.dayEndHour === dayEndHour
+      ? checkpointsThatHold(before.checkpoints, before.sessions, sessions)
+      : [];
+  const last = checkpoints.at(-1);
+  const sums = last ? copySums(last) : { walked: 0, days: [], phases: byPhase(noPhaseSums) };
+  while (sums.walked < sessions.length) {
+    addSessions(sums, sessions, nextCheckpoint(sums.walked, sessions.length), dayEndHour);
+    if (sums.walked < sessions.length) checkpoints.push(copySums(sums));
+  }
+  const phases = byPhase((phase) => phaseTallyOf(sums.phases[phase]));
+  const measures = byPhase((phase) => chooseMeasure(phase, phases[phase].counts));
+  return { sessions, dayEndHour, days: sums.days, phases, measures, checkpoints };
 }
+
+/** Makes a `tallySessions` that keeps each history's latest tally. It knows a history by its first session. */
+export function keepingTallies(): (sessions: readonly SessionFacts[], rules: DayRules) => Tally {
+  const latest = new WeakMap<object, Tally>();
+  return (sessions, rules) => {
+    const key = sessions[0] ?? sessions;
+    const before = latest.get(key);
+    if (before?.sessions === sessions && before.dayEndHour === rules.dayEndHour) return before;
+    const tally = tallySessions(sessions, rules, before);
+    latest.set(key, tally);
+    return tally;
+  };
+}
+
+/** Of one project's sessions. */
+export const tallyOf = keepingTallies();
 
 export function phasesOf(filter: PhaseFilter): readonly Phase[] {
   return filter === 'all' ? PHASES : [filter];

@@ -1,9 +1,9 @@
 import type { Calendar, Day } from '../calendar';
-import type { SessionFacts } from '../records';
 import { sessionsOn } from './day-totals';
+import type { DraftSession } from './draft-days';
 import { targetFiguresOf, type Goals } from './goal-statistics';
 import type { RecentWork } from './recent-work';
-import { dayStreakOf } from './streaks';
+import { streaksOf } from './streaks';
 import { gainedOf, secondsOf, totalsOfSessions } from './totals';
 
 export interface TodayStatistics<S> {
@@ -21,7 +21,7 @@ export interface TodayStatistics<S> {
  * What Today shows of one project, without the tally of its history. `heldDays` are those on which
  * a timer that is still running, or an unsaved part, began.
  */
-export function todayStatisticsOf<S extends SessionFacts>(
+export function todayStatisticsOf<S extends DraftSession>(
   work: RecentWork<S>,
   goals: Goals,
   calendar: Calendar,
@@ -36,7 +36,11 @@ export function todayStatisticsOf<S extends SessionFacts>(
     added: gainedOf(totals),
     cut: totals.cut,
     seconds: secondsOf(totals),
-    streak: dayStreakOf(work.activeDays, (day) => day, today, heldDays),
-    todayTarget: targetFiguresOf(goals, work.total, totals.words, today).todayTarget,
+    streak: streaksOf(
+      work.activeDays.map((day) => ({ day, utcOffset: 0 })),
+      calendar,
+      heldDays,
+    ).currentStreak,
+    todayTarget: targetFiguresOf(goals, work, calendar).todayTarget,
   };
 }

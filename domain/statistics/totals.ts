@@ -2,153 +2,115 @@ import { type Day, type DayRange } from '../calendar';
 import type { SessionFacts } from '../records';
 import { bisect } from '../sessions/bisect';
 import { cutOf } from '../sessions/counts';
-import { SHORTEST_SECONDS_WITH_SPEED, durationMs, wordsPerHour } from '../sessions/measures';
+import { SHORTEST_SECONDS_WITH_SPEED, durationMs } from '../sessions/measures';
 import { SECOND_MS } from '../time-units';
 
-export const SHORTEST_MS_WITH_SPEED = SHORTEST_SECONDS_WITH_SPEED * SECOND_MS;
+export const SHORTEST_MS_WITH_PACE = SHORTEST_SECONDS_WITH_SPEED * SECOND_MS;
 
-/** Sums over some sessions. All are whole numbers, so the order of adding cannot change them. */
-interface Sums {
+/**
+ * To add a sum, give it a zero here and a line in `addSession`. Paces keep the sessions that they leave out, rather
+ * than those that they use, so that the usual session touches only the first three.
+ */
+export const noDayTotals = (day: Day, utcOffset = 0) => ({
+  day,
+  /** Of the clock by which the day's first session began. */
+  utcOffset,
+
+  sessions: 0,
   /** Net of cuts. */
-  words: number;
-  cut: number;
-  revised: number;
-  ms: number;
-  sessions: number;
-}
+  words: 0,
+  ms: 0,
+  cut: 0,
+  revised: 0,
 
-/** Of the sessions that have no speed: those under a minute, and the `untimed`, which have no time at all. */
-type BriefSums = Readonly<Sums & { untimed: number }>;
+  untimedSessions: 0,
+  /** Under a minute, or untimed. */
+  briefSessions: 0,
+  briefMs: 0,
+  /** Brief, or with words that are not known. */
+  speedlessSessions: 0,
+  speedlessMs: 0,
+  speedlessCut: 0,
+  /** `words` less the words that speeds rest on. */
+  wordsOutsideSpeed: 0,
+  /** Not brief, and giving words revised. */
+  revisingSessions: 0,
+  revisingMs: 0,
+  revisingWords: 0,
+});
 
-export interface Totals extends Sums {
-  /** Of the sessions that have a speed and give their words revised. */
-  revisingMs: number;
-  revisingSessions: number;
-  /** Most days have no such session and share one empty object, which keeps ten years of days small. */
-  brief: BriefSums;
-}
+export type DayTotals = ReturnType<typeof noDayTotals>;
+export type Totals = Omit<DayTotals, 'day' | 'utcOffset'>;
 
-export interface DayTotals extends Totals {
-  day: Day;
-}
+const { day: _day, utcOffset: _utcOffset, ...NO_TOTALS } = noDayTotals(0);
+const SUMS = Object.keys(NO_TOTALS) as (keyof Totals)[];
 
-const NONE_BRIEF: BriefSums = { words: 0, cut: 0, revised: 0, ms: 0, sessions: 0, untimed: 0 };
+export const noTotals = (): Totals => ({ ...NO_TOTALS });
 
-export function noTotals(): Totals {
-  return {
-    words: 0,
-    cut: 0,
-    revised: 0,
-    ms: 0,
-    sessions: 0,
-    revisingMs: 0,
-    revisingSessions: 0,
-    brief: NONE_BRIEF,
-  };
-}
+/** `| 0` makes it a small integer, which an interpreter adds without allocating. */
+export const msOf = (session: SessionFacts) => (session.timing === 'none' ? 0 : durationMs(session) | 0);
 
-/** A class, because V8 puts thousands of one literal in its old generation, where they cost more to make. */
-class EmptyDay implements DayTotals {
-  words = 0;
-  cut = 0;
-  revised = 0;
-  ms = 0;
-  sessions = 0;
-  revisingMs = 0;
-  revisingSessions = 0;
-  brief = NONE_BRIEF;
-  day = 0;
-}
-
-export function noDayTotals(day: Day): DayTotals {
-  const totals = new EmptyDay();
-  totals.day = day;
-  return totals;
-}
-
-/** With a `sign` of −1, it takes `part` away. */
-function withBrief(brief: BriefSums, part: BriefSums, sign = 1): BriefSums {
-  return {
-    words: brief.words + sign * part.words,
-    cut: brief.cut + sign * part.cut,
-    revised: brief.revised + sign * part.revised,
-    ms: brief.ms + sign * part.ms,
-    sessions: brief.sessions + sign * part.sessions,
-    untimed: brief.untimed + sign * part.untimed,
-  };
-}
-
-export function addSession(totals: Totals, session: SessionFacts): void {
-  const untimed = session.timing === 'none' ? 1 : 0;
-  const ms = untimed ? 0 : durationMs(session) | 0;
-  const words = session.wordsAdded;
-  const cut = cutOf(session);
-  const revised = session.wordsRevised ?? 0;
-  totals.words += words;
-  totals.cut += cut;
-  totals.revised += revised;
-  totals.ms += ms;
-  totals.sessions++;
-  if (ms < SHORTEST_MS_WITH_SPEED) {
-    totals.brief = withBrief(totals.brief, { words, cut, revised, ms, sessions: 1, untimed });
-  } else if (revised > 0) {
-    totals.revisingMs += ms;
-    totals.revisingSessions++;
+/** Adds one session to each of `cells`. */
+export function addSession(cells: readonly Totals[], session: SessionFacts, ms = msOf(session)): void {
+  const { wordsAdded: words, wordsRevised: revised, speedWords } = session;
+  const cut = words < 0 || session.wordsCut !== null ? cutOf(session) : 0;
+  const isBrief = ms < SHORTEST_MS_WITH_PACE;
+  const isUsual = !isBrief && speedWords === undefined;
+  for (let index = cells.length - 1; index >= 0; index--) {
+    const cell = cells[index]!;
+    cell.sessions++;
+    cell.words += words;
+    cell.ms += ms;
+    if (cut !== 0) cell.cut += cut;
+    if (revised !== null) {
+      cell.revised += revised;
+      if (!isBrief) {
+        cell.revisingSessions++;
+        cell.revisingMs += ms;
+        cell.revisingWords += revised;
+      }
+    }
+    if (isUsual) continue;
+    if (ms === 0) cell.untimedSessions++;
+    if (isBrief) {
+      cell.briefSessions++;
+      cell.briefMs += ms;
+    }
+    if (isBrief || speedWords === null) {
+      cell.speedlessSessions++;
+      cell.speedlessMs += ms;
+      cell.speedlessCut += cut;
+    }
+    cell.wordsOutsideSpeed += words - (isBrief ? 0 : (speedWords ?? 0));
   }
 }
 
 export function totalsOfSessions(sessions: readonly SessionFacts[]): Totals {
-  const totals = noTotals();
-  for (const session of sessions) addSession(totals, session);
-  return totals;
+  const cells = [noTotals()];
+  for (const session of sessions) addSession(cells, session);
+  return cells[0]!;
 }
 
 export function sumOf(parts: readonly Totals[]): Totals {
-  const sum = noTotals();
-  for (let index = 0, count = parts.length; index < count; index++) {
-    const part = parts[index]!;
-    sum.words += part.words;
-    sum.cut += part.cut;
-    sum.revised += part.revised;
-    sum.ms += part.ms;
-    sum.sessions += part.sessions;
-    sum.revisingMs += part.revisingMs;
-    sum.revisingSessions += part.revisingSessions;
-    if (part.brief !== NONE_BRIEF) sum.brief = withBrief(sum.brief, part.brief);
+  const totals = noTotals();
+  for (const name of SUMS) {
+    let sum = 0;
+    for (let index = 0, count = parts.length; index < count; index++) sum += parts[index]![name];
+    totals[name] = sum;
   }
-  return sum;
-}
-
-export function without(whole: Totals, part: Totals): Totals {
-  return {
-    words: whole.words - part.words,
-    cut: whole.cut - part.cut,
-    revised: whole.revised - part.revised,
-    ms: whole.ms - part.ms,
-    sessions: whole.sessions - part.sessions,
-    revisingMs: whole.revisingMs - part.revisingMs,
-    revisingSessions: whole.revisingSessions - part.revisingSessions,
-    brief: withBrief(whole.brief, part.brief, -1),
-  };
+  return totals;
 }
 
 export const secondsOf = (totals: Pick<Totals, 'ms'>) => totals.ms / SECOND_MS;
 export const gainedOf = (totals: Totals) => totals.words + totals.cut;
 
 /** False when nothing was added or cut, as in most research. */
-export const hasWords = (totals: Totals) => totals.words !== 0 || totals.cut > 0;
+export const changesWords = (totals: Totals) => totals.words !== 0 || totals.cut > 0;
 
-export const isOnlyTime = (totals: Totals) => totals.sessions > 0 && !hasWords(totals);
-
-export function speedOf(totals: Totals): number | null {
-  return wordsPerHour(totals.words - totals.brief.words, (totals.ms - totals.brief.ms) / SECOND_MS);
-}
-
-/** Work without words has no speed worth showing, rather than a speed of zero. */
-export const shownSpeedOf = (totals: Totals) => (hasWords(totals) ? speedOf(totals) : null);
+export const isOnlyTime = (totals: Totals) => totals.sessions > 0 && !changesWords(totals);
 
 export function averageSecondsOf(totals: Totals): number | null {
-  const timed = totals.sessions - totals.brief.untimed;
+  const timed = totals.sessions - totals.untimedSessions;
   return timed === 0 ? null : secondsOf(totals) / timed;
 }
 

@@ -46,10 +46,9 @@ function lead(one: number, other: number): number {
   return Math.abs(one - other) > 1e-9 + 1e-12 * Math.abs(one) ? one - other : 0;
 }
 
-function rankingOf(slots: readonly Slot[], filter: PhaseFilter): RankedBy {
-  // Research adds no words and editing takes them away, so time is the fairer measure of both.
-  if (filter === 'research' || filter === 'editing') return 'time';
-  return Math.round(slots.reduce((sum, { words }) => sum + words, 0)) > 0 ? 'words' : 'time';
+/** Words rank the times only where they are what the work is for, and only if there was a gain. */
+function rankingOf(slots: readonly Slot[], isForWords: boolean): RankedBy {
+  return isForWords && Math.round(slots.reduce((sum, { words }) => sum + words, 0)) > 0 ? 'words' : 'time';
 }
 
 /** The first of equals wins. */
@@ -61,17 +60,27 @@ function bestOf(slots: readonly Slot[], by: RankedBy): Slot | null {
   return by === 'words' || best.ms > 0 ? best : null;
 }
 
-/** When in the week and in the day the work gets done. */
-export function workTimesOf(tally: Tally, filter: PhaseFilter, weekStart: WeekStart): WorkTimes {
+/** When in the week and in the day the work gets done. A period's tally takes the whole history's `measures`. */
+export function workTimesOf(
+  tally: Tally,
+  filter: PhaseFilter,
+  weekStart: WeekStart,
+  measures = tally.measures,
+): WorkTimes {
   const phases = phasesOf(filter).map((phase) => tally.phases[phase]);
+  const totals = sumOf(phases.map((phase) => phase.totals));
   const weekdays = slotsOf(weekdaysFrom(weekStart), phases, 'weekdays');
   const hours = slotsOf(HOURS, phases, 'hours');
-  const by = rankingOf(weekdays, filter);
-  const hoursBy = rankingOf(hours, filter);
+  const isForWords =
+    filter === 'all'
+      ? 4 * tally.phases.writing.totals.sessions >= totals.sessions
+      : measures[filter] === 'words';
+  const by = rankingOf(weekdays, isForWords);
+  const hoursBy = rankingOf(hours, isForWords);
   return {
     weekdays,
     hours,
-    totals: sumOf(phases.map(({ totals }) => totals)),
+    totals,
     by,
     hoursBy,
     bestWeekday: bestOf(weekdays, by),

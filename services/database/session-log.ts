@@ -2,8 +2,14 @@ import { sql } from 'kysely';
 
 import type { DraftedProject } from '@/domain/drafts/drafts';
 import type { LoggedSession } from '@/domain/records';
+import { bisect } from '@/domain/sessions/bisect';
 import { byCountOrder } from '@/domain/sessions/counts';
-import { workOutManuscript, type CountBasis, type Manuscript } from '@/domain/sessions/manuscript';
+import {
+  workOutManuscript,
+  type CountBasis,
+  type Manuscript,
+  type WorkedOutManuscript,
+} from '@/domain/sessions/manuscript';
 import { wallTime } from '@/domain/time-zones';
 
 import { inTransaction, type Scope } from './store';
@@ -20,10 +26,8 @@ export interface SessionLog {
   deviceZone: string;
 }
 
-const workedOut = new WeakMap<
-  readonly LoggedSession[],
-  { basis: string; manuscript: Manuscript<LoggedSession> }
->();
+/** By the first session of each project's history, which a save seldom changes. */
+const workedOut = new WeakMap<object, { basis: string; manuscript: WorkedOutManuscript<LoggedSession> }>();
 const NO_SESSIONS: readonly LoggedSession[] = [];
 
 /** Changes whenever the project would work its sessions out differently. */
@@ -36,10 +40,12 @@ export function basisKeyOf({ startCount, startCountAt, drafts }: CountBasis): st
 export function manuscriptOf(log: SessionLog, project: DraftedProject): Manuscript<LoggedSession> {
   const stored = log.byProject.get(project.id) ?? NO_SESSIONS;
   const basis = basisKeyOf(project);
-  const known = workedOut.get(stored);
-  if (known?.basis === basis) return known.manuscript;
-  const manuscript = workOutManuscript(project, stored);
-  workedOut.set(stored, { basis, manuscript });
+  const key = stored[0] ?? project;
+  const known = workedOut.get(key);
+  const before = known?.basis === basis ? known.manuscript : undefined;
+  if (before?.given === stored) return before;
+  const manuscript = workOutManuscript(project, stored, before);
+  workedOut.set(key, { basis, manuscript });
   return manuscript;
 }
 
@@ -84,7 +90,7 @@ export function readSessionLog(scope: Scope, deviceZone: string, previous?: Sess
       .execute();
     const serial = touched.at(-1)?.serial ?? previous?.serial ?? 0;
     if (previous?.deviceZone !== deviceZone) {
-      return { serial, deviceZone, byProject: groupByProject(await readSessions(transaction, deviceZone)) };
+      return { serial, deviceZone, byProject: await readSessionsByProject(transaction, deviceZone) };
     }
     if (touched.length === 0) return previous;
     const fresh = await readSessions(transaction, deviceZone, previous.serial);
@@ -141,6 +147,9 @@ async function readSessions(
   }));
 }
 
+export const readSessionsByProject = async (transaction: Scope, deviceZone: string) =>
+  groupByProject(await readSessions(transaction, deviceZone));
+
 function groupByProject(sessions: LoggedSession[]): Map<string, LoggedSession[]> {
   const groups = new Map<string, LoggedSession[]>();
   for (const session of sessions) {
@@ -159,7 +168,10 @@ function patch(log: SessionLog['byProject'], touched: Set<string>, fresh: Logged
     if (kept.length < sessions.length) patched.set(projectId, kept);
   }
   for (const [projectId, added] of groupByProject(fresh)) {
-    patched.set(projectId, (patched.get(projectId) ?? []).concat(added).sort(byStart));
+    const kept = patched.get(projectId) ?? [];
+    // Only from the earliest new session on, since a phone sorts an ordered list no quicker than any other.
+    const from = bisect(kept, (session) => byStart(session, added[0]!) > 0);
+    patched.set(projectId, kept.slice(0, from).concat(kept.slice(from).concat(added).sort(byStart)));
   }
   return patched;
 }

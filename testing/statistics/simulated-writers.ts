@@ -150,7 +150,7 @@ export function falseRate(kind: WriterKind, count: number, writers: number): num
 export function foundRate(kind: WriterKind, faster: FindingFactor, writers: number): number {
   return rateOf(writers, (seed) =>
     findingsIn(simulatedSessions(kind, 200, seed, faster)).some(
-      ({ phase, group, ratio }) => phase === 'writing' && group === FAST_GROUPS[faster] && ratio > 1,
+      ({ phase, group, ratio }) => phase === 'writing' && group === FAST_GROUPS[faster] && (ratio ?? 0) > 1,
     ),
   );
 }

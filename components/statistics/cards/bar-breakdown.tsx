@@ -18,14 +18,14 @@ interface Props {
   bar: Bar;
   filter: PhaseFilter;
   measure: Measure;
-  paceKinds: PeriodReport['paceKinds'];
+  measures: PeriodReport['measures'];
   /** How the bar stands against the daily goal. */
   goal: string | undefined;
   project: Project | null;
 }
 
 /** The selected bar by phase, and the way to its sessions. */
-export function BarBreakdown({ bar, filter, measure, paceKinds, goal, project }: Props) {
+export function BarBreakdown({ bar, filter, measure, measures, goal, project }: Props) {
   const phases = phasesOf(filter).filter((phase) => bar.totals[phase].sessions > 0);
   const summary = [phases.length !== 1 && workDone(bar.totals[filter]), goal].filter(Boolean).join(' · ');
   return (
@@ -37,7 +37,7 @@ export function BarBreakdown({ bar, filter, measure, paceKinds, goal, project }:
             {PHASE_NAMES[phase]}
           </AppText>
           <AppText variant="caption" color={color.text} style={styles.reading}>
-            {barReading(bar.totals[phase], measure, phase, paceKinds)}
+            {barReading(bar.totals[phase], measure, phase, measures)}
           </AppText>
         </Row>
       ))}

@@ -1,23 +1,23 @@
 import type { Day } from '@/domain/calendar';
 import { formatNumber } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
-import { paceOf } from '@/domain/statistics/pace';
+import { paceOf } from '@/domain/statistics/measure';
 import type { Bar, PeriodReport } from '@/domain/statistics/period-report';
 import type { Totals } from '@/domain/statistics/totals';
 
 import type { Measure } from './daily-columns';
-import { paceReading } from './pace-wording';
+import { formatPace } from '@/domain/statistics/measure-wording';
 import { workDone } from './wording';
 
 export function barReading(
   totals: Totals,
   measure: Measure,
   filter: PhaseFilter,
-  kinds: PeriodReport['paceKinds'],
+  kinds: PeriodReport['measures'],
 ): string {
   if (measure !== 'speed' || filter === 'all') return workDone(totals);
   const pace = paceOf(kinds[filter], totals);
-  return pace === null ? workDone(totals) : paceReading(kinds[filter], pace);
+  return pace === null ? workDone(totals) : formatPace(kinds[filter], pace);
 }
 
 /** How a day's net words, of all phases, stand against the daily goal. */

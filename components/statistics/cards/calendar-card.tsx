@@ -14,7 +14,7 @@ import { clamp } from '@/domain/charts/shapes';
 import { formatCount, formatDateWithWeekday, formatNumber } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
 import type { Project } from '@/domain/records';
-import { dayRecordsOf } from '@/domain/statistics/day-records';
+import { streaksOf } from '@/domain/statistics/streaks';
 import { formatRange } from '@/domain/statistics/format';
 import { totalsWithin, type DayTotals } from '@/domain/statistics/totals';
 
@@ -45,8 +45,8 @@ export function CalendarCard({ days, heldDays, project, filter, width }: Props) 
     keep({ day: next, inYear: next < year.first || next > year.last ? next : inYear });
 
   const { currentStreak, longestStreak } = useMemo(
-    () => dayRecordsOf(days, today, heldDays),
-    [days, today, heldDays],
+    () => streaksOf(days, calendar, heldDays),
+    [days, calendar, heldDays],
   );
   const streaks = `Streak ${formatCount(currentStreak, 'day')} · longest ${formatNumber(longestStreak)}`;
   const range = { first: day, last: day };

@@ -14,7 +14,7 @@ import { formatNumber } from '@/domain/format';
 import { PHASES, PHASE_NAMES, type Phase, type PhaseFilter } from '@/domain/phases';
 import type { Project } from '@/domain/records';
 import { formatRange } from '@/domain/statistics/format';
-import { paceOf } from '@/domain/statistics/pace';
+import { paceOf } from '@/domain/statistics/measure';
 import type { PeriodReport } from '@/domain/statistics/period-report';
 import { phasesOf, type Tally } from '@/domain/statistics/tally';
 import { isOnlyTime } from '@/domain/statistics/totals';
@@ -33,7 +33,7 @@ import {
   wordColumns,
   type Measure,
 } from './daily-columns';
-import { PACE_UNITS } from './pace-wording';
+import { MEASURE_NAMES } from '@/domain/statistics/measure-wording';
 import { scopeOf, workAndSessions } from './wording';
 
 const MEASURES = [
@@ -54,8 +54,8 @@ interface Chart {
 }
 
 /** Each phase's pace has its own unit, and so its own chart. */
-function pacedPhases({ totals, paceKinds }: PeriodReport, filter: PhaseFilter): Phase[] {
-  const paced = phasesOf(filter).filter((phase) => paceOf(paceKinds[phase], totals[phase]) !== null);
+function pacedPhases({ totals, measures }: PeriodReport, filter: PhaseFilter): Phase[] {
+  const paced = phasesOf(filter).filter((phase) => paceOf(measures[phase], totals[phase]) !== null);
   return paced.length > 0 ? paced : [filter === 'all' ? 'writing' : filter];
 }
 
@@ -103,7 +103,7 @@ interface BarsProps extends Props {
 function Bars({ report, filter, scope, width, project, charts, measure, title }: BarsProps) {
   const { today } = useCalendar();
   const [pickedDay, pickDay] = useKeptPick<Day>('bar');
-  const { bars, barUnit, paceKinds } = report;
+  const { bars, barUnit, measures } = report;
   const latest = bars.findLastIndex(({ totals }) => totals[filter].sessions > 0);
   const selected =
     barHolding(pickedDay, bars) ?? (latest < 0 ? (barHolding(today, bars) ?? bars.length - 1) : latest);
@@ -119,8 +119,8 @@ function Bars({ report, filter, scope, width, project, charts, measure, title }:
   return (
     <>
       {charts.map(({ filter: own, data }, index) => {
-        const unit = measure === 'speed' && own !== 'all' && PACE_UNITS[paceKinds[own]];
-        const reading = [barReading(bar.totals[own], measure, own, paceKinds), goal]
+        const unit = measure === 'speed' && own !== 'all' && MEASURE_NAMES[measures[own]].pace;
+        const reading = [barReading(bar.totals[own], measure, own, measures), goal]
           .filter(Boolean)
           .join('. ');
         return (
@@ -160,7 +160,7 @@ function Bars({ report, filter, scope, width, project, charts, measure, title }:
         bar={bar}
         filter={filter}
         measure={measure}
-        paceKinds={paceKinds}
+        measures={measures}
         goal={goal}
         project={project}
       />

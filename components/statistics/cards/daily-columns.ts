@@ -4,7 +4,7 @@ import type { Labelling } from '@/domain/charts/labels';
 import { MOST_MINUTES_ON_AXIS } from '@/domain/charts/value-axis';
 import { formatDayMonth, formatShortMonth, formatYear } from '@/domain/format';
 import type { Phase, PhaseFilter } from '@/domain/phases';
-import { paceOf } from '@/domain/statistics/pace';
+import { paceOf } from '@/domain/statistics/measure';
 import type { Bar, PeriodReport } from '@/domain/statistics/period-report';
 import type { BarUnit } from '@/domain/statistics/periods';
 import { phasesOf } from '@/domain/statistics/tally';
@@ -109,7 +109,7 @@ export const timeUnitOf = (bars: readonly Bar[], filter: PhaseFilter) =>
 
 /** The phase's own pace. `days` is its whole history, so that the average is full from the first bar. */
 export function paceColumns(report: PeriodReport, phase: Phase, days: readonly DayTotals[]): ColumnData {
-  const kind = report.paceKinds[phase];
+  const kind = report.measures[phase];
   // Net cuts are a sliver: the read-out tells of them as cuts, and the axis has no negative speeds.
   const drawn = (pace: number | null) => pace && Math.max(0, pace);
   const paces = report.bars.map(({ totals }) => drawn(paceOf(kind, totals[phase])));
@@ -122,6 +122,6 @@ export function paceColumns(report: PeriodReport, phase: Phase, days: readonly D
         : drawn(paceOf(kind, totalsWithin(days, { first: last - span + 1, last }))),
     ),
     labelling: labellingOf(report),
-    isTime: kind === 'sessionMinutes',
+    isTime: kind === 'time',
   };
 }

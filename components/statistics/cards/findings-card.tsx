@@ -1,39 +1,43 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
-import { IconBadge, type IconName } from '@/components/common/icon';
-import { Row } from '@/components/common/row';
-import { phaseLook, space } from '@/constants/tokens';
+import { Icon, IconBadge } from '@/components/common/icon';
+import { Tappable } from '@/components/common/tappable';
+import { color, phaseLook, space } from '@/constants/tokens';
 import type { PhaseFilter } from '@/domain/phases';
 import type { Finding, Findings } from '@/domain/statistics/findings';
 
-import { ChartCard } from './chart-card';
-import { findingWording, withoutFinding } from './pace-wording';
+import { ChartCard, FoldedCard } from './chart-card';
+import { factorsWithoutFinding, findingIcon, findingWording, withoutFinding } from './pace-wording';
 import { scopeOf } from './wording';
 
-const TIME_ICONS: Record<string, IconName> = {
-  morning: 'sunny',
-  afternoon: 'partly-sunny',
-  evening: 'cloudy-night',
-  night: 'moon',
-};
+const CARD = { testID: 'card-findings', title: 'What works for you' };
 
-function iconOf({ factor, group }: Finding): IconName {
-  if (factor === 'timeOfDay') return TIME_ICONS[group]!;
-  return factor === 'place' ? 'location' : 'calendar';
+interface Props extends Findings {
+  filter: PhaseFilter;
+  /** Shows the paces that the finding rests on. */
+  onOpen: (finding: Finding) => void;
 }
 
-export function FindingsCard({ findings, outcomes, filter }: Findings & { filter: PhaseFilter }) {
-  const rest = withoutFinding(outcomes);
+export function FindingsCard({ filter, onOpen, ...found }: Props) {
+  if (found.findings.length === 0) {
+    const { note, detail } = withoutFinding(found);
+    return (
+      <FoldedCard {...CARD} note={note}>
+        <AppText variant="caption">{detail}</AppText>
+      </FoldedCard>
+    );
+  }
+  const rest = filter === 'all' ? '' : factorsWithoutFinding(found);
   return (
-    <ChartCard testID="card-findings" title="What works for you" subtitle={scopeOf(filter, 'all time')}>
-      {findings.map((finding, index) => {
+    <ChartCard {...CARD} subtitle={scopeOf(filter, 'all time')}>
+      {found.findings.map((finding, index) => {
         const { headline, detail } = findingWording(finding);
         const { icon, text, tint } = phaseLook[finding.phase];
         return (
-          <Row key={index} accessible testID="finding" gap="md" style={styles.finding}>
+          <Tappable key={index} testID="finding" onPress={() => onOpen(finding)} style={styles.finding}>
             <IconBadge
-              name={filter === 'all' ? icon : iconOf(finding)}
+              name={filter === 'all' ? icon : findingIcon(finding)}
               size={space.xxl}
               color={text}
               tint={tint}
@@ -42,7 +46,8 @@ export function FindingsCard({ findings, outcomes, filter }: Findings & { filter
               <AppText variant="strong">{headline}</AppText>
               <AppText variant="caption">{detail}</AppText>
             </View>
-          </Row>
+            <Icon name="chevron-forward" size={16} color={color.secondary} />
+          </Tappable>
         );
       })}
       {rest !== '' && <AppText variant="caption">{rest}</AppText>}
@@ -51,6 +56,6 @@ export function FindingsCard({ findings, outcomes, filter }: Findings & { filter
 }
 
 const styles = StyleSheet.create({
-  finding: { alignItems: 'flex-start' },
+  finding: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
 });

@@ -5,19 +5,22 @@ import { LevelBar } from '@/components/charts/level-bar';
 import { AppText } from '@/components/common/app-text';
 import { Row } from '@/components/common/row';
 import { SegmentedControl } from '@/components/common/segmented-control';
-import { color, phaseLook, space, typeScale } from '@/constants/tokens';
-import { useKeptPick } from '@/contexts/kept-state';
+import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
 import { textWidth } from '@/domain/charts/labels';
-import { NO_VALUE, capitalise, formatCount, formatNumber } from '@/domain/format';
+import { formatCount, formatNumber } from '@/domain/format';
 import { PHASES, PHASE_NAMES, type Phase } from '@/domain/phases';
-import { paceOf, type PaceKind } from '@/domain/statistics/pace';
-import { phasePaceOf, type Factor, type PaceGroup } from '@/domain/statistics/pace-groups';
+import { isGain, type Finding } from '@/domain/statistics/findings';
+import { paceOf, type Measure } from '@/domain/statistics/measure';
+import { MEASURE_NAMES, formatPace, paceParts } from '@/domain/statistics/measure-wording';
+import { SPLITS, type Factor, type PaceGroup } from '@/domain/statistics/pace-groups';
 import type { PeriodReport } from '@/domain/statistics/period-report';
 import { useTextScale } from '@/hooks/use-text-scale';
 
-import { ChartCard, type PeriodCardProps } from './chart-card';
-import { PACE_UNITS, formatPace, groupName, paceReading } from './pace-wording';
+import { ChartCard, FoldedCard, type PeriodCardProps } from './chart-card';
+import { PACE_NEEDS, groupName } from './pace-wording';
 import { scopeOf } from './wording';
+
+const CARD = { testID: 'card-pace', title: 'Your pace' };
 
 const FACTOR_CHOICES = [
   { value: 'timeOfDay', label: 'Time' },
@@ -30,43 +33,70 @@ const MOST_PLACES = 6;
 const LONGEST_NAME_BESIDE = 16;
 
 /** Paces of different phases cannot be compared, so All shows one: Writing, or else the phase with the most time. */
-function mainPhaseOf({ totals, paceKinds }: PeriodReport): Phase {
-  if (paceOf(paceKinds.writing, totals.writing) !== null) return 'writing';
+function mainPhaseOf({ totals, measures }: PeriodReport): Phase {
+  if (paceOf(measures.writing, totals.writing) !== null) return 'writing';
   return PHASES.reduce((most, phase) => (totals[phase].ms > totals[most].ms ? phase : most), 'writing');
 }
 
-export function PaceCard({ report, filter, scope }: PeriodCardProps) {
+const highestOf = (groups: PaceGroup[]) => Math.max(0, ...groups.map(({ pace }) => pace ?? 0));
+const leaderOf = (groups: PaceGroup[]) => {
+  const sure = groups.filter(({ thin }) => !thin);
+  const highest = highestOf(sure);
+  return sure.find(({ pace }) => pace === highest);
+};
+
+interface Props extends PeriodCardProps {
+  factor: Factor;
+  onFactor: (factor: Factor) => void;
+  /** The finding that led here. */
+  focus?: Finding;
+}
+
+export function PaceCard({ report, filter, scope, factor: chosen, onFactor, focus }: Props) {
   const phase = filter === 'all' ? mainPhaseOf(report) : filter;
-  const { kind, sessions, factors } = useMemo(
-    () => phasePaceOf(report.tally, phase, report.paceKinds[phase]),
-    [report, phase],
+  const measure = report.measures[phase];
+  const choices = FACTOR_CHOICES.filter(({ value }) => value !== 'length' || measure !== 'time');
+  const factor = choices.find(({ value }) => value === chosen)?.value ?? 'timeOfDay';
+  const { groups } = useMemo(
+    () => SPLITS[factor](report.tally, phase, measure),
+    [report, factor, phase, measure],
   );
-  const choices = FACTOR_CHOICES.filter(({ value }) => value !== 'length' || phase !== 'research');
-  const [picked, pick] = useKeptPick<Factor>('pace factor');
-  const factor = choices.find(({ value }) => value === picked)?.value ?? 'timeOfDay';
-  const groups = factors[factor].slice(0, MOST_PLACES);
-  const hidden = factors[factor].length - groups.length;
-  const paced = groups.filter(({ pace }) => pace !== null);
+
+  if (paceOf(measure, report.totals[phase]) === null) {
+    const needs = PACE_NEEDS[paceOf('time', report.totals[phase]) === null ? 'time' : measure];
+    return (
+      <FoldedCard {...CARD} note={`Needs ${needs}`}>
+        <AppText variant="caption">
+          {`No ${PHASE_NAMES[phase]} session in this period lasts a minute or more${measure === 'time' ? '' : ` and has ${PACE_NEEDS[measure]}`}.`}
+        </AppText>
+      </FoldedCard>
+    );
+  }
+
+  const leader = leaderOf(groups);
+  const focused = groups.find(
+    ({ group }) => focus?.phase === phase && focus.factor === factor && focus.group === group,
+  );
+  const shown = groups.filter((group, index) => index < MOST_PLACES || group === leader || group === focused);
+  const paced = shown.filter(({ pace }) => pace !== null);
   const notes = [
-    paced.some(({ thin }) => thin) && 'Dashed: too few sessions to tell.',
-    hidden > 0 && `${formatCount(hidden, 'rarer place')} not shown.`,
+    paced.some(({ thin, pace }) => thin && isGain(pace)) && 'Dashed: too few sessions to tell.',
+    groups.length > shown.length && `${formatCount(groups.length - shown.length, 'other place')} not shown.`,
     factor === 'length' && 'A session can be short because it went well.',
     filter === 'all' && 'Choose a phase above for its own pace.',
   ].filter(Boolean);
 
   return (
-    <ChartCard testID="card-pace" title="Your pace" subtitle={scopeOf(phase, scope)}>
-      {sessions > 0 && <SegmentedControl label="Pace by" choices={choices} value={factor} onChange={pick} />}
+    <ChartCard {...CARD} subtitle={scopeOf(phase, scope)}>
+      <SegmentedControl label="Pace by" choices={choices} value={factor} onChange={onFactor} />
       {paced.length > 0 ? (
         <>
-          <PaceRows groups={groups} factor={factor} kind={kind} phase={phase} />
+          <PaceRows groups={shown} {...{ leader, focused, factor, measure, phase }} />
           {notes.length > 0 && <AppText variant="caption">{notes.join(' ')}</AppText>}
         </>
       ) : (
         <AppText variant="caption">
-          {sessions === 0
-            ? `A pace needs a timed ${filter === 'all' ? '' : `${PHASE_NAMES[phase]} `}session of a minute or more${kind === 'wordsRevised' ? ', with its words revised,' : ''} in this period.`
-            : `Give your sessions ${factor === 'place' ? 'a place' : 'a start and an end'}, and they will be compared here.`}
+          {`Give your sessions ${factor === 'place' ? 'a place' : 'a start and an end'}, and they will be compared here.`}
         </AppText>
       )}
     </ChartCard>
@@ -75,35 +105,44 @@ export function PaceCard({ report, filter, scope }: PeriodCardProps) {
 
 interface RowsProps {
   groups: PaceGroup[];
+  leader: PaceGroup | undefined;
+  focused: PaceGroup | undefined;
   factor: Factor;
-  kind: PaceKind;
+  measure: Measure;
   phase: Phase;
 }
 
-function PaceRows({ groups, factor, kind, phase }: RowsProps) {
+/** Stands in for the bar of a group that has none. */
+function whyNoBar(measure: Measure, { pace, worked }: PaceGroup): string | null {
+  if (pace === null) return worked ? 'No pace' : 'No sessions';
+  if (isGain(pace)) return null;
+  return pace <= -0.5 ? formatPace(measure, pace) : 'No words';
+}
+
+function PaceRows({ groups, leader, focused, factor, measure, phase }: RowsProps) {
   const textScale = useTextScale();
   const widthOf = (texts: string[], { fontSize }: { fontSize: number }) =>
     Math.max(...texts.map((text) => textWidth(text, fontSize))) * textScale + space.xs;
-  const paces = groups.map(({ pace }) => (pace === null ? NO_VALUE : formatPace(pace)));
-  const counts = groups.map(({ sessions }) => formatNumber(sessions));
+  const paces = groups.map(({ pace }) => (isGain(pace) ? paceParts(measure, pace).value : ''));
+  const counts = groups.map(({ sessions }) => (sessions > 0 ? formatNumber(sessions) : ''));
   const widths = { pace: widthOf(paces, typeScale.small), count: widthOf(counts, typeScale.caption) };
   const namesAbove = groups.some(
     ({ group }) => groupName(factor, group).length * textScale > LONGEST_NAME_BESIDE,
   );
-  const highest = (some: PaceGroup[]) => Math.max(0, ...some.map(({ pace }) => pace ?? 0));
-  const [fullWidth, leading] = [highest(groups) || 1, highest(groups.filter(({ thin }) => !thin))];
+  const fullWidth = highestOf(groups);
   return (
     <View style={styles.rows}>
       <AppText variant="caption" aria-hidden style={styles.number}>
-        {capitalise(PACE_UNITS[kind])} · sessions
+        {MEASURE_NAMES[measure].pace} · sessions
       </AppText>
-      {groups.map(({ group, pace, sessions, thin }, index) => {
+      {groups.map((each, index) => {
+        const { group, pace, sessions, thin } = each;
         const name = groupName(factor, group);
-        const leads = !thin && pace === leading;
+        const noBar = whyNoBar(measure, each);
         const spoken =
           pace === null
-            ? 'no sessions'
-            : `${paceReading(kind, pace)}, ${formatCount(sessions, 'session')}${thin ? ', too few to tell' : ''}`;
+            ? noBar
+            : `${formatPace(measure, pace)}, ${formatCount(sessions, 'session')}${thin ? ', too few to tell' : ''}`;
         return (
           <Row
             key={index}
@@ -112,32 +151,44 @@ function PaceRows({ groups, factor, kind, phase }: RowsProps) {
             role="group"
             aria-label={`${name}: ${spoken}`}
             testID="pace-row"
+            style={[styles.row, each === focused && { backgroundColor: phaseLook[phase].tint }]}
           >
             <AppText
               variant="small"
-              color={leads ? color.textStrong : color.secondaryOnGrey}
+              color={each === leader ? color.textStrong : color.secondaryOnGrey}
               style={namesAbove ? styles.nameAbove : styles.name}
             >
               {name}
             </AppText>
-            <View style={styles.track}>
-              {pace !== null && (
-                <LevelBar
-                  share={pace / fullWidth}
-                  fill={phaseLook[phase].chart}
-                  look={thin ? 'dashed' : leads ? 'solid' : 'faded'}
-                />
-              )}
-            </View>
+            {noBar ? (
+              <AppText variant="caption" color={color.secondaryOnGrey} style={styles.track}>
+                {noBar}
+              </AppText>
+            ) : (
+              <>
+                <View style={styles.track}>
+                  <LevelBar
+                    share={pace! / fullWidth}
+                    fill={phaseLook[phase].chart}
+                    look={thin ? 'dashed' : each === leader ? 'solid' : 'faded'}
+                  />
+                </View>
+                <AppText
+                  variant="small"
+                  tabular
+                  color={thin ? color.secondary : color.textStrong}
+                  style={[styles.number, { minWidth: widths.pace }]}
+                >
+                  {paces[index]}
+                </AppText>
+              </>
+            )}
             <AppText
-              variant="small"
+              variant="caption"
               tabular
-              color={thin ? color.secondary : color.textStrong}
-              style={[styles.number, { minWidth: widths.pace }]}
+              color={color.secondaryOnGrey}
+              style={[styles.number, { minWidth: widths.count }]}
             >
-              {paces[index]}
-            </AppText>
-            <AppText variant="caption" tabular style={[styles.number, { minWidth: widths.count }]}>
               {counts[index]}
             </AppText>
           </Row>
@@ -148,8 +199,15 @@ function PaceRows({ groups, factor, kind, phase }: RowsProps) {
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: space.sm },
-  name: { width: '29%', flexShrink: 1 },
+  rows: { gap: space.xxs },
+  row: {
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    rowGap: 0,
+    borderRadius: radius.chip,
+  },
+  name: { width: '31%', flexShrink: 1 },
   nameAbove: { width: '100%' },
   track: { flex: 1 },
   number: { textAlign: 'right' },

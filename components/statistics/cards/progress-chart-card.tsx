@@ -10,10 +10,10 @@ import { dayOfIso, type Day } from '@/domain/calendar';
 import type { ProgressChartData } from '@/domain/charts/progress-chart';
 import { clamp } from '@/domain/charts/shapes';
 import { formatCount, formatDateWithWeekday, formatNumber } from '@/domain/format';
-import type { Project } from '@/domain/records';
+import type { DraftedProject as Project } from '@/domain/drafts/drafts';
 import { goalStatisticsOf } from '@/domain/statistics/goal-statistics';
 import { runningTotalOf, totalOn } from '@/domain/statistics/running-total';
-import { useTally } from '@/hooks/use-statistics';
+import { useManuscript } from '@/hooks/use-statistics';
 
 import { verdictWording } from '../figures/verdict-wording';
 import { Stepper } from '../stepper';
@@ -21,19 +21,20 @@ import { VerdictLine } from '../verdict';
 import { ChartCard } from './chart-card';
 
 export function ProgressChartCard({ project, width }: { project: Project; width: number }) {
-  const { today } = useCalendar();
-  const { days } = useTally(project);
+  const calendar = useCalendar();
+  const { today } = calendar;
+  const manuscript = useManuscript(project);
   const { data, verdict } = useMemo(() => {
     const { startCount, targetWords: target } = project;
-    const running = runningTotalOf(days, startCount, today);
-    const figures = goalStatisticsOf(project, totalOn(running.last, running), days, today);
+    const running = runningTotalOf(project, manuscript, calendar);
+    const figures = goalStatisticsOf(project, manuscript, calendar);
     const { likelyFinish, projectedFinish } = figures;
     const deadline = project.deadline === null ? null : dayOfIso(project.deadline);
     return {
       data: { running, startCount, target, deadline, likelyFinish, projectedFinish, today },
       verdict: verdictWording(figures, today),
     };
-  }, [project, days, today]);
+  }, [project, manuscript, calendar, today]);
   const title = data.target === null ? 'Running total' : `Road to ${formatNumber(data.target)}`;
   return (
     <ChartCard testID="card-progress" title={title} subtitle="Whole project">

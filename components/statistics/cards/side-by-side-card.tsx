@@ -6,7 +6,7 @@ import { textWidth } from '@/domain/charts/labels';
 import { NO_VALUE, formatDuration, formatNumber, capitalise } from '@/domain/format';
 import { PHASES, PHASE_NAMES } from '@/domain/phases';
 import { formatShortNumber } from '@/domain/statistics/format';
-import { paceOf, type PaceKind } from '@/domain/statistics/pace';
+import { paceOf, type Measure as PaceKind } from '@/domain/statistics/measure';
 import { averageSecondsOf, type Totals } from '@/domain/statistics/totals';
 import { useTextScale } from '@/hooks/use-text-scale';
 
@@ -14,10 +14,10 @@ import { ChartCard, type PeriodCardProps } from './chart-card';
 import { shortTimeOf } from './wording';
 
 const SHORT_UNITS: Record<PaceKind, string> = {
-  netWords: 'words/h',
-  wordsRevised: 'revised/h',
-  wordsChanged: 'changed/h',
-  sessionMinutes: 'a session',
+  words: 'words/h',
+  revised: 'revised/h',
+  changed: 'changed/h',
+  time: 'a session',
 };
 
 const lengthOf = (seconds: number | null) => (seconds === null ? NO_VALUE : formatDuration(seconds));
@@ -31,7 +31,7 @@ const MEASURES: Record<string, (totals: Totals, kind: PaceKind, count: typeof fo
   Pace: (totals, kind, count) => {
     const pace = paceOf(kind, totals);
     if (pace === null) return [NO_VALUE];
-    const size = kind === 'sessionMinutes' ? lengthOf(pace * 60) : count(Math.abs(pace));
+    const size = kind === 'time' ? lengthOf(pace * 60) : count(Math.abs(pace));
     return [size, Math.round(pace) < 0 ? 'cut/h' : SHORT_UNITS[kind]];
   },
 };
@@ -48,7 +48,7 @@ export function SideBySideCard({ report, filter, scope, width }: PeriodCardProps
       phase,
       lines: read(
         report.totals[phase],
-        report.paceKinds[phase],
+        report.measures[phase],
         width < NARROW_TABLE ? formatShortNumber : formatNumber,
       ),
     })),

@@ -4,7 +4,7 @@ import { PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
 import { formatRange, formatShortDuration } from '@/domain/statistics/format';
 import type { PeriodReport } from '@/domain/statistics/period-report';
 import { isCalendarUnit } from '@/domain/statistics/periods';
-import { hasWords, secondsOf, type Totals } from '@/domain/statistics/totals';
+import { changesWords, secondsOf, type Totals } from '@/domain/statistics/totals';
 
 export function periodName({ period, range }: PeriodReport, today: Day): string {
   if (period.length === 'all') return 'all time';
@@ -29,7 +29,8 @@ export function workDone(totals: Totals): string {
   if (totals.sessions === 0) return 'No sessions';
   const revised = totals.revised > 0 && `${formatNumber(totals.revised)} revised`;
   return (
-    [wordsAndTime(totals, hasWords(totals)), revised].filter(Boolean).join(' · ') || 'No words or time logged'
+    [wordsAndTime(totals, changesWords(totals)), revised].filter(Boolean).join(' · ') ||
+    'No words or time logged'
   );
 }
 

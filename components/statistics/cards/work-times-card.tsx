@@ -6,7 +6,7 @@ import type { PhaseFilter } from '@/domain/phases';
 import { formatHour } from '@/domain/statistics/format';
 import type { RankedBy, WorkTimes, Slot } from '@/domain/statistics/work-times';
 
-import { ChartCard, Readout, type PeriodCardProps } from './chart-card';
+import { ChartCard, FoldedCard, Readout, type PeriodCardProps } from './chart-card';
 import { scopeOf, wordsAndTime } from './wording';
 
 const WEEKDAYS = { name: 'weekday', steps: [1, 2], tick: formatShortWeekday, nameOf: formatWeekday };
@@ -19,24 +19,31 @@ const HOURS = {
 
 const MOST: Record<RankedBy, string> = { words: 'add the most words', time: 'put in the most time' };
 
-function summaryOf({ bestWeekday, bestHour, by, hoursBy, totals }: WorkTimes): string {
-  if (!bestWeekday)
-    return `Your fullest weekday and hour will show once this period has a ${totals.sessions > 0 ? 'timed ' : ''}session.`;
+const CARD = { testID: 'card-work-times', title: 'When you work most' };
+
+function summaryOf(bestWeekday: Slot, { bestHour, by, hoursBy }: WorkTimes): string {
   const weekday = `You ${MOST[by]} on ${formatWeekday(bestWeekday.value)}s`;
-  if (!bestHour) return `${weekday}.`;
+  if (!bestHour) return `${weekday}. Give your sessions a start and an end to see your top hour.`;
   return `${weekday}, and ${hoursBy === by ? '' : `${MOST[hoursBy]} `}in the hour from ${formatHour(bestHour.value)}.`;
 }
 
 export function WorkTimesCard({ report, filter, scope, width }: PeriodCardProps) {
   const times = report.workTimes[filter];
   const { bestWeekday, bestHour, by, hoursBy } = times;
+  if (!bestWeekday) {
+    return (
+      <FoldedCard {...CARD} note="Needs a time">
+        <AppText variant="caption">
+          Your top weekday and hour will show once this period has a timed session.
+        </AppText>
+      </FoldedCard>
+    );
+  }
   const chart = { phase: filter, width };
   return (
-    <ChartCard testID="card-work-times" title="When you work most" subtitle={scopeOf(filter, scope)}>
-      <AppText variant={bestWeekday ? 'small' : 'caption'}>{summaryOf(times)}</AppText>
-      {bestWeekday && (
-        <SlotChart {...chart} kind={WEEKDAYS} by={by} slots={times.weekdays} best={bestWeekday} />
-      )}
+    <ChartCard {...CARD} subtitle={scopeOf(filter, scope)}>
+      <AppText variant="small">{summaryOf(bestWeekday, times)}</AppText>
+      <SlotChart {...chart} kind={WEEKDAYS} by={by} slots={times.weekdays} best={bestWeekday} />
       {bestHour && <SlotChart {...chart} kind={HOURS} by={hoursBy} slots={times.hours} best={bestHour} />}
     </ChartCard>
   );
@@ -52,10 +59,10 @@ interface SlotChartProps {
 }
 
 function SlotChart({ kind, slots, best, by, phase, width }: SlotChartProps) {
-  // A pick belongs to the phase that it was made in; another starts again from its fullest slot.
+  // A pick belongs to the phase that it was made in; another starts again from its top slot.
   const [picked, pick] = useKeptPick<{ value: number; phase: PhaseFilter }>(kind.name);
   const slot = slots.find(({ value }) => value === picked?.value && phase === picked.phase) ?? best;
-  const detail = wordsAndTime(slot) || 'Nothing logged';
+  const detail = wordsAndTime(slot, by === 'words' && Math.round(slot.words) !== 0) || `No ${by} logged`;
   const data = {
     columns: slots.map((each) =>
       each.words === 0 && each.ms === 0

@@ -1,6 +1,6 @@
 import { dayOfIso, type Day } from '@/domain/calendar';
 import { capitalise, formatCount, formatNearDate, formatNumber, formatProgress } from '@/domain/format';
-import { FEWEST_REAL_PACE_DAYS, PACE_DAYS, REAL_PACE_DAYS } from '@/domain/statistics/goal-statistics';
+import { FEWEST_REAL_PACE_DAYS, PACE_DAYS, REAL_PACE_DAYS } from '@/domain/statistics/forecast';
 
 import { NO_SESSIONS, readingOf, type Figures, type ProjectSource } from './figure';
 

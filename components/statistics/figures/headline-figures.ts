@@ -2,16 +2,15 @@ import { type IconName } from '@/components/common/icon';
 import { dayCount, type Day } from '@/domain/calendar';
 import { formatCount, formatDuration, formatNumber, formatSigned } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
+import { paceOf } from '@/domain/statistics/measure';
 import type { PeriodReport } from '@/domain/statistics/period-report';
 import { isCalendarUnit, soFar } from '@/domain/statistics/periods';
 import {
   averageSecondsOf,
   gainedOf,
-  hasWords,
+  changesWords,
   isOnlyTime,
   secondsOf,
-  shownSpeedOf,
-  speedOf,
   type Totals,
 } from '@/domain/statistics/totals';
 
@@ -51,7 +50,7 @@ export function headlineFigures(report: PeriodReport, filter: PhaseFilter, today
   const averageSeconds = averageSecondsOf(totals);
 
   const prior = nameOfBefore(report, today);
-  const speed = shownSpeedOf(totals);
+  const speed = paceOf('words', totals);
   const activeDays = report.activeDays[filter];
   const daysSoFar = Math.max(activeDays, dayCount(soFar(report.range, today)));
 
@@ -67,8 +66,9 @@ export function headlineFigures(report: PeriodReport, filter: PhaseFilter, today
       label: 'Words',
       icon: 'document-text',
       value: formatNumber(totals.words),
-      caption: hasWords(totals) ? addedAndCut(totals) : noWords,
-      change: hasWords(totals) || (before && hasWords(before)) ? change(({ words }) => words) : undefined,
+      caption: changesWords(totals) ? addedAndCut(totals) : noWords,
+      change:
+        changesWords(totals) || (before && changesWords(before)) ? change(({ words }) => words) : undefined,
       explanation: 'Words added less words cut, in the sessions that started in this period.',
     },
     periodWordsPerHour: {
@@ -78,13 +78,13 @@ export function headlineFigures(report: PeriodReport, filter: PhaseFilter, today
         speed,
         (known) => ({
           value: formatNumber(Math.abs(known)),
-          caption: writingAlone(filter, known, speedOf(report.totals.writing)) ?? 'On average',
+          caption: writingAlone(filter, known, paceOf('words', report.totals.writing)) ?? 'On average',
         }),
-        hasWords(totals) ? whyNoSpeed(totals.sessions, totals.ms) : noWords,
+        changesWords(totals) ? whyNoSpeed(totals.sessions, totals.ms) : noWords,
       ),
       // A cut is compared only with a cut.
       change: change((some) => {
-        const other = shownSpeedOf(some);
+        const other = paceOf('words', some);
         return speed !== null && other !== null && other < 0 === speed < 0 ? Math.abs(other) : null;
       }),
       explanation:

@@ -58,7 +58,7 @@ export function speedFigures({ statistics, filter }: FigureSource) {
       isMostlyCutting(figures) || (worst !== null && worst < 0)
         ? {
             label: 'Fastest cut',
-            ...rate(figures.fastestCutPerHour),
+            ...rate(worst),
             explanation: 'The most words cut an hour in any session of a minute or more.',
           }
         : {

@@ -1,7 +1,8 @@
 import type { Day } from '@/domain/calendar';
 import { capitalise, formatCount, formatNearDate } from '@/domain/format';
 import { formatRoughSpan } from '@/domain/statistics/format';
-import { REAL_PACE_DAYS, type GoalStatistics } from '@/domain/statistics/goal-statistics';
+import { REAL_PACE_DAYS } from '@/domain/statistics/forecast';
+import type { GoalStatistics } from '@/domain/statistics/goal-statistics';
 
 export interface VerdictWording {
   tone: 'good' | 'behind' | 'neutral';
@@ -19,55 +20,45 @@ export function verdictWording({ verdict, realPaceDays }: GoalStatistics, today:
   });
 
   switch (verdict.kind) {
+    case 'notActive':
     case 'noTarget':
       return say('neutral', 'No target yet', 'Set one to see when you will finish');
+    case 'overTarget':
     case 'reached':
       return say(
         'good',
         'Target reached',
-        verdict.wordsOver > 0 ? `${formatCount(verdict.wordsOver, 'word')} over` : 'To the word',
+        verdict.words > 0 ? `${formatCount(verdict.words, 'word')} over` : 'To the word',
       );
     case 'deadlinePassed':
       return say(
         'behind',
         'Deadline passed',
-        verdict.finish === null ? 'Set a new one to get a target for each day' : finishing(verdict.finish),
+        verdict.forecast === null
+          ? 'Set a new one to get a target for each day'
+          : finishing(verdict.forecast.finish),
       );
     case 'tooSoon':
       return say(
         'neutral',
         'Too soon to tell',
-        `A forecast needs ${formatCount(verdict.daysToWait, 'more day')} of history`,
+        `A forecast needs ${formatCount(verdict.daysToWait ?? 1, 'more day')} of history`,
       );
-    case 'noGain':
+    case 'noFinish':
       return say('neutral', 'No finish to forecast', `The draft has not grown in ${lately}`);
-    case 'overACentury':
-      return say('neutral', 'No finish to forecast', `Over a century away at your pace of ${lately}`);
     case 'noDeadline':
       return say(
         'neutral',
-        `Likely to finish ${formatNearDate(verdict.finish, today)}`,
+        `Likely to finish ${formatNearDate(verdict.forecast.finish, today)}`,
         `At your pace of ${lately}`,
       );
-    case 'onTrack': {
-      const spare = verdict.daysFromDeadline;
-      return say(
-        'good',
-        spare === 0 ? 'On track, to the day' : `On track, with ${formatCount(spare, 'day')} to spare`,
-        finishing(verdict.finish),
-      );
-    }
-    case 'early':
-      return say(
-        'good',
-        `On track, ${formatRoughSpan(verdict.daysFromDeadline)} early`,
-        finishing(verdict.finish),
-      );
+    case 'onTrack':
+      return say('good', 'On track', finishing(verdict.forecast.finish));
     case 'late':
       return say(
         'behind',
-        `${capitalise(formatRoughSpan(verdict.daysFromDeadline))} late`,
-        finishing(verdict.finish),
+        `${capitalise(formatRoughSpan(verdict.daysLate))} late`,
+        finishing(verdict.forecast.finish),
       );
   }
 }

@@ -23,15 +23,8 @@ function totalCaption({ statistics, filter, goals }: FigureSource): string | und
 }
 
 function recordDay(figures: PhaseStatistics, today: Day): Figure {
-  const { bestDayByWords: best, biggestCut } = figures;
+  const { bestDayByWords: best } = figures;
   const on = (day: Day, words: number) => ({ value: formatNumber(words), caption: formatDate(day, today) });
-  if (biggestCut && isMostlyCutting(figures)) {
-    return {
-      label: 'Biggest cut',
-      ...on(biggestCut.day, biggestCut.cut),
-      explanation: 'The day with the most words cut. It is the record here, as more was cut than added.',
-    };
-  }
   const whyNone = best === null ? NO_SESSIONS : isWordless(figures) ? NO_WORDS : NO_GAIN;
   return {
     label: 'Best day',
