@@ -19,7 +19,7 @@ import { reportFailure } from '@/hooks/failures';
 import { useSetting } from '@/hooks/records';
 import { useSubmission } from '@/hooks/use-submission';
 import { describeDevice } from '@/services/support/diagnostics';
-import { queueSupportMessage, removeSupportMessage, SUPPORT_MESSAGES } from '@/services/support/messages';
+import { queueSupportMessage, SUPPORT_MESSAGES, takeRefusedMessage } from '@/services/support/messages';
 
 import { SentMessage } from './sent-message';
 
@@ -43,16 +43,19 @@ export function SupportSheet() {
   // The second tap of a double tap finds the form emptied, which is no mistake of the writer's.
   const submit = () => (sentId && form.getValues('body') === '' ? undefined : submission.submit());
 
-  function edit({ id, category, body, includeDiagnostics }: SupportMessage) {
+  // The card goes before the text comes back, so that the message is never there to be sent twice.
+  async function edit(id: string) {
+    const message = await takeRefusedMessage(store, id);
+    if (!message) return;
+    const { category, body, includeDiagnostics } = message;
     form.reset({
       category,
       includeDiagnostics,
       body: [form.getValues('body'), body].filter(Boolean).join('\n\n'),
     });
-    reportFailure(removeSupportMessage(store, id));
   }
   const cardOf = (message: SupportMessage) => (
-    <SentMessage key={message.id} message={message} onEdit={() => edit(message)} />
+    <SentMessage key={message.id} message={message} onEdit={() => reportFailure(edit(message.id))} />
   );
 
   const { device, appVersion } = describeDevice();

@@ -2,7 +2,7 @@ import { serverForSuite } from '@/testing/server/test-server';
 import { openDevice } from '@/testing/device/synced-device';
 
 import { readSetting } from '../database/settings';
-import { queueSupportMessage, retrySupportMessage, SUPPORT_MESSAGES } from './messages';
+import { queueSupportMessage, retrySupportMessage, SUPPORT_MESSAGES, takeRefusedMessage } from './messages';
 
 const server = serverForSuite();
 const FORM = { category: 'problem', body: 'The timer stopped overnight.', includeDiagnostics: false };
@@ -37,6 +37,16 @@ test('a refused message keeps its text, shows the reason and can be tried again'
   await retrySupportMessage(phone.store, id);
   await phone.sync();
   expect(await messages()).toMatchObject([{ status: 'sent', reason: null }]);
+});
+
+test('a refused message is taken back to be edited once, and not after it has been queued again', async () => {
+  const [edited, retried] = [await queue(), await queue()];
+  server.setFault({ refuse: 'Not today.' });
+  await phone.sync();
+  await retrySupportMessage(phone.store, retried);
+  const taken = await Promise.all([edited, edited, retried].map((id) => takeRefusedMessage(phone.store, id)));
+  expect(taken.map((message) => message?.body)).toEqual([FORM.body, undefined, undefined]);
+  expect(await messages()).toMatchObject([{ id: retried, status: 'queued' }]);
 });
 
 test('diagnostics leave the device only when asked for', async () => {

@@ -49,8 +49,15 @@ const changing = (id: string, change: Partial<SupportMessage>) => (messages: Sto
 export const retrySupportMessage = (store: Store, id: string) =>
   amendMessages(store, changing(id, { status: 'queued', reason: null }));
 
-export const removeSupportMessage = (store: Store, id: string) =>
-  amendMessages(store, (messages) => messages.filter((each) => each.id !== id));
+/** Removes a refused message, to be edited. Gives nothing if it has been taken or queued again meanwhile. */
+export async function takeRefusedMessage(store: Store, id: string): Promise<SupportMessage | undefined> {
+  let taken: SupportMessage | undefined;
+  await amendMessages(store, (messages) => {
+    taken = messages.find((each) => each.id === id && each.status === 'failed');
+    return messages.filter((each) => each !== taken);
+  });
+  return taken;
+}
 
 /** Sending one twice is harmless: the same id gets the same ticket. */
 export async function sendQueuedMessages(store: Store, backend: Backend, token: string): Promise<void> {
