@@ -1,10 +1,7 @@
-import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import { SubscriptionNeeded } from '@/services/account/access';
-
-import { messageOf } from './failures';
+import { onFailure } from './failures';
 
 export interface Submission {
   submit: () => void;
@@ -27,10 +24,7 @@ export function useSubmission<Typed extends FieldValues, Read>(
   const [busy, setBusy] = useState(false);
   const [refusals, setRefusals] = useState(0);
 
-  const fail = (error: unknown) => {
-    if (error instanceof SubscriptionNeeded) router.push({ pathname: '/paywall', params: { over: 'form' } });
-    else form.setError('root', { message: messageOf(error) });
-  };
+  const fail = onFailure((message) => form.setError('root', { message }));
 
   const submit = async () => {
     if (underWay.current) return;

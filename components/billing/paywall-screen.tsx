@@ -1,8 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useQuery } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { LostHistoryOffer } from '@/components/auth/lost-history-offer';
 import { useSignOut } from '@/components/auth/use-sign-out';
@@ -15,14 +14,15 @@ import { Row } from '@/components/common/row';
 import { Tappable } from '@/components/common/tappable';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { color, line, space } from '@/constants/tokens';
-import { useStore, useSyncScheduler } from '@/contexts/store-context';
+import { useSyncScheduler } from '@/contexts/store-context';
 import { goBack } from '@/hooks/navigation';
 import { useSubscription } from '@/hooks/use-subscription';
-import { refreshEntitlement } from '@/services/account/access';
 import type { Plan, PlanId } from '@/services/billing/billing';
 import { isSandbox } from '@/services/billing/sandbox';
 
+import { KeepEntitlementFresh } from './keep-entitlement-fresh';
 import { describePlan, PLAN_WORDS, useBilling } from './use-billing';
+import { usePurchase } from './use-purchase';
 
 const BENEFITS = [
   { icon: 'stopwatch', text: 'Time and log every session' },
@@ -32,20 +32,16 @@ const BENEFITS = [
 
 export function PaywallScreen() {
   const billing = useBilling();
-  const store = useStore();
   const scheduler = useSyncScheduler();
   const signOut = useSignOut();
   const { active, trialUsed } = useSubscription();
-  const overForm = useLocalSearchParams<{ over?: string }>().over === 'form';
+  const inFront = useIsFocused();
+  const { purchase, restore, busy, failure } = usePurchase(billing);
   const [planId, setPlanId] = useState<PlanId>('yearly');
   const plans = useQuery({
     queryKey: ['plans', trialUsed],
     queryFn: () => billing.getPlans(),
     throwOnError: false,
-  });
-  const billingCall = useMutation({
-    networkMode: 'always',
-    mutationFn: (work: () => Promise<unknown>) => work(),
   });
 
   // Another device may have subscribed since the last sync.
@@ -53,32 +49,17 @@ export function PaywallScreen() {
 
   // However it arrives: by a purchase, a restore, or sync from another device.
   useEffect(() => {
-    if (!active) return;
-    if (overForm) goBack();
-    else router.dismissTo('/');
-  }, [active, overForm]);
-
-  const purchase = async () => {
-    const outcome = await billing.purchase(planId);
-    if ((await refreshEntitlement(store, billing)).active && outcome === 'cancelled')
-      toast.success('You are already subscribed', { description: 'Nothing was bought.' });
-  };
-  const restore = async () => {
-    await billing.restore();
-    if (!(await refreshEntitlement(store, billing)).active)
-      throw new Error('This account has no active subscription to restore.');
-  };
+    if (active && inFront) goBack();
+  }, [active, inFront]);
 
   return (
     <FormSheet
       title={trialUsed ? 'Subscribe to keep writing' : 'Start your free week'}
       action={trialUsed ? 'Subscribe' : 'Start free trial'}
-      submission={{
-        submit: () => billingCall.mutate(purchase),
-        busy: billingCall.isPending,
-        failure: billingCall.error?.message,
-      }}
+      submission={{ submit: () => purchase(planId), busy, failure }}
     >
+      {/* The store may have renewed the subscription since it was last asked. */}
+      <KeepEntitlementFresh />
       <LostHistoryOffer />
       <Card>
         {BENEFITS.map(({ icon, text }) => (
@@ -107,12 +88,7 @@ export function PaywallScreen() {
       </View>
       {isSandbox(billing) && <Callout message="Billing is a sandbox: no money moves." />}
       <View>
-        <Button
-          label="Restore purchases"
-          tone="plain"
-          disabled={billingCall.isPending}
-          onPress={() => billingCall.mutate(restore)}
-        />
+        <Button label="Restore purchases" tone="plain" disabled={busy} onPress={restore} />
         <Button label="Continue read-only" tone="plain" onPress={goBack} />
         <Button label="Privacy" tone="plain" onPress={() => router.push('/privacy')} />
         <Button label="Sign out" tone="plain" onPress={signOut} />

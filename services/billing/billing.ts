@@ -13,7 +13,8 @@ export interface Plan {
 /** What the app needs from a store. */
 export interface Billing {
   getPlans(): Promise<Plan[]>;
-  purchase(planId: PlanId): Promise<'purchased' | 'cancelled'>;
+  /** `signal` aborts when the Paywall closes, as on signing out. Show no payment sheet after that. */
+  purchase(planId: PlanId, signal?: AbortSignal): Promise<'purchased' | 'cancelled'>;
   restore(): Promise<EntitlementStatus>;
   /** Asked every minute while the app is in use. Reject when the store cannot say: the last answer stands. */
   getEntitlement(): Promise<EntitlementStatus>;

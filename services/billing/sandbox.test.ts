@@ -57,6 +57,33 @@ test('a cancelled purchase is no error and uses no trial', async () => {
   expect(await billing.getEntitlement()).toEqual({ active: false, expiresAt: null, trialUsed: false });
 });
 
+test('a second purchase buys nothing on top of the trial, even if its question was already open', async () => {
+  const second = sandboxBilling(phone.store, phone.backend, () =>
+    phone.billing.purchase('yearly').then(() => true),
+  );
+  expect([await second.purchase('yearly'), await phone.billing.purchase('yearly')]).toEqual([
+    'cancelled',
+    'cancelled',
+  ]);
+  expect((await phone.billing.getEntitlement()).expiresAt).toBe(NOON + 7 * DAY_MS);
+});
+
+describe.each([
+  ['its screen closes', (screen) => screen.abort()],
+  ['another writer signs up', () => phone.account.signOut().then(() => phone.signUp())],
+])('a purchase buys nothing if %s', (_, leave) => {
+  test.each(['while the server hangs', 'while its question is open'])('%s', async (when) => {
+    const screen = new AbortController();
+    const hangs = when.includes('server');
+    const confirm = jest.fn(async () => (await leave(screen), true));
+    const readUser = async (token) => (hangs && (await leave(screen)), phone.backend.readUser(token));
+    const billing = sandboxBilling(phone.store, { ...phone.backend, readUser }, confirm);
+    expect(await billing.purchase('yearly', screen.signal)).toBe('cancelled');
+    expect(confirm).toHaveBeenCalledTimes(hangs ? 0 : 1);
+    for (const each of [billing, phone.billing]) expect((await each.getEntitlement()).trialUsed).toBe(false);
+  });
+});
+
 test('another device is unlocked by restoring, or just by signing in', async () => {
   await phone.billing.purchase('monthly');
   await phone.sync();
@@ -90,7 +117,7 @@ test('the write path is shut before a subscription and from the moment it ends, 
 describe('rule 9: a later trial on another device never replaces', () => {
   test.each([
     ['an earlier trial', () => {}],
-    ['a purchase', (billing) => billing.purchase('yearly')],
+    ['a purchase', (billing) => billing.expireNow().then(() => billing.purchase('yearly'))],
     ['a manual expiry', (billing) => billing.expireNow()],
   ])('%s', async (_, afterTrial) => {
     await phone.billing.purchase('monthly');

@@ -68,6 +68,7 @@ export async function openDevice(
     /** The trial, then a year. */
     async subscribe() {
       await device.billing.purchase('yearly');
+      await device.billing.expireNow();
       await device.billing.purchase('yearly');
       return device;
     },
