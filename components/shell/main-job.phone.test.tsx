@@ -4,10 +4,13 @@ import { Alert } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/time-units';
 import { connectBackend } from '@/services/backend/backend';
+import { writeSignIn } from '@/services/account/sign-in';
+import { openDatabase } from '@/services/database/open';
 import { temporaryFolders } from '@/testing/files/folders';
 import { APP_TEST_LIMIT_MS, fill, launchApp, letTimePass, press } from '@/testing/phone/app';
 import { imitatePhoneIntl } from '@/testing/phone/intl';
 import { spawnServer } from '@/testing/server/process';
+import { startSmtpListener } from '@/testing/server/smtp-listener';
 
 // The preset's network module sends nothing, so requests go through Node's.
 jest.mock('axios', () => {
@@ -18,20 +21,26 @@ jest.mock('axios', () => {
 const WRITER = { email: 'writer@example.com', password: 'a long password' };
 const newFolder = temporaryFolders();
 
-let server;
+let server, smtp;
 beforeAll(async () => {
-  server = await spawnServer(['--import', 'tsx', 'server/main.ts'], { DATA_DIR: newFolder() });
+  smtp = await startSmtpListener();
+  server = await spawnServer(['--import', 'tsx', 'server/main.ts'], {
+    DATA_DIR: newFolder(),
+    SMTP_URL: smtp.url,
+    SUPPORT_EMAIL: 'help@example.com',
+  });
   process.env.EXPO_PUBLIC_API_URL = server.url;
 });
 afterAll(async () => {
   delete process.env.EXPO_PUBLIC_API_URL;
   await server.kill();
+  smtp.close();
 });
 
 async function recordsOnServer() {
   const backend = connectBackend(server.url);
   const { token } = await backend.signIn(WRITER);
-  const changes = { projects: [], tasks: [], sessions: [] };
+  const changes = { projects: [], drafts: [], tasks: [], sessions: [] };
   return (await backend.sync(token, { lastPulledAt: null, changes })).changes;
 }
 
@@ -94,6 +103,27 @@ test(
       ],
     });
     expect(alert).toHaveBeenCalledTimes(1);
+  },
+  APP_TEST_LIMIT_MS,
+);
+
+test(
+  'a forgotten password is replaced with the code that the mail server received',
+  async () => {
+    const writer = { ...WRITER, email: 'forgetful@example.com' };
+    const backend = connectBackend(server.url);
+    await backend.signUp(writer);
+    await writeSignIn(await openDatabase(() => {}), null);
+    launchApp(Date.now());
+
+    await fill({ 'E-mail': writer.email });
+    await press('button', 'Forgot password?');
+    const [mail] = await Promise.all([smtp.nextMail(), press('button', 'Send the code')]);
+    expect(mail.recipients).toEqual([`<${writer.email}>`]);
+    await fill({ Code: mail.body.match(/\d{8}/)[0], 'New password': 'a newer password' });
+    await press('button', 'Set password and sign in');
+    await screen.findByRole('button', { name: 'Start free trial' });
+    await expect(backend.signIn(writer)).rejects.toThrow('password is wrong');
   },
   APP_TEST_LIMIT_MS,
 );

@@ -21,6 +21,8 @@ export function launchApp(now: number): void {
   render(createElement(ExpoRoot, { context: getMockContext('./app'), location: '/' }));
 }
 
+export const nativeScreens = () => screen.UNSAFE_root.findAll(({ type }) => /^RNS(Modal)?Screen$/.test(type));
+
 export const letTimePass = (ms: number) => jest.advanceTimersByTime(ms);
 
 export async function press(role: string, name: string | RegExp): Promise<void> {
