@@ -72,7 +72,7 @@ test('with SMTP, codes and tickets are sent, and a message cannot add headers or
   expect(ticket.headers).toEqual(
     expect.arrayContaining([
       `Reply-To: ${email}`,
-      'Subject: Ticket WS-1001: problem',
+      expect.stringMatching(/^Subject: Ticket WS-\d+: problem$/),
       'From: Writing Statistics Tracker <help@example.com>',
     ]),
   );

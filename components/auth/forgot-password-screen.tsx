@@ -22,6 +22,10 @@ export function ForgotPasswordScreen() {
   );
 }
 
+function BackToSignIn() {
+  return <Button label="Back to sign-in" tone="plain" onPress={() => router.dismissTo('/welcome')} />;
+}
+
 function AskForCode({ email, onSent }: { email: string; onSent: (email: string) => void }) {
   const { account } = useSignIn();
   const form = useForm({ resolver: zodResolver(forgotPasswordSchema), defaultValues: { email } });
@@ -42,7 +46,7 @@ function AskForCode({ email, onSent }: { email: string; onSent: (email: string) 
           tone="soft"
           onPress={() => form.handleSubmit((typed) => onSent(typed.email))()}
         />
-        <Button label="Back to sign-in" tone="plain" onPress={() => router.dismissTo('/welcome')} />
+        <BackToSignIn />
       </SignInLayout>
     </FormProvider>
   );
@@ -67,7 +71,8 @@ function NewPassword({ email, onStartOver }: { email: string; onStartOver: () =>
         <FormText name="code" label="Code" inputMode="numeric" autoComplete="one-time-code" autoFocus />
         <PasswordField label="New password" isNew onSubmit={submission.submit} />
         <SubmitButton action="Set password and sign in" submission={submission} />
-        <Button label="Ask for another code" tone="plain" onPress={onStartOver} />
+        <Button label="Ask for another code" tone="soft" onPress={onStartOver} />
+        <BackToSignIn />
       </SignInLayout>
     </FormProvider>
   );

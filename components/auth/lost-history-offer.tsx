@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { AppText } from '@/components/common/app-text';
 import { Button } from '@/components/common/button';
@@ -9,7 +9,9 @@ import { color } from '@/constants/tokens';
 import { useSignIn } from '@/contexts/sign-in-context';
 import { useStore, useSyncScheduler } from '@/contexts/store-context';
 import { formatCount } from '@/domain/format';
-import { bringHistoryAlong, findLostHistory, type LostHistory } from '@/services/account/lost-history';
+import { bringHistoryAlong, type LostHistory } from '@/services/account/lost-history';
+
+import { useLostHistories } from './use-lost-histories';
 
 const DISCARD = {
   title: 'Discard your earlier work?',
@@ -26,14 +28,11 @@ function describe({ projects, subscribed }: LostHistory): string {
 
 /** Shown to a writer who has signed up again after the server lost their account. */
 export function LostHistoryOffer() {
-  const { account, backend, keptAccounts } = useSignIn();
+  const { account, backend } = useSignIn();
   const store = useStore();
   const scheduler = useSyncScheduler();
   const cache = useQueryClient();
-  const history = useQuery({
-    queryKey: ['lost history', keptAccounts],
-    queryFn: () => findLostHistory(store, keptAccounts),
-  }).data;
+  const [history] = useLostHistories();
   const choice = useMutation({
     networkMode: 'always',
     async mutationFn(work: () => Promise<void>) {

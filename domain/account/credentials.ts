@@ -37,8 +37,12 @@ export const deviceKeySchema = z.object({
 });
 
 export const accountStateRequestSchema = z.object({ userId: z.guid('The user id must be a UUID.') });
-/** `unknown`: the server has neither the account nor a record of its deletion, so it has lost it. */
-export const ACCOUNT_STATES = ['exists', 'deleted', 'unknown'] as const;
+/**
+ * `unknown`: the server has neither the account nor a record of its deletion, so it has lost it.
+ * `successorDeleted`: it was lost, and the account into which a device brought its history has been deleted.
+ */
+export const ACCOUNT_STATES = ['exists', 'deleted', 'unknown', 'successorDeleted'] as const;
+export const isLost = (state: AccountState) => state === 'unknown' || state === 'successorDeleted';
 
 export type AccountState = (typeof ACCOUNT_STATES)[number];
 export type FromDevice<Body = object> = Body & z.output<typeof deviceKeySchema>;

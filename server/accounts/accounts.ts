@@ -11,12 +11,13 @@ import type { Database, UserRow } from '../database/tables';
 import { Rejection, signedOut } from '../http/errors';
 import { countAttempt, uncountAttempt } from './attempts';
 import { callerOf, rememberDevice } from './known-devices';
-import { hashSecret, matchesSecret } from './secrets';
+import { hashSecret, matchesSecret, TRY_PREVIOUS_PASSWORD } from './secrets';
 import { issueToken, revokeToken } from './tokens';
 import { findUser, profileOf, withUserLocked } from './users';
 
 const taken = () => new Rejection(409, 'This e-mail address already has an account. Sign in instead.');
-const wrongCredentials = () => new Rejection(401, 'The e-mail address or the password is wrong.');
+const wrongCredentials = () =>
+  new Rejection(401, `The e-mail address or the password is wrong. ${TRY_PREVIOUS_PASSWORD}`);
 
 async function admit(transaction: Database, user: UserRow, device: FromDevice, now: number) {
   await rememberDevice(transaction, user, device);

@@ -49,13 +49,14 @@ export async function countAttempt({ db, now }: Context, kind: AttemptKind, call
     .returning(['count', 'endsAt'])
     .executeTakeFirstOrThrow();
   if (count <= most) return;
+  await uncountAttempt(db, kind, caller);
   throw new Rejection(
     429,
     `${refusal} in ${formatCount(Math.ceil((endsAt - now()) / MINUTE_MS), 'minute')}.`,
   );
 }
 
-/** For an attempt that was right. It leaves the wrong ones counted, which may be a stranger's. */
+/** For an attempt that was right, or came to nothing. It leaves the others counted, which may be a stranger's. */
 export async function uncountAttempt(db: Database, kind: AttemptKind, caller: Caller): Promise<void> {
   const key = keyOf(kind, caller);
   await db

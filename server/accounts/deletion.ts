@@ -1,10 +1,10 @@
-import type { AccountState } from '@/domain/account/credentials';
+import { isLost, type AccountState } from '@/domain/account/credentials';
 
 import type { Context } from '../context';
 import { Rejection, signedOut } from '../http/errors';
 import { logFailure } from '../log';
 import { countAttempt, forgetAttempts } from './attempts';
-import { matchesSecret, sha256 } from './secrets';
+import { matchesSecret, sha256, TRY_PREVIOUS_PASSWORD } from './secrets';
 import { findUser, withUserLocked } from './users';
 
 /** Put in `deletedAccounts` by the upgrade, for the accounts that were deleted before it. */
@@ -16,7 +16,9 @@ export async function deleteAccount(context: Context, userId: string, password: 
   if (!user) throw signedOut();
   await countAttempt(context, 'deletion', { email: user.email, knownDevice: true });
   // Not 401, which would sign the writer out over a typing mistake.
-  if (!(await matchesSecret(user.passwordHash, password))) throw new Rejection(403, 'The password is wrong.');
+  if (!(await matchesSecret(user.passwordHash, password))) {
+    throw new Rejection(403, `The password is wrong. ${TRY_PREVIOUS_PASSWORD}`);
+  }
 
   // First, as nothing could find this mail once the address is gone; and last, for any written in between.
   const removeMail = () => mailer.removeCopies((email) => email === user.email);
@@ -29,7 +31,10 @@ export async function deleteAccount(context: Context, userId: string, password: 
       .execute();
     await transaction
       .insertInto('deletedAccounts')
-      .values([{ hash: sha256(userId) }, ...former].map(({ hash }) => ({ hash, erased: 0 })))
+      .values([
+        { hash: sha256(userId), erased: 0, wasLost: 0 },
+        ...former.map(({ hash }) => ({ hash, erased: 0, wasLost: 1 }) as const),
+      ])
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     // Every other table cascades from this row.
@@ -55,8 +60,13 @@ export async function finishErasing({ db, storage, mailer }: Context): Promise<v
 export async function accountState({ db }: Context, userId: string): Promise<{ state: AccountState }> {
   // In this order, a deletion between the two reads is never taken for a loss.
   if (await findUser(db, 'id', userId)) return { state: 'exists' };
-  const deleted = db.selectFrom('deletedAccounts').select('hash').where('hash', '=', sha256(userId));
-  return { state: (await deleted.executeTakeFirst()) ? 'deleted' : 'unknown' };
+  const deleted = await db
+    .selectFrom('deletedAccounts')
+    .select('wasLost')
+    .where('hash', '=', sha256(userId))
+    .executeTakeFirst();
+  if (!deleted) return { state: 'unknown' };
+  return { state: deleted.wasLost ? 'successorDeleted' : 'deleted' };
 }
 
 /**
@@ -65,7 +75,7 @@ export async function accountState({ db }: Context, userId: string): Promise<{ s
  */
 export async function claimLostAccount(context: Context, userId: string, lostId: string) {
   const answer = await accountState(context, lostId);
-  if (answer.state === 'unknown') {
+  if (isLost(answer.state)) {
     await withUserLocked(context.db, userId, (transaction) =>
       transaction
         .insertInto('formerAccounts')

@@ -11,7 +11,7 @@ import { MINUTE_MS } from '@/domain/time-units';
 import type { Context } from '../context';
 import { Rejection } from '../http/errors';
 import { logFailure } from '../log';
-import { countAttempt, forgetAttempts } from './attempts';
+import { countAttempt, forgetAttempts, uncountAttempt } from './attempts';
 import { callerOf, rememberDevice } from './known-devices';
 import { hashResetCode, hashSecret } from './secrets';
 import { findUser, withUserLocked } from './users';
@@ -24,7 +24,8 @@ const wrongCode = () => new Rejection(400, 'This code is wrong or has expired. A
 export async function mailResetCode(context: Context, request: FromDevice<{ email: string }>): Promise<void> {
   const { db, now, mailer } = context;
   const { email } = request;
-  await countAttempt(context, 'resetMail', await callerOf(db, request));
+  const caller = await callerOf(db, request);
+  await countAttempt(context, 'resetMail', caller);
   const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
   const hash = await hashResetCode(email, code);
   const user = await findUser(db, 'email', email);
@@ -44,7 +45,17 @@ export async function mailResetCode(context: Context, request: FromDevice<{ emai
         'If you did not ask for it, ignore this message. Your password has not changed.',
       ].join('\n\n'),
     })
-    .catch((error) => logFailure('Mailing a reset code', error));
+    .catch(async (error) => {
+      logFailure('Mailing a reset code', error);
+      // A code that has been guessed at stays counted, or failing mail would allow endless guesses.
+      const untried = { userId: user.id, hash, tries: 0, knownDeviceTries: 0 };
+      const withdrawn = await db
+        .deleteFrom('resetCodes')
+        .where((row) => row.and(untried))
+        .executeTakeFirst();
+      if (withdrawn.numDeletedRows > 0) await uncountAttempt(db, 'resetMail', caller);
+    })
+    .catch((error) => logFailure('Withdrawing a reset code', error));
 }
 
 export async function resetPassword({ db, now }: Context, request: FromDevice<PasswordReset>): Promise<void> {

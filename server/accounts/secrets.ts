@@ -2,6 +2,9 @@ import { createHash } from 'node:crypto';
 
 import { hash, verify } from '@node-rs/argon2';
 
+/** The server cannot tell that it has been restored from a backup, which brings an earlier password back. */
+export const TRY_PREVIOUS_PASSWORD = 'If you changed the password lately, try the previous one.';
+
 // Keyboards spell "é" in two ways, and a password must match from every device.
 const canonical = (secret: string) => secret.normalize('NFKC');
 

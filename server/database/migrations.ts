@@ -3,6 +3,7 @@ import { Migrator, type Migration } from 'kysely';
 import { toFormat1 } from './migrations/format-1';
 import { migrateAccounts } from './migrations/format-2-accounts';
 import { migrateSync } from './migrations/format-2-sync';
+import { migrateAccountsToFormat3 } from './migrations/format-3-accounts';
 import type { Database } from './tables';
 
 /** Add a migration; never edit one that has been released. */
@@ -12,6 +13,11 @@ const migrations: Record<string, Migration> = {
     async up(db) {
       await migrateAccounts(db);
       await migrateSync(db);
+    },
+  },
+  '0003-third-format': {
+    async up(db) {
+      await migrateAccountsToFormat3(db);
     },
   },
 };

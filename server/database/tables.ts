@@ -33,11 +33,10 @@ export interface Tables extends SyncTables {
   attempts: { emailHash: string; kind: string; byKnownDevice: 0 | 1; count: number; endsAt: number };
   /** Accounts that the server lost, and whose history a device has brought into this one. */
   formerAccounts: { userId: string; hash: string };
-  /** `erased` is 0 until the account's bytes have left the database's files. */
-  deletedAccounts: { hash: string; erased: 0 | 1 };
+  /** `erased` is 0 until the account's bytes have left the database's files. `wasLost` marks a former account. */
+  deletedAccounts: { hash: string; erased: 0 | 1; wasLost: 0 | 1 };
   healthCheck: { filler: string };
   tickets: TicketRow;
-  ticketCounter: { lastNumber: number };
 }
 
 export type Database = Kysely<Tables>;

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@/domain/time-units';
+import { backUp } from '@/testing/server/backups';
 import { aSupportRequest, ENGINES, serverForSuite } from '@/testing/server/test-server';
 
 describe.each(ENGINES)('POST /support on %s', (engine) => {
@@ -13,12 +14,21 @@ describe.each(ENGINES)('POST /support on %s', (engine) => {
   test('the same id gets the same ticket and one mail; another account gets its own', async () => {
     const request = aSupportRequest();
     const [first, again] = await Promise.all([send(request), send(request)]);
-    expect(first).toEqual({ status: 200, body: { ticketId: expect.stringMatching(/^WS-\d{4}$/) } });
+    expect(first).toEqual({ status: 200, body: { ticketId: expect.stringMatching(/^WS-\d{9}$/) } });
     expect(again).toEqual(first);
     expect(mailed()).toMatchObject([
       { to: 'support@example.com', subject: `Ticket ${first.body.ticketId}: problem`, text: request.body },
     ]);
     expect((await send(request, await server.signUp())).body).not.toEqual(first.body);
+  });
+
+  test('a restore does not give out again the numbers of the tickets that it loses', async () => {
+    const restore = await backUp(server, account.user.id);
+    const threeTickets = () =>
+      Promise.all([1, 2, 3].map(async () => (await send(aSupportRequest())).body.ticketId));
+    const lost = await threeTickets();
+    await restore();
+    expect(new Set([...lost, ...(await threeTickets())]).size).toBe(6);
   });
 
   test('an account opens at most 20 tickets an hour, and a repeat is not one of them', async () => {

@@ -1,16 +1,25 @@
+import { randomInt } from 'node:crypto';
+
 import type { SupportRequest } from '@/domain/support';
 import { MINUTE_MS } from '@/domain/time-units';
 
 import { countAttempt } from '../accounts/attempts';
 import { withUserLocked } from '../accounts/users';
 import type { Context } from '../context';
-import type { TicketRow } from '../database/tables';
+import type { Database, TicketRow } from '../database/tables';
 import { logFailure } from '../log';
 
 /** Long enough for the first attempt to have ended. */
 const MAIL_AGAIN_AFTER_MS = 15 * MINUTE_MS;
 
 const ticketIdOf = ({ number }: TicketRow) => `WS-${number}`;
+
+/** Random, because a restored backup would set a counter back to numbers that writers already hold. */
+async function newTicketNumber(db: Database): Promise<number> {
+  const number = randomInt(100_000_000, 1_000_000_000);
+  const taken = await db.selectFrom('tickets').select('id').where('number', '=', number).executeTakeFirst();
+  return taken ? newTicketNumber(db) : number;
+}
 
 export async function openTicket(context: Context, userId: string, request: SupportRequest) {
   const stored = await withUserLocked(context.db, userId, async (transaction, { email }) => {
@@ -24,15 +33,10 @@ export async function openTicket(context: Context, userId: string, request: Supp
     if (earlier) return { ticket: earlier, email, isNew: false };
 
     await countAttempt({ ...context, db: transaction }, 'ticket', { email, knownDevice: true });
-    const { lastNumber } = await transaction
-      .updateTable('ticketCounter')
-      .set((row) => ({ lastNumber: row('lastNumber', '+', 1) }))
-      .returning('lastNumber')
-      .executeTakeFirstOrThrow();
     const ticket: TicketRow = {
       userId,
       id,
-      number: lastNumber,
+      number: await newTicketNumber(transaction),
       category,
       body,
       diagnostics:

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { aProject, aSession } from '@/testing/records';
+import { backUp } from '@/testing/server/backups';
 import { aSupportRequest, PASSWORD, serverForSuite } from '@/testing/server/test-server';
 import { openDevice, openDevices } from '@/testing/device/synced-device';
 
@@ -26,6 +27,17 @@ test('a wrong password is explained and changes nothing', async () => {
   );
   await expect(phone.account.deleteAccount('not the password')).rejects.toThrow('The password is wrong.');
   expect(await readSignIn(phone.db)).toEqual(before);
+});
+
+test('once a restore has brought the previous password back, the refusal suggests it', async () => {
+  const restore = await backUp(server, phone.store.userId);
+  await phone.account.forgotPassword(email);
+  const reset = { email, code: server.mail.at(-1).text.match(/\d{8}/)[0], password: 'a new password' };
+  await phone.account.resetPassword(reset);
+  await restore();
+  await expect(phone.account.signIn(reset)).rejects.toThrow('try the previous one');
+  await expect(tablet.account.deleteAccount(reset.password)).rejects.toThrow('try the previous one');
+  expect(await (await phone.signIn(email)).sync()).toBe('done');
 });
 
 test('a device that has signed in before still can while a stranger guesses', async () => {

@@ -16,6 +16,8 @@ import { readSignIn, writeSignIn, type SignIn } from './sign-in';
 
 export type AccountActions = ReturnType<typeof accountActions>;
 
+const MAY_BE_DELETED = 'If it has deleted the account, this device will be cleared as soon as it hears.';
+
 const wasRefused = (error: unknown) => failureOf(error)?.kind === 'refused';
 
 /** What a writer can do with an account. A failure rejects with a message that is fit to show. */
@@ -68,19 +70,20 @@ export function accountActions(db: Database, backend: Backend, device: Device) {
         await amendSetting(transaction, ENDED_TOKENS, (tokens) => [...tokens, current.token]);
       }),
 
-    /** Deletes the account on the server, then all that it has on this device, and signs out. */
-    async deleteAccount(password: string): Promise<void> {
+    /** Deletes the account on the server, then all that it and these lost accounts have here, and signs out. */
+    async deleteAccount(password: string, lostIds: string[] = []): Promise<void> {
       const current = await readSignIn(db);
       if (!current) throw new Error('Sign in to delete your account.');
       const { userId, token } = current;
-      await backend.deleteAccount(token, password).catch(async (error: unknown) => {
+      await backend.deleteAccount(token, password).catch(async (error: Error) => {
+        if (wasRefused(error)) throw error;
         // Only the answer may have been lost, to this call or to an earlier one.
-        const state = wasRefused(error)
-          ? 'exists'
-          : await backend.accountState(userId).catch(() => undefined);
-        if (state !== 'deleted') throw error;
+        const state = await backend.accountState(userId).catch(() => undefined);
+        if (state === 'deleted') return;
+        const unsure = state === undefined || failureOf(error)?.kind === 'timeout';
+        throw unsure ? new Error(`${error.message} ${MAY_BE_DELETED}`) : error;
       });
-      await eraseAccount({ db, userId }, device);
+      for (const id of [...lostIds, userId]) await eraseAccount({ db, userId: id }, device);
     },
 
     /** For a history that the writer has chosen not to bring along. */

@@ -76,7 +76,7 @@ test('nor does it when the answer is lost', async () => {
 
 test('nor when the connection stays down, and the writer tries again later', async () => {
   server.setFault({ loseAnswer: true });
-  await expect(account.deleteAccount(PASSWORD)).rejects.toThrow('cannot be reached');
+  await expect(account.deleteAccount(PASSWORD)).rejects.toThrow(/cannot be reached.*If it has deleted/);
   expect(left()).toEqual(traces);
   server.setFault();
   await account.deleteAccount(PASSWORD);

@@ -8,12 +8,15 @@ import { inTransaction } from '../database/store';
 import type { Database } from '../database/tables';
 import { withDeviceKey, type Device } from './device';
 import { eraseAccount, finishErasing } from './erase';
+import { readProfile } from './profile';
 import { tokenOf } from './sign-in';
+import { holdsUnsentWork } from './unsent';
 
 /** An account that is not signed in here, and what the server says of it. */
 export interface KeptAccount {
   userId: string;
-  state: AccountState;
+  email: string;
+  state: Exclude<AccountState, 'successorDeleted'>;
 }
 
 /** Sign-ins that have ended on the device, and that the server has yet to hear of. */
@@ -30,13 +33,21 @@ async function revokeEndedTokens(db: Database, backend: Backend, device: Device)
   }
 }
 
-async function checkAccount(db: Database, backend: Backend, device: Device, userId: string) {
+async function checkAccount(
+  db: Database,
+  backend: Backend,
+  device: Device,
+  userId: string,
+): Promise<KeptAccount[]> {
   const scope = { db, userId };
   if (await tokenOf(scope)) return [];
-  const state = await backend.accountState(userId);
+  const { email } = await readProfile(scope);
+  let state = await backend.accountState(userId);
+  // The deleted account never had the work that is unsent here, so its writer has not asked to delete that.
+  if (state === 'successorDeleted') state = (await holdsUnsentWork(scope)) ? 'unknown' : 'deleted';
   // On this answer alone. A 401 also follows a password reset, and a server's loss of its database.
   if (state === 'deleted') await eraseAccount(scope, device);
-  return [{ userId, state }];
+  return [{ userId, email, state }];
 }
 
 /**
@@ -48,8 +59,6 @@ export async function settleAccounts(db: Database, backend: Backend, device: Dev
   const checks = await Promise.allSettled(
     (await readUserIds(db)).map((userId) => checkAccount(db, backend, device, userId)),
   );
-  const accounts: KeptAccount[] = checks.flatMap((check) =>
-    check.status === 'fulfilled' ? check.value : [],
-  );
+  const accounts = checks.flatMap((check) => (check.status === 'fulfilled' ? check.value : []));
   return { accounts, finished: [...checks, ...(await chores)].every(({ status }) => status === 'fulfilled') };
 }

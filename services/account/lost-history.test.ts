@@ -8,13 +8,14 @@ import { readSetting } from '../database/settings';
 import { readUnsavedForms, writeTyping } from '../unsaved/unsaved-forms';
 import { queueSupportMessage } from '../support/messages';
 import { chooseSubject, startTimer, TIMER } from '../timer/timer';
-import { bringHistoryAlong, findLostHistory } from './lost-history';
+import { bringHistoryAlong, findLostHistories } from './lost-history';
 import { readProfile, setPreference } from './profile';
 
 const server = serverForSuite();
 let phone, tablet, email, lostId, project, session;
 
-const offerOn = async (device) => findLostHistory(device.store, (await device.account.settle()).accounts);
+const offerOn = async (device) =>
+  (await findLostHistories(device.store, (await device.account.settle()).accounts))[0] ?? null;
 const bring = (device) => bringHistoryAlong(device.store, device.backend, lostId);
 const loseDatabase = () => server.db.deleteFrom('users').execute();
 
@@ -132,6 +133,37 @@ describe('nothing is offered', () => {
     await tablet.account.deleteAccount(PASSWORD);
     await phone.signUp(email);
     expect([await offerOn(phone), await readUserIds(phone.db)]).toEqual([null, [phone.store.userId]]);
+  });
+});
+
+describe('deleting the account that was made after the loss', () => {
+  beforeEach(loseDatabase);
+
+  test('takes the history that is still on offer with it, and no other writer’s', async () => {
+    const other = (await phone.signUp()).store.userId;
+    await loseDatabase();
+    await phone.signUp(email);
+    await phone.account.deleteAccount(PASSWORD, [(await offerOn(phone)).userId]);
+    expect(await readUserIds(phone.db)).toEqual([other]);
+  });
+
+  test.each([
+    ['a session that was not sent', () => tablet.save('sessions', aSession(project))],
+    [
+      'a form that was not saved',
+      () => writeTyping(tablet.store, { form: 'projects', id: 'new' }, { title: 'Sequel' }),
+    ],
+    ['a running timer', () => startTimer(tablet.store, project.id, tablet.store.newId())],
+  ])('leaves the history on another device that has %s', async (_, work) => {
+    await work();
+    const before = await tablet.records();
+    await bring(await phone.signUp(email));
+    await phone.account.deleteAccount(PASSWORD);
+    expect(await tablet.sync()).toBe('signed-out');
+    expect((await tablet.account.settle()).accounts).toEqual([{ userId: lostId, email, state: 'unknown' }]);
+
+    await bring(await tablet.signUp(email));
+    expect(await tablet.records()).toEqual(before);
   });
 });
 

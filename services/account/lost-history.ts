@@ -1,3 +1,4 @@
+import { isLost } from '@/domain/account/credentials';
 import { isEntitled, NO_ENTITLEMENT } from '@/domain/account/entitlement';
 import { mergePreferences } from '@/domain/account/preferences';
 import { timedPart } from '@/domain/timer/state';
@@ -22,19 +23,18 @@ export interface LostHistory {
   subscribed: boolean;
 }
 
-export async function findLostHistory(store: Store, kept: KeptAccount[]): Promise<LostHistory | null> {
+export async function findLostHistories(store: Store, kept: KeptAccount[]): Promise<LostHistory[]> {
   const own = await readProfile(store);
+  const histories = [];
   for (const { userId } of kept.filter(({ state }) => state === 'unknown')) {
     const lost = { db: store.db, userId };
+    // Read anew, as one that has been brought along or discarded since has no profile.
     const { email, entitlement } = await readProfile(lost);
     if (email !== own.email) continue;
-    return {
-      userId,
-      projects: (await readProjects(lost)).length,
-      subscribed: isEntitled(entitlement, store.now()),
-    };
+    const projects = (await readProjects(lost)).length;
+    histories.push({ userId, projects, subscribed: isEntitled(entitlement, store.now()) });
   }
-  return null;
+  return histories;
 }
 
 /** An account has one timer, so beside one that is running the other becomes a session to save. */
@@ -50,7 +50,7 @@ async function bringTimer(transaction: Store, lostId: string): Promise<void> {
 export async function bringHistoryAlong(store: Store, backend: Backend, lostId: string): Promise<void> {
   const token = await tokenOf(store);
   if (!token) throw new Error('Sign in to bring your work along.');
-  if ((await backend.claimLostAccount(token, lostId)) !== 'unknown') {
+  if (!isLost(await backend.claimLostAccount(token, lostId))) {
     throw new Error('That account is no longer lost: it has been restored or deleted.');
   }
   await whileSignedIn(store, token, async (transaction) => {

@@ -29,6 +29,13 @@ function explain(error: unknown): unknown {
   return new BackendError({ kind: 'refused', status, rows: body.refused }, body.message);
 }
 
+interface Call<Body> {
+  token?: string;
+  body?: object;
+  responseSchema: z.ZodType<Body>;
+  limitMs?: number;
+}
+
 export function createClient(baseURL: string) {
   const http = create({
     baseURL,
@@ -39,13 +46,13 @@ export function createClient(baseURL: string) {
 
   return async function call<Body>(
     route: `${'POST' | 'DELETE'} /${string}`,
-    { token, body = {}, responseSchema }: { token?: string; body?: object; responseSchema: z.ZodType<Body> },
+    { token, body = {}, responseSchema, limitMs = CALL_LIMIT_MS }: Call<Body>,
   ): Promise<Body> {
     const [method, url] = route.split(' ');
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
     // Android reports the end of a request's own time limit as a plain network error.
     const controller = new AbortController();
-    const limit = setTimeout(() => controller.abort(), CALL_LIMIT_MS);
+    const limit = setTimeout(() => controller.abort(), limitMs);
     const response = await http
       .request({ method, url, headers, data: body, signal: controller.signal })
       .catch((error: unknown) => {
