@@ -1,4 +1,5 @@
-import { NEWER_SESSION_DEFAULTS, type Kind, type Records, type Session } from './records';
+import { changedFacts, FACTS, fieldsOf, type Fact } from './facts';
+import type { Kind, Records } from './records';
 import { DAY_MS } from './time-units';
 
 export const TOMBSTONE_DAYS = 30;
@@ -9,47 +10,72 @@ export function nextUpdatedAt(now: number, previous = 0): number {
   return Math.max(now, previous + 1);
 }
 
-type Version = Pick<Records[Kind], 'updatedAt' | 'deletedAt'>;
+type ChangeTimes = Pick<Records[Kind], 'updatedAt' | 'deletedAt'>;
 
 /**
- * A task or session that goes with its project keeps its `updatedAt`, so that it can come back unchanged.
+ * A child that goes with its project keeps its `updatedAt`, so that it can come back unchanged.
  * It is told from one that was deleted by itself by its two times, which must therefore differ.
  */
-export const wentWithProject = ({ updatedAt, deletedAt }: Version) =>
+export const wentWithProject = ({ updatedAt, deletedAt }: ChangeTimes) =>
   deletedAt !== null && deletedAt !== updatedAt;
 
-const NEWER_FIELDS: Partial<Session> = NEWER_SESSION_DEFAULTS;
+/** A child as it would be had its project not been deleted. */
+export const apartFromProject = <V extends ChangeTimes>(version: V): V =>
+  wentWithProject(version) ? { ...version, deletedAt: null } : version;
 
-function hasNewerFields(record: object): boolean {
-  const fields: Record<string, unknown> = { ...NEWER_FIELDS, ...record };
-  return Object.entries(NEWER_FIELDS).some(([name, unset]) => fields[name] !== unset);
+/**
+ * The `updatedAt` of the write that last changed each fact, by the fact's name. A fact that is not named has the
+ * time of `others`, or else the record's own.
+ */
+export type FactTimes = Partial<Record<string, number>>;
+
+/** A record as sync holds it. */
+export type Version<K extends Kind = Kind> = Records[K] & { factTimes?: FactTimes };
+
+const timeOf = ({ factTimes, updatedAt }: Version, { name }: Fact) =>
+  Math.min(factTimes?.[name] ?? factTimes?.others ?? updatedAt, updatedAt);
+
+function withTimes<V extends Version>(kind: Kind, record: V, timeFor: (fact: Fact) => number): V {
+  const times = FACTS[kind].map((fact) => [fact.name, timeFor(fact)] as const);
+  const others = Math.min(...times.map(([, time]) => time));
+  const later = Object.fromEntries(times.filter(([, time]) => time > others));
+  return { ...record, factTimes: others < record.updatedAt ? { others, ...later } : {} };
 }
 
-/** Last write wins. Of two copies of one version, the one that has not lost its newer fields wins. */
-export function outranks(version: Version, other: Version): boolean {
-  if (version.updatedAt !== other.updatedAt) return version.updatedAt > other.updatedAt;
-  return (
-    version.deletedAt === null &&
-    other.deletedAt === null &&
-    hasNewerFields(version) &&
-    !hasNewerFields(other)
+/** Dates the facts in which `record` differs from the version that it replaces. The rest keep their times. */
+export function nextVersion<V extends Version>(kind: Kind, record: V, previous: V | undefined): V {
+  if (!previous) return record;
+  const changed = changedFacts(kind, previous, record);
+  return withTimes(kind, record, (fact) =>
+    changed.includes(fact) ? record.updatedAt : timeOf(previous, fact),
   );
 }
 
-const SESSION_TIMES = ['startAt', 'endAt', 'pausedSeconds'];
+const laterFacts = (kind: Kind, version: Version, other: Version) =>
+  FACTS[kind].filter((fact) => timeOf(version, fact) > timeOf(other, fact));
 
-/** A field that an edit leaves out keeps its value, so that an app which does not know it cannot erase it. */
-export function withFieldsLeftOut(edit: object, stored: Record<string, unknown>): Record<string, unknown> {
-  const merged: Record<string, unknown> = { ...stored, ...edit };
-  // Such an app edits only clock times.
-  const retimed = !('timing' in edit) && SESSION_TIMES.some((name) => merged[name] !== stored[name]);
-  return retimed ? { ...merged, timing: 'clock' } : merged;
+/** Whether `version` holds a write that `other` has neither seen nor outranked. */
+export const addsTo = (kind: Kind, version: Version, other: Version) =>
+  version.updatedAt > other.updatedAt || laterFacts(kind, version, other).length > 0;
+
+/**
+ * The later write wins for each fact, and for whether the record is deleted. A tie goes to `held`. Versions may
+ * therefore meet in any order and any number of times, with no need to know what they were made from.
+ */
+export function mergeVersions<V extends Version>(kind: Kind, held: V, offered: V): V {
+  const { updatedAt, deletedAt } = offered.updatedAt > held.updatedAt ? offered : held;
+  const record = { ...held, ...fieldsOf(offered, laterFacts(kind, offered, held)), updatedAt, deletedAt };
+  return withTimes(kind, record, (fact) => Math.max(timeOf(held, fact), timeOf(offered, fact)));
 }
 
-/** Gives a session that came through an older app the newer fields of `stored`, except those set on it since. */
-export function withNewerFields(session: Session, stored: Session): Session {
-  const known = Object.entries(session).filter(
-    ([name, value]) => NEWER_FIELDS[name as keyof Session] !== value,
-  );
-  return withFieldsLeftOut(Object.fromEntries(known), stored) as Session;
+/** The edits that a tombstone carries, without the deletion. Undefined if it does not tell them apart. */
+export function beforeDeletion<V extends Version>(kind: Kind, tombstone: V): V | undefined {
+  const updatedAt = Math.max(...FACTS[kind].map((fact) => timeOf(tombstone, fact)));
+  return updatedAt < tombstone.updatedAt ? { ...tombstone, updatedAt, deletedAt: null } : undefined;
 }
+
+const haveSameValues = (one: Record<string, unknown> = {}, other: Record<string, unknown> = {}) =>
+  Object.keys({ ...one, ...other }).every((name) => name === 'factTimes' || one[name] === other[name]);
+
+export const isSameVersion = (version: Version, other: Version | undefined) =>
+  haveSameValues(version, other) && haveSameValues(version.factTimes, other?.factTimes);

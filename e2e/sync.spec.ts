@@ -24,7 +24,7 @@ test.use({ viewport: { width: 320, height: 640 } });
 async function pushFromElsewhere(server, changes) {
   const { call } = callerOf(server.url);
   const { token } = (await call('POST /auth/login', WRITER)).body;
-  expect((await call('POST /sync', { ...AFTER_EVERYTHING, changes }, token)).status).toBe(200);
+  expect((await call('POST /sync', { format: 3, ...AFTER_EVERYTHING, changes }, token)).status).toBe(200);
 }
 
 test('a deleted project comes back with work from another device, and says why', async ({

@@ -15,6 +15,7 @@ import { capitalise, formatFullDate } from '@/domain/format';
 import { RECORD_NOUNS } from '@/domain/records';
 import { sessionDay, withWallStart } from '@/domain/sessions/days';
 import { joinDetails, sessionWording } from '@/domain/sessions/list-wording';
+import { DELETED_LONG_AGO } from '@/domain/wire/sync';
 import { reportFailure } from '@/hooks/failures';
 import { useAccessGate } from '@/hooks/use-access-gate';
 import { writeRecord } from '@/services/database/write';
@@ -35,6 +36,12 @@ function nameOf({ kind, record }: FailedChange, calendar: Calendar): string {
   return joinDetails(formatFullDate(sessionDay(session, calendar)), timeOfDay, change ?? duration);
 }
 
+/** The deleted project that is why the change failed. One that has been purged is still live on this device. */
+function deletedProjectOf({ kind, record, reason, project }: FailedChange) {
+  if (kind === 'projects') return reason === DELETED_LONG_AGO ? record : undefined;
+  return project?.deletedAt === null ? undefined : project;
+}
+
 export function FailedChangeCard({ change }: { change: FailedChange }) {
   const store = useStore();
   const calendar = useCalendar();
@@ -42,6 +49,7 @@ export function FailedChangeCard({ change }: { change: FailedChange }) {
   const { kind, project } = change;
   const { id } = change.record;
   const noun = RECORD_NOUNS[kind];
+  const lostProject = deletedProjectOf(change);
 
   const discard = async () => {
     const message = `The ${noun} goes back to how the server has it, or is removed if the server does not have it.`;
@@ -56,11 +64,11 @@ export function FailedChangeCard({ change }: { change: FailedChange }) {
       <AppText variant="heading">{nameOf(change, calendar)}</AppText>
       {project && <AppText variant="caption">In “{project.title}”</AppText>}
       <AppText color={color.danger}>{change.reason}</AppText>
-      {project && project.deletedAt !== null && (
+      {lostProject && (
         <Button
           label="Bring the project back"
           tone="soft"
-          onPress={gated(() => reportFailure(writeRecord(store, 'projects', project)))}
+          onPress={gated(() => reportFailure(writeRecord(store, 'projects', lostProject)))}
         />
       )}
       <Row wrap>

@@ -33,7 +33,7 @@ export function SyncRow() {
       {(failed === 0 || waiting > 0 || problem !== null) && (
         <SettingsRow
           icon="cloud-upload"
-          title={describeWaiting(waiting)}
+          title={waiting === 0 && problem === null ? 'Syncing…' : describeWaiting(waiting)}
           detail={problem ?? 'Saved on this device'}
           onPress={syncNow}
         />

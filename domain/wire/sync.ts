@@ -1,21 +1,30 @@
 import { z } from 'zod';
 
 import type { Preferences } from '../account/preferences';
-import { instant, LATEST_DATE } from '../field-rules';
+import { FACTS } from '../facts';
+import { firstMessage, instant, LATEST_DATE } from '../field-rules';
 import { KINDS, RECORD_FIELDS, RECORD_SCHEMAS, type Kind, type Records } from '../records';
+import { TOMBSTONE_DAYS, type Version } from '../versions';
 import { bytesOfText, PAGE_ROWS } from './pages';
-import { timeCodec } from './times';
+import { decodeTime, encodeTime, timeCodec } from './times';
 import { encodeUser, wirePreferencesSchema, wireUserSchema } from './user';
 
-export type Changes = { [K in Kind]: Records[K][] };
+/** An app and a server sync only if they agree on this, as either would drop the fields that it does not know. */
+export const SYNC_FORMAT = 3;
+
+export const OUTDATED_APP = 'Update this app to sync. Your changes are kept on this device.';
+export const OUTDATED_SERVER =
+  'The server must be updated before this app can sync. Your changes are kept on this device.';
+
+export type Changes = { [K in Kind]: Version<K>[] };
 
 export interface Change {
   kind: Kind;
-  record: Records[Kind];
+  record: Version;
 }
 
 export function groupChanges(list: readonly Change[]): Changes {
-  const changes: Record<Kind, Records[Kind][]> = { projects: [], drafts: [], tasks: [], sessions: [] };
+  const changes: Record<Kind, Version[]> = { projects: [], drafts: [], tasks: [], sessions: [] };
   for (const { kind, record } of list) changes[kind].push(record);
   return changes as Changes;
 }
@@ -60,37 +69,74 @@ const byKind = <T>(make: (kind: Kind) => T) => ({
 });
 const recordTimes = byKind((kind) => timeCodec(RECORD_FIELDS[kind]));
 
+function encodeVersion(kind: Kind, version: Version) {
+  const encoded = recordTimes[kind].encode(version);
+  if (!version.factTimes) return encoded;
+  const times = Object.entries(version.factTimes).map(([name, time]) => [name, encodeTime(time)]);
+  return { ...encoded, factTimes: Object.fromEntries(times) };
+}
+
 /** As it is sent, for measuring a page. */
 export const bytesOfChange = ({ kind, record }: Change) =>
-  bytesOfText(JSON.stringify(recordTimes[kind].encode(record)));
+  bytesOfText(JSON.stringify(encodeVersion(kind, record)));
 
 /** A request or a response, ready for JSON. */
-export function encodeSync({ changes, user, ...rest }: SyncRequest | SyncResponse) {
+export function encodeSync({ changes, user, ...rest }: SyncRequest | Omit<SyncResponse, 'format'>) {
   return {
     ...cursorTimes.encode(rest),
-    changes: byKind((kind) => changes[kind].map(recordTimes[kind].encode)),
+    format: SYNC_FORMAT,
+    changes: byKind((kind) => changes[kind].map((version) => encodeVersion(kind, version))),
     user: user && encodeUser(user),
   };
 }
 
-export const wireIdSchema = z.guid('The id must be a UUID.');
+const wireIdSchema = z.guid('The id must be a UUID.');
 
-/** Only what settles a conflict. The other fields are checked row by row, so that one bad row blocks nothing. */
-const pushedRowSchema = z.looseObject({
-  id: wireIdSchema,
-  updatedAt: instant('The time of the change'),
-  deletedAt: instant('The time of deletion').nullable(),
-});
-export type PushedRow = z.output<typeof pushedRowSchema>;
+const factTimesSchema = (kind: Kind) =>
+  z
+    .partialRecord(
+      z.enum(['others', ...FACTS[kind].map(({ name }) => name)]),
+      z.preprocess(decodeTime, instant('The time of a fact')),
+    )
+    .optional();
+
+/** `record` is missing if its fields are invalid, which `problem` then explains. */
+export interface PushedRow extends Pick<Version, 'id' | 'updatedAt' | 'deletedAt' | 'factTimes'> {
+  record?: Records[Kind];
+  problem?: string;
+}
+
+/**
+ * Only what settles a conflict must be valid, so that one bad row blocks nothing. The rest is checked at once all
+ * the same, so that a call which waits for its turn holds nothing but what could be stored.
+ */
+const pushedRowSchema = (kind: Kind) =>
+  z
+    .looseObject({
+      id: wireIdSchema,
+      updatedAt: instant('The time of the change'),
+      deletedAt: instant('The time of deletion').nullable(),
+      factTimes: factTimesSchema(kind),
+    })
+    .transform((row): PushedRow => {
+      const { id, updatedAt, deletedAt, factTimes } = row;
+      const { data, error } = RECORD_SCHEMAS[kind].safeParse(row);
+      return { id, updatedAt, deletedAt, factTimes, record: data, problem: error && firstMessage(error) };
+    });
 
 const TOO_MANY_ROWS = `A sync can carry at most ${PAGE_ROWS} changes.`;
 // Counted before any row is read, so that a huge list is refused quickly.
 const pageOf = <Item extends z.ZodType>(item: Item) =>
   z.array(z.any()).max(PAGE_ROWS, TOO_MANY_ROWS).pipe(z.array(item)).default([]);
-const pushedRows = (kind: Kind) => pageOf(recordTimes[kind].decoding(pushedRowSchema));
+const pushedRows = (kind: Kind) => pageOf(recordTimes[kind].decoding(pushedRowSchema(kind)));
 
 export const syncRequestSchema = cursorTimes.decoding(
   z.object({
+    // First, as only the first fault is reported. It blames no row, so an app of another format keeps its queue.
+    format: z.literal(SYNC_FORMAT, {
+      error: ({ input }) =>
+        typeof input === 'number' && input > SYNC_FORMAT ? OUTDATED_SERVER : OUTDATED_APP,
+    }),
     ...cursorFields,
     changes: z
       .object(byKind(pushedRows))
@@ -105,10 +151,14 @@ export const syncRequestSchema = cursorTimes.decoding(
 );
 export type ReceivedSync = z.output<typeof syncRequestSchema>;
 
-const pulledRows = <K extends Kind>(kind: K) => z.array(recordTimes[kind].decoding(RECORD_SCHEMAS[kind]));
+const pulledRows = <K extends Kind>(kind: K) =>
+  z.array(
+    recordTimes[kind].decoding(RECORD_SCHEMAS[kind].and(z.object({ factTimes: factTimesSchema(kind) }))),
+  );
 
 export const syncResponseSchema = cursorTimes.decoding(
   z.object({
+    format: z.literal(SYNC_FORMAT),
     ...cursorFields,
     changes: z.object({
       projects: pulledRows('projects'),
@@ -123,6 +173,11 @@ export const syncResponseSchema = cursorTimes.decoding(
   }),
 );
 export type SyncResponse = z.output<typeof syncResponseSchema>;
+
+/** A server of format 1 or 2 answers whatever it is asked, and names no format. */
+export const olderResponseSchema = z.object({ format: z.never().optional(), hasMore: z.boolean() });
+
+export const DELETED_LONG_AGO = `It was deleted on another device more than ${TOMBSTONE_DAYS} days ago.`;
 
 export const refusalSchema = z.object({ id: z.string(), reason: z.string(), purged: z.boolean().optional() });
 export type Refusal = z.output<typeof refusalSchema>;

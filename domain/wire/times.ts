@@ -5,8 +5,9 @@ import { isInstant } from '../field-rules';
 const isoTime = z.iso.datetime();
 
 /** A time that cannot be read becomes NaN, so that its field's own rule names it. */
-const decodeTime = (text: unknown) => (isoTime.safeParse(text).success ? Date.parse(text as string) : NaN);
-const encodeTime = (time: unknown) => new Date(time as number).toISOString();
+export const decodeTime = (text: unknown) =>
+  isoTime.safeParse(text).success ? Date.parse(text as string) : NaN;
+export const encodeTime = (time: unknown) => new Date(time as number).toISOString();
 
 /** Converts the fields of `shape` that are declared as instants: ISO 8601 on the wire, milliseconds here. */
 export function timeCodec(shape: Record<string, z.ZodType>) {

@@ -50,7 +50,9 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
       entitlementExpiresAt: null,
       trialUsed: false,
     });
-    expect(await statusOf('POST /sync', { lastPulledAt: null, changes: {} }, body.token)).toBe(200);
+    expect(await statusOf('POST /sync', { format: 3, lastPulledAt: null, changes: {} }, body.token)).toBe(
+      200,
+    );
   });
 
   test('an address is given to one of several sign-ups at once', async () => {

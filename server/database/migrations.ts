@@ -4,6 +4,7 @@ import { toFormat1 } from './migrations/format-1';
 import { migrateAccounts } from './migrations/format-2-accounts';
 import { migrateSync } from './migrations/format-2-sync';
 import { migrateAccountsToFormat3 } from './migrations/format-3-accounts';
+import { migrateSyncToFormat3 } from './migrations/format-3-sync';
 import type { Database } from './tables';
 
 /** Add a migration; never edit one that has been released. */
@@ -18,6 +19,7 @@ const migrations: Record<string, Migration> = {
   '0003-third-format': {
     async up(db) {
       await migrateAccountsToFormat3(db);
+      await migrateSyncToFormat3(db);
     },
   },
 };

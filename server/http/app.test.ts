@@ -92,7 +92,9 @@ describe('rate limits', () => {
   });
 
   test('leave sync alone', async () => {
-    expect((await thirdResponse('POST /sync', { lastPulledAt: null, changes: {} })).status).toBe(200);
+    expect((await thirdResponse('POST /sync', { format: 3, lastPulledAt: null, changes: {} })).status).toBe(
+      200,
+    );
   });
 });
 

@@ -36,7 +36,13 @@ function withOnePartReplaced(value, replacement) {
 function aSyncBody() {
   const project = aProject();
   const changes = { projects: [project], tasks: [aTask(project)], sessions: [aSession(project)] };
-  return onWire({ lastPulledAt: 0, purgedThrough: 0, changes, user: encodeUser(FIRST_PREFERENCES) });
+  return onWire({
+    format: 3,
+    lastPulledAt: 0,
+    purgedThrough: 0,
+    changes,
+    user: encodeUser(FIRST_PREFERENCES),
+  });
 }
 
 const BODIES = {
@@ -86,7 +92,11 @@ describe.each(ENGINES)('bad input on %s', (engine) => {
   );
 
   test('a time must be ISO 8601, and the answer names the field', async () => {
-    const { status, body } = await server.call('POST /sync', '{"lastPulledAt":5,"changes":{}}', token);
+    const { status, body } = await server.call(
+      'POST /sync',
+      '{"format":3,"lastPulledAt":5,"changes":{}}',
+      token,
+    );
     expect([status, body.message, body.field]).toEqual([
       400,
       'lastPulledAt must be a date and time.',

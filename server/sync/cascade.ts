@@ -5,7 +5,7 @@ import { PAGE_ROWS } from '@/domain/wire/pages';
 import type { RecordStore } from './record-store';
 import { BYTES_OF_ROW, totalBytes } from './storage';
 
-// A project's tasks and sessions are deleted and brought back with it a page at a time, over the calls that
+// A project's children are deleted and brought back with it a page at a time, over the calls that
 // pull them, so that a large project holds up no other account.
 
 export async function queueCascades({ db, userId }: RecordStore, projectIds: string[]): Promise<void> {

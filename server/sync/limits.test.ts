@@ -19,7 +19,7 @@ const start = async (settings = {}) => ({
 });
 
 describe('under a 256 MB heap', () => {
-  const around = (rows) => `{"lastPulledAt":null,"changes":{"sessions":${rows}}}`;
+  const around = (rows) => `{"format":3,"lastPulledAt":null,"changes":{"sessions":${rows}}}`;
   const times = `"id":"${aProject().id}","updatedAt":"${iso(NOON)}","deletedAt":null`;
   /** Each makes a body of just under `bytes`. */
   const BODIES = [

@@ -22,7 +22,7 @@ async function purgePage(store: RecordStore): Promise<boolean> {
   if (!(await continueCascades(store))) return false;
   const { db, userId, user } = store;
   const old = await store.records
-    .select(['id', 'stamp', 'updatedAt', BYTES_OF_ROW.as('bytes')])
+    .select(['id', 'stamp', 'updatedAt', 'projectId', 'deletedWithProject', BYTES_OF_ROW.as('bytes')])
     .where('deletedAt', 'is not', null)
     .where('stamp', '<=', await newestOldStamp(store))
     .orderBy('stamp')
@@ -33,7 +33,14 @@ async function purgePage(store: RecordStore): Promise<boolean> {
 
   await db
     .insertInto('purgedIds')
-    .values(old.map(({ id, updatedAt }) => ({ userId, id, updatedAt })))
+    .values(
+      old.map(({ id, updatedAt, projectId, deletedWithProject }) => ({
+        userId,
+        id,
+        updatedAt,
+        withProjectId: deletedWithProject ? projectId : null,
+      })),
+    )
     .execute();
   await db
     .deleteFrom('records')
@@ -49,7 +56,7 @@ async function purgePage(store: RecordStore): Promise<boolean> {
   return old.length < PAGE_ROWS;
 }
 
-/** Keeps only the id and time of each old tombstone, which stop a long-absent device from bringing it back. */
+/** Keeps only what `PurgedRow` holds of each old tombstone, which stops a long-absent device from bringing it back. */
 export async function purgeTombstones(context: Context): Promise<void> {
   const now = context.now();
   if (now >= LATEST_STAMP_CLOCK) return;

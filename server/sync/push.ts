@@ -1,5 +1,7 @@
+import { FIRST_REAL_VERSION } from '@/domain/imported-versions';
 import { CHILD_KINDS, type Kind } from '@/domain/records';
-import { wireIdSchema, type PushedRow, type ReceivedSync, type Refusal } from '@/domain/wire/sync';
+import { beforeDeletion } from '@/domain/versions';
+import type { PushedRow, ReceivedSync, Refusal } from '@/domain/wire/sync';
 
 import { queueCascades } from './cascade';
 import { forgetPurged } from './purge';
@@ -21,11 +23,13 @@ interface Push extends PushResult {
 
 const isLive = (row?: Pick<UnstampedRow, 'deletedAt'>) => row?.deletedAt === null;
 
-async function liveProjectsOf(store: RecordStore, children: PushedRow[], stored: UnstampedRow[]) {
-  const named = [...children, ...stored].map(({ projectId }) => projectId);
-  const ids = named.filter((id): id is string => wireIdSchema.safeParse(id).success);
+async function projectsOf(store: RecordStore, children: PushedRow[], stored: UnstampedRow[]) {
+  const named = [...children.flatMap(({ record }) => record ?? []), ...stored];
+  const ids = named.flatMap((child) => ('projectId' in child ? (child.projectId ?? []) : []));
   const parents = await store.find([...new Set(ids)]);
-  return new Set(parents.filter((row) => row.kind === 'projects' && isLive(row)).map(({ id }) => id));
+  return new Map(
+    parents.filter(({ kind }) => kind === 'projects').map(({ id, deletedAt }) => [id, deletedAt]),
+  );
 }
 
 /** Writes the rows that win, and notes the others. */
@@ -34,7 +38,7 @@ async function applyRows({ store, request, lostIds, refused }: Push, kind: Kind,
   const found = await store.find(pushed.map(({ id }) => id));
   const stored = new Map(found.map((row) => [row.id, row]));
   const purged = await store.purgedAmong(pushed.map(({ id }) => id).filter((id) => !stored.has(id)));
-  const liveProjects = await liveProjectsOf(store, pushed, found);
+  const projects = await projectsOf(store, pushed, found);
   const withProject = new Set(kind === 'projects' ? [] : request.deletedWithProject);
 
   const winners = new Map<string, UnstampedRow>();
@@ -42,9 +46,9 @@ async function applyRows({ store, request, lostIds, refused }: Push, kind: Kind,
     const { id } = row;
     const resolved = resolvePush(kind, row, {
       stored: winners.get(id) ?? stored.get(id),
-      purgedVersion: purged.get(id),
+      purged: purged.get(id),
       withProject: withProject.has(id) && !isLive(row),
-      isLiveProject: (projectId) => liveProjects.has(projectId),
+      projects,
       storage: store.storage,
     });
     if (resolved.outcome === 'wins') winners.set(id, resolved.row);
@@ -71,8 +75,22 @@ async function holdsUnseenWork({ store, request, stampBefore }: Push, projectId:
   const unseen = store
     .liveChildrenOf(projectId)
     .where('stamp', '>', seenThrough ?? 0)
-    .where('stamp', '<=', stampBefore);
+    .where('stamp', '<=', stampBefore)
+    .where('updatedAt', '>=', FIRST_REAL_VERSION);
   return (await unseen.select('id').limit(1).execute()).length > 0;
+}
+
+/** What is left of a deletion that has lost: the edits that came with it, unless the project is deleted anyway. */
+async function withoutDeletion(
+  { store, lostIds }: Push,
+  { id, record, factTimes }: PushedRow,
+): Promise<PushedRow[]> {
+  const edited = record && beforeDeletion('projects', { ...record, factTimes });
+  const [stored] = await store.find([id]);
+  if (edited && isLive(stored))
+    return [{ id, updatedAt: edited.updatedAt, deletedAt: null, factTimes, record: edited }];
+  lostIds.push(id);
+  return [];
 }
 
 /** Applies a push. If anything was refused, the caller must roll the transaction back. */
@@ -83,11 +101,11 @@ export async function applyPush(store: RecordStore, request: ReceivedSync): Prom
   for (const kind of CHILD_KINDS) await applyRows(push, kind, request.changes[kind]);
 
   // Last, so that a deletion neither takes nor yields to what this very push has moved or changed.
-  const deletions = [];
-  for (const project of projects.filter((row) => !isLive(row))) {
-    if (await holdsUnseenWork(push, project.id)) push.lostIds.push(project.id);
-    else deletions.push(project);
+  const last = [];
+  for (const deletion of projects.filter((row) => !isLive(row))) {
+    if (await holdsUnseenWork(push, deletion.id)) last.push(...(await withoutDeletion(push, deletion)));
+    else last.push(deletion);
   }
-  await applyRows(push, 'projects', deletions);
+  await applyRows(push, 'projects', last);
   return push;
 }

@@ -1,9 +1,13 @@
-import type { Kind, Records } from '@/domain/records';
+import type { Kind } from '@/domain/records';
+import type { Version } from '@/domain/versions';
 import type { Change } from '@/domain/wire/sync';
 
 import type { UnstampedRow } from './record-store';
 
-export function rowOfRecord(kind: Kind, { updatedAt, deletedAt, ...fields }: Records[Kind]): UnstampedRow {
+export function rowOfRecord(
+  kind: Kind,
+  { updatedAt, deletedAt, factTimes, ...fields }: Version,
+): UnstampedRow {
   return {
     id: fields.id,
     kind,
@@ -11,7 +15,7 @@ export function rowOfRecord(kind: Kind, { updatedAt, deletedAt, ...fields }: Rec
     updatedAt,
     deletedAt,
     deletedWithProject: 0,
-    fields: JSON.stringify(fields),
+    fields: JSON.stringify(Object.keys(factTimes ?? {}).length > 0 ? { ...fields, factTimes } : fields),
   };
 }
 

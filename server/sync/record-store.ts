@@ -1,6 +1,6 @@
 import { withUserLocked } from '../accounts/users';
 import type { Context } from '../context';
-import type { RecordRow } from '../database/sync-tables';
+import type { PurgedRow, RecordRow } from '../database/sync-tables';
 import type { Database, UserRow } from '../database/tables';
 import { meterStorage } from './storage';
 
@@ -58,15 +58,14 @@ function openRecordStore(db: Database, user: UserRow, now: number, storageLimitB
       return ids.length === 0 ? [] : records.selectAll().where('id', 'in', ids).execute();
     },
 
-    /** The last `updatedAt` of each of these that has been purged. */
-    async purgedAmong(ids: string[]): Promise<Map<string, number>> {
+    async purgedAmong(ids: string[]): Promise<Map<string, PurgedRow>> {
       if (ids.length === 0) return new Map();
       const purged = db
         .selectFrom('purgedIds')
         .selectAll()
         .where('userId', '=', userId)
         .where('id', 'in', ids);
-      return new Map((await purged.execute()).map(({ id, updatedAt }) => [id, updatedAt]));
+      return new Map((await purged.execute()).map((row) => [row.id, row]));
     },
 
     async write(rows: UnstampedRow[]): Promise<void> {

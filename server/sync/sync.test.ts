@@ -33,31 +33,18 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
     expect(body.changes.sessions[0].startAt).toBe('2027-01-06T09:00:00.000Z');
   });
 
-  describe('a field that a push leaves out', () => {
-    const NEW = { timing: 'length', countedAt: NOON, wordsCut: 70, wordsRevised: 900 };
-    async function pushedWithoutNewFields(change) {
-      await account.sync({ sessions: [edited(session, 1, NEW)] });
-      const fields = Object.entries(edited(session, 2, change)).filter(([name]) => !(name in NEW));
-      return account.sync({ sessions: [Object.fromEntries(fields)] }, cursor);
-    }
-
-    test('keeps its stored value', async () => {
-      const { body } = await pushedWithoutNewFields({ notes: 'Edited' });
-      expect(body.changes.sessions).toEqual([onWire(edited(session, 2, { ...NEW, notes: 'Edited' }))]);
-    });
-
-    test('except that changed times mean clock times', async () => {
-      const { body } = await pushedWithoutNewFields({ endAt: session.endAt + 1000 });
-      expect(body.changes.sessions).toMatchObject([{ timing: 'clock', wordsCut: 70 }]);
-    });
-
-    test('is validated with the rest', async () => {
-      const { id, updatedAt } = edited(session, 1);
-      const { body } = await account.sync({
-        sessions: [{ id, updatedAt, deletedAt: null, endAt: session.startAt }],
-      });
-      expect(body.refused).toEqual([{ id, reason: 'End must be after the start.' }]);
-    });
+  test.each([
+    [undefined, 'Update this app to sync.'],
+    [2, 'Update this app to sync.'],
+    ['3', 'Update this app to sync.'],
+    [4, 'The server must be updated'],
+  ])('format %p is refused, with no row blamed and none stored', async (format, message) => {
+    const { status, body } = await account.sync(
+      { tasks: [edited(task, 1, { updatedAt: 'soon' })] },
+      { format },
+    );
+    expect([status, body.message, body.refused]).toEqual([400, expect.stringContaining(message), undefined]);
+    expect((await account.sync({}, cursor)).body).toMatchObject({ format: 3, changes: NOTHING });
   });
 
   describe('rule 1: the cursor is the server’s', () => {
@@ -90,6 +77,20 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
     ])('%s gets the winner back and does not move the cursor', async (_, by) => {
       const { body } = await account.sync({ sessions: [edited(session, by, { notes: 'lost' })] }, cursor);
       expect(body).toMatchObject({ ...cursor, changes: { sessions: [onWire(session)] } });
+    });
+
+    test('rows that date their facts are merged, and one that does not wins or loses whole', async () => {
+      const dating = (name, by, fields) =>
+        edited(session, by, {
+          ...fields,
+          factTimes: { others: iso(session.updatedAt), [name]: iso(session.updatedAt + by) },
+        });
+      const stored = async (row) => (await account.sync({ sessions: [row] }, cursor)).body.changes.sessions;
+      await stored(dating('notes', 9, { notes: 'Later' }));
+      const merged = [{ notes: 'Later', wordsAdded: 5, updatedAt: iso(session.updatedAt + 9) }];
+      expect(await stored(dating('words', 3, { wordsAdded: 5 }))).toMatchObject(merged);
+      expect(await stored(edited(session, 8, { wordsAdded: 8 }))).toMatchObject(merged);
+      expect(await stored(edited(session, 10))).toEqual([onWire(edited(session, 10))]);
     });
 
     test('a losing write is settled before it could be refused', async () => {
@@ -153,7 +154,7 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
     });
 
     test('loses to a child that the device has not pulled, whatever its date', async () => {
-      const unseen = aSession(project, { updatedAt: 5 });
+      const unseen = aSession(project, { updatedAt: Date.parse('1999-01-01') });
       await account.sync({ sessions: [unseen] });
       const { body } = await account.sync({ projects: [deleted(project, 400 * DAY_MS)] }, cursor);
       expect(body.changes).toEqual(onWire({ ...NOTHING, projects: [project], sessions: [unseen] }));
@@ -298,6 +299,19 @@ describe.each(ENGINES)('POST /sync on %s', (engine) => {
       expect((await account.sync({ tasks: [edited(task, 2)] })).body.refused).toMatchObject([
         { purged: true },
       ]);
+    });
+
+    test('waits for a project’s children to come back, however many pages they take', async () => {
+      for (let page = 0; page < 3; page++)
+        await account.sync({ sessions: many(400, () => aSession(project)) });
+      await account.sync({ projects: [deleted(project, 9)] }, AFTER_EVERYTHING);
+      await account.everything();
+      // The call brings back one page, and its device stays for no more.
+      server.clock.now += 31 * DAY_MS;
+      await account.sync({ projects: [edited(project, 10)] }, AFTER_EVERYTHING);
+      await server.runMaintenance();
+      const { sessions } = await account.everything();
+      expect(sessions.filter(({ deletedAt }) => deletedAt === null)).toHaveLength(1201);
     });
 
     test('makes only a device that missed the tombstone start over', async () => {

@@ -22,7 +22,11 @@ async function push(store: RecordStore, request: ReceivedSync): Promise<string[]
   return lostIds;
 }
 
-export function sync(context: Context, userId: string, request: ReceivedSync): Promise<SyncResponse> {
+export function sync(
+  context: Context,
+  userId: string,
+  request: ReceivedSync,
+): Promise<Omit<SyncResponse, 'format'>> {
   return withRecordStore(context, userId, async (store) => {
     const { user } = store;
     // Such a device's changes may build on records that are no longer here, so they wait until it has compared.

@@ -7,7 +7,7 @@ import {
   type PasswordReset,
 } from '@/domain/account/credentials';
 import type { SupportRequest } from '@/domain/support';
-import { encodeSync, syncResponseSchema, type SyncRequest } from '@/domain/wire/sync';
+import { encodeSync, olderResponseSchema, syncResponseSchema, type SyncRequest } from '@/domain/wire/sync';
 import { signInResponseSchema } from '@/domain/wire/user';
 
 import { createClient } from './client';
@@ -45,7 +45,7 @@ export function connectBackend(address: string) {
       call('POST /sync', {
         token,
         body: encodeSync(request),
-        responseSchema: syncResponseSchema,
+        responseSchema: syncResponseSchema.or(olderResponseSchema),
       }),
     contactSupport: (token: string, body: SupportRequest) =>
       call('POST /support', { token, body, responseSchema: ticketResponse }),

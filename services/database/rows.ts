@@ -1,5 +1,6 @@
 import type { Kind, Records, Session } from '@/domain/records';
 import { isKnownZone, zoneOffsetMs } from '@/domain/time-zones';
+import type { Version } from '@/domain/versions';
 
 import type { Scope } from './store';
 import type { Tables } from './tables';
@@ -8,44 +9,58 @@ import type { Tables } from './tables';
 const FLAGS = ['done', 'countJumped'];
 
 export function recordOfRow<K extends Kind>(row: Tables[K]): Records[K] {
-  const { userId: _owner, utcOffset: _offset, ...record } = row as unknown as Record<string, unknown>;
+  const {
+    userId: _owner,
+    utcOffset: _offset,
+    factTimes: _times,
+    ...record
+  } = row as unknown as Record<string, unknown>;
   for (const flag of FLAGS) if (flag in record) record[flag] = record[flag] === 1;
   return record as Records[K];
 }
+
+export const versionOfRow = <K extends Kind>(row: Tables[K]): Version<K> => ({
+  ...recordOfRow<K>(row),
+  factTimes: JSON.parse(row.factTimes),
+});
 
 export function utcOffsetOf({ startAt, timeZone }: Pick<Session, 'startAt' | 'timeZone'>): number | null {
   return isKnownZone(timeZone) ? zoneOffsetMs(startAt, timeZone) : null;
 }
 
-function rowOfRecord(userId: string, record: Records[Kind]): Tables[Kind] {
-  const row: Record<string, unknown> = { ...record, userId };
+function rowOfRecord(userId: string, record: Version): Tables[Kind] {
+  const row: Record<string, unknown> = {
+    ...record,
+    userId,
+    factTimes: JSON.stringify(record.factTimes ?? {}),
+  };
   for (const flag of FLAGS) if (flag in row) row[flag] = Number(row[flag]);
   if ('startAt' in record) row.utcOffset = utcOffsetOf(record);
   return row as unknown as Tables[Kind];
 }
 
-/** Finds tombstones too. */
-export async function findRecords<K extends Kind>({ db, userId }: Scope, kind: K, ids: string[]) {
+async function findRows<K extends Kind>({ db, userId }: Scope, kind: K, ids: readonly string[]) {
   if (ids.length === 0) return [];
-  const rows = await db
+  const rows = db
     .selectFrom(kind as Kind)
     .selectAll()
     .where('userId', '=', userId)
-    .where('id', 'in', ids)
-    .execute();
-  return rows.map((row) => recordOfRow<K>(row as Tables[K]));
+    .where('id', 'in', ids);
+  return (await rows.execute()) as Tables[K][];
 }
 
-export async function findRecordsById<K extends Kind>(scope: Scope, kind: K, ids: string[]) {
-  return new Map((await findRecords(scope, kind, ids)).map((record) => [record.id, record]));
-}
-
+/** Finds a tombstone too. */
 export async function findRecord<K extends Kind>(scope: Scope, kind: K, id: string) {
-  return (await findRecords(scope, kind, [id]))[0];
+  return (await findRows(scope, kind, [id])).map(recordOfRow<K>)[0];
+}
+
+/** By id, tombstones included. For the write path and sync, which alone need the times of facts. */
+export async function findVersions<K extends Kind>(scope: Scope, kind: K, ids: readonly string[]) {
+  return new Map((await findRows(scope, kind, ids)).map((row) => [row.id, versionOfRow<K>(row)]));
 }
 
 /** Stores up to 1,000 records as they are. Only the write path and sync may call this. */
-export async function putRecords<K extends Kind>({ db, userId }: Scope, kind: K, records: Records[K][]) {
+export async function putRecords<K extends Kind>({ db, userId }: Scope, kind: K, records: Version<K>[]) {
   if (records.length === 0) return;
   await db
     .replaceInto(kind as Kind)

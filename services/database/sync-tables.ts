@@ -18,8 +18,5 @@ export interface SyncTables {
     resent: Generated<0 | 1>;
   };
   /** Empty except while sync is starting over: see sync/start-over.ts. */
-  unconfirmedRecords: RecordKey & {
-    /** 1 if it was stored by an app that dropped the newer session fields. */
-    fromOlderApp: Generated<0 | 1>;
-  };
+  unconfirmedRecords: RecordKey;
 }

@@ -9,12 +9,17 @@ interface Owned {
   userId: string;
 }
 
+interface Synced extends Owned {
+  /** JSON: see domain/versions.ts. */
+  factTimes: string;
+}
+
 export interface Tables extends SyncTables {
-  projects: Project & Owned;
-  drafts: Draft & Owned;
-  tasks: Omit<Task, 'done'> & Owned & { done: 0 | 1 };
+  projects: Project & Synced;
+  drafts: Draft & Synced;
+  tasks: Omit<Task, 'done'> & Synced & { done: 0 | 1 };
   /** `utcOffset` is that of the session's zone at its start, kept so that reading looks nothing up. */
-  sessions: Omit<Session, 'countJumped'> & Owned & { countJumped: 0 | 1; utcOffset: number | null };
+  sessions: Omit<Session, 'countJumped'> & Synced & { countJumped: 0 | 1; utcOffset: number | null };
   /** `typed` and `session` are JSON: see domain/forms/unsaved.ts. */
   unsavedForms: Owned & FormKey & { typed: string; session: string | null };
   settings: Owned & { key: string; value: string };

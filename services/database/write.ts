@@ -1,11 +1,11 @@
 import { firstMessage } from '@/domain/field-rules';
 import { RECORD_NOUNS, RECORD_SCHEMAS, type Kind, type RecordInput, type Records } from '@/domain/records';
-import { nextUpdatedAt } from '@/domain/versions';
+import { nextUpdatedAt, nextVersion, type Version } from '@/domain/versions';
 
 import { requireSubscription } from '../account/access';
 import { tombstoneUnsettledChildren } from '../sync/project-deletions';
-import { idsOf, updateQueue } from '../sync/queue';
-import { findRecord, findRecords, findRecordsById, putRecords } from './rows';
+import { idsOf, queueOf } from '../sync/queue';
+import { findRecord, findVersions, putRecords } from './rows';
 import { inTransaction, type Store, type Topic } from './store';
 
 export class RecordDeleted extends Error {
@@ -59,7 +59,7 @@ function* batchesOf<T>(items: readonly T[]): Generator<T[]> {
 
 async function put<K extends Kind>(store: Store, kind: K, inputs: readonly RecordInput<Records[K]>[]) {
   for (const batch of batchesOf(inputs)) {
-    const stored = await findRecordsById(store, kind, idsOf(batch));
+    const stored = await findVersions(store, kind, idsOf(batch));
     const records = batch.map((input) => {
       const updatedAt = nextUpdatedAt(store.now(), stored.get(input.id)?.updatedAt);
       const checked = RECORD_SCHEMAS[kind].safeParse({ ...input, updatedAt, deletedAt: null });
@@ -73,21 +73,27 @@ async function put<K extends Kind>(store: Store, kind: K, inputs: readonly Recor
 
 async function requireLiveProjects(store: Store, records: Records[Kind][]) {
   const ids = new Set(records.flatMap((record) => ('projectId' in record ? record.projectId : [])));
-  const live = (await findRecords(store, 'projects', [...ids])).filter(({ deletedAt }) => deletedAt === null);
+  const projects = await findVersions(store, 'projects', [...ids]);
+  const live = [...projects.values()].filter(({ deletedAt }) => deletedAt === null);
   if (live.length < ids.size) throw new Error('That project has been deleted. Choose another.');
 }
 
 async function update<K extends Kind>(store: Store, kind: K, id: string, changes: Changes<K>) {
   const stored = await findRecord(store, kind, id);
   if (stored?.deletedAt !== null) throw new RecordDeleted(kind);
-  if (Object.keys(changes).length > 0) await put(store, kind, [{ ...stored, ...changes }]);
-  // No new version, but one that failed to sync is tried again.
-  else await updateQueue(store, kind).set({ failure: null }).where('id', '=', id).execute();
+  // Saving a failed change as it is makes a new version too, which outranks a deletion that it had lost to.
+  if (Object.keys(changes).length > 0 || (await hasFailed(store, kind, id)))
+    await put(store, kind, [{ ...stored, ...changes }]);
+}
+
+async function hasFailed(store: Store, kind: Kind, id: string): Promise<boolean> {
+  const entry = queueOf(store).select('failure').where('kind', '=', kind).where('id', '=', id);
+  return Boolean((await entry.executeTakeFirst())?.failure);
 }
 
 async function remove(store: Store, kind: Kind, ids: readonly string[]) {
   for (const batch of batchesOf(ids)) {
-    const stored = await findRecordsById(store, kind, batch);
+    const stored = await findVersions(store, kind, batch);
     const tombstones = [...stored.values()]
       .filter(({ deletedAt }) => deletedAt === null)
       .map((record) => {
@@ -104,10 +110,14 @@ async function putAndQueue<K extends Kind>(
   store: Store,
   kind: K,
   records: Records[K][],
-  stored: Map<string, Records[K]>,
+  stored: Map<string, Version<K>>,
 ) {
   if (records.length === 0) return;
-  await putRecords(store, kind, records);
+  await putRecords(
+    store,
+    kind,
+    records.map((record) => nextVersion(kind, record, stored.get(record.id))),
+  );
   // A record that was not in the queue was the server's version.
   const serverCopy = (id: string) => (stored.has(id) ? JSON.stringify(stored.get(id)) : null);
   await store.db

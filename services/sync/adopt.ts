@@ -1,58 +1,56 @@
-import { CHILD_KINDS, KINDS, type Kind } from '@/domain/records';
+import { KINDS, type Kind } from '@/domain/records';
+import { PAGE_ROWS } from '@/domain/wire/pages';
 
+import { findVersions, putRecords } from '../database/rows';
 import { readSetting } from '../database/settings';
 import type { Scope } from '../database/store';
 import { CURSOR } from './apply-response';
 import { FIRST_DOWNLOAD_ENDED } from './first-download';
-import { noteUnseenWork, RETURNED_PROJECTS, WITH_UNSEEN_WORK } from './project-deletions';
+import { noteUnseenWork, projectGaining, RETURNED_PROJECTS, WITH_UNSEEN_WORK } from './project-deletions';
 import { forgetRecords, idsOf } from './queue';
 import { markAllUnconfirmed, resendUnconfirmed } from './start-over';
+import { mergeOwn } from './take-records';
 
 const SYNC_SETTINGS = [CURSOR, FIRST_DOWNLOAD_ENDED, WITH_UNSEEN_WORK, RETURNED_PROJECTS];
 
-/** The ids of the records of which `other` holds the same version or a later one. */
-const matchedBy = ({ db, userId }: Scope, other: string, kind: Kind) =>
-  db
-    .selectFrom(`${kind as 'tasks'} as own`)
-    .innerJoin(`${kind as 'tasks'} as other`, 'other.id', 'own.id')
-    .select('own.id')
-    .where('own.userId', '=', userId)
-    .where('other.userId', '=', other)
-    .whereRef('other.updatedAt', '>=', 'own.updatedAt');
-
-/** The projects in which the account has live work that the former one lacks. */
-async function projectsAhead(transaction: Scope, fromUserId: string): Promise<string[]> {
-  const ids = [];
-  for (const kind of CHILD_KINDS) {
-    const ahead = transaction.db
-      .selectFrom(kind)
-      .select('projectId as id')
-      .distinct()
-      .where('userId', '=', transaction.userId)
-      .where('deletedAt', 'is', null)
-      .where('id', 'not in', matchedBy(transaction, fromUserId, kind));
-    ids.push(...idsOf(await ahead.execute()));
+/**
+ * Leaves each record that both accounts have under one of them: under the former, merged, if that adds to it.
+ * Returns the projects in which the account has work that the former one lacks.
+ */
+async function mergeShared(transaction: Scope, former: Scope, kind: Kind): Promise<string[]> {
+  const { db, userId } = transaction;
+  const ids = idsOf(await db.selectFrom(kind).select('id').where('userId', '=', userId).execute());
+  const gaining = [];
+  while (ids.length > 0) {
+    const page = ids.splice(0, PAGE_ROWS);
+    const formerVersions = await findVersions(former, kind, page);
+    const merged = [];
+    for (const held of (await findVersions(transaction, kind, page)).values()) {
+      const own = formerVersions.get(held.id);
+      gaining.push(...projectGaining(kind, held, own));
+      merged.push((own && mergeOwn(kind, held, own)) ?? []);
+    }
+    const added = idsOf(merged.flat());
+    await forgetRecords(
+      former,
+      kind,
+      page.filter((id) => !added.includes(id)),
+    );
+    await forgetRecords(transaction, kind, added);
+    await putRecords(former, kind, merged.flat());
   }
-  return ids;
+  return gaining;
 }
 
-/**
- * Moves a former account's records into this one and queues them, as after a restore: where both have a record,
- * the later version stays. Nothing of sync is left under `fromUserId`.
- */
+/** Moves a former account's records into this one and queues them, as after a restore. Nothing of sync is left. */
 export async function adoptRecords(transaction: Scope, fromUserId: string): Promise<void> {
   const { db, userId } = transaction;
   const former = { db, userId: fromUserId };
   await markAllUnconfirmed(former);
   await resendUnconfirmed(former);
-  const gaining = [
-    ...(await readSetting(former, WITH_UNSEEN_WORK)),
-    ...(await projectsAhead(transaction, fromUserId)),
-  ];
-
+  let gaining = await readSetting(former, WITH_UNSEEN_WORK);
   for (const kind of KINDS) {
-    await forgetRecords(former, kind, matchedBy(former, userId, kind));
-    await forgetRecords(transaction, kind, db.selectFrom(kind).select('id').where('userId', '=', fromUserId));
+    gaining = gaining.concat(await mergeShared(transaction, former, kind));
     await db.updateTable(kind).set({ userId }).where('userId', '=', fromUserId).execute();
   }
   await db

@@ -1,4 +1,4 @@
-import { CHILD_KINDS, type Project } from '@/domain/records';
+import { CHILD_KINDS } from '@/domain/records';
 import type { Cursor, SyncResponse } from '@/domain/wire/sync';
 
 import { applyServerProfile, PROFILE } from '../account/profile';
@@ -6,38 +6,21 @@ import { defineSetting, readSetting, writeSetting } from '../database/settings';
 import type { Scope, Topic } from '../database/store';
 import { FIRST_DOWNLOAD_ENDED } from './first-download';
 import { RETURNED_PROJECTS } from './project-deletions';
-import { idsOf, queueOf, updateQueue } from './queue';
+import { idsOf, requeueChildren } from './queue';
 import { markAllUnconfirmed, resendUnconfirmed } from './start-over';
 import { takeRecords } from './take-records';
 
-export const CURSOR = defineSetting<Cursor>('syncCursor', { lastPulledAt: null, purgedThrough: null });
-
-/** Tasks and sessions that were refused for want of their project get another try once it is live. */
-async function requeueChildren(transaction: Scope, projects: Project[]): Promise<boolean> {
-  const live = idsOf(projects.filter(({ deletedAt }) => deletedAt === null));
-  if (live.length === 0) return false;
-  let requeued = 0;
-  for (const kind of CHILD_KINDS) {
-    const child = transaction.db.selectFrom(kind).select('id').where('userId', '=', transaction.userId);
-    const failed = queueOf(transaction)
-      .select('id')
-      .where('kind', '=', kind)
-      .where('failure', 'is not', null);
-    const rows = await updateQueue(transaction, kind)
-      .set({ failure: null })
-      .where('id', 'in', child.where('id', 'in', failed).where('projectId', 'in', live))
-      .returning('id')
-      .execute();
-    requeued += rows.length;
-  }
-  return requeued > 0;
-}
+/** `format` is the one that the server last answered with. */
+export const CURSOR = defineSetting<Cursor & { format?: number }>('syncCursor', {
+  lastPulledAt: null,
+  purgedThrough: null,
+});
 
 async function moveCursor(
   transaction: Scope,
-  { lastPulledAt, purgedThrough, checkpoint }: Cursor,
+  { lastPulledAt, purgedThrough, checkpoint, format }: SyncResponse,
 ): Promise<void> {
-  const cursor = { lastPulledAt, purgedThrough, checkpoint };
+  const cursor = { lastPulledAt, purgedThrough, checkpoint, format };
   const stored = await readSetting(transaction, CURSOR);
   if (JSON.stringify(stored) !== JSON.stringify(cursor)) await writeSetting(transaction, CURSOR, cursor);
 }
@@ -50,7 +33,9 @@ export async function applySyncResponse(transaction: Scope, response: SyncRespon
   for (const kind of [...CHILD_KINDS, 'projects'] as const) {
     taken.push(await takeRecords(transaction, kind, response.changes[kind]));
   }
-  const requeued = await requeueChildren(transaction, response.changes.projects);
+  // What was refused for want of its project may now be taken.
+  const live = response.changes.projects.filter(({ deletedAt }) => deletedAt === null);
+  const requeued = await requeueChildren(transaction, idsOf(live));
   if (!response.hasMore) await resendUnconfirmed(transaction);
   await moveCursor(transaction, response);
 

@@ -1,28 +1,34 @@
 import { parsePreferences } from '@/domain/account/preferences';
 import { wentWithProject } from '@/domain/versions';
-import { groupChanges, type Change, type SyncRequest } from '@/domain/wire/sync';
+import {
+  groupChanges,
+  OUTDATED_SERVER,
+  SYNC_FORMAT,
+  type Change,
+  type SyncRequest,
+} from '@/domain/wire/sync';
 
 import { readProfile } from '../account/profile';
 import { whileSignedIn } from '../account/sign-in';
 import type { Backend } from '../backend/backend';
 import { failureOf } from '../backend/failure';
-import { readSetting } from '../database/settings';
+import { amendSetting, readSetting } from '../database/settings';
 import type { Store } from '../database/store';
 import { applySyncResponse, CURSOR } from './apply-response';
 import { WITH_UNSEEN_WORK } from './project-deletions';
 import { hasWaitingChanges, idsOf, markAccepted, markRefused, nextPage } from './queue';
 import { isStartingOver } from './start-over';
 
-const OUTDATED_SERVER =
-  'The server must be updated before this version of the app can sync. Your changes are kept here.';
-
 /** Undefined when nothing is left to push or pull. */
 async function readOutgoing(transaction: Store, pulledAll: boolean) {
   const waiting = await hasWaitingChanges(transaction);
   if (pulledAll && !waiting) return undefined;
-  const cursor = await readSetting(transaction, CURSOR);
-  // Nothing goes to a server that has yet to show its version, or before what it has lost can go too.
-  const mayPush = waiting && cursor.checkpoint !== undefined && !(await isStartingOver(transaction));
+  const { format, ...cursor } = await readSetting(transaction, CURSOR);
+  // Nothing goes to a server that has yet to answer with this format.
+  if (format !== SYNC_FORMAT)
+    return { sent: [], request: { ...cursor, changes: groupChanges([]) } as SyncRequest };
+  // Nor does a change go before what the server has lost can go too.
+  const mayPush = waiting && !(await isStartingOver(transaction));
   const sent = mayPush ? await nextPage(transaction, pulledAll) : [];
   if (pulledAll && sent.length === 0) return undefined;
 
@@ -40,7 +46,15 @@ async function readOutgoing(transaction: Store, pulledAll: boolean) {
   return { sent, request };
 }
 
-async function exchangePages(store: Store, backend: Backend, token: string): Promise<void> {
+/** Called when an answer shows that the device is more than one call away from agreeing with the server. */
+export type OnBehind = () => void;
+
+async function exchangePages(
+  store: Store,
+  backend: Backend,
+  token: string,
+  onBehind?: OnBehind,
+): Promise<void> {
   for (let pulledAll = false; ;) {
     const outgoing = await whileSignedIn(store, token, (transaction) => readOutgoing(transaction, pulledAll));
     if (!outgoing) return;
@@ -49,9 +63,16 @@ async function exchangePages(store: Store, backend: Backend, token: string): Pro
     const response = await backend
       .sync(token, request)
       .catch((error) => setRefusedAside(store, token, sent, error));
-    pulledAll = response?.hasMore === false;
+    // The preferences go with the second call if the first only asked for the format.
+    pulledAll = response?.hasMore === false && request.user !== undefined;
     if (!response) continue;
-    if (response.checkpoint === undefined) throw new Error(OUTDATED_SERVER);
+    if (!response.format) {
+      await whileSignedIn(store, token, (transaction) =>
+        amendSetting(transaction, CURSOR, (cursor) => ({ ...cursor, format: undefined })),
+      );
+      throw new Error(OUTDATED_SERVER);
+    }
+    if (response.startOver || response.hasMore) onBehind?.();
 
     const topics = await whileSignedIn(store, token, async (transaction) => {
       // A restored server takes no push, and to send one twice does no harm.
@@ -80,8 +101,15 @@ async function setRefusedAside(
 const lastSyncs = new Map<string, Promise<unknown>>();
 
 /** Pushes and pulls until nothing is left, after any sync that is already under way. */
-export function syncRecords(store: Store, backend: Backend, token: string): Promise<void> {
-  const sync = Promise.resolve(lastSyncs.get(token)).then(() => exchangePages(store, backend, token));
+export function syncRecords(
+  store: Store,
+  backend: Backend,
+  token: string,
+  onBehind?: OnBehind,
+): Promise<void> {
+  const sync = Promise.resolve(lastSyncs.get(token)).then(() =>
+    exchangePages(store, backend, token, onBehind),
+  );
   lastSyncs.set(
     token,
     sync.catch(() => {}),

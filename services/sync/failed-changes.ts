@@ -2,11 +2,11 @@ import type { Kind, Project, Records } from '@/domain/records';
 
 import { findRecord, putRecords } from '../database/rows';
 import { inTransaction, type Scope, type Store } from '../database/store';
-import { dequeue, forgetRecords, queueOf } from './queue';
+import { dequeue, forgetRecords, queueOf, requeueChildren } from './queue';
 
 /** A change that the server refused. Saving the record again, in another project if need be, queues it anew. */
 export type FailedChange = { [K in Kind]: { kind: K; record: Records[K]; reason: string } }[Kind] & {
-  /** Of a task or session, if the device has it. It may be deleted. */
+  /** Of a child, if the device has it. It may be deleted. */
   project?: Project;
 };
 
@@ -18,7 +18,12 @@ const failedOf = (scope: Scope) => queueOf(scope).where('failure', 'is not', nul
 export function readFailedChanges(scope: Scope): Promise<FailedChange[]> {
   return inTransaction(scope, async (transaction) => {
     const changes: FailedChange[] = [];
-    const entries = failedOf(transaction).select(['kind', 'id', 'failure']).limit(MOST_FAILED_SHOWN);
+    const entries = failedOf(transaction)
+      .select(['kind', 'id', 'failure'])
+      // A project may be the cause of the rest.
+      .orderBy((entry) => entry('kind', '!=', 'projects'))
+      .orderBy('resent')
+      .limit(MOST_FAILED_SHOWN);
     for (const { kind, id, failure } of await entries.execute()) {
       const record = (await findRecord(transaction, kind, id))!;
       const project =
@@ -38,6 +43,7 @@ export async function discardFailedChange(store: Store, kind: Kind, id: string):
       .where('id', '=', id)
       .executeTakeFirst();
     if (!change) return;
+    if (kind === 'projects') await requeueChildren(transaction, [id]);
     if (!change.serverCopy) return forgetRecords(transaction, kind, [id]);
     await putRecords(transaction, kind, [JSON.parse(change.serverCopy)]);
     await dequeue(transaction, kind, [id]);

@@ -1,10 +1,13 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
-import { CHILD_KINDS, type Project } from '@/domain/records';
+import { changedFacts } from '@/domain/facts';
+import { FIRST_REAL_VERSION, isImported } from '@/domain/imported-versions';
+import { CHILD_KINDS, type Kind, type Project } from '@/domain/records';
+import { apartFromProject, mergeVersions, type Version } from '@/domain/versions';
 
 import { amendSetting, defineSetting, readSetting, type Setting } from '../database/settings';
 import { inTransaction, type Scope, type Store } from '../database/store';
-import { idsOf, queueOf, unconfirmedOf, updateQueue } from './queue';
+import { idsOf, queueOf, requeueChildren, unconfirmedOf } from './queue';
 
 type ChildKind = (typeof CHILD_KINDS)[number];
 type Deletion = Pick<Project, 'id' | 'deletedAt'>;
@@ -22,6 +25,16 @@ const removeIds = (scope: Scope, list: Setting<string[]>, ids: string[]) =>
 
 const deletedProjectsOf = ({ db, userId }: Scope) =>
   db.selectFrom('projects').where('userId', '=', userId).where('deletedAt', 'is not', null);
+
+/** The project of a live child, if that holds work of the writer's which `own` has neither seen nor outranked. */
+export function projectGaining(kind: Kind, child: Version, own: Version | undefined): string[] {
+  if (!('projectId' in child) || child.deletedAt !== null || isImported(child.updatedAt)) return [];
+  if (!own) return [child.projectId];
+  const merged = mergeVersions<Version>(kind, child, apartFromProject(own));
+  const isNew = merged.updatedAt > own.updatedAt || changedFacts(kind, own, merged).length > 0;
+  const survives = merged.deletedAt === null && (isNew || apartFromProject(own).deletedAt !== null);
+  return survives && 'projectId' in merged ? [merged.projectId] : [];
+}
 
 /** Notes that these projects have gained work, for those of them that are deleted here. */
 export async function noteUnseenWork(transaction: Scope, projectIds: string[]): Promise<void> {
@@ -41,7 +54,7 @@ export async function dismissReturned(store: Store, projectId: string): Promise<
   await store.invalidate(RETURNED_PROJECTS);
 }
 
-/** Of a task or session: the server is not known to have this version. */
+/** Of a child: the server is not known to have this version. */
 function isUnsettled(scope: Scope, kind: ChildKind) {
   const queued = queueOf(scope).select('id').where('kind', '=', kind);
   return sql<SqlBool>`id in ${queued.union(unconfirmedOf(scope).select('id').where('kind', '=', kind))}`;
@@ -69,17 +82,10 @@ async function tombstoneChildren(
  * until then. The others are still sent, so that they come back if the project does.
  */
 export async function tombstoneUnsettledChildren(transaction: Scope, project: Deletion): Promise<void> {
-  const { db, userId } = transaction;
   await removeIds(transaction, WITH_UNSEEN_WORK, [project.id]);
-  for (const kind of CHILD_KINDS) {
+  for (const kind of CHILD_KINDS)
     await tombstoneChildren(transaction, kind, project, isUnsettled(transaction, kind));
-    const children = db.selectFrom(kind).select('id').where('userId', '=', userId);
-    await updateQueue(transaction, kind)
-      .set({ failure: null })
-      .where('failure', 'is not', null)
-      .where('id', 'in', children.where('projectId', '=', project.id))
-      .execute();
-  }
+  await requeueChildren(transaction, [project.id]);
 }
 
 /**
@@ -96,6 +102,7 @@ export async function settleDeletedProjects(transaction: Scope): Promise<void> {
       .select('projectId as id')
       .distinct()
       .where(isUnsettled(transaction, kind))
+      .where('updatedAt', '>=', FIRST_REAL_VERSION)
       .execute();
     await noteUnseenWork(transaction, idsOf(unseen));
   }

@@ -1,10 +1,9 @@
-import type { Expression } from 'kysely';
-
-import { KINDS, type Kind, type Records } from '@/domain/records';
+import { CHILD_KINDS, KINDS, type Kind } from '@/domain/records';
+import { isSameVersion } from '@/domain/versions';
 import { firstPage, PAGE_ROWS } from '@/domain/wire/pages';
 import { bytesOfChange, groupChanges, type Change, type Refusal } from '@/domain/wire/sync';
 
-import { findRecords, findRecordsById } from '../database/rows';
+import { findVersions } from '../database/rows';
 import type { Scope } from '../database/store';
 
 export const queueOf = ({ db, userId }: Scope) =>
@@ -23,17 +22,13 @@ export async function dequeue({ db, userId }: Scope, kind: Kind, ids: string[]):
 }
 
 /** Removes records and their queue entries from this device alone. */
-export async function forgetRecords(
-  { db, userId }: Scope,
-  kind: Kind,
-  ids: string[] | Expression<{ id: string }>,
-) {
-  const entries = db.deleteFrom('pendingChanges').where('userId', '=', userId).where('kind', '=', kind);
-  await entries.where('id', 'in', ids as string[]).execute();
-  await db
+export async function forgetRecords(transaction: Scope, kind: Kind, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await dequeue(transaction, kind, ids);
+  await transaction.db
     .deleteFrom(kind)
-    .where('userId', '=', userId)
-    .where('id', 'in', ids as string[])
+    .where('userId', '=', transaction.userId)
+    .where('id', 'in', ids)
     .execute();
 }
 
@@ -62,7 +57,10 @@ async function waitingChanges(transaction: Scope, kind: Kind, most: number, proj
     .$if(kind === 'projects', (query) => query.where('id', 'in', chosen))
     .limit(most)
     .execute();
-  return (await findRecords(transaction, kind, idsOf(queued))).map((record) => ({ kind, record }));
+  return [...(await findVersions(transaction, kind, idsOf(queued))).values()].map((record) => ({
+    kind,
+    record,
+  }));
 }
 
 /**
@@ -80,40 +78,74 @@ export async function nextPage(transaction: Scope, pulledAll: boolean): Promise<
 
 export const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
 
-export function isSameRecord<R extends Records[Kind]>(record: R, other: R | undefined): boolean {
-  return (Object.keys(record) as (keyof R)[]).every((field) => record[field] === other?.[field]);
-}
-
 /** A row that was edited while the call was under way is left out, and so stays queued. */
 async function unchangedAmong(transaction: Scope, kind: Kind, sent: Change[]): Promise<string[]> {
   const records = groupChanges(sent)[kind];
-  const stored = await findRecordsById(transaction, kind, idsOf(records));
-  return idsOf(records.filter((record) => isSameRecord(record, stored.get(record.id))));
+  const stored = await findVersions(transaction, kind, idsOf(records));
+  return idsOf(records.filter((record) => isSameVersion(record, stored.get(record.id))));
 }
 
 export async function markAccepted(transaction: Scope, sent: Change[]): Promise<void> {
   for (const kind of KINDS) await dequeue(transaction, kind, await unchangedAmong(transaction, kind, sent));
 }
 
-/** A record that was only sent again, and turns out to have been deleted long ago, is no failure: it goes. */
 export async function markRefused(transaction: Scope, sent: Change[], refusals: Refusal[]): Promise<void> {
   const refusalOf = new Map(refusals.map((refusal) => [refusal.id, refusal]));
   const refused = sent.filter(({ record }) => refusalOf.has(record.id));
   for (const kind of KINDS) {
     const ids = await unchangedAmong(transaction, kind, refused);
-    const purged = [];
     for (const reason of new Set(ids.map((id) => refusalOf.get(id)!.reason))) {
-      const entries = await updateQueue(transaction, kind)
-        .set({ failure: reason })
-        .where(
-          'id',
-          'in',
-          ids.filter((id) => refusalOf.get(id)!.reason === reason),
-        )
-        .returning(['id', 'resent'])
-        .execute();
-      purged.push(...entries.filter(({ id, resent }) => resent && refusalOf.get(id)!.purged));
+      const withReason = ids.filter((id) => refusalOf.get(id)!.reason === reason);
+      await updateQueue(transaction, kind).set({ failure: reason }).where('id', 'in', withReason).execute();
     }
-    if (purged.length > 0) await forgetRecords(transaction, kind, idsOf(purged));
+    const purged = ids.filter((id) => refusalOf.get(id)!.purged);
+    if (purged.length > 0) await forgetPurged(transaction, kind, purged);
   }
+}
+
+const queuedRows = (scope: Scope, kind: Kind, resent: 0 | 1) =>
+  scope.db
+    .selectFrom(kind as 'tasks')
+    .where('userId', '=', scope.userId)
+    .where('id', 'in', queueOf(scope).select('id').where('kind', '=', kind).where('resent', '=', resent));
+
+/**
+ * A record that was only sent again, and turns out to have been deleted long ago, is no failure: it goes. But a
+ * project in which the writer has unsent work stays whole, as failed changes, so that it can be brought back.
+ */
+async function forgetPurged(transaction: Scope, kind: Kind, ids: string[]): Promise<void> {
+  let unwanted = queuedRows(transaction, kind, 1).select('id').where('id', 'in', ids);
+  if (kind === 'projects') {
+    for (const childKind of CHILD_KINDS) {
+      const work = queuedRows(transaction, childKind, 0).select('projectId').where('deletedAt', 'is', null);
+      unwanted = unwanted.where('id', 'not in', work);
+    }
+  } else {
+    const failed = queueOf(transaction)
+      .select('id')
+      .where('kind', '=', 'projects')
+      .where('failure', 'is not', null);
+    unwanted = unwanted.where('projectId', 'not in', failed);
+  }
+  await forgetRecords(transaction, kind, idsOf(await unwanted.execute()));
+}
+
+/** Gives the failed changes in these projects another try. False if there were none. */
+export async function requeueChildren(transaction: Scope, projectIds: string[]): Promise<boolean> {
+  if (projectIds.length === 0) return false;
+  let requeued = 0;
+  for (const kind of CHILD_KINDS) {
+    const child = transaction.db.selectFrom(kind).select('id').where('userId', '=', transaction.userId);
+    const failed = queueOf(transaction)
+      .select('id')
+      .where('kind', '=', kind)
+      .where('failure', 'is not', null);
+    const rows = await updateQueue(transaction, kind)
+      .set({ failure: null })
+      .where('id', 'in', child.where('id', 'in', failed).where('projectId', 'in', projectIds))
+      .returning('id')
+      .execute();
+    requeued += rows.length;
+  }
+  return requeued > 0;
 }

@@ -38,7 +38,7 @@ export function createSyncScheduler(
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function attempt(): Promise<void> {
-    const outcome = await syncRound(store, backend);
+    const outcome = await syncRound(store, backend, () => report({ problem: null, lastSyncedAt: null }));
     if (outcome === 'signed-out') onSignedOut();
     if (outcome === 'done')
       report({ ...(await countQueue(store)), problem: null, lastSyncedAt: store.now() });

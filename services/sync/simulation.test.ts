@@ -5,12 +5,13 @@ import { simulate } from '@/testing/simulation/simulate';
 jest.mock('@/domain/wire/pages', () => jest.requireActual('@/testing/simulation/small-pages'));
 jest.setTimeout(600_000);
 
-test('three devices converge, and no write vanishes except to a later write or a deletion that knew it', async () => {
+test('three devices converge, and no changed field is lost except to a later change of that fact or a deletion that knew it', async () => {
   const seen = await simulate({ numRuns: 100 });
   // The schedules must reach the hard cases, or passing would mean little.
   expect(Object.keys(seen).sort()).toEqual([
     'deletions that lost to unseen work',
     'discards',
+    'fields that outlived a later edit',
     'fresh starts',
     'interrupted syncs',
     'paged pulls',

@@ -36,7 +36,7 @@ export async function markAllUnconfirmed(transaction: Scope): Promise<void> {
 /** Returns those of `ids` that were unconfirmed. */
 export function confirmRecords(transaction: Scope, kind: Kind, ids: string[]) {
   const confirmed = forget(transaction).where('kind', '=', kind).where('id', 'in', ids);
-  return confirmed.returning(['id', 'fromOlderApp']).execute();
+  return confirmed.returning('id').execute();
 }
 
 /** After the last page. The server may have lost these or purged them, and only it can say which. */

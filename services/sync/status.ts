@@ -6,7 +6,7 @@ export interface SyncStatus {
   failed: number;
   /** Why the last attempt did not finish, fit to show. */
   problem: string | null;
-  /** Null until a sync has finished since the app was opened. */
+  /** Null until a sync has finished since the app was opened, and while a long one is under way. */
   lastSyncedAt: number | null;
 }
 export type SyncFacts = Omit<SyncStatus, 'state'>;

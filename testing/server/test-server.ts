@@ -54,7 +54,7 @@ export function callerOf(url: string) {
 
   function accountOf(email: string, { token, user }) {
     const sync = (changes = {}, rest = {}) =>
-      call('POST /sync', { lastPulledAt: null, changes, ...rest }, token);
+      call('POST /sync', { format: 3, lastPulledAt: null, changes, ...rest }, token);
     async function everything() {
       const all = { projects: [], drafts: [], tasks: [], sessions: [] };
       for (let page = { lastPulledAt: null, hasMore: true, purgedThrough: null }; page.hasMore;) {

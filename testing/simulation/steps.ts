@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { DAY_MS, MINUTE_MS } from '@/domain/time-units';
 import { purgeTombstones } from '@/server/sync/purge';
 import { failureOf } from '@/services/backend/failure';
-import { discardFailedChange, readFailedChanges } from '@/services/sync/failed-changes';
+import { readFailedChanges } from '@/services/sync/failed-changes';
 import { purgeOldTombstones } from '@/services/sync/purge';
 
 import { backUp } from '../server/backups';
@@ -14,7 +14,7 @@ import { recordsOn } from './world';
 /** A sync in which `mishap` takes the place of one call to the server. */
 async function syncWith(world, device, callsBefore, mishap) {
   device.aroundSync = (send, request) => {
-    const deliver = () => device.deliver(send, request);
+    const deliver = device.post(send, request);
     return callsBefore-- === 0 ? mishap(deliver) : deliver();
   };
   await device.sync().catch((error) => {
@@ -79,14 +79,20 @@ const EVENTS = {
     await other.sync();
     if (pick & 512) await edit(world, other, pick, 'bringProjectBack');
   },
+  async bothEdit(world, device, pick) {
+    const name = choose(['editChild', 'editChild', 'editProject', 'addDraft'], pick >> 6);
+    for (const each of [device, otherThan(device, world, pick)]) {
+      await edit(world, each, pick, name);
+      world.server.clock.now += pick & 1;
+    }
+  },
   async discard(world, device, pick) {
     const change = choose(await readFailedChanges(device.store), pick);
     if (!change) return;
-    await discardFailedChange(device.store, change.kind, change.record.id);
-    device.owed.delete(change.record.id);
+    await device.discard(change);
     world.note('discards');
   },
-  async monthPasses({ server, purgedIds }, device) {
+  async monthPasses({ server, purgedIds, edits }, device) {
     server.clock.now += 31 * DAY_MS;
     await purgeTombstones(server);
     const before = await recordsOn(device);
@@ -94,6 +100,9 @@ const EVENTS = {
     const kept = new Set((await recordsOn(device)).map(({ id }) => id));
     const onServer = await server.db.selectFrom('purgedIds').select('id').execute();
     for (const { id } of [...before.filter(({ id }) => !kept.has(id)), ...onServer]) purgedIds.add(id);
+    for (const edit of edits.filter(({ accepted, perhapsAccepted }) => accepted || perhapsAccepted)) {
+      edit.purged ||= onServer.some(({ id }) => id === edit.after.id);
+    }
   },
 
   backUp: async (world) => world.backups.push(await backUp(world.server, world.user.id)),
@@ -118,6 +127,7 @@ const WEIGHTS = {
   editDuringSync: 2,
   addSession: 3,
   editChild: 4,
+  bothEdit: 3,
   addProject: 4,
   deleteChild: 2,
   discard: 2,
@@ -139,7 +149,7 @@ export const stepArbitrary = fc.record({
 
 /** Gives every device the same few records to fight over. */
 export const OPENING_STEPS = [
-  ...['addProject', 'addProject', 'addTask', 'addSession', 'addSession'].map((name, pick) => ({
+  ...['addProject', 'addProject', 'addTask', 'addDraft', 'addSession', 'addSession'].map((name, pick) => ({
     name,
     device: 0,
     pick,

@@ -2,11 +2,18 @@ import { listChanges } from '@/domain/wire/sync';
 import { issueToken } from '@/server/accounts/tokens';
 import { applyServerProfile } from '@/services/account/profile';
 import { writeSignIn } from '@/services/account/sign-in';
+import { discardFailedChange } from '@/services/sync/failed-changes';
 
 import { openDevice } from '../device/synced-device';
 import { backendOf, resetServer } from './wiring';
 
 export const isLive = (record) => record?.deletedAt === null;
+
+/** `about` is called only for a broken rule. */
+export function check(holds, rule: string, about) {
+  if (!holds) throw new Error(`${rule}: ${JSON.stringify(about())}`);
+}
+
 export const recordsOn = async (device) => Object.values(await device.records()).flat();
 
 async function joinWorld(world, { db, fuse, empty }, skew: number) {
@@ -26,25 +33,35 @@ async function joinWorld(world, { db, fuse, empty }, skew: number) {
     await syncOnce();
   }
 
-  async function deliver(send, request) {
-    const answer = await send().catch((error) => {
-      for (const { id } of error.failure?.rows ?? []) world.refusedIds.add(id);
-      world.note('refusals');
-      throw error;
-    });
-    // A push that meets a fresh start may not have been applied.
-    const pushes = answer.startOver ? world.perhapsAccepted : world.accepted;
-    for (const { record } of listChanges(request.changes)) {
-      pushes.push(request.deletedWithProject.includes(record.id) ? { ...record, deletedAt: null } : record);
-    }
-    if (answer.startOver) world.note('fresh starts');
-    if (answer.hasMore) world.note('paged pulls');
-    return answer;
+  /** Returns the function that hands the request to the server, which may be called much later. */
+  function post(send, request) {
+    const ids = listChanges(request.changes).map(({ record }) => record.id);
+    const carried = world.edits.filter((edit) => edit.device === device && ids.includes(edit.after.id));
+    return async () => {
+      const answer = await send().catch((error) => {
+        for (const { id } of error.failure?.rows ?? []) world.refusedIds.add(id);
+        world.note('refusals');
+        throw error;
+      });
+      // A push that meets a fresh start may not have been applied.
+      for (const edit of carried) edit[answer.startOver ? 'perhapsAccepted' : 'accepted'] = true;
+      if (ids.length > 0) world.pushes++;
+      if (answer.startOver) world.note('fresh starts');
+      if (answer.hasMore) world.note('paged pulls');
+      return answer;
+    };
   }
 
-  /** This device's newest unsent change to each record: it owes the writer an answer for each. */
-  const owed = new Map();
-  return Object.assign(device, { skew, fuse, owed, signIn, sync, deliver, aroundSync: deliver });
+  /** A failed change that the writer discards takes with it their edits that the server had not accepted. */
+  async function discard({ kind, record: { id } }) {
+    await discardFailedChange(device.store, kind, id);
+    for (const edit of world.edits) {
+      if (edit.device === device && edit.after.id === id && !edit.accepted) edit.discarded = true;
+    }
+  }
+
+  const deliver = (send, request) => post(send, request)();
+  return Object.assign(device, { skew, fuse, signIn, sync, post, deliver, discard, aroundSync: deliver });
 }
 
 /** Three devices of one account, and a record of what they wrote and what the server accepted. */
@@ -54,11 +71,12 @@ export async function createWorld(server, databases, skews: number[], seen: Reco
     server,
     user: await resetServer(server),
     devices: [],
-    /** Each edit, as `{ device, before, after }`. A project's deletion adds the children that its device `knew`. */
+    /**
+     * Each write, as `{ device, kind, before, after }`. A deletion adds the records that its device `knew`. Later it
+     * may be marked `accepted` (whether or not its device heard), `perhapsAccepted`, `discarded` or `purged`.
+     */
     edits: [],
-    /** Every row of every push that got a 200, whether or not its device heard. */
-    accepted: [],
-    perhapsAccepted: [],
+    pushes: 0,
     refusedIds: new Set(),
     /** Records whose tombstones have been purged anywhere. */
     purgedIds: new Set(),
