@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { seedAccount } from '@/scripts/seed-account';
 import { aProject, aSession, aTask } from '@/testing/records';
 
-import { expect, test } from './support/fixtures';
+import { expect, NOW, test } from './support/fixtures';
 import {
   answer,
   button,
@@ -32,6 +32,9 @@ async function logWords(page, wordsAtEnd: string) {
 
 test('sign-in names what is wrong, and a forgotten password is reset by mail', async ({ page, server }) => {
   await seedAccount(server.url, { ...WRITER, entitlement: {} });
+  await page.goto('/nowhere');
+  await press(page, 'Go back');
+  await expect(button(page, 'Sign in')).toBeVisible();
   await page.goto('/timer');
   await fill(page, { 'E-mail': 'writer@', Password: '1234567' });
   await press(page, 'Sign in');
@@ -61,6 +64,9 @@ test('a code can be entered after a restart, and a reset that cannot sign in say
   await fill(page, { 'E-mail': WRITER.email });
   await press(page, 'Send the code');
   await expect(heading(page, 'Check your e-mail')).toBeVisible();
+
+  await press(page, 'Back to sign-in');
+  await expect(button(page, 'Sign in')).toBeVisible();
 
   await page.goto('/');
   await press(page, 'Forgot password?');
@@ -117,6 +123,61 @@ test('a cancelled purchase stays on the Paywall with no error, and a restore say
   await expect(page.getByRole('alert')).toContainText('no active subscription');
   await press(page, 'Sign out');
   await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('a purchase that waits for the server ends with its sign-in, and a double tap buys one trial', async ({
+  page,
+  server,
+}) => {
+  await seedAccount(server.url, WRITER);
+  await page.clock.setFixedTime('2027-01-06T12:00:00Z');
+  await page.goto('/');
+  await signIn(page);
+  let hanging;
+  await page.route('**/auth/user', (route) => (hanging = route), { times: 1 });
+  await press(page, 'Start free trial');
+  await press(page, 'Sign out');
+
+  await press(page, 'Create an account');
+  await fill(page, { 'E-mail': 'other@example.com', Password: WRITER.password });
+  await press(page, 'Privacy');
+  await expect(text(page, `syncs with ${new URL(server.url).host}`)).toBeVisible();
+  await press(page, 'Close');
+  await press(page, 'Create account');
+  await expect(button(page, 'Start free trial')).toBeVisible();
+  await hanging.abort();
+  // An open question would be in the way of these.
+  await press(page, 'Privacy');
+  await press(page, 'Close');
+  await button(page, 'Start free trial').dblclick();
+  await answer(page, 'Confirm');
+  await openTab(page, 'Settings');
+  await expect(text(page, 'Until 13 Jan 2027')).toBeVisible();
+
+  await waitForSync(page);
+  await openTab(page, 'Settings');
+  await press(page, 'Sign out');
+  await signIn(page);
+  await expect(button(page, 'Start free trial')).toBeVisible();
+});
+
+test('deleting a project after a lapse leads to the Paywall, and a purchase leads back', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    projects: [novel],
+    entitlement: { expiresAt: NOW + 60_000 },
+    path: `/project-form?id=${novel.id}`,
+  });
+  await expect(button(page, 'Delete project')).toBeVisible();
+  await page.clock.setFixedTime(NOW + 60_000);
+  await press(page, 'Delete project');
+  await press(page, 'Subscribe');
+  await answer(page, 'Confirm');
+  await press(page, 'Delete project');
+  await answer(page, 'Delete');
+  await expect(button(page, 'Create a first project')).toBeVisible();
 });
 
 test('a trial and a session logged offline reach a second device, which buys nothing', async ({

@@ -53,6 +53,37 @@ test('after the server loses its database, signing up again brings the history a
   await expect(byTestId(await secondDevice(), 'today-words')).toHaveText('600');
 });
 
+test('a lost account is named only to its own writer, and its history goes with the next account', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const notice = text(page, `The server has lost your account for ${WRITER.email}`);
+  await openApp({ projects: [novel], sessions: [session] });
+  await server.db.deleteFrom('users').execute();
+  const other = { ...WRITER, email: 'other@example.com' };
+  await seedAccount(server.url, { ...other, entitlement: {} });
+  await page.reload();
+  await expect(notice).toBeVisible();
+  await signIn(page, other);
+  await openTab(page, 'Settings');
+  await press(page, 'Sign out');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await page.reload();
+  await fill(page, { 'E-mail': WRITER.email });
+  await expect(notice).toBeVisible();
+  await fill(page, { 'E-mail': '' });
+  await expect(text(page, 'has lost')).toBeHidden();
+
+  await signUpAgain(page);
+  await page.goto('/delete-account');
+  await expect(text(page, 'That is removed too')).toBeVisible();
+  await fill(page, { Password: WRITER.password });
+  await press(page, 'Delete my account');
+  await expect(text(page, 'The account has been deleted')).toBeVisible();
+  for (const trace of [session.notes, WRITER.email]) expect(await isStored(page, trace)).toBe(false);
+});
+
 test('an account deleted on another device leaves no byte in this browser, and is not offered', async ({
   page,
   openApp,
@@ -85,7 +116,7 @@ test('until the first download has ended, no screen says that there are no proje
   await page.goto('/');
   await signIn(page);
   await page.reload();
-  await expect(text(page, 'Your work has not all arrived yet')).toBeVisible();
+  await expect(text(page, 'Your work has not all arrived')).toBeVisible();
   await expect(text(page, 'first project')).toBeHidden();
   for (const tab of ['Projects', 'Timer', 'Statistics']) {
     await openTab(page, tab);

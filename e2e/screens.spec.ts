@@ -31,7 +31,7 @@ for (const width of [320, 390, 768]) {
       await page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
     };
 
-    for (const name of ['forgot-password', 'welcome']) {
+    for (const name of ['privacy', 'forgot-password', 'welcome']) {
       await page.goto(`/${name}`);
       await inspect(name);
     }

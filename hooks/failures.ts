@@ -11,7 +11,7 @@ export function messageOf(error: unknown): string {
 export const onFailure = (show: (message: string) => void) => (error: unknown) =>
   error instanceof SubscriptionNeeded ? router.navigate('/paywall') : show(messageOf(error));
 
-/** For writes outside a form, which have nowhere else to show a failure. */
+/** For writes outside a form, which have nowhere else to show a failure. The same one is shown once. */
 export function reportFailure(work: Promise<unknown>): void {
-  work.catch(onFailure((description) => toast.error('That was not saved', { description })));
+  work.catch(onFailure((description) => toast.error('That was not saved', { id: description, description })));
 }

@@ -90,8 +90,10 @@ export function PaywallScreen() {
       <View>
         <Button label="Restore purchases" tone="plain" disabled={busy} onPress={restore} />
         <Button label="Continue read-only" tone="plain" onPress={goBack} />
-        <Button label="Privacy" tone="plain" onPress={() => router.push('/privacy')} />
-        <Button label="Sign out" tone="plain" onPress={signOut} />
+        <Row wrap style={styles.links}>
+          <Button label="Privacy" tone="plain" onPress={() => router.push('/privacy')} />
+          <Button label="Sign out" tone="plain" onPress={signOut} />
+        </Row>
       </View>
     </FormSheet>
   );
@@ -123,4 +125,5 @@ const styles = StyleSheet.create({
   plan: { flexDirection: 'row', alignItems: 'center', borderWidth: line.medium },
   chosen: { borderColor: color.brand },
   planWords: { flex: 1 },
+  links: { justifyContent: 'center' },
 });

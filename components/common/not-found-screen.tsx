@@ -1,4 +1,4 @@
-import { goBack } from '@/hooks/navigation';
+import { useGoBack } from '@/hooks/use-go-back';
 
 import { Button } from './button';
 import { EmptyNotice } from './empty-notice';
@@ -6,6 +6,7 @@ import { Page, PageBody } from './page';
 
 /** For an unknown address or a deleted record. */
 export function NotFoundScreen({ what }: { what: 'page' | 'project' | 'draft' | 'session' | 'task' }) {
+  const goBack = useGoBack();
   const message = what === 'page' ? 'The link may be mistyped or out of date.' : 'It may have been deleted.';
   return (
     <Page title="Not found">

@@ -1,12 +1,9 @@
-import { router } from 'expo-router';
-
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { IconBadge } from '@/components/common/icon';
 import { Page, PageBody } from '@/components/common/page';
 import { Row } from '@/components/common/row';
-import { useSignIn } from '@/contexts/sign-in-context';
-import { goBack } from '@/hooks/navigation';
+import { useGoBack } from '@/hooks/use-go-back';
 import { backendAddress } from '@/services/backend/address';
 
 const sectionsFor = (server: string) =>
@@ -15,7 +12,7 @@ const sectionsFor = (server: string) =>
       icon: 'phone-portrait',
       title: 'On this device',
       paragraphs: [
-        'Your projects, tasks, sessions, settings and support messages, with the timer, forms that you have not saved, and your sign-in. Your work stays here when you sign out, hidden from other accounts.',
+        'Your projects, drafts, tasks, sessions, settings and support messages, with the timer, forms that you have not saved, and your sign-in. Your work stays here when you sign out, hidden from other accounts.',
         'A backup of your phone can include all of this. A copy of a file that you export or import can stay in the app’s cache.',
       ],
     },
@@ -23,8 +20,8 @@ const sectionsFor = (server: string) =>
       icon: 'cloud',
       title: 'On the server',
       paragraphs: [
-        `The app syncs with ${server}, and whoever runs that server can read what it holds: your e-mail address, projects, tasks, sessions, settings, subscription and support messages. A session includes its notes, place, location and time zone.`,
-        'Your password is kept only as a hash, as is a random key for each device that you sign in on.',
+        `The app syncs with ${server}, and whoever runs that server can read what it holds: your e-mail address, projects, drafts, tasks, sessions, settings, subscription and support messages. A session includes its notes, place, location and time zone.`,
+        'Your password is kept only as a hash, as are your sign-ins and a random key for each of your devices.',
       ],
     },
     {
@@ -53,10 +50,9 @@ const sectionsFor = (server: string) =>
 
 /** Says what is stored and where. Change it whenever that changes. */
 export function PrivacySheet() {
-  const { signIn } = useSignIn();
-  const close = signIn || router.canGoBack() ? goBack : () => router.replace('/welcome');
+  const goBack = useGoBack();
   return (
-    <Page title="Privacy" subtitle="What is stored, and where" onBack={close} sheet>
+    <Page title="Privacy" subtitle="What is stored, and where" onBack={goBack} sheet>
       {/* It has nothing to press, so a keyboard needs another way to scroll it. */}
       <PageBody tabIndex={0}>
         {sectionsFor(backendAddress().replace(/^\w+:\/\//, '')).map(({ icon, title, paragraphs }) => (

@@ -7,6 +7,7 @@ import {
   type PasswordReset,
 } from '@/domain/account/credentials';
 import type { SupportRequest } from '@/domain/support';
+import { MINUTE_MS } from '@/domain/time-units';
 import { encodeSync, olderResponseSchema, syncResponseSchema, type SyncRequest } from '@/domain/wire/sync';
 import { signInResponseSchema } from '@/domain/wire/user';
 
@@ -17,6 +18,9 @@ const emptyResponse = z.literal('').transform((): void => undefined);
 const userResponse = signInResponseSchema.pick({ user: true }).transform(({ user }) => user);
 const stateResponse = z.object({ state: z.enum(ACCOUNT_STATES) }).transform(({ state }) => state);
 const ticketResponse = z.object({ ticketId: z.string() });
+
+/** The server rewrites its whole database before it answers. */
+const DELETION_LIMIT_MS = 2 * MINUTE_MS;
 
 export type Backend = ReturnType<typeof connectBackend>;
 
@@ -40,7 +44,12 @@ export function connectBackend(address: string) {
     claimLostAccount: (token: string, userId: string) =>
       call('POST /auth/claim', { token, body: { userId }, responseSchema: stateResponse }),
     deleteAccount: (token: string, password: string) =>
-      call('DELETE /auth/account', { token, body: { password }, responseSchema: emptyResponse }),
+      call('DELETE /auth/account', {
+        token,
+        body: { password },
+        responseSchema: emptyResponse,
+        limitMs: DELETION_LIMIT_MS,
+      }),
     sync: (token: string, request: SyncRequest) =>
       call('POST /sync', {
         token,

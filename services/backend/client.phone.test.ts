@@ -1,6 +1,4 @@
-import { z } from 'zod';
-
-import { createClient } from './client';
+import { connectBackend } from './backend';
 
 /** A server that never answers. Android ends such a request with `error`, not `timeout` (NetworkEventUtil.kt). */
 jest.mock('axios', () => {
@@ -18,11 +16,14 @@ jest.mock('axios', () => {
   return jest.requireActual('axios');
 });
 
-test('a call that takes 15 seconds is a time-out, not a server that cannot be reached', async () => {
+test.each([
+  ['readUser', 15_000],
+  ['deleteAccount', 120_000],
+])('%s is a time-out after %i ms, not a server that cannot be reached', async (call, limit) => {
   jest.useFakeTimers();
   const failed = jest.fn();
-  createClient('http://127.0.0.1')('POST /sync', { responseSchema: z.unknown() }).catch(failed);
-  await jest.advanceTimersByTimeAsync(14_999);
+  connectBackend('http://127.0.0.1')[call]('token').catch(failed);
+  await jest.advanceTimersByTimeAsync(limit - 1);
   expect(failed).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
   expect(failed.mock.calls).toMatchObject([[{ failure: { kind: 'timeout' } }]]);
