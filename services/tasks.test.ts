@@ -1,7 +1,7 @@
 import { NOON, openTestStore, updateRecord } from '@/testing/device/store';
 import { aProject, aTask } from '@/testing/records';
 
-import { readLiveRecord } from './database/reads';
+import { readCurrentTasks, readLiveRecord } from './database/reads';
 import { writeRecord } from './database/write';
 import { deleteTask, restoreTask, setTaskDone } from './tasks';
 
@@ -19,6 +19,22 @@ test('two taps on the box cancel out, however quick', async () => {
   const { store, stored } = await openWithTask();
   await Promise.all([setTaskDone(store, task.id), setTaskDone(store, task.id)]);
   expect(await stored()).toMatchObject({ done: false, doneAt: null });
+});
+
+test('tasks are read as they were added, and one ticked long ago until it is due', async () => {
+  const { store } = await openWithTask();
+  const longAgo = { done: true, doneAt: NOON - 9 * 86_400_000 };
+  for (const fields of [
+    { title: 'Third', createdAt: 3 },
+    { title: 'Second', createdAt: 2 },
+    { title: 'Zero', createdAt: null },
+    { title: 'Early', dueDate: '2027-02-01', ...longAgo },
+    { title: 'Over', dueDate: '2027-01-01', ...longAgo },
+  ])
+    await writeRecord(store, 'tasks', aTask(project, fields));
+  await deleteTask(store, task.id);
+  const tasks = await readCurrentTasks(store, NOON - 86_400_000);
+  expect(tasks.map(({ title }) => title)).toEqual(['Zero', 'Second', 'Third', 'Early']);
 });
 
 test('a tick and its Undo keep the edits made in between', async () => {

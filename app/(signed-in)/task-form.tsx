@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { TaskSheet } from '@/components/tasks/task-sheet';
+import { TaskSheet, type TaskSheetParams } from '@/components/tasks/task-sheet';
 
 export default function TaskFormRoute() {
-  return <TaskSheet id={useLocalSearchParams<{ id?: string }>().id} />;
+  return <TaskSheet {...useLocalSearchParams<TaskSheetParams>()} />;
 }

@@ -14,7 +14,7 @@ interface ActionToast {
   onAccept: () => void;
 }
 
-/** A toast with a button of our own, as the library's has no role for screen readers. Gives its id. */
+/** A toast with a button of our own, as the library's has no role for screen readers. */
 export function showActionToast({ message, description, action, onAccept }: ActionToast) {
   let accepted = false;
   const accept = () => {
@@ -30,7 +30,6 @@ export function showActionToast({ message, description, action, onAccept }: Acti
     styles: description === undefined ? oneLine : undefined,
     action: <Button label={action} tone="soft" onPress={accept} />,
   });
-  return id;
 }
 
 const oneLine = StyleSheet.create({

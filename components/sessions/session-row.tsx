@@ -9,37 +9,35 @@ import { Tappable } from '@/components/common/tappable';
 import { color, radius, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import type { Day } from '@/domain/calendar';
-import { capitalise, formatDateWithWeekday, formatDuration, nearDayName } from '@/domain/format';
+import { capitalise, formatDateWithWeekday, nearDayName } from '@/domain/format';
 import type { LoggedSession } from '@/domain/records';
-import { describeChange, joinDetails, sessionWording } from '@/domain/sessions/list-wording';
-import type { DaySummary } from '@/domain/statistics/day-totals';
+import { rowWording } from '@/domain/sessions/list-wording';
+import type { Measure } from '@/domain/statistics/measure';
 
 export const openSession = (id: string) => router.push({ pathname: '/session/[id]', params: { id } });
 
-export function DayHeading({ day, totals }: { day: Day; totals?: DaySummary }) {
+export function DayHeading({ day, totals }: { day: Day; totals?: string }) {
   const { today } = useCalendar();
   return (
     <Row wrap style={styles.heading}>
       <AppText variant="strong" role="heading">
         {capitalise(nearDayName(day, today) ?? formatDateWithWeekday(day, today))}
       </AppText>
-      {totals && (
-        <AppText variant="caption">
-          {joinDetails(
-            totals.words !== 0 && describeChange(totals.words),
-            totals.seconds > 0 && formatDuration(totals.seconds),
-          )}
-        </AppText>
-      )}
+      {totals !== undefined && <AppText variant="caption">{totals}</AppText>}
     </Row>
   );
 }
 
-export function SessionRow({ session, note }: { session: LoggedSession; note: string }) {
-  const { timeOfDay, duration, change, addedAndCut, revised, speed, place } = sessionWording(session);
-  // Without words, the duration leads.
-  const length = change === null ? revised === null && 'No words logged' : duration;
-  const details = joinDetails(timeOfDay, length, addedAndCut, revised, speed, place);
+export function SessionRow({
+  session,
+  measure,
+  note,
+}: {
+  session: LoggedSession;
+  measure: Measure;
+  note: string;
+}) {
+  const { lead, details } = rowWording(session, measure);
   return (
     <Tappable
       testID="session-row"
@@ -49,7 +47,7 @@ export function SessionRow({ session, note }: { session: LoggedSession; note: st
       <Row wrap style={styles.top}>
         <PhaseChip phase={session.phase} />
         <AppText variant="heading" color={color.textStrong}>
-          {change ?? duration}
+          {lead}
         </AppText>
       </Row>
       {details !== '' && (

@@ -16,8 +16,10 @@ import { useCalendar } from '@/contexts/calendar-context';
 import { formatCount, formatDate } from '@/domain/format';
 import { PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
 import { narrowSessions, sessionRows, type SessionListRow } from '@/domain/sessions/list-rows';
-import { totalsByDay } from '@/domain/statistics/day-totals';
+import { describeDay } from '@/domain/sessions/list-wording';
+import { sessionsOn } from '@/domain/statistics/day-totals';
 import { useSessionLog } from '@/hooks/records';
+import { useMeasures } from '@/hooks/use-statistics';
 import { phaseParam, useDayRange } from '@/hooks/use-project-route';
 
 import { LogSessionButton } from './log-session-button';
@@ -53,10 +55,14 @@ interface Props {
 function SessionList({ projectId, filter, search, hasSessions }: Props) {
   const calendar = useCalendar();
   const [range, clearRange] = useDayRange();
+  const measures = useMeasures(projectId);
   const [limit, setLimit] = useState(FIRST_ROWS);
   const sessions = narrowSessions(search.sessions, filter, range, calendar);
   // The sum of a day's matches would pass for the day's.
-  const days = search.searching ? undefined : totalsByDay(sessions, 'all', calendar);
+  const totalsOn = (day: number) =>
+    search.searching
+      ? undefined
+      : describeDay(sessionsOn(sessions, day, calendar), filter === 'all' ? undefined : measures[filter]);
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
 
   const dates =
@@ -116,9 +122,9 @@ function SessionList({ projectId, filter, search, hasSessions }: Props) {
       renderItem={({ item }) => (
         <View style={column.centred}>
           {isDay(item) ? (
-            <DayHeading day={item} totals={days?.get(item)} />
+            <DayHeading day={item} totals={totalsOn(item)} />
           ) : (
-            <SessionRow session={item} note={search.noteOf(item)} />
+            <SessionRow session={item} measure={measures[item.phase]} note={search.noteOf(item)} />
           )}
         </View>
       )}

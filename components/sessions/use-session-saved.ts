@@ -1,48 +1,51 @@
-import { useEffect } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 import { toast } from 'sonner-native';
 
 import { showActionToast } from '@/components/common/action-toast';
 import { useTaskActions } from '@/components/tasks/use-task-actions';
-import { formatCount, formatDuration } from '@/domain/format';
+import { useStore } from '@/contexts/store-context';
 import type { SessionInput } from '@/domain/forms/session-form';
-import { describeChange } from '@/domain/sessions/list-wording';
-import { knownSeconds, speedOf } from '@/domain/sessions/measures';
+import { describePace, joinDetails, sessionLead } from '@/domain/sessions/list-wording';
+import { measuresOf } from '@/domain/statistics/measure';
+import { shortTitle } from '@/domain/today/agenda';
 import { useTasks } from '@/hooks/records';
+import { logQuery, projectsQuery } from '@/services/cache/queries';
+import { sessionsOfProject } from '@/services/database/session-log';
 import { hapticSuccess } from '@/services/haptics';
 
-/** Drawing the toast with the screen behind the form would hold up the new total. */
-const AFTER_LEAVING_MS = 150;
-const SAVED_TOAST = 'session-saved';
-
-/** Confirms new sessions, and offers to tick the task that one of them was started from. */
+/** Confirms new sessions, and offers to tick the tasks that they were started from. */
 export function useSessionsSaved() {
+  const store = useStore();
+  const cache = useQueryClient();
   const tasks = useTasks();
   const { tick } = useTaskActions();
-  // Back-filling opens one form after another, and the last one's toast would lie over this one's fields.
-  useEffect(() => void toast.dismiss(SAVED_TOAST), []);
 
-  const confirm = (sessions: SessionInput[]) => {
-    const message = sessions.length === 1 ? 'Session saved' : `${sessions.length} sessions saved`;
-    const description = sessions.map(describeSession).join(', then ');
-    const task = tasks.find(({ id, done }) => !done && sessions.some(({ taskId }) => taskId === id));
+  /** From the log as it is after the save, since a later part can change an earlier one's pace. */
+  const describe = ({ id, projectId }: SessionInput, withPace: boolean) => {
+    const project = cache.getQueryData(projectsQuery(store).queryKey)?.find((one) => one.id === projectId);
+    const sessions = project ? sessionsOfProject(cache.getQueryData(logQuery(store).queryKey)!, project) : [];
+    const session = sessions.findLast((one) => one.id === id);
+    if (!session) return '';
+    const measure = measuresOf(sessions)[session.phase];
+    return joinDetails(sessionLead(session, measure), withPace && describePace(session, measure));
+  };
+
+  return (saved: SessionInput[]) => {
+    if (saved.length === 0) return;
     hapticSuccess();
-    if (!task) return void toast.success(message, { id: SAVED_TOAST, description });
+    const message = saved.length === 1 ? 'Session saved' : `${saved.length} sessions saved`;
+    const summary = saved
+      .map((session) => describe(session, saved.length === 1))
+      .filter(Boolean)
+      .join(', then ');
+    const open = tasks.filter(({ id, done }) => !done && saved.some(({ taskId }) => taskId === id));
+    if (open.length === 0) return void toast.success(message, { description: summary || undefined });
+    const titles = open.map((task) => `“${shortTitle(task)}”`).join(' and ');
     showActionToast({
       message,
-      description: `${description}. Is “${task.title}” done?`,
-      action: 'Tick the task',
-      onAccept: () => tick(task),
+      description: `${summary}\n${open.length === 1 ? 'Is' : 'Are'} ${titles} done?`.trim(),
+      action: ['Tick the task', 'Tick both'][open.length - 1] ?? 'Tick all',
+      onAccept: () => tick(open),
     });
   };
-
-  return (sessions: SessionInput[]) => {
-    if (sessions.length > 0) setTimeout(() => confirm(sessions), AFTER_LEAVING_MS);
-  };
-}
-
-function describeSession(session: SessionInput): string {
-  const seconds = knownSeconds(session);
-  if (seconds === null) return describeChange(session.wordsAdded);
-  const speed = speedOf(session);
-  return formatDuration(seconds) + (speed ? ` at ${formatCount(speed, 'word')} per hour` : '');
 }

@@ -16,6 +16,7 @@ import { useSubscription } from '@/hooks/use-subscription';
 import { PROFILE } from '@/services/account/profile';
 
 import { STACK_OPTIONS } from './stack-options';
+import { TOAST_LISTENERS } from './toasts';
 
 const SHEETS = [
   'project-form',
@@ -46,7 +47,7 @@ function SignedInScreens() {
     <CalendarProvider weekStart={weekStart} daysOff={daysOff} dayEndHour={dayEndHour}>
       <LogSummaryProvider fallback={<LoadingCards />}>
         <TimerWatch />
-        <Stack screenOptions={STACK_OPTIONS} screenLayout={withTapShield}>
+        <Stack screenListeners={TOAST_LISTENERS} screenOptions={STACK_OPTIONS} screenLayout={withTapShield}>
           <Stack.Screen name="(tabs)" />
           {SHEETS.map((name) => (
             <Stack.Screen key={name} name={name} options={{ presentation: SHEET_PRESENTATION }} />

@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { Toaster, type ToastProps } from 'sonner-native';
+import { toast, Toaster, type ToastProps } from 'sonner-native';
 
 import { Announcement } from '@/components/common/announcement';
 import { useFootHeight } from '@/components/common/foot-height';
@@ -25,7 +25,7 @@ export function Toasts() {
       theme="light"
       // Not `offset`: a change of that runs the library's layout animation, which a browser warns about.
       positionerStyle={{ bottom: covered + space.md }}
-      visibleToasts={2}
+      visibleToasts={1}
       maxFontSizeMultiplier={2}
       animation={ANIMATION}
       toastOptions={TOAST_OPTIONS}
@@ -33,6 +33,16 @@ export function Toasts() {
     />
   );
 }
+
+let openScreens = 0;
+
+/** For a stack. What a toast confirms can be changed only on a screen opened after it, so it goes then. */
+export const TOAST_LISTENERS = {
+  state({ data }: { data: { state: { routes: unknown[] } } }) {
+    if (data.state.routes.length > openScreens) toast.dismiss();
+    openScreens = data.state.routes.length;
+  },
+};
 
 /** The library's overlay is modal, which hides the rest of the screen from VoiceOver. */
 function OverSheets({ children }: { children: ReactNode }) {

@@ -13,7 +13,7 @@ export function LaterTasksScreen() {
   const projects = useProjects();
   const { later } = agendaOf(projects, useTasks(), useCalendar(), useHeldTasks());
   return (
-    <Page title="Tasks due later" onBack={goBack} actions={<NewTaskButton />}>
+    <Page title="Tasks due later" onBack={goBack} actions={<NewTaskButton later />}>
       <PageBody>
         {projects.map(({ id, title }) => {
           const tasks = later.filter(({ projectId }) => projectId === id);

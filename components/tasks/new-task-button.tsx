@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import { Button, IconButton } from '@/components/common/button';
 import { useAccessGate } from '@/hooks/use-access-gate';
 
-const useAddTask = () => useAccessGate()(() => router.push('/task-form'));
+const useAddTask = (later?: boolean) =>
+  useAccessGate()(() => router.push({ pathname: '/task-form', params: later ? { later: 'yes' } : {} }));
 
 /** For a page's header. */
-export function NewTaskButton() {
-  return <IconButton label="New task" icon="add" tone="primary" onPress={useAddTask()} />;
+export function NewTaskButton({ later }: { later?: boolean }) {
+  return <IconButton label="New task" icon="add" tone="primary" onPress={useAddTask(later)} />;
 }
 
 export function AddTaskButton({ tone = 'soft' }: { tone?: 'soft' | 'plain' }) {

@@ -20,15 +20,18 @@ import { formatNearDate } from '@/domain/format';
 import { changedFields } from '@/domain/forms/changed-fields';
 import { taskForm, taskFormValues } from '@/domain/forms/task-form';
 import type { Task } from '@/domain/records';
-import { shortTitle } from '@/domain/today/agenda';
-import { usePickableProjects } from '@/hooks/records';
+import { lastAdded, shortTitle } from '@/domain/today/agenda';
+import { usePickableProjects, useTasks } from '@/hooks/records';
 import { useSubmission } from '@/hooks/use-submission';
 import { useLastSubject } from '@/hooks/use-timer';
 
 import { useTaskActions } from './use-task-actions';
 
-export function TaskSheet({ id }: { id?: string }) {
-  if (id === undefined) return <TaskFields />;
+/** `later` is set from the list of tasks due later. */
+export type TaskSheetParams = { id?: string; projectId?: string; later?: string };
+
+export function TaskSheet({ id, ...params }: TaskSheetParams) {
+  if (id === undefined) return <TaskFields {...params} />;
   return (
     <WithRecord kind="tasks" id={id}>
       {(saved) => <TaskFields saved={saved} />}
@@ -36,19 +39,21 @@ export function TaskSheet({ id }: { id?: string }) {
   );
 }
 
-function TaskFields({ saved }: { saved?: Task }) {
+function TaskFields({ saved, later, projectId: given }: TaskSheetParams & { saved?: Task }) {
   const store = useStore();
   const { today } = useCalendar();
-  const last = useLastSubject();
+  const timed = useLastSubject();
+  const lastTask = lastAdded(useTasks());
+  const last = lastTask ?? timed;
   const projects = usePickableProjects();
-  const projectId = (projects.find(({ id }) => id === last.projectId) ?? projects[0])?.id;
+  const projectId = given ?? (projects.find(({ id }) => id === last.projectId) ?? projects[0])?.id;
   const { remove } = useTaskActions();
   const [id] = useState(() => saved?.id ?? store.newId());
   const blank = {
     title: '',
     projectId: projectId ?? '',
     phase: last.phase,
-    dueDate: isoOfDay(today),
+    dueDate: isoOfDay(later ? today + 1 : today),
     targetWords: null,
     targetMinutes: null,
   };
@@ -68,17 +73,18 @@ function TaskFields({ saved }: { saved?: Task }) {
   }, [form, projectId]);
 
   const submission = useSubmission(form, async (fields) => {
+    // After the last one, whatever the clock says.
+    const createdAt = Math.max(store.now(), (lastTask?.createdAt ?? 0) + 1);
     await unsaved.save(({ put, update }) =>
       saved
         ? update('tasks', id, changedFields(saved, fields))
-        : put('tasks', [{ ...fields, id, done: false, doneAt: null, createdAt: store.now() }]),
+        : put('tasks', [{ ...fields, id, done: false, doneAt: null, createdAt }]),
     );
     leave();
     const due = dayOfIso(fields.dueDate);
-    if (due > today && fields.dueDate !== saved?.dueDate && !saved?.done) {
+    if (!later && due > today && fields.dueDate !== saved?.dueDate && !saved?.done) {
       showActionToast({
         message: `Due ${formatNearDate(due, today)}: ${shortTitle(fields)}`,
-        description: 'Until then it waits with the tasks due later.',
         action: 'Show them',
         onAccept: () => router.navigate('/later-tasks'),
       });

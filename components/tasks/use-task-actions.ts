@@ -10,42 +10,35 @@ import { deleteTask, restoreTask, setTaskDone } from '@/services/tasks';
 
 import { holdInPlace } from './held-tasks';
 
-/** The toast that offers to undo a task's tick. */
-const tickToasts = new Map<string, string | number>();
-
 export function useTaskActions() {
   const store = useStore();
 
-  const offerUndo = (message: string, task: Task, undo: () => Promise<unknown>) =>
-    showActionToast({
-      message: `${message}: ${shortTitle(task)}`,
-      action: 'Undo',
-      onAccept: () => reportFailure(undo()),
-    });
+  const offerUndo = (message: string, undo: () => Promise<unknown>) =>
+    showActionToast({ message, action: 'Undo', onAccept: () => reportFailure(undo()) });
+  const setDone = (tasks: Task[], done?: boolean) =>
+    Promise.all(tasks.map(({ id }) => setTaskDone(store, id, done)));
 
-  const setDone = async (id: string, done?: boolean) => {
-    const task = await setTaskDone(store, id, done);
-    const earlier = tickToasts.get(id);
-    if (earlier !== undefined) toast.dismiss(earlier);
-    if (!task.done) return hapticTap();
+  const confirmTicks = (tasks: Task[]) => {
+    if (!tasks[0]!.done) {
+      toast.dismiss();
+      return hapticTap();
+    }
     hapticSuccess();
-    tickToasts.set(
-      id,
-      offerUndo('Task done', task, () => setTaskDone(store, id, false)),
-    );
+    const message = tasks.length === 1 ? `Task done: ${shortTitle(tasks[0]!)}` : `${tasks.length} tasks done`;
+    offerUndo(message, () => setDone(tasks, false));
   };
 
   return {
-    tick: ({ id }: Task) => reportFailure(setDone(id, true)),
+    tick: (tasks: Task[]) => reportFailure(setDone(tasks, true).then(confirmTicks)),
     toggle(task: Task) {
       holdInPlace(task);
-      reportFailure(setDone(task.id));
+      reportFailure(setDone([task]).then(confirmTicks));
     },
     remove({ id }: Task) {
       hapticTap();
       reportFailure(
         deleteTask(store, id).then(
-          (task) => task && offerUndo('Task deleted', task, () => restoreTask(store, task)),
+          (task) => task && offerUndo(`Task deleted: ${shortTitle(task)}`, () => restoreTask(store, task)),
         ),
       );
     },

@@ -1,8 +1,12 @@
 import { formatCoordinates, formatCount, formatDuration, formatNumber, formatWallClock } from '../format';
-import type { SessionFacts } from '../records';
+import type { Session, SessionFacts } from '../records';
+import { sessionAmountOf, sessionPaceOf, type Measure } from '../statistics/measure';
+import { formatAmount, formatPace } from '../statistics/measure-wording';
 import { addedOf, cutOf } from './counts';
 import { fixOf } from './fix';
-import { knownSeconds, wordsPerHour } from './measures';
+import { knownSeconds } from './measures';
+
+type Listed = SessionFacts & Pick<Session, 'wordsEnd'>;
 
 export const describeChange = (words: number) => (words > 0 ? '+' : '') + formatCount(words, 'word');
 
@@ -12,22 +16,71 @@ export function describeAddedAndCut(added: number, cut: number): string | null {
 }
 
 /** What a list says of a session. Each part is null where the session does not have it. */
-export function sessionWording(session: SessionFacts) {
-  const { timing, wordsAdded, wordsRevised } = session;
+export function sessionWording(session: Listed) {
+  const { timing, wordsAdded, wordsEnd, wordsCut, wordsRevised } = session;
   const seconds = knownSeconds(session);
-  const shrank = wordsAdded < 0;
-  const words = shrank ? cutOf(session) : wordsAdded;
-  const speed = seconds === null || words === 0 ? null : wordsPerHour(words, seconds);
+  const counted = wordsAdded !== 0 || wordsEnd !== null || wordsCut !== null;
   const fix = fixOf(session);
   return {
     timeOfDay: timing === 'clock' ? formatWallClock(session.wallStart) : null,
     duration: seconds === null ? null : formatDuration(seconds),
-    change: wordsAdded === 0 && cutOf(session) === 0 ? null : describeChange(wordsAdded),
-    addedAndCut: describeAddedAndCut(addedOf(session), cutOf(session)),
-    revised: wordsRevised === null ? null : `${formatNumber(wordsRevised)} revised`,
-    speed: speed === null ? null : `${formatNumber(speed)} ${shrank ? 'cut' : 'words'}/h`,
+    change: session.changeUnknown
+      ? `Count: ${formatNumber(wordsEnd!)}`
+      : counted
+        ? describeChange(wordsAdded)
+        : null,
+    revised: wordsRevised === null ? null : formatAmount('revised', wordsRevised),
     place: session.placeName ?? (fix && formatCoordinates(fix.latitude, fix.longitude)),
   };
+}
+
+/** Its amount in its phase's measure, or else the nearest thing that it does say. */
+export function sessionLead(session: Listed, measure: Measure): string | null {
+  const { duration, change, revised } = sessionWording(session);
+  const changed = sessionAmountOf('changed', session);
+  const own = {
+    words: change,
+    revised,
+    changed: changed ? formatAmount('changed', changed) : null,
+    time: duration,
+  };
+  return own[measure] ?? revised ?? change ?? duration;
+}
+
+/** Null where it has none, or it would only repeat the session's length. */
+export function describePace(session: Listed, measure: Measure): string | null {
+  const pace = measure === 'time' ? null : sessionPaceOf(measure, session);
+  return pace ? formatPace(measure, pace) : null;
+}
+
+/** A row's lead, and all else that there is to say beneath it. */
+export function rowWording(session: Listed, measure: Measure) {
+  const { timeOfDay, duration, change, revised, place } = sessionWording(session);
+  const lead = sessionLead(session, measure);
+  const addedAndCut = describeAddedAndCut(addedOf(session), cutOf(session));
+  const noWords = measure !== 'time' && change === null && revised === null && 'No words logged';
+  const details = [
+    timeOfDay,
+    duration,
+    describePace(session, measure),
+    noWords,
+    revised,
+    addedAndCut ?? change,
+  ];
+  return { lead, details: joinDetails(...details.filter((detail) => detail !== lead), place) };
+}
+
+/** A day's heading. With no `phaseMeasure` it is for all phases, which share net words. */
+export function describeDay(sessions: readonly SessionFacts[], phaseMeasure?: Measure): string {
+  const sum = (measure: Measure) =>
+    sessions.reduce((total, session) => total + (sessionAmountOf(measure, session) ?? 0), 0);
+  const shown = new Set<Measure>(phaseMeasure ? [phaseMeasure, 'time'] : ['words', 'revised', 'time']);
+  return joinDetails(
+    ...[...shown].map((measure) => {
+      const amount = sum(measure);
+      return amount !== 0 && (measure === 'words' ? describeChange(amount) : formatAmount(measure, amount));
+    }),
+  );
 }
 
 export const joinDetails = (...details: (string | null | undefined | false)[]) =>

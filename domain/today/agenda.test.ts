@@ -8,7 +8,7 @@ const [novel, essay, deleted] = [aProject(), aProject(), aProject()];
 const overdue = aTask(novel, { dueDate: '2027-01-05', targetMinutes: 45 });
 const due = aTask(novel);
 const later = aTask(novel, { dueDate: '2027-01-07' });
-const doneAt = (time) => aTask(essay, { done: true, doneAt: Date.parse(time) });
+const doneAt = (time) => aTask(essay, { dueDate: '2027-01-05', done: true, doneAt: Date.parse(time) });
 const doneToday = doneAt('2027-01-07T04:59Z');
 
 test('tasks are due, later, or done on the writer’s day', () => {
@@ -20,6 +20,14 @@ test('tasks are due, later, or done on the writer’s day', () => {
     doneCount: 1,
     total: 3,
   });
+});
+
+test('a task that is ticked early stays with those due later, and is done on its day', () => {
+  const early = { ...doneAt('2027-01-04T12:00Z'), dueDate: '2027-01-07' };
+  const on = (days) => agendaOf([essay], [early], { ...calendar, today: calendar.today + days });
+  expect(on(0)).toMatchObject({ later: [early], done: [], total: 0 });
+  expect(on(1)).toMatchObject({ later: [], done: [early], doneCount: 1, total: 1 });
+  expect(on(2)).toMatchObject({ later: [], done: [], due: [] });
 });
 
 test('a task that is held stays in its list, and is counted as it now is', () => {

@@ -10,7 +10,7 @@ export interface Agenda {
   due: Task[];
   done: Task[];
   later: Task[];
-  /** Of the tasks done today and the open ones that are due, however they are listed just now. */
+  /** Of the tasks that are due or were done today, however they are listed just now. */
   doneCount: number;
   total: number;
 }
@@ -26,14 +26,28 @@ export function agendaOf(
   const ids = new Set(projects.map(({ id }) => id));
   const agenda: Agenda = { due: [], done: [], later: [], doneCount: 0, total: 0 };
   for (const task of tasks) {
-    const doneToday = task.done && task.doneAt !== null && dayOf(task.doneAt, calendar) === today;
-    if (!ids.has(task.projectId) || (task.done && !doneToday)) continue;
-    const due = dayOfIso(task.dueDate) <= today;
-    agenda[(held.get(task.id) ?? task.done) ? 'done' : due ? 'due' : 'later'].push(task);
+    if (!ids.has(task.projectId)) continue;
+    const daysLeft = dayOfIso(task.dueDate) - today;
+    const doneToday =
+      task.done && (daysLeft === 0 || (task.doneAt !== null && dayOf(task.doneAt, calendar) === today));
+    const listedAsDone = held.get(task.id) ?? task.done;
+    // One that is ticked early stays where it was, until its day.
+    if (daysLeft > 0) agenda.later.push(task);
+    if (task.done && !doneToday) continue;
+    if (listedAsDone) agenda.done.push(task);
+    else if (daysLeft <= 0) agenda.due.push(task);
     if (task.done) agenda.doneCount++;
-    if (task.done || due) agenda.total++;
+    if (task.done || daysLeft <= 0) agenda.total++;
   }
   return agenda;
+}
+
+/** A new task starts from it. */
+export function lastAdded(tasks: readonly Task[]): Task | undefined {
+  return tasks.reduce<Task | undefined>(
+    (last, task) => ((task.createdAt ?? 0) > (last?.createdAt ?? 0) ? task : last),
+    undefined,
+  );
 }
 
 /** When it is due, unless that is today, and its targets. */
@@ -46,7 +60,7 @@ export function describeTask({ dueDate, targetWords, targetMinutes }: Task, toda
   );
 }
 
-const LONGEST_TOAST_TITLE = 60;
+const LONGEST_TOAST_TITLE = 40;
 
 /** A task's title, cut to what a toast can show without covering the list. */
 export function shortTitle({ title }: Pick<Task, 'title'>): string {

@@ -1,3 +1,4 @@
+import { dateOfWallTime, isoOfDay } from '@/domain/calendar';
 import { byDraftOrder, type DraftedProject } from '@/domain/drafts/drafts';
 import type { Kind, Records, Task } from '@/domain/records';
 
@@ -25,13 +26,15 @@ export async function readProjects({ db, userId }: Scope): Promise<DraftedProjec
   }));
 }
 
-/** The open tasks, and those ticked since `doneSince`, soonest due first. */
-export async function readCurrentTasks({ db, userId }: Scope, doneSince: number): Promise<Task[]> {
+/** The open tasks, and those ticked or due since `since`. Soonest due first, and then as they were added. */
+export async function readCurrentTasks({ db, userId }: Scope, since: number): Promise<Task[]> {
   const live = db.selectFrom('tasks').selectAll().where('userId', '=', userId).where('deletedAt', 'is', null);
   const rows = await live
     .where('doneAt', 'is', null)
-    .unionAll(live.where('doneAt', '>=', doneSince))
+    .union(live.where('doneAt', '>=', since))
+    .union(live.where('dueDate', '>=', isoOfDay(dateOfWallTime(since))))
     .orderBy('dueDate')
+    .orderBy('createdAt')
     .orderBy('title')
     .execute();
   return rows.map(recordOfRow<'tasks'>);
