@@ -81,16 +81,18 @@ test('check 3: a new project is listed with its progress', async ({ page, openAp
 test('check 4: 32 minutes with a 2-minute pause make a 30-minute session', async ({ page, openApp }) => {
   await openApp({ projects: [novel] });
   await timeThirtyMinutes(page);
-  await expect(byTestId(page, 'preview-duration')).toHaveText('30m');
+  await expect(byTestId(page, 'session-times')).toContainText('· 30m');
+  await byTestId(page, 'session-times').click();
   await expect(field(page, 'Paused minutes')).toHaveValue('2');
 });
 
 test('check 5: words 1,000 to 1,600 give 1,200 an hour and a total of 1,600', async ({ page, openApp }) => {
   await openApp({ projects: [novel] });
   await timeThirtyMinutes(page);
-  await expect(field(page, 'Words at start')).toHaveValue('1,000');
+  await expect(field(page, 'Words at start')).toHaveAttribute('placeholder', '1,000');
   await expect(field(page, 'Words at end')).toBeFocused();
   await page.keyboard.type('1,600');
+  await expect(byTestId(page, 'preview-pace')).toHaveText('1,200');
   await expect(byTestId(page, 'preview-total')).toHaveText('1,000 → 1,600');
   await press(page, 'Save session');
 
@@ -106,7 +108,7 @@ test('check 6: cutting 200 words drops the total, and shows under Editing', asyn
   await openApp({ projects: [novel], sessions: [aSession(novel)] });
   await press(page, 'Log a session');
   await field(page, 'Phase').selectOption('editing');
-  await choose(page, 'Added and cut');
+  await press(page, 'Give added and cut instead');
   await fill(page, { Cut: '200' });
   await press(page, 'Save session');
 

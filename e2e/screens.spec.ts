@@ -7,7 +7,6 @@ import {
   answer,
   button,
   byTestId,
-  choose,
   expectAccessible,
   field,
   fill,
@@ -86,7 +85,6 @@ for (const width of [320, 390, 768]) {
     }
 
     await page.goto(`/session-form?projectId=${sample.projects[0].id}`);
-    await choose(page, 'Manuscript count');
     await fill(page, { 'Words at end': '500' });
     await inspect('log-a-session');
 

@@ -83,7 +83,7 @@ test('outlining for 30 minutes and then writing for 45 makes two sessions', asyn
   await expect(field(page, 'Notes')).toHaveValue('Act two');
   await fill(page, { 'Words at end': '1,100' });
   await press(page, /^Save/);
-  await expect(field(page, 'Words at start')).toHaveValue('1,100');
+  await expect(field(page, 'Words at start')).toHaveAttribute('placeholder', '1,100');
   await fill(page, { 'Words at end': '2,000' });
   await press(page, /^Save/);
   await openTab(page, 'Today');

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Row } from '@/components/common/row';
@@ -12,13 +12,15 @@ interface Props<T> {
   value?: T;
   onChange: (value: T) => void;
   tone?: 'caution';
+  /** They scroll sideways instead of wrapping. */
+  oneLine?: boolean;
 }
 
 /** Likely answers, one tap each. */
-export function Chips<T>({ choices, value, onChange, tone }: Props<T>) {
+export function Chips<T>({ choices, value, onChange, tone, oneLine }: Props<T>) {
   if (choices.length === 0) return null;
-  return (
-    <Row wrap style={styles.row}>
+  const chips = (
+    <Row wrap={!oneLine} style={!oneLine && styles.row}>
       {choices.map((choice) => {
         const look = LOOKS[tone ?? (choice.value === value ? 'chosen' : 'plain')];
         return (
@@ -32,6 +34,17 @@ export function Chips<T>({ choices, value, onChange, tone }: Props<T>) {
         );
       })}
     </Row>
+  );
+  if (!oneLine) return chips;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+    >
+      {chips}
+    </ScrollView>
   );
 }
 

@@ -30,10 +30,10 @@ export function SummaryArea({ children }: { children: ReactNode }) {
 export function SummaryFigure({ label, id, value }: { label: string; id: string; value: string }) {
   return (
     <View accessible style={styles.figure}>
-      <AppText variant="tag">{label}</AppText>
       <AppText variant="strong" color={color.textStrong} testID={`preview-${id}`}>
         {value}
       </AppText>
+      <AppText variant="caption">{label}</AppText>
     </View>
   );
 }

@@ -4,21 +4,24 @@ import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { confirm } from '@/components/common/confirm';
-import { RestoredNotice } from '@/components/unsaved/restored-notice';
-import { FormText } from '@/components/forms/form-fields';
+import { FormToggle } from '@/components/forms/form-fields';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { SubjectFields } from '@/components/projects/subject-choices';
 import { ContinueButton } from '@/components/timer/continue-button';
+import { RestoredNotice } from '@/components/unsaved/restored-notice';
+import { sessionCaution } from '@/domain/forms/session-cautions';
+import type { WorkedOutInput } from '@/domain/forms/session-counting';
 import type { SessionContext, SessionInput, SessionOrigin } from '@/domain/forms/session-form';
+import { readSessionForm } from '@/domain/forms/session-reading';
 import { useSubmission } from '@/hooks/use-submission';
 import { storeSession } from '@/services/sessions/store-session';
 
-import { LocationFields } from './location-fields';
-import { SessionPreview } from './session-preview';
-import { SessionReadingProvider } from './session-reading-context';
+import { PhaseFields } from './phase-fields';
+import { SessionFoot } from './session-foot';
+import { SessionReadingProvider, useSessionReading } from './session-reading-context';
+import { StartCountQuestion } from './start-count-question';
 import { TimeFields } from './time-fields';
 import { useSessionForm } from './use-session-form';
-import { WordFields } from './word-fields';
 
 const TITLES = { timer: 'Save your session', manual: 'Log a session', saved: 'Edit session' };
 
@@ -26,18 +29,21 @@ interface Props {
   origin: SessionOrigin;
   session: SessionInput;
   subtitle?: string;
+  /** For a part of a timer's run that ended before Finish. */
   wordsEndLabel?: string;
   /** Leaves the form, once its session is saved or discarded. */
-  onDone: (saved?: SessionInput) => void;
+  onDone: (saved?: WorkedOutInput) => void;
 }
 
-export function SessionForm({ origin, session, subtitle, onDone }: Props) {
+export function SessionForm({ origin, session, subtitle, wordsEndLabel, onDone }: Props) {
   const { context: latest, unsaved } = useSessionForm(origin, session);
   // On its way out the form would otherwise be read again, against a history that holds its own session.
   const [whileSaving, setWhileSaving] = useState<SessionContext>();
   const context = whileSaving ?? latest;
+  const [askedAbout, setAskedAbout] = useState<number>();
 
   const submission = useSubmission(unsaved.form, async (save) => {
+    if (save.askAbout !== undefined) return setAskedAbout(save.askAbout);
     setWhileSaving(context);
     await unsaved
       .save((writer) => storeSession(writer, context, save))
@@ -47,6 +53,18 @@ export function SessionForm({ origin, session, subtitle, onDone }: Props) {
       });
     unsaved.leave(() => onDone(save.session));
   });
+
+  const cautionNow = () => {
+    const values = unsaved.form.getValues();
+    return sessionCaution(values, readSessionForm(values, context), context)?.message;
+  };
+  const answer = (inStartCount: boolean | string) => {
+    setAskedAbout(undefined);
+    const before = cautionNow();
+    unsaved.form.setValue('inStartCount', inStartCount);
+    // "No" can turn the count into a huge cut, and the writer should see that said before it is saved.
+    if ((cautionNow() ?? before) === before) submission.submit();
+  };
 
   const discard = async () => {
     const message = 'The time on the clock will not be saved.';
@@ -64,30 +82,43 @@ export function SessionForm({ origin, session, subtitle, onDone }: Props) {
           subtitle={subtitle}
           action="Save session"
           submission={submission}
-          summary={<SessionPreview context={context} />}
+          summary={<SessionFoot />}
         >
           <RestoredNotice {...unsaved} />
           <SubjectFields />
-          <WordFields
-            autoFocus={origin === 'timer' && session.phase !== 'research'}
-            onSubmit={submission.submit}
-          />
+          <LeaveWords />
           <TimeFields session={session} timed={origin === 'timer'} />
-          {origin === 'timer' && <ContinueButton session={session} />}
-          <Card>
-            <FormText
-              name="notes"
-              label="Notes"
-              placeholder="What did you work on? What comes next?"
-              multiline
-            />
-            <LocationFields session={session} timed={origin === 'timer'} />
-          </Card>
+          <PhaseFields wordsEndLabel={wordsEndLabel} onSubmit={submission.submit} />
           {origin === 'timer' && (
-            <Button label="Discard session" icon="trash-outline" tone="danger" onPress={discard} />
+            <>
+              <ContinueButton session={session} />
+              <Button label="Discard session" icon="trash-outline" tone="danger" onPress={discard} />
+            </>
           )}
         </FormSheet>
       </SessionReadingProvider>
+      {askedAbout !== undefined && (
+        <StartCountQuestion
+          startCount={askedAbout}
+          onAnswer={answer}
+          onClose={() => setAskedAbout(undefined)}
+        />
+      )}
     </FormProvider>
+  );
+}
+
+/** On a move to another project, where a later count in the old one would take the session's words. */
+function LeaveWords() {
+  const { values, reading } = useSessionReading();
+  if (!reading.source || (reading.source.outcome.knockOns.length === 0 && !values.leaveWords)) return null;
+  return (
+    <Card>
+      <FormToggle
+        name="leaveWords"
+        label={`Also keep its words in “${reading.source.project.title}”`}
+        hint="They stay on their day there, with no time or notes."
+      />
+    </Card>
   );
 }

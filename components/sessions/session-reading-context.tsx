@@ -3,8 +3,18 @@ import { useWatch } from 'react-hook-form';
 
 import type { SessionContext, SessionFormValues } from '@/domain/forms/session-form';
 import { readSessionForm, type SessionReading } from '@/domain/forms/session-reading';
+import type { Measure } from '@/domain/statistics/measure';
+import { useMeasures } from '@/hooks/use-statistics';
 
-const ReadingContext = createContext<{ values: SessionFormValues; reading: SessionReading } | null>(null);
+interface Read {
+  values: SessionFormValues;
+  reading: SessionReading;
+  context: SessionContext;
+  /** The chosen phase's, in the chosen project. */
+  measure: Measure;
+}
+
+const ReadingContext = createContext<Read | null>(null);
 
 export function useSessionReading() {
   return use(ReadingContext)!;
@@ -19,7 +29,7 @@ export function SessionReadingProvider({
   children: ReactNode;
 }) {
   const values = useWatch() as SessionFormValues;
-  return (
-    <ReadingContext value={{ values, reading: readSessionForm(values, context) }}>{children}</ReadingContext>
-  );
+  const measure = useMeasures(values.projectId)[values.phase];
+  const reading = readSessionForm(values, context);
+  return <ReadingContext value={{ values, reading, context, measure }}>{children}</ReadingContext>;
 }

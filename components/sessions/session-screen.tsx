@@ -10,7 +10,7 @@ import { NotFoundScreen } from '@/components/common/not-found-screen';
 import { Page, PageBody } from '@/components/common/page';
 import { PhaseChip } from '@/components/common/pill';
 import { Row } from '@/components/common/row';
-import { SummaryTiles } from '@/components/common/summary-tiles';
+import { SummaryTiles, type SummaryTile } from '@/components/common/summary-tiles';
 import { color } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
@@ -24,18 +24,23 @@ import {
   formatSigned,
   formatSpeed,
 } from '@/domain/format';
-import type { Session } from '@/domain/records';
-import { countHistory, outcomeOf } from '@/domain/sessions/count-history';
+import type { LoggedSession, Session } from '@/domain/records';
+import { countHistory } from '@/domain/sessions/count-history';
 import { describeOutcome } from '@/domain/sessions/count-wording';
 import { addedOf, cutOf, wordsStartOf } from '@/domain/sessions/counts';
 import { sessionDay, zoneOf } from '@/domain/sessions/days';
+import { measureGiven } from '@/domain/sessions/figures';
 import { fixOf } from '@/domain/sessions/fix';
+import { removalOf } from '@/domain/sessions/marks';
 import { knownSeconds, speedOf } from '@/domain/sessions/measures';
 import { wordsLeftBy } from '@/domain/sessions/untimed-entry';
+import { sessionAmountOf, sessionPaceOf, type Measure } from '@/domain/statistics/measure';
+import { MEASURE_NAMES } from '@/domain/statistics/measure-wording';
 import { reportFailure } from '@/hooks/failures';
 import { goBack } from '@/hooks/navigation';
-import { useProject, useRecord, useSessionLog } from '@/hooks/records';
+import { useProject, useProjects, useRecord, useSessionLog } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
+import { useMeasures } from '@/hooks/use-statistics';
 import { deleteSession } from '@/services/sessions/store-session';
 
 export function SessionScreen({ id }: { id: string }) {
@@ -45,33 +50,37 @@ export function SessionScreen({ id }: { id: string }) {
   const stored = useRecord('sessions', id);
   const project = useProject(stored?.projectId);
   const task = useRecord('tasks', stored?.taskId ?? '');
-  const sessions = useSessionLog()(project?.id ?? '');
+  const projects = useProjects();
+  const sessionsOf = useSessionLog();
+  const sessions = sessionsOf(project?.id ?? '');
   const logged = sessions.find((other) => other.id === id);
+  const measures = useMeasures(project?.id ?? '');
   if (stored === undefined) return <LoadingCards />;
   if (!stored || !project) return <NotFoundScreen what="session" />;
   if (!logged) return <LoadingCards />;
 
-  const session = { ...stored, wordsAdded: logged.wordsAdded };
-  const seconds = knownSeconds(session);
+  const session = { ...stored, ...logged };
   const edit = () => router.push({ pathname: '/session-form', params: { id } });
   const remove = async () => {
-    const history = countHistory(project, sessions, id);
-    const outcome = outcomeOf(history, []);
+    const { outcome, ...removal } = removalOf(countHistory(project, sessions, id), {
+      projects,
+      sessionsOf,
+      calendar,
+    });
     const handsOn = outcome.knockOns.length > 0;
-    const offer = handsOn ? ' Or its words can stay, as an entry with no time or notes.' : '';
+    const offer = handsOn ? ' Its words can stay on their day, with no time or notes.' : '';
     const answer = await choose({
       title: 'Delete this session?',
       message: `${describeOutcome(outcome, calendar)} This cannot be undone.${offer}`,
       accept: 'Delete',
-      alternative: handsOn ? 'Leave the words on their day' : undefined,
+      alternative: handsOn ? 'Delete, but keep its words' : undefined,
     });
     if (answer === null) return;
     goBack();
     reportFailure(
-      deleteSession(store, id, answer === 'alternative' ? wordsLeftBy(logged, calendar) : undefined),
+      deleteSession(store, id, answer === 'alternative' ? wordsLeftBy(logged, calendar) : removal),
     );
   };
-  const words = { label: 'Words', value: formatSigned(session.wordsAdded), testID: 'session-words' };
 
   return (
     <Page
@@ -81,17 +90,7 @@ export function SessionScreen({ id }: { id: string }) {
       actions={<IconButton label="Edit session" icon="create-outline" onPress={gated(edit)} />}
     >
       <PageBody>
-        <SummaryTiles
-          tiles={
-            seconds === null
-              ? [words]
-              : [
-                  words,
-                  { label: 'Duration', value: formatDuration(seconds), testID: 'session-duration' },
-                  { label: 'Words/hour', value: formatSpeed(speedOf(session)), testID: 'session-speed' },
-                ]
-          }
-        />
+        <SummaryTiles tiles={tilesOf(session, measures[session.phase])} />
         <Card>
           <Row style={styles.fact}>
             <AppText color={color.secondary}>Phase</AppText>
@@ -105,6 +104,9 @@ export function SessionScreen({ id }: { id: string }) {
               </AppText>
             </Row>
           ))}
+          {session.countJumped && (
+            <AppText variant="caption">This count also holds work from outside this session.</AppText>
+          )}
         </Card>
         {session.notes !== '' && (
           <Card>
@@ -118,7 +120,33 @@ export function SessionScreen({ id }: { id: string }) {
   );
 }
 
-function factsOf(session: Session, calendar: Calendar, taskTitle?: string) {
+type Shown = Session & LoggedSession;
+
+/** The phase's own measure comes first. Net words and their speed are there whatever it is. */
+function tilesOf(session: Shown, measure: Measure): SummaryTile[] {
+  const seconds = knownSeconds(session);
+  const tile = (id: string, label: string, value: string) => ({ testID: `session-${id}`, label, value });
+  const duration = seconds === null ? [] : [tile('duration', 'Duration', formatDuration(seconds))];
+  const words = session.changeUnknown
+    ? tile('words', 'Count', formatNumber(session.wordsEnd!))
+    : tile('words', 'Net words', formatSigned(session.wordsAdded));
+  const speed = duration.map(() => tile('speed', 'Net an hour', formatSpeed(speedOf(session))));
+
+  const own = measureGiven(measure, session);
+  if (own === 'words') return [words, ...duration, ...speed];
+  if (own === 'time') return [...duration, words, ...speed];
+  const [amount, pace] = [sessionAmountOf(own, session), sessionPaceOf(own, session)];
+  const names = MEASURE_NAMES[own];
+  return [
+    ...(amount === null ? [] : [tile('amount', names.amountUnit, formatNumber(amount))]),
+    ...duration,
+    ...(pace === null ? [] : [tile('pace', 'An hour', formatNumber(pace))]),
+    words,
+    ...speed,
+  ];
+}
+
+function factsOf(session: Shown, calendar: Calendar, taskTitle?: string) {
   const { today, timeZone } = calendar;
   const fix = fixOf(session);
   const zone = zoneOf(session, timeZone);
@@ -135,7 +163,7 @@ function factsOf(session: Session, calendar: Calendar, taskTitle?: string) {
           Paused: formatDuration(session.pausedSeconds),
         }
       : { Day: formatDateWithWeekday(sessionDay(session, calendar), today) }),
-    'Words at start': count(wordsStartOf(session)),
+    'Words at start': !session.changeUnknown && count(wordsStartOf(session)),
     'Words at end': count(session.wordsEnd),
     Added: addedAndCut && count(addedOf(session) || null),
     Cut: addedAndCut && count(cutOf(session) || null),

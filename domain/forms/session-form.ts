@@ -22,8 +22,12 @@ export interface SessionFormValues extends TimeTexts, WordTexts {
   /** `kept` is the session's own fix, which for a timed session may still be on its way. */
   fix: Fix | null | 'kept';
   order: OrderAnswer | null;
+  /** What its count begins: a new draft, the draft that started after it until now, or another file. */
+  begins: 'newDraft' | 'nextDraft' | 'file' | null;
   /** A new start count for the project, from "This is my start count". */
   startCount: number | null;
+  /** Whether its words are in the start count already, or the day on which that was the count. */
+  inStartCount: boolean | string | null;
   /** On a move to another project, whether the old one keeps the words as an entry with no time. */
   leaveWords: boolean;
 }
@@ -64,6 +68,15 @@ export function timeContextOf({ original, calendar, now }: SessionContext): Time
   };
 }
 
+/** What the writer says about a session's neighbours holds for one project. */
+export const NO_ANSWERS = {
+  order: null,
+  begins: null,
+  startCount: null,
+  inStartCount: null,
+  leaveWords: false,
+};
+
 export function sessionFormValues(context: SessionContext): SessionFormValues {
   const { original } = context;
   return {
@@ -75,9 +88,7 @@ export function sessionFormValues(context: SessionContext): SessionFormValues {
     notes: original.notes,
     placeName: original.placeName ?? '',
     fix: 'kept',
-    order: null,
-    startCount: null,
-    leaveWords: false,
+    ...NO_ANSWERS,
   };
 }
 

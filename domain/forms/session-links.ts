@@ -1,9 +1,7 @@
-import { sessionFormValues, type SessionContext, type SessionFormValues } from './session-form';
+import { NO_ANSWERS, sessionFormValues, type SessionContext, type SessionFormValues } from './session-form';
 import { readSessionForm } from './session-reading';
-import { asChange, asTotals, wordTexts } from './session-words';
+import { asChange, asTotals } from './session-words';
 import { linkedTimes, openingTimes } from './time-links';
-
-type Changes = Partial<SessionFormValues>;
 
 export function openingValues(context: SessionContext): SessionFormValues {
   const values = sessionFormValues(context);
@@ -15,21 +13,17 @@ export function linkedChanges(
   before: SessionFormValues,
   after: SessionFormValues,
   context: SessionContext,
-): Changes {
-  if (after.projectId !== before.projectId) return onOtherProject(before, after.projectId, context);
+): Partial<SessionFormValues> {
+  const { original } = context;
+  if (after.projectId !== before.projectId)
+    return { ...NO_ANSWERS, countJumped: after.projectId === original.projectId && original.countJumped };
   if (after.countBy !== before.countBy) {
-    const { words, runningCount } = readSessionForm(before, context);
-    return after.countBy === 'change' ? asChange(before, words) : asTotals(before, words, runningCount ?? 0);
+    const { words, counting } = readSessionForm(before, context);
+    if (after.countBy === 'totals') return asTotals(before, words, counting?.running ?? null);
+    const begins = after.begins === 'file' ? null : after.begins;
+    return { ...asChange(before, words && (counting?.session ?? words)), begins, startCount: null };
   }
+  if (after.wordsEnd !== before.wordsEnd) return { startCount: null };
+  if (after.wordsStart !== before.wordsStart && after.begins === 'file') return { begins: null };
   return linkedTimes(before, after, context);
-}
-
-/** A saved session's counts are those of its own manuscript, so only its change goes with it. */
-function onOtherProject(before: SessionFormValues, projectId: string, context: SessionContext): Changes {
-  const { origin, original } = context;
-  const forgotten = { order: null, startCount: null, leaveWords: false };
-  if (origin !== 'saved' || original.wordsEnd === null) return forgotten;
-  if (projectId === original.projectId) return { ...forgotten, ...wordTexts(original) };
-  const change = before.countBy === 'totals' && asChange(before, readSessionForm(before, context).words);
-  return { ...forgotten, ...change, wordsStart: null, wordsEnd: '' };
 }

@@ -1,22 +1,12 @@
 import { z } from 'zod';
 
-import { dayOf } from '../calendar';
-import type { DraftedProject } from '../drafts/drafts';
-import { sessionFields, type LoggedSession, type Project } from '../records';
-import {
-  countHistory,
-  changesCount,
-  outcomeOf,
-  runningCountAt,
-  slotOf,
-  type CountHistory,
-  type CountOutcome,
-} from '../sessions/count-history';
-import { placeInOrder, type OrderQuestion } from '../sessions/count-order';
-import { countedAtOf, follows } from '../sessions/counts';
+import { sessionFields, type Draft, type LoggedSession, type Project, type RecordInput } from '../records';
+import { countHistory, type CountOutcome } from '../sessions/count-history';
+import { removalOf, type SideEffects } from '../sessions/marks';
 import { wordsLeftBy } from '../sessions/untimed-entry';
 import { countText } from './count-text';
 import { fieldReader, type FieldReader } from './field-reader';
+import { countInProject, type Counting, type WorkedOutInput } from './session-counting';
 import {
   chosenFix,
   timeContextOf,
@@ -24,39 +14,33 @@ import {
   type SessionFormValues,
   type SessionInput,
 } from './session-form';
-import { readTimes, type TimeContext, type Times } from './session-times';
-import { checkChange, readWords, wordsUntouched, type Words } from './session-words';
+import { readTimes, type Times } from './session-times';
+import { NO_WORDS, readWordFields, wordsField, wordsOf, wordsUntouched, type Words } from './session-words';
 
 const rules = sessionFields.shape;
 
 /** All that Save stores. */
-export interface SessionSave {
-  session: SessionInput;
-  /** Entries with no time that go with it. They have no ids yet. */
-  entries: SessionInput[];
-  /** The project's new start count. */
-  startCount?: number;
+export interface SessionSave extends SideEffects {
+  session: WorkedOutInput;
+  start?: Pick<Project, 'startCount' | 'startCountAt'>;
+  /** The draft that begins with it. */
+  draft?: RecordInput<Draft>;
   /** The way for the next form to open in, if that has changed. */
   timeBy?: SessionFormValues['timeBy'];
+  /** Nothing is to be stored before the writer has said whether the words are in this start count. */
+  askAbout?: number;
 }
 
 /** The form as it stands. A part is missing while its fields cannot be read. */
 export interface SessionReading {
   mistakes: Partial<Record<keyof SessionFormValues, string>>;
   times?: Times;
-  /** With the change worked out. */
+  /** As typed. */
   words?: Words;
-  project?: Project;
-  /** The count that the session would follow from. */
-  runningCount?: number;
-  /** No closing count comes before it. */
-  first?: boolean;
-  /** Research and Outlining words within the running count. */
-  preparation?: number;
-  questions: OrderQuestion[];
-  outcome?: CountOutcome;
+  /** While the words cannot be read, it is as if they were blank. */
+  counting?: Counting;
   /** It is being moved out of this project. */
-  source?: { project: Project; session: LoggedSession; outcome: CountOutcome };
+  source?: { project: Project; session: LoggedSession; outcome: CountOutcome } & SideEffects;
   save?: SessionSave;
 }
 
@@ -65,56 +49,21 @@ export function readSessionForm(values: SessionFormValues, context: SessionConte
   const { origin, original } = context;
   const reader = fieldReader(values);
   const { mistakes } = reader;
-  const clock = timeContextOf(context);
+  const project = readProject(reader, context);
   const details = readDetails(reader, original);
-  const times = readTimes(reader, clock);
-  const staysPut = origin === 'saved' && values.projectId === original.projectId;
-  const untouched = staysPut && wordsUntouched(values, original);
-  const typed = untouched ? wordsOf(original) : readWords(reader, original);
-  const project = context.projects.find(({ id }) => id === values.projectId);
-  if (!project) {
-    reader.refuse(
-      'projectId',
-      values.projectId ? 'That project has been deleted. Choose another.' : 'Choose a project.',
-    );
-    return { mistakes, times, words: typed, questions: [] };
-  }
+  const times = readTimes(reader, timeContextOf(context));
+  const sameWords = origin === 'saved' && wordsUntouched(values, original);
+  const words = sameWords ? wordsOf(original) : readWordFields(reader, original);
+  if (!project) return { mistakes, times, words };
 
-  const history = historyOf(project, context);
-  const unplaced = { ...original, ...details, ...times, ...(typed ?? NO_WORDS) };
-  const { countedAt, questions } = place(history, unplaced, values, context, clock);
-  const placed = { ...unplaced, countedAt };
-  const slot = slotOf(history, placed);
-  const first = history.nextCount[0]! >= slot;
+  const typed = { ...original, ...details, ...times, ...(words ?? NO_WORDS) };
+  const counting = countInProject(project, typed, values, context);
+  if (!sameWords) reader.read(wordsField(values), rules.wordsAdded, counting.session.wordsAdded);
+  if (origin === 'manual' && Object.keys(mistakes).length === 0 && isEmpty(typed))
+    reader.refuse(wordsField(values), 'Give the words, the time or a note.');
 
-  const startShift = (values.startCount ?? project.startCount) - project.startCount;
-  const runningCount = (runningCountAt(history, placed) ?? 0) + (first ? startShift : 0);
-  const source = staysPut ? undefined : sourceOf(context, values.leaveWords);
-  const around = { mistakes, times, project, runningCount, first, questions, source };
-  if (!typed) return around;
-
-  // A start that only repeats the running count was not meant as another, unless it was stored so.
-  const repeats =
-    typed.wordsStart === runningCount && !(staysPut && typed.wordsStart === original.wordsStart);
-  const words =
-    follows(typed) || (repeats && typed.wordsEnd !== null)
-      ? { ...typed, wordsStart: null, wordsAdded: typed.wordsEnd! - runningCount }
-      : typed;
-  if (!untouched) checkChange(reader, words);
-  const session = { ...placed, ...(untouched ? typed : words) };
-  const save = {
-    session,
-    entries: source && values.leaveWords ? [wordsLeftBy(source.session, clock)] : [],
-    startCount: startShift === 0 ? undefined : project.startCount + startShift,
-    timeBy: origin === 'manual' && values.timeBy !== context.lastTimeWay ? values.timeBy : undefined,
-  };
-  return {
-    ...around,
-    words,
-    preparation: 0,
-    outcome: outcomeOf(history, [session], { ...project, startCount: project.startCount + startShift }),
-    save: Object.keys(mistakes).length === 0 ? save : undefined,
-  };
+  const reading = { mistakes, times, words, counting, source: sourceOf(values, context) };
+  return Object.keys(mistakes).length > 0 ? reading : { ...reading, save: saveOf(reading, values, context) };
 }
 
 export function sessionForm(context: SessionContext) {
@@ -126,16 +75,10 @@ export function sessionForm(context: SessionContext) {
   });
 }
 
-const NO_WORDS: Words = { wordsStart: null, wordsEnd: null, wordsAdded: 0, wordsCut: null };
-const wordsOf = ({ wordsStart, wordsEnd, wordsAdded, wordsCut }: Words) => ({
-  wordsStart,
-  wordsEnd,
-  wordsAdded,
-  wordsCut,
-});
-
-const historyOf = (project: DraftedProject, { sessionsOf, original }: SessionContext) =>
-  countHistory(project, sessionsOf(project.id), original.id);
+function readProject({ values, refuse }: FieldReader<SessionFormValues>, { projects }: SessionContext) {
+  const missing = values.projectId ? 'That project has been deleted. Choose another.' : 'Choose a project.';
+  return projects.find(({ id }) => id === values.projectId) ?? refuse('projectId', missing);
+}
 
 const placeRule = z
   .string()
@@ -159,36 +102,32 @@ function readDetails({ values, read }: FieldReader<SessionFormValues>, original:
   };
 }
 
-function place(
-  history: CountHistory,
-  session: SessionInput,
-  { order }: SessionFormValues,
-  { origin, original }: SessionContext,
-  clock: TimeContext,
-) {
-  const day = dayOf(session.startAt, clock);
-  const sameEnd = original.timing === 'clock' && session.endAt === original.endAt;
-  const unmoved = session.timing === 'clock' ? sameEnd : day === dayOf(original.startAt, clock);
-  // The place of a session with no words was never asked about.
-  const settled =
-    origin === 'saved'
-      ? session.projectId === original.projectId && changesCount(original) === changesCount(session)
-      : origin === 'timer' && session.timing !== 'clock';
-  const placing = {
-    ...session,
-    day,
-    placedAt: settled && unmoved ? countedAtOf(original) : undefined,
-    measured: origin === 'timer' && session.timing === 'clock' && sameEnd,
-    answer: order,
-  };
-  return placeInOrder(history, placing, clock, clock.now);
+function isEmpty({ timing, wordsEnd, wordsAdded, wordsCut, wordsRevised, notes }: SessionInput): boolean {
+  return timing === 'none' && (wordsEnd ?? wordsCut ?? wordsRevised) === null && !wordsAdded && !notes.trim();
 }
 
-function sourceOf(context: SessionContext, leaveWords: boolean): SessionReading['source'] {
-  const project = context.projects.find(({ id }) => id === context.original.projectId);
-  if (context.origin !== 'saved' || !project) return undefined;
-  const history = historyOf(project, context);
-  const session = history.omitted;
-  if (!session) return undefined;
-  return { project, session, outcome: outcomeOf(history, leaveWords ? [session] : []) };
+function sourceOf({ projectId }: SessionFormValues, context: SessionContext) {
+  const { origin, original, projects, sessionsOf } = context;
+  const project = projects.find(({ id }) => id === original.projectId);
+  if (origin !== 'saved' || !project || project.id === projectId) return undefined;
+  const history = countHistory(project, sessionsOf(project.id), original.id);
+  return history.omitted && { project, session: history.omitted, ...removalOf(history, context) };
+}
+
+function saveOf(
+  { counting, source }: Pick<SessionReading, 'source'> & { counting: Counting },
+  { leaveWords, timeBy }: SessionFormValues,
+  { origin, lastTimeWay, calendar }: SessionContext,
+): SessionSave {
+  const { session, marked, start, draft, askAbout } = counting;
+  const left = source && leaveWords ? wordsLeftBy(source.session, calendar) : source;
+  return {
+    session,
+    marked: [...marked, ...(left?.marked ?? [])],
+    entry: left?.entry,
+    start,
+    draft,
+    timeBy: origin === 'manual' && timeBy !== lastTimeWay ? timeBy : undefined,
+    askAbout,
+  };
 }

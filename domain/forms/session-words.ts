@@ -3,43 +3,63 @@ import { z } from 'zod';
 import { sessionFields, type Session } from '../records';
 import { addedOf, cutOf } from '../sessions/counts';
 import { changedFields } from './changed-fields';
-import { countText, countTextOrZero, readCount, textOfCount } from './count-text';
+import { countText, readCount, textOfCount } from './count-text';
 import type { FieldReader } from './field-reader';
 
 const rules = sessionFields.shape;
 
-export type Words = Pick<Session, 'wordsStart' | 'wordsEnd' | 'wordsAdded' | 'wordsCut'>;
+export type Words = Pick<Session, 'wordsStart' | 'wordsEnd' | 'wordsAdded' | 'wordsCut' | 'countJumped'>;
+
+export const NO_WORDS: Words = {
+  wordsStart: null,
+  wordsEnd: null,
+  wordsAdded: 0,
+  wordsCut: null,
+  countJumped: false,
+};
+
+export function wordsOf({ wordsStart, wordsEnd, wordsAdded, wordsCut, countJumped }: Words): Words {
+  return { wordsStart, wordsEnd, wordsAdded, wordsCut, countJumped };
+}
 
 export interface WordTexts {
   /** The two ways to give words: the manuscript's count before and after, or the change itself. */
   countBy: 'totals' | 'change';
-  /** Null until it is typed in, while the field shows the running count. */
+  /** Null or blank for a start that follows. */
   wordsStart: string | null;
   wordsEnd: string;
+  countJumped: boolean;
   added: string;
   cut: string;
 }
 
-function changeTexts(words: Pick<Words, 'wordsAdded' | 'wordsCut'>) {
-  return { added: textOfCount(addedOf(words) || null), cut: textOfCount(cutOf(words) || null) };
+/** A count that stood still is a typed 0, since a blank says nothing. */
+function changeTexts(words: Pick<Words, 'wordsAdded' | 'wordsCut'>, counted: boolean) {
+  const [added, cut] = [addedOf(words), cutOf(words)];
+  return { added: textOfCount(added || (counted && cut === 0 ? 0 : null)), cut: textOfCount(cut || null) };
 }
 
 export function wordTexts(words: Words): WordTexts {
-  const byChange = words.wordsEnd === null && (words.wordsAdded !== 0 || cutOf(words) > 0);
+  const byChange = words.wordsEnd === null && (words.wordsAdded !== 0 || words.wordsCut !== null);
   return {
     countBy: byChange ? 'change' : 'totals',
     wordsStart: words.wordsStart === null ? null : textOfCount(words.wordsStart),
     wordsEnd: textOfCount(words.wordsEnd),
-    ...changeTexts(words),
+    countJumped: words.countJumped,
+    ...changeTexts(words, byChange),
   };
 }
 
 /** Whether the fields in view are as the session had them. */
 export function wordsUntouched(texts: WordTexts, original: Words): boolean {
-  const { countBy, wordsStart, wordsEnd, added, cut } = texts;
-  const shown = countBy === 'totals' ? { countBy, wordsStart, wordsEnd } : { countBy, added, cut };
+  const { countBy, wordsStart, wordsEnd, countJumped, added, cut } = texts;
+  const shown =
+    countBy === 'totals' ? { countBy, wordsStart, wordsEnd, countJumped } : { countBy, added, cut };
   return Object.keys(changedFields<object>(wordTexts(original), shown)).length === 0;
 }
+
+/** Where a mistake about the words as a whole is shown. */
+export const wordsField = ({ countBy }: WordTexts) => (countBy === 'totals' ? 'wordsEnd' : 'added');
 
 const SIGNED = /^\s*[-+−–]/;
 const startRule = countText.pipe(rules.wordsStart);
@@ -48,53 +68,66 @@ const endRule = z
   .string()
   .refine(
     (text) => !SIGNED.test(text),
-    'This is the total at the end. To give a change, choose “Added and cut”.',
+    'This is the total at the end. For a change, give added and cut instead.',
   )
   .pipe(countText.pipe(rules.wordsEnd));
-const cutRule = countTextOrZero.transform((count) => Math.abs(count) || null).pipe(rules.wordsCut.unwrap());
+const cutRule = countText.transform((count) => count && Math.abs(count)).pipe(rules.wordsCut.unwrap());
 
 /** The change of a session that follows is left at 0, as it depends on the session's place. */
-export function readWords({ values, read }: FieldReader<WordTexts>, original: Words): Words | undefined {
-  if (values.countBy === 'change') {
-    const added = read('added', countTextOrZero);
-    const wordsCut = read('cut', cutRule);
-    if (added === undefined || wordsCut === undefined) return undefined;
-    return { wordsStart: null, wordsEnd: null, wordsAdded: added - (wordsCut ?? 0), wordsCut };
-  }
+export function readWordFields(reader: FieldReader<WordTexts>, original: Words): Words | undefined {
+  return reader.values.countBy === 'change' ? readChange(reader) : readCounts(reader, original);
+}
+
+function readChange({ read }: FieldReader<WordTexts>): Words | undefined {
+  const added = read('added', countText);
+  const cut = read('cut', cutRule);
+  if (added === undefined || cut === undefined) return undefined;
+  return { ...NO_WORDS, wordsAdded: (added ?? 0) - (cut ?? 0), wordsCut: cut ?? (added === 0 ? 0 : null) };
+}
+
+function readCounts({ values, read, refuse }: FieldReader<WordTexts>, original: Words): Words | undefined {
   const wordsStart = read('wordsStart', startRule, values.wordsStart ?? '');
   const wordsEnd = read('wordsEnd', endRule);
   if (wordsStart === undefined || wordsEnd === undefined) return undefined;
-  if (wordsEnd === null) return { wordsStart: null, wordsEnd, wordsAdded: 0, wordsCut: null };
-  const wordsCut = original.wordsEnd === null ? null : original.wordsCut;
-  return { wordsStart, wordsEnd, wordsAdded: wordsStart === null ? 0 : wordsEnd - wordsStart, wordsCut };
+  if (wordsEnd === null) {
+    if (wordsStart !== null) refuse('wordsEnd', 'Give the count at the end, or clear the start.');
+    return NO_WORDS;
+  }
+  return {
+    wordsStart,
+    wordsEnd,
+    wordsAdded: wordsEnd - (wordsStart ?? wordsEnd),
+    wordsCut: original.wordsEnd === null ? null : original.wordsCut,
+    countJumped: values.countJumped,
+  };
 }
 
-export function checkChange({ values, read }: FieldReader<WordTexts>, { wordsAdded }: Words): void {
-  read(values.countBy === 'totals' ? 'wordsEnd' : 'added', rules.wordsAdded, wordsAdded);
-}
-
-/** The same words as a change. Text that cannot be read goes along, so that it is queried and not dropped. */
-export function asChange(texts: WordTexts, words: Words | undefined): Partial<WordTexts> {
-  const countBy = 'change';
+/**
+ * The same words as a change. Text that cannot be read goes along, so that it is queried and not dropped.
+ * `words` has its change worked out.
+ */
+export function asChange(texts: WordTexts, words?: Words & { changeUnknown?: true }): Partial<WordTexts> {
   if (!words) {
     const signed = SIGNED.test(texts.wordsEnd) ? readCount(texts.wordsEnd) : null;
     return signed
-      ? { countBy, ...changeTexts({ wordsAdded: signed, wordsCut: null }) }
-      : { countBy, added: `${texts.wordsStart ?? ''} ${texts.wordsEnd}`.trim(), cut: '' };
+      ? changeTexts({ wordsAdded: signed, wordsCut: null }, true)
+      : { added: `${texts.wordsStart ?? ''} ${texts.wordsEnd}`.trim(), cut: '' };
   }
   const typedBefore = (readCount(texts.added) ?? 0) - Math.abs(readCount(texts.cut) ?? 0);
-  return typedBefore === words.wordsAdded ? { countBy } : { countBy, ...changeTexts(words) };
+  if (typedBefore !== 0 && typedBefore === words.wordsAdded) return {};
+  return changeTexts(words, words.wordsEnd !== null && !words.changeUnknown);
 }
 
-/** The same words as a closing count, from a typed start or else from `runningCount`. */
+/** The same words as a closing count, from a typed start or else from the running count, if that is known. */
 export function asTotals(
   texts: WordTexts,
   words: Words | undefined,
-  runningCount: number,
+  running: number | null,
 ): Partial<WordTexts> {
   if (!words) return { wordsEnd: `${texts.added} ${texts.cut}`.trim() };
-  const start = startRule.safeParse(texts.wordsStart ?? '').data ?? runningCount;
+  const start = startRule.safeParse(texts.wordsStart ?? '').data ?? (texts.countJumped ? null : running);
+  if (start === null) return {};
+  if (words.wordsAdded === 0 && words.wordsCut === null) return { wordsEnd: '' };
   const wordsEnd = start + words.wordsAdded;
-  if (readCount(texts.wordsEnd) === wordsEnd) return {};
-  return { wordsEnd: words.wordsAdded === 0 ? '' : textOfCount(wordsEnd) };
+  return readCount(texts.wordsEnd) === wordsEnd ? {} : { wordsEnd: textOfCount(wordsEnd) };
 }

@@ -9,7 +9,7 @@ import {
   type Place,
   type RunningCount,
 } from './counts';
-import { statedCountsOf, type CountBasis } from './manuscript';
+import { isUncounted, statedCountsOf, type CountBasis } from './manuscript';
 
 /**
  * A project's sessions in the order of counts, indexed so that a form can tell what a save would do without
@@ -19,6 +19,8 @@ export interface CountHistory {
   basis: CountBasis;
   /** All but `omitted`. */
   sessions: readonly LoggedSession[];
+  /** Those of them whose words were left blank. */
+  uncounted: readonly LoggedSession[];
   /** The session that is being edited or deleted. */
   omitted: LoggedSession | undefined;
   /** By slot: the index of the next closing count, or the length if there is none. */
@@ -68,13 +70,14 @@ function indexCounts(logged: readonly LoggedSession[], omitId?: string): Index {
     lastCount[index + 1] = open - 1;
   }
   const omitted = logged.find(({ id }) => id === omitId);
-  return { sessions, omitted, nextCount, lastCount, sums: { running, total, changes, revised, preparation } };
+  const sums = { running, total, changes, revised, preparation };
+  return { sessions, uncounted: sessions.filter(isUncounted), omitted, nextCount, lastCount, sums };
 }
 
 /** The place before every session that is counted at `instant` or later. */
 export const placeAt = (instant: number): Place => ({ id: '', endAt: instant, countedAt: null });
 
-export function slotOf({ sessions }: CountHistory, place: Place): number {
+export function slotOf({ sessions }: Pick<CountHistory, 'sessions'>, place: Place): number {
   return bisect(sessions, (other) => other.id === place.id || byCountOrder(place, other) < 0);
 }
 
@@ -86,21 +89,23 @@ export function countsAround(history: CountHistory, place: Place) {
   const statedBy = (other: Place) => stated.findLast(({ from }) => from <= countedAtOf(other));
   const unbroken = (other?: LoggedSession) =>
     other && statedBy(other) === statedBy(place) ? other : undefined;
+  const last = unbroken(sessions[lastCount[slot]!]);
   return {
-    stated: statedBy(place),
-    last: unbroken(sessions[lastCount[slot]!]),
+    last,
     next: unbroken(sessions[nextCount[slot]!]),
+    /** Where the running count was last stated, by a session or otherwise. */
+    since: last ?? placeAt(statedBy(place)?.from ?? -Infinity),
   };
 }
 
-type Placed = Counted & Pick<Session, 'wordsRevised'>;
+type Placed = Counted & Partial<Pick<Session, 'wordsRevised'>>;
 
 /**
- * Works the project out with `added` put in. It visits only them, the counts that `basis` states, the start of
+ * Works the project out with `added` put in. It visits only them, the counts that the basis states, the start of
  * the current draft, and the closing count after each of those and of `watched`. The rest comes from the sums.
  */
-function walk(history: CountHistory, basis: CountBasis, added: readonly Placed[], watched: Place[] = []) {
-  const { sessions, nextCount, sums } = history;
+function walk(history: CountHistory, added: readonly Placed[], watched: Place[] = []) {
+  const { basis, sessions, nextCount, sums } = history;
   const current = basis.drafts.at(-1) ?? { goal: 'write', startedAt: -Infinity };
   const edges = [
     ...statedCountsOf(basis).map(({ from, count }) => ({ ...placeAt(from), stated: count })),
@@ -109,7 +114,7 @@ function walk(history: CountHistory, basis: CountBasis, added: readonly Placed[]
   const reached = [placeAt(-Infinity), ...edges, ...added, ...watched].flatMap(
     (place) => sessions[nextCount[slotOf(history, place)]!] ?? [],
   );
-  const visited = new Map([...reached, ...added].map((session) => [session.id, session]));
+  const visited = new Map<string, Placed>([...reached, ...added].map((session) => [session.id, session]));
 
   const count: RunningCount = { running: null, total: 0 };
   let draft = { wordsAdded: 0, wordsRevised: 0 };
@@ -139,12 +144,12 @@ function walk(history: CountHistory, basis: CountBasis, added: readonly Placed[]
   return { total: count.total, gained: gainOf(current.goal, draft), steps, reached: [...new Set(reached)] };
 }
 
-const NO_WORDS = { wordsStart: null, wordsEnd: null, wordsAdded: 0, wordsRevised: null, countJumped: false };
+const NO_WORDS = { wordsStart: null, wordsEnd: null, wordsAdded: 0, countJumped: false };
 
-/** The count that a session there would follow from, or null if none is known by then. */
-export function runningCountAt(history: CountHistory, place: Place, basis = history.basis): number | null {
+/** The count that a session there would follow from, with `added` put in, or null if none is known by then. */
+export function runningCountAt(history: CountHistory, place: Place, added: readonly Counted[] = []) {
   const probe = { ...NO_WORDS, id: place.id || ' ', endAt: countedAtOf(place), countedAt: null };
-  return walk(history, basis, [probe]).steps.get(probe.id)!.running;
+  return walk(history, [...added, probe]).steps.get(probe.id)!.running;
 }
 
 /** A saved session, and the change that it would have instead: null if unknown. */
@@ -161,8 +166,7 @@ export interface CountOutcome {
   knockOns: KnockOn[];
 }
 
-export const knownChangeOf = ({ changeUnknown, wordsAdded }: LoggedSession) =>
-  changeUnknown ? null : wordsAdded;
+const knownChangeOf = ({ changeUnknown, wordsAdded }: LoggedSession) => (changeUnknown ? null : wordsAdded);
 
 /**
  * What it would do to put `added` in place of the omitted session, and `basis` in place of the project's start
@@ -175,10 +179,10 @@ export function outcomeOf(
 ): CountOutcome {
   const omitted = history.omitted ? [history.omitted] : [];
   const watched = [...omitted, ...statedCountsOf(history.basis).map(({ from }) => placeAt(from))];
-  const { total, gained, steps, reached } = walk(history, basis, added, watched);
+  const { total, gained, steps, reached } = walk({ ...history, basis }, added, watched);
   const knockOns = reached
     .sort(byCountOrder)
     .map((session) => ({ session, change: steps.get(session.id)!.change }))
     .filter(({ session, change }) => change !== knownChangeOf(session));
-  return { totalBefore: walk(history, history.basis, omitted).total, total, gained, knockOns };
+  return { totalBefore: walk(history, omitted).total, total, gained, knockOns };
 }

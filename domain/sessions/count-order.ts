@@ -1,24 +1,29 @@
-import { wallStartOfDay, type Day, type DayRules } from '../calendar';
+import { dayOf, wallStartOfDay, type Day, type DayRules } from '../calendar';
 import type { LoggedSession, Session } from '../records';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time-units';
 import { instantOfWallTime } from '../time-zones';
 import { bisect } from './bisect';
-import { changesCount, runningCountAt, slotOf, type CountHistory } from './count-history';
-import { countedAtOf, type Counted } from './counts';
+import { changesCount, placeAt, runningCountAt, slotOf, type CountHistory } from './count-history';
+import { byCountOrder, countedAtOf, type Counted, type Place } from './counts';
 import { sessionDay } from './days';
+import { statedCountsOf } from './manuscript';
 
-/** The writer's word on whether a session came after another. */
+/** The moment of the start count, or the start of a later draft. */
+export type Boundary = Place & ({ startCount: number } | { draftNumber: number });
+export type Neighbour = LoggedSession | Boundary;
+
+/** The writer's word on whether a session came after a neighbour. */
 export interface OrderAnswer {
   id: string;
   after: boolean;
 }
 
 export interface OrderQuestion {
-  other: LoggedSession;
+  other: Neighbour;
   after: boolean;
 }
 
-export interface Placing extends Omit<Counted, 'countedAt'>, Pick<Session, 'timing'> {
+export interface Placing extends Omit<Counted, 'countedAt'>, Pick<Session, 'timing' | 'phase'> {
   day: Day;
   /** Where it counted so far, if its times still say the same. */
   placedAt?: number;
@@ -27,54 +32,78 @@ export interface Placing extends Omit<Counted, 'countedAt'>, Pick<Session, 'timi
   answer: OrderAnswer | null;
 }
 
+const isSession = (other: Neighbour): other is LoggedSession => 'phase' in other;
+
 /**
  * Finds a session's place in the order of counts, and what to ask where the times do not settle it. The
- * questions run from the latest session back to the first one that this came after.
+ * questions run from the latest neighbour back to the first one that this came after.
  */
 export function placeInOrder(history: CountHistory, session: Placing, rules: DayRules, now: number) {
-  const { sessions } = history;
   const wish = session.timing === 'clock' ? session.endAt : latestOnDay(session.day, rules, now);
-  const { first, last } = openSlots(history, session, wish, rules);
-  const asked: number[] = [];
-  for (let index = first; index < last && changesCount(session); index++) {
-    if (changesCount(sessions[index]!) && (session.wordsEnd !== null || sessions[index]!.wordsEnd !== null))
-      asked.push(index);
-  }
+  const others = neighboursOf(history, session, rules);
+  const sides = others.map((other) => (isSession(other) ? compareByTimes(other, session, wish, rules) : 0));
+  // Slot N is the gap before `others[N]`. These are the ones that the times allow.
+  const first = sides.findLastIndex((side) => side < 0) + 1;
+  let last = first;
+  while (sides[last] === 0) last++;
+  const asked = others.flatMap((other, index) =>
+    first <= index && index < last && orderMatters(session, other) ? index : [],
+  );
 
-  const { placedAt, answer } = session;
-  const slotSoFar = placedAt === undefined ? -1 : slotOf(history, { ...session, countedAt: placedAt });
-  let slot =
-    first <= slotSoFar && slotSoFar <= last ? slotSoFar : likeliestSlot(history, session, first, last);
-  const answered = asked.findIndex((index) => sessions[index]!.id === answer?.id);
+  const { id, placedAt, answer } = session;
+  const instantIn = (slot: number) => instantBetween(others[slot - 1], others[slot], wish, session.endAt);
+  const slotAt = (endAt: number) =>
+    bisect(others, (other) => byCountOrder({ id, endAt, countedAt: null }, other) < 0);
+  const slotSoFar = placedAt === undefined ? -1 : slotAt(placedAt);
+  let slot = slotSoFar;
+  if (slot < first || slot > last) {
+    const earliest = Math.max(
+      first,
+      others.findLastIndex((o, at) => at < last && staysBefore(o, session)) + 1,
+    );
+    const runningIn = (at: number) => runningCountAt(history, placeAt(instantIn(at))) ?? 0;
+    const byTimes = session.timing === 'clock' ? Math.min(last, Math.max(earliest, slotAt(wish))) : last;
+    slot = risingSlot(session, others, { earliest, last }, runningIn) ?? byTimes;
+  }
+  const answered = asked.findIndex((index) => others[index]!.id === answer?.id);
   if (answer && answered >= 0) {
     const gap = answered + (answer.after ? 1 : 0);
     if (gap !== asked.filter((index) => index < slot).length) slot = asked[gap] ?? last;
   }
 
-  const instant = slot === slotSoFar ? placedAt! : instantInSlot(history, slot, wish, session);
-  const shownFrom = Math.max(
-    0,
-    asked.findLastIndex((index) => index < slot),
-  );
+  const instant = slot === slotSoFar ? placedAt! : instantIn(slot);
+  const shownFrom = asked.findLastIndex((index) => index < slot);
   const questions = asked
-    .slice(shownFrom)
-    .map((index): OrderQuestion => ({ other: sessions[index]!, after: index < slot }))
+    .slice(Math.max(0, shownFrom))
+    .map((index): OrderQuestion => ({ other: others[index]!, after: index < slot }))
     .reverse();
   return { countedAt: instant === session.endAt ? null : instant, questions };
 }
 
-/** The slots that the times allow. */
-function openSlots({ sessions }: CountHistory, session: Placing, latest: number, rules: DayRules) {
-  const slotAt = (instant: number) => bisect(sessions, (other) => countedAtOf(other) > instant);
+/** The sessions with words around it, and with no clock to go by, the boundaries within its day. */
+function neighboursOf(history: CountHistory, session: Placing, rules: DayRules): Neighbour[] {
   // Wide enough for any zone, and for a session that runs into the next day.
-  const end = slotAt(session.endAt + 2 * DAY_MS);
-  let first = slotAt((session.day - 2) * DAY_MS);
-  for (let index = first; index < end; index++) {
-    if (compareByTimes(sessions[index]!, session, latest, rules) < 0) first = index + 1;
-  }
-  let last = first;
-  while (last < end && compareByTimes(sessions[last]!, session, latest, rules) === 0) last++;
-  return { first, last };
+  const [from, to] = [(session.day - 2) * DAY_MS, session.endAt + 2 * DAY_MS];
+  const sessions = history.sessions
+    .slice(slotOf(history, placeAt(from)), slotOf(history, placeAt(to)))
+    .filter(changesCount);
+  if (session.timing === 'clock') return sessions;
+
+  const { basis } = history;
+  const withinDay = (instant: number) =>
+    dayOf(instant - 1, rules) === session.day && dayOf(instant, rules) === session.day;
+  // Of all that is counted at one instant, these ids put a draft's start first and the start count last.
+  const boundaries: Boundary[] = basis.drafts.flatMap(({ startedAt }, index) =>
+    withinDay(startedAt) ? { ...placeAt(startedAt), id: ` ${index}`, draftNumber: index + 2 } : [],
+  );
+  const { from: startFrom, count: startCount } = statedCountsOf(basis)[0]!;
+  if (basis.startCountAt && withinDay(startFrom))
+    boundaries.push({ ...placeAt(startFrom - 1), id: '~', startCount });
+  return [...sessions, ...boundaries].sort(byCountOrder);
+}
+
+function orderMatters(session: Placing, other: Neighbour): boolean {
+  return changesCount(session) && (session.wordsEnd !== null || !isSession(other) || other.wordsEnd !== null);
 }
 
 const minuteOf = (instant: number) => Math.floor(instant / MINUTE_MS);
@@ -92,18 +121,26 @@ function compareByTimes(other: LoggedSession, session: Placing, latest: number, 
   return daysLater;
 }
 
-/** The one in which counts rise, or else where the session's end falls, or with no clock the last. */
-function likeliestSlot(history: CountHistory, session: Placing, first: number, last: number): number {
-  const { sessions } = history;
-  let earliest = last;
-  while (earliest > first && !bothHaveClocks(sessions[earliest - 1]!, session)) earliest--;
-  const count = session.wordsEnd === null ? null : (session.wordsStart ?? session.wordsEnd);
+/** Whatever the counts, a session is suggested after a draft's start, and after one that ends in the same minute. */
+function staysBefore(other: Neighbour, session: Placing): boolean {
+  return isSession(other) ? bothHaveClocks(other, session) : 'draftNumber' in other;
+}
+
+/** The latest slot in which counts rise. Editing may well lower the count, so there only a typed start tells. */
+function risingSlot(
+  { phase, wordsStart, wordsEnd }: Placing,
+  others: Neighbour[],
+  { earliest, last }: { earliest: number; last: number },
+  runningIn: (slot: number) => number,
+): number | undefined {
+  const count = wordsStart ?? (phase === 'editing' ? null : wordsEnd);
   for (let slot = last; count !== null && slot >= earliest; slot--) {
-    const next = sessions[slot] ?? { id: '', endAt: 9e15, countedAt: null };
-    if ((runningCountAt(history, { ...next, id: '' }) ?? 0) <= count) return slot;
+    const before = others[slot - 1];
+    // The work that ends on the start count led up to it.
+    if (before && 'startCount' in before && before.startCount === wordsEnd) continue;
+    if (runningIn(slot) <= count) return slot;
   }
-  if (session.timing !== 'clock') return last;
-  return Math.min(last, Math.max(earliest, slotOf(history, { ...session, countedAt: null })));
+  return undefined;
 }
 
 /**
@@ -116,9 +153,8 @@ function latestOnDay(day: Day, { dayEndHour, timeZone }: DayRules, now: number):
   return dayEnd - HOUR_MS + Math.min(Math.floor((now - dayEnd) / SECOND_MS), HOUR_MS / 2);
 }
 
-/** As near to `wish` as the slot allows. An end is used as it is; anything else leaves room on both sides. */
-function instantInSlot({ sessions }: CountHistory, slot: number, wish: number, { endAt }: Placing): number {
-  const [before, after] = [sessions[slot - 1], sessions[slot]];
+/** As near to `wish` as the neighbours allow. An end is used as it is; anything else leaves room on both sides. */
+function instantBetween(before: Place | undefined, after: Place | undefined, wish: number, endAt: number) {
   const low = before ? countedAtOf(before) : -Infinity;
   const high = after ? countedAtOf(after) : Infinity;
   if (wish === endAt && low < wish && wish < high) return wish;

@@ -10,10 +10,11 @@ import {
 } from '../format';
 import type { LoggedSession } from '../records';
 import type { KnockOn, CountOutcome } from './count-history';
+import type { Neighbour } from './count-order';
 import { sessionDay } from './days';
 import { describeChange } from './list-wording';
 
-function nameSession(session: LoggedSession, calendar: Calendar): string {
+export function nameSession(session: LoggedSession, calendar: Calendar): string {
   const day = sessionDay(session, calendar);
   const near = nearDayName(day, calendar.today);
   if (near) return `${capitalise(near)}’s session`;
@@ -38,20 +39,24 @@ export function formatTotals({ totalBefore, total }: CountOutcome): string {
     : `${formatNumber(totalBefore)} → ${formatNumber(total)}`;
 }
 
-/** What else moves, and what the total will be. */
-export function describeOutcome({ totalBefore, total, knockOns }: CountOutcome, calendar: Calendar): string {
-  const totals =
-    total === totalBefore
-      ? `stays at ${formatNumber(total)}`
-      : `goes from ${formatNumber(totalBefore)} to ${formatNumber(total)}`;
-  const moves = knockOns.map((knockOn) => describeKnockOn(knockOn, calendar));
-  return [...moves, `The project’s total ${totals}.`].join(' ');
+export function describeTotals({ totalBefore, total }: CountOutcome): string {
+  return total === totalBefore
+    ? `The total stays at ${formatNumber(total)}.`
+    : `The total goes from ${formatNumber(totalBefore)} to ${formatNumber(total)}.`;
 }
 
-/** Names a session of the same day, for the question whether another came before or after it. */
-export function describeNeighbour({ timing, wallStart, wordsEnd, wordsAdded }: LoggedSession): string {
-  const name = timing === 'clock' ? `the ${formatWallClock(wallStart)} session` : 'the session';
-  return wordsEnd === null
-    ? `${name} with ${describeChange(wordsAdded)}`
-    : `${name} that ends on ${formatNumber(wordsEnd)}`;
+/** What else moves, and what the total will be. */
+export function describeOutcome(outcome: CountOutcome, calendar: Calendar): string {
+  const moves = outcome.knockOns.map((knockOn) => describeKnockOn(knockOn, calendar));
+  return [...moves, describeTotals(outcome)].join(' ');
+}
+
+/** For the question whether a session came before or after it. */
+export function describeNeighbour(other: Neighbour): string {
+  if ('startCount' in other) return `your start count of ${formatNumber(other.startCount)}`;
+  if ('draftNumber' in other) return `the start of draft ${other.draftNumber}`;
+  const name = other.timing === 'clock' ? `the ${formatWallClock(other.wallStart)} session` : 'the session';
+  return other.wordsEnd === null
+    ? `${name} with ${describeChange(other.wordsAdded)}`
+    : `${name} that ends on ${formatNumber(other.wordsEnd)}`;
 }

@@ -1,14 +1,19 @@
 import fc from 'fast-check';
 
 import { isoOfDay } from '@/domain/calendar';
-import { DAY_MS } from '@/domain/time-units';
+import { DAY_MS, HOUR_MS } from '@/domain/time-units';
+import { openDevices } from '@/testing/device/synced-device';
+import { openSessionForm, readProject } from '@/testing/forms/session-form';
+import { fillInTruly } from '@/testing/forms/true-writer';
 import { aProject } from '@/testing/records';
 import { startTestServer } from '@/testing/server/test-server';
-import { openSessionForm, readProject } from '@/testing/forms/session-form';
-import { openDevices } from '@/testing/device/synced-device';
 
-const START_COUNT = 20_000;
-const RUNS = 20;
+const FIRST_COUNT = 20_000;
+const PASTED_WORDS = 9000;
+const RUNS = Number(process.env.PROPERTY_RUNS ?? 15);
+const TIMEOUT_MS = 4000 * RUNS;
+/** The project is created on a day of its own, with two days of sittings before it and three after. */
+const CREATED_DAYS_AGO = 3;
 let server;
 let devices;
 
@@ -20,155 +25,228 @@ afterAll(() => server.close());
 
 const yesterday = () => Math.floor(server.clock.now / DAY_MS) - 1;
 
-async function syncAll() {
-  for (const device of [...devices, ...devices]) await device.sync();
+async function syncAll(some = devices) {
+  for (const device of [...some, ...some.slice(0, -1)]) await device.sync();
 }
 
-async function newProject(startCount = START_COUNT) {
-  const project = aProject({ startCount, createdAt: 0, updatedAt: server.clock.now });
+async function newProject(startCount, on = devices) {
+  const createdAt = (yesterday() - CREATED_DAYS_AGO) * DAY_MS + 12 * HOUR_MS;
+  const project = aProject({ startCount, createdAt, updatedAt: server.clock.now });
   await devices[0].save('projects', project);
-  await syncAll();
+  for (const device of on) await device.sync();
   return project.id;
 }
 
 const sitting = fc.record({
-  daysAgo: fc.integer({ min: 0, max: 3 }),
+  daysAgo: fc.constantFrom(0, 0, 1, 1, 2, 2, 4, 5),
   change: fc.oneof(
     { weight: 6, arbitrary: fc.integer({ min: -900, max: 1500 }) },
     { weight: 1, arbitrary: fc.constant(0) },
   ),
   closes: fc.boolean(),
+  event: fc.constantFrom(null, null, null, null, 'paste', 'draft'),
   timing: fc.constantFrom('clock', 'length', 'none'),
   turn: fc.nat(),
   device: fc.nat(),
   syncsFirst: fc.boolean(),
-  mistake: fc.constantFrom(null, null, null, 'count', 'day', 'twice'),
+  mistake: fc.constantFrom(null, null, null, 'count', 'day', 'twice', 'project', 'stray'),
 });
+const sittings = fc.array(sitting, { minLength: 1, maxLength: 9, size: 'max' });
 
 /** In the order in which they truly happened, an hour apart, with the manuscript's count after each. */
-function historyOf(sittings) {
-  let count = START_COUNT;
-  return [...sittings]
+function historyOf(some) {
+  let [count, draft] = [FIRST_COUNT, 1];
+  return [...some]
     .sort((a, b) => b.daysAgo - a.daysAgo)
-    .map((each, place) => ({
-      ...each,
-      place,
-      count: (count += each.change),
-      day: yesterday() - each.daysAgo,
-    }));
-}
-
-function fieldsOf({ day, place, timing, closes, count, change }) {
-  const hour = String(8 + place).padStart(2, '0');
-  return {
-    ...(timing === 'clock'
-      ? { timeBy: 'clock', day: isoOfDay(day), start: `${hour}:00`, end: `${hour}:40` }
-      : { timeBy: 'minutes', day: isoOfDay(day), minutes: timing === 'length' ? '40' : '' }),
-    ...(closes
-      ? { countBy: 'totals', wordsEnd: String(count) }
-      : { countBy: 'change', added: String(Math.max(change, 0)), cut: String(Math.max(-change, 0)) }),
-    notes: String(place),
-  };
-}
-
-/** Goes down the questions as the form reveals them, until it reaches a session that truly came first. */
-function answerTruly(form, cameFirst) {
-  for (let row = 0; row < form.read().questions.length; row++) {
-    const { other } = form.read().questions[row];
-    form.type({ order: { id: other.id, after: cameFirst(other) } });
-    if (cameFirst(other)) return;
-  }
-}
-
-async function save(device, which, entry, cameFirst = (other) => Number(other.noteStart) < entry.place) {
-  server.clock.now += 1000;
-  const form = (await openSessionForm(device.store, which)).type(fieldsOf(entry));
-  answerTruly(form, cameFirst);
-  const { outcome } = form.read();
-  const session = await form.save();
-  // The foot of the form told the truth.
-  const shown = await readProject(device.store, session.projectId);
-  expect(shown.total).toBe(outcome.total);
-  for (const { session: moved, wordsAdded } of outcome.knockOns) {
-    expect(shown.sessions.find(({ id }) => id === moved.id).wordsAdded).toBe(wordsAdded);
-  }
-  return session;
-}
-
-async function expectTheTruth(projectId, history) {
-  await syncAll();
-  for (const { store } of devices) {
-    const { total, sessions } = await readProject(store, projectId);
-    const changes = [...sessions]
-      .sort((a, b) => a.noteStart - b.noteStart)
-      .map(({ wordsAdded }) => wordsAdded);
-    expect({ total, changes }).toEqual({
-      total: history.at(-1).count,
-      changes: history.map(({ change }) => change),
+    .map((each, place) => {
+      const inStartCount = each.daysAgo > CREATED_DAYS_AGO;
+      const event = inStartCount ? null : each.event;
+      if (event === 'draft') [count, draft] = [0, draft + 1];
+      if (event === 'paste') count += PASTED_WORDS;
+      const change = count + each.change > 0 ? each.change : 1 - each.change;
+      count += change;
+      const closes = each.closes || event !== null;
+      const day = yesterday() - each.daysAgo;
+      return { ...each, place, day, closes, change, count, draft, inStartCount, pasted: event === 'paste' };
     });
-  }
 }
 
 const inTurn = (history) => [...history].sort((a, b) => a.turn - b.turn);
-const sittings = fc.array(sitting, { minLength: 1, maxLength: 9, size: 'max' });
 
-test('entered in order, a history needs no correction', async () => {
-  const property = fc.asyncProperty(sittings, async (some) => {
-    const [history, projectId] = [historyOf(some), await newProject()];
-    for (const entry of history) await save(devices[0], { projectId }, entry);
-    await expectTheTruth(projectId, history);
-  });
-  await fc.assert(property, { numRuns: RUNS });
-}, 120_000);
+/** A writer with a book that has this history, and an essay that sessions get mixed up with. */
+async function writerOf(history, deviceCount = 1) {
+  const own = devices.slice(0, deviceCount);
+  const essayId = await newProject(0, []);
+  const projectId = await newProject(
+    history.findLast((each) => each.inStartCount)?.count ?? FIRST_COUNT,
+    own,
+  );
+  const deviceOf = (entry) => devices[entry.device % deviceCount];
+  const open = (device, which) => {
+    server.clock.now += 1000;
+    return openSessionForm(device.store, which);
+  };
 
-test('closing counts entered in any order on one device need no correction', async () => {
-  const property = fc.asyncProperty(sittings, async (some) => {
-    const [history, projectId] = [
-      historyOf(some.map((each) => ({ ...each, closes: true }))),
-      await newProject(),
-    ];
-    for (const entry of inTurn(history)) await save(devices[0], { projectId }, entry);
-    await expectTheTruth(projectId, history);
-  });
-  await fc.assert(property, { numRuns: RUNS });
-}, 120_000);
+  /** Checks that the foot of the form told the truth. */
+  async function save(device, form) {
+    const { outcome } = form.read().counting;
+    const session = await form.save();
+    await expectOutcome(device, session.projectId, outcome);
+    return session;
+  }
+  const enter = async (device, which, entry, cameFirst) =>
+    save(device, fillInTruly((await open(device, which)).type({ projectId }), entry, history, cameFirst));
+  const logCount = async (device, id, { day, place }, count) => {
+    const form = await open(device, { projectId: id });
+    const fields = { timeBy: 'minutes', day: isoOfDay(day), wordsEnd: String(count), notes: String(place) };
+    return save(device, form.type(fields));
+  };
 
-test('any history, in any order on one to three devices, ends right once its mistakes are corrected', async () => {
-  const property = fc.asyncProperty(sittings, fc.integer({ min: 1, max: 3 }), async (some, deviceCount) => {
-    const [history, projectId] = [historyOf(some), await newProject()];
-    const deviceOf = (entry) => devices[entry.device % deviceCount];
-    for (const entry of inTurn(history)) {
+  return {
+    projectId,
+    own,
+    deviceOf,
+    enter,
+    async enterWithMistake(entry) {
       const device = deviceOf(entry);
-      if (entry.syncsFirst) await device.sync();
       const wrong = {
         count: { count: entry.count + 810, change: entry.change + 810 },
-        day: { day: entry.day - 1 },
-      };
-      entry.saved = await save(device, { projectId }, { ...entry, ...wrong[entry.mistake] });
-      if (entry.mistake === 'twice') entry.copy = await save(device, { projectId }, entry);
-    }
-    for (const entry of inTurn(history).filter(({ mistake }) => mistake)) {
-      if (entry.copy) await deviceOf(entry).remove('sessions', entry.copy);
-      else await save(deviceOf(entry), { id: entry.saved.id }, entry);
-    }
-    await syncAll();
+        day: { day: entry.day - (entry.daysAgo === CREATED_DAYS_AGO - 1 ? -1 : 1) },
+      }[entry.mistake];
+      entry.saved =
+        entry.mistake === 'project'
+          ? await logCount(device, essayId, entry, entry.count)
+          : await enter(device, { projectId }, { ...entry, ...wrong });
+      if (entry.mistake === 'twice') entry.extra = await enter(device, { projectId }, entry);
+      if (entry.mistake === 'stray' && !entry.inStartCount)
+        entry.extra = await logCount(device, projectId, entry, entry.count + 40);
+    },
+    async correct(entry) {
+      const device = deviceOf(entry);
+      if (!entry.extra) return enter(device, { id: entry.saved.id }, entry);
+      const form = await open(device, { id: entry.extra.id });
+      if (entry.mistake === 'stray') return save(device, form.type({ projectId: essayId }));
+      return expectOutcome(device, projectId, await form.remove());
+    },
+    async expectTheTruth() {
+      await syncAll(own);
+      // Within the start count, nothing says what the first closing count followed.
+      const unknown = history.find(({ inStartCount, closes }) => inStartCount && closes);
+      for (const { store } of own) {
+        const { total, sessions, project } = await readProject(store, projectId);
+        const changes = [...sessions]
+          .sort((a, b) => a.noteStart - b.noteStart)
+          .map(({ wordsAdded, changeUnknown }) => (changeUnknown ? null : wordsAdded));
+        expect({ total, changes, drafts: project.drafts.length + 1 }).toEqual({
+          total: history.at(-1).count,
+          changes: history.map((entry) => (entry === unknown ? null : entry.change)),
+          drafts: history.at(-1).draft,
+        });
+      }
+    },
+    // What was logged in one run must not set what is a leap in the next.
+    async leave() {
+      for (const id of [projectId, essayId]) await devices[0].remove('projects', { id });
+    },
+  };
+}
 
-    // Devices that were apart could not ask about each other's sessions. So the writer goes over each day that
-    // has an entry with no clock: first the sessions with one, then the closing counts, then the changes.
-    const unsure = history.filter(({ day }) =>
-      history.some((other) => other.day === day && other.timing !== 'clock'),
-    );
-    const rank = ({ timing, closes }) => (timing === 'clock' ? 0 : closes ? 1 : 2);
-    const checked = new Set();
-    for (const entry of [...unsure].sort((a, b) => rank(a) - rank(b))) {
-      const cameFirst = (other) => checked.has(other.id) && Number(other.noteStart) < entry.place;
-      await save(devices[deviceCount - 1], { id: entry.saved.id }, entry, cameFirst);
-      checked.add(entry.saved.id);
+async function expectOutcome({ store }, projectId, { total, knockOns }) {
+  const shown = await readProject(store, projectId);
+  expect(shown.total).toBe(total);
+  for (const { session, change } of knockOns)
+    expect(shown.sessions.find(({ id }) => id === session.id).wordsAdded).toBe(change ?? 0);
+}
+
+function forAnyHistory(mostDevices, adjust, live) {
+  const property = fc.asyncProperty(
+    sittings,
+    fc.integer({ min: 1, max: mostDevices }),
+    async (some, deviceCount) => {
+      const history = historyOf(some.map((each) => ({ ...each, ...adjust(each) })));
+      const writer = await writerOf(history, deviceCount);
+      try {
+        await live(writer, history);
+        await writer.expectTheTruth();
+      } finally {
+        await writer.leave();
+      }
+    },
+  );
+  return () => fc.assert(property, { numRuns: RUNS });
+}
+
+/** Two changes with no clock are not asked about, so a count that is logged later may find no place between. */
+const ordered = ({ closes, timing }) => ({ closes: closes || timing !== 'clock' });
+
+test(
+  'entered in order, a history needs no correction',
+  forAnyHistory(
+    1,
+    () => ({}),
+    async ({ enter, projectId }, history) => {
+      for (const entry of history) await enter(devices[0], { projectId }, entry);
+    },
+  ),
+  TIMEOUT_MS,
+);
+
+test(
+  'entered in any order, on devices that sync in between, it needs none',
+  forAnyHistory(3, ordered, async ({ enter, deviceOf, projectId }, history) => {
+    for (const entry of inTurn(history)) {
+      await deviceOf(entry).sync();
+      await enter(deviceOf(entry), { projectId }, entry);
+      await deviceOf(entry).sync();
     }
-    await expectTheTruth(projectId, history);
-  });
-  await fc.assert(property, { numRuns: RUNS });
-}, 120_000);
+  }),
+  TIMEOUT_MS,
+);
+
+test(
+  'a wrong count, a wrong project or a double entry is put right by correcting it alone',
+  forAnyHistory(
+    1,
+    (each) => ({ ...ordered(each), mistake: each.mistake === 'day' ? null : each.mistake }),
+    async ({ enterWithMistake, correct }, history) => {
+      for (const entry of inTurn(history)) await enterWithMistake(entry);
+      for (const entry of inTurn(history).filter(({ mistake }) => mistake)) await correct(entry);
+    },
+  ),
+  TIMEOUT_MS,
+);
+
+test(
+  'with any mistakes, on one to three offline devices, it ends right once the writer has gone over it',
+  forAnyHistory(
+    3,
+    () => ({}),
+    async ({ enter, enterWithMistake, correct, deviceOf, own, projectId }, history) => {
+      for (const entry of inTurn(history)) {
+        if (entry.syncsFirst) await deviceOf(entry).sync();
+        await enterWithMistake(entry);
+      }
+      for (const entry of inTurn(history).filter(({ mistake }) => mistake)) await correct(entry);
+      await syncAll(own);
+
+      // Devices that were apart could not ask about each other's sessions. So the writer goes over the order:
+      // first the sessions with a clock, then the closing counts, then the changes.
+      const rank = ({ timing, closes }) => (timing === 'clock' ? 0 : closes ? 1 : 2);
+      const checked = new Set();
+      for (const entry of [...history].sort((a, b) => rank(a) - rank(b))) {
+        const cameFirst = (other) => checked.has(other.id) && other.place < entry.place;
+        await enter(devices[0], { id: entry.saved.id }, entry, cameFirst);
+        checked.add(entry.saved.id);
+      }
+      // They may also have begun one draft at two sessions, or two drafts as one.
+      for (const draft of (await readProject(devices[0].store, projectId)).project.drafts)
+        await devices[0].remove('drafts', draft);
+      for (const entry of history)
+        await enter(devices[0], { id: entry.saved.id }, { ...entry, afresh: true });
+    },
+  ),
+  TIMEOUT_MS,
+);
 
 test.each([
   ['today', 1],
@@ -183,5 +261,19 @@ test.each([
   await syncAll();
   for (const { store } of devices) {
     expect(await readProject(store, projectId)).toMatchObject({ total: 2000, changes: [600, 400] });
+  }
+});
+
+test('two offline devices that back-fill words of the start count leave the total at it', async () => {
+  const projectId = await newProject(10_000);
+  for (const [index, added] of ['500', '800'].entries()) {
+    const form = await openSessionForm(devices[index].store, { projectId });
+    form.type({ day: isoOfDay(yesterday() - 5 + index), countBy: 'change', added });
+    expect(form.read().save.askAbout).toBe(10_000);
+    await form.type({ inStartCount: true }).save();
+  }
+  await syncAll();
+  for (const { store } of devices) {
+    expect(await readProject(store, projectId)).toMatchObject({ total: 10_000, changes: [500, 800] });
   }
 });

@@ -1,33 +1,17 @@
-import { countHistory, outcomeOf } from '@/domain/sessions/count-history';
 import { describeOutcome } from '@/domain/sessions/count-wording';
 import { speedOf } from '@/domain/sessions/measures';
 import { wordsLeftBy } from '@/domain/sessions/untimed-entry';
-import { NOON, openTestStore, updateRecord } from '@/testing/device/store';
+import { NOON, updateRecord } from '@/testing/device/store';
 import { aProject, aSession } from '@/testing/records';
-import { openSessionForm, readProject } from '@/testing/forms/session-form';
+import { readProject } from '@/testing/forms/session-form';
+import { FRIDAY, MONDAY, TUESDAY, WEDNESDAY, writerWith } from '@/testing/forms/writer';
 
 import { readLiveRecord } from '../database/reads';
 import { deleteRecord, writeRecord } from '../database/write';
 import { addUnsavedPart, readUnsavedForms } from '../unsaved/unsaved-forms';
 import { deleteSession } from './store-session';
 
-const [MONDAY, TUESDAY, WEDNESDAY, FRIDAY] = ['2026-12-28', '2026-12-29', '2026-12-30', '2027-01-01'];
 const at = (time) => Date.parse(`2027-01-06T${time}Z`);
-
-async function writerWith(startCount, fields = {}) {
-  const store = await openTestStore();
-  const project = aProject({ startCount, createdAt: Date.parse('2026-12-01'), ...fields });
-  await writeRecord(store, 'projects', project);
-  const open = async (typed = {}, which = {}) =>
-    (await openSessionForm(store, { projectId: project.id, ...which })).type(typed);
-  return {
-    store,
-    project,
-    open,
-    log: async (typed, which) => (await open(typed, which)).save(),
-    shown: () => readProject(store, project.id),
-  };
-}
 
 describe('the total ends on the manuscript’s count', () => {
   test('when days are logged out of order', async () => {
@@ -35,7 +19,7 @@ describe('the total ends on the manuscript’s count', () => {
     await log({ day: FRIDAY, phase: 'editing', wordsEnd: '11,700' });
     await log({ day: MONDAY, wordsEnd: '10,800' });
     const form = await open({ day: WEDNESDAY, wordsEnd: '12,000' });
-    expect(form.messages()).toEqual(['Friday ends on 11,700, so it becomes −300 where it was +900.']);
+    expect(form.knockOns()).toEqual(['Friday’s session becomes −300 instead of +900.']);
     await form.save();
     expect(await shown()).toMatchObject({ total: 11_700, changes: [800, 1200, -300] });
   });
@@ -75,7 +59,7 @@ describe('the total ends on the manuscript’s count', () => {
     const timed = aSession(project, { wordsAdded: 0, source: 'timer' });
     await addUnsavedPart(store, timed);
     const form = await open({ wordsEnd: '1,500' }, { unsaved: timed.id });
-    expect(form.read()).toMatchObject({ runningCount: 1600, questions: [] });
+    expect(form.read().counting).toMatchObject({ running: 1600, questions: [] });
     await form.save();
     expect((await shown()).total).toBe(1500);
   });
@@ -95,7 +79,7 @@ test('on a day with a closing count, the order in which counts rise is chosen, a
   const { log, open, shown } = await writerWith(1000);
   const { id } = await log({ wordsEnd: '2,000' });
   const form = await open({ wordsEnd: '1,600' });
-  expect(form.read()).toMatchObject({ questions: [{ after: false }], outcome: { total: 2000 } });
+  expect(form.read().counting).toMatchObject({ questions: [{ after: false }], outcome: { total: 2000 } });
   form.type({ order: { id, after: true } });
   const cut = await form.save();
   expect(await shown()).toMatchObject({ total: 1600, changes: [1000, -400] });
@@ -124,15 +108,15 @@ test('research words can be kept out of the manuscript’s count', async () => {
   const { log, open, shown } = await writerWith(1000);
   await log({ day: MONDAY, phase: 'research', countBy: 'change', added: '300' });
   await (await open({ wordsEnd: '1,500' })).tap('Those are not in the manuscript').save();
-  expect((await shown()).changes).toEqual([300, 500]);
-  expect((await open({ wordsEnd: '1,600' })).messages()).toEqual([]);
+  expect(await shown()).toMatchObject({ total: 1500, changes: [300, 500] });
+  expect((await open({ wordsEnd: '1,600' })).caution()).toBeUndefined();
 });
 
-test('a large first count, even beyond a session’s limit, can become the start count', async () => {
-  const { open, shown } = await writerWith(0);
-  const form = (await open({ wordsEnd: '145,000' })).tap('This is my start count');
-  await form.type({ wordsEnd: '145,400' }).save();
-  expect(await shown()).toMatchObject({ project: { startCount: 145_000 }, changes: [400] });
+test('of two counts on a day with no times, a lower one in Editing is a cut', async () => {
+  const { log, shown } = await writerWith(5000);
+  await log({ wordsEnd: '6,000' });
+  await log({ phase: 'editing', wordsEnd: '5,400' });
+  expect(await shown()).toMatchObject({ total: 5400, changes: [1000, -600] });
 });
 
 describe('a session that leaves', () => {
@@ -144,29 +128,37 @@ describe('a session that leaves', () => {
   }
 
   test('by deletion says what moves, and can leave its words on their day', async () => {
-    const { store, id, open, shown } = await twoDays();
-    const { calendar } = (await open()).context;
-    const history = countHistory(
-      { startCount: 1000, startCountAt: null, drafts: [] },
-      (await shown()).sessions,
-      id,
+    const first = await twoDays();
+    const form = await first.open({}, { id: first.id });
+    const { calendar } = form.context;
+    expect(describeOutcome(await form.remove(), calendar)).toBe(
+      'Friday’s session becomes +1,000 instead of +200. The total stays at 2,000.',
     );
-    expect(describeOutcome(outcomeOf(history, []), calendar)).toBe(
-      'Friday ends on 2,000, so it becomes +1,000 where it was +200. The project’s total stays at 2,000.',
-    );
-    await deleteSession(store, id, wordsLeftBy(history.omitted, calendar));
+    const { store, id, shown } = await twoDays();
+    await deleteSession(store, id, wordsLeftBy((await shown()).sessions[0], calendar));
     expect(await shown()).toMatchObject({
       changes: [800, 200],
       sessions: [{ timing: 'none' }, { timing: 'length' }],
     });
   });
 
-  test('for another project keeps its change and drops its counts', async () => {
+  test('for the right project keeps its count', async () => {
+    const { store, log, shown } = await writerWith(14_000);
+    const right = aProject({ startCount: 15_000, createdAt: 0 });
+    await writeRecord(store, 'projects', right);
+    const { id } = await log({ wordsEnd: '15,700' });
+    await log({ projectId: right.id }, { id });
+    expect(await readProject(store, right.id)).toMatchObject({ total: 15_700, changes: [700] });
+    expect((await shown()).total).toBe(14_000);
+  });
+
+  test('for another project can leave its words too', async () => {
     const { store, id, open, shown } = await twoDays();
-    const essay = aProject({ startCount: 50 });
+    const essay = aProject({ startCount: 0 });
     await writeRecord(store, 'projects', essay);
-    await (await open({ projectId: essay.id }, { id })).tap('Leave the words on their day').save();
-    expect(await readProject(store, essay.id)).toMatchObject({ total: 850, sessions: [{ wordsEnd: null }] });
+    const form = await open({ projectId: essay.id }, { id });
+    expect(form.knockOns()).toEqual([expect.stringContaining('In “Novel”: Friday’s session becomes +1,000')]);
+    await form.type({ leaveWords: true }).save();
     expect((await shown()).changes).toEqual([800, 200]);
   });
 });

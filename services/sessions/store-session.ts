@@ -1,6 +1,8 @@
-import { changedFields } from '@/domain/forms/changed-fields';
-import type { SessionContext, SessionFormValues, SessionInput } from '@/domain/forms/session-form';
+import { changesByFact } from '@/domain/facts';
+import type { SessionContext, SessionFormValues } from '@/domain/forms/session-form';
 import type { SessionSave } from '@/domain/forms/session-reading';
+import type { SideEffects } from '@/domain/sessions/marks';
+import { storableChange } from '@/domain/sessions/storable-change';
 
 import { defineSetting, writeSetting } from '../database/settings';
 import type { Store } from '../database/store';
@@ -10,48 +12,45 @@ import { rememberSubject, TIMER } from '../timer/timer';
 
 export const LAST_TIME_WAY = defineSetting<SessionFormValues['timeBy']>('lastTimeWay', 'minutes');
 
-/** Fields that state one fact together. Mixing two devices' halves of it would make a third. */
-const FACTS: (keyof SessionInput)[][] = [
-  ['timing', 'startAt', 'endAt', 'pausedSeconds', 'countedAt'],
-  ['wordsStart', 'wordsEnd', 'wordsAdded', 'wordsCut'],
-  ['latitude', 'longitude'],
-];
+const storable = <S extends { wordsAdded: number }>(session: S): S => ({
+  ...session,
+  wordsAdded: storableChange(session.wordsAdded),
+});
 
-function changesTo(original: SessionInput, session: SessionInput): Partial<SessionInput> {
-  const changes = changedFields(original, session);
-  const together = FACTS.filter((fields) => fields.some((field) => field in changes)).flat();
-  return { ...changes, ...Object.fromEntries(together.map((field) => [field, session[field]])) };
+async function storeSideEffects({ put, update, transaction }: RecordWriter, { marked, entry }: SideEffects) {
+  for (const { id, wordsStart, wordsEnd, wordsAdded, countJumped } of marked)
+    await update('sessions', id, storable({ wordsStart, wordsEnd, wordsAdded, countJumped }));
+  if (entry) await put('sessions', [storable({ ...entry, id: transaction.newId() })]);
 }
 
 /** Stores what the session form read. The next session starts like a new one did. */
 export async function storeSession(
-  { put, update, transaction }: RecordWriter,
+  writer: RecordWriter,
   { origin, original }: Pick<SessionContext, 'origin' | 'original'>,
-  { session, entries, startCount, timeBy }: SessionSave,
+  { session, start, draft, timeBy, ...effects }: SessionSave,
 ): Promise<void> {
+  const { put, update, transaction } = writer;
   if (origin === 'saved') {
-    await update('sessions', session.id, changesTo(original, session));
+    await update('sessions', session.id, changesByFact('sessions', original, storable(session)));
   } else {
     await put('sessions', [session]);
     await rememberSubject(transaction, session);
     await transaction.invalidate(TIMER);
   }
-  await put(
-    'sessions',
-    entries.map((entry) => ({ ...entry, id: transaction.newId() })),
-  );
-  if (startCount !== undefined) await update('projects', session.projectId, { startCount });
+  await storeSideEffects(writer, effects);
+  if (start) await update('projects', session.projectId, start);
+  if (draft) await put('drafts', [draft]);
   if (timeBy) {
     await writeSetting(transaction, LAST_TIME_WAY, timeBy);
     await transaction.invalidate(LAST_TIME_WAY);
   }
 }
 
-/** `entry` takes the session's place, so that its words do not go to the next closing count. */
-export function deleteSession(store: Store, id: string, entry?: SessionInput): Promise<void> {
-  return changeRecords(store, async ({ put, remove, transaction }) => {
+export function deleteSession(store: Store, id: string, effects: SideEffects): Promise<void> {
+  return changeRecords(store, async (writer) => {
+    const { remove, transaction } = writer;
     await remove('sessions', [id]);
-    if (entry) await put('sessions', [{ ...entry, id: store.newId() }]);
+    await storeSideEffects(writer, effects);
     await removeUnsaved(transaction, { form: 'sessions', id });
     await transaction.invalidate(UNSAVED);
   });

@@ -1,15 +1,18 @@
 import { calendarAt } from '@/domain/calendar';
+import { sessionCaution } from '@/domain/forms/session-cautions';
+import { knockOnSentences } from '@/domain/forms/session-foot';
 import { manualSession, type SessionContext } from '@/domain/forms/session-form';
 import { linkedChanges, openingValues } from '@/domain/forms/session-links';
 import { readSessionForm, sessionForm } from '@/domain/forms/session-reading';
-import { sessionRemarks } from '@/domain/forms/session-remarks';
+import { countHistory } from '@/domain/sessions/count-history';
+import { removalOf } from '@/domain/sessions/marks';
 import { readLiveRecord, readProjects } from '@/services/database/reads';
 import { manuscriptOf, readSessionLog, sessionsOfProject } from '@/services/database/session-log';
 import { readSetting } from '@/services/database/settings';
 import type { Store } from '@/services/database/store';
 import { typingKeeper } from '@/services/unsaved/typing-keeper';
 import { readUnsavedForms } from '@/services/unsaved/unsaved-forms';
-import { LAST_TIME_WAY, storeSession } from '@/services/sessions/store-session';
+import { deleteSession, LAST_TIME_WAY, storeSession } from '@/services/sessions/store-session';
 
 /** The session form without its screen. */
 export function formOn(context: SessionContext, typed = {}) {
@@ -25,12 +28,12 @@ export function formOn(context: SessionContext, typed = {}) {
       return form;
     },
     read: () => readSessionForm(form.values, context),
-    remarks: () => sessionRemarks(form.values, form.read(), context),
-    messages: () => form.remarks().map(({ message }) => message),
+    caution: () => sessionCaution(form.values, form.read(), context),
+    fixes: () => form.caution()?.fixes.map(({ label }) => label) ?? [],
+    knockOns: () => knockOnSentences(form.values, form.read(), context),
     tap(label: string) {
-      const fixes = form.remarks().flatMap((remark) => remark.fixes ?? []);
-      expect(fixes.map((fix) => fix.label)).toContain(label);
-      Object.assign(form.values, fixes.find((fix) => fix.label === label).value);
+      expect(form.fixes()).toContain(label);
+      Object.assign(form.values, form.caution().fixes.find((fix) => fix.label === label).value);
       return form;
     },
   };
@@ -74,8 +77,16 @@ export async function openSessionForm(store: Store, { projectId, unsaved, id }) 
   return Object.assign(form, {
     async save() {
       const save = sessionForm(context).parse(form.values);
+      if (save.askAbout !== undefined) throw new Error('Save asks about the start count.');
       await keeper.save((writer) => storeSession(writer, context, save));
       return save.session;
+    },
+    /** As the session's detail does. Gives what it said would move. */
+    async remove() {
+      const project = projects.find((other) => other.id === context.original.projectId);
+      const removal = removalOf(countHistory(project, context.sessionsOf(project.id), id), context);
+      await deleteSession(store, id, removal);
+      return removal.outcome;
     },
   });
 }
