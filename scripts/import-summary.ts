@@ -1,9 +1,11 @@
+import { FIRST_PREFERENCES } from '@/domain/account/preferences';
 import { isoOfDay } from '@/domain/calendar';
 import type { DateOrder } from '@/domain/import/dates';
-import { usedIds } from '@/domain/import/ids';
+import { idResolver } from '@/domain/import/ids';
 import type { Clock } from '@/domain/import/log-rows';
 import { neverPause } from '@/domain/import/pause';
-import { planImport, type Plan } from '@/domain/import/plan';
+import type { Plan } from '@/domain/import/plan';
+import { planImport } from '@/domain/import/plan-import';
 import { quoted } from '@/domain/import/problems';
 import { openFile, readFile, type Reading } from '@/domain/import/read-file';
 import { ROLES, rolesOf, withRole, type Column, type Role } from '@/domain/import/roles';
@@ -22,7 +24,10 @@ const holdsWords = ({ guesses }: Column) => guesses.includes('change') || guesse
 /** The column that `--counts` speaks of: the only one of words, or else the only one in doubt. */
 function countColumn(columns: Column[]): number {
   const words = columns.filter(holdsWords);
-  const meant = words.length === 1 ? words : words.filter(({ guesses }) => guesses.length > 1);
+  const meant =
+    words.length === 1
+      ? words
+      : words.filter(({ guesses }) => guesses.includes('change') && guesses.includes('total'));
   return meant.length === 1 ? columns.indexOf(meant[0]!) : -1;
 }
 
@@ -90,8 +95,23 @@ export async function summariseImport(bytes: Uint8Array, options: Options, clock
   const reading = await readFile(file, { roles, dateOrder: options.dates }, clock, neverPause);
   if (!reading.content) throw new Error(questionsOf(columns, roles, reading, options).join('\n'));
 
-  const account = { projects: [], sessions: new Map(), ids: usedIds() };
-  const destination = { project: { title: 'Imported' }, addToBusyDays: false };
-  const plan = await planImport(reading.content, account, destination, clock, neverPause);
-  return { summary: summaryOf(plan, clock), adjusted: plan.adjusted };
+  const account = {
+    projects: [],
+    sessions: new Map(),
+    preferences: FIRST_PREFERENCES,
+    resolve: idResolver([], clock.now),
+  };
+  const plan = await planImport(
+    reading.content,
+    account,
+    { project: { title: 'Imported' } },
+    clock,
+    neverPause,
+  );
+  const { dayEndHour = clock.dayEndHour } = plan.preferences;
+  return {
+    summary: summaryOf(plan, { ...clock, dayEndHour }),
+    doubtful: plan.doubtful,
+    adjusted: plan.adjusted,
+  };
 }

@@ -2,7 +2,8 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { MOST_BYTES, MOST_ROWS } from '@/domain/import/table';
+import { MOST_BYTES } from '@/domain/import/decode';
+import { MOST_ROWS } from '@/domain/import/table';
 import { NOON } from '@/testing/device/store';
 
 import { summariseImport } from './import-summary';
@@ -18,17 +19,21 @@ async function answer(file, options?, clock?) {
 }
 const lines = (...rows: string[]) => rows.join('\n');
 
-test.each(CASES)('the command answers for %s', (name, { options, asks, ...expected }) => {
-  const script = join(__dirname, 'import.ts');
-  const run = spawnSync(process.execPath, ['--import', 'tsx', script, join(FIXTURES, name), ...options], {
-    encoding: 'utf8',
-  });
-  if (asks) {
-    expect(run).toMatchObject({ status: 1, stdout: '', stderr: expect.stringContaining(asks) });
-  } else {
-    const { skipped, ...summary } = JSON.parse(run.stdout);
-    expect({ ...summary, skippedRows: skipped.map(({ row }) => row) }).toEqual(expected);
-  }
+test.each(CASES)('the answer for %s', async (name, { options: [flag, value], asks, ...expected }) => {
+  const options = flag ? { [flag.slice(2)]: flag === '--column' ? [value] : value } : {};
+  const answering = answer(readFileSync(join(FIXTURES, name)), options);
+  await (asks ? expect(answering).rejects.toThrow(asks) : expect(answering).resolves.toEqual(expected));
+});
+
+test('the command prints one line of JSON, or fails and names the option that it needs', () => {
+  const run = (...options: string[]) =>
+    spawnSync(
+      process.execPath,
+      ['--import', 'tsx', join(__dirname, 'import.ts'), join(FIXTURES, 'script-log.csv'), ...options],
+      { encoding: 'utf8' },
+    );
+  expect(run()).toMatchObject({ status: 1, stdout: '', stderr: expect.stringContaining('--counts') });
+  expect(JSON.parse(run('--counts', 'total').stdout)).toMatchObject({ sessions: 2, totalWords: 5040 });
 });
 
 describe('the same two sessions, as people save them', () => {
@@ -125,7 +130,7 @@ describe('the same two sessions, as people save them', () => {
     ['hours and minutes apart', timed('Hours,Minutes', '1,30', '0,45')],
     ['hours and minutes again', timed('Hours,Minutes', '1.5,90', '0.75,45')],
     ['am and pm', timed('Start time,End time', '11:30 AM,1 p.m.', '11:30pm,12:15am')],
-    ['times with no colon', timed('Start,End', '1400,1530', '1000,1045')],
+    ['times with no colon', timed('Start,End', '1400,1530', '0900,0945')],
     ['a break', timed('From,To,Break', '9.00,11.00,30', '9h00,9h45,')],
     ['minutes short of the span', timed('Start,End,Minutes', '09:00,12:00,90', '09:00,09:45,45')],
   ])('%s', async (_name, file) => {
@@ -152,15 +157,17 @@ test.each([
   ],
   [lines('Date,Total words', '2026-03-14,800', '2026-03-15,300', '2026-03-16,900'), '--counts'],
   [lines('Date,Target,Actual,Difference', '2026-03-14,900,500,-400', '2026-03-15,900,700,-200'), '“Actual”'],
-  [
-    lines('Date,Net,Total earned', ...[5, 9, 12, 20].map((n, day) => `2026-03-1${day},500,${n}`)),
-    '“Total earned”',
-  ],
+  [lines('Date,Words', ...[900, 200, 800, 100, 700].map((n, day) => `2026-03-1${day},${n}`)), '--counts'],
+  [lines('Date,Minutes,Ord', '2026-03-14,60,500'), '--counts'],
+  [lines('Date,Start,End', '2026-03-14,1400,1530'), "--column 'Start=start|wordsStart|unused'"],
   [lines('Dag,Ord', '2026-03-14,500'), '--counts'],
   [lines('2026-03-14,500', '2026-03-15,200'), '--counts'],
   [lines('2026-03-14,4,500', '2026-03-15,4,900'), "--column 'Column 2="],
-  [lines('Date,Net,Duration', '2026-03-14,500,2', '2026-03-15,200,1.5'), "--column 'Duration=hours|minutes'"],
-  [lines('Date,Net,Time', '2026-03-14,500,1:30'), "--column 'Time=minutes|start'"],
+  [
+    lines('Date,Net,Duration', '2026-03-14,500,2', '2026-03-15,200,1.5'),
+    "--column 'Duration=hours|minutes|unused'",
+  ],
+  [lines('Date,Net,Time', '2026-03-14,500,1:30'), "--column 'Time=minutes|start|unused'"],
   [lines('Date,Novel written,Blog written', '2026-03-14,500,20'), '--column'],
   [lines('Date,Novel,Blog', '2026-03-14,500,20'), "--column 'Novel="],
   [lines('Chapter,Words written', 'One,500'), 'No column holds dates'],
@@ -168,6 +175,11 @@ test.each([
   [Buffer.from('\uFEFFDate\tNet\n2026-03-14\t5', 'utf16le'), 'CSV UTF-8'],
   [Buffer.from('Date\tNet\n2026-03-14\t5', 'utf16le'), 'CSV UTF-8'],
   [Buffer.from('Date,Net,Place\n2026-03-14,5,Café', 'latin1'), 'CSV UTF-8'],
+  [Buffer.from('PK\x03\x04\x14\0\0\0\xfftallies/', 'latin1'), 'tallies/all-tallies.csv'],
+  [Buffer.from('PK\x03\x04\x14\0\0\0\xff[Content_Types].xml', 'latin1'), 'a workbook'],
+  ['[\n  {\n    "date": "2026-05-01 09:00:00",', 'Writing Statistics'],
+  ['{"type": "initial", "offset": 0}\n{"type": "record"}', 'Writing Statistics'],
+  ['# Offset 100\n# Start Time         End Time   Novel   Notes', 'Writing Statistics'],
   ['', 'no rows'],
 ])('%j is not guessed at', async (file, message) => {
   await expect(summarise(file)).rejects.toThrow(message);
@@ -186,12 +198,68 @@ test('an answer settles what was asked', async () => {
   });
 });
 
-test('numbers that leap up and down are changes', async () => {
+test('once the words are settled, no other column is asked about or taken for them', async () => {
   const file = lines(
-    'Date,Words',
-    ...[900, 200, 800, 100, 700].map((words, day) => `2026-03-1${day},${words}`),
+    'Date,Words written,Word count,Total earned,Total,Steps',
+    '2026-03-14,500,7,5,70,4000',
+    '2026-03-15,500,9,12,90,5200',
   );
-  expect(await answer(file)).toMatchObject({ sessions: 5, totalWords: 2700 });
+  expect(await answer(file)).toMatchObject({ startCount: 0, totalWords: 1000 });
+});
+
+test.each(['Amount (EUR)', 'Total ($)', 'Total earned', 'Fee', 'Sum'])(
+  'money under %s is never words',
+  async (heading) => {
+    const amount = heading === 'Sum' ? '£120' : '120';
+    expect(await answer(lines(`Date,Minutes,${heading}`, `2026-03-14,60,${amount}`))).toMatchObject({
+      totalWords: 0,
+      totalSeconds: 3600,
+    });
+  },
+);
+
+test('likely slips are listed, and come in as they are', async () => {
+  const doubtsOf = async (...rows: string[]) =>
+    (await summarise(lines(...rows))).doubtful.map(({ row, reason }) => `${row}: ${reason}`).sort();
+  expect(
+    await doubtsOf(
+      'Date,Net,Minutes',
+      '2025-03-01,800,60',
+      '2015-03-02,500,',
+      '2025-03-03,12000,45',
+      '2025-03-04,"1,00",',
+      '2025-03-05,900,',
+      '2025-03-06,50000,',
+    ),
+  ).toEqual([
+    expect.stringMatching(/^3: .*2015 is far from/),
+    '4: 12,000 words in 45m is very fast.',
+    '5: “1,00” is read as 1. Is a digit missing?',
+    '7: +50,000 words is a leap for one session.',
+  ]);
+  expect(
+    await doubtsOf(
+      'Date,Total',
+      '2025-03-01,41000',
+      '2025-03-02,41500',
+      '2025-03-03,4210',
+      '2025-03-04,42600',
+    ),
+  ).toEqual([
+    '4: Its total of 4,210 is under half of the 41,500 before it.',
+    expect.stringContaining('5: +38,390'),
+  ]);
+});
+
+test('novelWriter’s changes are those of the novel, without its notes', async () => {
+  const rows = [
+    '01 09:00:00,600,700,12700,0,0',
+    '02 09:00:00,600,900,12800,800,0',
+    '03 09:00:00,600,300,12800,1100,0',
+  ];
+  const header = 'Date,Length (sec),Words Changed,Novel Words,Note Words,Idle Time (sec)';
+  const { summary, adjusted } = await summarise(lines(header, ...rows.map((row) => `2026-05-${row}`)));
+  expect([summary.startCount, Object.values(summary.days), adjusted]).toEqual([12_000, [700, 100, 0], []]);
 });
 
 test('each row that cannot be read is listed with its cause, and the rest go on', async () => {
@@ -205,8 +273,6 @@ test('each row that cannot be read is listed with its cause, and the rest go on'
       ',,70,',
       '2026-03-15,,1.2k,',
       '2026-03-15,,1,200,30',
-      '2026-03-15,25:00,500,',
-      '2026-03-15,,500,a while',
       '2026-03-15,,200000,',
       '2027-01-07,,500,',
       '2026-03-16,,250,',
@@ -221,8 +287,6 @@ test('each row that cannot be read is listed with its cause, and the rest go on'
     'no date',
     'whole number',
     'one number or two',
-    'not a time',
-    'not a length',
     'must be between',
     'future',
   ];
@@ -247,10 +311,13 @@ test('a length that is impossible or unclear is dropped, and the words are kept'
       '2026-03-14,11:30,1:00,5,',
       '2026-03-15,,,6,1500',
       '2026-03-16,09:00,09:00,7,',
+      '2026-03-17,25:00,,8,',
+      '2026-03-18,,,9,a while',
+      '2026-03-19,09:00,11:00,10,1560',
     ),
   );
-  expect(summary).toMatchObject({ sessions: 3, totalWords: 18, totalSeconds: 0, skipped: [] });
-  expect(adjusted.map(({ row }) => row)).toEqual([2, 3, 4]);
+  expect(summary).toMatchObject({ sessions: 6, totalWords: 45, totalSeconds: 0, skipped: [] });
+  expect(adjusted.map(({ row }) => row)).toEqual([2, 3, 4, 5, 6, 7]);
 });
 
 test('a week’s sum is not counted again, though it has a date', async () => {
@@ -274,10 +341,14 @@ test('a day off makes no session, but a day of research does', async () => {
   expect([days, skippedRows]).toEqual([{ '2026-03-14': 0 }, [4]]);
 });
 
-test('a night when the clocks change has its true length', async () => {
-  expect(await answer(lines('Date,Start,End,Net', '2026-03-29,01:30,03:30,5'))).toMatchObject({
-    totalSeconds: 3600,
-  });
+test.each([
+  ['Europe/Berlin', '2026-03-29,01:30,03:30', 60],
+  ['Europe/London', '2026-10-24,23:50,01:24', 94],
+  ['Europe/London', '2026-10-25,01:10,01:50', 40],
+  ['America/New_York', '2026-11-01,01:30,02:15', 45],
+])('in %s, the night of %s has its true length', async (timeZone, row, minutes) => {
+  const { totalSeconds } = await answer(lines('Date,Start,End', row), {}, { ...CLOCK, timeZone });
+  expect(totalSeconds).toBe(minutes * 60);
 });
 
 describe('running totals', () => {
@@ -297,7 +368,7 @@ describe('running totals', () => {
   });
 
   test('that start again each week give only their changes', async () => {
-    const rows = ['06,500,500', '07,300,800', '09,900,900', '10,,1000', '16,0,0', '17,200,200'];
+    const rows = ['06,500,500', '07,300,800', '09,900,900', '10,100,1000', '16,0,0', '17,200,200'];
     expect(await answer(lines('Date,Net,Total', ...rows.map((row) => `2026-03-${row}`)))).toEqual({
       sessions: 5,
       startCount: 0,

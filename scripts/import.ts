@@ -7,13 +7,13 @@ import { z } from 'zod';
 
 import { firstMessage } from '@/domain/field-rules';
 import { DATE_ORDERS } from '@/domain/import/dates';
-import { requireSmallEnough } from '@/domain/import/table';
+import { requireSmallEnough } from '@/domain/import/decode';
 import { deviceTimeZone } from '@/domain/time-zones';
 
 import { summariseImport, type Options } from './import-summary';
 
 const USAGE = `Usage: npm run -s import -- FILE [--dates dmy|mdy|ymd] [--counts change|total] [--column NAME=ROLE]…
-Prints what the file would bring into an empty project, and stores nothing. docs/import.md has the details.`;
+Prints what the file would bring into an empty project, and stores nothing. docs/development/import.md has the details.`;
 
 const optionsSchema = z.object({
   dates: z.enum(DATE_ORDERS, '--dates takes dmy, mdy or ymd.').optional(),
@@ -38,9 +38,9 @@ async function printSummary(file: string, options: Options) {
   const path = resolve(process.env.INIT_CWD ?? '.', file);
   requireSmallEnough(statSync(path).size);
   const clock = { now: Date.now(), timeZone: deviceTimeZone(), dayEndHour: 0 };
-  const { summary, adjusted } = await summariseImport(readFileSync(path), options, clock);
+  const { summary, doubtful, adjusted } = await summariseImport(readFileSync(path), options, clock);
   console.log(JSON.stringify(summary));
-  for (const { row, reason } of adjusted) console.error(`Row ${row}: ${reason}`);
+  for (const { row, reason } of [...doubtful, ...adjusted]) console.error(`Row ${row}: ${reason}`);
 }
 
 function fail(message: string, code: number) {

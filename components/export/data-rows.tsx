@@ -26,7 +26,7 @@ export function DataRows() {
       <SettingsRow
         icon="share"
         title="Export as CSV"
-        detail="Every project, task and session"
+        detail="Every project, draft, task and session"
         onPress={exportAll}
       />
       <SettingsRow

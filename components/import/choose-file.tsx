@@ -1,31 +1,27 @@
 import { useForm } from 'react-hook-form';
 
 import { AppText } from '@/components/common/app-text';
-import { Button } from '@/components/common/button';
-import { Callout } from '@/components/common/callout';
 import { Card } from '@/components/common/card';
-import { confirm } from '@/components/common/confirm';
 import { EmptyNotice } from '@/components/common/empty-notice';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { useCalendar } from '@/contexts/calendar-context';
-import { useStore } from '@/contexts/store-context';
 import { dayOf } from '@/domain/calendar';
 import { formatCount, formatNearDate } from '@/domain/format';
 import { openFile, type ImportFile } from '@/domain/import/read-file';
 import { useSetting } from '@/hooks/records';
-import { useAccessGate } from '@/hooks/use-access-gate';
 import { useSubmission } from '@/hooks/use-submission';
 import { pickFile } from '@/services/import/pick-file';
 import { screenPause } from '@/services/import/screen-pause';
 import { LAST_IMPORT, type ImportReceipt } from '@/services/import/undo-import';
 
-import { undoAndTell } from './undo-and-tell';
+import { UndoButton } from './undo';
+import { whileAwake } from './while-awake';
 
 export function ChooseFile({ onOpen }: { onOpen: (file: ImportFile) => void }) {
   const last = useSetting(LAST_IMPORT);
   const submission = useSubmission(useForm(), async () => {
     const picked = await pickFile();
-    if (picked) onOpen(await openFile(picked.name, picked.bytes, screenPause()));
+    if (picked) onOpen(await whileAwake(openFile(picked.name, picked.bytes, screenPause())));
   });
   return (
     <FormSheet title="Import" action="Choose a file" submission={submission}>
@@ -40,15 +36,8 @@ export function ChooseFile({ onOpen }: { onOpen: (file: ImportFile) => void }) {
 }
 
 function LastImport({ receipt }: { receipt: ImportReceipt }) {
-  const store = useStore();
   const calendar = useCalendar();
-  const gate = useAccessGate();
   const when = formatNearDate(dayOf(receipt.writtenAt, calendar), calendar.today);
-  const undo = useSubmission(useForm(), async () => {
-    const message = 'Its sessions are removed, except those you have edited since.';
-    if (await confirm({ title: 'Undo this import?', message, accept: 'Undo import' }))
-      await undoAndTell(store, receipt);
-  });
   return (
     <Card>
       <AppText variant="label" role="heading">
@@ -57,8 +46,7 @@ function LastImport({ receipt }: { receipt: ImportReceipt }) {
       <AppText>
         {formatCount(receipt.sessions, 'session')} from {receipt.fileName}, {when}
       </AppText>
-      {undo.failure !== undefined && <Callout tone="error" message={undo.failure} />}
-      <Button label="Undo this import" tone="quiet" busy={undo.busy} onPress={gate(undo.submit)} />
+      <UndoButton label="Undo this import" receipt={receipt} />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
-import { SegmentedControl, type Choice } from '@/components/common/segmented-control';
+import type { Choice } from '@/components/common/segmented-control';
 import { ChoiceField } from '@/components/forms/choice-field';
 import { space } from '@/constants/tokens';
 import { dateOfWallTime } from '@/domain/calendar';
@@ -11,6 +11,8 @@ import { momentReader, type DateOrder } from '@/domain/import/dates';
 import { quoted } from '@/domain/import/problems';
 import type { Answers, DateQuestion } from '@/domain/import/read-file';
 import { ROLES, rolesOf, withRole, type Column, type Role } from '@/domain/import/roles';
+
+import { Question } from './question';
 
 interface Props {
   columns: Column[];
@@ -22,20 +24,6 @@ const ORDER_NAMES: Record<DateOrder, string> = { dmy: 'Day first', mdy: 'Month f
 const choiceOf = (role: Role) => ({ value: role, label: ROLES[role] });
 const ROLE_CHOICES = (Object.keys(ROLES) as Role[]).map(choiceOf);
 
-function Question<T>(props: {
-  label: string;
-  choices: Choice<T>[];
-  value: T | null;
-  onChange: (value: T) => void;
-}) {
-  return (
-    <>
-      <AppText variant="strong">{props.label}</AppText>
-      <SegmentedControl {...props} value={props.value as T} />
-    </>
-  );
-}
-
 function dateChoices({ example, orders }: DateQuestion): Choice<DateOrder>[] {
   return orders.map((order) => {
     const moment = momentReader(order)(example);
@@ -43,15 +31,17 @@ function dateChoices({ example, orders }: DateQuestion): Choice<DateOrder>[] {
   });
 }
 
-/** What the file leaves open. Nothing is preselected, because a wrong guess would look right. */
+/** What the file leaves open. */
 export function Questions({
   columns,
   answers,
   onAnswer,
   dateQuestion,
 }: Props & { dateQuestion: DateQuestion | null }) {
-  if (!dateQuestion && columns.every(({ guesses }) => guesses.length === 1)) return null;
   const roles = rolesOf(columns, answers.roles);
+  const isAsked = ({ guesses }: Column, index: number) =>
+    guesses.length > 1 && (roles[index] === null || index in answers.roles);
+  if (!dateQuestion && !columns.some(isAsked)) return null;
   return (
     <Card>
       {dateQuestion && (
@@ -64,7 +54,7 @@ export function Questions({
       )}
       {columns.map(
         ({ name, example, guesses }, index) =>
-          guesses.length > 1 && (
+          isAsked(columns[index]!, index) && (
             <Question
               key={index}
               label={`What is ${example} in ${quoted(name)}?`}

@@ -9,21 +9,23 @@ import { LoadingCards } from '@/components/common/loading-cards';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { useStore } from '@/contexts/store-context';
 import { formatCount } from '@/domain/format';
-import { changesProject, sessionCount, type Plan } from '@/domain/import/plan';
+import { agreedOf } from '@/domain/import/plan';
 import type { Answers, ImportFile } from '@/domain/import/read-file';
 import { reportFailure } from '@/hooks/failures';
 import { goBack } from '@/hooks/navigation';
 import { useSubmission } from '@/hooks/use-submission';
 import { STILL_DOWNLOADING } from '@/services/export/whole-account';
-import { runImport } from '@/services/import/run-import';
+import { runImport, UNANSWERED } from '@/services/import/run-import';
 import { screenPause } from '@/services/import/screen-pause';
 
 import { ColumnChoices, Questions } from './column-choices';
-import { BusyDays, ProjectDestination, useDestination } from './destination';
+import { ProjectDestination, useChoices } from './destination';
 import { NoticeList } from './notice-list';
+import { DifferingRows, PassedOver } from './passed-over';
 import { PlanSummary } from './plan-summary';
-import { undoAndTell } from './undo-and-tell';
+import { undoAndTell } from './undo';
 import { useImportPreview } from './use-import-preview';
+import { whileAwake } from './while-awake';
 
 interface Props {
   file: ImportFile;
@@ -31,26 +33,33 @@ interface Props {
   onChooseAnother: () => void;
 }
 
-function actionFor(plan: Plan | undefined): string {
-  if (plan && !plan.projects.some(changesProject)) return 'Done';
-  return plan && sessionCount(plan) > 0 ? `Import ${formatCount(sessionCount(plan), 'session')}` : 'Import';
+function actionFor(agreed: ReturnType<typeof agreedOf> | undefined): string {
+  if (agreed?.isEmpty && !agreed.isUnanswered) return 'Done';
+  return agreed?.sessions ? `Import ${formatCount(agreed.sessions, 'session')}` : 'Import';
 }
 
 export function ImportPreview({ file, projectId, onChooseAnother }: Props) {
   const store = useStore();
   const navigation = useNavigation();
   const [answers, setAnswers] = useState<Answers>({ roles: {} });
-  const [destination, setDestination] = useDestination(file.name, projectId);
-  const { reading, plan, request, downloaded, working, error } = useImportPreview(file, answers, destination);
+  const [choices, setChoices] = useChoices(file.name, projectId);
+  const [undos, setUndos] = useState(0);
+  const { reading, plan, request, downloaded, working, error } = useImportPreview(
+    file,
+    answers,
+    choices,
+    undos,
+  );
+  const agreed = plan && agreedOf(plan, choices);
   const [percent, setPercent] = useState(0);
   const obstacle = error?.message ?? reading?.lack ?? (downloaded ? undefined : STILL_DOWNLOADING);
 
   const form = useForm();
   const submission = useSubmission(form, async () => {
-    if (!request) throw new Error(obstacle ?? 'Answer the questions at the top first.');
+    if (!request || agreed?.isUnanswered) throw new Error(obstacle ?? UNANSWERED);
     setPercent(0);
-    const importing = runImport(store, request, screenPause(), (share) =>
-      setPercent(Math.floor(share * 100)),
+    const importing = whileAwake(
+      runImport(store, request, screenPause(), (share) => setPercent(Math.floor(share * 100))),
     );
     // The writer may close the sheet meanwhile, and must still hear of a failure.
     importing.catch(() => navigation.isFocused() || reportFailure(importing));
@@ -63,12 +72,17 @@ export function ImportPreview({ file, projectId, onChooseAnother }: Props) {
       onAccept: () => reportFailure(undoAndTell(store, receipt)),
     });
   });
-  const answer = (next: Answers) => {
-    form.clearErrors();
-    setAnswers(next);
-  };
-  const choices = { columns: file.columns ?? [], answers, onAnswer: answer };
-  const action = submission.busy ? `Importing… ${percent}%` : working ? 'Reading…' : actionFor(plan);
+  const answering =
+    <T,>(set: (value: T) => void) =>
+    (value: T) => {
+      form.clearErrors();
+      set(value);
+    };
+  const columns = { columns: file.columns ?? [], answers, onAnswer: answering(setAnswers) };
+  const chosen = { value: choices, onChange: answering(setChoices) };
+  const content = reading?.content;
+  const namesProjects = content && ('backup' in content || content.histories.every(({ title }) => title));
+  const action = submission.busy ? `Importing… ${percent}%` : working ? 'Reading…' : actionFor(agreed);
 
   return (
     <FormSheet
@@ -78,26 +92,21 @@ export function ImportPreview({ file, projectId, onChooseAnother }: Props) {
       submission={{ ...submission, busy: submission.busy || working }}
     >
       {obstacle !== undefined && <Callout tone="caution" message={obstacle} />}
-      <Questions {...choices} dateQuestion={reading?.dateQuestion ?? null} />
-      {file.columns && (
-        <ProjectDestination
-          fileName={file.name}
-          reading={reading}
-          value={destination}
-          onChange={setDestination}
-        />
-      )}
+      <Questions {...columns} dateQuestion={reading?.dateQuestion ?? null} />
+      {plan && !agreed?.isEmpty && <NoticeList title="to check" notices={plan.doubtful} caution />}
+      {plan && <DifferingRows days={plan.differingDays} onUndone={() => setUndos(undos + 1)} />}
+      {file.columns && !namesProjects && <ProjectDestination fileName={file.name} {...chosen} />}
       {plan ? (
         <>
-          <PlanSummary plan={plan} />
-          <BusyDays days={plan.busyDays} value={destination} onChange={setDestination} />
+          <PlanSummary plan={plan} isLog={file.columns !== null} {...chosen} />
+          <PassedOver plan={plan} {...chosen} />
           <NoticeList title="left out" notices={plan.skipped} />
           <NoticeList title="adjusted" notices={plan.adjusted} />
         </>
       ) : (
         working && <LoadingCards />
       )}
-      {file.columns && <ColumnChoices {...choices} />}
+      {file.columns && <ColumnChoices {...columns} />}
       <Button label="Choose another file" tone="plain" disabled={submission.busy} onPress={onChooseAnother} />
     </FormSheet>
   );

@@ -3,11 +3,13 @@ import { useId } from 'react';
 
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
-import type { Destination } from '@/domain/import/plan';
+import type { Choices } from '@/domain/import/plan';
 import { readFile, type Answers, type ImportFile } from '@/domain/import/read-file';
 import { useFirstDownloadEnded } from '@/hooks/use-sync-status';
 import { previewImport, type ImportRequest } from '@/services/import/run-import';
 import { screenPause } from '@/services/import/screen-pause';
+
+import { whileAwake } from './while-awake';
 
 /** A result can hold 200,000 rows, so it is neither compared nor kept. */
 const LARGE_RESULT = {
@@ -17,8 +19,8 @@ const LARGE_RESULT = {
   placeholderData: keepPreviousData,
 };
 
-/** Reads the file by the writer's answers, then plans its import. Work that an answer outdates is stopped. */
-export function useImportPreview(file: ImportFile, answers: Answers, destination: Destination) {
+/** Reads the file by the writer's answers, then plans its import. An Undo, or an answer, stops the work and begins it again. */
+export function useImportPreview(file: ImportFile, answers: Answers, choices: Choices, undos: number) {
   const store = useStore();
   const { timeZone, dayEndHour } = useCalendar();
   const downloaded = useFirstDownloadEnded();
@@ -28,17 +30,20 @@ export function useImportPreview(file: ImportFile, answers: Answers, destination
   const reading = useQuery({
     ...LARGE_RESULT,
     queryKey,
-    queryFn: ({ signal }) => readFile(file, answers, { ...rules, now: store.now() }, screenPause(signal)),
+    queryFn: ({ signal }) =>
+      whileAwake(readFile(file, answers, { ...rules, now: store.now() }, screenPause(signal))),
   });
   const content = reading.data?.content;
   const request: ImportRequest | null =
     content && downloaded && !reading.isPlaceholderData
-      ? { fileName: file.name, content, destination, rules }
+      ? { fileName: file.name, content, choices, rules }
       : null;
   const planning = useQuery({
     ...LARGE_RESULT,
-    queryKey: [...queryKey, destination],
-    queryFn: request ? ({ signal }) => previewImport(store, request, screenPause(signal)) : skipToken,
+    queryKey: [...queryKey, choices, undos],
+    queryFn: request
+      ? ({ signal }) => whileAwake(previewImport(store, request, screenPause(signal)))
+      : skipToken,
   });
 
   return {

@@ -1,9 +1,10 @@
 import { unparse } from 'papaparse';
 
+import { PREFERENCE_NAMES, type Preferences } from '../account/preferences';
 import type { DraftedProject } from '../drafts/drafts';
 import { isInstant } from '../field-rules';
 import { twoDigits } from '../format';
-import { RECORD_FIELDS, type Session, type Task } from '../records';
+import { RECORD_FIELDS, type Session, type Task, type WorkedOutFacts } from '../records';
 import { follows, wordsStartOf } from '../sessions/counts';
 import { zoneOf } from '../sessions/days';
 import { workOutManuscript } from '../sessions/manuscript';
@@ -51,11 +52,19 @@ const RELEASED_COLUMNS = [
   'wordsCut',
   'wordsRevised',
   'follows',
+  'startCountAt',
+  'goal',
+  'startedAt',
+  'countJumped',
+  'weekStart',
+  'dayEndHour',
+  'daysOff',
+  'weeklyGoalHours',
 ];
 const FIELDS = Object.values(RECORD_FIELDS)
   .flatMap((fields) => Object.entries(fields))
   .filter(([name]) => name !== 'deletedAt');
-const COLUMNS = [...new Set([...RELEASED_COLUMNS, ...FIELDS.map(([name]) => name)])];
+const COLUMNS = [...new Set([...RELEASED_COLUMNS, ...FIELDS.map(([name]) => name), ...PREFERENCE_NAMES])];
 const INSTANTS = new Set(FIELDS.filter(([, rule]) => isInstant(rule)).map(([name]) => name));
 
 /** Spreadsheets need this to read the file as UTF-8. */
@@ -71,14 +80,17 @@ function isoWithOffset(instant: number, timeZone: string): string {
 function cells(row: Record<string, unknown>, timeZone: string): unknown[] {
   return COLUMNS.map((column) => {
     const value = row[column];
+    // A spreadsheet would take 0,6 for a number.
+    if (Array.isArray(value)) return JSON.stringify(value);
     return INSTANTS.has(column) && typeof value === 'number' ? isoWithOffset(value, timeZone) : value;
   });
 }
 
-function sessionFigures(session: Session) {
+function sessionFigures(session: Session & WorkedOutFacts) {
   const speed = speedOf(session);
   return {
-    wordsStart: wordsStartOf(session),
+    wordsStart: session.changeUnknown ? null : wordsStartOf(session),
+    wordsAdded: session.changeUnknown ? null : session.wordsAdded,
     follows: follows(session),
     durationSeconds: knownSeconds(session),
     wordsPerHour: speed === null ? null : Math.round(speed * 100) / 100,
@@ -100,14 +112,18 @@ interface Exported {
   projects: DraftedProject[];
   tasks: Task[];
   sessions: Session[];
+  preferences: Preferences;
 }
 
-export function exportCsv({ projects, tasks, sessions }: Exported, deviceZone: string): string {
+export function exportCsv({ projects, tasks, sessions, preferences }: Exported, deviceZone: string): string {
   const titles = new Map(projects.map(({ id, title }) => [id, title]));
   const workedOut = workedOutById(projects, sessions);
   const rows = [
     ...projects.map((project) =>
       cells({ ...project, type: 'project', projectTitle: project.title, projectId: project.id }, deviceZone),
+    ),
+    ...projects.flatMap(({ title, drafts }) =>
+      drafts.map((draft) => cells({ ...draft, type: 'draft', projectTitle: title }, deviceZone)),
     ),
     ...tasks.map((task) =>
       cells({ ...task, type: 'task', projectTitle: titles.get(task.projectId) }, deviceZone),
@@ -124,6 +140,10 @@ export function exportCsv({ projects, tasks, sessions }: Exported, deviceZone: s
         zoneOf(session, deviceZone),
       );
     }),
+    cells(
+      { ...Object.fromEntries(PREFERENCE_NAMES.map((name) => [name, preferences[name]])), type: 'settings' },
+      deviceZone,
+    ),
   ];
   // Spreadsheets also split at semicolons and tabs, so all text is quoted.
   const quotes = (value: unknown) => typeof value === 'string' && value !== '';

@@ -1,13 +1,14 @@
 import { readCount } from '../forms/count-text';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time-units';
 
-/** Most cells are blank or plain digits, and need no tidying. */
 const DIGITS = /^\d*$/;
+/** Most cells are blank, a number, a date or a time, and need no tidying. */
+const TIDY = /^\d[\d:/.-]*$/;
 const NOTHING = /^([-–—]+|n\/?a|#n\/a|null|none|nan|\\n)?$/i;
 
 /** A cell's value without what spreadsheets put around it. A mark that stands for nothing gives ''. */
 export function plainCell(cell = ''): string {
-  if (DIGITS.test(cell)) return cell;
+  if (cell === '' || TIDY.test(cell)) return cell;
   const text = cell
     .normalize('NFKC')
     .replace(/[\u200B\uFEFF]/g, '')
@@ -30,7 +31,7 @@ export function readDecimal(text: string): number {
 }
 
 /** Null for nothing, and NaN for what is not a whole number. */
-export function readWords(text: string): number | null {
+export function readWholeNumber(text: string): number | null {
   if (DIGITS.test(text)) return text === '' ? null : Number(text);
   if (/\de[+-]\d/i.test(text)) return Number.isInteger(readDecimal(text)) ? readDecimal(text) : NaN;
   return readCount(withLeadingSign(text).replace(/(\d)[.,]00?$/, '$1'));

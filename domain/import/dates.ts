@@ -17,15 +17,16 @@ export interface Moment {
   offset: number | null;
 }
 
-export function instantOf({ wall, offset }: Moment, timeZone: string): number {
-  return offset === null ? instantOfWallTime(wall, timeZone) : wall - offset;
+/** Of a clock reading that comes twice, the one closer to `near`. */
+export function instantOf({ wall, offset }: Moment, timeZone: string, near?: number): number {
+  return offset === null ? instantOfWallTime(wall, timeZone, near) : wall - offset;
 }
 
 const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 
-const TIME = String.raw`(?<=\d{4} )\d\d?\.\d\d(?:\.\d\d)?$|\d\d?(?::\d\d(?::\d\d(?:[.,]\d+)?)?(?:\s*[ap]\.?m\b\.?)?|\s*[ap]\.?m\b\.?)`;
+const TIME = String.raw`(?<=\d{4} )\d\d?\.\d\d(?:\.\d\d)?$|\d\d?(?:h\d\d\b|:\d\d(?::\d\d(?:[.,]\d+)?)?(?:\s*[ap]\.?m\b\.?)?|\s*[ap]\.?m\b\.?)`;
 const OFFSET = String.raw`(?:\s*(z|utc|gmt)(?![a-z]))?(?:\s*([+-])(\d\d?):?(\d\d)?\b)?`;
-const TIME_IN_DATE = new RegExp(String.raw`(?:^|[\st_,])(${TIME})${OFFSET}`, 'i');
+const TIME_IN_DATE = new RegExp(String.raw`(?:^|[\st_,-])(${TIME})${OFFSET}`, 'i');
 const FILLERS =
   /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b|\b(of|the|at)\b|(?<=\d)(st|nd|rd|th)\b|\(.*\)/g;
 /** As `date` prints it. The clock reading is the writer's own, so the name adds nothing. */

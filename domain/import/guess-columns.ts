@@ -1,208 +1,179 @@
-import { SECOND_MS } from '../time-units';
-import { plainCell, readDecimal, readLength, readTimeOfDay, readWords, WITH_COLONS } from './cells';
+import { plainCell, readDecimal, readLength, readTimeOfDay, readWholeNumber } from './cells';
 import { looksLikeDate } from './dates';
-import { headingWords, meaningOf, type Meaning } from './headings';
-import type { Column, Role } from './roles';
+import { meaningOf, type Meaning } from './headings';
+import { LENGTHS, WORDS, type Column, type Role } from './roles';
 import type { Table } from './table';
 
-const SAMPLE_ROWS = 200;
+// A heading decides what its column holds. Where it could mean two things, the writer is asked.
 
 interface Sample {
   name: string;
   meaning: Meaning | undefined;
   /** One for each sampled row. */
   cells: string[];
-  /** The cells that hold something. */
+  /** The first cells that hold something. */
   values: string[];
 }
 
 /** Half is enough, because a sum or a stray word may stand among the values. */
-const mostly = <T>(values: T[], test: (value: T, index: number) => boolean) =>
+const mostly = <T>(values: T[], test: (value: T) => boolean) =>
   values.length > 0 && values.filter(test).length * 2 >= values.length;
+const usual = (numbers: number[]) => numbers.sort((a, b) => a - b)[(numbers.length - 1) >> 1] ?? 0;
 
-const isCount = (text: string) => Number.isInteger(readWords(text));
+const isCount = (text: string) => Number.isInteger(readWholeNumber(text));
 const isTime = (text: string) => !Number.isNaN(readTimeOfDay(text));
 const isBare = (text: string) => !Number.isNaN(readDecimal(text)) || isCount(text);
-const countsOf = ({ cells }: Sample) => cells.map((cell) => readWords(cell) ?? NaN);
-const middleOf = (numbers: number[]) =>
-  numbers.filter(Number.isFinite).sort((a, b) => a - b)[(numbers.filter(Number.isFinite).length - 1) >> 1] ??
-  0;
-
-const CHANGE_OR_TOTAL: Role[] = ['change', 'total'];
-
-const columnMeaning = (all: Sample[], ...meanings: Meaning[]) =>
+const countsOf = ({ cells }: Sample) => cells.map((cell) => readWholeNumber(cell) ?? NaN);
+const columnOf = (all: Sample[], ...meanings: Meaning[]) =>
   all.find(({ meaning }) => meaning && meanings.includes(meaning));
-const changesAmong = (all: Sample[]) => columnMeaning(all, 'change', 'added', 'count');
 
-/** Each count with the one before it in the same project. */
-function stepsOf(counts: number[], all: Sample[]) {
-  const projects = columnMeaning(all, 'project')?.cells;
+/** Each row that has a count, with the row before it in its project, if that has one too. */
+function stepsOf(sample: Sample, all: Sample[]) {
+  const projects = columnOf(all, 'project')?.cells;
   const lastRows = new Map<string | undefined, number>();
-  return counts.flatMap((count, row) => {
-    if (Number.isNaN(count)) return [];
+  return countsOf(sample).flatMap((to, row, counts) => {
+    if (!to && !columnOf(all, 'change', 'added')) return [];
     const project = projects?.[row]!.toLowerCase();
-    const last = lastRows.get(project);
+    const last = lastRows.get(project) ?? -1;
     lastRows.set(project, row);
-    return last === undefined ? [] : { from: counts[last]!, to: count, rows: [last, row] };
+    return to && counts[last] ? { from: counts[last], to, last, row } : [];
   });
 }
 
-/** How often the counts leap both up and down, to under `share` of their neighbour. */
-function leapsOf(counts: number[], all: Sample[], share: number): number {
-  const steps = stepsOf(counts, all);
-  const falls = steps.filter(({ from, to }) => to < from * share);
-  return Math.min(falls.length, steps.filter(({ from, to }) => from < to * share).length);
+/** Whether the column keeps both rising and falling, as no manuscript does. A lost digit is no fall. */
+function keepsLeaping(sample: Sample, all: Sample[]): boolean {
+  const ratios = stepsOf(sample, all).map(({ from, to }) => to / from);
+  const often = (test: (ratio: number) => boolean) =>
+    ratios.filter(test).length >= Math.max(1, ratios.length / 10);
+  return often((ratio) => ratio < 0.8 && Math.abs(ratio - 0.1) > 0.01) && often((ratio) => ratio > 1.25);
 }
 
-/** A manuscript's count is never negative, and does not keep leaping both up and down. */
-function isUnlikeTotal(sample: Sample, all: Sample[]): boolean {
-  const counts = countsOf(sample);
-  const often = Math.max(2, sample.values.length / 5);
-  return counts.some((count) => count < 0) || leapsOf(counts, all, 0.8) >= often;
-}
-
-/** An unknown column may name projects, between whose totals the numbers leap. */
-const cannotBeTotal = (sample: Sample, all: Sample[]) =>
-  countsOf(sample).some((count) => count < 0) ||
-  (isUnlikeTotal(sample, all) && all.every(({ meaning }) => meaning !== 'project' && meaning !== undefined));
-
-/** For each step of the total, whether it is the change beside it, oldest first or newest first. */
-function stepsMatching(total: Sample, changed: Sample, all: Sample[]): boolean[] {
+/**
+ * Whether a total is the manuscript's, going by the words beside it: it does not start again each month or run
+ * across projects, and unless its heading is plain about it, it moves by those words.
+ */
+function addsUp(total: Sample, changed: Sample, all: Sample[]): boolean {
   const changes = countsOf(changed);
-  return stepsOf(countsOf(total), all)
-    .filter(({ from, to, rows }) => from !== to && rows.some((row) => changes[row]))
-    .map(({ from, to, rows }) => to - from === changes[rows[1]!] || from - to === changes[rows[0]!]);
-}
-
-const addsUp = (total: Sample, changed: Sample, all: Sample[]) =>
-  mostly(stepsMatching(total, changed, all), Boolean);
-
-/** "Difference" is the step of a total, or else how far the words are from a goal. */
-function meaningOfDifference(sample: Sample, all: Sample[]): Meaning {
-  const isStep = all.some((other) => addsUp(other, sample, all));
-  return isStep || !(changesAmong(all) ?? columnMeaning(all, 'goal')) ? 'change' : 'unused';
-}
-
-/** Whether the column only takes the start from the end, be they word counts or times. */
-function isSpan({ cells }: Sample, all: Sample[]): boolean {
-  const [start, end] = [columnMeaning(all, 'wordsStart', 'start'), columnMeaning(all, 'total', 'end')];
-  if (!start || !end) return false;
-  return mostly(cells, (text, row) => {
-    const [from, to] = [start.cells[row]!, end.cells[row]!];
-    const seconds = (readTimeOfDay(to) - readTimeOfDay(from)) / SECOND_MS;
-    const lengths = [readLength(text, 'minutes'), readLength(text, 'hours')];
-    const words = (readWords(to) ?? NaN) - (readWords(from) ?? NaN);
-    return readWords(text) === words || lengths.some((length) => Math.abs(length - seconds) < 60);
-  });
-}
-
-/** "Total" also heads the sum of one day's words, and sums of other things. */
-function guessTotal(sample: Sample, all: Sample[]): Role[] {
-  if (spansProjects(sample, all)) return ['unused'];
-  const changed = changesAmong(all);
-  if (changed && addsUp(sample, changed, all)) return ['total'];
-  const counts = countsOf(sample).map((count) => count || NaN);
-  const halves = leapsOf(counts, all, 0.5) >= Math.max(1, sample.values.length / 10);
-  const isVague = /total/i.test(sample.name) && !/running|cumul/i.test(sample.name);
-  if (isUnlikeTotal(sample, all) || (halves && isVague && !changed)) return [...CHANGE_OR_TOTAL, 'unused'];
-  const matches = changed && !/word/i.test(sample.name) ? stepsMatching(sample, changed, all) : [];
-  return matches.length > 2 && !matches.includes(true) ? ['total', 'unused'] : ['total'];
-}
-
-/** Whether a total goes on from row to row whatever the project, and so is no one manuscript's count. */
-function spansProjects(total: Sample, all: Sample[]): boolean {
-  const projects = columnMeaning(all, 'project')?.cells;
-  const changed = changesAmong(all);
-  if (!projects || !changed) return false;
-  const [totals, changes] = [countsOf(total), countsOf(changed)];
-  const switches = projects.flatMap((name, row) => (row > 0 && name !== projects[row - 1] ? row : []));
-  return mostly(switches, (row) =>
-    [changes[row], -changes[row - 1]!].includes(totals[row]! - totals[row - 1]!),
+  const steps = stepsOf(total, all).filter(({ from, to, row }) => from !== to && changes[row]);
+  type Step = (typeof steps)[number];
+  // The newest row may come first.
+  const fits = ({ from, to, last, row }: Step) => to - from === changes[row] || from - to === changes[last];
+  const projects = columnOf(all, 'project');
+  // After a blank total, a formula cuts every word and then adds them all again.
+  const beginnings = countsOf(total).filter(
+    (count, row) => count > 0 && count === changes[row] && !(changes[row - 1]! < 0),
   );
+  const fallsToOwn = (step: Step) => step.to < step.from && step.to === changes[step.row] && !fits(step);
+  if (beginnings.length > new Set(projects?.cells ?? ['']).size || steps.some(fallsToOwn)) return false;
+  const telling = steps.filter(({ last, row }) => projects && row > last + 1);
+  if (telling.length > 0) return telling.some(fits);
+  return total.meaning === 'total' || steps.length === 0 || steps.some(fits);
 }
 
-/** Whether 25:00 in this column is minutes and seconds. Nobody's usual session is ten hours. */
-export function holdsMinutesFirst(values: string[]): boolean {
-  const firsts = values.map((text) => Number(WITH_COLONS.exec(text)?.[1]));
-  return middleOf(firsts) >= 10;
+function guessCount(sample: Sample, all: Sample[]): Role[] {
+  const changed = columnOf(all, 'change', 'added');
+  if (sample.meaning !== 'total' && columnOf(all, 'total')) return ['unused'];
+  if (changed) return [addsUp(sample, changed, all) ? 'total' : 'unused'];
+  // "Total" also heads the sum of one day's words.
+  const isPlain = sample.meaning === 'sum' && !columnOf(all, 'count') && !keepsLeaping(sample, all);
+  return isPlain || sample.meaning === 'total' ? ['total'] : ['change', 'total'];
 }
 
 function guessLength({ values }: Sample): Role[] {
-  const usual = middleOf(values.filter(isBare).map((text) => readLength(text, 'minutes') / 60));
-  if (!mostly(values, isBare) || (usual > 12 && usual <= 300)) return ['minutes'];
-  return usual <= 12 ? ['hours', 'minutes'] : ['minutes', 'seconds', 'unused'];
+  const number = usual(values.filter(isBare).map((text) => readLength(text, 'minutes') / 60));
+  if (!mostly(values, isBare) || (number > 12 && number <= 300)) return ['minutes'];
+  return number <= 12 ? ['hours', 'minutes'] : ['minutes', 'seconds'];
 }
 
 /** "Time" heads both when the writer began and how long they wrote. */
 function guessTime(sample: Sample, all: Sample[]): Role[] {
   const { values } = sample;
-  if (columnMeaning(all, 'start') || !mostly(values, (text) => isTime(text) && /[:ap]/i.test(text)))
-    return guessLength(sample);
-  const hours = values.map((text) => parseInt(text, 10));
-  if (hours.some((hour) => hour > 24)) return ['minutes'];
-  const isClock =
-    columnMeaning(all, 'hours', 'minutes', 'seconds', 'length', 'end') || /[ap]/i.test(values.join());
-  return isClock || middleOf(hours) >= 6 ? ['start'] : ['minutes', 'start'];
+  const hours = values
+    .filter((text) => isTime(text) && /[:ap]/i.test(text))
+    .map((text) => parseInt(text, 10));
+  if (columnOf(all, 'start') || hours.length * 2 < values.length) return guessLength(sample);
+  if (values.some((text) => parseInt(text, 10) > 24)) return ['minutes'];
+  const isClock = columnOf(all, ...LENGTHS, 'length', 'end') || /[ap]/i.test(values.join());
+  return isClock || usual(hours) >= 6 ? ['start'] : ['minutes', 'start'];
 }
 
-/** "Start" and "End" head times or word counts. 1400 and 1530 are times if the words beside them are not 130. */
-function holdCounts(all: Sample[]): boolean {
-  const [start, end] = ['start', 'end'].map((role) => all.find(({ meaning }) => meaning === role));
-  const values = [...(start?.values ?? []), ...(end?.values ?? [])].filter(isCount);
-  const sample = start ?? end;
-  if (!sample || !mostly(sample.values, isCount) || values.some((text) => /^0\d/.test(text))) return false;
-  if (/time/i.test(sample.name)) return false;
-  const words = changesAmong(all);
-  if (!words || !values.every(isTime)) return true;
-  if (!start || !end) return false;
-  const [starts, ends] = [countsOf(start), countsOf(end)];
-  return mostly(countsOf(words), (change, row) => ends[row]! - starts[row]! === change);
-}
-
-/** "Novel" over numbers names no project, and "What I wrote" over sentences counts no words. */
+/** What the heading leaves to the values: "Novel" over numbers names no project, and "End" may be a count. */
 function meaningWithValues(heading: string, values: string[]): Meaning | undefined {
   const meaning = meaningOf(heading);
   if (meaning === 'project' && mostly(values, isCount)) return undefined;
   const isProse = values.every((text) => /\p{L}{3}/u.test(text) && !/^(\S+ )?\S?\d\S*( words?)?$/.test(text));
-  return isProse && (meaning === 'added' || meaning === 'change' || meaning === 'cut') ? 'notes' : meaning;
+  if (isProse && meaning && [...WORDS, 'cut', 'count', 'sum'].includes(meaning))
+    return meaning === 'added' ? 'notes' : 'unused';
+  if (mostly(values, (text) => /\p{Sc}\s*\d|\d\s*\p{Sc}/u.test(text)) && meaning !== 'notes') return 'unused';
+  const areTimes = values.every(isTime) && new Set(values.map(({ length }) => length > 2)).size === 1;
+  const holdsCounts =
+    mostly(values, (text) => isCount(text) && !looksLikeDate(text)) && !areTimes && !/time/i.test(heading);
+  if (holdsCounts && (meaning === 'start' || meaning === 'end'))
+    return meaning === 'start' ? 'wordsStart' : 'total';
+  return meaning;
 }
 
-function guessByHeading(sample: Sample, all: Sample[]): Role[] {
-  const { meaning, values } = sample;
-  const has = (other: Meaning) => all.some((each) => each !== sample && each.meaning === other);
-  if (mostly(values, looksLikeDate) && meaning !== 'unused' && meaning !== 'goal') {
+/** What some headings mean beside others. */
+function meaningAmong(sample: Sample, all: Sample[]): Meaning | undefined {
+  const { meaning } = sample;
+  const beside = (...meanings: Meaning[]) =>
+    columnOf(
+      all.filter((other) => other !== sample),
+      ...meanings,
+    );
+  if (meaning === 'start' && beside('total') && meaningOf(beside('total')!.name) === 'end')
+    return 'wordsStart';
+  if (meaning === 'end' && beside('wordsStart') && mostly(sample.values, isCount)) return 'total';
+  if (meaning === 'added' && beside('change')) return 'unused';
+  if (meaning === 'tags') return beside('phase') ? 'unused' : 'phase';
+  if (meaning === 'title' && beside('project')) return 'unused';
+  if (beside('change', 'added')) return meaning === 'difference' ? 'unused' : meaning;
+  if (meaning !== 'count' && meaning !== 'difference') return meaning;
+  const total = beside('total', 'sum') ?? (meaning === 'difference' && beside('count'));
+  const isStep = total && addsUp({ ...total, meaning: 'sum' }, sample, all);
+  // Otherwise it may be how far the words are from a goal.
+  if (meaning === 'difference') return isStep ? 'change' : meaning;
+  if (beside('count', 'difference')) return meaning;
+  return isStep || beside('measure', 'total') || countsOf(sample).some((count) => count < 0)
+    ? 'change'
+    : meaning;
+}
+
+function guess(sample: Sample, all: Sample[]): Role[] {
+  const { name, meaning, values } = sample;
+  if (meaning !== 'unused' && mostly(values, looksLikeDate)) {
     const timed = mostly(values, (text) => /:|^\d{10}|[ap]m/i.test(text));
     return timed && (meaning === 'start' || meaning === 'end') ? [meaning] : ['date'];
   }
   switch (meaning) {
     case 'start':
     case 'end':
-      if (holdCounts(all)) return [meaning === 'start' ? 'wordsStart' : 'total'];
+      // 1400 may be a time or a count.
+      if (
+        !/time/i.test(name) &&
+        [columnOf(all, 'start'), columnOf(all, 'end')].every((each) =>
+          (each ?? sample).values.every((text) => /^[1-9]\d{2,3}$/.test(text)),
+        )
+      )
+        return [meaning, meaning === 'start' ? 'wordsStart' : 'total'];
       return [mostly(values, isTime) ? meaning : 'unused'];
     case 'length':
       return guessLength(sample);
     case 'time':
       return guessTime(sample, all);
     case 'added':
-      if (has('change')) return ['unused'];
-      return [has('cut') ? 'added' : 'change'];
+      return [columnOf(all, 'cut') ? 'added' : 'change'];
     case 'total':
-      return guessTotal(sample, all);
-    case 'goal':
+    case 'sum':
+    case 'count':
+      return guessCount(sample, all);
     case 'difference':
-      return ['unused'];
-    case 'count': {
-      if (has('measure') || has('total') || (has('end') && holdCounts(all))) return ['change'];
-      const changed = columnMeaning(all, 'change', 'added');
-      if (changed) return addsUp(sample, changed, all) ? ['total'] : ['total', 'unused'];
-      return cannotBeTotal(sample, all) ? ['change'] : CHANGE_OR_TOTAL;
-    }
-    case 'tags':
-      return [has('phase') ? 'unused' : 'phase'];
+      return ['change', 'unused'];
     case 'title':
-      return has('project') ? ['unused'] : ['project', 'notes', 'unused'];
+      return ['project', 'notes'];
+    case 'tags':
     case undefined:
-      return sample.name === '' && mostly(values, (text) => text.includes(':'))
+      return name === '' && mostly(values, (text) => /^\d+:/.test(text))
         ? guessTime(sample, all)
         : ['unused'];
     default:
@@ -210,82 +181,80 @@ function guessByHeading(sample: Sample, all: Sample[]): Role[] {
   }
 }
 
-const WORD_ROLES: Role[] = ['change', 'total', 'added'];
-const sure = (guesses: Role[] | undefined, role: Role) => guesses?.length === 1 && guesses[0] === role;
+type Guessed = Sample & { guesses: Role[] };
 
-/** Of several columns that could hold the date, the one with dates in it and the plainest heading. */
-function keepOneDate(samples: Sample[], guesses: Role[][]): void {
-  const rank = ({ name, meaning, values }: Sample) =>
-    (mostly(values, looksLikeDate) ? 8 : 0) +
-    (meaning === 'date' ? 4 : 0) +
-    (mostly(values, (text) => text.length > 4 && /\d/.test(text)) ? 2 : 0) +
-    // A form stamps each row with the time that it was filled in.
-    (/stamp|created|logged|entered/i.test(name) ? 0 : 1);
-  const dates = samples.filter((_, index) => sure(guesses[index], 'date')).sort((a, b) => rank(b) - rank(a));
-  for (const loser of dates.slice(1)) guesses[samples.indexOf(loser)] = ['unused'];
-}
+/** Of several columns of dates, the one with dates in it and the plainest heading. */
+const dateRank = ({ name, meaning, values }: Sample) =>
+  (mostly(values, looksLikeDate) ? 8 : 0) +
+  (meaning === 'date' ? 4 : 0) +
+  (mostly(values, (text) => text.length > 4 && /\d/.test(text)) ? 2 : 0) +
+  // A form stamps each row with the time that it was filled in.
+  (/stamp|created|logged|entered/i.test(name) ? 0 : 1);
 
-/** Hours beside minutes are either its other part, as in 1 and 30, or the same again, as in 1.5 and 90. */
-function keepOneLength(samples: Sample[], guesses: Role[][]): void {
-  const lengths = samples.filter((_, at) =>
-    (['hours', 'minutes', 'seconds'] as const).some((unit) => sure(guesses[at], unit)),
-  );
-  const [large, small] = lengths;
+/** Of two columns of words, either may be the one. Of any other kind, one is kept. */
+function settleRepeats(all: Guessed[]): void {
+  const sureOf = (...roles: Role[]) =>
+    all.filter(({ guesses }) => guesses.length === 1 && roles.includes(guesses[0]!));
+  const keepFirst = (same: Guessed[]) => same.slice(1).forEach((other) => (other.guesses = ['unused']));
+  keepFirst(sureOf('date').sort((a, b) => dateRank(b) - dateRank(a)));
+
+  const isTotal = ({ name }: Sample) => Number(/total|cumul|running/i.test(name));
+  const lengths = sureOf(...LENGTHS).sort((a, b) => isTotal(a) - isTotal(b));
+  // Hours beside minutes are either its other part, as in 1 and 30, or the same again, as in 1.5 and 90.
+  const [hours, minutes] = [columnOf(lengths, 'hours'), columnOf(lengths, 'minutes')];
   const areParts =
-    large?.meaning === 'hours' &&
-    small?.meaning === 'minutes' &&
-    large.values.every((text) => /^\d+$/.test(text)) &&
-    mostly(small.values, (text) => Number(text) < 60);
-  if (areParts) return;
-  const kept = lengths.find(({ name }) => !/total|cumul|running/i.test(name)) ?? large;
-  for (const other of lengths) if (other !== kept) guesses[samples.indexOf(other)] = ['unused'];
+    hours?.values.every((text) => /^\d+$/.test(text)) &&
+    minutes &&
+    mostly(minutes.values, (text) => Number(text) < 60);
+  keepFirst(areParts ? lengths.filter((each) => each !== minutes) : lengths);
+
+  for (const role of new Set(all.map(({ guesses }) => guesses[0]!))) {
+    const same = sureOf(role);
+    if (!WORDS.includes(role)) keepFirst(same);
+    else if (same.length > 1) for (const each of same) each.guesses = [role, 'unused'];
+  }
 }
 
-/** Two columns of words cannot both count, and either may be the one. Of any other kind, the first is taken. */
-function settleRepeats(guesses: Role[][]): Role[][] {
-  return guesses.map((own, index) => {
-    const role = own[0]!;
-    const same = guesses.flatMap((other, at) => (sure(other, role) ? at : []));
-    if (own.length > 1 || role === 'unused' || same.length === 1) return own;
-    if (WORD_ROLES.includes(role)) return [role, 'unused'];
-    return same[0] === index ? own : ['unused'];
-  });
+/** Asks about the columns whose headings say nothing, where they may be the words or tell works apart. */
+function askAboutUnknown(all: Guessed[]): void {
+  const holding = (roles: Role[]) =>
+    all.filter(({ guesses }) => guesses.some((role) => roles.includes(role)));
+  const unknown = all.filter(({ meaning, guesses }) => !meaning && guesses[0] === 'unused');
+  const [hasWords, hasLength] = [
+    holding(WORDS).some(({ meaning }) => meaning !== 'difference'),
+    holding([...LENGTHS, 'end']).length > 0,
+  ];
+  for (const column of hasWords ? [] : unknown.filter(({ values }) => mostly(values, isCount))) {
+    // A time tracker has many columns of small or decimal numbers.
+    const mayBeWords =
+      !hasLength ||
+      mostly(column.values, (text) => /^[1-9][\d,.]+\d$/.test(text) && !/[.,]\d\d?$/.test(text));
+    if (mayBeWords) column.guesses = hasLength ? ['change', 'total'] : ['change', 'total', 'minutes'];
+  }
+  const [total] = columnOf(all, 'project') ? [] : holding(['total']);
+  for (const column of total ? unknown : []) {
+    const { name, values } = column;
+    const kinds = new Set(values).size;
+    const names = kinds > 1 && kinds < values.length && !mostly(values, isBare);
+    if (names && (name === '' || keepsLeaping(total!, all))) column.guesses = ['project', 'phase', 'notes'];
+  }
 }
 
-/** What each column holds, by its heading and its first values. */
-export function guessColumns({ header, rows, width }: Table): Column[] {
-  const sampled = rows.slice(0, SAMPLE_ROWS);
-  const samples = Array.from({ length: width }, (_, index): Sample => {
+export function guessColumns({ header, sample, laterValues, width }: Table): Column[] {
+  const columns = Array.from({ length: width }, (_, index): Guessed => {
     const name = header?.[index] ?? '';
-    const cells = sampled.map((row) => plainCell(row.cells[index]));
-    // A column may be blank for the first years of a log.
-    const firstValue = () => plainCell(rows.find((row) => plainCell(row.cells[index]))?.cells[index]);
-    const values = (cells.some(Boolean) ? cells : [firstValue()]).filter(Boolean);
-    return { name, meaning: meaningWithValues(name, values), cells, values };
+    const cells = sample.map((row) => plainCell(row[index]));
+    const values = (cells.some(Boolean) ? cells : [laterValues[index] ?? '']).filter(Boolean).slice(0, 100);
+    return { name, meaning: meaningWithValues(name, values), cells, values, guesses: ['unused'] };
   });
-  const used = samples.filter(({ values }) => values.length > 0);
-  for (const sample of used) {
-    const others = used.filter((other) => other !== sample);
-    if (sample.meaning === 'difference') sample.meaning = meaningOfDifference(sample, others);
-    if (headingWords(sample.name) === 'total' && isSpan(sample, others)) sample.meaning = 'unused';
-  }
-  const guesses = samples.map((sample): Role[] =>
-    used.includes(sample) ? guessByHeading(sample, used) : ['unused'],
-  );
-  keepOneDate(samples, guesses);
-  keepOneLength(samples, guesses);
-
-  if (!guesses.some((own) => own.some((role) => WORD_ROLES.includes(role)))) {
-    const numbers = used.filter(
-      (sample) =>
-        !sample.meaning && mostly(sample.values, isCount) && sure(guesses[samples.indexOf(sample)], 'unused'),
-    );
-    const others: Role[] = header || numbers.length > 1 ? ['minutes', 'unused'] : [];
-    for (const sample of numbers) guesses[samples.indexOf(sample)] = [...CHANGE_OR_TOTAL, ...others];
-  }
-  return settleRepeats(guesses).map((own, index) => ({
-    name: samples[index]!.name || `Column ${index + 1}`,
-    example: samples[index]!.values[0] ?? '',
-    guesses: own,
+  const used = columns.filter(({ values }) => values.length > 0);
+  for (const column of used) column.meaning = meaningAmong(column, used);
+  for (const column of used) column.guesses = guess(column, used);
+  settleRepeats(used);
+  askAboutUnknown(used);
+  return columns.map(({ name, values, guesses }, index) => ({
+    name: name || `Column ${index + 1}`,
+    example: values[0] ?? '',
+    guesses: guesses.length > 1 ? [...new Set<Role>([...guesses, 'unused'])] : guesses,
   }));
 }

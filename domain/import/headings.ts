@@ -1,7 +1,7 @@
 import type { Role } from './roles';
 
 /** A role, or a kind of column whose role depends on its values and its neighbours. */
-export type Meaning = Role | 'count' | 'difference' | 'goal' | 'length' | 'time' | 'tags' | 'title';
+export type Meaning = Role | 'count' | 'sum' | 'difference' | 'length' | 'time' | 'tags' | 'title';
 
 /** `Idle Time (sec)`, `idle_time_sec` and `idleTimeSec` all give `idle time sec`. */
 export function headingWords(heading: string): string {
@@ -10,6 +10,7 @@ export function headingWords(heading: string): string {
     .toLowerCase()
     .normalize('NFD')
     .replace(/\p{M}/gu, '')
+    .replace(/\p{Sc}/gu, ' money ')
     .replace(/%|\/\s*(h|hr|hour|min|minute)\b/g, ' rate ')
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();
@@ -26,10 +27,12 @@ const SECONDS = 's|secs?|seconds?|sekunden';
 const LENGTH = 'duration|length|elapsed|spent|dauer|duree|duracion';
 const RUNNING = 'running|cumulative|so far|to date|overall';
 const GOAL = 'goal|target|quota|^par$|needed|required|expected|planned|projected|ideal|to write|ziel';
+const MONEY =
+  'money|billable|billed|invoiced?|earned|earnings|income|revenue|paid|pay|fees?|cost|price|currency|usd|eur|gbp|cad|aud|chf';
 
 /** The first that matches wins. */
 const MEANINGS: [RegExp, Meaning][] = [
-  [any(GOAL), 'goal'],
+  [any(`${GOAL}|${MONEY}`), 'unused'],
   [any('ids?|uuid|due|deadline|remaining|left|to go|ahead|behind|best|note words'), 'unused'],
   [
     any('average|avg|mean|wph|wpm|speed|rate|pace|percent|streak|updated|zone|per (hour|min|minute)'),
@@ -59,8 +62,8 @@ const MEANINGS: [RegExp, Meaning][] = [
   [both('daily|today|day|session|new', WORDS), 'change'],
   [both('total', 'written|added'), 'count'],
   [any('written|wrote|you write|added|wordswritten|wordsadded|geschrieben|ecrits|escritas'), 'added'],
-  [any('total|totalwords|gesamt'), 'total'],
   [both('manuscript|novel|draft|book|project|current', WORDS), 'total'],
+  [any('total|totalwords|gesamt'), 'sum'],
   [any(WORDS), 'count'],
   [any('measure|units?'), 'measure'],
   [any('phase|stage|activity'), 'phase'],
@@ -68,7 +71,7 @@ const MEANINGS: [RegExp, Meaning][] = [
   [any('tags?|type|category|kind'), 'tags'],
   [any('project|book|novel|story|manuscript|wip|projekt|projet|proyecto'), 'project'],
   [any('place|location|where|ort'), 'place'],
-  [/^(title|work)$/, 'title'],
+  [/^(title|work|file|file ?name|document)$/, 'title'],
 ];
 
 const LONGEST_HEADING = 60;

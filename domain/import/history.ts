@@ -4,7 +4,6 @@ import { follows } from '../sessions/counts';
 import type { LogRow } from './log-rows';
 import { forEachWithPauses, type Pause } from './pause';
 import type { Notices } from './problems';
-import { withoutCounts } from './project-plan';
 
 /** What a log says of one project. */
 export interface History {
@@ -64,15 +63,15 @@ function isWork({ session }: LogRow): boolean {
   return Boolean(wordsAdded || wordsCut || wordsRevised) || timing !== 'none' || needsNoWords;
 }
 
-/** The first row whose total falls back to just its own words, as one that is kept by month or chapter does. */
-function firstRestart(ordered: LogRow[]): LogRow | undefined {
-  let last = 0;
-  return ordered.find(({ change, session }) => {
-    const total = follows(session) ? session.wordsEnd : null;
-    const restarts = total && total === change && total < last;
-    last = total || (change === -last ? 0 : last);
-    return restarts;
-  });
+/** Why a row is no news of the manuscript, whose count by the log's totals is `running`. */
+function whyIgnored({ session, change }: LogRow, running: number | null): string | undefined {
+  if (!running || running < 0) return undefined;
+  if (follows(session) && session.wordsEnd === 0 && change !== -running)
+    return 'Its total is 0, which would cut every word.';
+  // A formula takes a blank total for 0.
+  return session.wordsEnd === null && change === -running
+    ? 'Its total is blank, and it would cut every word.'
+    : undefined;
 }
 
 async function historyOf(rows: LogRow[], { skipped, adjusted }: Notices, pause: Pause): Promise<History> {
@@ -81,41 +80,33 @@ async function historyOf(rows: LogRow[], { skipped, adjusted }: Notices, pause: 
   let opening: number | null = null;
   /** Counts from 0 until the first total says where the log began. */
   let running = 0;
-  const ordered = inOrder(rows);
-  const restart = firstRestart(ordered);
-  if (restart)
-    adjusted.push({ row: restart.number, reason: 'Its total starts again, so only the changes are kept.' });
 
-  await forEachWithPauses(ordered, pause, (row) => {
-    const { wordsEnd } = row.session;
-    if (restart && wordsEnd === (row.change ?? 0)) running = 0;
+  await forEachWithPauses(inOrder(rows), pause, (row) => {
+    const { session } = row;
+    const { wordsEnd } = session;
     const { times, row: first } = seen.get(row.key) ?? { times: 0, row: row.number };
     // Two sprints of 500 words on one day are likely; two at the same minute are not.
-    if (times > 0 && row.at !== null && !isBareTotal(row)) {
-      return void skipped.push({ row: row.number, reason: `It repeats row ${first}.` });
-    }
-    if (follows(row.session) && wordsEnd === 0 && running > 0 && row.change !== -running) {
-      return void skipped.push({ row: row.number, reason: 'Its total is 0, which would cut every word.' });
-    }
-    // A formula takes a blank total for 0.
-    if (wordsEnd === null && opening !== null && running > 0 && row.change === -running) {
-      return void skipped.push({
-        row: row.number,
-        reason: 'Its total is blank, and it would cut every word.',
-      });
-    }
+    const repeats = times > 0 && row.at !== null && !isBareTotal(row);
+    const ignored = repeats
+      ? `It repeats row ${first}.`
+      : whyIgnored(row, opening === null && wordsEnd === null ? null : running);
+    if (ignored) return void skipped.push({ row: row.number, reason: ignored });
     seen.set(row.key, { times: times + 1, row: first });
 
-    const change = follows(row.session) && opening !== null ? wordsEnd! - running : (row.change ?? 0);
+    let change = row.change ?? 0;
+    if (follows(session)) {
+      change = opening === null ? Math.min(change, wordsEnd!) : wordsEnd! - running;
+      session.countJumped = opening === null && row.change === null;
+    }
     if (row.change !== null && row.change !== change) {
       const reason = `Its total makes it ${formatSigned(change)}, not ${formatSigned(row.change)}.`;
       adjusted.push({ row: row.number, reason });
     }
+    row.isOtherText = opening !== null && (session.wordsStart ?? running) !== running;
     if (wordsEnd !== null) opening ??= Math.max(0, wordsEnd - change - running);
     running = wordsEnd ?? running + change;
     row.key += `#${times}`;
-    row.session.wordsAdded = change;
-    if (restart) row.session = withoutCounts(row.session);
+    session.wordsAdded = change;
     const joined = merged(entries.at(-1), row);
     if (joined) entries.pop();
     entries.push(joined ?? row);
@@ -126,7 +117,7 @@ async function historyOf(rows: LogRow[], { skipped, adjusted }: Notices, pause: 
       skipped.push({ row: entry.number, reason: 'It has a note, but no words and no time.' });
     }
   }
-  return { title: rows[0]!.projectTitle, opening: restart ? null : opening, entries: entries.filter(isWork) };
+  return { title: rows[0]!.projectTitle, opening, entries: entries.filter(isWork) };
 }
 
 export const titleKey = (title: string) => title.normalize().toLowerCase().replace(/\s+/g, ' ');

@@ -2,17 +2,18 @@ import { NIL } from 'uuid';
 
 import { dayOf, type DayRules } from '../calendar';
 import { PHASES, type Phase } from '../phases';
-import { projectSchema, sessionSchema, type RecordInput, type Session } from '../records';
+import { projectSchema, sessionFields, type Session } from '../records';
 import { blankSession } from '../sessions/blank-session';
+import { timesWithoutClock } from '../sessions/days';
 import { DAY_MS } from '../time-units';
-import { nameCell, plainCell, readWords } from './cells';
+import { nameCell, plainCell, readWholeNumber } from './cells';
 import { momentReader, type DateOrder } from './dates';
 import type { Pause } from './pause';
-import { quoted, readEachRow, RowProblem, validated, type Notices, type Row } from './problems';
+import { quoted, RowProblem, validated, type Notices, type Row } from './problems';
 import type { Role } from './roles';
-import { cellReaders, readCounts, splitNumberFinder, type Cells } from './row-cells';
+import { cellReaders } from './row-cells';
 import { readRowTimes, type RowTimes } from './row-times';
-import { requireAligned, type Table } from './table';
+import { readEachRow, requireAligned, type Table } from './table';
 
 export interface Clock extends DayRules {
   now: number;
@@ -25,7 +26,9 @@ export interface LogRow extends Pick<RowTimes, 'day' | 'at' | 'key'> {
   projectTitle: string;
   /** The change that the row itself gives. */
   change: number | null;
-  session: RecordInput<Session>;
+  /** Its own start is not the log's count before it, as with a new chapter's file. */
+  isOtherText: boolean;
+  session: Session;
 }
 
 const PHASE_WORDS: Record<Phase, RegExp> = {
@@ -46,14 +49,34 @@ function phaseNamedIn(text: string): Phase | undefined {
 }
 
 /** Some programs write midnight after every date. */
-function datesOnly(rows: Row[], read: ReturnType<typeof momentReader>, { text }: Cells): typeof read {
-  const hasClock = (row: Row) => (read(text(row, 'date'))?.wall ?? 0) % DAY_MS !== 0;
-  if (rows.slice(0, 1000).some(hasClock)) return read;
+function datesOnly(dates: string[], read: ReturnType<typeof momentReader>): typeof read {
+  if (dates.some((date) => (read(date)?.wall ?? 0) % DAY_MS !== 0)) return read;
   return (cell) => {
     const moment = read(cell);
     return moment && moment.wall % DAY_MS === 0 ? { ...moment, hasTime: false } : moment;
   };
 }
+
+/** The fields that a row could get wrong. The whole schema takes several times the time and memory. */
+const GIVEN = [
+  'startAt',
+  'endAt',
+  'wordsStart',
+  'wordsEnd',
+  'wordsAdded',
+  'wordsCut',
+  'wordsRevised',
+  'notes',
+  'placeName',
+] as const;
+
+const LENGTH_COLUMNS = [
+  ['hours', 'hours'],
+  ['minutes', 'minutes'],
+  ['seconds', 'seconds'],
+  ['pausedMinutes', 'minutes'],
+  ['pausedSeconds', 'seconds'],
+] as const;
 
 export async function readLogRows(
   table: Table,
@@ -63,46 +86,55 @@ export async function readLogRows(
   pause: Pause,
 ): Promise<LogRow[]> {
   const cells = cellReaders(table, roles);
-  const { text, seconds } = cells;
+  const { raw, text } = cells;
   const read = momentReader(dateOrder);
-  const readMoment =
-    roles.includes('start') || !roles.includes('date') ? read : datesOnly(table.rows, read, cells);
-  const splitNumberIn = splitNumberFinder(table, roles);
+  const dates = table.sample.map((row) => plainCell(row[roles.indexOf('date')]));
+  const readMoment = roles.includes('start') || !roles.includes('date') ? read : datesOnly(dates, read);
+  const used = roles.filter((role) => role !== 'unused');
+  // novelWriter's "Words Changed" includes its notes, so it only says where the first total began.
+  const countsNotes = roles.includes('total') && table.header?.some((name) => /^note words$/i.test(name));
   const today = dayOf(clock.now, clock);
+  const blank = {
+    ...blankSession(NIL, NIL, 'writing', clock.timeZone),
+    ...timesWithoutClock(today, null, clock.timeZone),
+    source: 'manual' as const,
+    updatedAt: 0,
+    deletedAt: null,
+  };
   const found: LogRow[] = [];
   let sumOfChanges = 0;
 
   function isSum(row: Row): boolean {
     const date = text(row, 'date') || text(row, 'start');
     const label = plainCell(row.cells.find((cell) => cell.trim() !== ''));
-    const unlabelled = date === '' && found.length > 1 && readWords(text(row, 'change')) === sumOfChanges;
+    const unlabelled =
+      date === '' && found.length > 1 && readWholeNumber(text(row, 'change')) === sumOfChanges;
     return unlabelled || SUM_LABEL.test(date || label);
   }
 
-  await readEachRow(table.rows, notices, pause, (row) => {
-    if (isSum(row) || roles.every((role) => role === 'unused' || text(row, role) === '')) return;
+  await readEachRow(table, notices, pause, (row) => {
+    if (isSum(row) || used.every((role) => text(row, role) === '')) return;
     const sum = row.cells.find((cell) => PERIOD_SUM.test(cell));
     if (sum) throw new RowProblem(`${quoted(sum)} marks it as a sum of other rows.`);
-    const split = splitNumberIn(row);
+    const split = cells.splitNumber(row);
     if (split)
       throw new RowProblem(`${quoted(split)} may be one number or two cells. Quote it if it is one.`);
     requireAligned(row, table.width);
-    const length =
-      seconds(row, 'hours', 'hours') +
-      seconds(row, 'minutes', 'minutes') +
-      seconds(row, 'seconds', 'seconds');
+    const lengths = LENGTH_COLUMNS.map(([role, unit]) => cells.seconds(row, role, unit));
+    const unread = LENGTH_COLUMNS[lengths.findIndex(Number.isNaN)]?.[0];
+    const [hours = 0, minutes = 0, seconds = 0, paused = 0, idle = 0] = lengths;
     const { day, at, times, dropped, key } = readRowTimes(
       {
         date: text(row, 'date'),
         start: text(row, 'start'),
         end: text(row, 'end'),
-        seconds: length || null,
-        pausedSeconds: seconds(row, 'pausedMinutes', 'minutes') + seconds(row, 'pausedSeconds', 'seconds'),
+        seconds: hours + minutes + seconds || null,
+        pausedSeconds: paused + idle || 0,
       },
       readMoment,
       clock,
     );
-    const { change, counts } = readCounts(row, cells);
+    const { change, counts } = cells.counts(row);
     if (day > today || (times.timing === 'clock' ? times.endAt : (at ?? 0)) > clock.now) {
       // A calendar that is filled in ahead has days with nothing in them, or with the last total again.
       const totalMoves = counts.wordsEnd && counts.wordsEnd !== found.at(-1)?.session.wordsEnd;
@@ -112,25 +144,47 @@ export async function readLogRows(
 
     const phaseText = text(row, 'phase');
     const phase = phaseNamedIn(phaseText);
-    const fields = blankSession(NIL, NIL, phase ?? 'writing', clock.timeZone);
-    // Spreading four objects into one is several times slower.
-    Object.assign(fields, times, counts, {
+    const session: Session = {
+      ...blank,
+      ...times,
+      ...counts,
+      phase: phase ?? 'writing',
       wordsAdded: change ?? 0,
-      notes: row.cells[roles.indexOf('notes')]?.trim() ?? '',
-      placeName: nameCell(row.cells[roles.indexOf('place')]) || null,
-      source: 'manual',
-      updatedAt: 0,
-      deletedAt: null,
-    });
-    const session = validated(sessionSchema, fields);
-    const title = nameCell(row.cells[roles.indexOf('project')]);
+      notes: raw(row, 'notes').trim(),
+      placeName: nameCell(raw(row, 'place')) || null,
+    };
+    for (const name of GIVEN) {
+      if (session[name])
+        Object.assign(session, { [name]: validated<unknown>(sessionFields.shape[name], session[name]) });
+    }
+    const title = nameCell(raw(row, 'project'));
     const projectTitle = title && validated(projectSchema.shape.title, title);
     const unknownPhase = phaseText && !phase && `${quoted(phaseText)} names no phase, so it is Writing.`;
-    for (const reason of [dropped, unknownPhase])
+    const noLength = unread && `${quoted(text(row, unread))} is not a length like 1h 30m, so it is left out.`;
+    for (const reason of [noLength, dropped, unknownPhase])
       if (reason) notices.adjusted.push({ row: row.number, reason });
+    const short = cells.shortNumber(row);
+    if (short)
+      notices.doubtful.push({
+        row: row.number,
+        reason: `${quoted(short)} is read as ${readWholeNumber(short)}. Is a digit missing?`,
+      });
     sumOfChanges += change ?? 0;
     const content = [key, counts.wordsEnd === null ? change : `=${counts.wordsEnd}`].join();
-    found.push({ number: row.number, projectTitle, day, at, key: content, change, session });
+    found.push({
+      number: row.number,
+      projectTitle,
+      day,
+      at,
+      key: content,
+      change,
+      isOtherText: false,
+      session,
+    });
   });
+  if (countsNotes) {
+    const first = found.reduce((a, b) => (b.session.startAt < a.session.startAt ? b : a), found[0]!);
+    for (const row of found) if (row !== first) row.change = null;
+  }
   return found;
 }

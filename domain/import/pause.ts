@@ -5,9 +5,13 @@ export const neverPause: Pause = async () => {};
 
 const ITEMS_BETWEEN_PAUSES = 200;
 
-export async function forEachWithPauses<T>(items: readonly T[], pause: Pause, work: (item: T) => void) {
+export async function forEachWithPauses<T>(
+  items: readonly T[],
+  pause: Pause,
+  work: (item: T, index: number) => void,
+) {
   for (let index = 0; index < items.length; index++) {
     if (index % ITEMS_BETWEEN_PAUSES === 0) await pause();
-    work(items[index]!);
+    work(items[index]!, index);
   }
 }

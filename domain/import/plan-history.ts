@@ -1,110 +1,198 @@
-import { dayOf, type Day } from '../calendar';
-import type { Project, RecordInput } from '../records';
-import { countedAtOf } from '../sessions/counts';
+import type { Day } from '../calendar';
+import type { DraftedProject } from '../drafts/drafts';
+import type { LoggedSession, Session } from '../records';
+import { countedAtOf, follows } from '../sessions/counts';
+import { sessionDay } from '../sessions/days';
+import {
+  BEFORE_EVERYTHING,
+  changesManuscript,
+  mayBeInStartCount,
+  startCountHolding,
+  startCountOn,
+} from '../sessions/start-count';
+import { untimedEntry } from '../sessions/untimed-entry';
 import type { History } from './history';
-import { idOfContent } from './ids';
+import { idOfContent, isIdOfContent, type Resolved } from './ids';
+import { joinTotals, jumpOf } from './jumps';
 import type { Clock, LogRow } from './log-rows';
 import { forEachWithPauses, type Pause } from './pause';
-import {
-  planProject,
-  sumOfChanges,
-  withoutCounts,
-  type Account,
-  type KnownSession,
-  type NewSession,
-} from './project-plan';
+import { planProject, type Account, type Choices, type Plan, type ProjectPlan } from './plan';
 
-interface Placed {
-  day: Day;
-  session: NewSession;
+export interface Planning {
+  plan: Plan;
+  account: Account;
+  choices: Choices;
+  clock: Clock;
+  pause: Pause;
 }
 
-/** The count before these sessions, going by the first of them that has a total. */
-function openingOf(sessions: NewSession[]): number | null {
-  const first = sessions.findIndex(({ wordsEnd }) => wordsEnd !== null);
-  return first < 0
-    ? null
-    : Math.max(0, sessions[first]!.wordsEnd! - sumOfChanges(sessions.slice(0, first + 1)));
-}
+/** Hashing is the slowest part of planning, which each answer repeats. */
+const hashed = new WeakMap<History, { projectId: string; ids: string[] }>();
 
-/**
- * History from before the project's first session is already in its start count, and comes out of it. Its
- * totals stay closing counts where they join up with that count or go beyond it; otherwise only the changes do.
- */
-function takeOutOfStart(
-  project: RecordInput<Project>,
-  known: readonly KnownSession[],
-  placed: Placed[],
-  clock: Clock,
-) {
-  const hasTotals = placed.some(({ session }) => session.wordsEnd !== null);
-  const firstDay = known.reduce((first, { day }) => Math.min(first, day), Infinity);
-  // With no session to go by, only words from before the project was created can be in its start count.
-  const ownFrom = known.length > 0 || hasTotals ? firstDay : dayOf(project.createdAt, clock) + 1;
-  const earlier = placed.filter(({ day }) => day < ownFrom).map(({ session }) => session);
-  const later = placed.slice(earlier.length).map(({ session }) => session);
-
-  const { startCount } = project;
-  const words = sumOfChanges(earlier);
-  const opening = openingOf(earlier);
-  if (opening !== null) {
-    const closing = opening + words;
-    const joinsUp = opening === startCount || closing === startCount;
-    const goesBeyond = words > startCount || (known.length === 0 && closing > startCount);
-    if (joinsUp || goesBeyond) return { startCount: opening, sessions: [...earlier, ...later] };
+async function idsOf(history: History, projectId: string, pause: Pause): Promise<string[]> {
+  if (hashed.get(history)?.projectId !== projectId) {
+    const ids: string[] = [];
+    await forEachWithPauses(history.entries, pause, ({ key }) =>
+      ids.push(idOfContent(`${projectId} ${key}`)),
+    );
+    hashed.set(history, { projectId, ids });
   }
-  return { startCount: Math.max(0, startCount - words), sessions: [...earlier.map(withoutCounts), ...later] };
+  return hashed.get(history)!.ids;
 }
 
-/** Gives each entry its place in the order of counts: that of the log, after what is already on its day. */
-function countOrder(known: readonly KnownSession[], now: number) {
+/** The rows that come in, in the log's order and after what is already on their day, and its last total. */
+async function placeRows(
+  { plan, account, choices, clock, pause }: Planning,
+  projectId: string,
+  history: History,
+  known: readonly LoggedSession[],
+) {
+  const resolved: Resolved[] = [];
+  await forEachWithPauses(await idsOf(history, projectId, pause), pause, (id) =>
+    resolved.push(account.resolve(id)),
+  );
+  const matched = new Set(resolved.filter(({ status }) => status === 'there').map(({ id }) => id));
+  const others = known.filter(({ id }) => !matched.has(id));
+  const busy = new Set(others.map((session) => sessionDay(session, clock)));
   const lastOnDay = new Map<Day, number>();
-  for (const session of known)
-    lastOnDay.set(session.day, Math.max(lastOnDay.get(session.day) ?? 0, countedAtOf(session)));
-  let previous = 0;
-  return {
-    hasSessionsOn: (day: Day) => lastOnDay.has(day),
-    countedAt({ day, at, session: { timing, endAt } }: LogRow): number | null {
-      const unclocked = at ?? Math.max(Math.min(endAt, now), (lastOnDay.get(day) ?? 0) + 1);
-      previous = Math.max(timing === 'clock' ? endAt : unclocked, previous + 1);
-      return previous === endAt ? null : previous;
-    },
-  };
+  for (const session of known) {
+    const day = sessionDay(session, clock);
+    lastOnDay.set(day, Math.max(lastOnDay.get(day) ?? 0, countedAtOf(session)));
+  }
+
+  const rows = new Map<Session, LogRow>();
+  let last = null as { row: LogRow; session: Session; isSkipped: boolean } | null;
+  let [previous, meetsOthers] = [0, matched.size > 0];
+  await forEachWithPauses(history.entries, pause, (row, index) => {
+    const { id, status, updatedAt } = resolved[index]!;
+    const { timing, endAt, wordsEnd } = row.session;
+    if (wordsEnd !== null) last = null;
+    if (status === 'there') return void plan.alreadyThere++;
+    if (status === 'deleted') plan.deleted++;
+    if (status === 'deleted' && !choices.bringBack) return;
+    const isBusy = busy.has(row.day);
+    if (isBusy && plan.busyDays.at(-1) !== row.day) plan.busyDays.push(row.day);
+    meetsOthers ||= isBusy;
+
+    const isSkipped = isBusy && !choices.addToBusyDays;
+    const afterKnown = (lastOnDay.get(row.day) ?? 0) + 1;
+    const own = timing === 'clock' ? endAt : (row.at ?? Math.max(Math.min(endAt, clock.now), afterKnown));
+    previous = Math.max(own, previous + 1, isSkipped ? afterKnown : 0);
+    const session = {
+      ...row.session,
+      id,
+      projectId,
+      updatedAt,
+      countedAt: previous === endAt ? null : previous,
+    };
+    if (!isSkipped) rows.set(session, row);
+    if (wordsEnd !== null) last = { row, session, isSkipped };
+  });
+  if (meetsOthers && previous > 0) {
+    const earlier = others.filter((each) => isIdOfContent(each.id) && !(each.countJumped && follows(each)));
+    plan.differingDays = plan.differingDays.concat(earlier.map((session) => sessionDay(session, clock)));
+  }
+  return { rows, last };
+}
+
+/** Asks the form's question where the earliest rows may be in the start count. */
+function startCountAnswer(
+  { choices, clock }: Planning,
+  project: DraftedProject,
+  known: readonly LoggedSession[],
+  rows: Map<Session, LogRow>,
+) {
+  const ownFrom = known
+    .filter(changesManuscript)
+    .reduce((first, each) => Math.min(first, countedAtOf(each)), Infinity);
+  const unasked = { ...project, startCountAt: null };
+  const latest = (project.startCount > 0 ? [...rows.keys()] : []).findLast(
+    (session) =>
+      countedAtOf(session) < ownFrom &&
+      countedAtOf(session) > (project.startCountAt ?? 0) &&
+      changesManuscript(session) &&
+      mayBeInStartCount(unasked, { ...session, day: rows.get(session)!.day }, clock),
+  );
+  if (!latest) return { asksStartCount: false, startCountAt: project.startCountAt };
+  const answer = choices.byProject?.[project.id]?.inStartCount ?? true;
+  if (typeof answer === 'number')
+    return { asksStartCount: true, startCountAt: startCountOn(answer, clock, clock.now) };
+  const startCountAt = answer
+    ? startCountHolding(project, countedAtOf(latest), known)
+    : (project.startCountAt ?? BEFORE_EVERYTHING);
+  return { asksStartCount: true, startCountAt };
+}
+
+/** A session that is there gives up the words that new rows account for, but gets no cut or leap from them. */
+function withMarks(plan: ProjectPlan): ProjectPlan {
+  const jumps = plan.sessions.some(({ countJumped }) => countJumped);
+  const isFalse = ({ session: { wordsAdded, changeUnknown }, change }: ProjectPlan['knockOns'][number]) =>
+    !changeUnknown &&
+    change !== null &&
+    (change < Math.min(0, wordsAdded) || (jumps && change > Math.max(0, wordsAdded)));
+  const marks = plan.knockOns.filter(isFalse).map(({ session }) => jumpOf(session));
+  return { ...plan, marks, knockOns: plan.knockOns.filter((each) => !isFalse(each)) };
 }
 
 export async function planHistory(
-  account: Account,
-  project: RecordInput<Project>,
-  { opening, entries }: History,
-  { addToBusyDays, clock }: { addToBusyDays: boolean; clock: Clock },
-  pause: Pause,
-) {
-  const known = account.sessions.get(project.id) ?? [];
-  const order = countOrder(known, clock.now);
-  const placed: Placed[] = [];
-  const busyDays = new Set<Day>();
-  let alreadyThere = 0;
-  await forEachWithPauses(entries, pause, (entry) => {
-    const { day } = entry;
-    const { id, exists } = account.ids.resolve(idOfContent(`${project.id} ${entry.key}`));
-    if (exists) return void alreadyThere++;
-    if (order.hasSessionsOn(day)) busyDays.add(day);
-    if (busyDays.has(day) && !addToBusyDays) return;
-    placed.push({
-      day,
-      session: { ...entry.session, id, projectId: project.id, countedAt: order.countedAt(entry) },
-    });
-  });
+  planning: Planning,
+  stored: DraftedProject,
+  history: History,
+): Promise<ProjectPlan> {
+  const { account, choices, clock, pause } = planning;
+  const known = account.sessions.get(stored.id) ?? [];
+  const { rows, last } = await placeRows(planning, stored.id, history, known);
+  const isWordless =
+    stored.startCount === 0 && known.every(({ wordsAdded, wordsEnd }) => wordsAdded === 0 && !wordsEnd);
+  const { asksStartCount, startCountAt } = startCountAnswer(planning, stored, known, rows);
+  const project =
+    isWordless && history.opening
+      ? { ...stored, startCount: history.opening, startCountAt: null }
+      : { ...stored, startCountAt };
 
-  const hasWords = project.startCount > 0 || known.some(({ wordsAdded }) => wordsAdded !== 0);
-  const { startCount, sessions } = hasWords
-    ? takeOutOfStart(project, known, placed, clock)
-    : { startCount: opening ?? 0, sessions: placed.map(({ session }) => session) };
-  await pause();
-  const plan = planProject(
-    account,
-    { project: { ...project, startCount }, tasks: [], sessions },
-    () => !hasWords,
-  );
-  return { plan, alreadyThere, busyDays };
+  const asJump = (session: Session) =>
+    rows.get(session)?.isOtherText ? session : { ...session, ...jumpOf(session) };
+  const asWords = (session: Session, running: number | null) =>
+    running === null ? asJump(session) : { ...session, wordsStart: null, wordsEnd: null, countJumped: false };
+  async function planWith(unjoined: typeof asWords, basis = project, closing: Session[] = []) {
+    await pause();
+    const added = [...rows.keys(), ...closing].sort((a, b) => countedAtOf(a) - countedAtOf(b));
+    const sessions = joinTotals(basis, known, added, unjoined);
+    return withMarks({
+      ...planProject(account, { project: basis, drafts: [], tasks: [], sessions }),
+      asksStartCount,
+    });
+  }
+
+  const withJumps = await planWith(asJump);
+  if (!last || (isWordless && known.length === 0)) return withJumps;
+  const wordsAlone = await planWith(asWords);
+  const byProject = withJumps.total === wordsAlone.total ? withJumps : wordsAlone;
+
+  // For the last total to hold, it must come in, and after the start count.
+  const { row, session, isSkipped } = last;
+  const place = countedAtOf(session);
+  const { id, status, updatedAt } = account.resolve(idOfContent(`${stored.id} ${row.key} total`));
+  if (isSkipped && status !== 'new') return byProject;
+  const count = { ...session, wordsStart: null, wordsAdded: 0 };
+  const closing = {
+    ...untimedEntry(count, row.day, place, clock.timeZone),
+    id,
+    countJumped: true,
+    updatedAt,
+    deletedAt: null,
+  };
+  const basis = {
+    ...project,
+    startCountAt: project.startCountAt && Math.min(project.startCountAt, place - 1),
+  };
+  const byFile = await planWith(asJump, basis, isSkipped ? [closing] : []);
+  if (byFile.total === byProject.total) return byProject;
+  const asksTotal = {
+    lastTotal: session.wordsEnd!,
+    day: row.day,
+    file: byFile.total,
+    project: byProject.total,
+  };
+  return { ...(choices.byProject?.[stored.id]?.rightTotal === 'file' ? byFile : byProject), asksTotal };
 }

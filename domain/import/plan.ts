@@ -1,168 +1,113 @@
+import type { Preferences } from '../account/preferences';
 import type { Day } from '../calendar';
-import type { Project, RecordInput } from '../records';
-import { titleKey, type History } from './history';
-import { idOfContent } from './ids';
-import type { Clock } from './log-rows';
-import type { Backup } from './own-export';
-import { forEachWithPauses, type Pause } from './pause';
-import { planHistory } from './plan-history';
+import type { DraftedProject } from '../drafts/drafts';
+import type { Draft, LoggedSession, Project, Session, Task } from '../records';
+import type { KnockOn } from '../sessions/count-history';
+import { workOutManuscript } from '../sessions/manuscript';
+import type { Resolved } from './ids';
+import type { Mark } from './jumps';
 import type { Notices } from './problems';
-import { planProject, type Account, type ProjectPlan } from './project-plan';
-import type { Content } from './read-file';
 
-export interface Destination {
+/** What an import needs to know of the account. */
+export interface Account {
+  projects: DraftedProject[];
+  /** By project, as they are stored. */
+  sessions: ReadonlyMap<string, readonly LoggedSession[]>;
+  preferences: Preferences;
+  resolve(id: string, ownVersion?: number): Resolved;
+}
+
+export interface ProjectChoices {
+  leftOut?: boolean;
+  /** Whether the earlier rows are in the start count, or else the day on which that was the count. */
+  inStartCount?: boolean | Day;
+  rightTotal?: 'file' | 'project';
+}
+
+/** What the writer has said about where the rows go. */
+export interface Choices {
   /** For rows that name no project: one that exists, or the title of one to make. */
   project: { id: string } | { title: string };
-  addToBusyDays: boolean;
+  addToBusyDays?: boolean;
+  bringBack?: boolean;
+  byProject?: Record<string, ProjectChoices>;
+}
+
+/** What an import does to one project. */
+export interface ProjectPlan {
+  /** As it will be. Of one that exists, only the start count and its moment can change. */
+  project: DraftedProject;
+  /** Null for a new project. */
+  before: (Pick<Project, 'startCount' | 'startCountAt'> & { total: number }) | null;
+  drafts: Draft[];
+  tasks: Task[];
+  sessions: readonly Session[];
+  total: number;
+  /** Sessions already there whose change moves, and those that are marked so that it does not. */
+  knockOns: KnockOn[];
+  marks: Mark[];
+  /** Asked if the earliest rows may be in the start count. */
+  asksStartCount?: boolean;
+  /** Asked if the file's last total would give the project another total than its words do. */
+  asksTotal?: { lastTotal: number; day: Day; file: number; project: number };
 }
 
 /** All that an import would do. */
 export interface Plan extends Notices {
+  /** With those that are left out. */
   projects: ProjectPlan[];
-  /** How many of the file's records the account has. */
+  preferences: Partial<Preferences>;
+  /** How many of the file's records the account has, and how many the writer has deleted. */
   alreadyThere: number;
-  /** The file's days on which their project already has sessions. */
+  deleted: number;
+  /** The file's days on which their project has other sessions. */
   busyDays: Day[];
+  /** The days of sessions from an earlier import that the file now tells otherwise. */
+  differingDays: Day[];
 }
 
-/** The title of a new project for a file that names none. */
-export function titleOfFile(name: string): string {
-  const stem = name.replace(/\.\w+$/, '').replace(/[_\s]+/g, ' ');
-  return [...stem].slice(0, 80).join('').trim() || 'Imported';
-}
-
-export function projectTitled(projects: Project[], title: string): Project | undefined {
-  const same = projects.filter((project) => titleKey(project.title) === titleKey(title));
-  return same.find(({ status }) => status !== 'archived') ?? same[0];
-}
-
-function projectFor(
+/** Works out the project's counts with the new records among those that are there. */
+export function planProject(
   account: Account,
-  wanted: Destination['project'],
-  createdAt: number,
-): RecordInput<Project> {
-  const byId = (id: string) => account.projects.find((project) => project.id === id);
-  if ('id' in wanted) {
-    const chosen = byId(wanted.id);
-    if (!chosen) throw new Error('That project has been deleted. Choose another.');
-    return chosen;
-  }
-  const { title } = wanted;
-  const { id } = account.ids.resolve(idOfContent(titleKey(title)));
-  const blank = {
-    targetWords: null,
-    startCount: 0,
-    startCountAt: null,
-    dailyGoalWords: null,
-    deadline: null,
-  };
-  return (
-    projectTitled(account.projects, title) ?? byId(id) ?? { ...blank, id, title, status: 'active', createdAt }
-  );
-}
-
-/** Rows that name the chosen project and rows that name none are one history of it. */
-function joined(a: History, b: History): History {
-  const entries = [...a.entries, ...b.entries].sort((x, y) => x.day - y.day || x.number - y.number);
-  const unique = entries.map((entry) =>
-    entry.projectTitle ? entry : { ...entry, key: `${entry.key} unnamed` },
-  );
-  const openings = [a.opening, b.opening].filter((count) => count !== null);
-  return { title: a.title, opening: openings.length > 0 ? Math.min(...openings) : null, entries: unique };
-}
-
-async function planLog(
-  plan: Plan,
-  histories: History[],
-  account: Account,
-  to: Destination,
-  clock: Clock,
-  pause: Pause,
-) {
-  const byProject = new Map<string, { project: RecordInput<Project>; history: History }>();
-  await forEachWithPauses(histories, pause, (history) => {
-    const createdAt = Math.min(history.entries[0]?.session.startAt ?? Infinity, clock.now);
-    const project = projectFor(account, history.title ? history : to.project, createdAt);
-    const other = byProject.get(project.id)?.history;
-    byProject.set(project.id, { project, history: other ? joined(other, history) : history });
+  added: Pick<ProjectPlan, 'project' | 'drafts' | 'tasks' | 'sessions'>,
+): ProjectPlan {
+  const stored = account.projects.find(({ id }) => id === added.project.id);
+  const known = account.sessions.get(added.project.id) ?? [];
+  const before = stored && workOutManuscript(stored, known);
+  const after = workOutManuscript(added.project, [...known, ...added.sessions]);
+  const knockOns = (before?.sessions ?? []).flatMap((session, index) => {
+    const { wordsAdded, changeUnknown } = after.sessions[index]!;
+    const moves = wordsAdded !== session.wordsAdded || changeUnknown !== session.changeUnknown;
+    return moves ? { session, change: changeUnknown ? null : wordsAdded } : [];
   });
-  const busyDays = new Set<Day>();
-  for (const { project, history } of byProject.values()) {
-    if (history.entries.length === 0 && !history.opening) continue;
-    const own = await planHistory(
-      account,
-      project,
-      history,
-      { addToBusyDays: to.addToBusyDays, clock },
-      pause,
-    );
-    plan.projects.push(own.plan);
-    plan.alreadyThere += own.alreadyThere;
-    for (const day of own.busyDays) busyDays.add(day);
-  }
-  plan.busyDays = [...busyDays].sort((a, b) => a - b);
-}
-
-async function planRestore(plan: Plan, backup: Backup, account: Account, pause: Pause) {
-  const drafts = new Map<string, Pick<ProjectPlan, 'project' | 'tasks' | 'sessions'>>();
-  const draftFor = (project: RecordInput<Project>) =>
-    drafts.get(project.id) ?? drafts.set(project.id, { project, tasks: [], sessions: [] }).get(project.id)!;
-  const idOf = (id: string) => account.ids.resolve(id).id;
-  const stored = new Map(account.projects.map((project) => [project.id, project]));
-
-  for (const { record } of backup.projects) {
-    const id = idOf(record.id);
-    if (stored.has(id)) plan.alreadyThere++;
-    draftFor(stored.get(id) ?? { ...record, id });
-  }
-  const inFile = new Set<string>();
-  await forEachWithPauses([...backup.tasks, ...backup.sessions], pause, ({ row, record }) => {
-    const { id, exists } = account.ids.resolve(record.id);
-    inFile.add(id);
-    if (exists) return void plan.alreadyThere++;
-    const projectId = idOf(record.projectId);
-    const project = drafts.get(projectId)?.project ?? stored.get(projectId);
-    if (!project) return void plan.skipped.push({ row, reason: 'Its project is not in the file.' });
-    if ('dueDate' in record) draftFor(project).tasks.push({ ...record, id, projectId });
-    else
-      draftFor(project).sessions.push({
-        ...record,
-        id,
-        projectId,
-        taskId: record.taskId && idOf(record.taskId),
-      });
-  });
-  for (const draft of drafts.values()) {
-    await pause();
-    plan.projects.push(planProject(account, draft, (id) => inFile.has(id)));
-  }
-}
-
-export async function planImport(
-  content: Content,
-  account: Account,
-  to: Destination,
-  clock: Clock,
-  pause: Pause,
-) {
-  const { skipped, adjusted } = content;
-  const plan: Plan = {
-    projects: [],
-    alreadyThere: 0,
-    busyDays: [],
-    skipped: [...skipped],
-    adjusted: [...adjusted],
+  return {
+    ...added,
+    before: before ? { ...stored, total: before.total } : null,
+    total: after.total,
+    knockOns,
+    marks: [],
   };
-  if ('backup' in content) await planRestore(plan, content.backup, account, pause);
-  else await planLog(plan, content.histories, account, to, clock, pause);
-  for (const notices of [plan.skipped, plan.adjusted]) notices.sort((a, b) => a.row - b.row);
-  return plan;
 }
 
-export function changesProject({ project, before, tasks, sessions }: ProjectPlan): boolean {
-  return before?.startCount !== project.startCount || tasks.length + sessions.length > 0;
+function changesProject({ project, before, drafts, tasks, sessions }: ProjectPlan): boolean {
+  return before?.startCount !== project.startCount || drafts.length + tasks.length + sessions.length > 0;
 }
 
-export function sessionCount({ projects }: Plan): number {
-  return projects.reduce((sum, { sessions }) => sum + sessions.length, 0);
+/** The projects that the file has news of, and so the writer can leave out. */
+export const projectsOffered = ({ projects }: Plan) =>
+  projects.filter((each) => changesProject(each) || each.asksTotal);
+
+/** What the writer's choices make of the plan. */
+export function agreedOf(plan: Plan, { byProject = {} }: Choices) {
+  const chosen = plan.projects.filter(({ project }) => !byProject[project.id]?.leftOut);
+  const projects = chosen.filter(changesProject);
+  return {
+    projects,
+    sessions: projects.reduce((sum, { sessions }) => sum + sessions.length, 0),
+    isEmpty: projects.length + Object.keys(plan.preferences).length === 0,
+    isUnanswered: chosen.some(({ project, asksStartCount, asksTotal }) => {
+      const { inStartCount, rightTotal } = byProject[project.id] ?? {};
+      return (asksStartCount && inStartCount === undefined) || (asksTotal && !rightTotal);
+    }),
+  };
 }

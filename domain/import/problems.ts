@@ -1,7 +1,6 @@
 import type { z } from 'zod';
 
 import { firstMessage } from '../field-rules';
-import { forEachWithPauses, type Pause } from './pause';
 
 /** Rows are numbered as a spreadsheet shows them: from 1, with the header and blank rows. */
 export interface Row {
@@ -15,6 +14,8 @@ export interface RowNotice {
 }
 
 export interface Notices {
+  /** Rows that come in as written, but look like slips. */
+  doubtful: RowNotice[];
   /** Rows that are left out. */
   skipped: RowNotice[];
   /** Rows that come in, but not quite as written. */
@@ -35,16 +36,4 @@ export function validated<T>(schema: z.ZodType<T>, value: unknown): T {
   const checked = schema.safeParse(value);
   if (!checked.success) throw new RowProblem(firstMessage(checked.error));
   return checked.data;
-}
-
-/** Reads every row, and lists those that `read` has a problem with. */
-export function readEachRow(rows: Row[], { skipped }: Notices, pause: Pause, read: (row: Row) => void) {
-  return forEachWithPauses(rows, pause, (row) => {
-    try {
-      read(row);
-    } catch (problem) {
-      if (!(problem instanceof RowProblem)) throw problem;
-      skipped.push({ row: row.number, reason: problem.reason });
-    }
-  });
 }

@@ -1,10 +1,12 @@
 import { plainCell } from './cells';
 import { possibleOrders, swappableDate, type DateOrder } from './dates';
+import { decode } from './decode';
+import { noteDoubts } from './doubts';
 import { guessColumns } from './guess-columns';
 import { historiesOf, type History } from './history';
 import { readLogRows, type Clock } from './log-rows';
 import { exportDateColumns, isOwnExport, readBackup, type Backup } from './own-export';
-import { forEachWithPauses, type Pause } from './pause';
+import type { Pause } from './pause';
 import type { Notices } from './problems';
 import { rolesOf, type Column, type Role } from './roles';
 import { readTable, type Table } from './table';
@@ -40,7 +42,7 @@ export interface Reading {
 }
 
 export async function openFile(name: string, bytes: Uint8Array, pause: Pause): Promise<ImportFile> {
-  const table = await readTable(bytes, pause);
+  const table = await readTable(decode(bytes), pause);
   await pause();
   return { name, table, columns: isOwnExport(table) ? null : guessColumns(table) };
 }
@@ -54,9 +56,9 @@ function lackOf(roles: (Role | null)[]): string | undefined {
   return has(MEASURED) || roles.includes(null) ? undefined : 'No column holds words or minutes.';
 }
 
-async function dateOrdersOf({ rows }: Table, columns: number[], pause: Pause): Promise<DateQuestion> {
+async function dateOrdersOf(table: Table, columns: number[], pause: Pause): Promise<DateQuestion> {
   const dates = new Set<string>();
-  await forEachWithPauses(rows, pause, ({ cells }) => {
+  await table.forEachRow(pause, ({ cells }) => {
     for (const index of columns) {
       const date = swappableDate(plainCell(cells[index]));
       if (date) dates.add(date);
@@ -82,11 +84,13 @@ export async function readFile(
   if (!dateOrder || lack || !roles.every((role) => role !== null))
     return { dateQuestion, lack, content: null };
 
-  const notices: Notices = { skipped: [], adjusted: [] };
+  const notices: Notices = { doubtful: [], skipped: [], adjusted: [] };
   if (!columns) {
     const backup = await readBackup(table, { dateOrder, timeZone: clock.timeZone }, notices, pause);
     return { dateQuestion, content: { ...notices, backup } };
   }
   const rows = await readLogRows(table, { roles, dateOrder }, clock, notices, pause);
-  return { dateQuestion, content: { histories: await historiesOf(rows, notices, pause), ...notices } };
+  const histories = await historiesOf(rows, notices, pause);
+  await noteDoubts(histories, notices, pause);
+  return { dateQuestion, content: { ...notices, histories } };
 }

@@ -31,12 +31,24 @@ export interface Column {
   guesses: Role[];
 }
 
-/** The role of each column, or null while the writer has yet to say. A chosen role leaves other columns. */
+export const WORDS: Role[] = ['change', 'total', 'added'];
+export const LENGTHS: Role[] = ['hours', 'minutes', 'seconds'];
+
+/**
+ * The role of each column, or null while the writer has yet to say. Once the words or the length are settled,
+ * no other column is asked about as holding them.
+ */
 export function rolesOf(columns: Column[], chosen: Record<number, Role>): (Role | null)[] {
-  const taken = new Set(Object.values(chosen));
+  const picked = Object.values(chosen).filter((role) => role !== 'unused');
+  const sure = columns.flatMap(({ guesses }, index) =>
+    guesses.length === 1 && !chosen[index] ? guesses : [],
+  );
+  const settled = [...picked, ...sure];
+  const closed = settled.flatMap((role) => [WORDS, LENGTHS].find((kind) => kind.includes(role)) ?? role);
   return columns.map(({ guesses }, index) => {
-    const open = guesses.filter((role) => role === 'unused' || !taken.has(role));
-    return chosen[index] ?? (open.length > 1 ? null : (open[0] ?? 'unused'));
+    if (chosen[index]) return chosen[index];
+    if (guesses.length === 1) return picked.includes(guesses[0] as never) ? 'unused' : guesses[0]!;
+    return closed.includes(guesses[0]!) ? 'unused' : null;
   });
 }
 

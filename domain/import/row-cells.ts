@@ -1,60 +1,76 @@
-import { plainCell, readLength, readWords, type LengthUnit } from './cells';
-import { holdsMinutesFirst } from './guess-columns';
+import { plainCell, readLength, readWholeNumber, WITH_COLONS, type LengthUnit } from './cells';
 import { quoted, RowProblem, type Row } from './problems';
 import type { Role } from './roles';
 import type { Table } from './table';
 
+const COUNTS: Role[] = ['change', 'total', 'wordsStart', 'added'];
+const TEXTS: Role[] = ['phase', 'project', 'place', 'notes'];
+const DECIMALS = /[.,]00?$/;
+
 /** Reads a row's cells by role. A role that no column has reads as blank. */
-export function cellReaders({ rows }: Table, roles: Role[]) {
-  const text = (row: Row, role: Role) => plainCell(row.cells[roles.indexOf(role)]);
-  const minutesFirst = new Set(
-    roles.filter((role) => holdsMinutesFirst(rows.slice(0, 200).map((row) => text(row, role)))),
-  );
+export function cellReaders({ sample, width, delimiter }: Table, roles: Role[]) {
+  const columns = new Map(roles.map((role, index) => [role, index]));
+  const raw = ({ cells }: Row, role: Role) => (columns.has(role) && cells[columns.get(role)!]) || '';
+  const text = (row: Row, role: Role) => plainCell(raw(row, role));
+  const rolesMostly = (test: (value: string) => boolean) =>
+    roles.filter((_, index) => {
+      const values = sample.map((cells) => plainCell(cells[index])).filter(Boolean);
+      return values.filter(test).length * 2 > values.length;
+    });
+  // Nobody's usual session is ten hours, so there 25:00 is minutes and seconds.
+  const minutesFirst = rolesMostly((value) => Number(WITH_COLONS.exec(value)?.[1]) >= 10);
+  const withDecimals = rolesMostly((value) => DECIMALS.test(value));
+  const widest = Math.max(width, Math.min(...sample.map(({ length }) => length)));
+  const counts = COUNTS.filter((role) => columns.has(role));
+
+  function words(row: Row, role: Role): number | null {
+    const count = readWholeNumber(text(row, role));
+    if (Number.isNaN(count))
+      throw new RowProblem(`${quoted(text(row, role))} is not a whole number of words.`);
+    return count;
+  }
+
   return {
+    raw,
     text,
-    words(row: Row, role: Role): number | null {
-      const count = readWords(text(row, role));
-      if (Number.isNaN(count))
-        throw new RowProblem(`${quoted(text(row, role))} is not a whole number of words.`);
-      return count;
-    },
+    /** NaN if it is no length. */
     seconds(row: Row, role: Role, unit: LengthUnit): number {
       const cell = text(row, role);
-      const seconds = cell ? readLength(cell, unit, unit === 'seconds' || minutesFirst.has(role)) : 0;
-      if (Number.isNaN(seconds))
-        throw new RowProblem(`${quoted(cell)} is not a length. Write it like 1h 30m.`);
-      return seconds;
+      return cell ? readLength(cell, unit, unit === 'seconds' || minutesFirst.includes(role)) : 0;
     },
-  };
-}
-export type Cells = ReturnType<typeof cellReaders>;
-
-export function readCounts(row: Row, { text, words }: Cells) {
-  const measure = text(row, 'measure');
-  if (measure && !/^words?$/i.test(measure)) throw new RowProblem(`It counts ${quoted(measure)}, not words.`);
-  const wordsCut = Math.abs(words(row, 'cut') ?? 0) || null;
-  const added = words(row, 'added');
-  const given =
-    words(row, 'change') ?? (added === null && wordsCut === null ? null : (added ?? 0) - (wordsCut ?? 0));
-  const start = words(row, 'wordsStart');
-  const wordsEnd = words(row, 'total') ?? (start === null || given === null ? null : start + given);
-  const wordsStart = wordsEnd === null ? null : start;
-  const change = wordsStart === null ? given : wordsEnd! - wordsStart;
-  return { change, counts: { wordsStart, wordsEnd, wordsCut, wordsRevised: words(row, 'revised') || null } };
-}
-
-const WORD_COUNTS: Role[] = ['change', 'total', 'wordsStart', 'added'];
-const TEXTS: Role[] = ['phase', 'project', 'place', 'notes'];
-
-/** Finds an unquoted 1,200 whose second half has moved the row's other cells into blank or text columns. */
-export function splitNumberFinder({ rows, width, delimiter }: Table, roles: Role[]) {
-  const widest = Math.max(width, Math.min(...rows.slice(0, 1000).map(({ cells }) => cells.length)));
-  const columnsOf = (wanted: Role[]) => roles.flatMap((role, index) => (wanted.includes(role) ? index : []));
-  const [counts, texts] = [delimiter === ',' ? columnsOf(WORD_COUNTS) : [], columnsOf(TEXTS)];
-  return ({ cells }: Row): string | undefined => {
-    const split = counts.find((at) => /^\s*-?[1-9]\d{0,2},\d{3}$/.test(`${cells[at]},${cells[at + 1]}`));
-    if (split === undefined) return undefined;
-    const moved = cells.length > widest || texts.some((at) => at > split && /^\d+$/.test(cells[at] ?? ''));
-    return moved ? `${cells[split]},${cells[split + 1]}` : undefined;
+    counts(row: Row) {
+      const measure = text(row, 'measure');
+      if (measure && !/^words?$/i.test(measure))
+        throw new RowProblem(`It counts ${quoted(measure)}, not words.`);
+      const wordsCut = Math.abs(words(row, 'cut') ?? 0) || null;
+      const added = words(row, 'added');
+      const given =
+        words(row, 'change') ?? (added === null && wordsCut === null ? null : (added ?? 0) - (wordsCut ?? 0));
+      const start = words(row, 'wordsStart');
+      const wordsEnd = words(row, 'total') ?? (start === null || given === null ? null : start + given);
+      const wordsStart = wordsEnd === null ? null : start;
+      const change = wordsStart === null ? given : wordsEnd! - wordsStart;
+      return {
+        change,
+        counts: { wordsStart, wordsEnd, wordsCut, wordsRevised: words(row, 'revised') || null },
+      };
+    },
+    /** 1,00 among whole numbers, which is likelier 1,000 than 1. */
+    shortNumber: (row: Row) =>
+      counts
+        .filter((role) => !withDecimals.includes(role))
+        .map((role) => text(row, role))
+        .find((cell) => /^-?[1-9]\d{0,2}[.,]00?$/.test(cell)),
+    /** An unquoted 1,200 whose second half has moved the row's other cells into blank or text columns. */
+    splitNumber({ cells }: Row): string | undefined {
+      const pair = (at: number) => `${cells[at]},${cells[at + 1]}`;
+      const split = counts
+        .map((role) => columns.get(role)!)
+        .find((at) => cells[at + 1]?.length === 3 && /^\s*-?[1-9]\d{0,2},\d{3}$/.test(pair(at)));
+      if (split === undefined || delimiter !== ',') return undefined;
+      const isMoved = (role: Role, at: number) =>
+        at > split && TEXTS.includes(role) && /^\d+$/.test(cells[at] ?? '');
+      return cells.length > widest || roles.some(isMoved) ? pair(split) : undefined;
+    },
   };
 }

@@ -1,166 +1,172 @@
-import { parse, type ParseConfig, type ParseResult, type Parser } from 'papaparse';
+import { parse, type ParseResult, type Parser } from 'papaparse';
 
 import { formatNumber } from '../format';
 import { plainCell } from './cells';
 import { looksLikeDate } from './dates';
 import { meaningOf } from './headings';
 import type { Pause } from './pause';
-import { RowProblem, type Row } from './problems';
+import { RowProblem, type Notices, type Row } from './problems';
 
-export const MOST_BYTES = 50_000_000;
 export const MOST_ROWS = 200_000;
 const MOST_COLUMNS = 200;
 /** How far down the header may be. */
 const TOP_ROWS = 40;
+const SAMPLE_ROWS = 1000;
 const CHUNK_CHARACTERS = 64_000;
+const MOST_CHUNKS_IN_A_ROW = 16;
 const DELIMITERS = [',', ';', '\t', '|'];
 
 export interface Table {
   header: string[] | null;
-  /** Those below the header that are not blank. */
-  rows: Row[];
   width: number;
   delimiter: string;
+  /** The first rows. */
+  sample: string[][];
+  /** A value of each column from below those, since a column may be blank for the first years of a log. */
+  laterValues: string[];
+  /** Splits the text again each time: its cells would take many times its memory. */
+  forEachRow(pause: Pause, take: (row: Row) => void): Promise<void>;
 }
 
-export function requireSmallEnough(bytes: number): void {
-  if (bytes > MOST_BYTES) {
-    throw new Error(`The file is over ${MOST_BYTES / 1e6} MB. Split it, and import the parts in turn.`);
-  }
-}
-
-const tooManyRows = () =>
-  new Error(`The file has over ${formatNumber(MOST_ROWS)} rows. Split it, and import the parts in turn.`);
-
-function decode(bytes: Uint8Array): string {
-  const advice = 'The file is not UTF-8 text. Open it in a spreadsheet, and save it as “CSV UTF-8”.';
-  let text;
-  try {
-    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new Error(advice);
-  }
-  if (text.includes('\0')) throw new Error(advice);
-  return text;
-}
-
-/** Counting takes a fraction of the time that splitting does. Rows may be blank, and cells may hold line ends. */
-function requireFewEnoughRows(text: string): void {
-  const most = MOST_ROWS + TOP_ROWS;
-  if (text.split('\n', most + 1).length <= most) return;
-  let rows = 0;
-  for (const [row] of text.matchAll(/(?:[^"\n]+|"[^"]*")+/g))
-    if (/[^\s,;|"]/.test(row) && ++rows > most) throw tooManyRows();
-}
-
+const isFilled = (cell: string) => cell.trim() !== '';
 const isDated = (cells: string[]) => cells.some((cell) => looksLikeDate(plainCell(cell)));
-const filled = (cells: string[]) => cells.filter((cell) => cell.trim() !== '');
 const headingCount = (cells: string[]) => cells.filter((cell) => meaningOf(cell) !== undefined).length;
 
 /** The library's own guess counts cells, which a title or numbers like 1,200 lead astray. */
 function dialectOf(text: string) {
   const sample = text.slice(0, CHUNK_CHARACTERS);
+  // A line feed ends both Windows and Unix lines, which a log may mix.
+  const newline = /^[^\r\n]*\r+[^\r\n]/.test(sample) ? ('\r' as const) : ('\n' as const);
   const trials = DELIMITERS.map((delimiter) => {
-    const { data, meta } = parse<string[]>(sample, { delimiter });
-    const rows = data.filter((cells) => cells.length > 1 && filled(cells).length > 0).slice(0, TOP_ROWS);
+    const { data } = parse<string[]>(sample, { delimiter, newline });
+    const rows = data.filter((cells) => cells.length > 1 && cells.some(isFilled)).slice(0, TOP_ROWS);
     const tidy = rows.map((cells) => cells.slice(0, MOST_COLUMNS).map((cell) => cell.replaceAll('"', '')));
     const score = tidy.filter(isDated).length + Math.max(0, ...tidy.map(headingCount)) + rows.length / 100;
-    // A line feed ends both Windows and Unix lines, which a log may mix.
-    const newline = meta.linebreak === '\r' ? ('\r' as const) : ('\n' as const);
     return { delimiter, newline, score, padded: data.some((row) => row.some((cell) => /^ +"/.test(cell))) };
   });
   return trials.reduce((best, trial) => (trial.score > best.score ? trial : best));
 }
 
-/** The library takes a quotation mark for one only at the very start of a cell. */
-const withoutPadding = (text: string, delimiter: string) =>
-  text.replace(new RegExp(`(?<=^|[${delimiter}]) *((?:"[^"]*")+)`, 'gm'), '$1');
-
-function splitRows(text: string, config: Pick<ParseConfig, 'delimiter' | 'newline'>, pause: Pause) {
-  const rows: Row[] = [];
-  let number = 0;
-  function take({ data, errors }: ParseResult<string[]>) {
-    // An error in a row that the chunk cuts short is not one yet.
-    const broken = errors.find(({ row = 0 }) => row < data.length);
-    if (broken) {
-      const row = number + (broken.row ?? 0) + 1;
-      throw new Error(`Row ${row} has a quotation mark that does not close its cell. Remove or double it.`);
+/** Hands over each row that is not blank. */
+function rowSplitter(whole: string, dialect: ReturnType<typeof dialectOf>): Table['forEachRow'] {
+  const { delimiter, newline, padded, score } = dialect;
+  // The library takes a quotation mark for one only at the very start of a cell.
+  const text = padded
+    ? whole.replace(new RegExp(`(?<=^|[${delimiter}]) *((?:"[^"]*")+)`, 'gm'), '$1')
+    : whole;
+  return (pause, take) => {
+    let [number, chunksInRow] = [0, 0];
+    function takeChunk({ data, errors }: ParseResult<string[]>) {
+      // An error in a row that the chunk cuts short is not one yet.
+      const broken = errors.find(({ row = 0 }) => row < data.length);
+      chunksInRow = data.length === 0 ? chunksInRow + 1 : 0;
+      if (broken || chunksInRow > MOST_CHUNKS_IN_A_ROW) {
+        const row = `Row ${number + (broken?.row ?? 0) + 1}`;
+        if (errors.length === 0)
+          throw new Error(
+            `${row} has over a million characters, or a cell whose quotation mark never closes.`,
+          );
+        throw new Error(`${row} has a quotation mark that does not close its cell. Remove or double it.`);
+      }
+      for (const cells of data) {
+        number++;
+        cells.push(cells.pop()!.replace(/\r+$/, ''));
+        // A script's log may have only spaces before its count.
+        if (cells.some(isFilled))
+          take({ number, cells: score > 0 ? cells : cells[0]!.trim().split(/ (?=\d+$)/) });
+      }
     }
-    for (const cells of data) {
-      number++;
-      cells.push(cells.pop()!.replace(/\r$/, ''));
-      if (cells.some((cell) => cell.trim() !== '')) rows.push({ number, cells });
-    }
-    if (rows.length > MOST_ROWS + TOP_ROWS) throw tooManyRows();
-  }
-  return new Promise<Row[]>((resolve, reject) => {
-    const chunk = (result: ParseResult<string[]>, parser: Parser) => {
-      parser.pause();
-      pause()
-        .then(() => take(result))
-        .then(parser.resume)
-        .catch(reject);
-    };
-    // The library's types allow chunks only for files, though it reads text in them too.
-    parse(text as never, { ...config, chunkSize: CHUNK_CHARACTERS, chunk, complete: () => resolve(rows) });
-  });
+    return new Promise((resolve, reject) => {
+      const chunk = (result: ParseResult<string[]>, parser: Parser) => {
+        parser.pause();
+        pause()
+          .then(() => takeChunk(result))
+          .then(parser.resume)
+          .catch(reject);
+      };
+      // The library's types allow chunks only for files, though it reads text in them too.
+      parse(text as never, {
+        delimiter,
+        newline,
+        chunkSize: CHUNK_CHARACTERS,
+        chunk,
+        complete: () => resolve(),
+      });
+    });
+  };
 }
 
-/** Where the table starts, and whether that row is a header. What is above it is a title. */
-function findStart(rows: Row[]): { start: number; isHeader: boolean } {
-  const top = rows.slice(0, TOP_ROWS).map(({ cells }) => filled(cells.slice(0, MOST_COLUMNS)));
+/** Where the rows begin, and the header above them if there is one. What is above that is a title. */
+function findStart(rows: Row[]): { start: number; header: string[] | null } {
+  const top = rows.slice(0, TOP_ROWS).map(({ cells }) => cells.slice(0, MOST_COLUMNS).filter(isFilled));
   const dated = top.map((cells) => cells.length > 1 && isDated(cells));
-  const isWords = (cells: string[]) => cells.length > 1 && !cells.some((cell) => /^[\d\s.,:+-]+$/.test(cell));
-  // Rows such as "Started, 2026-01-01" may stand above the header, so a date does not end the search.
+  const areWords = (cells: string[]) =>
+    cells.length > 1 && !isDated(cells) && !cells.some((cell) => /^[\d\s.,:+-]+$/.test(cell));
   const scores = top.map((cells, index) => {
-    if (dated[index] || !isWords(cells)) return 0;
     const named = headingCount(cells);
-    const aboveDates = !dated.slice(0, index).includes(true);
-    const namesDate = cells.some((cell) => meaningOf(cell) === 'date' || meaningOf(cell) === 'start');
-    return aboveDates || (named > 1 && namesDate) ? named + (dated[index + 1] ? 1.5 : 0) : 0;
+    const namesDate =
+      named > 1 && cells.some((cell) => meaningOf(cell) === 'date' || meaningOf(cell) === 'start');
+    // "Started, 2026-01-01" may stand above such a header, and "Daily goal, 500" beside it.
+    const fits = namesDate
+      ? areWords(cells.slice(0, 2))
+      : areWords(cells) && !dated.slice(0, index).includes(true);
+    return fits ? named + (dated[index + 1] ? 1.5 : 0) : 0;
   });
-  const best = Math.max(...scores);
-  if (best > 1) return { start: scores.indexOf(best), isHeader: true };
+  const at = scores.indexOf(Math.max(...scores));
+  if (scores[at]! > 1) return { start: at + 1, header: rows[at]!.cells.map((cell) => cell.trim()) };
   return {
     start: Math.max(
       0,
       top.findIndex((cells) => cells.length > 1),
     ),
-    isHeader: false,
+    header: null,
   };
 }
 
-function usualWidth(rows: Row[]): number {
-  const widths = rows.slice(0, 1000).map(({ cells }) => cells.length);
-  return widths.sort((a, b) => a - b)[(widths.length - 1) >> 1] ?? 0;
-}
+export async function readTable(text: string, pause: Pause): Promise<Table> {
+  const dialect = dialectOf(text);
+  const split = rowSplitter(text, dialect);
+  const tooMany = `The file has over ${formatNumber(MOST_ROWS)} rows. Split it, and import the parts in turn.`;
+  const first: Row[] = [];
+  const laterValues: string[] = [];
+  let count = 0;
+  await split(pause, (row) => {
+    if (++count > MOST_ROWS + TOP_ROWS) throw new Error(tooMany);
+    if (count <= SAMPLE_ROWS) first.push(row);
+    else row.cells.slice(0, MOST_COLUMNS).forEach((cell, index) => (laterValues[index] ||= plainCell(cell)));
+  });
 
-export async function readTable(bytes: Uint8Array, pause: Pause): Promise<Table> {
-  requireSmallEnough(bytes.length);
-  const text = decode(bytes);
-  requireFewEnoughRows(text);
-  const { delimiter, newline, padded, score } = dialectOf(text);
-  const all = await splitRows(padded ? withoutPadding(text, delimiter) : text, { delimiter, newline }, pause);
-  // A script's log may have only spaces before its count.
-  if (score === 0) for (const row of all) row.cells = row.cells[0]!.trim().split(/ (?=\d+$)/);
-
-  const { start, isHeader } = findStart(all);
-  const header = isHeader ? all[start]!.cells.map((cell) => cell.trim()) : null;
-  const repeatsHeader = ({ cells }: Row) => header?.every((name, index) => plainCell(cells[index]) === name);
-  const rows = all.slice(isHeader ? start + 1 : start).filter((row) => !repeatsHeader(row));
-  const width = header?.length ?? usualWidth(rows);
-  if (rows.length > MOST_ROWS) throw tooManyRows();
-  if (rows.length === 0) throw new Error('The file has no rows to import.');
+  const { start, header } = findStart(first);
+  if (count - start > MOST_ROWS) throw new Error(tooMany);
+  if (count === start) throw new Error('The file has no rows to import.');
+  const isData = ({ number, cells }: Row) =>
+    number >= first[start]!.number && !header?.every((name, index) => plainCell(cells[index]) === name);
+  const sample = first.filter(isData).map(({ cells }) => cells);
+  const widths = sample.map(({ length }) => length).sort((a, b) => a - b);
+  const width = header?.length ?? widths[(widths.length - 1) >> 1]!;
   if (width > MOST_COLUMNS)
     throw new Error(`The file has over ${MOST_COLUMNS} columns. Give each day a row.`);
   if (width < 2)
     throw new Error('The file has one column. Separate its cells with commas, semicolons or tabs.');
-  return { header, rows, width, delimiter };
+  const forEachRow: Table['forEachRow'] = (rest, take) => split(rest, (row) => isData(row) && take(row));
+  return { header, width, delimiter: dialect.delimiter, sample, laterValues, forEachRow };
+}
+
+/** Reads every row, and lists those that `read` has a problem with. */
+export function readEachRow(table: Table, { skipped }: Notices, pause: Pause, read: (row: Row) => void) {
+  return table.forEachRow(pause, (row) => {
+    try {
+      read(row);
+    } catch (problem) {
+      if (!(problem instanceof RowProblem)) throw problem;
+      skipped.push({ row: row.number, reason: problem.reason });
+    }
+  });
 }
 
 /** An unquoted 1,200 is two cells, and moves all that follow it. */
 export function requireAligned({ cells }: Row, width: number): void {
-  if (filled(cells.slice(width)).length > 0) {
+  if (cells.slice(width).some(isFilled)) {
     throw new RowProblem(
       'It has more cells than the other rows. Put quotation marks around a cell with a comma.',
     );

@@ -5,6 +5,7 @@ import { migrateUnsavedForms } from './migrations/format-2-unsaved';
 import { migrateSessions } from './migrations/format-2-sessions';
 import { migrateSync } from './migrations/format-2-sync';
 import { migrateCounts } from './migrations/format-3-counts';
+import { migrateImports } from './migrations/format-3-imports';
 import { migrateSyncToFormat3 } from './migrations/format-3-sync';
 import { renameUnsavedForms } from './migrations/format-3-unsaved';
 import { pullAgain } from './migrations/pull-again';
@@ -14,7 +15,7 @@ import type { Database } from './tables';
 const MIGRATIONS: ((transaction: Database) => Promise<void>)[][] = [
   [toFormat1],
   [migrateSessions, migrateUnsavedForms, migrateSync, pullAgain],
-  [renameUnsavedForms, migrateCounts, migrateSyncToFormat3],
+  [renameUnsavedForms, migrateCounts, migrateImports, migrateSyncToFormat3],
 ];
 
 export async function migrate(db: Database): Promise<void> {

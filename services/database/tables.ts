@@ -3,6 +3,7 @@ import type { Kysely } from 'kysely';
 import type { FormKey } from '@/domain/forms/unsaved';
 import type { Draft, Project, Session, Task } from '@/domain/records';
 
+import type { ImportTables } from './import-tables';
 import type { SyncTables } from './sync-tables';
 
 interface Owned {
@@ -14,7 +15,7 @@ interface Synced extends Owned {
   factTimes: string;
 }
 
-export interface Tables extends SyncTables {
+export interface Tables extends SyncTables, ImportTables {
   projects: Project & Synced;
   drafts: Draft & Synced;
   tasks: Omit<Task, 'done'> & Synced & { done: 0 | 1 };

@@ -12,7 +12,9 @@ import { writeRecord } from '../database/write';
 import { FIRST_DOWNLOAD_ENDED } from '../sync/first-download';
 import { readExport } from './read-export';
 
-const rowsOf = async (store) => parse(await readExport(store, deviceTimeZone()), { header: true }).data;
+/** Without the last row, which holds the settings. */
+const rowsOf = async (store) =>
+  parse(await readExport(store, deviceTimeZone()), { header: true }).data.slice(0, -1);
 
 async function storeWith(project, sessions = [], tasks = []) {
   const store = await openTestStore();
@@ -25,8 +27,14 @@ async function storeWith(project, sessions = [], tasks = []) {
 
 test('every field of every record is there, and a session keeps the offset of its own zone', async () => {
   setTimeZone('America/St_Johns');
-  const project = aProject({ deadline: '2027-02-28', dailyGoalWords: 750 });
-  const task = aTask(project, { done: true, doneAt: NOON + 250, targetWords: 800, targetMinutes: 45 });
+  const project = aProject({ deadline: '2027-02-28', dailyGoalWords: 750, startCountAt: 0 });
+  const task = aTask(project, {
+    done: true,
+    doneAt: NOON + 250,
+    targetWords: 800,
+    targetMinutes: 45,
+    createdAt: NOON,
+  });
   const session = aSession(project, {
     countedAt: 5000,
     wordsCut: 300,
@@ -75,6 +83,20 @@ test('a closing count shows its worked-out start and change, and no time gives n
   ]);
 });
 
+test('a count whose change is unknown shows none', async () => {
+  const project = aProject();
+  const rows = await rowsOf(
+    await storeWith(project, [aSession(project, { wordsEnd: 9000, countJumped: true })]),
+  );
+  expect(rows[1]).toMatchObject({
+    wordsStart: '',
+    wordsEnd: '9000',
+    wordsAdded: '',
+    wordsPerHour: '',
+    countJumped: 'true',
+  });
+});
+
 // LibreOffice, splitting at commas, semicolons and tabs, reads these bytes as one cell for each text.
 test('all text is quoted, and numbers are not', async () => {
   setTimeZone('UTC');
@@ -83,7 +105,7 @@ test('all text is quoted, and numbers are not', async () => {
   const [, , row] = (await readExport(await storeWith(project, [session]), 'UTC')).split('\r\n');
   expect(row).toBe(
     '"session","Salt;Road",,"writing","2027-01-06T09:00:00+00:00","2027-01-06T09:30:00+00:00",0,1800,,,-5,-10,' +
-      `"a;=3+3;b\tc","'=1+1",,,,"manual",,,,,,,,,,,"2027-01-06T09:00:00+00:00","s","p",,"clock",,,,false`,
+      `"a;=3+3;b\tc","'=1+1",,,,"manual",,,,,,,,,,,"2027-01-06T09:00:00+00:00","s","p",,"clock",,,,false,,,,false,,,,`,
   );
 });
 

@@ -1,6 +1,7 @@
 import { exportCsv } from '@/domain/export/csv';
 import type { Kind } from '@/domain/records';
 
+import { readProfile } from '../account/profile';
 import { readProjects } from '../database/reads';
 import { recordOfRow } from '../database/rows';
 import { inTransaction, type Scope } from '../database/store';
@@ -28,6 +29,7 @@ export function readExport(scope: Scope, timeZone: string): Promise<string> {
 
     return exportCsv(
       {
+        preferences: await readProfile(transaction),
         projects: await readProjects(transaction),
         tasks: (await children('tasks').orderBy('dueDate').execute()).map(recordOfRow<'tasks'>),
         sessions: (await children('sessions').orderBy('startAt').execute()).map(recordOfRow<'sessions'>),

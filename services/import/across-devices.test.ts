@@ -1,9 +1,12 @@
 import { DAY_MS } from '@/domain/time-units';
-import { importCsv, longLog } from '@/testing/import/import-csv';
+import { importCsv, longLog, manuscriptsOf, openDownloadedStore } from '@/testing/import/import-csv';
+import { aProject, aSession } from '@/testing/records';
 import { serverForSuite } from '@/testing/server/test-server';
 import { openDevices } from '@/testing/device/synced-device';
 
+import { inTransaction } from '../database/store';
 import { readExport } from '../export/read-export';
+import { adoptRecords } from '../sync/adopt';
 import { purgeOldTombstones } from '../sync/purge';
 import { undoImport } from './undo-import';
 
@@ -54,7 +57,98 @@ test('an export restores a project whose deletion has been purged everywhere', a
   await purgeOldTombstones(phone.store);
   expect((await phone.records()).sessions).toEqual([]);
 
-  await importCsv(phone.store, csv);
+  await importCsv(phone.store, csv, { bringBack: true });
   await settle(phone, tablet);
   expect(await liveOn(tablet, 'sessions')).toHaveLength(30);
 });
+
+test.each([
+  ['first', (phone, tablet) => [phone, tablet]],
+  ['last', (phone, tablet) => [tablet, phone]],
+])(
+  'edits and deletions stand against a later import of the file, when they sync %s',
+  async (_name, inOrder) => {
+    const [phone, tablet] = await openDevices(server, 2);
+    await tablet.sync();
+    const receipt = await importCsv(phone.store, LOG);
+    const [edited, deleted] = await liveOn(phone, 'sessions');
+    await phone.save('sessions', { ...edited, notes: 'Mine' });
+    await phone.remove('sessions', deleted);
+    server.clock.now += 60_000;
+    await importCsv(tablet.store, LOG);
+    await settle(...inOrder(phone, tablet));
+    const live = await liveOn(tablet, 'sessions');
+    expect([live.length, live.find(({ id }) => id === edited.id).notes]).toEqual([29, 'Mine']);
+
+    await undoImport(phone.store, receipt);
+    await settle(phone, tablet);
+    expect(await liveOn(tablet, 'sessions')).toMatchObject([{ notes: 'Mine' }]);
+    await importCsv(tablet.store, LOG, { byProject: { [edited.projectId]: { rightTotal: 'file' } } });
+    await settle(tablet, phone);
+    expect(await liveOn(phone, 'sessions')).toHaveLength(29);
+  },
+);
+
+test.each([
+  ['first', (phone, tablet) => [phone, tablet]],
+  ['last', (phone, tablet) => [tablet, phone]],
+])('a project’s deletion stands against a later import, when it syncs %s', async (_name, inOrder) => {
+  const [phone, tablet] = await openDevices(server, 2);
+  await tablet.sync();
+  await importCsv(phone.store, LOG);
+  await phone.remove('projects', (await liveOn(phone, 'projects'))[0]);
+  server.clock.now += 60_000;
+  await importCsv(tablet.store, LOG);
+  await settle(...inOrder(phone, tablet));
+  expect(await liveOn(tablet, 'projects')).toEqual([]);
+});
+
+test('an Undo that has not pulled spares what another device has edited', async () => {
+  const [phone, tablet] = await openDevices(server, 2);
+  const receipt = await importCsv(phone.store, LOG);
+  await settle(phone, tablet);
+  await tablet.save('sessions', { ...(await liveOn(tablet, 'sessions'))[0], notes: 'Mine' });
+  await tablet.sync();
+  server.clock.now += 60_000;
+  await undoImport(phone.store, receipt);
+  await settle(phone, tablet);
+  expect([await liveOn(phone, 'projects'), await liveOn(phone, 'sessions')]).toMatchObject([
+    [{}],
+    [{ notes: 'Mine' }],
+  ]);
+});
+
+test('a new device imports a log again, long after its Undo', async () => {
+  const [phone, tablet] = await openDevices(server, 2);
+  await undoImport(phone.store, await importCsv(phone.store, LOG));
+  await settle(phone);
+  server.clock.now += 40 * DAY_MS;
+  await server.runMaintenance();
+  await tablet.sync();
+  await importCsv(tablet.store, LOG);
+  await settle(tablet, phone);
+  expect(await liveOn(phone, 'sessions')).toHaveLength(30);
+});
+
+test.each(['before', 'after'])(
+  'a phone’s own history outranks its export, and an Undo %s it is brought along',
+  async (when) => {
+    const [lost] = await openDevices(server, 1);
+    const project = aProject();
+    const [edited, untouched] = [aSession(project), aSession(project)];
+    await lost.save('projects', project);
+    for (const session of [edited, untouched]) await lost.save('sessions', session);
+    const csv = await readExport(lost.store, 'UTC');
+    server.clock.now += 1000;
+    await lost.save('sessions', { ...edited, notes: 'Later' });
+
+    server.clock.now += 1000;
+    const store = await openDownloadedStore({ ...lost.store, userId: 'new' });
+    const receipt = await importCsv(store, csv);
+    if (when === 'before') await undoImport(store, receipt);
+    await inTransaction(store, (transaction) => adoptRecords(transaction, lost.store.userId));
+    if (when === 'after') await undoImport(store, receipt);
+    const [{ sessions }] = await manuscriptsOf(store);
+    expect(sessions.map(({ noteStart }) => noteStart).sort()).toEqual(['', 'Later']);
+  },
+);

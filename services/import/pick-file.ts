@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { requireSmallEnough } from '@/domain/import/table';
+import { requireSmallEnough } from '@/domain/import/decode';
 
 export interface PickedFile {
   name: string;

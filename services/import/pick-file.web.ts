@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { requireSmallEnough } from '@/domain/import/table';
+import { requireSmallEnough } from '@/domain/import/decode';
 
 import type { PickedFile } from './pick-file';
 

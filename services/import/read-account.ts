@@ -1,53 +1,38 @@
-import type { DayRules } from '@/domain/calendar';
-import { usedIds } from '@/domain/import/ids';
-import type { Account, KnownSession } from '@/domain/import/project-plan';
-import { sessionDay } from '@/domain/sessions/days';
-import { workOutManuscript, type CountedSession } from '@/domain/sessions/manuscript';
+import { sql } from 'kysely';
 
+import { idResolver } from '@/domain/import/ids';
+import type { Account } from '@/domain/import/plan';
+import { KINDS } from '@/domain/records';
+
+import { readProfile } from '../account/profile';
 import { readProjects } from '../database/reads';
-import type { Scope } from '../database/store';
+import { readSessionsByProject } from '../database/session-log';
+import type { Store } from '../database/store';
 
-/** Few enough that a page crosses from SQLite without holding up the screen. */
-const PAGE_ROWS = 2000;
-
-function sessionsAfter({ db, userId }: Scope, id: string) {
-  return db
-    .selectFrom('sessions')
-    .select(['id', 'projectId', 'deletedAt', 'startAt', 'endAt', 'timeZone'])
-    .select(['countedAt', 'wordsStart', 'wordsEnd', 'wordsAdded', 'countJumped'])
-    .select(['phase', 'timing', 'pausedSeconds', 'wordsCut', 'wordsRevised'])
-    .where('userId', '=', userId)
-    .where('id', '>', id)
-    .orderBy('id')
-    .limit(PAGE_ROWS)
-    .execute();
+/** Every id that the account has used, with the version that deleted it or its project, or null if it is live. */
+async function readIds({ db, userId }: Store): Promise<[string, number | null][]> {
+  const ofKinds = KINDS.map(
+    (kind) => sql`
+      select record.id, max(record.updatedAt, coalesce(record.deletedAt, project.deletedAt))
+      from ${sql.table(kind)} as record left join projects as project
+        on project.userId = record.userId and project.id = record.${sql.ref(kind === 'projects' ? 'id' : 'projectId')}
+      where record.userId = ${userId}`,
+  );
+  // One JSON text crosses from SQLite several times quicker than thousands of row objects do.
+  const { rows } = await sql<{ packed: string }>`
+    select json_group_array(json_array(id, version)) as packed
+    from (select id, version from purgedIds where userId = ${userId} union all ${sql.join(ofKinds, sql` union all `)})`.execute(
+    db,
+  );
+  return JSON.parse(rows[0]!.packed);
 }
 
-/** Call it in a transaction. A task or session whose project is deleted counts as deleted. */
-export async function readAccount(scope: Scope, rules: DayRules): Promise<Account> {
-  const { db, userId } = scope;
-  const projects = await readProjects(scope);
-  const stored = new Map(projects.map(({ id }) => [id, [] as (KnownSession & CountedSession)[]]));
-  const ids = usedIds();
-
-  for (const { id } of await db.selectFrom('projects').select('id').where('userId', '=', userId).execute()) {
-    ids.add(id, stored.has(id));
-  }
-  const tasks = db.selectFrom('tasks').select(['id', 'projectId', 'deletedAt']).where('userId', '=', userId);
-  for (const { id, projectId, deletedAt } of await tasks.execute()) {
-    ids.add(id, deletedAt === null && stored.has(projectId));
-  }
-  let page = await sessionsAfter(scope, '');
-  while (page.length > 0) {
-    for (const session of page) {
-      const siblings = session.deletedAt === null ? stored.get(session.projectId) : undefined;
-      ids.add(session.id, siblings !== undefined);
-      siblings?.push({ ...session, countJumped: session.countJumped === 1, day: sessionDay(session, rules) });
-    }
-    page = await sessionsAfter(scope, page.at(-1)!.id);
-  }
-  const sessions = new Map(
-    projects.map((project) => [project.id, workOutManuscript(project, stored.get(project.id)!).sessions]),
-  );
-  return { projects, sessions, ids };
+/** Call it in a transaction. */
+export async function readAccount(store: Store, deviceZone: string): Promise<Account> {
+  return {
+    projects: await readProjects(store),
+    sessions: await readSessionsByProject(store, deviceZone),
+    preferences: await readProfile(store),
+    resolve: idResolver(await readIds(store), store.now()),
+  };
 }

@@ -2,26 +2,28 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import fc from 'fast-check';
+import { parse, unparse } from 'papaparse';
 
-import { neverPause } from '@/domain/import/pause';
 import { KINDS } from '@/domain/records';
 import { follows } from '@/domain/sessions/counts';
 import { timesWithoutClock } from '@/domain/sessions/days';
 import { NOON } from '@/testing/device/store';
-import { importCsv, openDownloadedStore, requestFor, RULES } from '@/testing/import/import-csv';
-import { aProject, aSession, aTask } from '@/testing/records';
+import { importCsv, manuscriptsOf, openDownloadedStore, previewCsv } from '@/testing/import/import-csv';
+import { aDraft, aProject, aSession, aTask } from '@/testing/records';
 
+import { readProfile, setPreference } from '../account/profile';
 import { recordOfRow } from '../database/rows';
 import { changeRecords, deleteRecord } from '../database/write';
 import { readExport } from '../export/read-export';
-import { readAccount } from './read-account';
-import { previewImport } from './run-import';
+import { undoImport } from './undo-import';
 
-const FORMAT_1_EXPORT = readFileSync(join(__dirname, '../../fixtures/import/export-1.0.0.csv'));
+const frozen = (release: string) =>
+  readFileSync(join(__dirname, `../../fixtures/import/export-${release}.csv`), 'utf8');
+const FORMAT_1_EXPORT = frozen('1.0.0');
 
 /** Every live record, with its change worked out and without the time it was written. */
 async function recordsOf(store) {
-  const workedOut = [...(await readAccount(store, RULES)).sessions.values()].flat();
+  const workedOut = (await manuscriptsOf(store)).flatMap(({ sessions }) => sessions);
   const all = {};
   for (const kind of KINDS) {
     const rows = await store.db
@@ -32,7 +34,9 @@ async function recordsOf(store) {
       .execute();
     all[kind] = rows.map(recordOfRow).map(({ updatedAt: _written, ...record }) => {
       const session = workedOut.find(({ id }) => id === record.id);
-      return session ? { ...record, wordsAdded: session.wordsAdded } : record;
+      return session
+        ? { ...record, wordsAdded: session.wordsAdded, changeUnknown: session.changeUnknown }
+        : record;
     });
   }
   return all;
@@ -52,8 +56,9 @@ const anySession = fc
     timing: fc.constantFrom('clock', 'length', 'none'),
     counts: fc.oneof(
       fc.record({ wordsAdded: fc.integer({ min: -900, max: 900 }) }),
-      fc.record({ wordsEnd: fc.nat(300_000) }),
-      fc.constant({ wordsStart: 50, wordsEnd: 20, wordsAdded: -30 }),
+      fc.constant({ wordsAdded: 0 }),
+      fc.record({ wordsEnd: fc.nat(300_000), countJumped: fc.boolean() }),
+      fc.boolean().map((countJumped) => ({ wordsStart: 50, wordsEnd: 20, wordsAdded: -30, countJumped })),
     ),
     fix: fc.constantFrom({}, { latitude: -33.868819, longitude: 1e-7 }),
     rest: fc.record({
@@ -81,12 +86,14 @@ test('an export comes back whole in a new account, and changes nothing there or 
       name,
       name,
       fc.array(anySession, { maxLength: 6 }),
-      async (title, taskTitle, sessions) => {
+      fc.constantFrom(null, 0, 20_002 * 86_400_000),
+      async (title, taskTitle, sessions, startCountAt) => {
         const [original, copy] = [await openDownloadedStore(), await openDownloadedStore()];
-        const project = aProject({ title, deadline: '2026-02-03' });
-        const task = aTask(project, { title: taskTitle, done: true, doneAt: NOON - 1 });
+        const project = aProject({ title, deadline: '2026-02-03', startCountAt });
+        const task = aTask(project, { title: taskTitle, done: true, doneAt: NOON - 1, createdAt: NOON - 5 });
         await changeRecords(original, async ({ put }) => {
           await put('projects', [project, aProject({ title, status: 'archived' })]);
+          await put('drafts', [aDraft(project, { goal: 'write', startedAt: 20_004 * 86_400_000 })]);
           await put('tasks', [task]);
           await put(
             'sessions',
@@ -138,13 +145,13 @@ test('a deleted project comes back under new ids, with its sessions still on the
   await importCsv(store, FORMAT_1_EXPORT);
   const before = await recordsOf(store);
   await deleteRecord(store, 'projects', before.projects[1].id);
-  expect(await importCsv(store, FORMAT_1_EXPORT)).toMatchObject({ sessions: 4 });
   expect(await importCsv(store, FORMAT_1_EXPORT)).toBeNull();
+  expect(await importCsv(store, FORMAT_1_EXPORT, { bringBack: true })).toMatchObject({ sessions: 4 });
+  expect(await importCsv(store, FORMAT_1_EXPORT, { bringBack: true })).toBeNull();
 
-  const { projects, sessions } = await readAccount(store, RULES);
-  const { id } = projects.find(({ title }) => title === 'The Salt Road');
+  const { id, sessions } = (await manuscriptsOf(store)).find(({ title }) => title === 'The Salt Road');
   expect(id).not.toBe(before.projects[1].id);
-  expect(sessions.get(id)).toHaveLength(4);
+  expect(sessions).toHaveLength(4);
   const after = await recordsOf(store);
   const task = after.tasks.find(({ projectId, done }) => projectId === id && done);
   expect(after.sessions.filter(({ taskId }) => taskId === task.id)).toMatchObject([{ projectId: id }]);
@@ -152,7 +159,57 @@ test('a deleted project comes back under new ids, with its sessions still on the
 
 test('rows whose project was cut from the file are listed', async () => {
   const store = await openDownloadedStore();
-  const csv = FORMAT_1_EXPORT.toString().replace(/^project,"'=Essays.*/m, '');
-  const { skipped } = await previewImport(store, await requestFor(store, csv), neverPause);
+  const csv = FORMAT_1_EXPORT.replace(/^project,"'=Essays.*/m, '');
+  const { skipped } = await previewCsv(store, csv);
   expect(skipped).toEqual([{ row: 10, reason: 'Its project is not in the file.' }]);
+});
+
+const FORMAT_2_FIGURES = [
+  { title: 'The Salt Road', total: 13_993, changes: [800, 500, 400, 0, -207, 1200, 1300] },
+  { title: '=Essays, "old"', total: 150, changes: [150] },
+];
+
+test('an export of 1.1.0 comes in with every total and change, and again after an Undo', async () => {
+  const store = await openDownloadedStore();
+  await undoImport(store, await importCsv(store, frozen('1.1.0')));
+  expect(await manuscriptsOf(store)).toEqual([]);
+  await importCsv(store, frozen('1.1.0'));
+  expect(await manuscriptsOf(store)).toMatchObject(FORMAT_2_FIGURES);
+});
+
+test('saved again in a German spreadsheet, it loses only the location that was spoiled', async () => {
+  const store = await openDownloadedStore();
+  const german = {
+    true: 'WAHR',
+    false: 'FALSCH',
+    '48.137': '48137',
+    '11.575': '11575',
+    '2027-06-30': '30.06.2027',
+  };
+  const rows = parse(frozen('1.1.0')).data.map((cells) => cells.map((cell) => german[cell] ?? cell));
+  const csv = unparse(rows, { delimiter: ';' });
+  expect(await previewCsv(store, csv)).toMatchObject({
+    skipped: [],
+    adjusted: [{ row: 5, reason: '“48137” cannot be its latitude, so it comes in without that.' }],
+  });
+  await importCsv(store, csv);
+  expect(await manuscriptsOf(store)).toMatchObject(FORMAT_2_FIGURES);
+});
+
+test('settings come with an export, unless the writer has chosen their own, and go with Undo', async () => {
+  const [original, copy] = [await openDownloadedStore(), await openDownloadedStore()];
+  const settings = { dayEndHour: 4, weekStart: 'sun', daysOff: [0, 6], weeklyGoalHours: 10 };
+  for (const [name, value] of Object.entries(settings)) await setPreference(original, name, value);
+  await setPreference(copy, 'weeklyGoalHours', 5);
+  const receipt = await importCsv(copy, await readExport(original, 'UTC'));
+  expect(await readProfile(copy)).toMatchObject({ ...settings, weeklyGoalHours: 5 });
+
+  await setPreference(copy, 'weekStart', 'sun');
+  await undoImport(copy, receipt);
+  expect(await readProfile(copy)).toMatchObject({
+    dayEndHour: 0,
+    weekStart: 'sun',
+    daysOff: [],
+    weeklyGoalHours: 5,
+  });
 });

@@ -2,50 +2,36 @@ import { sql } from 'kysely';
 
 import type { DayRules } from '@/domain/calendar';
 import type { Pause } from '@/domain/import/pause';
-import { changesProject, planImport, sessionCount, type Destination, type Plan } from '@/domain/import/plan';
+import { agreedOf, type Choices, type ProjectPlan } from '@/domain/import/plan';
+import { planImport } from '@/domain/import/plan-import';
 import type { Content } from '@/domain/import/read-file';
-import { CHILD_KINDS } from '@/domain/records';
+import { CHILD_KINDS, type Records } from '@/domain/records';
 import { storableChange } from '@/domain/sessions/storable-change';
 
 import { writeSetting } from '../database/settings';
 import { inTransaction, type Store } from '../database/store';
-import { changeRecords, type RecordWriter } from '../database/write';
+import type { RecordWriter } from '../database/write';
 import { requireWholeAccount } from '../export/whole-account';
 import { readAccount } from './read-account';
-import { LAST_IMPORT, type ImportReceipt } from './undo-import';
+import { countHeld, LAST_IMPORT, type ImportReceipt } from './undo-import';
+import { changeAsImport, forgetImported, putImported, putPreferences, queueImported } from './write-imported';
 
 export interface ImportRequest {
   fileName: string;
   content: Content;
-  destination: Destination;
+  choices: Choices;
   rules: DayRules;
 }
 
-/** Progress is told after this many sessions. */
-const STEP_ROWS = 250;
+export const UNANSWERED = 'Answer the questions above first.';
+
+/** Few enough for one statement. */
+const STEP_ROWS = 1000;
 
 /** What the import would do now. It stores nothing. */
-export async function previewImport(
-  store: Store,
-  { content, destination, rules }: ImportRequest,
-  pause: Pause,
-) {
-  const account = await inTransaction(store, (transaction) => readAccount(transaction, rules));
-  return planImport(content, account, destination, { ...rules, now: store.now() }, pause);
-}
-
-/** A moment just past at which no record was written, so that it marks the import's rows until they are edited. */
-async function unusedTime({ db, userId, now }: Store): Promise<number> {
-  const start = now();
-  const used = new Set<number>();
-  for (const kind of CHILD_KINDS) {
-    const recent = db.selectFrom(kind).select('updatedAt').distinct().where('userId', '=', userId);
-    for (const { updatedAt } of await recent.where('updatedAt', '>', start - 60_000).execute())
-      used.add(updatedAt);
-  }
-  let time = start - 1;
-  while (used.has(time)) time--;
-  return time;
+export async function previewImport(store: Store, { content, choices, rules }: ImportRequest, pause: Pause) {
+  const account = await inTransaction(store, (transaction) => readAccount(transaction, rules.timeZone));
+  return planImport(content, account, choices, { ...rules, now: store.now() }, pause);
 }
 
 /** Ids come in no order, so in SQLite's usual 2 MB their indexes would be read and written again for each row. */
@@ -55,49 +41,70 @@ async function withLargeCache({ db }: Store, work: () => Promise<void>) {
   await work().finally(() => sql`pragma cache_size = ${sql.lit(rows[0]!.cache_size)}`.execute(db));
 }
 
-async function writePlan({ put, update }: RecordWriter, plan: Plan, onProgress: (share: number) => void) {
-  const all = sessionCount(plan);
-  let written = 0;
-  for (const { project, before, tasks, sessions, fixedStarts } of plan.projects) {
-    const { id, startCount } = project;
-    if (!before) await put('projects', [project]);
-    else if (before.startCount !== startCount) await update('projects', id, { startCount });
-    await put('tasks', tasks);
-    for (const { id: sessionId, ...counts } of fixedStarts) await update('sessions', sessionId, counts);
-    for (let start = 0; start < sessions.length; start += STEP_ROWS) {
-      const step = sessions.slice(start, start + STEP_ROWS);
-      await put(
-        'sessions',
-        step.map((session) => ({ ...session, wordsAdded: storableChange(session.wordsAdded) })),
-      );
-      onProgress((written += step.length) / all);
+const storable = (record: Records[(typeof CHILD_KINDS)[number]]) =>
+  'wordsAdded' in record && record.wordsAdded !== storableChange(record.wordsAdded)
+    ? { ...record, wordsAdded: storableChange(record.wordsAdded) }
+    : record;
+
+async function writeProject(
+  { transaction, update }: RecordWriter,
+  plan: ProjectPlan,
+  onWritten: (sessions: number) => void,
+) {
+  const { drafts: _drafts, ...project } = plan.project;
+  const { id, startCount, startCountAt } = project;
+  if (!plan.before) await putImported(transaction, 'projects', [project]);
+  else if (plan.before.startCount !== startCount || plan.before.startCountAt !== startCountAt) {
+    await update('projects', id, { startCount, startCountAt });
+  }
+  for (const { id: sessionId, ...mark } of plan.marks) await update('sessions', sessionId, mark);
+  for (const kind of CHILD_KINDS) {
+    for (let start = 0; start < plan[kind].length; start += STEP_ROWS) {
+      const step = plan[kind].slice(start, start + STEP_ROWS).map(storable);
+      await putImported(transaction, kind, step);
+      if (kind === 'sessions') onWritten(step.length);
     }
   }
 }
 
 /** Stores all of it or none. It is planned anew, since a sync may have come after the preview. */
-export async function runImport(
+export function runImport(
   store: Store,
-  { fileName, content, destination, rules }: ImportRequest,
+  { fileName, content, choices, rules }: ImportRequest,
   pause: Pause,
   onProgress: (share: number) => void = () => {},
 ): Promise<ImportReceipt | null> {
-  const writtenAt = await unusedTime(store);
-  return changeRecords({ ...store, now: () => writtenAt }, async (writer) => {
-    const { transaction } = writer;
+  return changeAsImport(store, async (writer, transaction) => {
     await requireWholeAccount(transaction);
-    const account = await readAccount(transaction, rules);
-    const plan = await planImport(content, account, destination, { ...rules, now: store.now() }, pause);
-    const projects = plan.projects.filter(changesProject).map(({ project, before, fixedStarts }) => ({
-      id: project.id,
-      startCountBefore: before?.startCount ?? null,
-      startCount: project.startCount,
-      fixedStarts,
-    }));
-    if (projects.length === 0) return null;
+    const account = await readAccount(transaction, rules.timeZone);
+    const plan = await planImport(content, account, choices, { ...rules, now: store.now() }, pause);
+    const { projects, sessions, isEmpty, isUnanswered } = agreedOf(plan, choices);
+    if (isUnanswered) throw new Error(UNANSWERED);
+    if (isEmpty) return null;
 
-    await withLargeCache(transaction, () => writePlan(writer, plan, onProgress));
-    const receipt = { fileName, writtenAt, sessions: sessionCount(plan), projects };
+    await forgetImported(transaction);
+    await withLargeCache(transaction, async () => {
+      let written = 0;
+      for (const each of projects)
+        await writeProject(writer, each, (count) => onProgress((written += count) / sessions));
+      await queueImported(transaction);
+    });
+    const receipt = {
+      fileName,
+      writtenAt: store.now(),
+      sessions,
+      preferencesBefore: await putPreferences(transaction, plan.preferences),
+      projects: projects.map(({ project, before, marks, knockOns }) => ({
+        id: project.id,
+        startCountBefore: before?.startCount ?? null,
+        startCount: project.startCount,
+        startCountAtBefore: before?.startCountAt ?? null,
+        startCountAt: project.startCountAt,
+        held: countHeld(account.sessions.get(project.id) ?? [], before?.startCountAt, project.startCountAt),
+        fixedStarts: marks,
+        moved: knockOns.map(({ session }) => session.id),
+      })),
+    };
     await writeSetting(transaction, LAST_IMPORT, receipt);
     await transaction.invalidate(LAST_IMPORT);
     return receipt;

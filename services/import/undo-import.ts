@@ -1,78 +1,144 @@
-import type { ProjectPlan } from '@/domain/import/project-plan';
-import { CHILD_KINDS } from '@/domain/records';
+import { sql } from 'kysely';
 
-import { readLiveRecord } from '../database/reads';
+import type { Preferences } from '@/domain/account/preferences';
+import type { DraftedProject } from '@/domain/drafts/drafts';
+import { jumpsKeepingChanges, type Mark } from '@/domain/import/jumps';
+import { FIRST_REAL_VERSION } from '@/domain/imported-versions';
+import { CHILD_KINDS, type Kind, type LoggedSession } from '@/domain/records';
+import { countedAtOf } from '@/domain/sessions/counts';
+import { workOutManuscript } from '@/domain/sessions/manuscript';
+
+import { readProjects } from '../database/reads';
+import { readSessionsByProject } from '../database/session-log';
 import { defineSetting, readSetting, writeSetting } from '../database/settings';
 import type { Store } from '../database/store';
-import { changeRecords, type RecordWriter } from '../database/write';
+import type { RecordWriter } from '../database/write';
+import { changeAsImport, forgetImported, putPreferences } from './write-imported';
 
-interface ImportedProject extends Pick<ProjectPlan, 'fixedStarts'> {
+/** What an import changed of a project, besides adding to it. Format 2 lacks the optional fields. */
+interface ImportedProject {
   id: string;
   /** Null if the import made the project. */
   startCountBefore: number | null;
   startCount: number;
+  startCountAtBefore?: number | null;
+  startCountAt?: number | null;
+  /** How many of the project's own sessions lay between those two. */
+  held?: number;
+  /** Sessions that were given a start, so that they kept their change. */
+  fixedStarts: Pick<Mark, 'id' | 'wordsStart'>[];
+  /** Sessions whose change it moved. */
+  moved?: string[];
 }
 
 export interface ImportReceipt {
   fileName: string;
-  /** The `updatedAt` of each task and session that it added, and of no other. */
   writtenAt: number;
   sessions: number;
+  preferencesBefore?: Partial<Preferences>;
   projects: ImportedProject[];
 }
 
 export const LAST_IMPORT = defineSetting<ImportReceipt | null>('lastImport', null);
 
-/** Returns how many sessions it removed. */
-async function undoProject(
-  { transaction, update, remove }: RecordWriter,
-  imported: ImportedProject,
-  writtenAt: number,
-) {
-  const { db, userId } = transaction;
-  const { id, startCountBefore, fixedStarts } = imported;
-  const project = await readLiveRecord(transaction, 'projects', id);
-  if (!project) return 0;
-  const liveIn = (kind: (typeof CHILD_KINDS)[number]) =>
-    db
-      .selectFrom(kind)
-      .select('id')
-      .where('userId', '=', userId)
-      .where('deletedAt', 'is', null)
-      .where('projectId', '=', id);
-
-  const removed = { drafts: 0, tasks: 0, sessions: 0 };
-  const wereThere = new Set(fixedStarts.map((session) => session.id));
-  let isEmpty = true;
-  for (const kind of CHILD_KINDS) {
-    const unedited = await liveIn(kind).where('updatedAt', '=', writtenAt).execute();
-    const ids = unedited.map((row) => row.id).filter((each) => !wereThere.has(each));
-    await remove(kind, ids);
-    removed[kind] = ids.length;
-    if (await liveIn(kind).limit(1).executeTakeFirst()) isEmpty = false;
-  }
-  for (const fixed of fixedStarts) {
-    const session = await readLiveRecord(transaction, 'sessions', fixed.id);
-    if (session?.wordsStart === fixed.wordsStart) await update('sessions', fixed.id, { wordsStart: null });
-  }
-  if (startCountBefore === null) {
-    if (isEmpty) await remove('projects', [id]);
-  } else if (project.startCount === imported.startCount && project.startCount !== startCountBefore) {
-    await update('projects', id, { startCount: startCountBefore });
-  }
-  return removed.sessions;
+/** The last import's records that nobody has edited, though another device may have imported them again. */
+async function readUnedited({ db, userId }: Store, kind: Kind): Promise<string[]> {
+  const { rows } = await sql<{ packed: string }>`
+    select json_group_array(id) as packed from importedRecords as imported join ${sql.table(kind)} as record using (userId, id)
+    where userId = ${userId} and kind = ${kind} and deletedAt is null
+      and (record.updatedAt = imported.updatedAt or record.updatedAt < ${FIRST_REAL_VERSION})`.execute(db);
+  return JSON.parse(rows[0]!.packed);
 }
 
-/** Takes back what has not been edited since, and returns how many sessions that was. */
-export function undoImport(store: Store, { projects, writtenAt }: ImportReceipt): Promise<number> {
-  return changeRecords(store, async (writer) => {
-    const { transaction } = writer;
-    let removed = 0;
-    for (const project of projects) removed += await undoProject(writer, project, writtenAt);
-    if ((await readSetting(transaction, LAST_IMPORT))?.writtenAt === writtenAt) {
-      await writeSetting(transaction, LAST_IMPORT, null);
-      await transaction.invalidate(LAST_IMPORT);
+async function isEmpty({ db, userId }: Store, projectId: string): Promise<boolean> {
+  for (const kind of CHILD_KINDS) {
+    const live = db
+      .selectFrom(kind)
+      .select('id')
+      .where((where) => where.and({ userId, projectId, deletedAt: null }));
+    if (await live.limit(1).executeTakeFirst()) return false;
+  }
+  return true;
+}
+
+/** How many of the sessions the import's answer puts inside the start count. */
+export function countHeld(
+  sessions: readonly LoggedSession[],
+  before?: number | null,
+  after?: number | null,
+): number {
+  return sessions.filter((each) => countedAtOf(each) > (before ?? 0) && countedAtOf(each) <= (after ?? 0))
+    .length;
+}
+
+/** The start count as it was, unless the writer has changed it, or it holds sessions that were not there before. */
+function startCountRestored(
+  project: DraftedProject,
+  imported: ImportedProject,
+  remaining: readonly LoggedSession[],
+) {
+  const { startCountBefore, startCountAtBefore = null, startCountAt = null, held = 0 } = imported;
+  if (startCountBefore === null || project.startCount !== imported.startCount) return {};
+  const movesBack =
+    project.startCountAt === startCountAt && countHeld(remaining, startCountAtBefore, startCountAt) <= held;
+  return {
+    ...(startCountBefore !== project.startCount && { startCount: startCountBefore }),
+    ...(movesBack && startCountAt !== startCountAtBefore && { startCountAt: startCountAtBefore }),
+  };
+}
+
+async function readManuscripts(transaction: Store) {
+  // Only the order of counts matters here, which no zone changes.
+  const sessions = await readSessionsByProject(transaction, 'UTC');
+  const projects = await readProjects(transaction);
+  return new Map(
+    projects.map((project) => [project.id, { project, sessions: sessions.get(project.id) ?? [] }]),
+  );
+}
+
+/** Returns how many sessions it removed. */
+async function undoRecords({ transaction, update, remove }: RecordWriter, projects: ImportedProject[]) {
+  const before = await readManuscripts(transaction);
+  const removed = await readUnedited(transaction, 'sessions');
+  await remove('sessions', removed);
+  for (const kind of ['tasks', 'drafts'] as const) await remove(kind, await readUnedited(transaction, kind));
+  const after = await readManuscripts(transaction);
+
+  for (const imported of projects.filter(({ id }) => after.has(id))) {
+    const { project, sessions } = after.get(imported.id)!;
+    const restored = startCountRestored(project, imported, sessions);
+    if (Object.keys(restored).length > 0) await update('projects', project.id, restored);
+    const was = before.get(project.id)!;
+    const marks = jumpsKeepingChanges(
+      workOutManuscript(was.project, was.sessions).sessions,
+      workOutManuscript({ ...project, ...restored }, sessions).sessions,
+    );
+    // What the import moved goes back to what it was before.
+    const moved = new Set(imported.moved);
+    for (const { id, ...mark } of marks) if (!moved.has(id)) await update('sessions', id, mark);
+    const starts = new Map(sessions.map(({ id, wordsStart }) => [id, wordsStart]));
+    for (const { id, wordsStart } of imported.fixedStarts) {
+      if (starts.get(id) === wordsStart)
+        await update('sessions', id, { wordsStart: null, countJumped: false });
     }
+  }
+  for (const id of await readUnedited(transaction, 'projects')) {
+    if (await isEmpty(transaction, id)) await remove('projects', [id]);
+  }
+  return removed.length;
+}
+
+/** Takes back what the last import added and nobody has edited, and returns how many sessions that was. */
+export function undoImport(store: Store, { writtenAt }: Pick<ImportReceipt, 'writtenAt'>): Promise<number> {
+  return changeAsImport(store, async (writer, transaction) => {
+    const receipt = await readSetting(transaction, LAST_IMPORT);
+    if (receipt?.writtenAt !== writtenAt)
+      throw new Error('Only the last import can be undone, and only once.');
+    const removed = await undoRecords(writer, receipt.projects);
+    await putPreferences(transaction, receipt.preferencesBefore ?? {});
+    await forgetImported(transaction);
+    await writeSetting(transaction, LAST_IMPORT, null);
+    await transaction.invalidate(LAST_IMPORT);
     return removed;
   });
 }

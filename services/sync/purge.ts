@@ -1,17 +1,28 @@
+import { sql } from 'kysely';
+
+import { FIRST_REAL_VERSION, importedVersion } from '@/domain/imported-versions';
 import { KINDS } from '@/domain/records';
 import { TOMBSTONE_MS } from '@/domain/versions';
 
-import type { Store } from '../database/store';
+import { inTransaction, type Store } from '../database/store';
 import { queueOf } from './queue';
 
-/** An unsent tombstone stays however old it is, or the record would live on everywhere else. */
-export async function purgeOldTombstones(store: Store): Promise<void> {
-  for (const kind of KINDS) {
-    await store.db
-      .deleteFrom(kind)
-      .where('userId', '=', store.userId)
-      .where('deletedAt', '<', store.now() - TOMBSTONE_MS)
-      .where('id', 'not in', queueOf(store).select('id').where('kind', '=', kind))
-      .execute();
-  }
+/**
+ * Keeps only the id and version of each old tombstone, by which an import knows what was deleted. An unsent one
+ * stays however old it is, or the record would live on everywhere else.
+ */
+export function purgeOldTombstones(store: Store): Promise<void> {
+  const cutoff = store.now() - TOMBSTONE_MS;
+  return inTransaction(store, async (transaction) => {
+    for (const kind of KINDS) {
+      const queued = queueOf(transaction).select('id').where('kind', '=', kind);
+      // The Undo of an import is dated on a clock of its own.
+      const old = sql`${sql.table(kind)} where userId = ${store.userId} and deletedAt < ${cutoff}
+        and deletedAt not between ${importedVersion(cutoff)} and ${FIRST_REAL_VERSION} and id not in ${queued}`;
+      await sql`replace into purgedIds select userId, id, max(updatedAt, deletedAt) from ${old}`.execute(
+        transaction.db,
+      );
+      await sql`delete from ${old}`.execute(transaction.db);
+    }
+  });
 }

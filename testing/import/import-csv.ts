@@ -1,8 +1,11 @@
 import { neverPause } from '@/domain/import/pause';
 import { openFile, readFile } from '@/domain/import/read-file';
+import { byCountOrder } from '@/domain/sessions/counts';
+import { readProjects } from '@/services/database/reads';
+import { manuscriptOf, readSessionLog } from '@/services/database/session-log';
 import { writeSetting } from '@/services/database/settings';
 import type { Store } from '@/services/database/store';
-import { runImport, type ImportRequest } from '@/services/import/run-import';
+import { previewImport, runImport, type ImportRequest } from '@/services/import/run-import';
 import { FIRST_DOWNLOAD_ENDED } from '@/services/sync/first-download';
 
 import { openTestStore } from '../device/store';
@@ -16,23 +19,34 @@ export async function openDownloadedStore(overrides?: Partial<Store>): Promise<S
   return store;
 }
 
-export async function requestFor(
-  store: Store,
-  csv: string | Buffer,
-  destination = {},
-): Promise<ImportRequest> {
+export async function requestFor(store: Store, csv: string | Buffer, choices = {}): Promise<ImportRequest> {
   const file = await openFile('log.csv', Buffer.from(csv), neverPause);
   const { content } = await readFile(file, { roles: {} }, { ...RULES, now: store.now() }, neverPause);
   return {
     fileName: file.name,
     content: content!,
-    destination: { project: { title: 'Log' }, addToBusyDays: false, ...destination },
+    choices: { project: { title: 'Log' }, ...choices },
     rules: RULES,
   };
 }
 
-export const importCsv = async (store: Store, csv: string | Buffer, destination?: object) =>
-  runImport(store, await requestFor(store, csv, destination), neverPause);
+export const importCsv = async (store: Store, csv: string | Buffer, choices?: object) =>
+  runImport(store, await requestFor(store, csv, choices), neverPause);
+
+export const previewCsv = async (store: Store, csv: string | Buffer, choices?: object) =>
+  previewImport(store, await requestFor(store, csv, choices), neverPause);
+
+/** Each project as the screens show it: its total, and its sessions with their changes, in the order of counts. */
+export async function manuscriptsOf(store: Store) {
+  const log = await readSessionLog(store, RULES.timeZone);
+  return (await readProjects(store)).map((project) => {
+    const { total, sessions: byStart } = manuscriptOf(log, project);
+    const sessions = byStart.toSorted(byCountOrder);
+    const changes = sessions.map(({ wordsAdded, changeUnknown }) => (changeUnknown ? null : wordsAdded));
+    const { id, title, startCount, startCountAt } = project;
+    return { id, title, startCount, startCountAt, total, changes, sessions };
+  });
+}
 
 /** A spreadsheet of timed sessions with a running total, 20 to a day, that ends in 2026. */
 export function longLog(rows: number): string {

@@ -3,6 +3,7 @@ import { readSetting } from '@/services/database/settings';
 import { readFailedChanges } from '@/services/sync/failed-changes';
 import { RETURNED_PROJECTS } from '@/services/sync/project-deletions';
 
+import { checkImports } from './imports';
 import { checkNoWorkIsLost } from './lost-work';
 import { check, isLive, recordsOn } from './world';
 
@@ -70,4 +71,5 @@ export async function checkConvergence(world) {
     }
   }
   checkNoWorkIsLost(world, onServer);
+  await checkImports(world, newcomer);
 }

@@ -8,6 +8,7 @@ import { purgeOldTombstones } from '@/services/sync/purge';
 
 import { backUp } from '../server/backups';
 import { choose, edit, EDITS } from './edits';
+import { IMPORT_EVENTS } from './imports';
 import { Killed } from './wiring';
 import { recordsOn } from './world';
 
@@ -42,6 +43,7 @@ async function restore(world, _device, pick) {
 }
 
 const EVENTS = {
+  ...IMPORT_EVENTS,
   sync: (_, device) => device.sync(),
   killBetweenPages: (world, device, pick) => syncWith(world, device, 1 + (pick % 2), kill),
   killWhileStoring: (world, device, pick) =>

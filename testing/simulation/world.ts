@@ -83,6 +83,9 @@ export async function createWorld(server, databases, skews: number[], seen: Reco
     /** Requests that their devices gave up on, and that may still reach the server. */
     inTransit: [],
     backups: [],
+    exports: [],
+    /** The sessions that imports have added. */
+    imported: [],
     restored: false,
     note: (event: string) => void (seen[event] = (seen[event] ?? 0) + 1),
     /** Counted, not random, so that a seed always gives the same run. */
