@@ -16,7 +16,7 @@ export const supportFormSchema = z.object({
   includeDiagnostics: z.boolean('Say whether to attach the device and app version.'),
 });
 
-export const diagnosticsSchema = z.object({
+const diagnosticsSchema = z.object({
   device: limitedText('The device', MOST_DEVICE_CHARACTERS),
   appVersion: limitedText('The app version', 64),
 });

@@ -28,7 +28,7 @@ const sectionsFor = (server: string) =>
       icon: 'location',
       title: 'Location',
       paragraphs: [
-        'If you allow it, one position is saved with a session that you time, or when you choose “Use current location”. The app never follows you in the background.',
+        'If you allow it, one position is saved with a session that you time, or to which you add your location. The app never follows you in the background.',
       ],
     },
     {
