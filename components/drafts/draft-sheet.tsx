@@ -137,7 +137,7 @@ function DraftFields({ project, saved, goal: chosen }: Props & { project: Drafte
             goal={goal}
             hint={goal === 'cut' && excess > 0 ? `${formatCount(excess, 'word')} to cut` : undefined}
           />
-          <FieldPair least={150}>
+          <FieldPair least={190}>
             <FormDate
               name="startedAt"
               label="Starts"

@@ -5,7 +5,7 @@ import { Tappable } from '@/components/common/tappable';
 import { ChoiceField } from '@/components/forms/choice-field';
 import { Field } from '@/components/forms/field';
 import { useHeldValue } from '@/components/forms/held-value';
-import { color, radius, space } from '@/constants/tokens';
+import { color, radius, size, space } from '@/constants/tokens';
 import { useStore } from '@/contexts/store-context';
 import { weekdaysFrom } from '@/domain/calendar';
 import { formatCount, formatShortWeekday, formatWeekday } from '@/domain/format';
@@ -20,7 +20,7 @@ export function DaysOffField() {
     reportFailure(setPreference(store, 'daysOff', days)),
   );
   return (
-    <Field label="Days off" hint="They break no streak, and have no target. Choose up to six.">
+    <Field label="Days off" hint="Up to six. They break no streak and have no target.">
       <View role="group" aria-label="Days off" style={styles.days}>
         {weekdaysFrom(weekStart).map((day) => {
           const off = shown.includes(day);
@@ -70,6 +70,8 @@ const styles = StyleSheet.create({
   days: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs },
   day: {
     flexGrow: 1,
+    flexBasis: size.target,
+    maxWidth: '20%',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.chip,
