@@ -5,13 +5,14 @@ import { useStore } from '@/contexts/store-context';
 import { logQuery, projectsQuery, settingQuery, tasksQuery } from '@/services/cache/queries';
 import type { DraftedProject } from '@/domain/drafts/drafts';
 import type { Kind, LoggedSession, Records, Task } from '@/domain/records';
+import { measuresOf } from '@/domain/statistics/measure';
 import type { RecentWork } from '@/domain/statistics/recent-work';
 import { readLiveRecord } from '@/services/database/reads';
 import { sessionsOfProject } from '@/services/database/session-log';
 import type { Setting } from '@/services/database/settings';
 
 const NO_SESSIONS: readonly LoggedSession[] = [];
-const NO_WORK: RecentWork<LoggedSession> = { total: 0, gained: 0, activeDays: [], sessions: [] };
+const NO_WORK: RecentWork<LoggedSession> = { total: 0, gained: 0, measures: measuresOf([]), activeDays: [], sessions: [] };
 
 export function useProjects(): DraftedProject[] {
   return useSuspenseQuery(projectsQuery(useStore())).data;

@@ -27,7 +27,7 @@ const STATUS_LOOK = {
 export function ProjectListItem({ project }: { project: DraftedProject }) {
   const { today } = useCalendar();
   const { total, activeDays } = useRecentWork()(project.id);
-  const lastDay = activeDays.at(-1);
+  const lastDay = activeDays.at(-1)?.day;
   const draft = currentDraftOf(project);
   const { accent, text, tint } = STATUS_LOOK[project.status];
 

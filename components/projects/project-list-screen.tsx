@@ -22,7 +22,7 @@ export function ProjectListScreen() {
 
   const lastTouched = ({ id, createdAt }: Project) => {
     const { sessions, activeDays } = workOf(id);
-    return Math.max(createdAt, sessions.at(-1)?.startAt ?? (activeDays.at(-1) ?? 0) * DAY_MS);
+    return Math.max(createdAt, sessions.at(-1)?.startAt ?? (activeDays.at(-1)?.day ?? 0) * DAY_MS);
   };
   const projects = [...useProjects()].sort((a, b) => lastTouched(b) - lastTouched(a));
   const current = projects.filter(({ status }) => status !== 'archived');

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
@@ -8,47 +8,61 @@ import { Row } from '@/components/common/row';
 import { shieldTap } from '@/components/common/tap-shield';
 import { Tappable } from '@/components/common/tappable';
 import { TaskCard } from '@/components/tasks/task-group';
+import { StartButton } from '@/components/timer/start-button';
 import { color, space } from '@/constants/tokens';
-import { formatCount } from '@/domain/format';
-import type { Project, Task } from '@/domain/records';
-import type { TodayStatistics } from '@/domain/statistics/today-statistics';
-import { dayProgressOf } from '@/domain/today/progress';
+import { useCalendar } from '@/contexts/calendar-context';
+import type { DraftedProject } from '@/domain/drafts/drafts';
+import { capitalise, formatCount } from '@/domain/format';
+import type { Task } from '@/domain/records';
+import { streaksOf } from '@/domain/statistics/streaks';
+import { projectDayOf } from '@/domain/today/project-day';
+import { useRecentWork } from '@/hooks/records';
+import { useAccessGate } from '@/hooks/use-access-gate';
+import { useTimerActions } from '@/hooks/use-timer';
+import { useHeldDays } from '@/hooks/use-timer-days';
 
-interface Props {
-  project: Project;
-  today: TodayStatistics<unknown>;
-  tasks: Task[];
-}
-
-/** A project's day: words against its goal, its streak, and its tasks that are due. */
-export function ProjectToday({ project, today, tasks }: Props) {
-  const progress = dayProgressOf(project, today);
-  if (!progress && tasks.length === 0) return null;
+/** A project's day: its work against its goal, its streak, and its tasks that are due. */
+export function ProjectToday({ project, tasks }: { project: DraftedProject; tasks: Task[] }) {
+  const { id, title, status } = project;
+  const calendar = useCalendar();
+  const gated = useAccessGate();
+  const timer = useTimerActions();
+  const work = useRecentWork()(id);
+  const heldDays = useHeldDays()(id);
+  const day = projectDayOf(project, work, calendar);
+  if (!day && tasks.length === 0) return null;
+  const { currentStreak } = streaksOf(work.activeDays, calendar, heldDays);
   return (
     <TaskCard tasks={tasks}>
-      <Tappable
-        testID="today-project"
-        role="link"
-        onPress={(event) => {
-          shieldTap(event);
-          router.push({ pathname: '/project/[id]', params: { id: project.id } });
-        }}
-        style={styles.head}
-      >
-        <Row>
-          <AppText variant="heading" role="heading" fill>
-            {project.title}
-          </AppText>
-          {today.streak > 0 && <Streak days={today.streak} />}
-        </Row>
-        {progress && progress.percent !== null && <ProgressBar percent={progress.percent} />}
-        {progress && (
-          <Row wrap style={styles.figures}>
-            <AppText variant="strong">{progress.words}</AppText>
-            {progress.addedAndCut && <AppText variant="caption">{progress.addedAndCut}</AppText>}
+      <View testID="today-project" style={day && styles.head}>
+        <Tappable
+          role="link"
+          onPress={(event) => {
+            shieldTap(event);
+            router.push({ pathname: '/project/[id]', params: { id } });
+          }}
+          style={styles.link}
+        >
+          <Row>
+            <AppText variant="heading" role="heading" fill>
+              {title}
+            </AppText>
+            {currentStreak > 0 && <Streak days={currentStreak} />}
+          </Row>
+          {day && day.percent !== null && <ProgressBar percent={day.percent} />}
+        </Tappable>
+        {day && (
+          <Row style={styles.figures}>
+            <View style={styles.words}>
+              <AppText variant="strong" testID="today-headline">
+                {day.headline}
+              </AppText>
+              {day.details !== '' && <AppText variant="caption">{capitalise(day.details)}</AppText>}
+            </View>
+            {status !== 'archived' && <StartButton name={title} onPress={gated(() => timer.open({ projectId: id }))} />}
           </Row>
         )}
-      </Tappable>
+      </View>
     </TaskCard>
   );
 }
@@ -64,6 +78,8 @@ function Streak({ days }: { days: number }) {
 }
 
 const styles = StyleSheet.create({
-  head: { gap: space.sm, padding: space.lg },
-  figures: { justifyContent: 'space-between', alignItems: 'baseline' },
+  head: { paddingBottom: space.md },
+  link: { gap: space.sm, padding: space.lg, paddingBottom: space.sm + space.xxs },
+  figures: { paddingLeft: space.lg, paddingRight: space.md },
+  words: { flex: 1 },
 });

@@ -6,11 +6,10 @@ import { PhaseChip } from '@/components/common/pill';
 import { Tappable } from '@/components/common/tappable';
 import { openSession } from '@/components/sessions/session-row';
 import { space } from '@/constants/tokens';
-import { formatSigned } from '@/domain/format';
 import type { LoggedSession } from '@/domain/records';
 import { byCountOrder } from '@/domain/sessions/counts';
-import { joinDetails, sessionWording } from '@/domain/sessions/list-wording';
-import { useProject } from '@/hooks/records';
+import { joinDetails, sessionLead, sessionWording } from '@/domain/sessions/list-wording';
+import { useProject, useRecentWork } from '@/hooks/records';
 
 export function SessionsToday({ sessions }: { sessions: LoggedSession[] }) {
   if (sessions.length === 0) return null;
@@ -29,18 +28,18 @@ export function SessionsToday({ sessions }: { sessions: LoggedSession[] }) {
 
 function SessionLine({ session, namesProject }: { session: LoggedSession; namesProject: boolean }) {
   const project = useProject(session.projectId);
-  const { timeOfDay, duration, change } = sessionWording(session);
+  const { measures } = useRecentWork()(session.projectId);
+  const { timeOfDay, duration } = sessionWording(session);
+  const lead = sessionLead(session, measures[session.phase]);
   return (
     <Tappable testID="today-session" onPress={() => openSession(session.id)} style={styles.line}>
       <PhaseChip phase={session.phase} />
       <AppText variant="caption" fill numberOfLines={2}>
-        {joinDetails(timeOfDay, duration, namesProject && project!.title)}
+        {joinDetails(timeOfDay, duration !== lead && duration, namesProject && project!.title)}
       </AppText>
-      {change !== null && (
-        <AppText variant="strong" tabular aria-label={change} role="img">
-          {formatSigned(session.wordsAdded)}
-        </AppText>
-      )}
+      <AppText variant="small" tabular style={styles.lead}>
+        {lead}
+      </AppText>
     </Tappable>
   );
 }
@@ -49,4 +48,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: space.sm },
   title: { marginBottom: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  lead: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -15,17 +15,21 @@ import { ForgottenTimerNotice } from '@/components/timer/still-at-it';
 import { color, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { formatCount, formatLongDay, formatNumber } from '@/domain/format';
-import { todayStatisticsOf } from '@/domain/statistics/today-statistics';
+import { sessionsOn } from '@/domain/statistics/day-totals';
+import { formatAmount } from '@/domain/statistics/measure-wording';
+import { secondsOf, totalsOfSessions } from '@/domain/statistics/totals';
 import { agendaOf } from '@/domain/today/agenda';
+import { byNearestDeadline } from '@/domain/today/project-day';
+import { thisWeekOf } from '@/domain/today/week';
 import { usePickableProjects, useProjects, useRecentWork, useTasks } from '@/hooks/records';
 import { useFirstDownloadEnded } from '@/hooks/use-sync-status';
-import { useHeldDays } from '@/hooks/use-timer-days';
 
 import { AccountNotices } from './account-notices';
 import { DoneToday } from './done-today';
 import { NoTasks } from './no-tasks';
 import { ProjectToday } from './project-today';
 import { SessionsToday } from './sessions-today';
+import { WeekCard } from './week-card';
 
 export function TodayScreen() {
   const calendar = useCalendar();
@@ -33,15 +37,11 @@ export function TodayScreen() {
   const hasProject = usePickableProjects().length > 0;
   const downloaded = useFirstDownloadEnded();
   const workOf = useRecentWork();
-  const heldDaysOf = useHeldDays();
   const { due, done, later, doneCount, total } = agendaOf(projects, useTasks(), calendar, useHeldTasks());
 
-  const days = projects.map((project) => ({
-    project,
-    today: todayStatisticsOf(workOf(project.id), project, calendar, heldDaysOf(project.id)),
-  }));
-  const sum = (measure: 'words' | 'seconds') => days.reduce((sofar, { today }) => sofar + today[measure], 0);
-  const sessions = days.flatMap(({ today }) => today.sessions);
+  const works = projects.map(({ id }) => workOf(id));
+  const sessions = works.flatMap((work) => sessionsOn(work.sessions, calendar.today, calendar));
+  const totals = totalsOfSessions(sessions);
 
   return (
     <Page title="Today" subtitle={formatLongDay(calendar.today)} actions={<NewTaskButton />}>
@@ -52,8 +52,8 @@ export function TodayScreen() {
         <UnsavedNotices />
         <SummaryTiles
           tiles={[
-            { label: 'Words', value: formatNumber(sum('words')), testID: 'today-words' },
-            { label: 'Minutes', value: formatNumber(sum('seconds') / 60), testID: 'today-minutes' },
+            { label: 'Words', value: formatNumber(totals.words), note: totals.revised > 0 ? formatAmount('revised', totals.revised) : undefined, testID: 'today-words' },
+            { label: 'Minutes', value: formatNumber(secondsOf(totals) / 60), testID: 'today-minutes' },
             {
               label: 'Tasks done',
               value: `${formatNumber(doneCount)} of ${formatNumber(total)}`,
@@ -61,16 +61,16 @@ export function TodayScreen() {
             },
           ]}
         />
-        {days.map(({ project, today }) => (
+        {[...projects].sort(byNearestDeadline).map((project) => (
           <ProjectToday
             key={project.id}
             project={project}
-            today={today}
             tasks={due.filter(({ projectId }) => projectId === project.id)}
           />
         ))}
         {due.length === 0 && downloaded && <NoTasks hasProject={hasProject} />}
         {done.length > 0 && <DoneToday tasks={done} namesProjects={projects.length > 1} />}
+        <WeekCard week={thisWeekOf(works, calendar)} />
         <SessionsToday sessions={sessions} />
         {hasProject && <LogSessionButton tone="soft" />}
         {later.length > 0 && (

@@ -16,7 +16,7 @@ const daysAgo = (days, fields = {}) => aSession(project, { startAt: NOON - days 
 async function summarised() {
   const store = await openTestStore();
   await writeSignIn(store.db, { userId: store.userId, token: 'token' });
-  await putRecords(store, 'sessions', [daysAgo(9), daysAgo(2), daysAgo(2), daysAgo(1, { wordsEnd: 3000 })]);
+  await putRecords(store, 'sessions', [daysAgo(90), daysAgo(2), daysAgo(2), daysAgo(1, { wordsEnd: 3000 })]);
   const log = await readSessionLog(store, 'UTC');
   return { store, log, summary: summariseLog(log, [project], calendar) };
 }
@@ -26,8 +26,8 @@ test('it holds the total, the active days and the latest sessions, with their ch
   await storeLogSummary(store, log, summary);
   expect((await readSetting(store, LOG_SUMMARY)).projects[project.id]).toMatchObject({
     total: 3000,
-    activeDays: [9, 2, 1].map((days) => calendar.today - days),
-    sessions: [{ wordsAdded: 200 }],
+    activeDays: [90, 2, 1].map((days) => ({ day: calendar.today - days })),
+    sessions: [{ wordsAdded: 600 }, { wordsAdded: 600 }, { wordsAdded: 200 }],
   });
 });
 
