@@ -5,6 +5,7 @@ import {
   button,
   field,
   byTestId,
+  expectAccessible,
   fill,
   heading,
   openProject,
@@ -37,7 +38,7 @@ test('due tasks are listed, overdue in red, and later ones wait on their project
   await expect(text(page, 'Tighten chapter 11')).toHaveCSS('color', 'rgb(220, 38, 38)');
   await expect(byTestId(page, 'today-words')).toHaveText('600');
   await expect(byTestId(page, 'today-project')).toHaveText([
-    /Novel.*2 days600 of 500 today700 added · 100 cut/,
+    /Novel.*2 days600 of 500 words/,
     'Essay',
   ]);
   await press(page, '1 task due later');
@@ -180,4 +181,27 @@ test('a timer that runs past midnight holds the streak, and so does its unsaved 
   await press(page, 'Close');
   await openTab(page, 'Today');
   await expect(streak).toBeVisible();
+});
+
+test('the week counts towards its goal, a day off asks nothing, and Start opens the project’s timer', async ({
+  page,
+}) => {
+  await openTab(page, 'Settings');
+  await field(page, 'Weekly goal').selectOption('4');
+  for (const day of ['Monday', 'Tuesday', 'Thursday', 'Friday', 'Saturday', 'Sunday']) await box(page, day).click();
+  await expect(box(page, 'Wednesday')).toBeDisabled();
+  await box(page, 'Friday').click();
+  await openTab(page, 'Today');
+  await expect(byTestId(page, 'today-week-time')).toHaveText('1h 00m of 4h');
+  await expect(page.getByRole('img', { name: 'Tuesday: 30m of writing' })).toBeVisible();
+  await expectAccessible(page);
+
+  await page.clock.setFixedTime(Date.parse('2027-01-07T09:00Z'));
+  await page.clock.fastForward('01:00');
+  await expect(byTestId(page, 'today-headline')).toHaveText('Day off');
+  await page.clock.setFixedTime(Date.parse('2027-01-08T09:00Z'));
+  await page.clock.fastForward('01:00');
+  await expect(byTestId(page, 'today-project').first()).toHaveText(/2 days0 of 500 words/);
+  await press(page, 'Start Novel');
+  await expect(field(page, 'Project')).toHaveValue(novel.id);
 });

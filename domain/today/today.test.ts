@@ -1,9 +1,14 @@
 import { DAY_MS, HOUR_MS } from '@/domain/time-units';
 import { aCalendar, logged } from '@/testing/calendar';
 import { aDraft, aProject, aSession } from '@/testing/records';
+import { SAMPLE_WRITERS } from '@/testing/statistics/sample-writers';
 
 import { workOutManuscript } from '../sessions/manuscript';
+import { targetFiguresOf } from '../statistics/goal-statistics';
+import { projectStatisticsOf } from '../statistics/project-statistics';
 import { recentWorkOf } from '../statistics/recent-work';
+import { streaksOf } from '../statistics/streaks';
+import { tallySessions } from '../statistics/tally';
 import { byNearestDeadline, projectDayOf } from './project-day';
 import { thisWeekOf } from './week';
 
@@ -99,4 +104,22 @@ test('the week adds up all projects by phase, beside what is usual by the same w
   expect(days[0].byPhase).toEqual({ research: 1800, outlining: 0, writing: 3600, editing: 0 });
   expect([seconds / 3600, usualSeconds / 3600]).toEqual([3.5, 4.5]);
   expect(thisWeekOf([], calendar)).toMatchObject({ seconds: 0, usualSeconds: null });
+});
+
+test.each(Object.keys(SAMPLE_WRITERS))('Today agrees with Overview for the %s writer, on later days too', (name) => {
+  const { projects, drafts, sessions } = SAMPLE_WRITERS[name](NOW);
+  const own = ({ projectId }) => projectId === projects[0].id;
+  const project = { ...projects[0], drafts: drafts.filter(own) };
+  const inOrder = logged(sessions.filter(own)).sort((a, b) => a.wallStart - b.wallStart);
+  const manuscript = workOutManuscript(project, inOrder);
+  const stored = JSON.parse(JSON.stringify(recentWorkOf(manuscript, aCalendar(NOW))));
+  for (const later of [0, 1, 3, 4, 30]) {
+    const rules = aCalendar(NOW + later * DAY_MS, { daysOff: [4, 5, 0] });
+    const tally = tallySessions(manuscript.sessions, rules);
+    const overview = projectStatisticsOf(tally, project, manuscript, rules);
+    expect(overview.project).toMatchObject(targetFiguresOf(project, stored, rules));
+    expect(stored.measures).toEqual(tally.measures);
+    expect(streaksOf(stored.activeDays, rules, []).currentStreak).toBe(overview.all.currentStreak);
+    expect(thisWeekOf([stored], rules).usualSeconds).toBe(overview.all.usualWeekSeconds);
+  }
 });
