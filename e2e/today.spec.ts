@@ -37,10 +37,7 @@ test('due tasks are listed, overdue in red, and later ones wait on their project
   ]);
   await expect(text(page, 'Tighten chapter 11')).toHaveCSS('color', 'rgb(220, 38, 38)');
   await expect(byTestId(page, 'today-words')).toHaveText('600');
-  await expect(byTestId(page, 'today-project')).toHaveText([
-    /Novel.*2 days600 of 500 words/,
-    'Essay',
-  ]);
+  await expect(byTestId(page, 'today-project')).toHaveText([/Novel.*2 days600 of 500 words/, 'Essay']);
   await press(page, '1 task due later');
   await expect(byTestId(page, 'task-row')).toHaveText([/Draft the ending/]);
   await press(page, 'Back');
@@ -188,7 +185,8 @@ test('the week counts towards its goal, a day off asks nothing, and Start opens 
 }) => {
   await openTab(page, 'Settings');
   await field(page, 'Weekly goal').selectOption('4');
-  for (const day of ['Monday', 'Tuesday', 'Thursday', 'Friday', 'Saturday', 'Sunday']) await box(page, day).click();
+  for (const day of ['Monday', 'Tuesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'])
+    await box(page, day).click();
   await expect(box(page, 'Wednesday')).toBeDisabled();
   await box(page, 'Friday').click();
   await openTab(page, 'Today');

@@ -12,7 +12,13 @@ import { sessionsOfProject } from '@/services/database/session-log';
 import type { Setting } from '@/services/database/settings';
 
 const NO_SESSIONS: readonly LoggedSession[] = [];
-const NO_WORK: RecentWork<LoggedSession> = { total: 0, gained: 0, measures: measuresOf([]), activeDays: [], sessions: [] };
+const NO_WORK: RecentWork<LoggedSession> = {
+  total: 0,
+  gained: 0,
+  measures: measuresOf([]),
+  activeDays: [],
+  sessions: [],
+};
 
 export function useProjects(): DraftedProject[] {
   return useSuspenseQuery(projectsQuery(useStore())).data;

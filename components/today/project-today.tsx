@@ -59,7 +59,9 @@ export function ProjectToday({ project, tasks }: { project: DraftedProject; task
               </AppText>
               {day.details !== '' && <AppText variant="caption">{capitalise(day.details)}</AppText>}
             </View>
-            {status !== 'archived' && <StartButton name={title} onPress={gated(() => timer.open({ projectId: id }))} />}
+            {status !== 'archived' && (
+              <StartButton name={title} onPress={gated(() => timer.open({ projectId: id }))} />
+            )}
           </Row>
         )}
       </View>

@@ -52,7 +52,12 @@ export function TodayScreen() {
         <UnsavedNotices />
         <SummaryTiles
           tiles={[
-            { label: 'Words', value: formatNumber(totals.words), note: totals.revised > 0 ? formatAmount('revised', totals.revised) : undefined, testID: 'today-words' },
+            {
+              label: 'Words',
+              value: formatNumber(totals.words),
+              note: totals.revised > 0 ? formatAmount('revised', totals.revised) : undefined,
+              testID: 'today-words',
+            },
             { label: 'Minutes', value: formatNumber(secondsOf(totals) / 60), testID: 'today-minutes' },
             {
               label: 'Tasks done',

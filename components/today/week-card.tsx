@@ -53,7 +53,9 @@ function DayBar({ day, byPhase, most }: Week['days'][number] & { most: number })
   const off = isDayOff(day, calendar);
   const worked = PHASES.filter((phase) => byPhase[phase] > 0);
   const heights = worked.map((phase) => Math.max(BAR.least, (byPhase[phase] * BAR.height) / most));
-  const tops = heights.map((_, index) => heights.slice(0, index + 1).reduce((sum, each) => sum + each + 1, 0));
+  const tops = heights.map((_, index) =>
+    heights.slice(0, index + 1).reduce((sum, each) => sum + each + 1, 0),
+  );
   const height = tops.at(-1) ?? BAR.least;
   const times = worked.map((phase) => `${formatDuration(byPhase[phase])} of ${phase}`);
   const isToday = day === calendar.today;
@@ -65,7 +67,9 @@ function DayBar({ day, byPhase, most }: Week['days'][number] & { most: number })
       style={styles.day}
     >
       <Svg width={BAR.width} height={height}>
-        {worked.length === 0 && !off && <Rect width={BAR.width} height={height} rx={1.5} fill={color.border} />}
+        {worked.length === 0 && !off && (
+          <Rect width={BAR.width} height={height} rx={1.5} fill={color.border} />
+        )}
         {worked.map((phase, index) => (
           <Rect
             key={phase}

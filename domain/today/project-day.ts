@@ -44,7 +44,8 @@ export function projectDayOf(
     describeTrim(goal, sessions),
   ];
   // What was done leads, so that a day of other work is not headed by a zero.
-  const lines = done === 0 ? [...otherWork, towardsAim] : [towardsAim ?? formatGain(goal, done), ...otherWork];
+  const lines =
+    done === 0 ? [...otherWork, towardsAim] : [towardsAim ?? formatGain(goal, done), ...otherWork];
   const [headline, ...rest] = lines.filter((line) => line !== null);
   const idle = dayOff ? 'Day off' : 'Nothing yet today';
   return {

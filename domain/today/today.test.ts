@@ -87,7 +87,12 @@ test('projects go by their current draft’s deadline, and then as they were', (
     { title: 'revision', deadline: '2027-01-01', ...REVISION },
     { title: 'essay', deadline: '2027-01-20' },
   ].map(projectOf);
-  expect(projects.sort(byNearestDeadline).map(({ title }) => title)).toEqual(['essay', 'revision', 'none', 'paused']);
+  expect(projects.sort(byNearestDeadline).map(({ title }) => title)).toEqual([
+    'essay',
+    'revision',
+    'none',
+    'paused',
+  ]);
 });
 
 test('the week adds up all projects by phase, beside what is usual by the same weekday', () => {
@@ -106,20 +111,23 @@ test('the week adds up all projects by phase, beside what is usual by the same w
   expect(thisWeekOf([], calendar)).toMatchObject({ seconds: 0, usualSeconds: null });
 });
 
-test.each(Object.keys(SAMPLE_WRITERS))('Today agrees with Overview for the %s writer, on later days too', (name) => {
-  const { projects, drafts, sessions } = SAMPLE_WRITERS[name](NOW);
-  const own = ({ projectId }) => projectId === projects[0].id;
-  const project = { ...projects[0], drafts: drafts.filter(own) };
-  const inOrder = logged(sessions.filter(own)).sort((a, b) => a.wallStart - b.wallStart);
-  const manuscript = workOutManuscript(project, inOrder);
-  const stored = JSON.parse(JSON.stringify(recentWorkOf(manuscript, aCalendar(NOW))));
-  for (const later of [0, 1, 3, 4, 30]) {
-    const rules = aCalendar(NOW + later * DAY_MS, { daysOff: [4, 5, 0] });
-    const tally = tallySessions(manuscript.sessions, rules);
-    const overview = projectStatisticsOf(tally, project, manuscript, rules);
-    expect(overview.project).toMatchObject(targetFiguresOf(project, stored, rules));
-    expect(stored.measures).toEqual(tally.measures);
-    expect(streaksOf(stored.activeDays, rules, []).currentStreak).toBe(overview.all.currentStreak);
-    expect(thisWeekOf([stored], rules).usualSeconds).toBe(overview.all.usualWeekSeconds);
-  }
-});
+test.each(Object.keys(SAMPLE_WRITERS))(
+  'Today agrees with Overview for the %s writer, on later days too',
+  (name) => {
+    const { projects, drafts, sessions } = SAMPLE_WRITERS[name](NOW);
+    const own = ({ projectId }) => projectId === projects[0].id;
+    const project = { ...projects[0], drafts: drafts.filter(own) };
+    const inOrder = logged(sessions.filter(own)).sort((a, b) => a.wallStart - b.wallStart);
+    const manuscript = workOutManuscript(project, inOrder);
+    const stored = JSON.parse(JSON.stringify(recentWorkOf(manuscript, aCalendar(NOW))));
+    for (const later of [0, 1, 3, 4, 30]) {
+      const rules = aCalendar(NOW + later * DAY_MS, { daysOff: [4, 5, 0] });
+      const tally = tallySessions(manuscript.sessions, rules);
+      const overview = projectStatisticsOf(tally, project, manuscript, rules);
+      expect(overview.project).toMatchObject(targetFiguresOf(project, stored, rules));
+      expect(stored.measures).toEqual(tally.measures);
+      expect(streaksOf(stored.activeDays, rules, []).currentStreak).toBe(overview.all.currentStreak);
+      expect(thisWeekOf([stored], rules).usualSeconds).toBe(overview.all.usualWeekSeconds);
+    }
+  },
+);
