@@ -29,7 +29,7 @@ export function ProjectToday({ project, tasks }: { project: DraftedProject; task
   const timer = useTimerActions();
   const work = useRecentWork()(id);
   const heldDays = useHeldDays()(id);
-  const day = projectDayOf(project, work, calendar);
+  const day = projectDayOf(project, work, calendar, tasks.length > 0);
   if (!day && tasks.length === 0) return null;
   const { currentStreak } = streaksOf(work.activeDays, calendar, heldDays);
   return (

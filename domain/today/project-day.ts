@@ -19,11 +19,17 @@ export interface ProjectDay {
   percent: number | null;
 }
 
-/** Null for a project with nothing to aim at and no work today. One that is not active aims at nothing. */
+const IN_HAND_DAYS = 7;
+
+/**
+ * Null for a project with no work today and nothing to aim at, unless it is in hand and has no task to start from.
+ * One that is not active aims at nothing.
+ */
 export function projectDayOf(
   project: DraftedProject,
   work: RecentWork<LoggedSession>,
   calendar: Calendar,
+  hasTasks = false,
 ): ProjectDay | null {
   const { goal, dailyGoalWords, deadline } = currentDraftOf(project);
   const sessions = sessionsOn(work.sessions, calendar.today, calendar);
@@ -33,7 +39,8 @@ export function projectDayOf(
   const due = unfinished ? deadline : null;
   // Writing can go on past its target, but a revision or a cut has an end.
   const dailyGoal = unfinished || (active && goal === 'write') ? dailyGoalWords : null;
-  if (sessions.length === 0 && due === null && dailyGoal === null) return null;
+  const inHand = active && !hasTasks && (work.activeDays.at(-1)?.day ?? 0) >= calendar.today - IN_HAND_DAYS;
+  if (sessions.length === 0 && due === null && dailyGoal === null && !inHand) return null;
 
   const dayOff = isDayOff(calendar.today, calendar);
   const { aim, done } = aimOf(dayOff ? null : dailyGoal, figures);
@@ -80,9 +87,9 @@ function describeTrim(goal: DraftGoal, sessions: LoggedSession[]): string | null
 
 function describeDeadline(deadline: Day, today: Day): string {
   const date = nearDayName(deadline, today) ?? formatDate(deadline, today);
-  if (deadline < today) return `was due ${date}`;
+  if (deadline < today) return `draft was due ${date}`;
   const days = deadline - today;
-  return days > 1 && days <= 60 ? `due in ${formatCount(days, 'day')}` : `due ${date}`;
+  return `draft due ${days > 1 && days <= 60 ? `in ${formatCount(days, 'day')}` : date}`;
 }
 
 /** Nearest deadline first. A project that is not active has none, and those with none keep their order. */

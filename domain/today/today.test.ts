@@ -43,27 +43,44 @@ const read = { phase: 'research', wordsAdded: 0 };
 
 test.each([
   ['no goal and no work', {}, [], null],
+  ['no goal, and work this week', {}, [{ startAt: NOW - 7 * DAY_MS }], ['Nothing yet today', '', null]],
+  ['no goal, and older work', {}, [{ startAt: NOW - 8 * DAY_MS }], null],
   ['no goal', {}, [wrote(600)], ['600 words', '', null]],
   ['a daily goal', DAILY, [], ['0 of 500 words', '', 0]],
-  ['a deadline', DUE_TOMORROW, [wrote(400)], ['400 of 500 words', 'due tomorrow', 80]],
-  ['today’s target met', DUE_TOMORROW, [wrote(700)], ['700 of 500 words', 'due tomorrow', 100]],
+  ['a deadline', DUE_TOMORROW, [wrote(400)], ['400 of 500 words', 'draft due tomorrow', 80]],
+  ['today’s target met', DUE_TOMORROW, [wrote(700)], ['700 of 500 words', 'draft due tomorrow', 100]],
   ['the whole target met', DUE_TOMORROW, [wrote(1200)], ['1,200 words', '', null]],
   ['a target met before', { ...DUE_TOMORROW, startCount: 2000 }, [], null],
-  ['both', { ...DUE_TOMORROW, dailyGoalWords: 800 }, [wrote(200)], ['200 of 800 words', 'due tomorrow', 25]],
-  ['a deadline passed', { deadline: '2027-01-05' }, [], ['Nothing yet today', 'was due yesterday', null]],
+  [
+    'both',
+    { ...DUE_TOMORROW, dailyGoalWords: 800 },
+    [wrote(200)],
+    ['200 of 800 words', 'draft due tomorrow', 25],
+  ],
+  [
+    'a deadline passed',
+    { deadline: '2027-01-05' },
+    [],
+    ['Nothing yet today', 'draft was due yesterday', null],
+  ],
   ['cuts in Editing', DAILY, [wrote(800), trimmed(600)], ['800 of 500 words', '600 added or cut', 100]],
   ['only line editing', DAILY, [revised], ['2,600 revised', '207 words cut · 0 of 500 words', 0]],
   ['only research', DAILY, [read], ['30m of research', '0 of 500 words', 0]],
   ['writing left uncounted', {}, [wrote(0)], ['30m of writing', '', null]],
   ['only a count', {}, [{ timing: 'none', wordsEnd: 9000, countJumped: true }], ['1 session', '', null]],
-  ['a revision', REVISION, [revised], ['2,600 of 2,000 revised', '207 words cut · due in 23 days', 100]],
+  [
+    'a revision',
+    REVISION,
+    [revised],
+    ['2,600 of 2,000 revised', '207 words cut · draft due in 23 days', 100],
+  ],
   ['a cut', CUT, [trimmed(300)], ['300 of 400 cut', '', 75]],
   ['a finished cut', CUT, [trimmed(8000)], ['8,000 cut', '', null]],
   [
     'a draft begun since the morning’s work',
     { draft: { ...REVISION.draft, startedAt: NOW } },
     [wrote(600)],
-    ['600 words', '0 of 2,000 revised · due in 23 days', 0],
+    ['600 words', '0 of 2,000 revised · draft due in 23 days', 0],
   ],
 ])('with %s', (_, fields, sessions, expected) => {
   expect(shown(fields, sessions)).toEqual(expected);
@@ -75,7 +92,7 @@ test.each(['paused', 'complete', 'archived'])('nothing is asked of a project tha
 });
 
 test('nothing is asked on a day off, and the other days share its target', () => {
-  expect(shown({ ...DAILY, ...DUE_TOMORROW }, [], [3])).toEqual(['Day off', 'due tomorrow', null]);
+  expect(shown({ ...DAILY, ...DUE_TOMORROW }, [], [3])).toEqual(['Day off', 'draft due tomorrow', null]);
   expect(shown(DAILY, [wrote(100)], [3])).toEqual(['100 words', '', null]);
   expect(shown(DUE_TOMORROW, [], [4])[0]).toBe('0 of 1,000 words');
 });
