@@ -1,13 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 
 import { dayOfIso, type DayRange } from '@/domain/calendar';
-import { readPhaseFilter, type PhaseFilter } from '@/domain/phases';
-
-/** It starts on the phase that a link names. It stays out of the route, since a change there renders every navigator. */
-export function usePhaseFilter() {
-  return useState(readPhaseFilter(useLocalSearchParams<{ phase?: string }>().phase));
-}
+import type { PhaseFilter } from '@/domain/phases';
 
 export function phaseParam(filter: PhaseFilter): string | undefined {
   return filter === 'all' ? undefined : filter;

@@ -1,4 +1,4 @@
-import { G, Path, Text, type TextProps } from 'react-native-svg';
+import { Path, Text, type TextProps } from 'react-native-svg';
 
 import { color, font, typeScale } from '@/constants/tokens';
 import type { Label } from '@/domain/charts/labels';
@@ -29,11 +29,11 @@ export const levelPath = ({ plot }: ValueAxis, y: number) => `M${plot.x} ${y}h${
 
 export function Axes({ layout, canvas }: { layout: ValueAxis & { labels: Label[] }; canvas: Canvas }) {
   const { fontSize, height } = canvas;
-  const { plot, ticks, labels, yOf } = layout;
+  const { plot, ticks, labels, baseline } = layout;
   return (
-    <G>
+    <>
       <Path d={ticks.map(({ y }) => levelPath(layout, y)).join('')} stroke={color.greyFill} />
-      <Path d={levelPath(layout, yOf(0))} stroke={color.outline} />
+      <Path d={levelPath(layout, baseline)} stroke={color.outline} />
       {ticks.map(({ text, y }, index) => (
         <ChartText key={index} x={plot.x - AXIS_GAP} y={y} fontSize={fontSize} textAnchor="end">
           {text}
@@ -44,6 +44,6 @@ export function Axes({ layout, canvas }: { layout: ValueAxis & { labels: Label[]
           {text}
         </ChartText>
       ))}
-    </G>
+    </>
   );
 }

@@ -20,16 +20,19 @@ export const STROKES = {
     strokeDasharray: [0.1, 5],
     strokeLinecap: 'round',
   },
-  projected: { fill: 'none', stroke: color.brand, strokeWidth: 1.25, strokeDasharray: [7, 3] },
   deadline: { fill: 'none', stroke: color.cautionMark, strokeWidth: 2 },
-  net: { fill: 'none', stroke: color.textStrong, strokeWidth: 2 },
+  divider: { fill: 'none', stroke: color.secondary, strokeWidth: 1, strokeDasharray: [2, 3] },
+  range: { fill: color.brand, fillOpacity: 0.16 },
   trend: { fill: 'none', strokeWidth: 2.5, strokeLinecap: 'round', strokeLinejoin: 'round' },
   evenPace: { fill: 'none', stroke: color.outline, strokeWidth: 1.5 },
   goal: { fill: 'none', stroke: color.text, strokeWidth: 1, strokeDasharray: [4, 3] },
 } satisfies Record<string, React.ComponentProps<typeof Path>>;
 
 /** The two that are not drawn as a line across the chart. */
-const SAMPLES: Partial<Record<keyof typeof STROKES, string>> = { deadline: 'M11 0v13', net: 'M6 6.5h10' };
+const SAMPLES: Partial<Record<keyof typeof STROKES, string>> = {
+  deadline: 'M11 0v13',
+  range: 'M2 11L10 2h10z',
+};
 
 export function LineKey({
   line,

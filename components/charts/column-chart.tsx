@@ -53,7 +53,12 @@ export function ColumnChart({
         <Axes layout={layout} canvas={canvas} />
         {bars}
         {data.guide ? <Path d={levelPath(layout, layout.yOf(data.guide))} {...STROKES.goal} /> : null}
-        {layout.marksPath !== '' && <Path d={layout.marksPath} {...STROKES.net} />}
+        {layout.dividersPath !== '' && <Path d={layout.dividersPath} {...STROKES.divider} />}
+        {layout.sectionLabels.map(({ text, x }) => (
+          <ChartText key={text} x={x} y={fontSize * 0.8} fontSize={fontSize}>
+            {text}
+          </ChartText>
+        ))}
         {layout.trendPath !== '' && <Path d={layout.trendPath} stroke={trendColor} {...STROKES.trend} />}
         {bars.length === 0 && (
           <ChartText

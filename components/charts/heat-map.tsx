@@ -6,7 +6,14 @@ import { AppText } from '@/components/common/app-text';
 import { Row } from '@/components/common/row';
 import { color, space } from '@/constants/tokens';
 import { dayCount, weekdaysFrom, type Day, type DayRange, type WeekStart } from '@/domain/calendar';
-import { CELL_PITCH, cellOf, dayAt, heatPathsOf, layOutHeatGrid } from '@/domain/charts/heat-grid';
+import {
+  CELL_PITCH,
+  CELL_RADIUS,
+  cellOf,
+  dayAt,
+  heatPathsOf,
+  layOutHeatGrid,
+} from '@/domain/charts/heat-grid';
 import { textWidth } from '@/domain/charts/labels';
 import { clamp } from '@/domain/charts/shapes';
 import { formatShortWeekday } from '@/domain/format';
@@ -103,7 +110,7 @@ export function HeatMap({
                 <Path key={level} d={path} fillOpacity={SHADES[level]} />
               ))}
             </G>
-            <Rect {...cell} rx={5} fill="none" stroke={color.text} strokeWidth={2} />
+            <Rect {...cell} rx={CELL_RADIUS} fill="none" stroke={color.text} strokeWidth={2} />
           </Svg>
         </Scrubber>
       </ScrollView>

@@ -22,7 +22,7 @@ export function ProgressChart({ data, width, height, selected, onSelect, ...spok
   const fontSize = useLabelSize();
   const canvas = useMemo(() => ({ width, height, fontSize }), [width, height, fontSize]);
   const layout = useMemo(() => layOutProgressChart(data, canvas), [data, canvas]);
-  const { plot, evenPace, likely, projected, deadlineX } = layout;
+  const { plot, evenPacePath, likelyPath, rangePath, finish, deadlineX } = layout;
   const { running, target, today } = data;
   const marker = layout.pointOn(selected);
   const dated = (name: string, day: Day | null) => `${name}: ${formatNearDate(day ?? today, today)}`;
@@ -39,22 +39,12 @@ export function ProgressChart({ data, width, height, selected, onSelect, ...spok
           <Path d={layout.areaPath} fill={color.brandTint} opacity={0.6} />
           <Axes layout={layout} canvas={canvas} />
           {target !== null && <Path d={levelPath(layout, layout.yOf(target))} {...STROKES.goal} />}
-          {evenPace && <Path d={evenPace.path} {...STROKES.evenPace} />}
+          {rangePath && <Path d={rangePath} {...STROKES.range} />}
+          {evenPacePath && <Path d={evenPacePath} {...STROKES.evenPace} />}
           {deadlineX !== null && <Path d={`M${deadlineX} 0v${plot.y + plot.height}`} {...STROKES.deadline} />}
-          {projected && <Path d={projected.path} {...STROKES.projected} />}
-          {likely && <Path d={likely.path} {...STROKES.likely} />}
+          {likelyPath && <Path d={likelyPath} {...STROKES.likely} />}
           <Path d={layout.linePath} {...STROKES.total} />
-          {projected?.end && (
-            <Circle
-              cx={projected.end.x}
-              cy={projected.end.y}
-              r={3.5}
-              fill={color.card}
-              stroke={color.brand}
-              strokeWidth={1.5}
-            />
-          )}
-          {likely?.end && <Circle cx={likely.end.x} cy={likely.end.y} r={4} fill={color.brand} />}
+          {finish && <Circle cx={finish.x} cy={finish.y} r={4} fill={color.brand} />}
           <Circle
             cx={marker.x}
             cy={marker.y}
@@ -66,12 +56,10 @@ export function ProgressChart({ data, width, height, selected, onSelect, ...spok
         </Svg>
       </Scrubber>
       <Row gap="md" wrap>
-        {likely && <LineKey line="likely" label={dated('At your real pace', data.likelyFinish)} />}
-        {projected && (
-          <LineKey line="projected" label={dated('If you write every day', data.projectedFinish)} />
-        )}
+        {data.forecast && <LineKey line="likely" label={dated('Likely finish', data.forecast.finish)} />}
+        {rangePath && <LineKey line="range" label="Best to worst week" />}
         {deadlineX !== null && <LineKey line="deadline" label={dated('Deadline', data.deadline)} />}
-        {evenPace && <LineKey line="evenPace" label="Even pace" />}
+        {evenPacePath && <LineKey line="evenPace" label="Even pace" />}
         {target !== null && <LineKey line="goal" label="Target" />}
       </Row>
     </>

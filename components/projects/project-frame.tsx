@@ -1,5 +1,5 @@
-import { router, Slot, useLocalSearchParams } from 'expo-router';
-import type { ComponentType } from 'react';
+import { Navigator, router, Slot, useLocalSearchParams } from 'expo-router';
+import { createContext, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
@@ -10,22 +10,21 @@ import { Tappable } from '@/components/common/tappable';
 import { color, line } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { KeptStateProvider } from '@/contexts/kept-state';
-import { dayOfIso } from '@/domain/calendar';
+import { dayOfIso, type Day } from '@/domain/calendar';
+import { currentDraftOf, type DraftedProject } from '@/domain/drafts/drafts';
+import { draftName } from '@/domain/drafts/wording';
 import { capitalise, formatDate } from '@/domain/format';
-import type { PhaseFilter } from '@/domain/phases';
-import type { DraftedProject } from '@/domain/drafts/drafts';
-import type { Project } from '@/domain/records';
+import { readPhaseFilter, type PhaseFilter } from '@/domain/phases';
 import { goBack } from '@/hooks/navigation';
 import { useProject } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
-import { phaseParam, usePhaseFilter } from '@/hooks/use-project-route';
 
 import { PhaseFilterBar } from './phase-filter';
 
 const TABS = [
-  { label: 'Overview', pathname: '/project/[id]' },
-  { label: 'Sessions', pathname: '/project/[id]/sessions' },
-  { label: 'Statistics', pathname: '/project/[id]/statistics' },
+  { label: 'Overview', route: 'index', pathname: '/project/[id]' },
+  { label: 'Sessions', route: 'sessions', pathname: '/project/[id]/sessions' },
+  { label: 'Statistics', route: 'statistics', pathname: '/project/[id]/statistics' },
 ] as const;
 
 export interface ProjectTabProps {
@@ -34,45 +33,55 @@ export interface ProjectTabProps {
   onFilter: (filter: PhaseFilter) => void;
 }
 
-interface Props {
-  tab: (typeof TABS)[number]['label'];
-  content: ComponentType<ProjectTabProps>;
-}
+const TabProps = createContext<ProjectTabProps | null>(null);
 
-/** Stays mounted while the project's tabs come and go. */
+export const useProjectTab = () => use(TabProps)!;
+
 export function ProjectLayout() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <KeptStateProvider key={id}>
-      <Slot />
+      <Navigator>
+        <ProjectFrame id={id} />
+      </Navigator>
     </KeptStateProvider>
   );
 }
 
-/** What a project's three tabs share: the header, the tabs and the phase filter. */
-export function ProjectFrame({ tab, content: Content }: Props) {
-  const { id } = useLocalSearchParams<{ id: string }>();
+/** "Draft 2 · due 29 Jan". A project in its first draft gives its status instead. */
+function subtitleOf(project: DraftedProject, today: Day): string {
+  const draft = currentDraftOf(project);
+  const parts = [
+    (project.status !== 'active' || draft.number === 1) && capitalise(project.status),
+    draft.number > 1 && draftName(draft),
+    draft.deadline !== null && `due ${formatDate(dayOfIso(draft.deadline), today)}`,
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** The header, the tabs and the phase filter, which stay mounted while the tabs come and go. */
+function ProjectFrame({ id }: { id: string }) {
+  const { state, NavigationContent } = Navigator.useContext();
+  const { name: shown, params } = state.routes[state.index]!;
   const project = useProject(id);
-  const [filter, setFilter] = usePhaseFilter();
+  // A link may name the phase. It stays out of the route after that, as a change there renders every navigator.
+  const [filter, onFilter] = useState(readPhaseFilter((params as { phase?: string } | undefined)?.phase));
   const { today } = useCalendar();
   const gated = useAccessGate();
   if (!project) return <NotFoundScreen what="project" />;
 
-  const due = project.deadline === null ? '' : ` · due ${formatDate(dayOfIso(project.deadline), today)}`;
   const edit = gated(() => router.push({ pathname: '/project-form', params: { id } }));
   const tabs = (
     <View role="tablist" style={styles.tabs}>
-      {TABS.map(({ label, pathname }) => (
+      {TABS.map(({ label, route, pathname }) => (
         <Tappable
           key={label}
           role="tab"
-          aria-selected={label === tab}
-          onPress={() =>
-            label !== tab && router.replace({ pathname, params: { id, phase: phaseParam(filter) } })
-          }
-          style={[styles.tab, label === tab && styles.currentTab]}
+          aria-selected={route === shown}
+          onPress={() => route !== shown && router.replace({ pathname, params: { id } })}
+          style={[styles.tab, route === shown && styles.currentTab]}
         >
-          <AppText variant="strong" color={label === tab ? color.brandDark : color.secondary}>
+          <AppText variant="strong" color={route === shown ? color.brandDark : color.secondary}>
             {label}
           </AppText>
         </Tappable>
@@ -83,13 +92,17 @@ export function ProjectFrame({ tab, content: Content }: Props) {
   return (
     <Page
       title={project.title}
-      subtitle={capitalise(project.status) + due}
+      subtitle={subtitleOf(project, today)}
       onBack={goBack}
       actions={<IconButton label="Edit project" icon="create-outline" onPress={edit} />}
       tabs={tabs}
     >
-      <PhaseFilterBar value={filter} onChange={setFilter} />
-      <Content project={project} filter={filter} onFilter={setFilter} />
+      <PhaseFilterBar value={filter} onChange={onFilter} />
+      <TabProps value={{ project, filter, onFilter }}>
+        <NavigationContent>
+          <Slot />
+        </NavigationContent>
+      </TabProps>
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { PhaseMark } from '@/components/charts/chart-key';
 import { AppText } from '@/components/common/app-text';
@@ -11,21 +11,20 @@ import type { PhaseFilter } from '@/domain/phases';
 import { useTextScale } from '@/hooks/use-text-scale';
 
 import { Explanation, FigureButton, useOpenFigure, type FigureToggle } from './explanation';
-import type { Figure, Figures } from './figures/figure';
+import type { Figure } from './figures/figure';
+import type { FigureLayout } from './figures/overview-groups';
 
-interface Props {
-  figures: Figures;
-  /** The key of the figure that is shown large, above the lines. */
-  lead?: string;
-  /** The keys on each line. One alone is a row; several stand side by side. */
-  lines: string[][];
+interface Props extends FigureLayout {
   filter: PhaseFilter;
+  /** Whether a hairline parts the lines that follow a large figure. */
+  ruled?: boolean;
+  style?: ViewStyle;
 }
 
 const LARGEST_TEXT_SIDE_BY_SIDE = 1.3;
 
 /** Figures in as little height as a thumb allows. Each opens its explanation under its line. */
-export function FigureLines({ figures, lead, lines, filter }: Props) {
+export function FigureLines({ figures, lead, lines, filter, ruled = true, style }: Props) {
   const [openKey, onToggle] = useOpenFigure();
   const fitting = useTextScale() > LARGEST_TEXT_SIDE_BY_SIDE ? lines.flat().map((key) => [key]) : lines;
   const propsOf = (key: string) => ({ ...figures[key]!, figureKey: key, open: key === openKey, onToggle });
@@ -37,7 +36,7 @@ export function FigureLines({ figures, lead, lines, filter }: Props) {
     return <Explanation text={text} filter={phase ?? filter} />;
   };
   return (
-    <View>
+    <View style={style}>
       {lead !== undefined && <LeadFigure {...propsOf(lead)} />}
       {lead !== undefined && explain([lead])}
       {fitting.map((keys, index) => (
@@ -45,7 +44,7 @@ export function FigureLines({ figures, lead, lines, filter }: Props) {
           {keys.length === 1 ? (
             <FigureRow {...propsOf(keys[0]!)} />
           ) : (
-            <View style={[styles.cells, lead !== undefined && styles.ruled]}>
+            <View style={[styles.cells, ruled && (index > 0 || lead !== undefined) && styles.ruled]}>
               {keys.map((key, column) => (
                 <FigureCell
                   key={column}

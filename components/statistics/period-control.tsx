@@ -7,9 +7,11 @@ import { SegmentedControl } from '@/components/common/segmented-control';
 import { Tappable } from '@/components/common/tappable';
 import { color, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
+import { draftName } from '@/domain/drafts/wording';
 import { formatRange } from '@/domain/statistics/format';
 import type { PeriodReport } from '@/domain/statistics/period-report';
 import { stepPeriod, type Period } from '@/domain/statistics/periods';
+import type { PeriodChoice } from '@/hooks/use-period';
 
 import { PeriodPicker } from './period-picker';
 import { Stepper } from './stepper';
@@ -24,16 +26,25 @@ const LENGTHS = [
 
 interface Props {
   report: PeriodReport;
-  onChange: (period: Period) => void;
+  choice: PeriodChoice;
+  /** Zero for a project that has only its first. */
+  draftCount: number;
+  onChange: (choice: PeriodChoice) => void;
 }
 
-export function PeriodControl({ report: { period, range, hasEarlierWork }, onChange }: Props) {
+export function PeriodControl({
+  report: { period, range, hasEarlierWork },
+  choice,
+  draftCount,
+  onChange,
+}: Props) {
   const { today } = useCalendar();
   const [picking, setPicking] = useState(false);
-  const choose = (chosen: Period) => {
+  const choose = (chosen: PeriodChoice) => {
     setPicking(false);
     onChange(chosen);
   };
+  const draft = typeof choice === 'number' ? choice : undefined;
   return (
     <View>
       <SegmentedControl<Period['length']>
@@ -43,15 +54,15 @@ export function PeriodControl({ report: { period, range, hasEarlierWork }, onCha
         onChange={(length) => length !== 'range' && choose({ length, stepsBack: 0 })}
       />
       <Stepper
-        unit="period"
-        hasEarlier={hasEarlierWork}
-        hasLater={range.last < today}
-        onStep={(by) => choose(stepPeriod(period, by))}
+        unit={draft ? 'draft' : 'period'}
+        hasEarlier={draft ? draft > 1 : hasEarlierWork}
+        hasLater={draft ? draft < draftCount : range.last < today}
+        onStep={(by) => choose(draft ? draft + by : stepPeriod(period, by))}
       >
         <Tappable
           repeatable
           aria-expanded={picking}
-          accessibilityHint="Chooses a calendar week, month or year, or any days"
+          accessibilityHint="Chooses a draft, a calendar week, month or year, or any days"
           onPress={() => setPicking(!picking)}
           style={styles.dates}
         >
@@ -63,14 +74,14 @@ export function PeriodControl({ report: { period, range, hasEarlierWork }, onCha
             centred
             style={styles.wraps}
           >
-            {formatRange(range, today)}
+            {(draft ? `${draftName({ number: draft })} · ` : '') + formatRange(range, today)}
           </AppText>
           <Icon name={picking ? 'caret-up' : 'caret-down'} size={12} color={color.brandDark} />
         </Tappable>
       </Stepper>
       {picking && (
         <View style={styles.picker}>
-          <PeriodPicker period={period} range={range} onChoose={choose} />
+          <PeriodPicker choice={choice} draftCount={draftCount} range={range} onChoose={choose} />
         </View>
       )}
     </View>

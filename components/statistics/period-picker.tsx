@@ -11,27 +11,24 @@ import { FieldPair } from '@/components/forms/field';
 import { color, radius, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { isoOfDay, type DayRange } from '@/domain/calendar';
+import { draftName } from '@/domain/drafts/wording';
 import { calendarDate } from '@/domain/field-rules';
 import { formatRange } from '@/domain/statistics/format';
-import {
-  CALENDAR_UNITS,
-  periodAround,
-  rangeBetween,
-  rangeOf,
-  type Period,
-} from '@/domain/statistics/periods';
+import { CALENDAR_UNITS, periodAround, rangeBetween, rangeOf } from '@/domain/statistics/periods';
+import type { PeriodChoice } from '@/hooks/use-period';
 
 interface Props {
-  period: Period;
+  choice: PeriodChoice;
+  draftCount: number;
   range: DayRange;
-  onChoose: (period: Period) => void;
+  onChoose: (choice: PeriodChoice) => void;
 }
 
 const errorOf = (label: string, text: string) =>
   calendarDate(label).safeParse(text).error?.issues[0]?.message;
 
-/** The calendar week, month or year in which the shown days end, or any days at all. */
-export function PeriodPicker({ period, range, onChoose }: Props) {
+/** A draft, the calendar week, month or year in which the shown days end, or any days at all. */
+export function PeriodPicker({ choice, draftCount, range, onChoose }: Props) {
   const calendar = useCalendar();
   const { today } = calendar;
   const [from, setFrom] = useState(isoOfDay(range.first));
@@ -44,25 +41,29 @@ export function PeriodPicker({ period, range, onChoose }: Props) {
 
   return (
     <Card testID="period-picker">
+      {draftCount > 0 && (
+        <Row wrap role="radiogroup" aria-label="Draft" style={styles.units}>
+          {Array.from({ length: draftCount }, (_, index) => index + 1).map((number) => (
+            <Option
+              key={number}
+              name={draftName({ number })}
+              chosen={choice === number}
+              onPress={() => onChoose(number)}
+            />
+          ))}
+        </Row>
+      )}
       <Row wrap role="radiogroup" aria-label="Calendar period" style={styles.units}>
         {CALENDAR_UNITS.map((unit) => {
           const around = periodAround(Math.min(range.last, today), unit, calendar);
-          const chosen = period.length === unit;
           return (
-            <Tappable
+            <Option
               key={unit}
-              role="radio"
-              aria-checked={chosen}
+              label={unit}
+              name={formatRange(rangeOf(around, [], calendar), today)}
+              chosen={typeof choice !== 'number' && choice.length === unit}
               onPress={() => onChoose(around)}
-              style={[styles.unit, chosen && styles.chosen]}
-            >
-              <AppText variant="label" color={color.secondaryOnGrey}>
-                {unit}
-              </AppText>
-              <AppText variant="small" color={chosen ? color.brandDark : color.text} centred>
-                {formatRange(rangeOf(around, [], calendar), today)}
-              </AppText>
-            </Tappable>
+            />
           );
         })}
       </Row>
@@ -84,6 +85,33 @@ export function PeriodPicker({ period, range, onChoose }: Props) {
       </FieldPair>
       <Button label="Show these days" tone="soft" onPress={showRange} />
     </Card>
+  );
+}
+
+interface OptionProps {
+  label?: string;
+  name: string;
+  chosen: boolean;
+  onPress: () => void;
+}
+
+function Option({ label, name, chosen, onPress }: OptionProps) {
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      onPress={onPress}
+      style={[styles.unit, chosen && styles.chosen]}
+    >
+      {label && (
+        <AppText variant="label" color={color.secondaryOnGrey}>
+          {label}
+        </AppText>
+      )}
+      <AppText variant="small" color={chosen ? color.brandDark : color.text} centred>
+        {name}
+      </AppText>
+    </Tappable>
   );
 }
 

@@ -6,8 +6,8 @@ import { ChoiceField } from '@/components/forms/choice-field';
 import { NoProjectsYet } from '@/components/projects/no-projects-yet';
 import { PhaseFilterBar } from '@/components/projects/phase-filter';
 import { space } from '@/constants/tokens';
+import type { PhaseFilter } from '@/domain/phases';
 import { usePickableProjects, useProjects, useSessionLog } from '@/hooks/records';
-import { usePhaseFilter } from '@/hooks/use-project-route';
 
 import { StatisticsView } from './statistics-view';
 
@@ -18,7 +18,7 @@ export function StatisticsScreen() {
   const hasProjects = useProjects().length > 0;
   const projects = usePickableProjects();
   const sessionsOf = useSessionLog();
-  const [filter, setFilter] = usePhaseFilter();
+  const [filter, setFilter] = useState<PhaseFilter>('all');
   const [chosenId, choose] = useState<string>();
 
   if (!hasProjects) {

@@ -1,18 +1,23 @@
-import { useMemo, useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Callout } from '@/components/common/callout';
 import { PageBody } from '@/components/common/page';
 import type { ProjectTabProps } from '@/components/projects/project-frame';
+import { DownloadNotice } from '@/components/sync/download-notice';
 import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
+import { useKeptState } from '@/contexts/kept-state';
+import { draftsOf, type DraftedProject } from '@/domain/drafts/drafts';
 import { PHASE_NAMES } from '@/domain/phases';
-import type { DraftedProject as Project } from '@/domain/drafts/drafts';
+import { draftReportOf } from '@/domain/statistics/draft-report';
+import { findingsOf, type Finding } from '@/domain/statistics/findings';
 import type { Factor } from '@/domain/statistics/pace-groups';
-import { findingsOf } from '@/domain/statistics/findings';
 import { periodReportOf } from '@/domain/statistics/period-report';
 import { ALL_TIME } from '@/domain/statistics/periods';
 import { activeDaysOf } from '@/domain/statistics/tally';
+import { useSessionLog } from '@/hooks/records';
 import { useContentWidth } from '@/hooks/use-content-width';
 import { useKeptScroll } from '@/hooks/use-kept-scroll';
 import { usePeriod } from '@/hooks/use-period';
@@ -26,7 +31,6 @@ import { FindingsCard } from './cards/findings-card';
 import { PaceCard } from './cards/pace-card';
 import { ProgressChartCard } from './cards/progress-chart-card';
 import { ProjectsCard } from './cards/projects-card';
-import { SideBySideCard } from './cards/side-by-side-card';
 import { TimeShareCard } from './cards/time-share-card';
 import { periodName } from './cards/wording';
 import { WorkTimesCard } from './cards/work-times-card';
@@ -36,7 +40,7 @@ import { PeriodControl } from './period-control';
 
 interface Props extends Omit<ProjectTabProps, 'project'> {
   /** Null for all projects together. */
-  project: Project | null;
+  project: DraftedProject | null;
 }
 
 /** Cards above change height with the filter, which should not move the one that was tapped. */
@@ -45,52 +49,100 @@ const HOLD_VIEW = { minIndexForVisible: 0 };
 export function StatisticsView({ project, filter, onFilter }: Props) {
   const calendar = useCalendar();
   const tally = useTally(project);
+  const sessionsOf = useSessionLog();
   const days = activeDaysOf(tally, filter);
-  const [period, setPeriod] = usePeriod(days);
+  const draftCount = project?.drafts.length ? project.drafts.length + 1 : 0;
+  const [period, setPeriod] = usePeriod(days, draftCount);
   // It holds all five filters, so a change of phase only redraws.
-  const report = useMemo(() => periodReportOf(tally, period, calendar), [tally, period, calendar]);
+  const report = useMemo(() => {
+    if (typeof period !== 'number') return periodReportOf(tally, period, calendar);
+    const drafts = draftsOf(project!);
+    return draftReportOf(drafts[period - 1]!, drafts, sessionsOf(project!.id), tally, calendar);
+  }, [tally, period, project, sessionsOf, calendar]);
   const findings = useMemo(() => findingsOf(tally), [tally]);
   const heldDays = useHeldDays()(project?.id ?? null, filter);
   const [factor, setFactor] = useState<Factor>('timeOfDay');
   const scroll = useKeptScroll('statistics scroll');
   const [columnWidth, onLayout] = useContentWidth();
 
+  // A finding, tapped here or named by a link from Overview, leads to the paces that it rests on.
+  const { factor: linked } = useLocalSearchParams<{ factor?: string }>();
+  const [focus, setFocus] = useState(() => findings[filter].findings.find(({ factor }) => factor === linked));
+  const [keptFactor, keepFactor] = useKeptState<Factor>('pace factor', () => 'timeOfDay');
+  const paceCard = useRef<View>(null);
+  useEffect(() => {
+    if (focus)
+      paceCard.current?.measure((_, y) => scroll.ref.current?.scrollTo({ y: y - space.xs, animated: false }));
+  }, [focus, scroll.ref]);
+  const openFinding = (finding: Finding) => {
+    onFilter(finding.phase);
+    setPeriod(ALL_TIME);
+    setFocus({ ...finding });
+  };
+
   const width = columnWidth - 2 * CARD_INSET;
-  const scope = periodName(report, calendar.today);
+  const scope = typeof period === 'number' ? `draft ${period}` : periodName(report, calendar.today);
   const card = { report, filter, scope, width };
   const sessions = filter === 'all' ? 'sessions' : `${PHASE_NAMES[filter]} sessions`;
+  const hasWork = report.totals[filter].sessions > 0;
 
   return (
     <PageBody {...scroll} maintainVisibleContentPosition={HOLD_VIEW} contentContainerStyle={styles.body}>
+      <DownloadNotice />
       {days.length > 0 ? (
-        <FindingsCard {...findings[filter]} filter={filter} onOpen={(found) => setFactor(found.factor)} />
+        <FindingsCard {...findings[filter]} filter={filter} onOpen={openFinding} />
       ) : (
         <Callout message={`No ${sessions} yet. Time or log one, and it will show here.`} />
       )}
-      <View onLayout={onLayout}>
-        <PeriodControl report={report} onChange={setPeriod} />
-        <View testID="card-headline" style={styles.cards}>
-          {days.length > 0 && report.totals[filter].sessions === 0 && (
-            <Callout
-              message={`No ${sessions} in this period. Show all time`}
-              onPress={() => setPeriod(ALL_TIME)}
-            />
+      {tally.days.length > 0 && (
+        <View onLayout={onLayout}>
+          <PeriodControl report={report} choice={period} draftCount={draftCount} onChange={setPeriod} />
+          {hasWork ? (
+            <View testID="card-headline" style={styles.cards}>
+              <FigureGrid
+                figures={headlineFigures(report, filter, calendar.today)}
+                filter={filter}
+                width={columnWidth}
+              />
+            </View>
+          ) : (
+            days.length > 0 && (
+              <Callout
+                message={`No ${sessions} in this period. Show all time`}
+                onPress={() => setPeriod(ALL_TIME)}
+              />
+            )
           )}
-          <FigureGrid
-            figures={headlineFigures(report, filter, calendar.today)}
-            filter={filter}
-            width={columnWidth}
+        </View>
+      )}
+      {hasWork && !project && <ProjectsCard {...card} />}
+      {hasWork && <DailyCard {...card} project={project} tally={tally} />}
+      {report.totals.all.sessions > 0 && <TimeShareCard {...card} tally={tally} onFilter={onFilter} />}
+      {hasWork && (
+        <View ref={paceCard} collapsable={false}>
+          <PaceCard
+            {...card}
+            factor={focus?.factor ?? keptFactor}
+            onFactor={(factor) => {
+              setFocus(undefined);
+              keepFactor(factor);
+            }}
+            focus={focus}
           />
         </View>
-      </View>
-      {!project && <ProjectsCard {...card} />}
-      <PaceCard {...card} factor={factor} onFactor={setFactor} />
-      <DailyCard {...card} project={project} tally={tally} />
-      <TimeShareCard {...card} onFilter={onFilter} />
-      <SideBySideCard {...card} />
-      <WorkTimesCard {...card} />
-      <CalendarCard days={days} heldDays={heldDays} project={project} filter={filter} width={width} />
-      {project && <ProgressChartCard project={project} width={width} />}
+      )}
+      {hasWork && <WorkTimesCard {...card} />}
+      {days.length > 0 && (
+        <CalendarCard
+          days={days}
+          heldDays={heldDays}
+          project={project}
+          filter={filter}
+          measure={filter === 'all' ? undefined : tally.measures[filter]}
+          width={width}
+        />
+      )}
+      {project && tally.days.length > 0 && <ProgressChartCard project={project} width={width} />}
     </PageBody>
   );
 }

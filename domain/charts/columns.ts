@@ -1,9 +1,9 @@
 import { curveMonotoneX, line } from 'd3-shape';
 
 import type { PhaseFilter } from '../phases';
-import { evenLabels, type Label, type Labelling } from './labels';
+import { evenLabels, labelAt, textWidth, withoutCollisions, type Label, type Labelling } from './labels';
 import { boxPath, clamp, tenths, type Box, type Canvas } from './shapes';
-import { valueAxisFor, type AxisOptions, type ValueAxis } from './value-axis';
+import { AXIS_GAP, valueAxisFor, type AxisOptions, type ValueAxis } from './value-axis';
 
 /** Part of a column. Gains stack up from zero and losses down; a zero is drawn as a sliver. */
 export interface Segment {
@@ -18,8 +18,8 @@ export interface ColumnData extends AxisOptions {
   labelling: Labelling;
   /** A value to mark with a line, such as a goal. */
   guide?: number | null;
-  /** For each column, a value to mark across it. */
-  marks?: readonly (number | null)[];
+  /** Named stretches, such as drafts. Each runs from its place, counted in columns, to the next. */
+  sections?: readonly { name: string; from: number }[];
   /** For each column, a value on a line over them all, which passes over a null. */
   trend?: readonly (number | null)[];
 }
@@ -28,7 +28,8 @@ export interface ColumnLayout extends ValueAxis {
   boxes: (Box & Omit<Segment, 'value'>)[];
   labels: Label[];
   slotWidth: number;
-  marksPath: string;
+  sectionLabels: Label[];
+  dividersPath: string;
   trendPath: string;
 }
 
@@ -36,21 +37,22 @@ export interface ColumnLayout extends ValueAxis {
 const THINNEST = 2;
 const WIDEST = 56;
 const SEAM = 1;
+const SECTION_INDENT = 3;
 
 function reach(column: readonly Segment[], sign: 1 | -1): number {
   return column.reduce((sum, { value }) => (value * sign > 0 ? sum + value : sum), 0);
 }
 
 export function layOutColumns(
-  { columns, labelling, guide, marks = [], trend = [], ...options }: ColumnData,
+  { columns, labelling, guide, sections = [], trend = [], ...options }: ColumnData,
   canvas: Canvas,
 ): ColumnLayout {
   const extremes = columns.flatMap((column) => [reach(column, 1), reach(column, -1)]);
-  const axis = valueAxisFor(
-    [...extremes, ...[guide, ...marks, ...trend].map((value) => value ?? 0)],
-    canvas,
-    { hasTicks: Boolean(guide) || columns.some((column) => column.length > 0), ...options },
-  );
+  const axis = valueAxisFor([...extremes, ...[guide, ...trend].map((value) => value ?? 0)], canvas, {
+    hasTicks: Boolean(guide) || columns.some((column) => column.length > 0),
+    headroom: sections.length > 0 ? 1.5 * canvas.fontSize : 0,
+    ...options,
+  });
   const slotWidth = axis.plot.width / columns.length;
   // Gaps finer than a pixel would only shimmer.
   const hasGaps = slotWidth >= 3;
@@ -72,13 +74,10 @@ export function layOutColumns(
       return { ...look, x, y, width, height: length - seam };
     });
   });
-  const marksPath = marks
-    .map((value, index) =>
-      value === null
-        ? ''
-        : `M${tenths(centres[index]! - width / 2)} ${tenths(axis.yOf(value))}h${tenths(width)}`,
-    )
-    .join('');
+  const starts = sections.map(({ from }) => axis.plot.x + from * slotWidth);
+  const names = sections.map(({ name }, index) =>
+    labelAt(name, starts[index]! + SECTION_INDENT + textWidth(name, canvas.fontSize) / 2, canvas),
+  );
   const trendPoints = trend.flatMap((value, index): [number, number][] =>
     value === null ? [] : [[centres[index]!, axis.yOf(value)]],
   );
@@ -87,7 +86,12 @@ export function layOutColumns(
     ...axis,
     boxes,
     slotWidth,
-    marksPath,
+    // Where two would touch, the later is kept.
+    sectionLabels: withoutCollisions(names.reverse()),
+    dividersPath: starts
+      .slice(1)
+      .map((x) => `M${tenths(x)} ${AXIS_GAP / 2}V${tenths(zero)}`)
+      .join(''),
     trendPath: drawTrend(trendPoints) ?? '',
     labels: evenLabels(centres, labelling, canvas),
   };

@@ -2,11 +2,12 @@ import { dayCount, monthOf, weekOf, yearOf, type Calendar, type Day, type DayRan
 import { formatShortMonth, formatYear } from '../format';
 import { daysWithin, type DayTotals } from '../statistics/totals';
 import { labelAt, textWidth, withoutCollisions, type Label } from './labels';
-import { boxPath, clamp, type Box, type Point } from './shapes';
+import { boxOutline, clamp, type Box, type Point } from './shapes';
 
 const HEAT_LEVELS = 4;
 export const CELL_PITCH = 24;
 const CELL_GAP = 4;
+export const CELL_RADIUS = 5;
 const WEEKS = 53;
 
 /** A year of days, a column to each week. */
@@ -40,8 +41,17 @@ export function dayAt({ x, y }: Point, { range, top }: Frame): Day {
   return Math.min(range.first + column * 7 + row, range.last);
 }
 
-const cellsPath = (days: readonly Day[], frame: Frame) =>
-  days.map((day) => boxPath(cellOf(day, frame), 5)).join('');
+/** Every cell has the same outline, so only its first corner is worked out. */
+const CELL_OUTLINE = boxOutline(CELL_PITCH - CELL_GAP, CELL_PITCH - CELL_GAP, CELL_RADIUS);
+
+function cellsPath(days: readonly Day[], frame: Frame): string {
+  return days
+    .map((day) => {
+      const { x, y } = cellOf(day, frame);
+      return `M${x + CELL_RADIUS} ${y}${CELL_OUTLINE}`;
+    })
+    .join('');
+}
 
 /** All the days that can be reached: back to the first session's week, and a year at least. */
 export function heatBoundsOf(days: readonly DayTotals[], { today, weekStart }: Calendar): DayRange {

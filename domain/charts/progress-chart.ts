@@ -3,6 +3,7 @@ import { area, line } from 'd3-shape';
 
 import type { Day } from '../calendar';
 import { formatDate } from '../format';
+import type { Forecast } from '../statistics/verdict';
 import { totalOn, type RunningTotal } from '../statistics/running-total';
 import { labelAt, withoutCollisions, type Label } from './labels';
 import { clamp, type Canvas, type Point } from './shapes';
@@ -10,26 +11,23 @@ import { valueAxisFor, type ValueAxis } from './value-axis';
 
 export interface ProgressChartData {
   running: RunningTotal;
-  startCount: number;
   target: number | null;
+  /** The line is meant to fall to its target. */
+  falls: boolean;
   deadline: Day | null;
-  likelyFinish: Day | null;
-  projectedFinish: Day | null;
+  forecast: Forecast | null;
   today: Day;
-}
-
-/** A straight line to the target. It has no `end` when it leaves the chart first. */
-export interface Approach {
-  path: string;
-  end: Point | null;
 }
 
 export interface ProgressChartLayout extends ValueAxis {
   linePath: string;
   areaPath: string;
-  evenPace: Approach | null;
-  likely: Approach | null;
-  projected: Approach | null;
+  evenPacePath: string | null;
+  likelyPath: string | null;
+  /** Between the best and the worst recent week. */
+  rangePath: string | null;
+  /** Null where the likely finish lies beyond the chart. */
+  finish: Point | null;
   deadlineX: number | null;
   labels: Label[];
   pointOn: (day: Day) => Point;
@@ -46,13 +44,8 @@ const MARKER_ROOM = 7;
 const FEWEST_DAYS_AHEAD = 366;
 
 /** The far future is cut off, or a finish decades away would squeeze the work so far into a corner. */
-function lastDayShown({
-  running: { first, last },
-  deadline,
-  likelyFinish,
-  projectedFinish,
-}: ProgressChartData): Day {
-  const wanted = Math.max(...[last, deadline, likelyFinish, projectedFinish].map((day) => day ?? last));
+function lastDayShown({ running: { first, last }, deadline, forecast }: ProgressChartData): Day {
+  const wanted = Math.max(last, deadline ?? last, forecast?.range?.latest ?? forecast?.finish ?? last);
   return Math.min(wanted, last + Math.max(FEWEST_DAYS_AHEAD, 4 * (last - first)));
 }
 
@@ -66,15 +59,15 @@ function daysDrawn({ first, last }: RunningTotal, width: number): Day[] {
 }
 
 export function layOutProgressChart(data: ProgressChartData, canvas: Canvas): ProgressChartLayout {
-  const { running, startCount, target, deadline, today } = data;
+  const { running, target, falls, deadline, forecast, today } = data;
   const { first, totals } = running;
   const last = lastDayShown(data);
   const on = (day: Day) => ({ day, total: totalOn(day, running) });
   // A point is the end of its day, so the line starts at the end of the day before.
-  const start = { day: first - 1, total: startCount };
+  const start = { day: first - 1, total: running.start };
 
   const extremes = [totals.reduce((a, b) => Math.min(a, b)), totals.reduce((a, b) => Math.max(a, b))];
-  const axis = valueAxisFor([startCount, target ?? 0, ...extremes], canvas);
+  const axis = valueAxisFor([start.total, target ?? 0, ...extremes], canvas, { hasZero: !falls });
   const xOf = scaleLinear([start.day, last], [axis.plot.x, canvas.width - MARKER_ROOM]);
   const place = ({ day, total }: DayTotal): Point => ({ x: xOf(day), y: axis.yOf(total) });
   const drawLine = line<Point>(
@@ -83,27 +76,36 @@ export function layOutProgressChart(data: ProgressChartData, canvas: Canvas): Pr
   ).digits(1);
   const drawArea = area<Point>(
     ({ x }) => x,
-    axis.yOf(0),
+    axis.baseline,
     ({ y }) => y,
   ).digits(1);
   const drawn = [start, ...daysDrawn(running, canvas.width).map(on)].map(place);
 
-  const approach = (from: DayTotal, arrival: Day | null): Approach | null => {
-    if (target === null || arrival === null || arrival < from.day || target <= from.total) return null;
+  /** Where a straight line that reaches the target on `arrival` ends, or leaves the chart. */
+  const endOf = (from: DayTotal, arrival: Day) => {
     const day = Math.min(arrival, last);
     const share = day === arrival ? 1 : (day - from.day) / (arrival - from.day);
-    const end = place({ day, total: from.total + (target - from.total) * share });
-    return { path: drawLine([place(from), end])!, end: day === arrival ? end : null };
+    return place({ day, total: from.total + (target! - from.total) * share });
   };
+  const now = on(running.last);
+  const likely = forecast && endOf(now, forecast.finish);
+  const [best, worst] = forecast?.range
+    ? [endOf(now, forecast.range.earliest), endOf(now, forecast.range.latest ?? Infinity)]
+    : [];
+  const hadWayToGo = target !== null && (falls ? target < start.total : target > start.total);
   const dateLabel = (day: Day) => labelAt(day === today ? 'Today' : formatDate(day, today), xOf(day), canvas);
 
   return {
     ...axis,
     linePath: drawLine(drawn)!,
     areaPath: drawArea(drawn)!,
-    evenPace: approach(start, deadline),
-    likely: approach(on(running.last), data.likelyFinish),
-    projected: approach(on(running.last), data.projectedFinish),
+    evenPacePath:
+      hadWayToGo && deadline !== null && deadline >= first
+        ? drawLine([place(start), endOf(start, deadline)])
+        : null,
+    likelyPath: likely && drawLine([place(now), likely]),
+    rangePath: best && worst ? `${drawLine([place(now), best, { x: worst.x, y: best.y }, worst])}Z` : null,
+    finish: forecast && forecast.finish <= last ? likely : null,
     deadlineX: deadline !== null && deadline >= first && deadline <= last ? xOf(deadline) : null,
     labels: withoutCollisions([last, first, today].map(dateLabel)),
     pointOn: (day) => place(on(day)),

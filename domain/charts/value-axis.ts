@@ -14,6 +14,8 @@ export interface ValueAxis {
   plot: Box;
   ticks: Tick[];
   yOf: (value: number) => number;
+  /** Where zero is, or the foot of an axis that starts above it. */
+  baseline: number;
 }
 
 export const AXIS_GAP = 8;
@@ -29,19 +31,22 @@ export interface AxisOptions {
   hasTicks?: boolean;
   /** The values are minutes. Past two hours, the ticks are in hours. */
   isTime?: boolean;
+  /** Kept free above the plot. */
+  headroom?: number;
+  /** Bars need zero, or their lengths would mislead. A line that only moves a little does not. */
+  hasZero?: boolean;
 }
 
 export const MOST_MINUTES_ON_AXIS = 120;
 
-/** Always includes zero, so that a bar's length can be trusted. */
 export function valueAxisFor(
   values: readonly number[],
   canvas: Canvas,
-  { hasTicks = true, isTime }: AxisOptions = {},
+  { hasTicks = true, isTime, headroom = 0, hasZero = true }: AxisOptions = {},
 ): ValueAxis {
-  const top = AXIS_GAP;
+  const top = AXIS_GAP + headroom;
   const bottom = canvas.height - AXIS_GAP - canvas.fontSize * 1.3;
-  const low = Math.min(0, ...values);
+  const low = Math.min(hasZero ? 0 : Infinity, ...values);
   const high = Math.max(0, ...values) || (low < 0 ? 0 : EMPTY_AXIS_TOP);
   const [unit, suffix] = !isTime ? [1, ''] : high > MOST_MINUTES_ON_AXIS ? [60, 'h'] : [1, 'm'];
   const scale = scaleLinear([low / unit, high / unit], [bottom, top]);
@@ -67,5 +72,6 @@ export function valueAxisFor(
     plot: { x, y: top, width: canvas.width - x, height: bottom - top },
     ticks,
     yOf: (value) => scale(value / unit),
+    baseline: Math.min(scale(0), bottom),
   };
 }

@@ -14,8 +14,9 @@ import { clamp } from '@/domain/charts/shapes';
 import { formatCount, formatDateWithWeekday, formatNumber } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
 import type { Project } from '@/domain/records';
-import { streaksOf } from '@/domain/statistics/streaks';
 import { formatRange } from '@/domain/statistics/format';
+import type { Measure } from '@/domain/statistics/measure';
+import { streaksOf } from '@/domain/statistics/streaks';
 import { totalsWithin, type DayTotals } from '@/domain/statistics/totals';
 
 import { Stepper } from '../stepper';
@@ -29,10 +30,12 @@ interface Props {
   heldDays: readonly Day[];
   project: Project | null;
   filter: PhaseFilter;
+  /** The filter's, unless it is All. */
+  measure?: Measure;
   width: number;
 }
 
-export function CalendarCard({ days, heldDays, project, filter, width }: Props) {
+export function CalendarCard({ days, heldDays, project, filter, measure, width }: Props) {
   const calendar = useCalendar();
   const { today, weekStart } = calendar;
   const bounds = heatBoundsOf(days, calendar);
@@ -76,7 +79,7 @@ export function CalendarCard({ days, heldDays, project, filter, width }: Props) 
         width={width}
         summary={`Your work on each day. ${streaks}`}
         selected={day}
-        reading={`${formatDateWithWeekday(day, today)}: ${workAndSessions(totals)}`}
+        reading={`${formatDateWithWeekday(day, today)}: ${workAndSessions(totals, measure)}`}
         onSelect={pick}
       />
       <Row wrap style={styles.foot}>
@@ -88,7 +91,7 @@ export function CalendarCard({ days, heldDays, project, filter, width }: Props) 
         </Row>
         <HeatKey fill={fill} />
       </Row>
-      <RangeReadout range={range} detail={workDone(totals)} filter={filter} project={project} />
+      <RangeReadout range={range} detail={workDone(totals, measure)} filter={filter} project={project} />
     </ChartCard>
   );
 }

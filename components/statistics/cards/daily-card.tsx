@@ -1,49 +1,50 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { LineKey, PhaseKey } from '@/components/charts/chart-key';
+import { LineKey, PhaseKey, PhaseMark } from '@/components/charts/chart-key';
 import { ColumnChart } from '@/components/charts/column-chart';
+import { AppText } from '@/components/common/app-text';
 import { Row } from '@/components/common/row';
 import { SegmentedControl } from '@/components/common/segmented-control';
-import { color, phaseLook } from '@/constants/tokens';
+import { color, phaseLook, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useKeptPick } from '@/contexts/kept-state';
 import type { Day } from '@/domain/calendar';
 import type { ColumnData } from '@/domain/charts/columns';
+import { currentDraftOf, type DraftedProject } from '@/domain/drafts/drafts';
 import { formatNumber } from '@/domain/format';
-import { PHASES, PHASE_NAMES, type Phase, type PhaseFilter } from '@/domain/phases';
-import type { Project } from '@/domain/records';
+import { PHASES, PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
 import { formatRange } from '@/domain/statistics/format';
 import { paceOf } from '@/domain/statistics/measure';
-import type { PeriodReport } from '@/domain/statistics/period-report';
+import { MEASURE_NAMES, formatPace } from '@/domain/statistics/measure-wording';
 import { phasesOf, type Tally } from '@/domain/statistics/tally';
-import { isOnlyTime } from '@/domain/statistics/totals';
 
 import { NO_TIME } from '../figures/figure';
-import { BarBreakdown } from './bar-breakdown';
-import { barReading, goalReading } from './bar-reading';
 import { ChartCard, type PeriodCardProps } from './chart-card';
 import {
-  DAYS_IN_UNIT,
   ROLLING_AVERAGES,
   barHolding,
+  goalLineOf,
   paceColumns,
+  revisedColumns,
   timeColumns,
   timeUnitOf,
+  viewsOf,
   wordColumns,
-  type Measure,
+  type DailyView,
 } from './daily-columns';
-import { MEASURE_NAMES } from '@/domain/statistics/measure-wording';
-import { scopeOf, workAndSessions } from './wording';
+import { RangeReadout } from './range-readout';
+import { scopeOf, workAndSessions, workDone } from './wording';
 
-const MEASURES = [
-  { value: 'words', label: 'Words' },
-  { value: 'minutes', label: 'Minutes' },
-  { value: 'speed', label: 'Speed' },
-] as const;
+const VIEW_LABELS: Record<DailyView, string> = {
+  revised: 'Revised',
+  words: 'Words',
+  minutes: 'Minutes',
+  speed: 'Speed',
+};
 
 interface Props extends PeriodCardProps {
-  project: Project | null;
+  project: DraftedProject | null;
   /** Of the whole history. */
   tally: Tally;
 }
@@ -53,76 +54,78 @@ interface Chart {
   data: ColumnData;
 }
 
-/** Each phase's pace has its own unit, and so its own chart. */
-function pacedPhases({ totals, measures }: PeriodReport, filter: PhaseFilter): Phase[] {
-  const paced = phasesOf(filter).filter((phase) => paceOf(measures[phase], totals[phase]) !== null);
-  return paced.length > 0 ? paced : [filter === 'all' ? 'writing' : filter];
-}
-
 export function DailyCard(props: Props) {
   const { report, filter, scope, project, tally } = props;
-  const [picked, pick] = useKeptPick<{ measure: Measure; under: PhaseFilter }>('measure');
-  const totals = report.totals[filter];
-  const chosen = picked?.measure ?? 'words';
-  const measure =
-    chosen === 'words' && isOnlyTime(totals) && totals.ms > 0 && picked?.under !== filter
-      ? 'minutes'
-      : chosen;
-  const dailyGoal = project?.dailyGoalWords ?? null;
+  const { today } = useCalendar();
+  const [picked, pick] = useKeptPick<{ view: DailyView; under: PhaseFilter }>('daily view');
+  const { views, opening } = viewsOf(report, filter);
+  // Time and speed suit every phase. A choice of words holds only where it was made.
+  const holds = picked && (picked.under === filter || picked.view === 'minutes' || picked.view === 'speed');
+  const view = holds && views.includes(picked.view) ? picked.view : opening;
+  const guide = project && goalLineOf(currentDraftOf(project), view, report, filter, today);
 
   const charts = useMemo((): Chart[] => {
-    if (measure === 'words') return [{ filter, data: wordColumns(report, filter, dailyGoal) }];
-    if (measure === 'minutes') return [{ filter, data: timeColumns(report, phasesOf(filter), filter) }];
-    return pacedPhases(report, filter).map((phase) => ({
-      filter: phase,
-      data: paceColumns(report, phase, tally.phases[phase].days),
-    }));
-  }, [report, filter, measure, dailyGoal, tally]);
-  const name = { words: 'Words', minutes: timeUnitOf(report.bars, filter), speed: 'Speed' }[measure];
+    if (view === 'words') return [{ filter, data: { ...wordColumns(report, filter), guide } }];
+    if (view === 'revised') return [{ filter, data: { ...revisedColumns(report), guide } }];
+    if (view === 'minutes') return [{ filter, data: timeColumns(report, phasesOf(filter), filter) }];
+    // Each phase's pace has its own unit, and so its own chart.
+    return phasesOf(filter)
+      .filter((phase) => paceOf(report.measures[phase], report.totals[phase]) !== null)
+      .map((phase) => ({ filter: phase, data: paceColumns(report, phase, tally.phases[phase].days) }));
+  }, [report, filter, view, guide, tally]);
+  const name = { ...VIEW_LABELS, revised: 'Words revised', minutes: timeUnitOf(report.bars, filter) }[view];
   const title = `${name} per ${report.barUnit}`;
   return (
-    <ChartCard testID="card-daily" title={title} subtitle={scopeOf(filter, scope)}>
-      <SegmentedControl
-        label="Measure"
-        choices={MEASURES}
-        value={measure}
-        onChange={(value) => pick({ measure: value, under: filter })}
-      />
-      <Bars {...props} charts={charts} measure={measure} title={title} />
+    <ChartCard
+      testID="card-daily"
+      title={title}
+      subtitle={scopeOf(view === 'revised' ? 'editing' : filter, scope)}
+    >
+      {views.length > 1 && (
+        <SegmentedControl
+          label="Measure"
+          choices={views.map((value) => ({ value, label: VIEW_LABELS[value] }))}
+          value={view}
+          onChange={(value) => pick({ view: value, under: filter })}
+        />
+      )}
+      <Bars {...props} charts={charts} view={view} title={title} />
     </ChartCard>
   );
 }
 
 interface BarsProps extends Props {
   charts: Chart[];
-  measure: Measure;
+  view: DailyView;
   title: string;
 }
 
 /** Holds the selection apart from the card, so that a drag does not work the columns out again. */
-function Bars({ report, filter, scope, width, project, charts, measure, title }: BarsProps) {
+function Bars({ report, filter, scope, width, project, charts, view, title }: BarsProps) {
   const { today } = useCalendar();
   const [pickedDay, pickDay] = useKeptPick<Day>('bar');
   const { bars, barUnit, measures } = report;
-  const latest = bars.findLastIndex(({ totals }) => totals[filter].sessions > 0);
   const selected =
-    barHolding(pickedDay, bars) ?? (latest < 0 ? (barHolding(today, bars) ?? bars.length - 1) : latest);
-  const bar = bars[selected]!;
+    barHolding(pickedDay, bars) ?? bars.findLastIndex(({ totals }) => totals[filter].sessions > 0);
+  const { range, totals } = bars[selected]!;
+  const readingOf = (some: PhaseFilter) => {
+    if (some === 'all') return workDone(totals.all);
+    const pace = view === 'speed' ? paceOf(measures[some], totals[some]) : null;
+    return pace === null
+      ? workDone(totals[some], view === 'words' ? 'words' : measures[some])
+      : formatPace(measures[some], pace);
+  };
 
   const { columns, guide } = charts[0]!.data;
-  const drawn = new Set(
-    filter === 'all' && measure !== 'speed' ? columns.flat().map(({ phase }) => phase) : [],
+  const isStacked = filter === 'all' && (view === 'words' || view === 'minutes');
+  const drawn = PHASES.filter(
+    (phase) => isStacked && columns.some((column) => column.some((part) => part.phase === phase)),
   );
-  const times = barUnit === 'day' ? '' : ` × ${DAYS_IN_UNIT[barUnit]}`;
-  const goal = guide && barUnit === 'day' ? goalReading(bar, guide, today) : undefined;
-  const whyEmpty = measure === 'speed' ? 'No speed to show' : NO_TIME;
+  const worked = phasesOf(filter).filter((phase) => totals[phase].sessions > 0);
   return (
     <>
       {charts.map(({ filter: own, data }, index) => {
-        const unit = measure === 'speed' && own !== 'all' && MEASURE_NAMES[measures[own]].pace;
-        const reading = [barReading(bar.totals[own], measure, own, measures), goal]
-          .filter(Boolean)
-          .join('. ');
+        const unit = view === 'speed' && own !== 'all' && MEASURE_NAMES[measures[own]].pace.toLowerCase();
         return (
           <View key={index}>
             {unit && <PhaseKey phase={own} note={unit} />}
@@ -131,23 +134,22 @@ function Bars({ report, filter, scope, width, project, charts, measure, title }:
               width={width}
               height={(charts.length > 1 ? 110 : 190) * (width > 500 ? 1.3 : 1)}
               summary={`${title}, ${unit ? `${PHASE_NAMES[own]}, ${unit}, ` : ''}${scope}: ${workAndSessions(report.totals[own])}`}
-              whenEmpty={report.totals[own].sessions > 0 ? whyEmpty : 'No sessions in this period'}
+              whenEmpty={NO_TIME}
               trendColor={phaseLook[own].text}
               selected={selected}
-              reading={`${formatRange(bar.range, today)}: ${reading}`}
+              reading={`${formatRange(range, today)}: ${readingOf(own)}`}
               onSelect={(chosen) => pickDay(bars[chosen]!.range.last)}
             />
           </View>
         );
       })}
-      {(drawn.size > 0 || guide || measure === 'speed') && (
+      {(drawn.length > 0 || guide || view === 'speed') && (
         <Row gap="md" wrap>
-          {PHASES.filter((phase) => drawn.has(phase)).map((phase) => (
+          {drawn.map((phase) => (
             <PhaseKey key={phase} phase={phase} />
           ))}
-          {guide ? <LineKey line="goal" label={`Daily goal${times}: ${formatNumber(guide)}`} /> : null}
-          {guide ? <LineKey line="net" label={filter === 'all' ? 'Net' : 'Net of all phases'} /> : null}
-          {measure === 'speed' && (
+          {guide ? <LineKey line="goal" label={`Daily goal now: ${formatNumber(guide)}`} /> : null}
+          {view === 'speed' && (
             <LineKey
               line="trend"
               label={ROLLING_AVERAGES[barUnit].name}
@@ -156,14 +158,30 @@ function Bars({ report, filter, scope, width, project, charts, measure, title }:
           )}
         </Row>
       )}
-      <BarBreakdown
-        bar={bar}
+      <RangeReadout
+        range={range}
+        detail={filter === 'all' && worked.length > 0 ? '' : readingOf(filter)}
         filter={filter}
-        measure={measure}
-        measures={measures}
-        goal={goal}
         project={project}
-      />
+      >
+        {filter === 'all' &&
+          worked.map((phase) => (
+            <Row key={phase} style={styles.line}>
+              <PhaseMark phase={phase} />
+              <AppText variant="caption" color={color.text}>
+                {PHASE_NAMES[phase]}
+              </AppText>
+              <AppText variant="caption" color={color.text} style={styles.reading}>
+                {readingOf(phase)}
+              </AppText>
+            </Row>
+          ))}
+      </RangeReadout>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { paddingBottom: space.xxs },
+  reading: { flex: 1, textAlign: 'right' },
+});

@@ -2,26 +2,36 @@ import { yearOf, type Day } from '@/domain/calendar';
 import type { ColumnData, Segment } from '@/domain/charts/columns';
 import type { Labelling } from '@/domain/charts/labels';
 import { MOST_MINUTES_ON_AXIS } from '@/domain/charts/value-axis';
+import type { NumberedDraft } from '@/domain/drafts/drafts';
+import { DRAFT_WORDING } from '@/domain/drafts/wording';
 import { formatDayMonth, formatShortMonth, formatYear } from '@/domain/format';
 import type { Phase, PhaseFilter } from '@/domain/phases';
-import { paceOf } from '@/domain/statistics/measure';
+import { paceOf, type Measure } from '@/domain/statistics/measure';
 import type { Bar, PeriodReport } from '@/domain/statistics/period-report';
 import type { BarUnit } from '@/domain/statistics/periods';
 import { phasesOf } from '@/domain/statistics/tally';
-import { gainedOf, totalsWithin, type DayTotals } from '@/domain/statistics/totals';
+import { changesWords, gainedOf, totalsWithin, type DayTotals } from '@/domain/statistics/totals';
 import { MINUTE_MS } from '@/domain/time-units';
 
-export type Measure = 'words' | 'minutes' | 'speed';
+import { leadingPhaseOf } from './leading-phase';
+
+export type DailyView = 'revised' | 'words' | 'minutes' | 'speed';
 
 type Bars = Pick<PeriodReport, 'bars' | 'barUnit'>;
-
-export const DAYS_IN_UNIT: Record<BarUnit, number> = { day: 1, week: 7, month: 30, year: 365 };
 
 export const ROLLING_AVERAGES: Record<BarUnit, { days: number; name: string }> = {
   day: { days: 7, name: 'Seven-day average' },
   week: { days: 28, name: 'Four-week average' },
   month: { days: 183, name: 'Six-month average' },
   year: { days: 1096, name: 'Three-year average' },
+};
+
+/** Words are drawn as added and as cut, which shows their sum too. */
+const VIEW_OF_MEASURE: Record<Measure, DailyView> = {
+  words: 'words',
+  changed: 'words',
+  revised: 'revised',
+  time: 'minutes',
 };
 
 const MOST_BARS_WITH_MONTH_NAMES = 30;
@@ -53,38 +63,58 @@ function orSliver(segments: Segment[]): Segment[] {
   return sized.length > 0 ? sized : segments.slice(0, 1);
 }
 
-/** Fades whatever is stacked above `level`. */
-function fadedAbove(level: number, segments: Segment[]): Segment[] {
-  let room = Math.max(0, level);
-  return segments.flatMap(({ phase, value }) => {
-    const solid = Math.min(value, room);
-    room -= Math.max(0, solid);
-    return [
-      { phase, value: solid },
-      { phase, value: value - solid, faded: true },
-    ];
-  });
-}
-
 const workedIn = ({ totals }: Bar, phases: readonly Phase[]) =>
   phases.filter((phase) => totals[phase].sessions > 0);
 
-export function wordColumns(report: Bars, filter: PhaseFilter, dailyGoal: number | null): ColumnData {
-  // A goal in words is no yardstick for research, outlining or editing alone.
-  const hasGoal = dailyGoal !== null && (filter === 'all' || filter === 'writing');
-  // The goal is for the net of all phases, so that is marked, and gains that were cut again are faded.
-  const netOf = ({ totals }: Bar) => (totals[filter].sessions > 0 ? totals.all.words : null);
-  const columns = report.bars.map((bar) => {
-    // Gains and cuts are drawn apart, so that a day of both does not look like a day of nothing.
-    const segments = workedIn(bar, phasesOf(filter)).flatMap((phase) =>
+/** The views that have something to draw, and the one that is in the measure of the period's main phase. */
+export function viewsOf(
+  report: PeriodReport,
+  filter: PhaseFilter,
+): { views: DailyView[]; opening: DailyView } {
+  const { totals, measures } = report;
+  const phases = phasesOf(filter);
+  const drawn: Record<DailyView, boolean> = {
+    revised: totals[filter].revised > 0,
+    words: changesWords(totals[filter]),
+    minutes: totals[filter].ms > 0,
+    speed: phases.some((phase) => paceOf(measures[phase], totals[phase]) !== null),
+  };
+  const views = (Object.keys(drawn) as DailyView[]).filter((view) => drawn[view]);
+  const own = VIEW_OF_MEASURE[measures[leadingPhaseOf(report, filter)]];
+  return { views, opening: drawn[own] ? own : (views[0] ?? 'minutes') };
+}
+
+/**
+ * Today's goal, on a chart of days up to today in the unit that the draft counts. Earlier goals are not kept, so no
+ * past day is said to have met or missed one.
+ */
+export function goalLineOf(
+  { goal, dailyGoalWords }: NumberedDraft,
+  view: DailyView,
+  { barUnit, range }: PeriodReport,
+  filter: PhaseFilter,
+  today: Day,
+): number | null {
+  const inUnit = view === { write: 'words', revise: 'revised', cut: null }[goal];
+  const inPhase = filter === 'all' || filter === DRAFT_WORDING[goal].phase;
+  return inUnit && inPhase && barUnit === 'day' && range.last >= today ? dailyGoalWords : null;
+}
+
+export function wordColumns(report: Bars, filter: PhaseFilter): ColumnData {
+  // Gains and cuts are drawn apart, so that a day of both does not look like a day of nothing.
+  const segmentsOf = (bar: Bar) =>
+    workedIn(bar, phasesOf(filter)).flatMap((phase) =>
       [gainedOf(bar.totals[phase]), -bar.totals[phase].cut].map((value) => ({ phase, value })),
     );
-    return orSliver(hasGoal ? fadedAbove(netOf(bar) ?? 0, segments) : segments);
-  });
+  return { columns: report.bars.map((bar) => orSliver(segmentsOf(bar))), labelling: labellingOf(report) };
+}
+
+export function revisedColumns(report: Bars): ColumnData {
   return {
-    columns,
+    columns: report.bars.map((bar) =>
+      workedIn(bar, ['editing']).map((phase) => ({ phase, value: bar.totals[phase].revised })),
+    ),
     labelling: labellingOf(report),
-    ...(hasGoal && { guide: dailyGoal * DAYS_IN_UNIT[report.barUnit], marks: report.bars.map(netOf) }),
   };
 }
 
@@ -109,19 +139,19 @@ export const timeUnitOf = (bars: readonly Bar[], filter: PhaseFilter) =>
 
 /** The phase's own pace. `days` is its whole history, so that the average is full from the first bar. */
 export function paceColumns(report: PeriodReport, phase: Phase, days: readonly DayTotals[]): ColumnData {
-  const kind = report.measures[phase];
+  const measure = report.measures[phase];
   // Net cuts are a sliver: the read-out tells of them as cuts, and the axis has no negative speeds.
   const drawn = (pace: number | null) => pace && Math.max(0, pace);
-  const paces = report.bars.map(({ totals }) => drawn(paceOf(kind, totals[phase])));
+  const paces = report.bars.map(({ totals }) => drawn(paceOf(measure, totals[phase])));
   const { days: span } = ROLLING_AVERAGES[report.barUnit];
   return {
     columns: paces.map((value) => (value === null ? [] : [{ phase, value, faded: true }])),
     trend: report.bars.map(({ range: { last } }, index) =>
       paces[index] === null
         ? null
-        : drawn(paceOf(kind, totalsWithin(days, { first: last - span + 1, last }))),
+        : drawn(paceOf(measure, totalsWithin(days, { first: last - span + 1, last }))),
     ),
     labelling: labellingOf(report),
-    isTime: kind === 'time',
+    isTime: measure === 'time',
   };
 }

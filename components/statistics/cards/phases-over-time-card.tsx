@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { ColumnChart } from '@/components/charts/column-chart';
 import { Card } from '@/components/common/card';
 import { space } from '@/constants/tokens';
-import type { Day } from '@/domain/calendar';
+import { dayCount, dayOf, type Calendar, type Day } from '@/domain/calendar';
+import { draftsOf, type DraftedProject } from '@/domain/drafts/drafts';
+import { draftName } from '@/domain/drafts/wording';
 import { formatDuration } from '@/domain/format';
 import { PHASES, PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
-import type { Project } from '@/domain/records';
 import { formatRange } from '@/domain/statistics/format';
 import { barsOf, type Bar } from '@/domain/statistics/period-report';
 import { ALL_TIME, barUnitFor, rangeOf } from '@/domain/statistics/periods';
@@ -18,7 +19,7 @@ import { useTally } from '@/hooks/use-statistics';
 import { FigureLines } from '../figure-lines';
 import { NO_SESSIONS, NO_TIME, type ProjectSource } from '../figures/figure';
 import { shareFigures } from '../figures/share-figures';
-import { CARD_INSET, CardHeading, Readout } from './chart-card';
+import { CARD_INSET, CardHeading, FoldedCard, Readout } from './chart-card';
 import { barHolding, timeColumns, timeUnitOf } from './daily-columns';
 
 /** Past a month, single days would hide the project's shape. */
@@ -31,8 +32,19 @@ function timeByPhase({ totals }: Bar): string {
   return parts.join(' · ') || (totals.all.sessions > 0 ? NO_TIME : 'No sessions');
 }
 
+/** Where each draft begins among the bars. One draft alone needs no name. */
+function draftSections(project: DraftedProject, bars: readonly Bar[], calendar: Calendar) {
+  if (project.drafts.length === 0) return [];
+  return draftsOf(project).map((draft) => {
+    const day = draft.id === null ? -Infinity : dayOf(draft.startedAt, calendar);
+    const index = barHolding(day, bars);
+    const range = index === undefined ? undefined : bars[index]!.range;
+    return { name: draftName(draft), from: range ? index! + (day - range.first) / dayCount(range) : 0 };
+  });
+}
+
 interface Props {
-  project: Project;
+  project: DraftedProject;
   source: ProjectSource;
   filter: PhaseFilter;
 }
@@ -45,7 +57,10 @@ export function PhasesOverTimeCard({ project, source, filter }: Props) {
     const barUnit = barUnitFor(range, MOST_DAY_BARS);
     return { barUnit, bars: barsOf(tally, range, barUnit, calendar.weekStart) };
   }, [tally, calendar]);
-  const data = useMemo(() => timeColumns(life, PHASES, filter), [life, filter]);
+  const data = useMemo(
+    () => ({ ...timeColumns(life, PHASES, filter), sections: draftSections(project, life.bars, calendar) }),
+    [life, filter, project, calendar],
+  );
   const [columnWidth, onLayout] = useContentWidth();
   const [pickedDay, pickDay] = useState<Day>();
   const picked = barHolding(pickedDay, life.bars);
@@ -53,7 +68,19 @@ export function PhasesOverTimeCard({ project, source, filter }: Props) {
   const bar = life.bars[selected]!;
   const dates = formatRange(bar.range, calendar.today);
   const subtitle = `${timeUnitOf(life.bars, 'all')} a ${life.barUnit}`;
-  const shares = shareFigures(source);
+  const figures = shareFigures(source);
+  const shares = <FigureLines figures={figures} lines={[Object.keys(figures)]} filter="all" />;
+  if (source.statistics.project.timeShare === null) {
+    return (
+      <FoldedCard
+        testID="card-phases-over-time"
+        title="Phases over time"
+        note={tally.days.length > 0 ? NO_TIME : NO_SESSIONS}
+      >
+        {shares}
+      </FoldedCard>
+    );
+  }
   return (
     <Card testID="card-phases-over-time" onLayout={onLayout} style={styles.card}>
       <CardHeading title="Phases over time" subtitle={subtitle} />
@@ -61,9 +88,8 @@ export function PhasesOverTimeCard({ project, source, filter }: Props) {
         <ColumnChart
           data={data}
           width={columnWidth - 2 * CARD_INSET}
-          height={columnWidth > 500 ? 150 : 100}
+          height={(columnWidth > 500 ? 150 : 100) + (data.sections.length > 0 ? space.lg : 0)}
           summary={`${subtitle} in each phase, over the whole project`}
-          whenEmpty={tally.days.length > 0 ? NO_TIME : NO_SESSIONS}
           highlighted={picked !== undefined}
           selected={selected}
           reading={`${dates}: ${timeByPhase(bar)}`}
@@ -71,7 +97,7 @@ export function PhasesOverTimeCard({ project, source, filter }: Props) {
         />
         {picked !== undefined && <Readout name={dates} detail={timeByPhase(bar)} />}
       </View>
-      <FigureLines figures={shares} lines={[Object.keys(shares)]} filter="all" />
+      {shares}
     </Card>
   );
 }

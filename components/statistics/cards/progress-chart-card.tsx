@@ -9,8 +9,9 @@ import { useKeptPick } from '@/contexts/kept-state';
 import { dayOfIso, type Day } from '@/domain/calendar';
 import type { ProgressChartData } from '@/domain/charts/progress-chart';
 import { clamp } from '@/domain/charts/shapes';
+import { currentDraftOf, type DraftedProject, type NumberedDraft } from '@/domain/drafts/drafts';
+import { draftName } from '@/domain/drafts/wording';
 import { formatCount, formatDateWithWeekday, formatNumber } from '@/domain/format';
-import type { DraftedProject as Project } from '@/domain/drafts/drafts';
 import { goalStatisticsOf } from '@/domain/statistics/goal-statistics';
 import { runningTotalOf, totalOn } from '@/domain/statistics/running-total';
 import { useManuscript } from '@/hooks/use-statistics';
@@ -20,42 +21,62 @@ import { Stepper } from '../stepper';
 import { VerdictLine } from '../verdict';
 import { ChartCard } from './chart-card';
 
-export function ProgressChartCard({ project, width }: { project: Project; width: number }) {
+function titleOf({ goal, targetWords }: NumberedDraft): string {
+  if (targetWords === null) return 'Running total';
+  return `${{ write: 'Road to', revise: 'Revising', cut: 'Cutting to' }[goal]} ${formatNumber(targetWords)}`;
+}
+
+export function ProgressChartCard({ project, width }: { project: DraftedProject; width: number }) {
   const calendar = useCalendar();
-  const { today } = calendar;
   const manuscript = useManuscript(project);
+  const draft = currentDraftOf(project);
   const { data, verdict } = useMemo(() => {
-    const { startCount, targetWords: target } = project;
-    const running = runningTotalOf(project, manuscript, calendar);
+    const { today } = calendar;
+    const { goal, targetWords: target, deadline } = currentDraftOf(project);
     const figures = goalStatisticsOf(project, manuscript, calendar);
-    const { likelyFinish, projectedFinish } = figures;
-    const deadline = project.deadline === null ? null : dayOfIso(project.deadline);
     return {
-      data: { running, startCount, target, deadline, likelyFinish, projectedFinish, today },
+      data: {
+        running: runningTotalOf(project, manuscript, calendar),
+        target,
+        falls: goal === 'cut',
+        deadline: deadline === null ? null : dayOfIso(deadline),
+        forecast: 'forecast' in figures.verdict ? figures.verdict.forecast : null,
+        today,
+      },
       verdict: verdictWording(figures, today),
     };
-  }, [project, manuscript, calendar, today]);
-  const title = data.target === null ? 'Running total' : `Road to ${formatNumber(data.target)}`;
+  }, [project, manuscript, calendar]);
+  const title = titleOf(draft);
   return (
-    <ChartCard testID="card-progress" title={title} subtitle="Whole project">
-      <VerdictLine {...verdict} />
-      <SelectableChart data={data} width={width} summary={`${title}. ${verdict.headline}`} />
+    <ChartCard
+      testID="card-progress"
+      title={title}
+      subtitle={draft.number > 1 ? draftName(draft) : 'Whole project'}
+    >
+      {verdict && <VerdictLine {...verdict} />}
+      <SelectableChart
+        data={data}
+        unit={draft.goal === 'revise' ? 'revised' : 'in all'}
+        width={width}
+        summary={`${title}. ${verdict?.headline ?? ''}`}
+      />
     </ChartCard>
   );
 }
 
 interface ChartProps {
   data: ProgressChartData;
+  unit: string;
   width: number;
   summary: string;
 }
 
-function SelectableChart({ data, width, summary }: ChartProps) {
+function SelectableChart({ data, unit, width, summary }: ChartProps) {
   const { running, today } = data;
   const [picked, pick] = useKeptPick<Day>('progress');
   const day = clamp(picked ?? running.last, running.first, running.last);
   const date = formatDateWithWeekday(day, today);
-  const total = `${formatCount(totalOn(day, running), 'word')} in all`;
+  const total = `${formatCount(totalOn(day, running), 'word')} ${unit}`;
   return (
     <>
       <ProgressChart

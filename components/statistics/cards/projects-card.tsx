@@ -49,15 +49,13 @@ export function ProjectsCard({ report, filter, scope }: PeriodCardProps) {
                 <LevelBar share={share} fill={phaseLook[filter].chart} />
               </View>
             )}
-            <AppText variant="caption">{workAndSessions(totals)}</AppText>
+            <AppText variant="caption">
+              {workAndSessions(totals, filter === 'all' ? undefined : report.measures[filter])}
+            </AppText>
           </View>
         );
       })}
-      <AppText variant="caption">
-        {rows.length === 0
-          ? 'No project has a session in this period.'
-          : `Shares are of the ${byTime ? 'time logged' : 'words added or cut'}.`}
-      </AppText>
+      <AppText variant="caption">Shares are of the {byTime ? 'time logged' : 'words added or cut'}.</AppText>
     </ChartCard>
   );
 }

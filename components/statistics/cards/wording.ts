@@ -1,7 +1,9 @@
-import type { Day } from '@/domain/calendar';
-import { formatCount, formatDuration, formatNumber, NO_VALUE } from '@/domain/format';
+import { weekdayOf, type Day } from '@/domain/calendar';
+import { formatCount, formatDuration, formatNearDate, formatNumber, formatWeekday } from '@/domain/format';
 import { PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
-import { formatRange, formatShortDuration } from '@/domain/statistics/format';
+import { formatRange } from '@/domain/statistics/format';
+import { amountOf, type Measure } from '@/domain/statistics/measure';
+import { formatAmount } from '@/domain/statistics/measure-wording';
 import type { PeriodReport } from '@/domain/statistics/period-report';
 import { isCalendarUnit } from '@/domain/statistics/periods';
 import { changesWords, secondsOf, type Totals } from '@/domain/statistics/totals';
@@ -25,18 +27,32 @@ export function wordsAndTime(
   return parts.filter(Boolean).join(' · ');
 }
 
-export function workDone(totals: Totals): string {
+/** Each stays whole when the line wraps. */
+export const joinFacts = (...facts: (string | false)[]) =>
+  facts.flatMap((fact) => (fact ? fact.replaceAll(' ', '\u00a0') : [])).join(' · ');
+
+/** "2,600 revised · 2h 00m": in a phase's measure if one is given, and otherwise all that there is. */
+export function workDone(totals: Totals, measure?: Measure): string {
   if (totals.sessions === 0) return 'No sessions';
-  const revised = totals.revised > 0 && `${formatNumber(totals.revised)} revised`;
+  const { words, cut, revised, ms } = totals;
+  const netWords = cut > 0 ? `${formatNumber(words)} net words` : formatCount(words, 'word');
+  const facts = [
+    revised > 0 && measure !== 'words' && formatAmount('revised', revised),
+    changesWords(totals) &&
+      !(measure === 'revised' && revised > 0) &&
+      (measure === 'changed' ? formatAmount(measure, amountOf(measure, totals)) : netWords),
+    ms > 0 && formatDuration(secondsOf(totals)),
+  ];
+  return facts.filter(Boolean).join(' · ') || 'No words or time logged';
+}
+
+export function workAndSessions(totals: Totals, measure?: Measure): string {
   return (
-    [wordsAndTime(totals, changesWords(totals)), revised].filter(Boolean).join(' · ') ||
-    'No words or time logged'
+    workDone(totals, measure) + (totals.sessions > 0 ? ` · ${formatCount(totals.sessions, 'session')}` : '')
   );
 }
 
-/** For a table or a legend, where no time is a dash. */
-export const shortTimeOf = ({ ms }: Totals) => (ms > 0 ? formatShortDuration(secondsOf({ ms })) : NO_VALUE);
-
-export function workAndSessions(totals: Totals): string {
-  return workDone(totals) + (totals.sessions > 0 ? ` · ${formatCount(totals.sessions, 'session')}` : '');
+/** "today", "Monday" within the last week, and otherwise the date. */
+export function formatLastWorked(day: Day, today: Day): string {
+  return today - day > 1 && today - day < 7 ? formatWeekday(weekdayOf(day)) : formatNearDate(day, today);
 }

@@ -1,8 +1,7 @@
 import type { Calendar } from '@/domain/calendar';
+import type { NumberedDraft } from '@/domain/drafts/drafts';
 import { NO_VALUE } from '@/domain/format';
 import type { Phase, PhaseFilter } from '@/domain/phases';
-import type { Goals } from '@/domain/statistics/goal-statistics';
-import type { PhaseStatistics } from '@/domain/statistics/phase-statistics';
 import type { ProjectStatistics } from '@/domain/statistics/project-statistics';
 
 export interface Reading {
@@ -20,12 +19,13 @@ export interface Figure extends Reading {
   met?: boolean;
 }
 
-/** By the statistic's key, in the order shown. */
+/** By the statistic's key. */
 export type Figures = Record<string, Figure>;
 
 export interface ProjectSource {
   statistics: ProjectStatistics;
-  goals: Goals;
+  /** The current one. */
+  draft: NumberedDraft;
   calendar: Calendar;
 }
 
@@ -36,7 +36,7 @@ export interface FigureSource extends ProjectSource {
 export const NO_SESSIONS = 'No sessions yet';
 export const NO_WORDS = 'No words logged';
 export const NO_TIME = 'No time logged';
-export const NO_GAIN = 'No net gain yet';
+export const NO_PACE = 'Needs words and a time';
 
 export const missing = (reason: string): Reading => ({ value: NO_VALUE, caption: reason });
 
@@ -44,18 +44,6 @@ export function readingOf<T>(value: T | null, read: (value: T) => Reading, reaso
   return value === null ? missing(reason) : read(value);
 }
 
-export function whyNoSpeed(sessions: number, time: number): string {
-  if (sessions === 0) return NO_SESSIONS;
-  return time === 0 ? NO_TIME : 'Needs a full minute';
-}
-
-/** A rate below zero is told as a cut: a writer is never said to have a negative speed. */
-export function rateLabel(rate: number | null, per: 'an hour' | 'a day'): string {
-  return `${rate !== null && Math.round(rate) < 0 ? 'Net cut' : 'Words'} ${per}`;
-}
-
-/** There are sessions, but none added or cut a word, as in most research. */
-export const isWordless = (figures: PhaseStatistics) =>
-  figures.sessionCount > 0 && figures.wordsGained === 0 && figures.wordsCut === 0;
-
-export const isMostlyCutting = (figures: PhaseStatistics) => figures.wordsCut > figures.wordsGained;
+/** Nothing was added or cut, as in most research. */
+export const isWordless = ({ wordsGained, wordsCut }: ProjectStatistics['all']) =>
+  wordsGained + wordsCut === 0;

@@ -1,33 +1,34 @@
+import { isDayOff, type Calendar } from '@/domain/calendar';
 import { formatCount, formatDate, formatNumber, formatWeekday } from '@/domain/format';
 import { formatHour } from '@/domain/statistics/format';
 import type { BestSlot, PhaseStatistics } from '@/domain/statistics/phase-statistics';
 
 import { NO_SESSIONS, NO_TIME, readingOf, type Figures, type FigureSource } from './figure';
 
-function streakCaption({ currentStreak, sessionsToday }: PhaseStatistics): string {
-  if (currentStreak === 0) return 'Start one today';
-  return sessionsToday > 0 ? 'Including today' : 'Keep it going today';
+function streakCaption({ currentStreak, sessionsToday }: PhaseStatistics, calendar: Calendar): string {
+  if (sessionsToday > 0) return 'Including today';
+  if (isDayOff(calendar.today, calendar)) return 'Today is a day off';
+  return currentStreak === 0 ? 'Start one today' : 'Keep it going today';
 }
 
-const BY_TIME_INSTEAD =
-  'It goes by time for Research and Editing, and wherever the words do not add up to a gain.';
+const BY_TIME_INSTEAD = 'It goes by time where the work is not mostly counted in words added.';
 
 export function habitFigures({ statistics, filter, calendar }: FigureSource) {
   const figures = statistics[filter];
   const [firstDay] = figures.days;
-  const slotReading = (slot: BestSlot | null, format: (value: number) => string) =>
+  const slotReading = (slot: BestSlot | null, format: (value: number) => string, whyNone: string) =>
     readingOf(
       slot,
       ({ value, by }) => ({ value: format(value), caption: `By ${by}` }),
-      firstDay ? NO_TIME : NO_SESSIONS,
+      firstDay ? whyNone : NO_SESSIONS,
     );
   return {
     currentStreak: {
       label: 'In a row',
       value: formatCount(figures.currentStreak, 'day'),
-      caption: streakCaption(figures),
+      caption: streakCaption(figures, calendar),
       explanation:
-        'Your current streak: days in a row with a session. Yesterday’s stands until today ends, and a running timer holds it.',
+        'Your current streak: days in a row with a session. Your days off do not break it, yesterday’s stands until today ends, and a running timer holds it.',
     },
     longestStreak: {
       label: 'Longest streak',
@@ -41,12 +42,12 @@ export function habitFigures({ statistics, filter, calendar }: FigureSource) {
     },
     mostProductiveWeekday: {
       label: 'Top weekday',
-      ...slotReading(figures.mostProductiveWeekday, formatWeekday),
+      ...slotReading(figures.mostProductiveWeekday, formatWeekday, NO_TIME),
       explanation: `The weekday with the most words in all. ${BY_TIME_INSTEAD}`,
     },
     mostProductiveHour: {
       label: 'Top hour',
-      ...slotReading(figures.mostProductiveHour, formatHour),
+      ...slotReading(figures.mostProductiveHour, formatHour, 'Needs a start and an end'),
       explanation: `The hour with the most words in all, each session being spread evenly from its start to its end. ${BY_TIME_INSTEAD}`,
     },
     activeDays: {
@@ -54,6 +55,11 @@ export function habitFigures({ statistics, filter, calendar }: FigureSource) {
       value: formatNumber(figures.activeDays),
       caption: firstDay ? `Since ${formatDate(firstDay.day, calendar.today)}` : NO_SESSIONS,
       explanation: 'Days with at least one session, whether or not it added words.',
+    },
+    activeWeeks: {
+      label: figures.activeWeeks === 1 ? 'Active week' : 'Active weeks',
+      value: formatNumber(figures.activeWeeks),
+      explanation: 'Calendar weeks with at least one session.',
     },
     mostFrequentPlace: {
       label: 'Top place',

@@ -1,21 +1,16 @@
 import { type IconName } from '@/components/common/icon';
 import { dayCount, type Day } from '@/domain/calendar';
-import { formatCount, formatDuration, formatNumber, formatSigned } from '@/domain/format';
-import type { PhaseFilter } from '@/domain/phases';
-import { paceOf } from '@/domain/statistics/measure';
+import { capitalise, formatCount, formatDuration, formatNumber } from '@/domain/format';
+import { PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
+import { amountOf, paceOf } from '@/domain/statistics/measure';
+import { MEASURE_NAMES, paceParts } from '@/domain/statistics/measure-wording';
 import type { PeriodReport } from '@/domain/statistics/period-report';
 import { isCalendarUnit, soFar } from '@/domain/statistics/periods';
-import {
-  averageSecondsOf,
-  gainedOf,
-  changesWords,
-  isOnlyTime,
-  secondsOf,
-  type Totals,
-} from '@/domain/statistics/totals';
+import { averageSecondsOf, changesWords, gainedOf, secondsOf, type Totals } from '@/domain/statistics/totals';
 
-import { NO_TIME, NO_WORDS, missing, rateLabel, readingOf, whyNoSpeed, type Figure } from './figure';
-import { writingAlone } from './speed-figures';
+import { leadingPhaseOf } from '../cards/leading-phase';
+import { NO_PACE, NO_TIME, NO_WORDS, missing, type Figure } from './figure';
+import { AMOUNT_MEANS, paceMeans } from './measure-figures';
 
 export interface HeadlineFigure extends Figure {
   icon: IconName;
@@ -23,14 +18,8 @@ export interface HeadlineFigure extends Figure {
   change?: string;
 }
 
-type Headline = Record<string, HeadlineFigure>;
-
-const NONE_IN_PERIOD = 'No sessions';
-
 const isUntimed = ({ sessions, ms }: Totals) => sessions > 0 && ms === 0;
-
-const signedDuration = (minutes: number) =>
-  (minutes < 0 ? '−' : '+') + formatDuration(Math.abs(minutes) * 60);
+const formatMinutes = (minutes: number) => formatDuration(minutes * 60);
 
 function addedAndCut(totals: Totals): string {
   const parts = [`${formatNumber(gainedOf(totals))}\u00a0added`, `${formatNumber(totals.cut)}\u00a0cut`];
@@ -38,88 +27,119 @@ function addedAndCut(totals: Totals): string {
 }
 
 function nameOfBefore({ period: { length }, range }: PeriodReport, today: Day): string {
-  if (!isCalendarUnit(length))
-    return `prior\u00a0${length === '365' ? 'year' : formatCount(dayCount(range), 'day').replace(' ', '\u00a0')}`;
-  return range.last > today ? `this point last\u00a0${length}` : `prior\u00a0${length}`;
+  if (isCalendarUnit(length))
+    return range.last > today ? `by this point last ${length}` : `the ${length} before`;
+  const days = dayCount(range);
+  return `the ${days === 1 ? 'day' : days === 365 ? 'year' : `${formatNumber(days)}\u00a0days`} before`;
 }
 
-export function headlineFigures(report: PeriodReport, filter: PhaseFilter, today: Day): Headline {
+/** Four tiles for a period that has sessions, led by the measure of its main phase. */
+export function headlineFigures(
+  report: PeriodReport,
+  filter: PhaseFilter,
+  today: Day,
+): Record<string, HeadlineFigure> {
   const totals = report.totals[filter];
-  const before = report.totalsBefore?.[filter];
-  const noWords = totals.sessions > 0 ? NO_WORDS : NONE_IN_PERIOD;
-  const averageSeconds = averageSecondsOf(totals);
-
-  const prior = nameOfBefore(report, today);
-  const speed = paceOf('words', totals);
+  const phase = leadingPhaseOf(report, filter);
+  const measure = report.measures[phase];
+  const inPhase =
+    filter === 'all' && report.totals[phase].sessions < totals.sessions
+      ? `In ${PHASE_NAMES[phase]}`
+      : undefined;
   const activeDays = report.activeDays[filter];
   const daysSoFar = Math.max(activeDays, dayCount(soFar(report.range, today)));
 
-  const change = (measure: (totals: Totals) => number | null, format = formatSigned) => {
-    if (!before || before.sessions + totals.sessions === 0) return undefined;
-    const [now, then] = [measure(totals), measure(before)];
+  const change = (
+    of: PhaseFilter,
+    read: (totals: Totals) => number | null,
+    [more, less]: [string, string],
+    format = formatNumber,
+  ) => {
+    const before = report.totalsBefore?.[of];
+    const [now, then] = [read(report.totals[of]), before ? read(before) : null];
     if (now === null || then === null) return undefined;
-    return Math.abs(now - then) < 0.5 ? `Same as ${prior}` : `${format(now - then)} on ${prior}`;
+    const name = nameOfBefore(report, today);
+    return Math.abs(now - then) < 0.5
+      ? `Same as ${name}`
+      : `${format(Math.abs(now - then))} ${now > then ? more : less} than ${name}`;
   };
 
-  const words: Headline = {
-    periodWords: {
-      label: 'Words',
-      icon: 'document-text',
-      value: formatNumber(totals.words),
-      caption: changesWords(totals) ? addedAndCut(totals) : noWords,
-      change:
-        changesWords(totals) || (before && changesWords(before)) ? change(({ words }) => words) : undefined,
-      explanation: 'Words added less words cut, in the sessions that started in this period.',
-    },
-    periodWordsPerHour: {
-      label: rateLabel(speed, 'an hour'),
-      icon: 'speedometer',
-      ...readingOf(
-        speed,
-        (known) => ({
-          value: formatNumber(Math.abs(known)),
-          caption: writingAlone(filter, known, paceOf('words', report.totals.writing)) ?? 'On average',
+  const periodWords: HeadlineFigure = {
+    label: totals.cut > 0 ? 'Net words' : 'Words',
+    icon: 'document-text',
+    value: formatNumber(totals.words),
+    caption: !changesWords(totals) ? NO_WORDS : totals.cut > 0 ? addedAndCut(totals) : 'Added',
+    // A month of cutting is not a worse month.
+    change: change(filter, ({ words }) => (words < 0 || !changesWords(totals) ? null : words), [
+      'more',
+      'fewer',
+    ]),
+    explanation: `${AMOUNT_MEANS.words}, in the sessions that started in this period.`,
+  };
+  const periodAmount: HeadlineFigure = {
+    label: MEASURE_NAMES[measure].amount,
+    icon: 'cut',
+    value: formatNumber(amountOf(measure, report.totals[phase])),
+    caption: filter === 'all' ? inPhase : `${formatNumber(totals.words)} net words`,
+    change: change(phase, (some) => amountOf(measure, some), ['more', 'fewer']),
+    explanation: `${AMOUNT_MEANS[measure]}, in this period’s ${PHASE_NAMES[phase]} sessions.`,
+  };
+  const pace = paceOf(measure, report.totals[phase]);
+  const parts = pace === null ? null : paceParts(measure, pace);
+  const gainingPaceOf = (some: Totals) => Math.max(0, paceOf(measure, some) ?? 0) || null;
+  const periodPace: HeadlineFigure = {
+    label: parts && measure !== 'time' ? capitalise(parts.unit) : MEASURE_NAMES[measure].pace,
+    icon: 'speedometer',
+    ...(parts
+      ? { value: parts.value, caption: inPhase ?? 'On average' }
+      : missing(measure === 'time' ? NO_TIME : NO_PACE)),
+    change:
+      measure === 'time'
+        ? change(phase, gainingPaceOf, ['longer', 'shorter'], formatMinutes)
+        : change(phase, gainingPaceOf, ['more', 'fewer']),
+    explanation: paceMeans(measure),
+  };
+  const periodSeconds: HeadlineFigure = {
+    label: 'Time',
+    icon: 'time',
+    ...(isUntimed(totals)
+      ? missing(NO_TIME)
+      : {
+          value: formatDuration(secondsOf(totals)),
+          caption: `On ${formatNumber(activeDays)} of ${formatCount(daysSoFar, 'day')}`,
         }),
-        changesWords(totals) ? whyNoSpeed(totals.sessions, totals.ms) : noWords,
-      ),
-      // A cut is compared only with a cut.
-      change: change((some) => {
-        const other = paceOf('words', some);
-        return speed !== null && other !== null && other < 0 === speed < 0 ? Math.abs(other) : null;
-      }),
-      explanation:
-        'This period’s net change in words, divided by its hours. Sessions under a minute, or with no time, are left out.',
-    },
+    change: change(
+      filter,
+      (some) => (isUntimed(some) ? null : secondsOf(some) / 60),
+      ['more', 'less'],
+      formatMinutes,
+    ),
+    explanation: 'The length of this period’s sessions added up, without pauses.',
   };
-  const time: Headline = {
-    periodSeconds: {
-      label: 'Time',
-      icon: 'time',
-      ...(isUntimed(totals)
-        ? missing(NO_TIME)
-        : {
-            value: formatDuration(secondsOf(totals)),
-            caption:
-              totals.sessions > 0
-                ? `On ${formatNumber(activeDays)} of ${formatCount(daysSoFar, 'day')}`
-                : NONE_IN_PERIOD,
-          }),
-      change: change((some) => (isUntimed(some) ? null : secondsOf(some) / 60), signedDuration),
-      explanation: 'The length of this period’s sessions added up, without pauses.',
-    },
-    periodSessions: {
-      label: 'Sessions',
-      icon: 'albums',
-      value: formatNumber(totals.sessions),
-      caption:
-        averageSeconds !== null
-          ? `${formatDuration(averageSeconds)} on average`
-          : totals.sessions > 0
-            ? `On ${formatCount(activeDays, 'day')}`
-            : 'None in this period',
-      change: change(({ sessions }) => sessions),
-      explanation: 'The sessions that started in this period, however short.',
-    },
+  const average = measure === 'time' && filter !== 'all' ? null : averageSecondsOf(totals);
+  const periodSessions: HeadlineFigure = {
+    label: 'Sessions',
+    icon: 'albums',
+    value: formatNumber(totals.sessions),
+    caption:
+      average === null ? `On ${formatCount(activeDays, 'day')}` : `${formatDuration(average)} on average`,
+    change: change(filter, ({ sessions }) => sessions, ['more', 'fewer']),
+    explanation: 'The sessions that started in this period, however short.',
   };
-  return isOnlyTime(totals) ? { ...time, ...words } : { ...words, ...time };
+
+  if (measure === 'words')
+    return { periodWords, periodWordsPerHour: periodPace, periodSeconds, periodSessions };
+  if (measure !== 'time')
+    return {
+      periodAmount,
+      ...(filter === 'all' ? { periodWords } : { periodPace }),
+      periodSeconds,
+      periodSessions,
+    };
+  return {
+    periodSeconds,
+    periodSessions,
+    periodPace,
+    ...(changesWords(totals) && { periodWords }),
+  };
 }

@@ -1,99 +1,126 @@
 import type { IconName } from '@/components/common/icon';
+import { NO_VALUE } from '@/domain/format';
+import type { PhaseFilter } from '@/domain/phases';
+import { MEASURE_NAMES } from '@/domain/statistics/measure-wording';
 
-import { isMostlyCutting, isWordless, type FigureSource, type Figures, type ProjectSource } from './figure';
-import { goalFigures } from './goal-figures';
+import { NO_SESSIONS, NO_TIME, isWordless, type FigureSource, type Figures } from './figure';
+import { goalFigures, whyNoPlan } from './goal-figures';
 import { habitFigures } from './habit-figures';
+import { measureFigures, phaseFigures } from './measure-figures';
 import { speedFigures } from './speed-figures';
 import { timeFigures } from './time-figures';
 import { wordFigures } from './word-figures';
 
-export interface FigureGroup {
-  title: string;
-  icon: IconName;
+export interface FigureLayout {
   figures: Figures;
-  /** Keys of `figures`: the one shown large, then those of each line. */
-  lead: string;
+  /** Keys of `figures`: the one shown large, then those of each line, where one alone is a row. */
+  lead?: string;
   lines: string[][];
 }
 
-/** The groups that follow the filter, led by whatever that phase's work is best measured in. */
-export function phaseGroups(source: FigureSource): FigureGroup[] {
-  const figures = source.statistics[source.filter];
-  const revises = source.filter === 'editing' && figures.wordsRevised > 0;
-  const wordsLead = revises ? 'wordsRevised' : isMostlyCutting(figures) ? 'wordsCut' : undefined;
-  const wordLines = [
-    ['wordsThisWeek'],
-    ['wordsThisMonth'],
-    ['wordsThisYear'],
-    ['totalWords'],
-    ['bestDayByWords'],
-  ];
-  const changes = ['wordsGained', 'wordsCut', 'wordsRevised'];
-  const [speedLead, otherSpeed] =
-    revises && figures.revisedPerHour !== null
-      ? ['revisedPerHour', 'averageWordsPerHour']
-      : ['averageWordsPerHour', 'revisedPerHour'];
-
-  const words: FigureGroup = {
-    title: 'Words',
-    icon: 'document-text',
-    figures: wordFigures(source),
-    lead: wordsLead ?? 'wordsToday',
-    lines: wordsLead
-      ? [changes.filter((key) => key !== wordsLead), ['wordsToday'], ...wordLines]
-      : [...wordLines, changes],
-  };
-  const time: FigureGroup = {
-    title: 'Time',
-    icon: 'time',
-    figures: timeFigures(source),
-    lead: 'totalSeconds',
-    lines: [
-      ['secondsToday', 'secondsThisWeek', 'sessionCount'],
-      ['averageSessionSeconds', 'medianSessionSeconds', 'longestSessionSeconds'],
-      ['bestDayByTime'],
-    ],
-  };
-  const speed: FigureGroup = {
-    title: 'Speed',
-    icon: 'speedometer',
-    figures: speedFigures(source),
-    lead: speedLead,
-    lines: [['bestWordsPerHour', 'worstWordsPerHour', otherSpeed], ['averageWordsPerActiveDay']],
-  };
-  const habit: FigureGroup = {
-    title: 'Habit',
-    icon: 'flame',
-    figures: habitFigures(source),
-    lead: 'currentStreak',
-    lines: [
-      ['longestStreak', 'weekStreak', 'activeDays'],
-      ['mostProductiveWeekday'],
-      ['mostProductiveHour'],
-      ['mostFrequentPlace'],
-    ],
-  };
-  return isWordless(figures) && !revises ? [time, habit, words, speed] : [words, time, speed, habit];
+export interface FigureGroup extends FigureLayout {
+  id: string;
+  title: string;
+  icon: IconName;
+  /** Why it has nothing to say, if it has not. */
+  whyEmpty?: string;
 }
 
-/** Beside the verdict, once there is a deadline to spread the words over. */
-export const DEADLINE_KEYS = ['todayTarget', 'wordsRemaining', 'daysToDeadline'];
+interface Overview {
+  top: FigureLayout;
+  /** Those that follow the filter, led by the phase's measure. */
+  groups: FigureGroup[];
+  finish: FigureGroup;
+}
 
-export const hasDeadlinePlan = ({ goals }: ProjectSource) =>
-  goals.targetWords !== null && goals.deadline !== null;
+const CELLS_IN_LINE = 3;
+/** These need their captions, so each has a line to itself. */
+const ROWS =
+  /^(bestDay|mostProductive|mostFrequent|topPace|lowestPace|requiredPerDay|projectedFinish|dailyGoal)/;
 
-/** It also takes the figures that are left out at the top, where they would only be dashes. */
-export function finishGroup(source: ProjectSource): FigureGroup {
+/** Every figure that is not `shownAbove`, in order. */
+function layOut(figures: Figures, shownAbove: string[], hasLead: boolean): FigureLayout {
+  const keys = Object.keys(figures).filter((key) => !shownAbove.includes(key));
+  const lead = hasLead ? keys.shift() : undefined;
+  const cells = keys.filter((key) => !ROWS.test(key));
+  const lines: string[][] = [];
+  while (cells.length > 0) lines.push(cells.splice(0, CELLS_IN_LINE));
+  return { figures, lead, lines: [...lines, ...keys.filter((key) => ROWS.test(key)).map((key) => [key])] };
+}
+
+function draftTop(source: FigureSource, figures: Figures): FigureLayout {
+  const known = (...keys: string[]) =>
+    keys.find((key) => figures[key] && figures[key].value !== NO_VALUE) ?? [];
+  const { verdict, wordsRemaining, daysToDeadline } = source.statistics.project;
+  const plan =
+    verdict.kind === 'notActive' || wordsRemaining === 0
+      ? []
+      : [
+          known('todayTarget', 'dailyGoalProgress'),
+          known('wordsRemaining'),
+          daysToDeadline ? known('workingDaysLeft', 'daysToDeadline') : [],
+        ].flat();
   return {
-    title: 'Finish',
-    icon: 'flag',
-    figures: goalFigures(source),
-    lead: 'likelyFinish',
-    lines: [
-      ['projectedFinish'],
-      ['requiredPerDay'],
-      ...(hasDeadlinePlan(source) ? [] : [DEADLINE_KEYS]),
-      ...(source.goals.targetWords === null ? [['progressPercent']] : []),
-    ],
+    figures,
+    lead: wordsRemaining === null ? undefined : 'progressPercent',
+    lines: plan.length > 0 ? [plan] : [],
+  };
+}
+
+function topOf(source: FigureSource, filter: PhaseFilter, goals: Figures): FigureLayout {
+  if (filter === 'all') return draftTop(source, goals);
+  if (source.statistics[filter].sessionCount === 0) return { figures: {}, lines: [] };
+  return layOut(phaseFigures(source, filter), [], true);
+}
+
+/** Places each figure once. */
+export function overviewOf(source: FigureSource): Overview {
+  const { statistics, filter } = source;
+  const figures = statistics[filter];
+  const goals = goalFigures(source);
+  const top = topOf(source, filter, goals);
+  const shownAbove = [top.lead ?? '', ...top.lines.flat()];
+  const group = (id: string, title: string, icon: IconName, own: Figures, whyEmpty?: string | false) => ({
+    id,
+    title,
+    icon,
+    // Under a phase, the top card has the one large figure.
+    ...layOut(own, shownAbove, filter === 'all' && !whyEmpty && figures.sessionCount > 0),
+    whyEmpty: figures.sessionCount === 0 ? NO_SESSIONS : whyEmpty || undefined,
+  });
+
+  const noWords = isWordless(figures) && 'None logged';
+  const words = group('words', 'Net words', 'document-text', wordFigures(source), noWords);
+  const time = group('time', 'Time', 'time', timeFigures(source), figures.totalSeconds === 0 && NO_TIME);
+  const speed = group(
+    'speed',
+    'Net speed',
+    'speedometer',
+    speedFigures(source),
+    noWords || (figures.averageWordsPerHour === null && NO_TIME),
+  );
+  const habit = group('habit', 'Habit', 'flame', habitFigures(source));
+  const { measure } = figures;
+  const own =
+    measure === 'revised' || measure === 'changed'
+      ? [group('measure', MEASURE_NAMES[measure].amount, 'cut', measureFigures(source))]
+      : [];
+
+  const { likelyFinish, projectedFinish, ...plan } = goals;
+  const noPlan = whyNoPlan(source);
+  return {
+    top,
+    groups: measure === 'words' ? [words, time, speed, habit] : [...own, time, habit, words, speed],
+    finish: {
+      id: 'finish',
+      title: 'Finish',
+      icon: 'flag',
+      ...layOut(
+        { likelyFinish: likelyFinish!, ...plan, projectedFinish: projectedFinish! },
+        shownAbove,
+        true,
+      ),
+      whyEmpty: noPlan,
+    },
   };
 }

@@ -19,11 +19,6 @@ export function timeFigures({ statistics, filter, calendar: { today, weekStart }
       ...sumOf(figures.totalSeconds, figures.sessionCount),
       explanation: 'The length of every session added up, leaving out the time that it was paused.',
     },
-    sessionCount: {
-      label: figures.sessionCount === 1 ? 'Session' : 'Sessions',
-      value: formatNumber(figures.sessionCount),
-      explanation: 'Every session, however short, and with or without a time.',
-    },
     secondsToday: {
       label: 'Today',
       ...sumOf(figures.secondsToday, figures.sessionsToday),
@@ -34,6 +29,11 @@ export function timeFigures({ statistics, filter, calendar: { today, weekStart }
       label: 'This week',
       ...sumOf(figures.secondsThisWeek, totalsWithin(figures.days, weekOf(today, weekStart)).sessions),
       explanation: 'The time in sessions that started in this calendar week.',
+    },
+    sessionCount: {
+      label: figures.sessionCount === 1 ? 'Session' : 'Sessions',
+      value: formatNumber(figures.sessionCount),
+      explanation: 'Every session, however short, and with or without a time.',
     },
     averageSessionSeconds: {
       label: 'Average',
@@ -52,7 +52,7 @@ export function timeFigures({ statistics, filter, calendar: { today, weekStart }
       explanation: 'Your longest single session, without its pauses.',
     },
     bestDayByTime: {
-      label: 'Fullest day',
+      label: 'Most in a day',
       ...readingOf(
         figures.bestDayByTime,
         (best) => ({ value: formatDuration(secondsOf(best)), caption: formatDate(best.day, today) }),

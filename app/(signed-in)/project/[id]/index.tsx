@@ -1,6 +1,6 @@
 import { OverviewTab } from '@/components/projects/overview-tab';
-import { ProjectFrame } from '@/components/projects/project-frame';
+import { useProjectTab } from '@/components/projects/project-frame';
 
 export default function OverviewRoute() {
-  return <ProjectFrame tab="Overview" content={OverviewTab} />;
+  return <OverviewTab {...useProjectTab()} />;
 }

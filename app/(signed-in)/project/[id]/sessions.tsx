@@ -1,6 +1,6 @@
-import { ProjectFrame } from '@/components/projects/project-frame';
+import { useProjectTab } from '@/components/projects/project-frame';
 import { SessionsTab } from '@/components/sessions/sessions-tab';
 
 export default function SessionsRoute() {
-  return <ProjectFrame tab="Sessions" content={SessionsTab} />;
+  return <SessionsTab {...useProjectTab()} />;
 }

@@ -4,42 +4,46 @@ import { StyleSheet, View } from 'react-native';
 
 import { Callout } from '@/components/common/callout';
 import { Card } from '@/components/common/card';
+import { DraftOffers } from '@/components/drafts/draft-offers';
 import { ProgressLine } from '@/components/projects/progress-line';
 import { space } from '@/constants/tokens';
-import type { Project } from '@/domain/records';
+import type { DraftedProject } from '@/domain/drafts/drafts';
 import { useAccessGate } from '@/hooks/use-access-gate';
 
 import { Explanation, FigureButton, useOpenFigure } from '../explanation';
 import { FigureLines } from '../figure-lines';
 import type { ProjectSource } from '../figures/figure';
-import { goalFigures } from '../figures/goal-figures';
-import { DEADLINE_KEYS, hasDeadlinePlan } from '../figures/overview-groups';
+import type { FigureLayout } from '../figures/overview-groups';
 import { verdictWording } from '../figures/verdict-wording';
 import { VerdictLine } from '../verdict';
 
 interface Props {
-  project: Project;
+  project: DraftedProject;
   source: ProjectSource;
+  layout: FigureLayout;
   /** The card's main button. */
   children: ReactNode;
 }
 
-/** Progress, the verdict and today's target: always of the whole project. */
-export function OnTrackCard({ project, source, children }: Props) {
-  const { statistics, calendar } = source;
-  const figures = goalFigures(source);
+/** Overview's top card under All: the current draft's progress, verdict and target for today. */
+export function DraftCard({
+  project,
+  source: { statistics, calendar },
+  layout: { figures, lead, lines },
+  children,
+}: Props) {
   const [openKey, onToggle] = useOpenFigure();
   const gated = useAccessGate();
   const edit = gated(() => router.push({ pathname: '/project-form', params: { id: project.id } }));
-  const hasTarget = project.targetWords !== null;
+  const verdict = verdictWording(statistics.project, calendar.today);
   return (
     <Card testID="card-on-track" style={styles.card}>
-      {hasTarget ? (
+      {lead ? (
         <View>
-          <FigureButton figureKey="progressPercent" open={openKey !== null} onToggle={onToggle}>
+          <FigureButton figureKey={lead} open={openKey !== null} onToggle={onToggle}>
             <ProgressLine project={project} large />
           </FigureButton>
-          {openKey !== null && <Explanation text={figures.progressPercent.explanation} filter="all" />}
+          {openKey !== null && <Explanation text={figures[lead]!.explanation} filter="all" />}
         </View>
       ) : (
         <ProgressLine project={project} large />
@@ -51,16 +55,12 @@ export function OnTrackCard({ project, source, children }: Props) {
           onPress={edit}
         />
       )}
-      {hasTarget ? (
-        <VerdictLine {...verdictWording(statistics.project, calendar.today)} />
-      ) : (
+      {verdict && <VerdictLine {...verdict} />}
+      {statistics.project.verdict.kind === 'noTarget' && (
         <Callout message="Set a target to see when you will finish" onPress={edit} />
       )}
-      {hasDeadlinePlan(source) && (
-        <View style={styles.plan}>
-          <FigureLines figures={figures} lines={[DEADLINE_KEYS]} filter="all" />
-        </View>
-      )}
+      {lines.length > 0 && <FigureLines figures={figures} lines={lines} filter="all" style={styles.plan} />}
+      <DraftOffers project={project} />
       {children}
     </Card>
   );
