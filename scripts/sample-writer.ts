@@ -101,13 +101,13 @@ export const NOVEL_STAGES: Stage[] = [
   { days: 14, phases: [...parts(3, 'research'), 'outlining'] },
   { days: 14, phases: [...parts(3, 'outlining'), 'research', 'writing'] },
   { days: 77, phases: [...parts(12, 'writing'), ...parts(2, 'editing'), 'research', 'outlining'] },
-  { days: 45, phases: [...parts(8, 'writing'), ...parts(9, 'editing'), 'research'] },
+  { days: 35, phases: [...parts(12, 'writing'), ...parts(4, 'editing'), 'research'] },
 ];
 
 const REWORKING = {
-  days: 22,
-  phases: [...parts(12, 'editing'), 'writing', 'research'],
-  twice: 0.1,
+  days: 30,
+  phases: [...parts(8, 'editing'), 'writing', 'research'],
+  twice: 0,
 } satisfies Stage;
 
 /** Without a target, the whole manuscript is worked through. */
@@ -118,7 +118,7 @@ export const SECOND_DRAFTS: Record<DraftGoal, Stage & { dueIn: number; targetWor
     dueIn: 60,
     targetWords: 80_000,
   },
-  revise: { ...REWORKING, dueIn: 23 },
+  revise: { ...REWORKING, dueIn: 18 },
   cut: { ...REWORKING, phases: parts(1, 'editing'), dueIn: 30, targetWords: 66_000 },
 };
 

@@ -58,6 +58,6 @@ function foldedTitle(groups: FigureGroup[]): string {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: space.xs },
+  card: { gap: space.xxs, paddingBottom: space.xs },
   name: { marginTop: space.sm },
 });

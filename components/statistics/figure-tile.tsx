@@ -55,7 +55,7 @@ export function FigureTile({
       </AppText>
       <AppText variant="caption">{caption}</AppText>
       {change !== undefined && (
-        <AppText variant="tag" color={color.secondaryOnGrey} style={styles.change}>
+        <AppText variant="caption" color={color.text} style={styles.change}>
           {change}
         </AppText>
       )}

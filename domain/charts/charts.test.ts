@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { dayOfIso, isoOfDay, weekdayOf } from '../calendar';
 import { formatFullDate } from '../format';
 import { PHASES } from '../phases';
-import { runningTotalOf } from '../statistics/running-total';
 import { noDayTotals } from '../statistics/totals';
 import { columnAt, layOutColumns, pathsByPhase } from './columns';
 import { cellOf, dayAt, heatBoundsOf, heatLevelsOf, heatYearAround, layOutHeatGrid } from './heat-grid';
@@ -164,6 +163,17 @@ describe('heat grid', () => {
 });
 
 describe('progress chart', () => {
+  function runningOf(days, start) {
+    const wordsOn = new Map(days.map(({ day, words }) => [day, words]));
+    const [first, last] = [Math.min(TODAY, ...wordsOn.keys()), Math.max(TODAY, ...wordsOn.keys())];
+    let total = start;
+    const totals = Array.from(
+      { length: last - first + 1 },
+      (_, index) => (total += wordsOn.get(first + index) ?? 0),
+    );
+    return { first, last, start, totals };
+  }
+
   test('any history, deadline and projection stays inside the canvas', () => {
     const anyDay = fc.integer({ min: TODAY - 3650, max: TODAY + 3 });
     const anyProject = fc.record({
@@ -171,24 +181,22 @@ describe('progress chart', () => {
       startCount: fc.nat(100_000),
       target: fc.option(fc.integer({ min: 1, max: 10_000_000 })),
       deadline: fc.option(fc.integer({ min: TODAY - 4000, max: TODAY + 60_000 })),
-      likelyFinish: fc.option(fc.integer({ min: TODAY, max: TODAY + 36_500 })),
-      projectedFinish: fc.option(fc.integer({ min: TODAY, max: TODAY + 36_500 })),
+      falls: fc.boolean(),
+      ahead: fc.array(fc.integer({ min: TODAY + 3, max: TODAY + 36_500 }), { minLength: 2, maxLength: 3 }),
     });
     fc.assert(
-      fc.property(anyProject, anyCanvas, ({ days, ...goals }, canvas) => {
-        const running = runningTotalOf(
-          days.toSorted((a, b) => a.day - b.day),
-          goals.startCount,
-          TODAY,
-        );
+      fc.property(anyProject, anyCanvas, ({ days, startCount, ahead, ...goals }, canvas) => {
+        const running = runningOf(days, startCount);
+        const [earliest, finish, latest = null] = ahead.toSorted((a, b) => a - b);
+        goals.forecast = goals.target === null ? null : { finish, range: { earliest, latest } };
         const layout = layOutProgressChart({ ...goals, running, today: TODAY }, canvas);
         expectReadable(layout, canvas);
         const drawn = [
           layout.linePath,
           layout.areaPath,
-          layout.evenPace?.path,
-          layout.likely?.path,
-          layout.projected?.path,
+          layout.evenPacePath,
+          layout.likelyPath,
+          layout.rangePath,
         ].join('');
         const points = drawn
           .split(/[MLZ]/)
@@ -202,31 +210,42 @@ describe('progress chart', () => {
     );
   });
 
-  const goals = {
-    startCount: 0,
-    target: 1200,
-    deadline: TODAY + 6,
-    likelyFinish: TODAY + 9,
-    projectedFinish: TODAY + 2,
-  };
-  const layoutFrom = (first) => {
-    const running = runningTotalOf(
-      [first, TODAY].map((day) => ({ day, words: 300 })),
-      0,
-      TODAY,
+  const forecast = { finish: TODAY + 9, range: { earliest: TODAY + 2, latest: TODAY + 12 } };
+  const goals = { target: 1200, falls: false, deadline: TODAY + 6, forecast, today: TODAY };
+  const layoutFrom = (first) =>
+    layOutProgressChart(
+      {
+        ...goals,
+        running: runningOf(
+          [first, TODAY].map((day) => ({ day, words: 300 })),
+          0,
+        ),
+      },
+      PHONE,
     );
-    return layOutProgressChart({ ...goals, running, today: TODAY }, PHONE);
-  };
 
-  test('the deadline and both finishes are marked on their own days', () => {
+  test('a cut is drawn on an axis that does not go down to zero', () => {
+    const running = runningOf([{ day: TODAY, words: -900 }], 92_000);
+    const { ticks, baseline, plot } = layOutProgressChart(
+      { ...goals, target: 84_000, falls: true, running },
+      PHONE,
+    );
+    expect(ticks[0].text).toBe('84k');
+    expect(baseline).toBeCloseTo(plot.y + plot.height);
+  });
+
+  test('the deadline, the likely finish and the ends of its range are on their own days', () => {
     const layout = layoutFrom(TODAY - 1);
     const { x } = layout.pointOn(TODAY);
     const arrival = (daysAhead) => ({
       x: expect.closeTo(x + daysAhead * (x - layout.pointOn(TODAY - 1).x)),
       y: layout.yOf(1200),
     });
-    expect([layout.evenPace.end, layout.likely.end, layout.projected.end]).toEqual([6, 9, 2].map(arrival));
-    expect(layout.deadlineX).toBe(layout.evenPace.end.x);
+    expect(layout.finish).toEqual(arrival(9));
+    expect(layout.deadlineX).toEqual(arrival(6).x);
+    const [, best, , worst] = layout.rangePath.match(/[\d.]+(?=,)/g).map(Number);
+    const dayWidth = x - layout.pointOn(TODAY - 1).x;
+    expect([best, worst].map((end) => Math.round((end - x) / dayWidth))).toEqual([2, 12]);
     expect(layout.dayAt(PHONE.width)).toBe(TODAY);
   });
 

@@ -21,12 +21,6 @@ export function formatAxisNumber(value: number, largest: number): string {
   return largest < 1_000_000 ? `${formatDecimal(value / 1000)}k` : `${formatDecimal(value / 1_000_000)}M`;
 }
 
-/** For tight spots: from six digits on, to the nearest thousand. */
-export function formatShortNumber(value: number): string {
-  const rounded = Math.round(value / 1000) * 1000;
-  return Math.abs(value) < 100_000 ? formatNumber(value) : formatAxisNumber(rounded, Math.abs(rounded));
-}
-
 /** For tight spots: from a hundred hours on, the minutes are dropped. */
 export function formatShortDuration(seconds: number): string {
   return Math.round(seconds / 60) < 100 * 60 ? formatDuration(seconds) : `${formatNumber(seconds / 3600)}h`;

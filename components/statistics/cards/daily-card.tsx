@@ -73,7 +73,9 @@ export function DailyCard(props: Props) {
       .filter((phase) => paceOf(report.measures[phase], report.totals[phase]) !== null)
       .map((phase) => ({ filter: phase, data: paceColumns(report, phase, tally.phases[phase].days) }));
   }, [report, filter, view, guide, tally]);
-  const name = { ...VIEW_LABELS, revised: 'Words revised', minutes: timeUnitOf(report.bars, filter) }[view];
+  const paceIsTime = filter !== 'all' && report.measures[filter] === 'time';
+  const labels = paceIsTime ? { ...VIEW_LABELS, speed: 'Session length' } : VIEW_LABELS;
+  const name = { ...labels, revised: 'Words revised', minutes: timeUnitOf(report.bars, filter) }[view];
   const title = `${name} per ${report.barUnit}`;
   return (
     <ChartCard
@@ -84,7 +86,7 @@ export function DailyCard(props: Props) {
       {views.length > 1 && (
         <SegmentedControl
           label="Measure"
-          choices={views.map((value) => ({ value, label: VIEW_LABELS[value] }))}
+          choices={views.map((value) => ({ value, label: labels[value] }))}
           value={view}
           onChange={(value) => pick({ view: value, under: filter })}
         />

@@ -8,15 +8,15 @@ import { SegmentedControl } from '@/components/common/segmented-control';
 import { color, phaseLook, radius, space, typeScale } from '@/constants/tokens';
 import { textWidth } from '@/domain/charts/labels';
 import { formatCount, formatNumber } from '@/domain/format';
-import { PHASES, PHASE_NAMES, type Phase } from '@/domain/phases';
+import { PHASE_NAMES, type Phase } from '@/domain/phases';
 import { isGain, type Finding } from '@/domain/statistics/findings';
 import { paceOf, type Measure } from '@/domain/statistics/measure';
 import { MEASURE_NAMES, formatPace, paceParts } from '@/domain/statistics/measure-wording';
 import { SPLITS, type Factor, type PaceGroup } from '@/domain/statistics/pace-groups';
-import type { PeriodReport } from '@/domain/statistics/period-report';
 import { useTextScale } from '@/hooks/use-text-scale';
 
 import { ChartCard, FoldedCard, type PeriodCardProps } from './chart-card';
+import { leadingPhaseOf } from './leading-phase';
 import { PACE_NEEDS, groupName } from './pace-wording';
 import { scopeOf } from './wording';
 
@@ -31,12 +31,6 @@ const FACTOR_CHOICES = [
 
 const MOST_PLACES = 6;
 const LONGEST_NAME_BESIDE = 16;
-
-/** Paces of different phases cannot be compared, so All shows one: Writing, or else the phase with the most time. */
-function mainPhaseOf({ totals, measures }: PeriodReport): Phase {
-  if (paceOf(measures.writing, totals.writing) !== null) return 'writing';
-  return PHASES.reduce((most, phase) => (totals[phase].ms > totals[most].ms ? phase : most), 'writing');
-}
 
 const highestOf = (groups: PaceGroup[]) => Math.max(0, ...groups.map(({ pace }) => pace ?? 0));
 const leaderOf = (groups: PaceGroup[]) => {
@@ -53,7 +47,7 @@ interface Props extends PeriodCardProps {
 }
 
 export function PaceCard({ report, filter, scope, factor: chosen, onFactor, focus }: Props) {
-  const phase = filter === 'all' ? mainPhaseOf(report) : filter;
+  const phase = leadingPhaseOf(report, filter);
   const measure = report.measures[phase];
   const choices = FACTOR_CHOICES.filter(({ value }) => value !== 'length' || measure !== 'time');
   const factor = choices.find(({ value }) => value === chosen)?.value ?? 'timeOfDay';

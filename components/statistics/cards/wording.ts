@@ -1,5 +1,12 @@
 import { weekdayOf, type Day } from '@/domain/calendar';
-import { formatCount, formatDuration, formatNearDate, formatNumber, formatWeekday } from '@/domain/format';
+import {
+  formatCount,
+  formatDayMonth,
+  formatDuration,
+  formatNearDate,
+  formatNumber,
+  formatWeekday,
+} from '@/domain/format';
 import { PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
 import { formatRange } from '@/domain/statistics/format';
 import { amountOf, type Measure } from '@/domain/statistics/measure';
@@ -52,7 +59,11 @@ export function workAndSessions(totals: Totals, measure?: Measure): string {
   );
 }
 
+const MOST_DAYS_WITHOUT_YEAR = 300;
+
 /** "today", "Monday" within the last week, and otherwise the date. */
 export function formatLastWorked(day: Day, today: Day): string {
-  return today - day > 1 && today - day < 7 ? formatWeekday(weekdayOf(day)) : formatNearDate(day, today);
+  const ago = today - day;
+  if (ago <= 1 || ago > MOST_DAYS_WITHOUT_YEAR) return formatNearDate(day, today);
+  return ago < 7 ? formatWeekday(weekdayOf(day)) : formatDayMonth(day);
 }

@@ -1,100 +1,141 @@
 import fc from 'fast-check';
 
+import { currentDraftOf, draftsOf } from '@/domain/drafts/drafts';
 import { PHASES, PHASE_FILTERS } from '@/domain/phases';
-import { findingsOf } from '@/domain/statistics/findings';
+import { draftReportOf } from '@/domain/statistics/draft-report';
 import { formatRoughSpan } from '@/domain/statistics/format';
 import { periodReportOf } from '@/domain/statistics/period-report';
-import { projectStatisticsOf } from '@/domain/statistics/project-statistics';
-import { tallySessions } from '@/domain/statistics/tally';
-import { aCalendar, logged } from '@/testing/calendar';
-import { HARD_RECORDS, NOW, recordsOf, session } from '@/testing/statistics/hard-histories';
-import { anyCase } from '@/testing/statistics/cases';
+import { DAY_MS, HOUR_MS } from '@/domain/time-units';
+import { tallyCase } from '@/scripts/statistics-case';
+import { aCase, anyCase } from '@/testing/statistics/cases';
 
-import { goalReading } from '../cards/bar-reading';
-import { paceColumns, timeColumns, wordColumns } from '../cards/daily-columns';
-import { findingWording, groupName, withoutFinding } from '../cards/pace-wording';
+import {
+  goalLineOf,
+  paceColumns,
+  revisedColumns,
+  timeColumns,
+  viewsOf,
+  wordColumns,
+} from '../cards/daily-columns';
+import { phaseRowsOf } from '../cards/phase-rows';
+import { workDone } from '../cards/wording';
+import { draftSummary } from './goal-figures';
 import { headlineFigures } from './headline-figures';
-import { DEADLINE_KEYS, finishGroup, hasDeadlinePlan, phaseGroups } from './overview-groups';
-import { shareFigures } from './share-figures';
+import { overviewOf } from './overview-groups';
 import { verdictWording } from './verdict-wording';
 
-function screenOf(
-  { project: goals, sessions, now = NOW, timeZone = 'America/New_York' },
-  filter = 'all',
-  length = '7',
-) {
-  const calendar = aCalendar(now, { timeZone });
-  const tally = tallySessions(logged(sessions, timeZone), calendar);
-  const source = { statistics: projectStatisticsOf(tally, goals, calendar), goals, calendar, filter };
-  const groups = [...phaseGroups(source), finishGroup(source)];
-  const report = periodReportOf(tally, { length, stepsBack: 0 }, calendar);
-  const figures = Object.assign(
-    headlineFigures(report, filter, calendar.today),
-    shareFigures(source),
-    ...groups.map((group) => group.figures),
+/** A Wednesday. */
+const NOW = '2027-01-06T18:00:00Z';
+const at = (daysAgo, hour = 9) => Date.parse('2027-01-06') - daysAgo * DAY_MS + hour * HOUR_MS;
+const session = (phase, daysAgo, words, minutes = 60, fields = {}) => [
+  at(daysAgo),
+  minutes,
+  words,
+  { phase, ...fields },
+];
+const everyDay = (count, words, from = 1, fields = {}) =>
+  Array.from({ length: count }, (_, index) => session('writing', from + index, words, 60, fields));
+const revising = (count, wordsRevised, from = 1) =>
+  everyDay(count, -207, from, { phase: 'editing', wordsRevised });
+const due = (targetWords, deadline, rest) => ({ targetWords, deadline, ...rest });
+const draft = (goal, daysAgo, targetWords, deadline) => ({
+  drafts: [{ goal, startedAt: new Date(at(daysAgo, 0)).toISOString(), targetWords, deadline }],
+});
+const history = (project, sessions, rules) => aCase(NOW, project, sessions, rules);
+
+const keysOf = ({ lead, lines }) => [lead ?? [], ...lines].flat();
+
+function screenOf(input, filter = 'all', length = '7') {
+  const worked = tallyCase(input);
+  const { statistics, project, tally, calendar } = worked;
+  const source = { statistics, draft: currentDraftOf(project), calendar, filter };
+  const overview = overviewOf(source);
+  const shown = [overview.top, ...overview.groups, overview.finish].flatMap((layout) =>
+    keysOf(layout).map((key) => [key, layout.figures[key]]),
   );
-  const { headline, detail } = verdictWording(source.statistics.project, calendar.today);
-  return { source, tally, groups, figures, report, verdict: `${headline}. ${detail}` };
+  const report = periodReportOf(tally, { length, stepsBack: 0 }, calendar);
+  const verdict = verdictWording(statistics.project, calendar.today);
+  return {
+    ...worked,
+    ...overview,
+    source,
+    report,
+    keys: shown.map(([key]) => key),
+    figures: Object.fromEntries(shown),
+    tiles: report.totals[filter].sessions > 0 ? headlineFigures(report, filter, calendar.today) : {},
+    verdict:
+      verdict && `${verdict.headline} | ${verdict.detail}`.replaceAll(/([A-Z][a-z]{2}) (\d+)\b/g, '$2 $1'),
+  };
 }
 
-const historyOf = ({ projects, sessions }) => ({ project: projects[0], sessions });
-const history = (goals, ...facts) => historyOf(recordsOf(goals, facts));
-const everyDay = (count, words, apart = 1, from = 1) =>
-  Array.from({ length: count }, (_, index) => session('writing', from + index * apart, words));
+const SPECIFIED =
+  `totalWords totalSeconds sessionCount averageSessionSeconds medianSessionSeconds longestSessionSeconds
+  averageWordsPerHour bestWordsPerHour worstWordsPerHour wordsToday wordsThisWeek wordsThisMonth wordsThisYear secondsToday
+  secondsThisWeek currentStreak longestStreak bestDayByWords bestDayByTime averageWordsPerActiveDay activeDays
+  mostProductiveWeekday mostProductiveHour mostFrequentPlace progressPercent wordsRemaining daysToDeadline requiredPerDay
+  projectedFinish`.split(/\s+/);
 
-test('whatever the history, every figure is placed once, and none is broken or a negative speed', () => {
+test('whatever the history, each specified figure is placed once, none is broken, and only a net speed is negative', () => {
   fc.assert(
     fc.property(anyCase(), fc.constantFrom(...PHASE_FILTERS), (input, filter) => {
-      const { source, groups, figures, verdict } = screenOf(input, filter);
-      const placed = [
-        ...(source.goals.targetWords === null ? [] : ['progressPercent']),
-        ...(hasDeadlinePlan(source) ? DEADLINE_KEYS : []),
-        ...groups.flatMap(({ lead, lines }) => [lead, ...lines.flat()]),
-      ];
-      expect(placed.toSorted()).toEqual(groups.flatMap((group) => Object.keys(group.figures)).toSorted());
-      expect(Object.keys(figures)).toHaveLength(40 + 4);
-      for (const [key, { value, caption = '', change = '' }] of Object.entries(figures)) {
-        expect(`${value} | ${caption} | ${change} | ${verdict}`).not.toMatch(
-          /NaN|∞|undefined|null|[-−+]0m?(\s|$)|\b60[ms]/,
-        );
-        if (/Per|best/.test(key)) expect(value + caption).not.toContain('−');
-        if (/^best/.test(key)) expect(value).not.toMatch(/^0m?$/);
-      }
+      const { keys, figures, tiles, verdict, report, tally, calendar } = screenOf(input, filter);
+      expect(keys).toEqual(expect.arrayContaining(SPECIFIED));
+      expect(new Set(keys).size).toBe(keys.length);
+      const rows = phaseRowsOf(report, tally, calendar).map((row) => Object.values(row).join(' | '));
+      const texts = Object.entries({ ...figures, ...tiles }).map(
+        ([key, { label, value, caption, change }]) => {
+          if (/pace|period.*Hour/i.test(key)) expect(value).not.toContain('−');
+          return [label, value, caption, change].join(' | ');
+        },
+      );
+      expect([...texts, ...rows, verdict].join('\n')).not.toMatch(
+        /NaN|∞|undefined|null|[-−+]0m?(\s|$)|\b60[ms]/,
+      );
     }),
   );
 });
 
 describe('the verdict', () => {
-  const due = (targetWords, deadline) => ({ targetWords, deadline });
+  const slowing = [...everyDay(14, 1000, 15), ...everyDay(14, 500)];
 
   test.each([
+    ['On track: 15 Jan | At your pace of the last 10 days', due(20_000, '2027-01-16'), everyDay(10, 1000)],
+    ['About 2 days late: 15 Jan', due(20_000, '2027-01-13'), everyDay(10, 1000)],
+    ['About five weeks late: 14 Feb', due(50_000, '2027-01-10'), everyDay(10, 1000)],
+    ['Likely to finish 15 Jan', due(20_000, null), everyDay(10, 1000)],
     [
-      'About three months late. Jul 6, at your pace of the last four weeks',
-      due(80_000, '2027-03-31'),
-      everyDay(14, 2000, 7, 3),
-    ],
-    [
-      'On track, to the day. Jan 15, at your pace of the last 10 days',
-      due(20_000, '2027-01-15'),
+      'Deadline passed | Likely to finish 15 Jan. At your pace',
+      due(20_000, '2027-01-01'),
       everyDay(10, 1000),
     ],
+    ['Too soon to tell | A forecast needs 1 more day', due(20_000, '2027-01-15'), everyDay(6, 1000)],
+    ['did not add more than they cut', due(20_000, null), everyDay(10, -5)],
+    ['No sessions in the last four weeks', due(20_000, null), everyDay(10, 500, 36)],
     [
-      'On track, to the day. Jan 15,',
-      due(20_000, '2027-01-15'),
-      [...everyDay(10, 1000), session('research', 0, 0, 5)],
+      'Today’s work counts toward a forecast',
+      due(20_000, null),
+      [...everyDay(10, 500, 36), session('writing', 0, 1500)],
     ],
-    ['On track, with 1 day to spare', due(20_000, '2027-01-16'), everyDay(10, 1000)],
-    ['On track, about five weeks early', due(20_000, '2027-02-20'), everyDay(10, 1000)],
-    ['2 days late', due(20_000, '2027-01-13'), everyDay(10, 1000)],
-    ['Likely to finish Jan 15', due(20_000, null), everyDay(10, 1000)],
-    ['Too soon to tell. A forecast needs 1 more day', due(20_000, '2027-01-15'), everyDay(6, 1000)],
-    ['The draft has not grown in the last 10 days', due(20_000, null), everyDay(10, -5)],
-    ['Deadline passed. Jan 15,', due(20_000, '2027-01-01'), everyDay(10, 1000)],
-    ['Target reached. 250 words over', due(750, '2027-01-01'), everyDay(1, 1000, 1, 9)],
-  ])('%s', (expected, goals, sessions) => {
-    expect(screenOf(history(goals, ...sessions)).verdict.replace(/(\d+) (Jan|Jul)/, '$2 $1')).toContain(
-      expected,
-    );
+    ['Target reached | 250 words over', due(750, '2027-01-01'), everyDay(1, 1000)],
+    ['8,000 words over the target', due(84_000, null, { startCount: 92_000 }), []],
+    [
+      'On track: 25 Jan | 20 Jan at your best recent week, 4 Feb at your worst. More weeks like your worst would make you late.',
+      due(36_000, '2027-01-27'),
+      slowing,
+    ],
+    [/^On track: 25 Jan \| .* 4 Feb at your worst$/, due(36_000, '2027-02-04'), slowing],
+    ['at your best recent week, 18 Jan or later at your worst', due(30_500, null), everyDay(21, 1000, 8)],
+    [
+      'On track: 12 Jan',
+      { startCount: 20_000, targetWords: 20_000 },
+      revising(7, 1400),
+      draft('revise', 7, 19_600, '2027-01-20'),
+    ],
+    ['No words revised were logged', { startCount: 20_000 }, everyDay(8, 5), draft('revise', 9, 20_000)],
+    ['Revision finished', { startCount: 9000 }, revising(2, 5000), draft('revise', 9, 9000)],
+    ['Target reached | 14 words under', { startCount: 9000 }, revising(2, 5000), draft('cut', 9, 8600)],
+  ])('%s', (expected, project, sessions, rules = {}) => {
+    expect(screenOf(history(project, sessions, rules)).verdict).toMatch(expected);
   });
 
   test('a far finish is told no more exactly than it is known', () => {
@@ -108,190 +149,247 @@ describe('the verdict', () => {
     ]);
   });
 
-  test('the figures of a deadline tomorrow agree, and none calls the finish late', () => {
-    const { figures, verdict } = screenOf(history(due(1000, '2027-01-07'), session('writing', 0, 400)));
-    expect(figures.todayTarget).toMatchObject({ value: '500', caption: '400 so far', met: false });
-    expect(figures.requiredPerDay).toMatchObject({
-      value: '300',
-      caption: 'More today, and on each day after',
+  test('a slowing writer gets one story: the projection is named by its basis, and no days are to spare', () => {
+    const { figures, verdict } = screenOf(history(due(36_000, '2027-01-27'), slowing));
+    expect(figures.projectedFinish).toMatchObject({
+      label: 'At your last 14 active days',
+      caption: '500 words every day',
     });
-    expect(figures.projectedFinish.caption).toBe('At 400 words a day');
-    expect(verdict).toMatch(/^Too soon/);
+    expect(verdict + JSON.stringify(figures)).not.toMatch(/to spare|If you write/);
   });
 
-  test('a passed deadline is named, unless the target was reached', () => {
-    const shown = (...sessions) =>
-      JSON.stringify(screenOf(history(due(500, '2027-01-01'), ...sessions)).figures);
-    expect(shown()).toContain('"value":"0","caption":"Deadline passed"');
-    expect(shown(session('writing', 9, 500))).not.toContain('Deadline passed');
+  test.each(['paused', 'complete', 'archived'])(
+    'a project that is %s gets no verdict and no plan',
+    (status) => {
+      const { verdict, top, finish } = screenOf(
+        history(due(20_000, '2027-01-13', { status, dailyGoalWords: 5 }), everyDay(10, 1000)),
+      );
+      expect([verdict, top.lines, finish.whyEmpty.toLowerCase()]).toEqual([null, [], status]);
+    },
+  );
+});
+
+describe('the plan for today', () => {
+  test('once today’s target is met, nothing more is asked', () => {
+    const { figures } = screenOf(history(due(1000, '2027-01-07'), [session('writing', 0, 500)]));
+    expect(figures.todayTarget).toMatchObject({ value: '500', met: true });
+    expect(figures.requiredPerDay).toMatchObject({
+      label: 'Required per day',
+      value: '250',
+      caption: 'Average over 2 days',
+    });
+  });
+
+  test('a revision is planned in words revised and working days', () => {
+    const rules = { ...draft('revise', 1, 12_600, '2027-01-12'), daysOff: ['sat', 'sun'] };
+    const { top, figures, source } = screenOf(history({ startCount: 12_600 }, revising(1, 2600, 0), rules));
+    expect(top.lines[0].map((key) => `${figures[key].value} ${figures[key].label}`)).toEqual([
+      '2,520 Today’s target',
+      '10,000 To revise',
+      '5 Working days left',
+    ]);
+    expect([figures.todayTarget.met, draftSummary(source)]).toEqual([true, 'Draft 2: 20% revised']);
+  });
+
+  test('a day off asks for nothing', () => {
+    const { figures } = screenOf(
+      history(due(9000, '2027-02-01', { dailyGoalWords: 500 }), everyDay(2, 5), { daysOff: ['wed'] }),
+    );
+    expect(figures).toMatchObject({
+      todayTarget: { value: 'Day off' },
+      currentStreak: { caption: 'Today is a day off' },
+    });
+    expect(figures.dailyGoalProgress).toBeUndefined();
+  });
+
+  test('with no deadline the daily goal leads, and Editing’s cuts undo no Writing', () => {
+    const { top, figures } = screenOf(
+      history({ dailyGoalWords: 500 }, [session('writing', 0, 700), session('editing', 0, -400)]),
+    );
+    expect(top.lines).toEqual([['dailyGoalProgress']]);
+    expect(figures.dailyGoalProgress).toMatchObject({ value: '700 of 500', met: true });
   });
 
   test.each([
-    ['Set a target', {}, [session('writing', 0, 100)]],
+    ['No target', {}, [session('writing', 0, 100)]],
     ['No sessions yet', { targetWords: 500 }, []],
     ['Target reached', { targetWords: 100 }, [session('writing', 0, 100)]],
-    ['No net gain lately', { targetWords: 500 }, [session('editing', 0, -100)]],
+    ['No progress in them', { targetWords: 500 }, [session('editing', 0, -100)]],
     ['Over a century away', { targetWords: 10_000_000 }, [session('writing', 0, 1)]],
-  ])('a missing projection says "%s"', (caption, goals, sessions) => {
-    expect(screenOf(history(goals, ...sessions)).figures.projectedFinish).toMatchObject({
+  ])('a missing projection says "%s"', (caption, project, sessions) => {
+    expect(screenOf(history(project, sessions)).figures.projectedFinish).toMatchObject({
       value: '—',
       caption,
     });
   });
 });
 
-test('in a month of cuts the records are cuts, and a session of 0 words wins nothing', () => {
-  const { figures, groups } = screenOf(
-    history(
-      {},
-      session('editing', 2, -900, 60),
-      session('editing', 1, -400, 20),
-      session('editing', 0, 0, 40),
-    ),
-  );
-  expect(groups[0].lead).toBe('wordsCut');
-  expect(figures).toMatchObject({
-    bestDayByWords: { label: 'Biggest cut', value: '900' },
-    worstWordsPerHour: { label: 'Fastest cut', value: '1,200' },
-    bestWordsPerHour: { value: '—' },
-    averageWordsPerHour: { label: 'Net cut an hour', value: '650' },
-    periodWordsPerHour: { label: 'Net cut an hour', value: '650' },
-  });
-});
-
-test('sessions with no time keep their days and words, and are never said to have taken 0m', () => {
-  const { figures } = screenOf(historyOf(HARD_RECORDS['no times']()));
-  expect(JSON.stringify(figures)).not.toMatch(/\b0m|\b1s|No sessions/);
-  expect(figures.currentStreak).toMatchObject({ value: '4 days', caption: 'Including today' });
-  expect(figures.totalSeconds).toMatchObject({ value: '—', caption: 'No time logged' });
-});
-
-describe('each phase on its own terms', () => {
-  const mixed = history(
-    { startCount: 1000, dailyGoalWords: 500 },
-    session('writing', 13, 300, 60),
-    session('research', 1, 0, 60),
-    session('writing', 0, 700, 60),
-    { ...session('editing', 0, -400, 30), wordsRevised: 1500 },
-  );
+describe('each phase in its own measure', () => {
+  const mixed = history({ startCount: 1000, dailyGoalWords: 500 }, [
+    session('writing', 13, 300),
+    session('research', 1, 0),
+    session('writing', 0, 700),
+    session('editing', 0, -400, 30, { wordsRevised: 1500 }),
+  ]);
+  const said = ({ value, label }) => `${value} ${label}`;
   const lastDays = ({ columns }, count = 3) =>
     columns.slice(-count).map((column) => column.map(({ value }) => value));
 
-  test('research leads with time and habit, and has no speed rather than a speed of zero', () => {
-    const { groups, figures } = screenOf(mixed, 'research');
-    expect(groups.slice(0, 2).map(({ title }) => title)).toEqual(['Time', 'Habit']);
-    for (const key of ['averageWordsPerHour', 'bestDayByWords', 'periodWordsPerHour']) {
-      expect(figures[key]).toMatchObject({ value: '—', caption: 'No words logged' });
-    }
+  test('a revision leads with words revised, one unit to a card, and its net speed is named as net', () => {
+    const input = history({ startCount: 9000 }, [session('editing', 0, -207, 120, { wordsRevised: 2600 })]);
+    const { figures, groups, tiles, report } = screenOf(input, 'editing');
+    expect(
+      [figures.amount, figures.pace, figures.topPace, tiles.periodAmount, tiles.periodPace].map(said),
+    ).toEqual([
+      '2,600 Words revised',
+      '1,300 Revised an hour',
+      '1,300 Top speed',
+      '2,600 Words revised',
+      '1,300 Revised an hour',
+    ]);
+    expect(groups.map(({ title }) => title)).toEqual([
+      'Words revised',
+      'Time',
+      'Habit',
+      'Net words',
+      'Net speed',
+    ]);
+    expect(keysOf(groups[4]).map((key) => figures[key].value)).toEqual(['−104', '−104', '−104']);
+    expect(tiles.periodAmount.caption).toBe('−207 net words');
+    expect(Object.keys(screenOf(input).tiles)[0]).toBe('periodAmount');
+    expect(viewsOf(report, 'all').opening).toBe('revised');
+    expect(lastDays(revisedColumns(report), 1)).toEqual([[2600]]);
+    expect(workDone(report.totals.editing, 'revised')).toBe('2,600 revised · 2h 00m');
   });
 
-  test('editing leads with words revised', () => {
-    const { groups } = screenOf(mixed, 'editing');
-    expect([0, 2].map((index) => groups[index].figures[groups[index].lead].value)).toEqual([
-      '1,500',
-      '3,000',
+  test('research leads with time, and its words and speed fold away', () => {
+    const { figures, groups, tiles, report } = screenOf(mixed, 'research');
+    expect([figures.amount, figures.pace, figures.lastActiveDay].map(said)).toEqual([
+      '1h 00m Of research',
+      '1h 00m A session',
+      'Yesterday Last worked',
+    ]);
+    expect(groups.map(({ id, whyEmpty }) => whyEmpty ?? id)).toEqual([
+      'time',
+      'habit',
+      'None logged',
+      'None logged',
+    ]);
+    expect(Object.keys(tiles)).toEqual(['periodSeconds', 'periodSessions', 'periodPace', 'periodActiveDays']);
+    expect(viewsOf(report, 'research')).toEqual({ views: ['minutes', 'speed'], opening: 'minutes' });
+  });
+
+  test('this week stands beside the usual week up to the same weekday', () => {
+    const { figures } = screenOf(history({}, everyDay(17, 100, 0)), 'writing');
+    expect(said(figures.secondsThisWeek)).toBe('3h 00m This week,\nusually 3h 00m');
+  });
+
+  test('Minutes per phase leaves out a phase never used, and spells each unit out', () => {
+    const input = history({ startCount: 900 }, [session('research', 40, 0), session('editing', 2, -3)]);
+    const { report, tally, calendar } = screenOf(input);
+    expect(
+      phaseRowsOf(report, tally, calendar).map((row) =>
+        Object.values(row).join('|').replaceAll('\u00a0', ' '),
+      ),
+    ).toEqual([
+      expect.stringMatching(/^research\|No sessions\|\|Last worked (27 Nov|Nov 27)$/),
+      'editing|1h 00m · 100%|3 added or cut · 3 added or cut an hour|1 session in 1 week · last worked Monday',
     ]);
   });
 
-  test('All names the start count, the net goal and the speed of Writing alone', () => {
-    const { figures } = screenOf(mixed);
-    expect(figures.totalWords.caption).toBe('1,000 at start + 600');
-    expect(figures.wordsToday.caption).toBe('Daily goal 500 net');
+  test('All gives the speed of Writing alone', () => {
+    const { figures, tiles } = screenOf(mixed);
     expect(figures.averageWordsPerHour.caption).toBe('500 in Writing alone');
+    expect(figures.bestDayByTime.label).toBe('Most in a day');
+    expect(screenOf(mixed, 'all', '30').tiles.periodWordsPerHour).toMatchObject({
+      value: '500',
+      caption: 'In Writing',
+    });
+    expect(tiles.periodSeconds.caption).toBe('On 2 of 7 days');
   });
 
-  test('the headline is compared only with a period that the project spanned', () => {
-    expect(screenOf(mixed).figures.periodSeconds.change).toMatch(/^\+1h 30m on prior\s7\sdays$/);
-    expect(screenOf(mixed, 'writing').figures.periodSessions.change).toMatch(/^Same as prior/);
-    expect(screenOf(mixed, 'all', 'week').figures.periodWords.change).toMatch(
-      /^\+300 on this point last\sweek$/,
-    );
-    expect(screenOf(mixed, 'all', 'month').figures.periodWords.change).toBeUndefined();
-  });
-
-  test('the headline counts the active days among those that have come', () => {
-    expect(screenOf(mixed).figures.periodSeconds.caption).toBe('On 2 of 7 days');
-    expect(screenOf(mixed, 'writing', 'month').figures.periodSeconds.caption).toBe('On 1 of 6 days');
+  test('a tile is compared in words, and only with a period that the project spanned', () => {
+    const changeIn = (...rest) => screenOf(...rest).tiles.periodWords.change?.replace('\u00a0', ' ');
+    const slower = history({}, [session('writing', 13, 1007), session('writing', 0, 500)]);
+    expect(changeIn(slower)).toBe('507 fewer than the 7 days before');
+    expect(changeIn(slower, 'all', 'week')).toBe('500 more than by this point last week');
+    expect(changeIn(slower, 'all', 'month')).toBeUndefined();
+    const { tally, calendar } = screenOf(slower);
+    const oneDay = { length: 'range', range: { first: calendar.today, last: calendar.today } };
+    expect(
+      headlineFigures(periodReportOf(tally, oneDay, calendar), 'all', calendar.today).periodWords.change,
+    ).toBe('500 more than the day before');
   });
 
   test('a day’s gains and cuts are drawn apart, and research is a sliver', () => {
     const { report } = screenOf(mixed);
-    expect(lastDays(wordColumns(report, 'all', null))).toEqual([[], [0], [700, -400]]);
+    expect(lastDays(wordColumns(report, 'all'))).toEqual([[], [0], [700, -400]]);
     expect(lastDays(timeColumns(report, PHASES, 'all'))).toEqual([[], [60], [60, 30]]);
   });
 
-  test('each phase has its own pace, and an average that reaches back before the period', () => {
+  test('a pace’s average reaches back before the period', () => {
     const { report, tally } = screenOf(
-      history({}, ...mixed.sessions, session('writing', 7, 100, 60), session('writing', 6, 500, 60)),
+      history(
+        {},
+        [7, 6, 0].map((ago, index) => session('writing', ago, [100, 500, 700][index])),
+      ),
     );
-    const [research, , writing, editing] = PHASES.map((phase) =>
-      paceColumns(report, phase, tally.phases[phase].days),
-    );
-    expect([research, writing, editing].map((data) => lastDays(data, 2))).toEqual([
-      [[60], []],
-      [[], [700]],
-      [[], [3000]],
+    expect(paceColumns(report, 'writing', tally.phases.writing.days).trend).toEqual([
+      300,
+      null,
+      null,
+      null,
+      null,
+      null,
+      600,
     ]);
-    expect(writing.trend).toEqual([300, null, null, null, null, null, 600]);
   });
 
-  test.each(['all', 'writing'])(
-    'under %s, a day of +700 and −400 is shown to miss a goal of 500',
-    (filter) => {
-      const { report } = screenOf(mixed, filter);
-      const { columns, marks } = wordColumns(report, filter, 500);
-      expect(marks.at(-1)).toBe(300);
-      expect(columns.at(-1).slice(0, 2)).toEqual([
-        { phase: 'writing', value: 300 },
-        { phase: 'writing', value: 400, faded: true },
-      ]);
-      expect(goalReading(report.bars.at(-1), 500, report.range.last + 1)).toBe('Goal missed by 200');
-    },
-  );
-
-  test('the goal line grows with the bars, and is not drawn against editing', () => {
-    const guide = (filter, length) => wordColumns(screenOf(mixed, filter, length).report, filter, 500).guide;
-    expect([guide('all', '30'), guide('writing', '365'), guide('editing', '30')]).toEqual([
-      500,
-      3500,
-      undefined,
-    ]);
+  test('the daily goal is drawn only on days up to today, in the draft’s own unit and phase', () => {
+    const { source, report, calendar } = screenOf(mixed);
+    const lineOn = (view, filter, changes = {}, goal = 'write') =>
+      goalLineOf({ ...source.draft, goal }, view, { ...report, ...changes }, filter, calendar.today);
+    expect([lineOn('words', 'all'), lineOn('revised', 'editing', {}, 'revise')]).toEqual([500, 500]);
+    expect([
+      lineOn('words', 'editing'),
+      lineOn('words', 'all', {}, 'revise'),
+      lineOn('words', 'all', { barUnit: 'week' }),
+      lineOn('words', 'all', { range: { first: 0, last: calendar.today - 1 } }),
+    ]).toEqual([null, null, null, null]);
   });
 });
 
-describe('findings', () => {
-  const finding = {
-    phase: 'writing',
-    kind: 'netWords',
-    factor: 'timeOfDay',
-    group: 'morning',
-    sessions: 104,
-  };
-  const say = (pace, restPace, rest) =>
-    Object.values(findingWording({ ...finding, pace, restPace, ratio: pace / restPace, ...rest })).join('. ');
+test('sessions with no time are never said to have taken 0m', () => {
+  const { figures, groups } = screenOf(
+    history(
+      {},
+      [0, 1].map((ago) => session('writing', ago, 300, 1 / 60, { timing: 'none' })),
+    ),
+  );
+  expect(JSON.stringify(figures)).not.toMatch(/\b0m|\b1s|No sessions/);
+  expect(groups.filter(({ whyEmpty }) => whyEmpty).map(({ id }) => id)).toEqual(['time', 'speed']);
+});
 
-  test('each states both paces and the number of sessions', () => {
-    expect(say(980, 710)).toBe(
-      'You draft 38% faster in the morning. 980 words an hour against 710, over 104 sessions',
-    );
-    expect(
-      say(30, 75, { phase: 'research', kind: 'sessionMinutes', factor: 'dayType', group: 'weekend' }),
-    ).toBe(
-      'Your research sessions are 60% shorter at weekends. 30m a session against 1h 15m, over 104 sessions',
-    );
-  });
+test('with only minutes logged, Top hour asks for a start and an end', () => {
+  const { figures } = screenOf(history({}, [session('writing', 0, 300, 45, { timing: 'length' })]));
+  expect(figures.mostProductiveHour).toMatchObject({ value: '—', caption: 'Needs a start and an end' });
+});
 
-  test('a place keeps its name, whatever it is', () => {
-    expect(say(640, 880, { factor: 'place', group: 'night' })).toMatch(/^You draft 27% slower at “night”/);
-    expect(groupName('place', 'constructor')).toBe('constructor');
-  });
-
-  test('with none, it says whether there is no difference or too little to go on', () => {
-    expect(withoutFinding(findingsOf(screenOf(history({})).tally).all.outcomes)).toMatch(
-      /^Too little to go on/,
-    );
-    expect(
-      withoutFinding({ timeOfDay: 'noClearDifference', dayType: 'noClearDifference', place: 'tooLittle' }),
-    ).toBe('No clear difference by time of day or at weekends. Too little to go on yet by place.');
-  });
+test('two drafts that share a day each have only their own sessions', () => {
+  const drafts = [{ goal: 'revise', startedAt: new Date(at(3, 12)).toISOString(), targetWords: 900 }];
+  const sessions = [...everyDay(3, 300, 3), [at(3, 15), 30, 0, { phase: 'editing', wordsRevised: 400 }]];
+  const { project, manuscript, tally, calendar } = tallyCase(history({}, sessions, { drafts }));
+  const reports = draftsOf(project).map((each, _, all) =>
+    draftReportOf(each, all, manuscript.sessions, tally, calendar),
+  );
+  expect(
+    reports.map(({ range, totals }) => [
+      calendar.today - range.first,
+      calendar.today - range.last,
+      totals.all.sessions,
+    ]),
+  ).toEqual([
+    [5, 3, 3],
+    [3, 0, 1],
+  ]);
 });

@@ -67,15 +67,17 @@ export function goalFigures(source: ProjectSource): Figures {
       explanation:
         'What was left when today began, shared evenly among the working days to the deadline. It holds still as you work.',
     },
-    ...(draft.dailyGoalWords !== null && project.verdict.kind !== 'notActive' && !isDayOff(today, calendar) && {
-      dailyGoalProgress: {
-        label: 'Daily goal',
-        met: dailyGoalProgress >= draft.dailyGoalWords,
-        value: `${formatNumber(dailyGoalProgress)} of ${formatNumber(draft.dailyGoalWords)}`,
-        explanation:
-          'Today’s progress against the goal that you set. A loss in one phase undoes no gain in another.',
-      },
-    }),
+    ...(draft.dailyGoalWords !== null &&
+      project.verdict.kind !== 'notActive' &&
+      !isDayOff(today, calendar) && {
+        dailyGoalProgress: {
+          label: 'Daily goal',
+          met: dailyGoalProgress >= draft.dailyGoalWords,
+          value: `${formatNumber(dailyGoalProgress)} of ${formatNumber(draft.dailyGoalWords)}`,
+          explanation:
+            'Today’s progress against the goal that you set. A loss in one phase undoes no gain in another.',
+        },
+      }),
     wordsRemaining: {
       label: capitalise(DRAFT_WORDING[draft.goal].toGo),
       ...words(project.wordsRemaining, 'No target'),

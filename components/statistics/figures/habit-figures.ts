@@ -56,11 +56,6 @@ export function habitFigures({ statistics, filter, calendar }: FigureSource) {
       caption: firstDay ? `Since ${formatDate(firstDay.day, calendar.today)}` : NO_SESSIONS,
       explanation: 'Days with at least one session, whether or not it added words.',
     },
-    activeWeeks: {
-      label: figures.activeWeeks === 1 ? 'Active week' : 'Active weeks',
-      value: formatNumber(figures.activeWeeks),
-      explanation: 'Calendar weeks with at least one session.',
-    },
     mostFrequentPlace: {
       label: 'Top place',
       ...readingOf(

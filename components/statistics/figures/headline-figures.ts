@@ -127,6 +127,14 @@ export function headlineFigures(
     explanation: 'The sessions that started in this period, however short.',
   };
 
+  const periodActiveDays: HeadlineFigure = {
+    label: 'Active days',
+    icon: 'calendar',
+    value: formatNumber(activeDays),
+    caption: totals.ms > 0 ? `${formatDuration(secondsOf(totals) / activeDays)} a day` : undefined,
+    explanation: 'The days of this period that have a session.',
+  };
+
   if (measure === 'words')
     return { periodWords, periodWordsPerHour: periodPace, periodSeconds, periodSessions };
   if (measure !== 'time')
@@ -140,6 +148,6 @@ export function headlineFigures(
     periodSeconds,
     periodSessions,
     periodPace,
-    ...(changesWords(totals) && { periodWords }),
+    ...(changesWords(totals) ? { periodWords } : { periodActiveDays }),
   };
 }

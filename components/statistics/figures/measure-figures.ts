@@ -49,6 +49,7 @@ export function phaseFigures(source: ProjectSource, phase: Phase): Figures {
         }
       : {
           label: amountLabels[measure],
+          caption: source.draft.number > 1 ? 'In all drafts' : undefined,
           value: formatAmountValue(measure, amount),
           explanation: `${AMOUNT_MEANS[measure]} in ${PHASE_NAMES[phase]}, over every draft.`,
         },
@@ -62,7 +63,7 @@ export function phaseFigures(source: ProjectSource, phase: Phase): Figures {
         ? secondsThisWeek
         : {
             ...secondsThisWeek,
-            label: `This week, usually ${formatDuration(usualWeekSeconds).replace(' ', '\u00a0')}`,
+            label: `This week,\nusually ${formatDuration(usualWeekSeconds)}`,
             explanation: `${secondsThisWeek.explanation} The usual is the median of the last eight weeks, each up to this weekday.`,
           },
     lastActiveDay: {

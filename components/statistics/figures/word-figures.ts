@@ -21,6 +21,10 @@ export function wordFigures({ statistics, filter, calendar }: FigureSource): Fig
     explanation,
   });
   const whyNone = figures.sessionCount === 0 ? NO_SESSIONS : NO_WORDS;
+  const changes = {
+    wordsGained: count('Added', figures.wordsGained, 'Every word that your sessions added, before any cuts.'),
+    wordsCut: count('Cut', figures.wordsCut, 'Every word that your sessions took out. Cutting is work too.'),
+  };
   return {
     totalWords:
       filter === 'all'
@@ -30,12 +34,13 @@ export function wordFigures({ statistics, filter, calendar }: FigureSource): Fig
             'The length of the current manuscript, start count included.',
           )
         : count('In all', figures.totalWords, `${NET} in this phase, over every draft.`),
+    // Under a phase the total is not shown large, and shares its line with these.
+    ...(filter !== 'all' && changes),
     wordsToday: count('Today', figures.wordsToday, `${NET}, in sessions that started today.`),
     wordsThisWeek: count('This week', figures.wordsThisWeek, `${NET} in this calendar week.`),
     wordsThisMonth: count('This month', figures.wordsThisMonth, `${NET} in this calendar month.`),
     wordsThisYear: count('This year', figures.wordsThisYear, `${NET} in this calendar year.`),
-    wordsGained: count('Added', figures.wordsGained, 'Every word that your sessions added, before any cuts.'),
-    wordsCut: count('Cut', figures.wordsCut, 'Every word that your sessions took out. Cutting is work too.'),
+    ...changes,
     ...(figures.wordsRevised > 0 &&
       figures.measure !== 'revised' && {
         wordsRevised: count(
