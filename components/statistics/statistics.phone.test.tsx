@@ -10,7 +10,6 @@ import { NOW, recordsOf, session } from '@/testing/statistics/hard-histories';
 
 import { CalendarCard } from './cards/calendar-card';
 import { PaceCard } from './cards/pace-card';
-import { SideBySideCard } from './cards/side-by-side-card';
 import { TimeShareCard } from './cards/time-share-card';
 import { WorkTimesCard } from './cards/work-times-card';
 import { FigureGrid } from './figure-grid';
@@ -52,25 +51,18 @@ test('the calendar steps by day and stops at today', async () => {
   const days = screen.getByRole('adjustable', { name: /Streak 2 days/ });
   swipe(days, 'increment');
   swipe(days, 'decrement');
-  expect(days).toHaveAccessibilityValue({ text: /−200 words · 20m · 1 session/ });
+  expect(days).toHaveAccessibilityValue({ text: /−200 net words · 20m · 1 session/ });
 });
 
-test('the legend filters, and table cells name their phase', async () => {
+test('a phase’s row is spoken with its own measure, and filters', async () => {
   const onFilter = jest.fn();
-  await show(
-    <>
-      <TimeShareCard {...card} onFilter={onFilter} />
-      <SideBySideCard {...card} />
-    </>,
-  );
-  fireEvent.press(screen.getByRole('button', { name: 'Editing, 20m, 25%' }));
+  await show(<TimeShareCard {...card} tally={tally} onFilter={onFilter} />);
+  fireEvent.press(screen.getByRole('button', { name: /^Editing, 20m · 25%, 200\sadded\sor\scut/ }));
   expect(onFilter).toHaveBeenCalledWith('editing');
-  expect(screen.getByLabelText('Editing: 600 changed/h')).toBeOnTheScreen();
 });
 
 test('a pace is spoken with its unit, and says when it rests on little', async () => {
-  await show(<PaceCard {...card} />);
-  fireEvent.press(screen.getByRole('radio', { name: 'Day' }));
+  await show(<PaceCard {...card} factor="dayType" />);
   expect(screen.getByLabelText('Weekdays: 600 words an hour, 1 session, too few to tell')).toBeOnTheScreen();
 });
 
