@@ -1,8 +1,9 @@
 import type { Day } from '../calendar';
 import type { DraftedProject } from '../drafts/drafts';
 import type { LoggedSession, Session } from '../records';
+import { blankSession } from '../sessions/blank-session';
 import { countedAtOf, follows } from '../sessions/counts';
-import { sessionDay } from '../sessions/days';
+import { sessionDay, timesWithoutClock } from '../sessions/days';
 import {
   BEFORE_EVERYTHING,
   changesManuscript,
@@ -10,7 +11,6 @@ import {
   startCountHolding,
   startCountOn,
 } from '../sessions/start-count';
-import { untimedEntry } from '../sessions/untimed-entry';
 import type { History } from './history';
 import { idOfContent, isIdOfContent, type Resolved } from './ids';
 import { joinTotals, jumpOf } from './jumps';
@@ -174,13 +174,14 @@ export async function planHistory(
   const place = countedAtOf(session);
   const { id, status, updatedAt } = account.resolve(idOfContent(`${stored.id} ${row.key} total`));
   if (isSkipped && status !== 'new') return byProject;
-  const count = { ...session, wordsStart: null, wordsAdded: 0 };
-  const closing = {
-    ...untimedEntry(count, row.day, place, clock.timeZone),
-    id,
+  const closing: Session = {
+    ...session,
+    ...blankSession(id, stored.id, session.phase, clock.timeZone),
+    ...timesWithoutClock(row.day, null, clock.timeZone),
+    wordsEnd: session.wordsEnd,
     countJumped: true,
+    countedAt: place,
     updatedAt,
-    deletedAt: null,
   };
   const basis = {
     ...project,
