@@ -295,5 +295,6 @@ test('after a lapse the export still downloads, and reads back as it was written
     { type: 'project', title: 'Novel', startCount: '1000' },
     { id: sessions[0].id, notes: notes[0], wordsAdded: '-200', startAt: '2026-07-01T10:00:00+01:00' },
     { id: sessions[1].id, notes: "'=1+1", projectTitle: 'Novel', durationSeconds: '1800' },
+    { type: 'settings', dayEndHour: '0' },
   ]);
 });
