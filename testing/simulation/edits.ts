@@ -69,7 +69,7 @@ export const EDITS = {
     };
     return project && save('drafts', newDraft({ ...project, drafts: own }, fields));
   },
-  addSession: ({ save, id, project }) => project && save('sessions', aSession(project, { id })),
+  addSession: ({ save, id, project }) => project && save('sessions', aSession(project, { id, wordsStart: 0, wordsEnd: 600 })),
   async addManySessions({ save, project, newId }) {
     for (let made = 0; project && made <= PAGE_ROWS; made++) {
       await save('sessions', aSession(project, { id: newId() }));

@@ -88,6 +88,15 @@ const EVENTS = {
       world.server.clock.now += pick & 1;
     }
   },
+  async workInLongDeletedProject(world, device, pick) {
+    const other = otherThan(device, world, pick);
+    await edit(world, device, pick, 'deleteProject');
+    await device.sync();
+    await EVENTS.monthPasses(world, device);
+    for (const name of ['addSession', choose(['editProject', 'editChild'], pick >> 3), 'addSession']) {
+      await edit(world, other, pick, name);
+    }
+  },
   async discard(world, device, pick) {
     const change = choose(await readFailedChanges(device.store), pick);
     if (!change) return;
