@@ -21,7 +21,7 @@ const labelling = { steps: [1, 2, 7, 14], anchor: 0, textOf: (index) => formatFu
 const columnsOf = (...stacks) =>
   stacks.map((values) => values.map((value, index) => ({ phase: PHASES[index % PHASES.length], value })));
 
-function expectReadable({ labels, ticks }, { width, height, fontSize }) {
+function expectReadable({ labels, ticks }, { width, height, fontSize }, hasZero = true) {
   expect(labels.length).toBeGreaterThan(0);
   const edges = labels
     .toSorted((a, b) => a.x - b.x)

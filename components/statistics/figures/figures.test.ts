@@ -78,7 +78,15 @@ const SPECIFIED =
 test('whatever the history, each specified figure is placed once, none is broken, and only a net speed is negative', () => {
   fc.assert(
     fc.property(anyCase(), fc.constantFrom(...PHASE_FILTERS), (input, filter) => {
-      const { keys, figures, tiles, verdict, report, tally, calendar } = screenOf(input, filter);
+      const { keys, figures, tiles, verdict, report, tally, calendar } = screenOf(
+        {
+          drafts: [],
+          daysOff: [],
+          ...input,
+          project: { status: 'active', startCountAt: null, ...input.project },
+        },
+        filter,
+      );
       expect(keys).toEqual(expect.arrayContaining(SPECIFIED));
       expect(new Set(keys).size).toBe(keys.length);
       const rows = phaseRowsOf(report, tally, calendar).map((row) => Object.values(row).join(' | '));
