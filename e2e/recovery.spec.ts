@@ -14,6 +14,7 @@ import {
   waitForSync,
   WRITER,
 } from './support/steps';
+import { isStored } from './support/storage';
 
 const novel = aProject();
 const session = aSession(novel, { startAt: NOW - 3_600_000, notes: 'A secret note' });
@@ -24,15 +25,6 @@ async function signUpAgain(page) {
   await press(page, 'Create account');
   await expect(button(page, 'Start free trial')).toBeVisible();
 }
-
-/** Searches the files in which the browser keeps the database. */
-const isStored = (page, trace: string) =>
-  page.evaluate(async (wanted) => {
-    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    let bytes = '';
-    for await (const file of pool.values()) bytes += await (await file.getFile()).text();
-    return bytes.includes(wanted);
-  }, trace);
 
 test('after the server loses its database, signing up again brings the history along', async ({
   page,
