@@ -8,7 +8,7 @@ import { readSearchTexts } from '@/services/sessions/search';
 export type SessionSearch = ReturnType<typeof useSessionSearch>;
 
 /** Reads no note until `prepare` or the first letter, so a list that is not searched pays nothing. */
-export function useSessionSearch(sessions: readonly LoggedSession[]) {
+export function useSessionSearch(projectId: string, sessions: readonly LoggedSession[]) {
   const store = useStore();
   const [query, setQuery] = useState('');
   const [prepared, setPrepared] = useState(false);
@@ -16,8 +16,8 @@ export function useSessionSearch(sessions: readonly LoggedSession[]) {
   const wanted = prepared || query !== '';
 
   useEffect(() => {
-    if (wanted) readSearchTexts(store, sessions).then(setTexts, setTexts);
-  }, [store, sessions, wanted]);
+    if (wanted) readSearchTexts(store, projectId).then(setTexts, setTexts);
+  }, [store, projectId, sessions, wanted]);
   if (texts instanceof Error) throw texts;
 
   const terms = searchTerms(query);

@@ -28,11 +28,15 @@ import { useSessionSearch, type SessionSearch } from './session-search';
 
 /** The list lays out every row that it is given, so it gets more only as it nears its end. */
 const FIRST_ROWS = 60;
+/** Left to itself it draws the first screen two rows at a time, and lays the list out after each pair. */
+const ONE_PASS = { initialDrawBatchSize: FIRST_ROWS };
+/** As on a phone. In a browser it would draw twice as far beyond the screen. */
+const DRAW_DISTANCE = 250;
 const SEARCH_LABEL = 'Search notes and places';
 
 export function SessionsTab({ project, filter }: ProjectTabProps) {
   const all = useSessionLog()(project.id);
-  const search = useSessionSearch(all);
+  const search = useSessionSearch(project.id, all);
   // Another filter is another list, which starts at its top.
   return (
     <SessionList
@@ -128,6 +132,8 @@ function SessionList({ projectId, filter, search, hasSessions }: Props) {
           )}
         </View>
       )}
+      overrideProps={ONE_PASS}
+      drawDistance={DRAW_DISTANCE}
       CellRendererComponent={ListCell}
       automaticallyAdjustKeyboardInsets
       onEndReached={() => setLimit(Math.min(limit * 2, Math.max(sessions.length, FIRST_ROWS)))}

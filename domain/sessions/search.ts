@@ -29,15 +29,25 @@ const PLAIN: Record<string, string> = {
 };
 const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 
-export function foldForSearch(text: string): string {
-  // Normalising is slow on a phone, and most notes need none.
-  if (!/[\u0080-\uFFFF]/.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENTS, '')
-    .replace(NOT_PLAIN, (letter) => PLAIN[letter]!);
+const BEYOND_ASCII = /[\u0080-\uFFFF]+/g;
+
+/** Normalising is slow, and the same few letters and words need it again and again. */
+const foldedRuns = new Map<string, string>();
+
+function foldRun(run: string): string {
+  let folded = foldedRuns.get(run);
+  if (folded === undefined) {
+    folded = run
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(ACCENTS, '')
+      .replace(NOT_PLAIN, (letter) => PLAIN[letter]!);
+    foldedRuns.set(run, folded);
+  }
+  return folded;
 }
+
+export const foldForSearch = (text: string) => text.replace(BEYOND_ASCII, foldRun).toLowerCase();
 
 export function searchTextOf(notes: string, placeName: string | null): SearchText {
   return { notes, folded: foldForSearch(placeName === null ? notes : `${notes}\n${placeName}`) };

@@ -17,7 +17,7 @@ test('a search reaches the end of the longest note, and follows an edit there', 
   const search = async (term) => {
     log = await readSessionLog(store, 'UTC', log);
     const sessions = sessionsOfProject(log, project);
-    return sessionsMatching(sessions, [term], await readSearchTexts(store, sessions)).map(({ id }) => id);
+    return sessionsMatching(sessions, [term], await readSearchTexts(store, project.id)).map(({ id }) => id);
   };
 
   expect((await search('ines')).sort()).toEqual([long.id, short.id].sort());

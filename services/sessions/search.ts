@@ -1,41 +1,19 @@
 import { sql } from 'kysely';
 
-import type { LoggedSession } from '@/domain/records';
-import { searchTextOf, type SearchText } from '@/domain/sessions/search';
+import { searchTextOf } from '@/domain/sessions/search';
 
-import { NOTE_START_CHARACTERS } from '../database/session-log';
 import type { Scope } from '../database/store';
 
-/** The log replaces a session's object when it changes, so nothing here goes stale. */
-const known = new WeakMap<LoggedSession, SearchText>();
-
-/** What a search looks through, by session id. Only the long notes that it has not met yet are read. */
-export async function readSearchTexts(scope: Scope, sessions: readonly LoggedSession[]) {
-  const unread = sessions.filter(
-    (session) => session.noteStart.length >= NOTE_START_CHARACTERS && !known.has(session),
-  );
-  const longNotes = await readNotes(scope, unread);
-  const texts = new Map<string, SearchText>();
-  for (const session of sessions) {
-    let text = known.get(session);
-    if (!text) {
-      text = searchTextOf(longNotes[session.id] ?? session.noteStart, session.placeName);
-      known.set(session, text);
-    }
-    texts.set(session.id, text);
-  }
-  return texts;
-}
-
-/** In the table's own order, so that each page is read once, and as one JSON text, which crosses quickest. */
-async function readNotes({ db, userId }: Scope, sessions: LoggedSession[]): Promise<Record<string, string>> {
-  if (sessions.length === 0) return {};
-  const ids = JSON.stringify(sessions.map(({ id }) => id));
+/**
+ * What a search looks through, by session id. The table is read straight through, which is quicker than finding
+ * each row, and crosses as one JSON text.
+ */
+export async function readSearchTexts({ db, userId }: Scope, projectId: string) {
   const { rows } = await sql<{ packed: string }>`
-    select json_group_object(id, notes) as packed from sessions
-    where rowid in (
-      select rowid from sessions where userId = ${userId} and id in (select value from json_each(${ids})))`.execute(
+    select json_group_array(json_array(id, notes, placeName)) as packed from sessions not indexed
+    where projectId = ${projectId} and userId = ${userId} and (notes <> '' or placeName is not null)`.execute(
     db,
   );
-  return JSON.parse(rows[0]!.packed);
+  const texts: [id: string, notes: string, placeName: string | null][] = JSON.parse(rows[0]!.packed);
+  return new Map(texts.map(([id, notes, placeName]) => [id, searchTextOf(notes, placeName)]));
 }
