@@ -104,9 +104,9 @@ test.describe('the novel', () => {
 
     await choose(page, '7 days');
     const link = readoutIn(page, 'daily').getByRole('link', { name: '1 session' });
+    // A scroll view throttles its events by the clock, which therefore has to run.
+    await page.clock.setSystemTime(await page.evaluate(() => Date.now()));
     await link.scrollIntoViewIfNeeded();
-    // With the clock standing still, a scroll view reports its place only 100 ms after it stops.
-    await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 150))));
     const { y } = await link.boundingBox();
     for (const goBack of [() => press(page, 'Back'), () => openTab(page, 'Statistics')]) {
       await link.click();

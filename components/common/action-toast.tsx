@@ -3,19 +3,23 @@ import { toast } from 'sonner-native';
 
 import { space } from '@/constants/tokens';
 
+import { AppText } from './app-text';
 import { Button } from './button';
+import { Row } from './row';
 
 const ACTION_TOAST_MS = 10_000;
 
 interface ActionToast {
   message: string;
   description?: string;
+  /** Shown beside the button. */
+  question?: string;
   action: string;
   onAccept: () => void;
 }
 
 /** A toast with a button of our own, as the library's has no role for screen readers. */
-export function showActionToast({ message, description, action, onAccept }: ActionToast) {
+export function showActionToast({ message, description, question, action, onAccept }: ActionToast) {
   let accepted = false;
   const accept = () => {
     // It can still be pressed while it fades out.
@@ -24,13 +28,29 @@ export function showActionToast({ message, description, action, onAccept }: Acti
     toast.dismiss(id);
     onAccept();
   };
+  const button = <Button label={action} tone="soft" onPress={accept} />;
   const id = toast.success(message, {
     description,
     duration: ACTION_TOAST_MS,
-    styles: description === undefined ? oneLine : undefined,
-    action: <Button label={action} tone="soft" onPress={accept} />,
+    styles: question ? asking : oneLine,
+    action: question ? (
+      <Row style={asking.row}>
+        <AppText variant="small" fill numberOfLines={3}>
+          {question}
+        </AppText>
+        {button}
+      </Row>
+    ) : (
+      button
+    ),
   });
 }
+
+const asking = StyleSheet.create({
+  toast: { paddingTop: space.md, paddingBottom: space.sm, paddingRight: space.sm },
+  buttons: { marginTop: 0 },
+  row: { flex: 1 },
+});
 
 const oneLine = StyleSheet.create({
   toast: { paddingVertical: space.sm, paddingRight: space.sm },

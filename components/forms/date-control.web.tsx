@@ -1,4 +1,4 @@
-import { color, line, size, typeScale } from '@/constants/tokens';
+import { color, line, size, space, typeScale } from '@/constants/tokens';
 import { EARLIEST_DATE, LATEST_DATE } from '@/domain/field-rules';
 
 import type { DateControlProps } from './date-props';
@@ -18,7 +18,7 @@ export function DateControl({ label, mode, value, onChange }: DateControlProps) 
       onChange={({ target }) => onChange(target.validity.badInput ? HALF_TYPED : target.value)}
       // A blank field reports no change until it is whole.
       onBlur={({ target }) => target.validity.badInput && onChange(HALF_TYPED)}
-      style={style}
+      style={mode === 'time' ? timeStyle : style}
     />
   );
 }
@@ -33,3 +33,6 @@ const style = {
   background: color.clear,
   outlineColor: color.brand,
 };
+
+// Two times stand side by side on a small phone, and a browser adds its own clock button to each.
+const timeStyle = { ...style, marginLeft: -space.xs, marginRight: -space.sm };

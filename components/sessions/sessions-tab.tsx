@@ -18,8 +18,7 @@ import { PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
 import { narrowSessions, sessionRows, type SessionListRow } from '@/domain/sessions/list-rows';
 import { describeDay } from '@/domain/sessions/list-wording';
 import { sessionsOn } from '@/domain/statistics/day-totals';
-import { useSessionLog } from '@/hooks/records';
-import { useMeasures } from '@/hooks/use-statistics';
+import { useRecentWork, useSessionLog } from '@/hooks/records';
 import { phaseParam, useDayRange } from '@/hooks/use-project-route';
 
 import { LogSessionButton } from './log-session-button';
@@ -59,7 +58,7 @@ interface Props {
 function SessionList({ projectId, filter, search, hasSessions }: Props) {
   const calendar = useCalendar();
   const [range, clearRange] = useDayRange();
-  const measures = useMeasures(projectId);
+  const { measures } = useRecentWork()(projectId);
   const [limit, setLimit] = useState(FIRST_ROWS);
   const sessions = narrowSessions(search.sessions, filter, range, calendar);
   // The sum of a day's matches would pass for the day's.

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { Icon } from '@/components/common/icon';
+import { Row } from '@/components/common/row';
 import { SegmentedControl } from '@/components/common/segmented-control';
 import { Tappable } from '@/components/common/tappable';
 import { DateField } from '@/components/forms/date-field';
@@ -49,8 +50,10 @@ export function TimeFields({ session, timed = false }: { session: SessionInput; 
           style={styles.line}
         >
           <Icon name="time-outline" size={16} color={color.secondary} />
-          <AppText fill>
-            <AppText variant="strong">{times ? describeWhen(times, calendar) : 'When'}</AppText>
+          <AppText variant="small" color={color.secondaryOnGrey} fill>
+            <AppText variant="small" color={color.textStrong}>
+              {times ? describeWhen(times, calendar) : 'When'}
+            </AppText>
             {seconds !== null && ` · ${formatDuration(seconds).replace(' ', '\u00A0')}`}
           </AppText>
           <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} />
@@ -90,20 +93,30 @@ function OpenFields(props: Props) {
     { value: isoOfDay(today), label: 'Today' },
     { value: isoOfDay(today - 1), label: 'Yesterday' },
   ];
-  const dayField = <DateField label="Day" mode="date" {...day} />;
+  const otherDay = nearDays.filter(({ value }) => value !== day.value).slice(0, 1);
+  const chips = (
+    <Chips
+      choices={timeBy.value === 'minutes' ? nearDays : otherDay}
+      value={day.value}
+      onChange={day.onChange}
+    />
+  );
   return (
     <>
       <SegmentedControl label="How to give the time" choices={WAYS} {...timeBy} />
-      {timeBy.value === 'minutes' ? (
-        <FieldPair least={140}>
-          {dayField}
-          <FormCount name="minutes" label="Minutes" placeholder="Optional" />
-        </FieldPair>
-      ) : (
-        dayField
-      )}
-      <Chips choices={nearDays} value={day.value} onChange={day.onChange} />
-      {timeBy.value === 'clock' && <ClockFields {...props} />}
+      <Row wrap gap="md" style={styles.dayRow}>
+        <View style={styles.day}>
+          <DateField label="Day" mode="date" {...day} />
+        </View>
+        {timeBy.value === 'minutes' ? (
+          <View style={styles.minutes}>
+            <FormCount name="minutes" label="Minutes" placeholder="Optional" />
+          </View>
+        ) : (
+          <View style={styles.besideDay}>{chips}</View>
+        )}
+      </Row>
+      {timeBy.value === 'minutes' ? chips : <ClockFields {...props} />}
     </>
   );
 }
@@ -157,5 +170,9 @@ const styles = StyleSheet.create({
   folding: { gap: 0, paddingVertical: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.md },
   fields: { gap: space.md },
+  dayRow: { alignItems: 'flex-start', rowGap: space.md },
+  day: { flexGrow: 1, flexBasis: 148 },
+  minutes: { flexGrow: 1, flexBasis: 92 },
+  besideDay: { alignSelf: 'flex-end', paddingBottom: space.xs },
   unfolded: { paddingBottom: space.lg },
 });

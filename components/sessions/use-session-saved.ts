@@ -34,16 +34,18 @@ export function useSessionsSaved() {
     if (saved.length === 0) return;
     hapticSuccess();
     const message = saved.length === 1 ? 'Session saved' : `${saved.length} sessions saved`;
-    const summary = saved
-      .map((session) => describe(session, saved.length === 1))
-      .filter(Boolean)
-      .join(', then ');
+    const description =
+      saved
+        .map((session) => describe(session, saved.length === 1))
+        .filter(Boolean)
+        .join(', then ') || undefined;
     const open = tasks.filter(({ id, done }) => !done && saved.some(({ taskId }) => taskId === id));
-    if (open.length === 0) return void toast.success(message, { description: summary || undefined });
+    if (open.length === 0) return void toast.success(message, { description });
     const titles = open.map((task) => `“${shortTitle(task)}”`).join(' and ');
     showActionToast({
       message,
-      description: `${summary}\n${open.length === 1 ? 'Is' : 'Are'} ${titles} done?`.trim(),
+      description,
+      question: `${open.length === 1 ? 'Is' : 'Are'} ${titles} done?`,
       action: ['Tick the task', 'Tick both'][open.length - 1] ?? 'Tick all',
       onAccept: () => tick(open),
     });

@@ -26,7 +26,7 @@ test.each([
     '2,600 revised',
     '30m · 5,200 revised an hour · −207 words',
   ],
-  ['revised', { wordsAdded: -207 }, '−207 words', '30m'],
+  ['revised', { wordsAdded: -207 }, '−207 words', '30m · 414 cut an hour'],
   [
     'changed',
     { wordsAdded: 100, wordsCut: 200 },

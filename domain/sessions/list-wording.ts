@@ -3,6 +3,7 @@ import type { Session, SessionFacts } from '../records';
 import { sessionAmountOf, sessionPaceOf, type Measure } from '../statistics/measure';
 import { formatAmount, formatPace } from '../statistics/measure-wording';
 import { addedOf, cutOf } from './counts';
+import { measureGiven } from './figures';
 import { fixOf } from './fix';
 import { knownSeconds } from './measures';
 
@@ -44,11 +45,12 @@ export function sessionLead(session: Listed, measure: Measure): string | null {
     changed: changed ? formatAmount('changed', changed) : null,
     time: duration,
   };
-  return own[measure] ?? revised ?? change ?? duration;
+  return own[measureGiven(measure, session)] ?? change ?? duration;
 }
 
 /** Null where it has none, or it would only repeat the session's length. */
-export function describePace(session: Listed, measure: Measure): string | null {
+export function describePace(session: Listed, phaseMeasure: Measure): string | null {
+  const measure = measureGiven(phaseMeasure, session);
   const pace = measure === 'time' ? null : sessionPaceOf(measure, session);
   return pace ? formatPace(measure, pace) : null;
 }

@@ -7,6 +7,7 @@ import { migrateSync } from './migrations/format-2-sync';
 import { migrateCounts } from './migrations/format-3-counts';
 import { migrateImports } from './migrations/format-3-imports';
 import { migrateSyncToFormat3 } from './migrations/format-3-sync';
+import { indexTasksByDueDate } from './migrations/format-3-tasks';
 import { renameUnsavedForms } from './migrations/format-3-unsaved';
 import { pullAgain } from './migrations/pull-again';
 import type { Database } from './tables';
@@ -15,7 +16,7 @@ import type { Database } from './tables';
 const MIGRATIONS: ((transaction: Database) => Promise<void>)[][] = [
   [toFormat1],
   [migrateSessions, migrateUnsavedForms, migrateSync, pullAgain],
-  [renameUnsavedForms, migrateCounts, migrateImports, migrateSyncToFormat3],
+  [renameUnsavedForms, migrateCounts, migrateImports, migrateSyncToFormat3, indexTasksByDueDate],
 ];
 
 export async function migrate(db: Database): Promise<void> {
