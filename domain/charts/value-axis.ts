@@ -53,13 +53,11 @@ export function valueAxisFor(
 
   const ticks: Tick[] = [];
   if (hasTicks) {
-    const [first = 0, second = 1] = scale.ticks(
-      Math.max(
-        bottom - top < 8 * canvas.fontSize ? 2 : 3,
-        Math.floor((bottom - top) / (canvas.fontSize * 3.2)),
-      ),
+    const count = Math.max(
+      bottom - top < 8 * canvas.fontSize ? 2 : 3,
+      Math.floor((bottom - top) / (canvas.fontSize * 3.2)),
     );
-    const step = Math.max(1, second - first);
+    const step = Math.max(1, scaleLinear([0, (high - low) / unit], [0, 1]).ticks(count)[1] ?? 1);
     const [floor, ceiling] = [-roundOut(-low / unit, step), roundOut(high / unit, step)];
     scale.domain([floor, ceiling]);
     for (let value = Math.ceil(floor / step) * step; value <= ceiling; value += step) {
