@@ -1,15 +1,5 @@
 import { expect, NOW, test } from './support/fixtures';
-import {
-  button,
-  byTestId,
-  choose,
-  field,
-  fill,
-  openProject,
-  openTab,
-  press,
-  text,
-} from './support/steps';
+import { button, byTestId, choose, field, fill, openProject, openTab, press, text } from './support/steps';
 
 const MINUTE = 60_000;
 const TITLE = 'The Salt Road';

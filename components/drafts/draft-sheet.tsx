@@ -25,8 +25,9 @@ import { readCount } from '@/domain/forms/count-text';
 import { draftForm, draftFormValues, draftStartForm, suggestedTargets } from '@/domain/forms/draft-form';
 import { DRAFT_GOALS, type Draft } from '@/domain/records';
 import { reportFailure } from '@/hooks/failures';
-import { useProject, useRecentWork, useSessionLog } from '@/hooks/records';
+import { useProject } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
+import { useManuscript } from '@/hooks/use-statistics';
 import { useSubmission } from '@/hooks/use-submission';
 import { deleteRecord } from '@/services/database/write';
 
@@ -59,8 +60,7 @@ function DraftFields({ project, saved, goal: chosen }: Props & { project: Drafte
   const store = useStore();
   const calendar = useCalendar();
   const gated = useAccessGate();
-  const [sessions] = useState(useSessionLog()(project.id));
-  const [{ total }] = useState(useRecentWork()(project.id));
+  const [{ sessions, total }] = useState(useManuscript(project));
   const context = { project, total, saved, calendar, now: store.now };
   const unsaved = useUnsavedForm({
     name: 'drafts',

@@ -4,15 +4,14 @@ import { AppText } from '@/components/common/app-text';
 import { ProgressBar } from '@/components/common/progress-bar';
 import { Row } from '@/components/common/row';
 import { color, space } from '@/constants/tokens';
-import { currentDraftOf, draftProgressOf } from '@/domain/drafts/drafts';
+import { currentDraftOf, draftProgressOf, type DraftedProject } from '@/domain/drafts/drafts';
 import { describeProgress } from '@/domain/drafts/wording';
 import { formatProgress } from '@/domain/format';
-import type { Project } from '@/domain/records';
-import { useProject, useRecentWork } from '@/hooks/records';
+import { useRecentWork } from '@/hooks/records';
 
 /** How far the current draft has come, in its own unit, above a bar where it has a target. */
-export function ProgressLine({ project, large }: { project: Project; large?: boolean }) {
-  const draft = currentDraftOf(useProject(project.id)!);
+export function ProgressLine({ project, large }: { project: DraftedProject; large?: boolean }) {
+  const draft = currentDraftOf(project);
   const progress = draftProgressOf(draft, useRecentWork()(project.id));
   const { figure, rest } = describeProgress(draft, progress);
   const { percent } = progress;
