@@ -106,9 +106,9 @@ export function workOutManuscript<S extends CountedSession>(
     if (workedOut[index]!.speedWords !== null) amend(index, { speedWords: null });
 
   const countedAts = rest.map(countedAtOf);
-  const order = rest
-    .map((_, index) => index)
-    .sort((a, b) => countedAts[a]! - countedAts[b]! || byCountOrder(rest[a]!, rest[b]!));
+  const order = Array.from(rest.keys()).sort(
+    (a, b) => countedAts[a]! - countedAts[b]! || byCountOrder(rest[a]!, rest[b]!),
+  );
   let nextStated = stated[passed]?.from ?? Infinity;
   let due = nextCheckpoint(walked, sessions.length);
   let reached = walked;

@@ -131,8 +131,7 @@ export const SPLITS: Record<Factor, (tally: Tally, phase: Phase, measure: Measur
     const groupOf = (session: SessionFacts) => Math.min(3, Math.floor(msOf(session) / (30 * MINUTE_MS)));
     const parts = LENGTHS.map(noTotals);
     for (const session of tally.sessions) {
-      if (session.phase === phase && session.timing !== 'none')
-        addSession([parts[groupOf(session)]!], session);
+      if (session.phase === phase && session.timing !== 'none') addSession(parts[groupOf(session)]!, session);
     }
     return { groups: groupsOf(measure, tally.phases[phase].totals, LENGTHS, parts), groupOf };
   },

@@ -72,20 +72,22 @@ const finiteOrNull = (value: number) => (Number.isFinite(value) ? value : null);
 const bestSlot = (slot: Slot | null, by: RankedBy) => slot && { value: slot.value, by };
 
 /** The earliest of equal days is the best. Only net words have a best day that is no gain. */
-function bestDayBy(measure: Measure, days: readonly DayTotals[]): DayTotals | null {
-  let best: DayTotals | null = null;
-  let most = measure === 'words' ? -Infinity : 0;
+function bestDaysOf(days: readonly DayTotals[], measure: Measure) {
+  let [byWords, byTime, byAmount]: (DayTotals | undefined)[] = [];
+  let [mostWords, mostMs, mostAmount] = [-Infinity, 0, 0];
+  const hasOwnAmount = measure === 'revised' || measure === 'changed';
   for (let index = 0, count = days.length; index < count; index++) {
     const totals = days[index]!;
-    // The two that every filter needs are read directly, as a call for each day is slow on a phone.
-    const amount =
-      measure === 'words' ? totals.words : measure === 'time' ? totals.ms : amountOf(measure, totals);
-    if (amount > most) {
-      most = amount;
-      best = totals;
-    }
+    if (totals.words > mostWords) mostWords = (byWords = totals).words;
+    if (totals.ms > mostMs) mostMs = (byTime = totals).ms;
+    if (hasOwnAmount && amountOf(measure, totals) > mostAmount)
+      mostAmount = amountOf(measure, (byAmount = totals));
   }
-  return best;
+  return {
+    bestDayByWords: byWords ?? null,
+    bestDayByTime: byTime ?? null,
+    bestDayByAmount: (hasOwnAmount ? byAmount : measure === 'words' ? byWords : byTime) ?? null,
+  };
 }
 
 /** `lengths` are in order. */
@@ -122,13 +124,11 @@ export function phaseStatisticsOf(
   const lengths = new Uint32Array(([] as number[]).concat(...phases.map((phase) => phase.lengths))).sort();
   const paces = paceRangeOf(measure, phases, lengths);
   const speeds = paceRangeOf('words', phases, lengths);
-  const bestDays = { words: bestDayBy('words', days), time: bestDayBy('time', days) };
   return {
     measure,
     amount: amountOf(measure, totals),
     amountToday: amountOf(measure, thisDay),
     amountThisWeek: amountOf(measure, thisWeek),
-    bestDayByAmount: measure === 'words' || measure === 'time' ? bestDays[measure] : bestDayBy(measure, days),
     pace: paceOf(measure, totals),
     topPace: finiteOrNull(paces.top),
     lowestPace: finiteOrNull(paces.lowest),
@@ -159,8 +159,7 @@ export function phaseStatisticsOf(
     ),
     sessionsToday: thisDay.sessions,
     ...streaksOf(days, calendar, heldDays),
-    bestDayByWords: bestDays.words,
-    bestDayByTime: bestDays.time,
+    ...bestDaysOf(days, measure),
     activeDays: days.length,
     lastActiveDay: days.at(-1)?.day ?? null,
     averageWordsPerActiveDay: days.length === 0 ? null : totals.words / days.length,

@@ -1,10 +1,11 @@
-import { dayOfWallTime, wallStartOfDay, weekdayOf, type Day, type DayRules } from '../calendar';
+import { dayOfWallTime, wallStartOfDay, weekdayOf, type DayRules } from '../calendar';
 import { PHASES, byPhase, type Phase, type PhaseFilter } from '../phases';
 import type { SessionFacts } from '../records';
 import { checkpointsThatHold, nextCheckpoint } from '../sessions/checkpoints';
+import { cutOf } from '../sessions/counts';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../time-units';
-import { spreadOverHours } from './hours';
-import { addToCounts, chooseMeasure, sessionPaceOf, type Measures } from './measure';
+import { addToHours } from './hours';
+import { addToCounts, chooseMeasure, type Measures } from './measure';
 import {
   CELLS_IN_DAY,
   NO_CLOCK,
@@ -21,12 +22,11 @@ import {
 import { mapSquare } from './places';
 import {
   SHORTEST_MS_WITH_PACE,
-  addSession,
-  msOf,
+  addBasics,
+  addDetails,
   noDayTotals,
   noTotals,
   type DayTotals,
-  type Totals,
 } from './totals';
 
 /** The sums of the first `walked` sessions. */
@@ -54,23 +54,20 @@ const copySums = ({ walked, days, phases }: Sums): Sums => ({
   phases: byPhase((phase) => copyPhaseSums(phases[phase])),
 });
 
-function dayIn(days: DayTotals[], day: Day, session: SessionFacts): DayTotals {
-  let totals = days[days.length - 1];
-  if (totals?.day !== day) days.push((totals = noDayTotals(day, (session.wallStart - session.startAt) | 0)));
-  return totals;
-}
-
-function widen(range: PaceRange, pace: number | null): void {
-  if (pace === null) return;
+function widen(range: PaceRange, pace: number): void {
   if (pace > range.top) range.top = pace;
   if (pace < range.lowest) range.lowest = pace;
 }
 
-/** Phones interpret this loop, so it works out each day's facts once, and counts by index. */
+const TIME_OF_DAY_BY_HOUR = Array.from({ length: 24 }, (_, hour) => timeOfDayAt(hour));
+
+/**
+ * Adds each session to its day, to that day in its phase, and to one cell of its place. Phones interpret this loop,
+ * so it works out a day's facts once, and turns times into small integers with `| 0`, which add without allocating.
+ */
 function addSessions(sums: Sums, sessions: readonly SessionFacts[], end: number, dayEndHour: number): void {
-  const { phases } = sums;
-  // The session's day, that day in its phase, and its cell.
-  const cells: Totals[] = [];
+  const { days, phases } = sums;
+  let wholeDay = days.at(-1)!;
   let day = 0;
   let dayEnd = -Infinity;
   let midnight = 0;
@@ -79,25 +76,31 @@ function addSessions(sums: Sums, sessions: readonly SessionFacts[], end: number,
 
   for (let index = sums.walked; index < end; index++) {
     const session = sessions[index]!;
-    const { wallStart, wordsAdded: words } = session;
+    const { wallStart, startAt, timing, wordsAdded: words, speedWords } = session;
     if (wallStart >= dayEnd) {
       day = dayOfWallTime(wallStart, dayEndHour);
-      dayEnd = wallStartOfDay(day + 1, dayEndHour);
       midnight = day * DAY_MS;
+      dayEnd = wallStartOfDay(day + 1, dayEndHour);
       weekday = weekdayOf(day);
       firstCell = dayTypeOn(weekday) * CELLS_IN_DAY;
-      cells[0] = dayIn(sums.days, day, session);
+      if (days.length === 0 || wholeDay.day !== day)
+        days.push((wholeDay = noDayTotals(day, (wallStart - startAt) | 0)));
     }
     const phase = phases[session.phase];
-    const ms = msOf(session);
-    if (ms > 0) phase.lengths.push(ms);
+    let phaseDay = phase.days[phase.days.length - 1];
+    if (phaseDay?.day !== day) phase.days.push((phaseDay = noDayTotals(day, wholeDay.utcOffset)));
 
+    let ms = 0;
     let timeOfDay: number = NO_CLOCK;
-    if (session.timing === 'clock') {
-      const start = (wallStart - midnight) | 0;
-      const span = ms + session.pausedSeconds * SECOND_MS;
-      spreadOverHours(phase.hours, start, span, words, ms);
-      timeOfDay = timeOfDayAt((((start + start + span) / (2 * HOUR_MS)) | 0) % 24);
+    if (timing !== 'none') {
+      const pausedMs = session.pausedSeconds * SECOND_MS;
+      phase.lengths.push((ms = (session.endAt - startAt - pausedMs) | 0));
+      if (timing === 'clock') {
+        const start = (wallStart - midnight) | 0;
+        const span = ms + pausedMs;
+        addToHours(phase.hours, start, span, words, ms);
+        timeOfDay = TIME_OF_DAY_BY_HOUR[(((start + start + span) / (2 * HOUR_MS)) | 0) % 24]!;
+      }
     }
     const work = phase.weekdays[weekday]!;
     work.words += words;
@@ -106,20 +109,27 @@ function addSessions(sums: Sums, sessions: readonly SessionFacts[], end: number,
     const key = session.placeName ?? mapSquare(session);
     let place = phase.places.get(key);
     if (place === undefined) phase.places.set(key, (place = { cells: [], latest: session }));
-    else if (session.startAt > place.latest.startAt) place.latest = session;
+    place.latest = session;
+    const cell = (place.cells[firstCell + timeOfDay] ??= noTotals());
 
-    cells[1] = dayIn(phase.days, day, session);
-    cells[2] = place.cells[firstCell + timeOfDay] ??= noTotals();
-    addSession(cells, session, ms);
+    addBasics(wholeDay, words, ms);
+    addBasics(phaseDay, words, ms);
+    addBasics(cell, words, ms);
     addToCounts(phase.counts, session);
-
-    const { speedWords = words } = session;
-    if (ms >= SHORTEST_MS_WITH_PACE && speedWords !== null)
-      widen(phase.paces.words, (speedWords * HOUR_MS) / ms);
-    if (phase === phases.editing) {
-      widen(phase.paces.revised, sessionPaceOf('revised', session));
-      widen(phase.paces.changed, sessionPaceOf('changed', session));
+    const isBrief = ms < SHORTEST_MS_WITH_PACE;
+    const revised = session.wordsRevised;
+    const cut = words < 0 || session.wordsCut !== null ? cutOf(session) : 0;
+    if (isBrief || cut !== 0 || revised !== null || speedWords !== undefined) {
+      addDetails(wholeDay, session, ms, cut);
+      addDetails(phaseDay, session, ms, cut);
+      addDetails(cell, session, ms, cut);
     }
+
+    if (isBrief) continue;
+    if (revised !== null) widen(phase.paces.revised, (revised * HOUR_MS) / ms);
+    if (speedWords === null) continue;
+    widen(phase.paces.words, ((speedWords ?? words) * HOUR_MS) / ms);
+    if (phase === phases.editing) widen(phase.paces.changed, ((words + 2 * cut) * HOUR_MS) / ms);
   }
   sums.walked = end;
 }

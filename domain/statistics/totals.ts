@@ -8,7 +8,7 @@ import { SECOND_MS } from '../time-units';
 export const SHORTEST_MS_WITH_PACE = SHORTEST_SECONDS_WITH_SPEED * SECOND_MS;
 
 /**
- * To add a sum, give it a zero here and a line in `addSession`. Paces keep the sessions that they leave out, rather
+ * To add a sum, give it a zero here and a line in `addDetails`. Paces keep the sessions that they leave out, rather
  * than those that they use, so that the usual session touches only the first three.
  */
 export const noDayTotals = (day: Day, utcOffset = 0) => ({
@@ -47,48 +47,50 @@ const SUMS = Object.keys(NO_TOTALS) as (keyof Totals)[];
 
 export const noTotals = (): Totals => ({ ...NO_TOTALS });
 
-/** `| 0` makes it a small integer, which an interpreter adds without allocating. */
-export const msOf = (session: SessionFacts) => (session.timing === 'none' ? 0 : durationMs(session) | 0);
+export const msOf = (session: SessionFacts) => (session.timing === 'none' ? 0 : durationMs(session));
 
-/** Adds one session to each of `cells`. */
-export function addSession(cells: readonly Totals[], session: SessionFacts, ms = msOf(session)): void {
-  const { wordsAdded: words, wordsRevised: revised, speedWords } = session;
-  const cut = words < 0 || session.wordsCut !== null ? cutOf(session) : 0;
+export function addBasics(totals: Totals, words: number, ms: number): void {
+  totals.sessions++;
+  totals.words += words;
+  totals.ms += ms;
+}
+
+/** Adds nothing for a session with a speed and no words revised or cut, so the tally passes over those. */
+export function addDetails(totals: Totals, session: SessionFacts, ms: number, cut: number): void {
+  const { wordsRevised, speedWords } = session;
   const isBrief = ms < SHORTEST_MS_WITH_PACE;
-  const isUsual = !isBrief && speedWords === undefined;
-  for (let index = cells.length - 1; index >= 0; index--) {
-    const cell = cells[index]!;
-    cell.sessions++;
-    cell.words += words;
-    cell.ms += ms;
-    if (cut !== 0) cell.cut += cut;
-    if (revised !== null) {
-      cell.revised += revised;
-      if (!isBrief) {
-        cell.revisingSessions++;
-        cell.revisingMs += ms;
-        cell.revisingWords += revised;
-      }
+  totals.cut += cut;
+  if (wordsRevised !== null) {
+    totals.revised += wordsRevised;
+    if (!isBrief) {
+      totals.revisingSessions++;
+      totals.revisingMs += ms;
+      totals.revisingWords += wordsRevised;
     }
-    if (isUsual) continue;
-    if (ms === 0) cell.untimedSessions++;
-    if (isBrief) {
-      cell.briefSessions++;
-      cell.briefMs += ms;
-    }
-    if (isBrief || speedWords === null) {
-      cell.speedlessSessions++;
-      cell.speedlessMs += ms;
-      cell.speedlessCut += cut;
-    }
-    cell.wordsOutsideSpeed += words - (isBrief ? 0 : (speedWords ?? 0));
   }
+  if (isBrief) {
+    if (ms === 0) totals.untimedSessions++;
+    totals.briefSessions++;
+    totals.briefMs += ms;
+  }
+  if (isBrief || speedWords === null) {
+    totals.speedlessSessions++;
+    totals.speedlessMs += ms;
+    totals.speedlessCut += cut;
+    totals.wordsOutsideSpeed += session.wordsAdded;
+  } else if (speedWords !== undefined) totals.wordsOutsideSpeed += session.wordsAdded - speedWords;
+}
+
+export function addSession(totals: Totals, session: SessionFacts): void {
+  const ms = msOf(session);
+  addBasics(totals, session.wordsAdded, ms);
+  addDetails(totals, session, ms, cutOf(session));
 }
 
 export function totalsOfSessions(sessions: readonly SessionFacts[]): Totals {
-  const cells = [noTotals()];
-  for (const session of sessions) addSession(cells, session);
-  return cells[0]!;
+  const totals = noTotals();
+  for (const session of sessions) addSession(totals, session);
+  return totals;
 }
 
 export function sumOf(parts: readonly Totals[]): Totals {
