@@ -2,7 +2,7 @@ import type { SessionFacts } from '../records';
 import { noHourSums, noWork, workByHour, type Work } from './hours';
 import { noSessionCounts } from './measure';
 import type { PlaceKey, PlaceLog } from './places';
-import { sumOf, type DayTotals, type Totals } from './totals';
+import { noDayTotals, sumOf, type DayTotals, type Totals } from './totals';
 
 export const TIMES_OF_DAY = ['morning', 'afternoon', 'evening', 'night'] as const;
 export const DAY_TYPES = ['weekday', 'weekend'] as const;
@@ -42,8 +42,13 @@ export type PhaseSums = ReturnType<typeof noPhaseSums>;
 
 const copyOf = <T extends object>(sums: T) => ({ ...sums });
 
-/** Only the last day can still be added to. */
-export const copyDays = (days: readonly DayTotals[]) => days.slice(0, -1).concat(days.slice(-1).map(copyOf));
+/** Only the last day can still be added to. Its copy is made like any other day, which keeps reading them quick. */
+export function copyDays(days: readonly DayTotals[]): DayTotals[] {
+  const copy = days.slice();
+  const last = copy.pop();
+  if (last) copy.push(Object.assign(noDayTotals(last.day), last));
+  return copy;
+}
 
 export function copyPhaseSums(sums: PhaseSums): PhaseSums {
   const { words, revised, changed } = sums.paces;

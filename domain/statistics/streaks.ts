@@ -1,4 +1,5 @@
 import { isDayOff, wallStartOfDay, weekOf, type Calendar, type Day } from '../calendar';
+import { bisect } from '../sessions/bisect';
 import { HOUR_MS } from '../time-units';
 import { zoneOffsetMs } from '../time-zones';
 import type { DayTotals } from './totals';
@@ -32,48 +33,51 @@ function isUnbroken(from: ActiveDay, to: ActiveDay, calendar: Calendar, heldDays
   return true;
 }
 
+/** `weeks` are the first days of the active ones, in order. This week may still be empty. */
+function weekStreakOf(weeks: readonly Day[], thisWeek: Day, heldDays: readonly Day[]): number {
+  const latest = bisect(weeks, (week) => week > thisWeek) - 1;
+  for (let streak = 0, week = thisWeek; ; week -= 7) {
+    if (weeks[latest - streak] === week) streak++;
+    else if (week < thisWeek && !heldDays.some((day) => day >= week && day < week + 7)) return streak;
+  }
+}
+
 /**
  * `days` are the active ones, in order. A held day has timed work that is not saved yet: it keeps a run alive, and
  * counts once it is saved.
  */
 export function streaksOf(days: readonly ActiveDay[], calendar: Calendar, heldDays: readonly Day[]): Streaks {
+  if (days.length === 0) return { currentStreak: 0, longestStreak: 0, weekStreak: 0, activeWeeks: 0 };
   const latest = latestDayOf(days, calendar);
   const held = latest.day > calendar.today ? [...heldDays, calendar.today] : heldDays;
-  const thisWeek = weekOf(latest.day, calendar.weekStart).first;
-  const weeksAgo = (day: Day) => Math.ceil((thisWeek - day) / 7);
+  const current = bisect(days, ({ day }) => day > latest.day) - 1;
 
-  const activeWeeks = new Set<number>();
-  let nextWeek = -Infinity;
-  let run = 0;
+  const weeks: Day[] = [];
+  let nextWeek = weekOf(days[0]!.day, calendar.weekStart).first;
+  let nextDay = days[0]!.day;
+  let runStart = 0;
+  let currentStart = 0;
   let longestStreak = 0;
-  let currentStreak = 0;
-  let currentEnd: ActiveDay | undefined;
-  for (let index = 0, count = days.length, lastDay = -Infinity; index < count; index++) {
-    const active = days[index]!;
-    const { day } = active;
-    run =
-      day === lastDay + 1 || (index > 0 && isUnbroken(days[index - 1]!, active, calendar, held))
-        ? run + 1
-        : 1;
-    lastDay = day;
-    if (run > longestStreak) longestStreak = run;
-    if (day <= latest.day) {
-      currentStreak = run;
-      currentEnd = active;
+  for (let index = 0, count = days.length; index < count; index++) {
+    const { day } = days[index]!;
+    if (day !== nextDay && !isUnbroken(days[index - 1]!, days[index]!, calendar, held)) {
+      if (index - runStart > longestStreak) longestStreak = index - runStart;
+      runStart = index;
+      if (index <= current) currentStart = index;
     }
+    nextDay = day + 1;
     if (day >= nextWeek) {
-      const ago = weeksAgo(day);
-      activeWeeks.add(ago);
-      nextWeek = thisWeek - 7 * ago + 7;
+      const week = day - ((day - nextWeek) % 7);
+      weeks.push(week);
+      nextWeek = week + 7;
     }
   }
-  if (currentEnd && !isUnbroken(currentEnd, latest, calendar, held)) currentStreak = 0;
 
-  // This week may still be empty.
-  const openWeeks = [0, ...held.map(weeksAgo)];
-  let weekStreak = 0;
-  for (let ago = 0; activeWeeks.has(ago) || openWeeks.includes(ago); ago++) {
-    if (activeWeeks.has(ago)) weekStreak++;
-  }
-  return { currentStreak, longestStreak, weekStreak, activeWeeks: activeWeeks.size };
+  return {
+    currentStreak:
+      current >= 0 && isUnbroken(days[current]!, latest, calendar, held) ? current - currentStart + 1 : 0,
+    longestStreak: Math.max(longestStreak, days.length - runStart),
+    weekStreak: weekStreakOf(weeks, weekOf(latest.day, calendar.weekStart).first, held),
+    activeWeeks: weeks.length,
+  };
 }
