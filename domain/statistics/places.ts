@@ -44,7 +44,7 @@ export const nameOf = ({ latest }: Visits) => labelOf(latest);
 
 /** Sessions that start together are told apart by name, so that their order does not matter. */
 function latestFirst({ latest: one }: Visits, { latest: other }: Visits): number {
-  return other.wallStart - one.wallStart || (labelOf(one) > labelOf(other) ? -1 : 1);
+  return other.startAt - one.startAt || (labelOf(one) > labelOf(other) ? -1 : 1);
 }
 
 /** Each place once, however it was spelled. The most used comes first, and of equals the last used. */

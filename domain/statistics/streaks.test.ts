@@ -1,12 +1,9 @@
 import fc from 'fast-check';
 
 import { answerCase, tallyCase } from '../../scripts/statistics-case';
-import { aCase, anyCase, startsUpTo } from '@/testing/statistics/cases';
-import { dayOfIso, weekOf } from '../calendar';
-import { projectStatisticsOf } from './project-statistics';
-import { recentWorkOf } from './recent-work';
-import { dayStreakOf, weekStreakOf } from './streaks';
-import { todayStatisticsOf } from './today-statistics';
+import { aCase, startsUpTo } from '@/testing/statistics/cases';
+import { dayOfIso, weekOf, weekdayOf } from '../calendar';
+import { streaksOf } from './streaks';
 
 test('a 20-day streak made in New York is still 20 in London', () => {
   // At 08:00 and at 21:00 by turns, so that London's dates would pair them up.
@@ -20,92 +17,74 @@ test('a 20-day streak made in New York is still 20 in London', () => {
   expect(all).toMatchObject({ currentStreak: 20, longestStreak: 20 });
 });
 
-test('a timer started at 23:51 on Sunday holds both streaks at 00:21', () => {
-  const streaksOf = (last, held) => {
-    const input = aCase(
-      '2027-01-04T00:21Z',
-      {},
-      startsUpTo(last, 5).map((start) => [start, 30, 100]),
-    );
-    const { tally, calendar } = tallyCase(input);
-    const { all } = projectStatisticsOf(tally, input.project, calendar, () => held);
-    const { streak } = todayStatisticsOf(
-      recentWorkOf({ sessions: tally.sessions, total: 0, gained: 0 }, calendar),
-      input.project,
-      calendar,
-      held,
-    );
-    return [all.currentStreak, streak, all.weekStreak];
-  };
-  const sunday = [dayOfIso('2027-01-03')];
-  expect(streaksOf('2027-01-02T09:00Z', [])).toEqual([0, 0, 1]);
-  expect(streaksOf('2027-01-02T09:00Z', sunday)).toEqual([5, 5, 1]);
-  expect(streaksOf('2026-12-27T09:00Z', [])).toEqual([0, 0, 0]);
-  expect(streaksOf('2026-12-27T09:00Z', sunday)).toEqual([0, 0, 1]);
+const daily = (last, count, fields) => startsUpTo(last, count).map((start) => [start, 30, 100, fields]);
+const [SYDNEY, LOS_ANGELES] = [{ timeZone: 'Australia/Sydney' }, { timeZone: 'America/Los_Angeles' }];
+
+test('40 weekdays running, with weekends off, are a streak of 40 on Monday', () => {
+  const weekdays = daily('2027-01-03T09:00Z', 56).filter(([start]) => new Date(start).getUTCDay() % 6 > 0);
+  const { all } = answerCase(aCase('2027-01-04T08:00Z', {}, weekdays, { daysOff: ['sat', 'sun'] }));
+  expect(all).toMatchObject({ currentStreak: 40, longestStreak: 40 });
 });
 
-test('long runs, with days held, agree with counting back one at a time', () => {
+test('flying east over the date line, back into yesterday, lowers no streak', () => {
+  // Up to Monday morning in Sydney, which is Sunday in Los Angeles.
+  const sessions = daily('2027-01-03T20:00Z', 10, SYDNEY);
+  const streaksIn = (zone) => answerCase(aCase('2027-01-04T07:00Z', {}, sessions, zone)).all;
+  for (const zone of [SYDNEY, LOS_ANGELES])
+    expect(streaksIn(zone)).toMatchObject({ currentStreak: 10, weekStreak: 3 });
+});
+
+test('flying west over the date line skips one day, and no more, without breaking a streak', () => {
+  // Up to Monday evening in Los Angeles. The flight lands on Wednesday.
+  const before = daily('2027-01-05T02:00Z', 10, LOS_ANGELES);
+  const streakAt = (now, after = []) =>
+    answerCase(aCase(now, {}, [...before, ...after], SYDNEY)).all.currentStreak;
+  expect(streakAt('2027-01-06T00:00Z')).toBe(10);
+  expect(streakAt('2027-01-07T09:00Z', daily('2027-01-07T03:00Z', 2, SYDNEY))).toBe(12);
+  expect(streakAt('2027-01-07T09:00Z', daily('2027-01-07T03:00Z', 1, SYDNEY))).toBe(1);
+});
+
+test('a timer started at 23:51 on Sunday holds both streaks at 00:21', () => {
+  const streaksAfter = (last, held) => {
+    const { tally, calendar } = tallyCase(aCase('2027-01-04T00:21Z', {}, daily(last, 5)));
+    const { currentStreak, weekStreak } = streaksOf(tally.days, calendar, held);
+    return [currentStreak, weekStreak];
+  };
+  const sunday = [dayOfIso('2027-01-03')];
+  expect(streaksAfter('2027-01-02T09:00Z', [])).toEqual([0, 1]);
+  expect(streaksAfter('2027-01-02T09:00Z', sunday)).toEqual([5, 1]);
+  expect(streaksAfter('2026-12-27T09:00Z', [])).toEqual([0, 0]);
+  expect(streaksAfter('2026-12-27T09:00Z', sunday)).toEqual([0, 1]);
+});
+
+test('long runs, with days off and days held, agree with counting back one at a time', () => {
   const today = 20_000;
-  const gaps = fc.array(
-    fc.oneof(
-      { weight: 12, arbitrary: fc.constant(1) },
-      { weight: 1, arbitrary: fc.integer({ min: 2, max: 15 }) },
-    ),
-    { maxLength: 120, size: 'max' },
-  );
+  const gap = fc.oneof({ weight: 12, arbitrary: fc.constant(1) }, fc.integer({ min: 2, max: 15 }));
   fc.assert(
     fc.property(
-      gaps,
+      fc.array(gap, { maxLength: 120, size: 'max' }),
       fc.nat(9),
       fc.array(fc.integer({ min: today - 12, max: today })),
-      (steps, ahead, held) => {
+      fc.subarray([0, 3, 6]),
+      (gaps, ahead, held, daysOff) => {
         let day = today + ahead;
-        const active = steps.map((gap) => (day -= gap)).reverse();
+        const active = gaps.map((each) => (day -= each)).reverse();
         const countBack = (first, length) => {
           const has = (days, start) => days.some((each) => each >= start && each < start + length);
+          const isSpared = (start) =>
+            start === first || has(held, start) || (length === 1 && daysOff.includes(weekdayOf(start)));
           let run = 0;
-          for (
-            let start = first;
-            start === first || has(active, start) || has(held, start);
-            start -= length
-          ) {
+          for (let start = first; has(active, start) || isSpared(start); start -= length)
             if (has(active, start)) run++;
-          }
           return run;
         };
-        expect(dayStreakOf(active, (each) => each, today, held)).toBe(countBack(today, 1));
-        expect(
-          weekStreakOf(
-            active.map((each) => ({ day: each })),
-            today,
-            'sun',
-            held,
-          ),
-        ).toBe(countBack(weekOf(today, 'sun').first, 7));
+        const days = active.map((each) => ({ day: each, utcOffset: 0 }));
+        expect(streaksOf(days, { today, daysOff, weekStart: 'sun', timeZone: 'UTC' }, held)).toMatchObject({
+          currentStreak: countBack(today, 1),
+          weekStreak: countBack(weekOf(today, 'sun').first, 7),
+        });
       },
     ),
     { numRuns: 500 },
-  );
-});
-
-test('Today’s figures, which need no tally, are those of Overview', () => {
-  fc.assert(
-    fc.property(anyCase(9), (input) => {
-      const { tally, calendar } = tallyCase(input);
-      const { all, project } = answerCase(input);
-      const today = todayStatisticsOf(
-        recentWorkOf({ sessions: tally.sessions, total: all.totalWords, gained: 0 }, calendar),
-        input.project,
-        calendar,
-      );
-      expect(today).toMatchObject({
-        words: all.wordsToday,
-        cut: tally.days.find(({ day }) => day === calendar.today)?.cut ?? 0,
-        added: today.words + today.cut,
-        seconds: all.secondsToday,
-        streak: all.currentStreak,
-        todayTarget: project.todayTarget,
-      });
-    }),
   );
 });

@@ -109,7 +109,7 @@ function addSessions(sums: Sums, sessions: readonly SessionFacts[], end: number,
     const key = session.placeName ?? mapSquare(session);
     let place = phase.places.get(key);
     if (place === undefined) phase.places.set(key, (place = { cells: [], latest: session }));
-    place.latest = session;
+    else if (startAt > place.latest.startAt) place.latest = session;
     const cell = (place.cells[firstCell + timeOfDay] ??= noTotals());
 
     addBasics(wholeDay, words, ms);

@@ -47,17 +47,105 @@ function dayAt(instant, timeZone, dayEndHour) {
   return { date: hour < dayEndHour ? addDays(date, -1) : date, msOfDay };
 }
 
-/** Each session's start is found by going through all that were counted before it. */
-function withChanges(sessions, startCount) {
-  const at = (session) => session.countedAt ?? session.endAt;
-  const ordered = sessions.toSorted((a, b) => at(a) - at(b) || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0));
-  return ordered.map((session, index) => {
-    if (session.wordsEnd === null || session.wordsStart !== null) return session;
-    const before = ordered
-      .slice(0, index)
-      .reduce((count, each) => each.wordsEnd ?? count + each.wordsAdded, startCount);
-    return { ...session, wordsAdded: session.wordsEnd - before };
-  });
+const placeOf = (session) => session.countedAt ?? session.endAt;
+const isBlank = (session) =>
+  session.phase === 'writing' &&
+  session.wordsEnd === null &&
+  session.wordsAdded === 0 &&
+  session.wordsCut === null;
+
+/** The start count, the rewrites and the sessions, in the order of counts. */
+function eventsOf(sessions, { startCount, startCountAt }, drafts) {
+  const rewrites = drafts
+    .filter(({ goal }) => goal === 'write')
+    .map((draft) => ({ at: draft.startedAt - 0.25, stated: draft.startCount }));
+  const at = startCountAt ? Math.min(startCountAt + 0.5, ...rewrites.map((each) => each.at - 0.1)) : -1e18;
+  const counted = sessions
+    .toSorted((a, b) => (a.id < b.id ? -1 : a.id > b.id ? 1 : 0))
+    .map((session) => ({ ...session, at: placeOf(session) }));
+  return [{ at, stated: startCount }, ...rewrites, ...counted].sort((a, b) => a.at - b.at);
+}
+
+/** Each session's change and speed are found by looking back to the last count, and ahead to the next. */
+function workOut(events) {
+  const countOf = (event) => event.stated ?? event.wordsEnd;
+  const lastCountBefore = (index) => events.slice(0, index).findLastIndex((event) => countOf(event) !== null);
+  const runningAt = (index) => {
+    const last = lastCountBefore(index);
+    return last < 0 ? null : countOf(events[last]) + wordsOf(events.slice(last + 1, index));
+  };
+  const isFollowing = (event) => event.wordsStart === null && event.wordsEnd !== null;
+  const changeAt = (index) => {
+    const event = events[index];
+    if (!isFollowing(event)) return event.wordsAdded;
+    return event.countJumped || runningAt(index) === null ? null : event.wordsEnd - runningAt(index);
+  };
+  const speedWordsAt = (index) => {
+    const event = events[index];
+    if (!isBlank(event) && !isFollowing(event)) return event.wordsAdded;
+    const closing = events.findIndex((each, at) => at >= index && countOf(each) !== null);
+    if (closing < 0 || !isFollowing(events[closing]) || changeAt(closing) === null) return null;
+    const sharers = [...events.slice(lastCountBefore(closing) + 1, closing).filter(isBlank), events[closing]];
+    if (sharers.length === 1) return changeAt(index);
+    if (sharers.some((each) => each.phase !== 'writing' || each.timing === 'none')) return null;
+    return (changeAt(closing) * msOf(event)) / sum(sharers.map(msOf));
+  };
+  const moveAt = (index) =>
+    events[index].countJumped ? events[index].wordsEnd - runningAt(index) : changeAt(index);
+  const lastStated = events.findLastIndex((event) => 'stated' in event);
+  return {
+    total:
+      events[lastStated].stated + sum(events.map((_, index) => (index > lastStated ? moveAt(index) : 0))),
+    sessions: events.flatMap((event, index) =>
+      'stated' in event
+        ? []
+        : { ...event, wordsAdded: changeAt(index) ?? 0, speedWords: speedWordsAt(index) },
+    ),
+  };
+}
+
+function measureOf(phase, sessions) {
+  const half = (some) => some.length >= Math.max(1, sessions.length / 2);
+  const changing = sessions.filter((session) => session.wordsAdded !== 0 || cutOf(session) > 0);
+  const revising = sessions.filter((session) => session.wordsRevised);
+  if (phase === 'editing' && (revising.length >= 8 || half(revising))) return 'revised';
+  if (phase === 'editing' && half(changing)) return 'changed';
+  return phase === 'writing' || (phase === 'outlining' && half(changing)) ? 'words' : 'time';
+}
+
+const hasPace = (measure) => (session) =>
+  msOf(session) >= 60_000 &&
+  (measure === 'time' || (measure === 'revised' ? session.wordsRevised : session.speedWords) !== null);
+
+function paceOf(measure, all) {
+  const sessions = all.filter(hasPace(measure));
+  if (sessions.length === 0) return null;
+  if (measure === 'time') return secondsOf(sessions) / 60 / sessions.length;
+  const words = {
+    words: (session) => session.speedWords,
+    revised: (session) => session.wordsRevised,
+    changed: (session) => session.wordsAdded + cutOf(session) + cutOf(session),
+  };
+  return sum(sessions.map(words[measure])) / hoursOf(sessions);
+}
+
+function median(values) {
+  const sorted = values.toSorted((a, b) => a - b);
+  const middle = sorted.length / 2;
+  return middle % 1 ? sorted[middle - 0.5] : (sorted[middle - 1] + sorted[middle]) / 2;
+}
+
+/** The run of active days that ends on `date`, or on the last active day before it if nothing breaks it. */
+function runUpTo(date, dates, { today, daysOff, offsetOn }) {
+  const before = dates.findLast((each) => each < date);
+  const own = dates.includes(date) ? 1 : 0;
+  if (!before) return own;
+  let missed = 0;
+  for (let day = addDays(before, 1); day < date && missed < 2; day = addDays(day, 1)) {
+    if (!daysOff.includes(noon(day).getUTCDay()) && day !== today) missed++;
+  }
+  const flewOver = offsetOn(date, own) - offsetOn(before, 1) > 12 * 3_600_000;
+  return missed > (flewOver ? 1 : 0) ? own : own + runUpTo(before, dates, { today, daysOff, offsetOn });
 }
 
 /** The part of the session, from its start to its end, that lies in that hour of any day. */
@@ -95,27 +183,38 @@ function topPlace(sessions) {
   return latest ? { place: nameOf(latest), sessions: visits(latest) } : null;
 }
 
-function figuresOf(sessions, filter, startCount, today, weekStart) {
+function figuresOf(sessions, filter, { today, weekStart, daysOff, offsetOn }) {
   const on = (date) => sessions.filter((session) => session.date === date);
   const dates = [...new Set(sessions.map(({ date }) => date))].sort();
   const lengths = sessions
     .filter(msOf)
     .map((session) => msOf(session) / 1000)
     .sort((a, b) => a - b);
-  const timed = sessions.filter((session) => msOf(session) >= 60_000);
-  const revising = timed.filter((session) => session.wordsRevised);
-  const speeds = timed.map((session) => session.wordsAdded / (msOf(session) / 3_600_000));
-  const firstOfWeek = [0, 1, 2, 3, 4, 5, 6]
-    .map((back) => addDays(today, -back))
-    .find((date) => weekdayOf(date) === weekStart);
-  const week = [0, 1, 2, 3, 4, 5, 6].map((ahead) => addDays(firstOfWeek, ahead));
+  const measure = measureOf(filter, sessions);
+  const speeds = sessions.filter(hasPace('words')).map((session) => paceOf('words', [session]));
+  const weekOf = (date) => {
+    const first = [0, 1, 2, 3, 4, 5, 6]
+      .map((back) => addDays(date, -back))
+      .find((each) => weekdayOf(each) === weekStart);
+    return [0, 1, 2, 3, 4, 5, 6].map((ahead) => addDays(first, ahead));
+  };
+  const week = weekOf(today);
+  const usualWeeks = [1, 2, 3, 4, 5, 6, 7, 8]
+    .map((back) => week.map((date) => addDays(date, -7 * back)))
+    .filter((days) => days[6] >= dates[0])
+    .map((days) => secondsOf(days.slice(0, week.indexOf(today) + 1).flatMap(on)));
+  const tomorrow = addDays(today, 1);
+  const flewBack = dates.includes(tomorrow) && offsetOn(tomorrow, 1) - offsetOn(today, 0) > 12 * 3_600_000;
+  const latest = flewBack ? tomorrow : today;
+  const runOn = (date) => runUpTo(date, dates, { today: flewBack ? today : null, daysOff, offsetOn });
   const sharing = (letters) => sessions.filter(({ date }) => date.startsWith(today.slice(0, letters)));
-  const runEndingOn = (date) => (dates.includes(date) ? 1 + runEndingOn(addDays(date, -1)) : 0);
   const weeksEndingWith = (days) =>
     days.some((date) => dates.includes(date)) ? 1 + weeksEndingWith(weekBefore(days)) : 0;
   const weekBefore = (days) => days.map((date) => addDays(date, -7));
   const bestSlot = (ranked, slots, partOf) => {
-    const by = filter !== 'research' && filter !== 'editing' && wordsOf(ranked) > 0 ? 'words' : 'time';
+    const writing = sessions.filter(({ phase }) => phase === 'writing');
+    const canGoByWords = filter === 'all' ? writing.length >= sessions.length / 4 : measure === 'words';
+    const by = canGoByWords && wordsOf(ranked) > 0 ? 'words' : 'time';
     if (by === 'time' && secondsOf(ranked) === 0) return null;
     const value = best(slots, (slot) => {
       const words = sum(ranked.map((session) => session.wordsAdded * partOf(session, slot)));
@@ -127,33 +226,33 @@ function figuresOf(sessions, filter, startCount, today, weekStart) {
   const mostWords = best(dates, (date) => [wordsOf(on(date))]);
   const mostTime = best(dates, (date) => [secondsOf(on(date))]);
   const ifAny = (list, value) => (list.length > 0 ? value : null);
-  const middle = lengths.length / 2;
   return {
-    totalWords: startCount + wordsOf(sessions),
+    ...(filter !== 'all' && { measure, pace: paceOf(measure, sessions) }),
+    totalWords: wordsOf(sessions),
     wordsGained: sum(sessions.map((session) => session.wordsAdded + cutOf(session))),
     wordsCut: sum(sessions.map(cutOf)),
     wordsRevised: revisedOf(sessions),
-    revisedPerHour: ifAny(revising, revisedOf(revising) / hoursOf(revising)),
+    revisedPerHour: paceOf('revised', sessions),
     totalSeconds: secondsOf(sessions),
     sessionCount: sessions.length,
     averageSessionSeconds: ifAny(lengths, secondsOf(sessions) / lengths.length),
-    medianSessionSeconds: ifAny(
-      lengths,
-      middle % 1 ? lengths[middle - 0.5] : (lengths[middle - 1] + lengths[middle]) / 2,
-    ),
+    medianSessionSeconds: ifAny(lengths, median(lengths)),
     longestSessionSeconds: ifAny(lengths, lengths.at(-1)),
-    averageWordsPerHour: ifAny(timed, wordsOf(timed) / hoursOf(timed)),
-    bestWordsPerHour: ifAny(timed, Math.max(...speeds)),
-    worstWordsPerHour: ifAny(timed, Math.min(...speeds)),
+    averageWordsPerHour: paceOf('words', sessions),
+    bestWordsPerHour: ifAny(speeds, Math.max(...speeds)),
+    worstWordsPerHour: ifAny(speeds, Math.min(...speeds)),
     wordsToday: wordsOf(on(today)),
     wordsThisWeek: wordsOf(week.flatMap(on)),
     wordsThisMonth: wordsOf(sharing(7)),
     wordsThisYear: wordsOf(sharing(4)),
     secondsToday: secondsOf(on(today)),
     secondsThisWeek: secondsOf(week.flatMap(on)),
-    currentStreak: runEndingOn(today) || runEndingOn(addDays(today, -1)),
-    longestStreak: Math.max(0, ...dates.map(runEndingOn)),
-    weekStreak: weeksEndingWith(week) || weeksEndingWith(weekBefore(week)),
+    usualWeekSeconds: usualWeeks.length < 2 ? null : median(usualWeeks),
+    currentStreak: runOn(latest),
+    longestStreak: Math.max(0, ...dates.map(runOn)),
+    weekStreak: weeksEndingWith(weekOf(latest)) || weeksEndingWith(weekBefore(weekOf(latest))),
+    activeWeeks: new Set(dates.map((date) => weekOf(date)[0])).size,
+    lastActiveDay: dates.at(-1) ?? null,
     bestDayByWords: ifAny(dates, { date: mostWords, words: wordsOf(on(mostWords)) }),
     bestDayByTime: ifAny(lengths, { date: mostTime, seconds: secondsOf(on(mostTime)) }),
     averageWordsPerActiveDay: ifAny(dates, wordsOf(sessions) / dates.length),
@@ -176,72 +275,132 @@ function figuresOf(sessions, filter, startCount, today, weekStart) {
   };
 }
 
-/** Writes the same each day, topping today up first, until the words are done. */
-function finishOf(remaining, paceDates, days, today) {
+/** Gains the same each working day, topping today up first, until nothing is left. */
+function finishOf(remaining, gains, dayCount, gainToday, today, daysOff) {
   // Everything is multiplied by the number of days, so that the pace is a whole number.
-  const pace = sum(paceDates.map((date) => days[date]?.words ?? 0));
+  const pace = sum(gains);
   if (!remaining || pace <= 0) return null;
-  let left =
-    remaining * paceDates.length -
-    Math.max(0, pace - Math.max(0, days[today]?.words ?? 0) * paceDates.length);
+  const weekday = noon(today).getUTCDay();
+  const works = (after) => !daysOff.includes((weekday + after) % 7);
+  let left = remaining * dayCount - (works(0) ? Math.max(0, pace - Math.max(0, gainToday) * dayCount) : 0);
   let after = 0;
-  for (; left > 0 && after <= 36_500; after++) left -= pace;
+  while (left > 0 && after <= 36_500) if (works(++after)) left -= pace;
   return after > 36_500 ? null : addDays(today, after);
 }
 
-function wholeProjectOf(figures, { targetWords, deadline }, today) {
-  const { totalWords, totalSeconds, wordsToday, days } = figures.all;
-  const dates = Object.keys(days);
-  const remaining = targetWords === null ? null : Math.max(0, targetWords - totalWords);
-  const daysLeft = deadline === null ? null : Math.max(0, daysFrom(today, deadline) + 1);
+function draftFiguresOf({ project, daysOff }, drafts, { sessions: all, total }, today) {
+  const { goal, startedAt, targetWords, deadline } = drafts.at(-1) ?? {
+    ...project,
+    goal: 'write',
+    startedAt: -Infinity,
+  };
+  const sessions = all.filter((session) => placeOf(session) >= startedAt);
+  const gainOf = (some) => ({ write: wordsOf(some), revise: revisedOf(some), cut: 0 - wordsOf(some) })[goal];
+  const on = (date) => sessions.filter((session) => session.date === date);
+  const gainOn = (date) => gainOf(on(date));
+  const dates = [...new Set(sessions.map(({ date }) => date))].sort();
+  const isWorking = (date) => !daysOff.includes(noon(date).getUTCDay());
+
+  const done = goal === 'write' ? total : gainOf(sessions);
+  const remaining =
+    targetWords === null ? null : Math.max(0, goal === 'cut' ? total - targetWords : targetWords - done);
+  const left =
+    deadline &&
+    Array.from({ length: Math.max(0, daysFrom(today, deadline) + 1) }, (_, ahead) => addDays(today, ahead));
+  const working = left?.some(isWorking) ? left.filter(isWorking) : left;
+  const planned = remaining !== null && left?.length > 0;
+  const asksToday = remaining > 0 && working?.includes(today);
+
   const before = dates.filter((date) => date < today).slice(-14);
-  const lately = Array.from({ length: 28 }, (_, back) => addDays(today, -1 - back)).filter(
-    (date) => date >= dates[0],
+  const recent = before.length > 0 ? before : [today];
+  const began = dates.find((date) => gainOn(date) !== 0 || on(date).some(({ phase }) => phase === 'writing'));
+  const window = Array.from({ length: 28 }, (_, back) => addDays(today, -1 - back)).filter(
+    (date) => date >= began,
   );
-  const shares = PHASES.map((phase) => [phase, (figures[phase].totalSeconds / totalSeconds) * 100]);
-  const planned = remaining !== null && daysLeft > 0;
+  const sizes = window.map((date) => Math.abs(gainOn(date))).sort((a, b) => b - a);
+  const limited = (date) =>
+    sizes[6] > 0 && Math.abs(gainOn(date)) > 3 * sizes[1]
+      ? Math.sign(gainOn(date)) * 3 * sizes[1]
+      : gainOn(date);
+  const finishAt = (days) =>
+    finishOf(remaining, days.map(limited), days.filter(isWorking).length, gainOn(today), today, daysOff);
+  const likelyFinish = window.length < 7 ? null : finishAt(window);
+  const weeks = [0, 7, 14, 21].map((back) => window.slice(back, back + 7));
+  const atWeek = (sign) =>
+    likelyFinish && window.length === 28
+      ? finishAt(best(weeks, (days) => [sign * sum(days.map(limited))]))
+      : null;
+
   return {
-    timeShare: totalSeconds > 0 ? Object.fromEntries(shares) : null,
+    draft: { number: drafts.length + 1, goal, done },
     progressPercent:
-      targetWords === null ? null : Math.min(100, Math.max(0, (totalWords / targetWords) * 100)),
+      remaining === null
+        ? null
+        : remaining === 0
+          ? 100
+          : (Math.max(0, done) / (Math.max(0, done) + remaining)) * 100,
     wordsRemaining: remaining,
-    daysToDeadline: daysLeft,
-    requiredPerDay: planned ? Math.ceil(remaining / daysLeft) : null,
-    todayTarget: !planned
-      ? null
-      : remaining === 0
-        ? 0
-        : Math.ceil((remaining + Math.max(0, wordsToday)) / daysLeft),
-    projectedFinish: finishOf(remaining, before.length > 0 ? before : [today], days, today),
-    likelyFinish: lately.length < 7 ? null : finishOf(remaining, lately, days, today),
+    daysToDeadline: left?.length ?? null,
+    requiredPerDay: planned ? Math.ceil(remaining / left.length) : null,
+    todayTarget:
+      !planned || project.status !== 'active'
+        ? null
+        : asksToday
+          ? Math.ceil((remaining + Math.max(0, gainOn(today))) / working.length)
+          : 0,
+    dailyGoalProgress: sum(
+      PHASES.map((phase) => Math.max(0, gainOf(on(today).filter((session) => session.phase === phase)))),
+    ),
+    projectedFinish: finishOf(remaining, recent.map(gainOn), recent.length, gainOn(today), today, []),
+    likelyFinish,
+    earliestFinish: atWeek(1),
+    latestFinish: atWeek(-1),
   };
 }
 
-function liveSessionsOf({ timeZone, dayEndHour, project, sessions }) {
-  return withChanges(
-    sessions.filter((session) => !session.deletedAt),
-    project.startCount,
-  ).map((session) => ({
-    ...session,
-    ...dayAt(session.startAt, session.timeZone ?? timeZone, dayEndHour),
-  }));
+const liveDraftsOf = ({ drafts }) =>
+  drafts.filter((draft) => !draft.deletedAt).sort((a, b) => a.startedAt - b.startedAt);
+
+function manuscriptOf(input) {
+  const { timeZone, dayEndHour, project } = input;
+  const dated = input.sessions
+    .filter((session) => !session.deletedAt)
+    .map((session) => ({ ...session, ...dayAt(session.startAt, session.timeZone ?? timeZone, dayEndHour) }));
+  return workOut(eventsOf(dated, project, liveDraftsOf(input)));
 }
 
 export function naiveAnswer(input) {
-  const { timeZone, dayEndHour, now, weekStart, project } = input;
+  const { timeZone, dayEndHour, now } = input;
   const today = dayAt(now, timeZone, dayEndHour).date;
-  const live = liveSessionsOf(input);
-  const figures = { all: figuresOf(live, 'all', project.startCount, today, weekStart) };
-  for (const phase of PHASES) {
+  const manuscript = manuscriptOf(input);
+  const { sessions } = manuscript;
+  const wallOf = (instant, zone) => {
+    const { date, msOfDay } = clockIn(zone ?? timeZone)(instant);
+    return Date.parse(date) + msOfDay;
+  };
+  const byClock = sessions
+    .map((session) => ({ ...session, wall: wallOf(session.startAt, session.timeZone) }))
+    .sort((a, b) => a.wall - b.wall);
+  /** Of the day's first session, or of the device. */
+  const offsetOn = (date, ofSession) => {
+    const first = byClock.find((session) => session.date === date);
+    return ofSession ? first.wall - first.startAt : wallOf(+noon(date)) - +noon(date);
+  };
+  const rules = { ...input, today, offsetOn };
+  const figures = { all: { ...figuresOf(sessions, 'all', rules), totalWords: manuscript.total } };
+  for (const phase of PHASES)
     figures[phase] = figuresOf(
-      live.filter((session) => session.phase === phase),
+      sessions.filter((session) => session.phase === phase),
       phase,
-      0,
-      today,
-      weekStart,
+      rules,
     );
-  }
-  return { project: wholeProjectOf(figures, project, today), ...figures };
+  const { totalSeconds } = figures.all;
+  const shares = PHASES.map((phase) => [phase, (figures[phase].totalSeconds / totalSeconds) * 100]);
+  const timeShare = totalSeconds > 0 ? Object.fromEntries(shares) : null;
+  return {
+    project: { timeShare, ...draftFiguresOf(input, liveDraftsOf(input), manuscript, today) },
+    ...figures,
+  };
 }
 
 const GROUP_OF = {
@@ -256,36 +415,30 @@ const GROUP_OF = {
   place: (session) => nameOf(session)?.toLowerCase(),
   length(session) {
     const minutes = msOf(session) / 60_000;
-    return minutes < 30 ? 'under30' : minutes < 60 ? '30to60' : minutes < 90 ? '60to90' : 'over90';
+    return minutes < 30 ? 'under30' : minutes < 60 ? 'from30' : minutes < 90 ? 'from60' : 'from90';
   },
 };
 
 /** By factor and by group, for the groups that have a session with a pace. Places are in lower case. */
 export function naivePaces(input, phase) {
-  const timed = liveSessionsOf(input).filter((session) => session.phase === phase && msOf(session) >= 60_000);
-  const revising = phase === 'editing' && timed.some((session) => session.wordsRevised);
-  const paced = timed.filter((session) => !revising || session.wordsRevised);
-  const paceOf = (sessions) => {
-    if (sessions.length === 0) return null;
-    if (phase === 'research') return secondsOf(sessions) / 60 / sessions.length;
-    if (phase !== 'editing') return wordsOf(sessions) / hoursOf(sessions);
-    return (
-      (revising ? revisedOf(sessions) : wordsOf(sessions) + 2 * sum(sessions.map(cutOf))) / hoursOf(sessions)
-    );
-  };
+  const own = manuscriptOf(input).sessions.filter((session) => session.phase === phase);
+  const measure = measureOf(phase, own);
+  const paced = own.filter(hasPace(measure));
   const groupsBy = (groupOf) =>
     [...new Set(paced.map(groupOf).filter(Boolean))].map((group) => {
       const inside = paced.filter((session) => groupOf(session) === group);
       const rest = paced.filter((session) => groupOf(session) !== group && groupOf(session) !== null);
       return [
         group,
-        { pace: paceOf(inside), sessions: inside.length, restPace: paceOf(rest), restSessions: rest.length },
+        {
+          pace: paceOf(measure, inside),
+          sessions: inside.length,
+          restPace: paceOf(measure, rest),
+          restSessions: rest.length,
+        },
       ];
     });
   return Object.fromEntries(
-    Object.entries(GROUP_OF).map(([factor, groupOf]) => [
-      factor,
-      factor === 'length' && phase === 'research' ? {} : Object.fromEntries(groupsBy(groupOf)),
-    ]),
+    Object.entries(GROUP_OF).map(([factor, groupOf]) => [factor, Object.fromEntries(groupsBy(groupOf))]),
   );
 }

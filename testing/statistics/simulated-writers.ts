@@ -2,6 +2,8 @@
 import { weekdayOf } from '../../domain/calendar';
 import { PHASES, type Phase } from '../../domain/phases';
 import type { SessionFacts } from '../../domain/records';
+import { byCountOrder } from '../../domain/sessions/counts';
+import { workOutManuscript, type CountedSession } from '../../domain/sessions/manuscript';
 import { findingsOf, type Finding, type FindingFactor } from '../../domain/statistics/findings';
 import { tallySessions } from '../../domain/statistics/tally';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time-units';
@@ -27,6 +29,8 @@ interface Kind {
   quota?: number;
   /** Starts at many hours, so that a long session can cross into the next time of day. */
   anyHour?: boolean;
+  /** Gives closing counts, and leaves this part of them blank, by time of day. */
+  blanks?: readonly number[];
 }
 
 const PLAIN: Kind = {
@@ -45,10 +49,11 @@ export const WRITERS = {
     ...PLAIN,
     noise: (chance, spread) => logNormal(chance, spread * (chance.happens(0.05) ? 4 : 1)),
   },
-  'blank sessions': {
+  'sessions with no words': {
     ...PLAIN,
     noise: (chance, spread) => (chance.happens(0.05) ? 0 : logNormal(chance, spread)),
   },
+  'blank counts': { ...PLAIN, blanks: [1 / 3, 0.05, 0.05, 0.05] },
   'several a day': { ...PLAIN, sessionsADay: [2, 5] },
   'one long sitting': { ...PLAIN, sessionsADay: [2, 5], oneSitting: true },
   'word quota': { ...PLAIN, quota: 500 },
@@ -71,13 +76,29 @@ const FIRST_HOURS = [6, 12, 17, 23];
 const anyHourIn = (quarter: number, chance: Chance) =>
   quarter === 0 ? chance.between(6, 10) : chance.between(12, 21);
 
+type Simulated = SessionFacts & CountedSession;
+
+/** Turns the changes into closing counts, some of them left blank, and works them out as the app does. */
+function withBlankCounts(
+  sessions: Simulated[],
+  isBlank: (session: Simulated) => boolean,
+): readonly SessionFacts[] {
+  let count = 0;
+  const counted = sessions.toSorted(byCountOrder).map((session) => {
+    count += session.wordsAdded;
+    return { ...session, wordsAdded: 0, wordsEnd: isBlank(session) ? null : count };
+  });
+  counted.sort((a, b) => a.startAt - b.startAt);
+  return workOutManuscript({ startCount: 0, startCountAt: null, drafts: [] }, counted).sessions;
+}
+
 /** `count` sessions in each of the writer's phases. With `faster`, that group's drafting is 40% faster. */
 export function simulatedSessions(
   name: WriterKind,
   count: number,
   seed: number,
   faster?: FindingFactor,
-): SessionFacts[] {
+): readonly SessionFacts[] {
   const kind: Kind = WRITERS[name];
   const chance = seededChance(seed);
   const spread = chance.between(...kind.spread) / 100;
@@ -86,7 +107,7 @@ export function simulatedSessions(
     const anywhere = chance.happens(0.25) ? 0 : chance.between(1, kind.places - 1);
     return { time, place: `Place ${kind.placeByTime && chance.happens(0.7) ? time : anywhere}` };
   };
-  const sessions: SessionFacts[] = [];
+  const sessions: Simulated[] = [];
   const total = count * kind.phases.length;
   for (let day = 19_000 + chance.between(0, 6); sessions.length < total; day += chance.happens(0.8) ? 1 : 2) {
     const dayFactor = logNormal(chance, 0.15);
@@ -111,6 +132,11 @@ export function simulatedSessions(
       const hour = kind.anyHour ? anyHourIn(time, chance) : FIRST_HOURS[time]!;
       const startAt = day * DAY_MS + hour * HOUR_MS + chance.between(0, 55) * MINUTE_MS;
       sessions.push({
+        id: String(sessions.length),
+        countedAt: null,
+        countJumped: false,
+        wordsStart: null,
+        wordsEnd: null,
         phase,
         timing: 'clock',
         startAt,
@@ -126,7 +152,10 @@ export function simulatedSessions(
       });
     }
   }
-  return sessions;
+  const { blanks } = kind;
+  if (!blanks) return sessions;
+  const timeOf = ({ startAt }: Simulated) => FIRST_HOURS.indexOf(Math.floor((startAt % DAY_MS) / HOUR_MS));
+  return withBlankCounts(sessions, (session) => chance.happens(blanks[timeOf(session)]!));
 }
 
 export function findingsIn(sessions: readonly SessionFacts[]): Finding[] {
