@@ -109,8 +109,6 @@ export const gainedOf = (totals: Totals) => totals.words + totals.cut;
 /** False when nothing was added or cut, as in most research. */
 export const changesWords = (totals: Totals) => totals.words !== 0 || totals.cut > 0;
 
-export const isOnlyTime = (totals: Totals) => totals.sessions > 0 && !changesWords(totals);
-
 export function averageSecondsOf(totals: Totals): number | null {
   const timed = totals.sessions - totals.untimedSessions;
   return timed === 0 ? null : secondsOf(totals) / timed;

@@ -12,7 +12,7 @@ export interface Forecast {
 }
 
 /** A gain is that of sessions, so a jump in the count is none. */
-export type WhyNoFinish = 'noSessions' | 'noGain' | 'oneLargeDay' | 'overACentury';
+type WhyNoFinish = 'noSessions' | 'noGain' | 'oneLargeDay' | 'overACentury';
 
 /** The one answer to "will I finish in time?". It rests on the likely finish alone. */
 export type Verdict =
