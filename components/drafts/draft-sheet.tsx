@@ -61,7 +61,7 @@ function DraftFields({ project, saved, goal: chosen }: Props & { project: Drafte
   const calendar = useCalendar();
   const gated = useAccessGate();
   const [{ sessions, total }] = useState(useManuscript(project));
-  const context = { project, total, saved, calendar, now: store.now };
+  const context = { project, total, sessions, saved, calendar, now: store.now };
   const unsaved = useUnsavedForm({
     name: 'drafts',
     id: saved?.id,
@@ -74,9 +74,8 @@ function DraftFields({ project, saved, goal: chosen }: Props & { project: Drafte
     name: ['goal', 'startedAt', 'startCount', 'targetWords'],
   });
   const start = draftStartForm(context).safeParse({ goal, startedAt, startCount }).data;
-  const book = { project, sessions, calendar };
   const savedNumber = draftsOf(project).find(({ id }) => id === saved?.id)?.number;
-  const preview = start && previewDraft(book, start, saved?.id);
+  const preview = start && previewDraft(context, start, saved?.id);
   const number = savedNumber ?? preview?.number ?? project.drafts.length + 2;
 
   const submission = useSubmission(form, async (fields) => {
@@ -101,7 +100,7 @@ function DraftFields({ project, saved, goal: chosen }: Props & { project: Drafte
   const remove = async ({ id }: Draft) => {
     const question = {
       title: `Remove draft ${number}?`,
-      message: describeRemoval(book, id),
+      message: describeRemoval(context, id),
       accept: 'Remove',
     };
     if (!(await confirm(question))) return;
@@ -110,7 +109,8 @@ function DraftFields({ project, saved, goal: chosen }: Props & { project: Drafte
     reportFailure(deleteRecord(store, 'drafts', id));
   };
 
-  const excess = total - (readCount(targetWords) ?? total);
+  const isLast = number === project.drafts.length + (saved ? 1 : 2);
+  const toCut = goal === 'cut' && isLast ? total - (readCount(targetWords) ?? total) : 0;
   const savedDay = saved && dayOf(saved.startedAt, calendar);
   return (
     <FormProvider {...form}>
@@ -133,10 +133,7 @@ function DraftFields({ project, saved, goal: chosen }: Props & { project: Drafte
           <GoalChoices value={goal} onChange={chooseGoal} />
         </Card>
         <Card>
-          <TargetFields
-            goal={goal}
-            hint={goal === 'cut' && excess > 0 ? `${formatCount(excess, 'word')} to cut` : undefined}
-          />
+          <TargetFields goal={goal} hint={toCut > 0 ? `${formatCount(toCut, 'word')} to cut` : undefined} />
           <FieldPair least={190}>
             <FormDate
               name="startedAt"

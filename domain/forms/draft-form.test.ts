@@ -9,6 +9,7 @@ const calendar = aCalendar(NOW, { timeZone: 'Europe/Berlin', dayEndHour: 3 });
 const contextOf = (fields = {}, drafts = [], saved = undefined) => ({
   project: { ...aProject(fields), drafts },
   total: 92_000,
+  sessions: [],
   saved,
   calendar,
   now: () => NOW,
@@ -45,6 +46,11 @@ test('a day starts when the writer’s does', () => {
 test('“now” follows a draft that a fast clock started', () => {
   const ahead = aDraft({ id: '' }, { startedAt: NOW + 60_000 });
   expect(read(contextOf({}, [ahead])).startedAt).toBeGreaterThan(ahead.startedAt);
+});
+
+test('“now” follows the session that was just logged, but not one from a clock that is hours out', () => {
+  const sessions = [{ countedAt: NOW + 1000 }, { countedAt: null, endAt: NOW + 7_200_000 }];
+  expect(read({ ...contextOf(), sessions }).startedAt).toBe(NOW + 1001);
 });
 
 test('an edit keeps the moment, and a deadline that has passed', () => {

@@ -6,7 +6,9 @@ import type { DraftFields } from '../drafts/new-draft';
 import { beganOverTarget } from '../drafts/offers';
 import { draftName } from '../drafts/wording';
 import { formatCount } from '../format';
-import { draftFields, type Draft } from '../records';
+import { draftFields, type Draft, type LoggedSession } from '../records';
+import { countedAtOf } from '../sessions/counts';
+import { MINUTE_MS } from '../time-units';
 import { instantOfWallTime } from '../time-zones';
 import { textOfCount } from './count-text';
 import { optionalDayUpTo, startCountText, TARGET_NEEDED, targetFields, targetTexts } from './target-fields';
@@ -15,26 +17,37 @@ export interface DraftContext {
   project: DraftedProject;
   /** The manuscript's, as it stands. */
   total: number;
+  sessions: readonly LoggedSession[];
   saved?: Draft;
   calendar: Calendar;
   now(): number;
 }
 
+/** After all that has been done, which a quick entry or another device's clock can put just ahead of this clock. */
+function startNow({ project, sessions, now }: DraftContext): number {
+  const soon = now() + MINUTE_MS;
+  const counted = sessions.map(countedAtOf).filter((at) => at < soon);
+  return counted.reduce(
+    (start, at) => Math.max(start, at + 1),
+    Math.max(now(), currentDraftOf(project).startedAt + 1),
+  );
+}
+
 /** What the draft is and when it starts, which is all that can move a session or the total. */
-export function draftStartForm({ project, saved, calendar, now }: DraftContext) {
+export function draftStartForm(context: DraftContext) {
+  const { project, saved, calendar } = context;
   const startOn = (day: Day | null) => {
     if (day !== null) return instantOfWallTime(wallStartOfDay(day, calendar.dayEndHour), calendar.timeZone);
-    // Another device's clock can be ahead, and "now" must still follow the current draft.
-    return saved?.startedAt ?? Math.max(now(), currentDraftOf(project).startedAt + 1);
+    return saved?.startedAt ?? startNow(context);
   };
   const others = draftsOf(project).filter(({ id }) => id !== saved?.id);
   return z.object({
     goal: draftFields.shape.goal,
     startCount: startCountText,
-    startedAt: optionalDayUpTo(calendar.today).transform((day, context) => {
+    startedAt: optionalDayUpTo(calendar.today).transform((day, issues) => {
       const startedAt = startOn(day);
       const other = others.find((draft) => draft.startedAt === startedAt);
-      if (other && day !== null) context.addIssue(`${draftName(other)} starts then. Choose another day.`);
+      if (other && day !== null) issues.addIssue(`${draftName(other)} starts then. Choose another day.`);
       return startedAt;
     }),
   });

@@ -19,11 +19,11 @@ export interface ProjectDay {
   percent: number | null;
 }
 
-const IN_HAND_DAYS = 7;
+const LATELY_DAYS = 7;
 
 /**
- * Null for a project with no work today and nothing to aim at, unless it is in hand and has no task to start from.
- * One that is not active aims at nothing.
+ * Null for a project with no work today and nothing to aim at, unless it was worked on lately and has no task to
+ * start from. One that is not active aims at nothing.
  */
 export function projectDayOf(
   project: DraftedProject,
@@ -39,8 +39,9 @@ export function projectDayOf(
   const due = unfinished ? deadline : null;
   // Writing can go on past its target, but a revision or a cut has an end.
   const dailyGoal = unfinished || (active && goal === 'write') ? dailyGoalWords : null;
-  const inHand = active && !hasTasks && (work.activeDays.at(-1)?.day ?? 0) >= calendar.today - IN_HAND_DAYS;
-  if (sessions.length === 0 && due === null && dailyGoal === null && !inHand) return null;
+  const workedLately =
+    active && !hasTasks && (work.activeDays.at(-1)?.day ?? 0) >= calendar.today - LATELY_DAYS;
+  if (sessions.length === 0 && due === null && dailyGoal === null && !workedLately) return null;
 
   const dayOff = isDayOff(calendar.today, calendar);
   const { aim, done } = aimOf(dayOff ? null : dailyGoal, figures);
