@@ -12,14 +12,14 @@ const ACTION_TOAST_MS = 10_000;
 interface ActionToast {
   message: string;
   description?: string;
-  /** Shown beside the button. */
-  question?: string;
+  /** What the button acts on, shown beside it, where the message does not say. */
+  subject?: string;
   action: string;
   onAccept: () => void;
 }
 
 /** A toast with a button of our own, as the library's has no role for screen readers. */
-export function showActionToast({ message, description, question, action, onAccept }: ActionToast) {
+export function showActionToast({ message, description, subject, action, onAccept }: ActionToast) {
   let accepted = false;
   const accept = () => {
     // It can still be pressed while it fades out.
@@ -32,11 +32,11 @@ export function showActionToast({ message, description, question, action, onAcce
   const id = toast.success(message, {
     description,
     duration: ACTION_TOAST_MS,
-    styles: question ? asking : oneLine,
-    action: question ? (
-      <Row style={asking.row}>
+    styles: subject ? twoLines : oneLine,
+    action: subject ? (
+      <Row style={twoLines.row}>
         <AppText variant="small" fill numberOfLines={3}>
-          {question}
+          {subject}
         </AppText>
         {button}
       </Row>
@@ -46,7 +46,7 @@ export function showActionToast({ message, description, question, action, onAcce
   });
 }
 
-const asking = StyleSheet.create({
+const twoLines = StyleSheet.create({
   toast: { paddingTop: space.md, paddingBottom: space.sm, paddingRight: space.sm },
   buttons: { marginTop: 0 },
   row: { flex: 1 },

@@ -61,7 +61,7 @@ export function TimeFields({ session, timed = false }: { session: SessionInput; 
       )}
       {open && (
         <View style={[styles.fields, timed && styles.unfolded]}>
-          <OpenFields session={session} calendar={calendar} />
+          <OpenFields timed={timed} session={session} calendar={calendar} />
           {elsewhere && (
             <AppText variant="caption">
               These are the times in {calendar.timeZone}, where it was logged.
@@ -85,7 +85,7 @@ interface Props {
   calendar: Calendar;
 }
 
-function OpenFields(props: Props) {
+function OpenFields({ timed, ...props }: Props & { timed: boolean }) {
   const { today } = props.calendar;
   const timeBy = useBoundField('timeBy');
   const day = useBoundField('day');
@@ -93,14 +93,6 @@ function OpenFields(props: Props) {
     { value: isoOfDay(today), label: 'Today' },
     { value: isoOfDay(today - 1), label: 'Yesterday' },
   ];
-  const otherDay = nearDays.filter(({ value }) => value !== day.value).slice(0, 1);
-  const chips = (
-    <Chips
-      choices={timeBy.value === 'minutes' ? nearDays : otherDay}
-      value={day.value}
-      onChange={day.onChange}
-    />
-  );
   return (
     <>
       <SegmentedControl label="How to give the time" choices={WAYS} {...timeBy} />
@@ -108,15 +100,14 @@ function OpenFields(props: Props) {
         <View style={styles.day}>
           <DateField label="Day" mode="date" {...day} />
         </View>
-        {timeBy.value === 'minutes' ? (
+        {timeBy.value === 'minutes' && (
           <View style={styles.minutes}>
             <FormCount name="minutes" label="Minutes" placeholder="Optional" />
           </View>
-        ) : (
-          <View style={styles.besideDay}>{chips}</View>
         )}
       </Row>
-      {timeBy.value === 'minutes' ? chips : <ClockFields {...props} />}
+      {!timed && <Chips choices={nearDays} value={day.value} onChange={day.onChange} />}
+      {timeBy.value === 'clock' && <ClockFields {...props} />}
     </>
   );
 }
@@ -173,6 +164,5 @@ const styles = StyleSheet.create({
   dayRow: { alignItems: 'flex-start', rowGap: space.md },
   day: { flexGrow: 1, flexBasis: 148 },
   minutes: { flexGrow: 1, flexBasis: 92 },
-  besideDay: { alignSelf: 'flex-end', paddingBottom: space.xs },
   unfolded: { paddingBottom: space.lg },
 });

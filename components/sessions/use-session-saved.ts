@@ -45,7 +45,7 @@ export function useSessionsSaved() {
     showActionToast({
       message,
       description,
-      question: `${open.length === 1 ? 'Is' : 'Are'} ${titles} done?`,
+      subject: titles,
       action: ['Tick the task', 'Tick both'][open.length - 1] ?? 'Tick all',
       onAccept: () => tick(open),
     });
