@@ -34,6 +34,17 @@ test('a date that is changed without its time keeps the time', async () => {
   expect(onChange.mock.calls).toEqual([['2027-01-05T09:00']]);
 });
 
+test('a blank time shows none until the writer sets it', async () => {
+  const onChange = jest.fn();
+  const start = (value) => <DateField label="Start" mode="time" value={value} onChange={onChange} />;
+  render(start(''));
+  expect(screen.getByRole('button', { name: onAndroid ? 'Start, Not set' : 'Set Start' })).toBeTruthy();
+  screen.rerender(start('00:00'));
+  const pickers = await pickDate('Start', '2027-01-05T23:30Z');
+  expect(pickers.map(({ mode }) => mode)).toEqual(['time']);
+  expect(onChange.mock.calls).toEqual([['23:30']]);
+});
+
 test('an optional date can be added, changed and removed', async () => {
   const onChange = jest.fn();
   const deadline = (value) => (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/button';
 import { color } from '@/constants/tokens';
 import { textOfInstant, textOfWallTime, wallTimeOfText } from '@/domain/forms/wall-text';
+import { DAY_MS } from '@/domain/time-units';
 import { deviceTimeZone } from '@/domain/time-zones';
 
 import type { DateControlProps } from './date-props';
@@ -15,6 +16,8 @@ export function DateControl({ label, mode, value, onChange }: DateControlProps) 
     const begin = () => onChange(textOfInstant(Date.now(), deviceTimeZone(), mode));
     return <Button label="Set" aria-label={`Set ${label}`} tone="plain" onPress={begin} style={styles.set} />;
   }
+  // The native view ignores a date of 0, which is what midnight alone would be.
+  const wall = wallTimeOfText(value) + (mode === 'time' ? DAY_MS : 0);
   return (
     <DateTimePicker
       accessibilityLabel={label}
@@ -23,7 +26,7 @@ export function DateControl({ label, mode, value, onChange }: DateControlProps) 
       timeZoneName="UTC"
       themeVariant="light"
       accentColor={color.brand}
-      value={new Date(wallTimeOfText(value))}
+      value={new Date(wall)}
       onValueChange={(_, picked) => onChange(textOfWallTime(picked.getTime(), mode))}
     />
   );

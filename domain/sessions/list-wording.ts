@@ -12,7 +12,7 @@ type Listed = SessionFacts & Pick<Session, 'wordsEnd'>;
 export const describeChange = (words: number) => (words > 0 ? '+' : '') + formatCount(words, 'word');
 
 /** Null unless there were both, as the change says the rest. */
-export function describeAddedAndCut(added: number, cut: number): string | null {
+function describeAddedAndCut(added: number, cut: number): string | null {
   return added > 0 && cut > 0 ? `${formatNumber(added)} added · ${formatNumber(cut)} cut` : null;
 }
 

@@ -223,6 +223,16 @@ describe('overnight', () => {
     ]);
   });
 
+  test.each([[['switch', 580, 'resume']], [[580, 'switch', 'resume']]])(
+    'after a pause and %j, the morning does not take last night’s place',
+    async (steps) => {
+      const { store, run, moves, sessionId } = await startInTheEvening();
+      await attachFix(store, sessionId, HERE);
+      await run(20, 'pause', ...steps, 30);
+      expect(await moves.finish()).toMatchObject([HERE, { startAt: EVENING + 10 * HOUR, latitude: null }]);
+    },
+  );
+
   test('a break across midnight, or before the writer’s day ends, is only a pause', async () => {
     const { store, run, minutes } = await startInTheEvening();
     await run(115, 'pause', 10, 'resume', 5, 'pause');

@@ -141,23 +141,29 @@ export function chooseSubject(store: Store, choice: Choice, { afresh = false } =
   });
 }
 
+const wasLeftOvernight = async (timer: ActiveTimer, now: number, transaction: Store) =>
+  isPausedOvernight(timer, now, (await readProfile(transaction)).dayEndHour);
+
+/** By morning the writer may be somewhere else. */
+const NO_PLACE = { fix: null, placeName: '' };
+
 /** Keeps the time so far as an unsaved part, and runs on with the proposed subject. */
 export function switchFromNow(store: Store) {
   const split: Transition<ActiveTimer> = async (timer, now, transaction) => {
     if (!timer.proposed) return timer;
     await addUnsavedPart(transaction, { ...timedPart(timer, now), endedBy: 'switch' });
-    return switched(timer, timer.proposed, store.newId(), now);
+    const next = switched(timer, timer.proposed, store.newId(), now);
+    return (await wasLeftOvernight(timer, now, transaction)) ? { ...next, ...NO_PLACE } : next;
   };
   return changeActiveTimer(store, split, UNSAVED);
 }
 
-/** After a night's pause the time so far becomes an unsaved part, and the writer may be somewhere else. */
+/** After a night's pause the time so far becomes an unsaved part. */
 const resumed: Transition<ActiveTimer> = async (timer, now, transaction) => {
-  const { dayEndHour } = await readProfile(transaction);
-  if (!isPausedOvernight(timer, now, dayEndHour) || elapsedSeconds(timer, now) === 0)
-    return resume(timer, now);
+  if (!(await wasLeftOvernight(timer, now, transaction))) return resume(timer, now);
+  if (elapsedSeconds(timer, now) === 0) return resume({ ...timer, ...NO_PLACE }, now);
   await addUnsavedPart(transaction, { ...timedPart(timer, now), endedBy: 'pause' });
-  return { ...nextPart(timer, timer, transaction.newId(), now), fix: null, placeName: '' };
+  return { ...nextPart(timer, timer, transaction.newId(), now), ...NO_PLACE };
 };
 
 export const resumeTimer = (store: Store) => changeActiveTimer(store, resumed, UNSAVED);
