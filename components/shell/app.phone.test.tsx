@@ -85,7 +85,7 @@ test('a task is timed in its ring, changes phase midway, and is saved as two ses
   letTimePass(10 * MINUTE_MS);
 
   await press('button', 'Finish');
-  await fill({ 'Words at end': '1,600' });
+  fireEvent.changeText(await screen.findByLabelText(/^Words at .*, when you switched$/), '1,600');
   await press('button', 'Save session');
   await screen.findByLabelText('Words revised');
   await press('button', 'Save session');
