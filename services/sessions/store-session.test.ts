@@ -186,3 +186,16 @@ describe('while a session is being edited', () => {
     expect((await shown()).sessions).toEqual([]);
   });
 });
+
+test.each([
+  ['a count', { wordsStart: null, wordsEnd: '22,500' }, { total: 22_500, changes: [400] }],
+  ['words of the start count', { countBy: 'change', added: '500', inStartCount: true }, { total: 22_100 }],
+  ['words beyond it', { countBy: 'change', added: '500', inStartCount: false }, { total: 22_600 }],
+  ['a new start count', { wordsEnd: '45,400', startCount: 45_000 }, { total: 45_400, changes: [400] }],
+])('an unsaved form of format 2 with %s saves as it was left', async (_, typed, expected) => {
+  const { open, shown } = await writerWith(22_100, { createdAt: NOON });
+  const form = await open();
+  Object.assign(form.values, { order: null, startCount: null, inStartCount: null, leaveWords: false }, typed);
+  await form.save();
+  expect(await shown()).toMatchObject(expected);
+});
