@@ -176,6 +176,20 @@ test('Save asks once about the start count, and a slip is reached from the next 
   await expect(byTestId(page, 'session-speed')).toHaveText('—');
 });
 
+test('"No, add them" shows the caution that it leads to, before anything is saved', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ projects: [aProject({ startCount: 22_100 })], path: '/session-form' });
+  await fill(page, { 'Words at end': '500' });
+  await press(page, 'Save session');
+  await answer(page, 'No, add them');
+  await press(page, 'I added 500 words');
+  await expect(byTestId(page, 'preview-total')).toHaveText('22,100 → 22,600');
+  await press(page, 'Save session');
+  await expect(byTestId(page, 'today-words')).toHaveText('500');
+});
+
 test('deleting a session can leave its words on their day', async ({ page, openApp }) => {
   const first = aSession(novel, { startAt: NOW - 86_400_000, wordsEnd: 1600 });
   const second = aSession(novel, { wordsEnd: 1800, wordsAdded: 800 });

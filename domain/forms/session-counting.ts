@@ -63,7 +63,7 @@ export function countInProject(
   const { session, marked } = settleMarks(
     before,
     history,
-    followIfSame(placed, running, before),
+    followIfSame(placed, running, draft ? undefined : before.omitted),
     values,
     context,
   );
@@ -101,13 +101,9 @@ function place(
 }
 
 /** A start that only repeats the running count was not meant as another, unless it was stored so. */
-function followIfSame(
-  session: SessionInput,
-  running: number | null,
-  { omitted }: CountHistory,
-): SessionInput {
+function followIfSame(session: SessionInput, running: number | null, stored?: LoggedSession): SessionInput {
   const repeats = session.wordsEnd !== null && session.wordsStart === running && !session.countJumped;
-  return repeats && omitted?.wordsStart !== running ? { ...session, wordsStart: null } : session;
+  return repeats && stored?.wordsStart !== running ? { ...session, wordsStart: null } : session;
 }
 
 /** The session, and the counts after its old place and its new one, with their marks where they now belong. */
@@ -127,7 +123,7 @@ function settleMarks(
   const handsOver = passed && byCountOrder(passed, session) < 0;
   const spent = isSpentJump(context, session, runningCountAt(history, session));
   const settled = spent || (handsOver && !session.countJumped) ? following(session) : session;
-  const inFile = begins === 'file' && nextInFile(history, session);
+  const inFile = begins !== null && nextInFile(history, session);
   const marked = [
     omitted && (handsOver ? passed : jumpEndedAfter(history, omitted, [settled], context)),
     inFile

@@ -1,5 +1,5 @@
 import type { LoggedSession, Session } from '../records';
-import { byCountOrder, countAfter, countedAtOf, type Counted } from '../sessions/counts';
+import { byCountOrder, countedAtOf, countSession, type Counted, type RunningCount } from '../sessions/counts';
 import { statedCountsOf, type CountBasis } from '../sessions/manuscript';
 import { storableChange } from '../sessions/storable-change';
 
@@ -25,21 +25,20 @@ export function joinTotals(
 ): Session[] {
   const stated = statedCountsOf(basis);
   const inOrder = known.slice().sort(byCountOrder);
-  let [next, running] = [0, null as number | null];
+  const count: RunningCount = { running: null, total: 0 };
+  let next = 0;
   const reach = (session: Counted) => {
-    while (stated[0] && stated[0].from <= countedAtOf(session)) running = stated.shift()!.count;
+    while (stated[0] && stated[0].from <= countedAtOf(session)) count.running = stated.shift()!.count;
   };
-  const pass = (session: Counted) =>
-    (running = running === null ? session.wordsEnd : countAfter(running, session));
   return sessions.map((session) => {
     for (; next < inOrder.length && byCountOrder(inOrder[next]!, session) < 0; next++) {
       reach(inOrder[next]!);
-      pass(inOrder[next]!);
+      countSession(count, inOrder[next]!);
     }
     reach(session);
-    const joins = session.wordsEnd === null || session.wordsEnd - session.wordsAdded === running;
-    const fitted = joins ? session : unjoined(session, running);
-    pass(fitted);
+    const joins = session.wordsEnd === null || session.wordsEnd - session.wordsAdded === count.running;
+    const fitted = joins ? session : unjoined(session, count.running);
+    countSession(count, fitted);
     return fitted;
   });
 }

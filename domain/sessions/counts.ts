@@ -49,11 +49,6 @@ export function countSession(count: RunningCount, session: Counted): number | nu
   return change;
 }
 
-/** The manuscript's count after the session, given the count before it. */
-export function countAfter(running: number, { wordsEnd, wordsAdded }: Counted): number {
-  return wordsEnd ?? running + wordsAdded;
-}
-
 type Changed = Pick<Session, 'wordsAdded' | 'wordsCut'>;
 
 /** A manuscript that shrank was cut by at least that much, whatever was typed. */

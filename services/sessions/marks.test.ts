@@ -56,6 +56,17 @@ describe('beginning again', () => {
     expect(await shown()).toMatchObject({ total: 2500, changes: [1200, 1300], project: { drafts: [{}] } });
   });
 
+  test.each(['that session', 'an earlier one'])(
+    'with a start of 0 left as it was becomes a draft from %s',
+    async (from) => {
+      const { open, log, count, shown } = await writerAt(60_000);
+      const { id } = await log({ day: FRIDAY, wordsStart: '0', wordsEnd: '2,500' });
+      if (from === 'that session') await (await open({}, { id })).tap(NEW_DRAFT).save();
+      await count(MONDAY, '1,200', from === 'that session' ? 'This begins draft 2' : NEW_DRAFT);
+      expect(await shown()).toMatchObject({ total: 2500, changes: [1200, 1300] });
+    },
+  );
+
   test('on too early a day is put right by re-dating that session', async () => {
     const { log, count, shown } = await writerAt(60_000);
     await count(TUESDAY, '60,500');
