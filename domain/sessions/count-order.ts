@@ -80,15 +80,13 @@ export function placeInOrder(history: CountHistory, session: Placing, rules: Day
   return { countedAt: instant === session.endAt ? null : instant, questions };
 }
 
-/** The sessions with words around it, and with no clock to go by, the boundaries within its day. */
+/** The sessions with words around it, and the boundaries within its day that no clock puts before or after it. */
 function neighboursOf(history: CountHistory, session: Placing, rules: DayRules): Neighbour[] {
   // Wide enough for any zone, and for a session that runs into the next day.
   const [from, to] = [(session.day - 2) * DAY_MS, session.endAt + 2 * DAY_MS];
   const sessions = history.sessions
     .slice(slotOf(history, placeAt(from)), slotOf(history, placeAt(to)))
     .filter(changesCount);
-  if (session.timing === 'clock') return sessions;
-
   const { basis } = history;
   const withinDay = (instant: number) =>
     dayOf(instant - 1, rules) === session.day && dayOf(instant, rules) === session.day;
@@ -99,7 +97,11 @@ function neighboursOf(history: CountHistory, session: Placing, rules: DayRules):
   const { from: startFrom, count: startCount } = statedCountsOf(basis)[0]!;
   if (basis.startCountAt && withinDay(startFrom))
     boundaries.push({ ...placeAt(startFrom - 1), id: '~', startCount });
-  return [...sessions, ...boundaries].sort(byCountOrder);
+  // One that was set at a session with no clock has no real time of day either.
+  const unsettled = (boundary: Boundary) =>
+    session.timing !== 'clock' ||
+    sessions.some(({ countedAt }) => countedAt !== null && Math.abs(countedAt - boundary.endAt) <= SECOND_MS);
+  return [...sessions, ...(session.measured ? [] : boundaries.filter(unsettled))].sort(byCountOrder);
 }
 
 function orderMatters(session: Placing, other: Neighbour): boolean {

@@ -67,6 +67,16 @@ describe('beginning again', () => {
     },
   );
 
+  test('with a session that has no clock asks about one of that day that has', async () => {
+    const { open, count, shown } = await writerAt(60_000);
+    const { id } = await count(MONDAY, '1,200', NEW_DRAFT);
+    const times = { timeBy: 'clock', day: MONDAY, start: '09:00', end: '10:00' };
+    const form = await open({ ...times, countBy: 'change', added: '500', order: { id, after: false } });
+    expect(form.read().counting.questions.at(-1)).toMatchObject({ other: { draftNumber: 2 }, after: true });
+    await form.save();
+    expect(await shown()).toMatchObject({ total: 1200, changes: [500, 700] });
+  });
+
   test('on too early a day is put right by re-dating that session', async () => {
     const { log, count, shown } = await writerAt(60_000);
     await count(TUESDAY, '60,500');
