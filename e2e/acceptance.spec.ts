@@ -131,6 +131,7 @@ test('check 7: under Research, only Research sessions count', async ({ page, ope
   await choose(page, 'Research');
   await expect(byTestId(page, 'stat-totalSeconds')).toContainText('45m');
   await expect(byTestId(page, 'stat-sessionCount').getByText('1', { exact: true })).toBeVisible();
+  await press(page, /^Words and speed/);
   await expect(byTestId(page, 'stat-totalWords').getByText('0', { exact: true })).toBeVisible();
   await openTab(page, 'Sessions');
   await expect(byTestId(page, 'session-row')).toHaveText([/Research/]);

@@ -54,7 +54,13 @@ export function FigureGroups({ groups, filter, scope }: Props) {
 }
 
 function foldedTitle(groups: FigureGroup[]): string {
-  return groups.length > 2 ? 'All figures' : capitalise(groups.map(({ id }) => id).join(' and '));
+  if (groups.length > 3) return 'All figures';
+  return capitalise(
+    groups
+      .map(({ id }) => id)
+      .join(', ')
+      .replace(/, (\w+)$/, ' and $1'),
+  );
 }
 
 const styles = StyleSheet.create({

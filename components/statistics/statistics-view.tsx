@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,7 @@ import { activeDaysOf } from '@/domain/statistics/tally';
 import { useSessionLog } from '@/hooks/records';
 import { useContentWidth } from '@/hooks/use-content-width';
 import { useKeptScroll } from '@/hooks/use-kept-scroll';
-import { usePeriod } from '@/hooks/use-period';
+import { usePeriod, type PeriodChoice } from '@/hooks/use-period';
 import { useTally } from '@/hooks/use-statistics';
 import { useHeldDays } from '@/hooks/use-timer-days';
 
@@ -70,10 +70,23 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
   const [focus, setFocus] = useState(() => findings[filter].findings.find(({ factor }) => factor === linked));
   const [keptFactor, keepFactor] = useKeptState<Factor>('pace factor', () => 'timeOfDay');
   const paceCard = useRef<View>(null);
+  const isAllTime = report.period.length === 'all';
   useEffect(() => {
-    if (focus)
-      paceCard.current?.measure((_, y) => scroll.ref.current?.scrollTo({ y: y - space.xs, animated: false }));
-  }, [focus, scroll.ref]);
+    if (!focus || !isAllTime) return;
+    paceCard.current?.measure((_, y) => scroll.ref.current?.scrollTo({ y: y - space.xs, animated: false }));
+  }, [focus, isAllTime, scroll.ref]);
+  // The link is followed once, and not again on coming back from a bar's sessions.
+  useEffect(() => {
+    if (linked) router.setParams({ factor: undefined });
+  }, [linked]);
+  const chooseFactor = (factor: Factor) => {
+    setFocus(undefined);
+    keepFactor(factor);
+  };
+  const choosePeriod = (choice: PeriodChoice) => {
+    chooseFactor(focus?.factor ?? keptFactor);
+    setPeriod(choice);
+  };
   const openFinding = (finding: Finding) => {
     onFilter(finding.phase);
     setPeriod(ALL_TIME);
@@ -96,7 +109,7 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
       )}
       {tally.days.length > 0 && (
         <View onLayout={onLayout}>
-          <PeriodControl report={report} choice={period} draftCount={draftCount} onChange={setPeriod} />
+          <PeriodControl report={report} choice={period} draftCount={draftCount} onChange={choosePeriod} />
           {hasWork ? (
             <View testID="card-headline" style={styles.cards}>
               <FigureGrid
@@ -120,15 +133,7 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
       {report.totals.all.sessions > 0 && <TimeShareCard {...card} tally={tally} onFilter={onFilter} />}
       {hasWork && (
         <View ref={paceCard} collapsable={false}>
-          <PaceCard
-            {...card}
-            factor={focus?.factor ?? keptFactor}
-            onFactor={(factor) => {
-              setFocus(undefined);
-              keepFactor(factor);
-            }}
-            focus={focus}
-          />
+          <PaceCard {...card} factor={focus?.factor ?? keptFactor} onFactor={chooseFactor} focus={focus} />
         </View>
       )}
       {hasWork && <WorkTimesCard {...card} />}

@@ -15,7 +15,7 @@ import { FigureLines } from '../figure-lines';
 import type { ProjectSource } from '../figures/figure';
 import type { FigureLayout } from '../figures/overview-groups';
 import { verdictWording } from '../figures/verdict-wording';
-import { VerdictLine } from '../verdict';
+import { VerdictLine } from '../note';
 
 interface Props {
   project: DraftedProject;

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { Icon } from '@/components/common/icon';
 import { Tappable } from '@/components/common/tappable';
-import { color, phaseLook, radius, space } from '@/constants/tokens';
+import { color, phaseLook, space } from '@/constants/tokens';
 import type { DraftedProject } from '@/domain/drafts/drafts';
 import { PHASE_NAMES, type Phase } from '@/domain/phases';
 import { findingsOf, type Finding } from '@/domain/statistics/findings';
@@ -17,6 +17,7 @@ import type { ProjectSource } from '../figures/figure';
 import { draftSummary } from '../figures/goal-figures';
 import type { FigureLayout } from '../figures/overview-groups';
 import { verdictWording } from '../figures/verdict-wording';
+import { Note } from '../note';
 import { findingIcon, findingWording } from './pace-wording';
 
 interface Props {
@@ -64,7 +65,6 @@ export function PhaseCard({ project, source, phase, layout, onShowDraft, childre
 }
 
 function FindingLink({ finding, projectId }: { finding: Finding; projectId: string }) {
-  const { headline, detail } = findingWording(finding);
   const { text, tint } = phaseLook[finding.phase];
   const params = { id: projectId, period: 'all', factor: finding.factor };
   return (
@@ -72,18 +72,8 @@ function FindingLink({ finding, projectId }: { finding: Finding; projectId: stri
       role="link"
       testID="finding"
       onPress={() => router.replace({ pathname: '/project/[id]/statistics', params })}
-      style={[styles.finding, { backgroundColor: tint }]}
     >
-      <Icon name={findingIcon(finding)} size={18} color={text} />
-      <View style={styles.words}>
-        <AppText variant="strong" color={text}>
-          {headline}
-        </AppText>
-        <AppText variant="caption" color={color.secondaryOnGrey}>
-          {detail}
-        </AppText>
-      </View>
-      <Icon name="chevron-forward" size={14} color={text} />
+      <Note linked icon={findingIcon(finding)} text={text} tint={tint} {...findingWording(finding)} />
     </Tappable>
   );
 }
@@ -92,15 +82,6 @@ const styles = StyleSheet.create({
   card: { paddingTop: space.sm, paddingBottom: space.xxs },
   figures: { marginBottom: -space.xs },
   empty: { paddingTop: space.sm },
-  finding: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.field,
-  },
-  words: { flex: 1 },
   draft: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: -space.sm - space.xxs },
   progress: { flexGrow: 1, flexShrink: 1 },
   verdict: { flexShrink: 1, textAlign: 'right' },

@@ -18,7 +18,7 @@ import { useManuscript } from '@/hooks/use-statistics';
 
 import { verdictWording } from '../figures/verdict-wording';
 import { Stepper } from '../stepper';
-import { VerdictLine } from '../verdict';
+import { VerdictLine } from '../note';
 import { ChartCard } from './chart-card';
 
 function titleOf({ goal, targetWords }: NumberedDraft): string {

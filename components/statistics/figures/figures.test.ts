@@ -287,6 +287,10 @@ describe('each phase in its own measure', () => {
     expect(viewsOf(report, 'research')).toEqual({ views: ['minutes', 'speed'], opening: 'minutes' });
   });
 
+  test('Writing whose counts were all left blank leads with its time', () => {
+    expect(said(screenOf(history({}, everyDay(2, 0)), 'writing').figures.amount)).toBe('2h 00m Of writing');
+  });
+
   test('this week stands beside the usual week up to the same weekday', () => {
     const { figures } = screenOf(history({}, everyDay(17, 100, 0)), 'writing');
     expect(said(figures.secondsThisWeek)).toBe('3h 00m This week,\nusually 3h 00m');

@@ -1,7 +1,8 @@
-import { capitalise, formatDate, formatDuration } from '@/domain/format';
+import { capitalise, formatDate, formatDuration, formatNumber } from '@/domain/format';
 import { PHASE_NAMES, type Phase } from '@/domain/phases';
 import { amountOf, type Measure } from '@/domain/statistics/measure';
 import { MEASURE_NAMES, formatAmountValue, paceParts } from '@/domain/statistics/measure-wording';
+import type { PhaseStatistics } from '@/domain/statistics/phase-statistics';
 
 import { formatLastWorked } from '../cards/wording';
 import {
@@ -9,6 +10,7 @@ import {
   NO_TIME,
   missing,
   readingOf,
+  type Figure,
   type FigureSource,
   type Figures,
   type ProjectSource,
@@ -27,32 +29,35 @@ export const paceMeans = (measure: Measure) =>
     ? 'The average length of the sessions of a minute or more.'
     : `${AMOUNT_MEANS[measure]}, divided by the hours that they took. Sessions under a minute are left out, and so are those whose words or time are not known.`;
 
+/** Work that has none of its measure is told by its time, or failing that by its sessions. */
+function amountFigure(
+  { measure, amount, totalSeconds, sessionCount }: PhaseStatistics,
+  phase: Phase,
+): Figure {
+  const of = `of ${PHASE_NAMES[phase].toLowerCase()}`;
+  if (amount === 0 && totalSeconds === 0) {
+    const label = `${sessionCount === 1 ? 'Session' : 'Sessions'} ${of}`;
+    return { label, value: formatNumber(sessionCount), explanation: `${NO_TIME}.` };
+  }
+  const [shown, size] = amount === 0 ? (['time', totalSeconds] as const) : [measure, amount];
+  return {
+    label:
+      shown === 'time' ? capitalise(of) : MEASURE_NAMES[shown].amount + (shown === 'words' ? ` ${of}` : ''),
+    value: formatAmountValue(shown, size),
+    explanation: `${AMOUNT_MEANS[shown]}, in all of this project’s ${PHASE_NAMES[phase]}.`,
+  };
+}
+
 /** What heads Overview under a phase. */
 export function phaseFigures(source: ProjectSource, phase: Phase): Figures {
-  const { measure, amount, pace, usualWeekSeconds, lastActiveDay, sessionCount } = source.statistics[phase];
-  const name = PHASE_NAMES[phase].toLowerCase();
-  const { secondsThisWeek, totalSeconds } = timeFigures({ ...source, filter: phase });
+  const { measure, pace, usualWeekSeconds, lastActiveDay } = source.statistics[phase];
+  const { secondsThisWeek } = timeFigures({ ...source, filter: phase });
   const paced = pace === null ? null : paceParts(measure, pace);
-  const amountLabels = {
-    words: `Words of ${name}`,
-    revised: 'Words revised',
-    changed: 'Words added or cut',
-    time: `Of ${name}`,
-  };
-  const untimed = measure === 'time' && amount === 0;
   return {
-    amount: untimed
-      ? {
-          label: `${sessionCount === 1 ? 'Session' : 'Sessions'} of ${name}`,
-          value: formatAmountValue('words', sessionCount),
-          explanation: `${totalSeconds.caption}.`,
-        }
-      : {
-          label: amountLabels[measure],
-          caption: source.draft.number > 1 ? 'In all drafts' : undefined,
-          value: formatAmountValue(measure, amount),
-          explanation: `${AMOUNT_MEANS[measure]} in ${PHASE_NAMES[phase]}, over every draft.`,
-        },
+    amount: {
+      caption: source.draft.number > 1 ? 'In all drafts' : undefined,
+      ...amountFigure(source.statistics[phase], phase),
+    },
     pace: {
       label: capitalise(paced?.unit ?? MEASURE_NAMES[measure].paceUnit),
       ...(paced ? { value: paced.value } : missing(measure === 'time' ? NO_TIME : NO_PACE)),
