@@ -21,6 +21,8 @@ interface Props extends FigureLayout {
   style?: ViewStyle;
 }
 
+/** A longer value moves to a line of its own rather than break. */
+const LONGEST_SQUEEZED_VALUE = 7;
 const LARGEST_TEXT_SIDE_BY_SIDE = 1.3;
 
 /** Figures in as little height as a thumb allows. Each opens its explanation under its line. */
@@ -121,7 +123,9 @@ function FigureCell({ figureKey, open, onToggle, label, value, phase, met, colum
       aria-label={met ? `${value} ${label}, met` : undefined}
       style={[
         styles.cell,
-        isLast ? styles.lastCell : { minWidth: `${100 / columns}%`, paddingRight: space.sm },
+        isLast
+          ? value.length <= LONGEST_SQUEEZED_VALUE && styles.lastCell
+          : { minWidth: `${100 / columns}%`, paddingRight: space.sm },
       ]}
     >
       {mark ? (

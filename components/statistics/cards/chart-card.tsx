@@ -73,7 +73,7 @@ export function FoldedCard({ testID, title, icon, filter = 'all', note, children
     <Card testID={testID} style={styles.folded}>
       <Tappable repeatable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.fold}>
         {icon && <Icon name={icon} size={16} color={phaseLook[filter].text} />}
-        <AppText variant="heading" style={styles.title}>
+        <AppText variant="heading" style={styles.foldedTitle}>
           {title}
         </AppText>
         <AppText variant="caption" style={styles.note}>
@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1 },
   folded: { gap: 0, paddingVertical: space.xs },
   fold: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  note: { flexShrink: 2, textAlign: 'right' },
+  foldedTitle: { maxWidth: '62%' },
+  note: { flex: 1, textAlign: 'right' },
   opened: { paddingBottom: space.sm },
 });

@@ -239,7 +239,7 @@ describe('each phase in its own measure', () => {
     session('writing', 0, 700),
     session('editing', 0, -400, 30, { wordsRevised: 1500 }),
   ]);
-  const said = ({ value, label }) => `${value} ${label}`;
+  const said = ({ value, label }) => `${value} ${label.replace('\n', ' ')}`;
   const lastDays = ({ columns }, count = 3) =>
     columns.slice(-count).map((column) => column.map(({ value }) => value));
 
@@ -293,7 +293,7 @@ describe('each phase in its own measure', () => {
 
   test('this week stands beside the usual week up to the same weekday', () => {
     const { figures } = screenOf(history({}, everyDay(17, 100, 0)), 'writing');
-    expect(said(figures.secondsThisWeek)).toBe('3h 00m This week,\nusually 3h 00m');
+    expect(said(figures.secondsThisWeek)).toBe('3h 00m This week, usually 3h 00m');
   });
 
   test('Minutes per phase leaves out a phase never used, and spells each unit out', () => {

@@ -77,7 +77,7 @@ export function headlineFigures(
     explanation: `${AMOUNT_MEANS.words}, in the sessions that started in this period.`,
   };
   const periodAmount: HeadlineFigure = {
-    label: MEASURE_NAMES[measure].amount,
+    label: measure === 'changed' ? 'Added or cut' : MEASURE_NAMES[measure].amount,
     icon: 'cut',
     value: formatNumber(amountOf(measure, report.totals[phase])),
     caption: filter === 'all' ? inPhase : `${formatNumber(totals.words)} net words`,

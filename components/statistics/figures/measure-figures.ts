@@ -59,7 +59,8 @@ export function phaseFigures(source: ProjectSource, phase: Phase): Figures {
       ...amountFigure(source.statistics[phase], phase),
     },
     pace: {
-      label: capitalise(paced?.unit ?? MEASURE_NAMES[measure].paceUnit),
+      // On two lines, a long unit leaves room for its neighbours on a small phone.
+      label: capitalise(paced?.unit ?? MEASURE_NAMES[measure].paceUnit).replace(' an hour', '\nan hour'),
       ...(paced ? { value: paced.value } : missing(measure === 'time' ? NO_TIME : NO_PACE)),
       explanation: paceMeans(measure),
     },
