@@ -201,7 +201,7 @@ const styles = StyleSheet.create({
     rowGap: 0,
     borderRadius: radius.chip,
   },
-  name: { width: '31%', flexShrink: 1 },
+  name: { width: '34%', flexShrink: 1 },
   nameAbove: { width: '100%' },
   track: { flex: 1 },
   number: { textAlign: 'right' },

@@ -23,7 +23,7 @@ const CARD = { testID: 'card-work-times', title: 'When you work most' };
 
 function summaryOf(bestWeekday: Slot, { bestHour, by, hoursBy }: WorkTimes): string {
   const weekday = `You ${MOST[by]} on ${formatWeekday(bestWeekday.value)}s`;
-  if (!bestHour) return `${weekday}. Give your sessions a start and an end to see your top hour.`;
+  if (!bestHour) return `${weekday}.`;
   return `${weekday}, and ${hoursBy === by ? '' : `${MOST[hoursBy]} `}in the hour from ${formatHour(bestHour.value)}.`;
 }
 
@@ -44,7 +44,11 @@ export function WorkTimesCard({ report, filter, scope, width }: PeriodCardProps)
     <ChartCard {...CARD} subtitle={scopeOf(filter, scope)}>
       <AppText variant="small">{summaryOf(bestWeekday, times)}</AppText>
       <SlotChart {...chart} kind={WEEKDAYS} by={by} slots={times.weekdays} best={bestWeekday} />
-      {bestHour && <SlotChart {...chart} kind={HOURS} by={hoursBy} slots={times.hours} best={bestHour} />}
+      {bestHour ? (
+        <SlotChart {...chart} kind={HOURS} by={hoursBy} slots={times.hours} best={bestHour} />
+      ) : (
+        <AppText variant="caption">Give your sessions a start and an end to see your top hour.</AppText>
+      )}
     </ChartCard>
   );
 }
