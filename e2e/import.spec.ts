@@ -76,7 +76,7 @@ test('other apps’ logs become projects, which reach a second device and add no
   await openImport(other);
   await chooseFile(other, 'novelwriter.csv');
   await expect(
-    text(other, 'There is nothing to import. You already have 3 rows of this file.'),
+    text(other, 'There is nothing new to import. You already have 3 rows of this file.'),
   ).toBeVisible();
 });
 
@@ -108,6 +108,38 @@ test('what a file leaves open is asked, and what cannot be read is explained', a
   await choose(page, 'Running total');
   await field(page, 'Project').selectOption('New project: script-log');
   await agree(page, 2, '5,040');
+});
+
+test('beside a project’s own words, it asks about the start count and the total, and points to Undo after a typo', async ({
+  page,
+  openApp,
+}) => {
+  const project = aProject({ startCount: 43_000 });
+  const own = aSession(project, { startAt: Date.parse('2026-12-04T12:00Z'), wordsAdded: 3500 });
+  await openApp({ projects: [project], sessions: [own] });
+  const sheet = (typed: string) =>
+    Buffer.from(`Date,Project,Minutes,Total
+      2026-12-01,Novel,,42000
+      2026-12-02,Novel,${typed},42600
+      2026-12-03,Novel,60,43210
+      2026-12-03,Rowing,45,
+      2026-12-04,Novel,240,46710`);
+  await openImport(page);
+  await chooseFile(page, 'tracker.csv', sheet('4'));
+  await expect(text(page, 'Row 3: 600 words in 4m is very fast.')).toBeVisible();
+  await page.getByRole('switch', { name: 'Import Rowing' }).click();
+  await choose(page, 'Yes, they are');
+  await choose(page, '46,710, by the file');
+  await expectAccessible(page);
+  await agree(page, 3, '46,710');
+
+  await openImport(page);
+  await chooseFile(page, 'tracker.csv', sheet('40'));
+  await press(page, 'Undo the import of tracker.csv');
+  await answer(page, 'Undo import');
+  await choose(page, 'Yes, they are');
+  await choose(page, '46,500, by the project');
+  await agree(page, 3, '46,500');
 });
 
 test('an export restores an account, and importing its own export changes nothing', async ({
