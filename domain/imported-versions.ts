@@ -16,5 +16,5 @@ export const isImported = (updatedAt: number) => updatedAt < FIRST_REAL_VERSION;
  * outranks the record's earlier versions, and the record itself outranks both the row and its Undo.
  */
 export function importedVersion(now: number, own = 0): number {
-  return isImported(own) ? Math.floor(now / SECOND_MS) : own - BELOW_OWN_VERSION;
+  return own > BELOW_OWN_VERSION ? own - BELOW_OWN_VERSION : Math.floor(now / SECOND_MS);
 }

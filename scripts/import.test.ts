@@ -68,12 +68,9 @@ describe('the same two sessions, as people save them', () => {
         'Sun,2026-03-15,500,-300,-400,1%,45,135,2',
       ),
     ],
+    ['a box beside the table', timed('Minutes,,Total', '90,,5000', '45,,')],
     ['a difference from the goal', timed('Minutes,Goal,Difference', '90,1000,200', '45,1000,-1300')],
     ['a difference from a goal that is not shown', timed('Minutes,Diff', '90,200', '45,-1300')],
-    [
-      'a difference between counts',
-      lines('Date,Word count,Difference,Goal,Mins', '2026-03-14,1200,1200,5,90', '2026-03-15,900,-300,9,45'),
-    ],
     [
       'totals of other things',
       timed('Minutes,Expected total,Total days,Cumulative time', '90,500,1,90', '45,1000,2,135'),
@@ -158,6 +155,15 @@ test.each([
   [lines('Date,Total words', '2026-03-14,800', '2026-03-15,300', '2026-03-16,900'), '--counts'],
   [lines('Date,Target,Actual,Difference', '2026-03-14,900,500,-400', '2026-03-15,900,700,-200'), '“Actual”'],
   [lines('Date,Words', ...[900, 200, 800, 100, 700].map((n, day) => `2026-03-1${day},${n}`)), '--counts'],
+  [lines('Date,Word count,Difference', '2026-03-14,1200,1200', '2026-03-15,900,-300'), '--counts'],
+  [
+    lines('Date,Words (Draft),Words (Other),Words (Total)', '2026-03-14,500,20,520'),
+    "--column 'Words (Draft)=",
+  ],
+  [
+    lines('Date,Chapter,Total', '2026-03-14,1,8000', '2026-03-14,2,7000', '2026-03-15,1,8400'),
+    "--column 'Chapter=",
+  ],
   [lines('Date,Minutes,Ord', '2026-03-14,60,500'), '--counts'],
   [lines('Date,Start,End', '2026-03-14,1400,1530'), "--column 'Start=start|wordsStart|unused'"],
   [lines('Dag,Ord', '2026-03-14,500'), '--counts'],

@@ -46,13 +46,13 @@ export function StartCountQuestion({ plan: { project }, choices, onChange }: Pro
 export function TotalQuestion({ plan: { asksTotal }, choices, onChange }: ProjectProps) {
   const { today } = useCalendar();
   if (!asksTotal) return null;
-  const { lastTotal, day, file, project } = asksTotal;
+  const { lastTotal, day, file, own } = asksTotal;
   return (
     <Question<'file' | 'project'>
       label={`The file’s last total is ${formatNumber(lastTotal)}, on ${formatDate(day, today)}. How long is the manuscript now?`}
       choices={[
         { value: 'file', label: `${formatNumber(file)}, by the file` },
-        { value: 'project', label: `${formatNumber(project)}, by the project` },
+        { value: 'project', label: `${formatNumber(own)}, by the project` },
       ]}
       value={choices.rightTotal}
       onChange={(rightTotal) => onChange({ ...choices, rightTotal })}

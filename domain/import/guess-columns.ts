@@ -27,56 +27,51 @@ const countsOf = ({ cells }: Sample) => cells.map((cell) => readWholeNumber(cell
 const columnOf = (all: Sample[], ...meanings: Meaning[]) =>
   all.find(({ meaning }) => meaning && meanings.includes(meaning));
 
-/** Each row that has a count, with the row before it in its project, if that has one too. */
+/** Each count with the one before it in its project. */
 function stepsOf(sample: Sample, all: Sample[]) {
-  const projects = columnOf(all, 'project')?.cells;
+  const projects = columnOf(all, 'project')?.cells.map((title) => title.toLowerCase());
   const lastRows = new Map<string | undefined, number>();
   return countsOf(sample).flatMap((to, row, counts) => {
-    if (!to && !columnOf(all, 'change', 'added')) return [];
-    const project = projects?.[row]!.toLowerCase();
-    const last = lastRows.get(project) ?? -1;
-    lastRows.set(project, row);
+    const last = lastRows.get(projects?.[row]) ?? -1;
+    if (to) lastRows.set(projects?.[row], row);
     return to && counts[last] ? { from: counts[last], to, last, row } : [];
   });
 }
 
-/** Whether the column keeps both rising and falling, as no manuscript does. A lost digit is no fall. */
-function keepsLeaping(sample: Sample, all: Sample[]): boolean {
-  const ratios = stepsOf(sample, all).map(({ from, to }) => to / from);
-  const often = (test: (ratio: number) => boolean) =>
-    ratios.filter(test).length >= Math.max(1, ratios.length / 10);
-  return often((ratio) => ratio < 0.8 && Math.abs(ratio - 0.1) > 0.01) && often((ratio) => ratio > 1.25);
+/** Whether the column keeps falling, as no manuscript does, so that it is asked about. A lost digit is no fall. */
+function keepsFalling(sample: Sample, all: Sample[], to: number): boolean {
+  const ratios = stepsOf(sample, all).map((step) => step.to / step.from);
+  const often = (test: (ratio: number) => boolean) => ratios.filter(test).length >= (ratios.length / 10 || 1);
+  // The newest row may come first.
+  return often((ratio) => ratio < to && Math.abs(ratio - 0.1) > 0.01) && often((ratio) => ratio > 1 / to);
 }
 
-/**
- * Whether a total is the manuscript's, going by the words beside it: it does not start again each month or run
- * across projects, and unless its heading is plain about it, it moves by those words.
- */
-function addsUp(total: Sample, changed: Sample, all: Sample[]): boolean {
-  const changes = countsOf(changed);
-  const steps = stepsOf(total, all).filter(({ from, to, row }) => from !== to && changes[row]);
-  type Step = (typeof steps)[number];
-  // The newest row may come first.
-  const fits = ({ from, to, last, row }: Step) => to - from === changes[row] || from - to === changes[last];
-  const projects = columnOf(all, 'project');
+/** Beside the words, a total is not taken if it starts again each month, runs across projects or sums other things. */
+function isOtherTotal(total: Sample, changed: Sample, all: Sample[]): boolean {
+  const [changes, projects] = [countsOf(changed), columnOf(all, 'project')];
   // After a blank total, a formula cuts every word and then adds them all again.
-  const beginnings = countsOf(total).filter(
-    (count, row) => count > 0 && count === changes[row] && !(changes[row - 1]! < 0),
+  const begins = (count: number, row: number) =>
+    count > 0 && count === changes[row] && !(changes[row - 1]! < 0);
+  const steps = stepsOf(total, all).filter(({ row }) => changes[row]);
+  const misses = steps.filter(
+    ({ from, to, last, row }) => to - from !== changes[row] && from - to !== changes[last],
   );
-  const fallsToOwn = (step: Step) => step.to < step.from && step.to === changes[step.row] && !fits(step);
-  if (beginnings.length > new Set(projects?.cells ?? ['']).size || steps.some(fallsToOwn)) return false;
-  const telling = steps.filter(({ last, row }) => projects && row > last + 1);
-  if (telling.length > 0) return telling.some(fits);
-  return total.meaning === 'total' || steps.length === 0 || steps.some(fits);
+  if (countsOf(total).filter(begins).length > new Set(projects?.cells ?? ['']).size) return true;
+  if (misses.some(({ from, to, row }) => to < from && begins(to, row))) return true;
+  const across = steps.filter(({ last, row }) => projects && row > last + 1);
+  const next = steps.filter(({ last, row }) => total.meaning !== 'total' && row === last + 1);
+  const telling = across.length > 0 ? across : next;
+  return (telling.length > 0 || total.meaning === 'count') && telling.every((step) => misses.includes(step));
 }
 
 function guessCount(sample: Sample, all: Sample[]): Role[] {
   const changed = columnOf(all, 'change', 'added');
   if (sample.meaning !== 'total' && columnOf(all, 'total')) return ['unused'];
-  if (changed) return [addsUp(sample, changed, all) ? 'total' : 'unused'];
+  if (changed) return [isOtherTotal(sample, changed, all) ? 'unused' : 'total'];
   // "Total" also heads the sum of one day's words.
-  const isPlain = sample.meaning === 'sum' && !columnOf(all, 'count') && !keepsLeaping(sample, all);
-  return isPlain || sample.meaning === 'total' ? ['total'] : ['change', 'total'];
+  return (sample.meaning !== 'total' && columnOf(all, 'count')) || keepsFalling(sample, all, 0.8)
+    ? ['change', 'total']
+    : ['total'];
 }
 
 function guessLength({ values }: Sample): Role[] {
@@ -97,44 +92,35 @@ function guessTime(sample: Sample, all: Sample[]): Role[] {
   return isClock || usual(hours) >= 6 ? ['start'] : ['minutes', 'start'];
 }
 
-/** What the heading leaves to the values: "Novel" over numbers names no project, and "End" may be a count. */
+/** What the heading leaves to the values: "Novel" over numbers names no project, and prose or money is no count. */
 function meaningWithValues(heading: string, values: string[]): Meaning | undefined {
   const meaning = meaningOf(heading);
   if (meaning === 'project' && mostly(values, isCount)) return undefined;
+  if (meaning !== 'notes' && mostly(values, (text) => /\p{Sc}\s*\d|\d\s*\p{Sc}/u.test(text))) return 'unused';
   const isProse = values.every((text) => /\p{L}{3}/u.test(text) && !/^(\S+ )?\S?\d\S*( words?)?$/.test(text));
-  if (isProse && meaning && [...WORDS, 'cut', 'count', 'sum'].includes(meaning))
-    return meaning === 'added' ? 'notes' : 'unused';
-  if (mostly(values, (text) => /\p{Sc}\s*\d|\d\s*\p{Sc}/u.test(text)) && meaning !== 'notes') return 'unused';
-  const areTimes = values.every(isTime) && new Set(values.map(({ length }) => length > 2)).size === 1;
-  const holdsCounts =
-    mostly(values, (text) => isCount(text) && !looksLikeDate(text)) && !areTimes && !/time/i.test(heading);
-  if (holdsCounts && (meaning === 'start' || meaning === 'end'))
-    return meaning === 'start' ? 'wordsStart' : 'total';
-  return meaning;
+  if (isProse && meaning === 'added') return 'notes';
+  return isProse && meaning && [...WORDS, 'cut', 'count', 'sum'].includes(meaning) ? 'unused' : meaning;
+}
+
+/** "Start" and "End" head times or counts. 1400 may be either. */
+function guessStartOrEnd({ name, meaning, values }: Sample, all: Sample[]): Role[] {
+  const [time, count]: [Role, Role] = meaning === 'start' ? ['start', 'wordsStart'] : ['end', 'total'];
+  const both = all.flatMap((each) => (each.meaning === 'start' || each.meaning === 'end' ? each.values : []));
+  const areBare =
+    mostly(values, isCount) && !/time/i.test(name) && !both.some((text) => /^0\d|\.\d\d$/.test(text));
+  if (!areBare || both.every((text) => text.length < 3)) return [mostly(values, isTime) ? time : 'unused'];
+  return both.every((text) => isTime(text) && text.length > 2) ? [time, count] : [count];
 }
 
 /** What some headings mean beside others. */
 function meaningAmong(sample: Sample, all: Sample[]): Meaning | undefined {
   const { meaning } = sample;
-  const beside = (...meanings: Meaning[]) =>
-    columnOf(
-      all.filter((other) => other !== sample),
-      ...meanings,
-    );
-  if (meaning === 'start' && beside('total') && meaningOf(beside('total')!.name) === 'end')
-    return 'wordsStart';
-  if (meaning === 'end' && beside('wordsStart') && mostly(sample.values, isCount)) return 'total';
+  const others = all.filter((other) => other !== sample);
+  const beside = (...meanings: Meaning[]) => columnOf(others, ...meanings);
   if (meaning === 'added' && beside('change')) return 'unused';
   if (meaning === 'tags') return beside('phase') ? 'unused' : 'phase';
-  if (meaning === 'title' && beside('project')) return 'unused';
-  if (beside('change', 'added')) return meaning === 'difference' ? 'unused' : meaning;
-  if (meaning !== 'count' && meaning !== 'difference') return meaning;
-  const total = beside('total', 'sum') ?? (meaning === 'difference' && beside('count'));
-  const isStep = total && addsUp({ ...total, meaning: 'sum' }, sample, all);
-  // Otherwise it may be how far the words are from a goal.
-  if (meaning === 'difference') return isStep ? 'change' : meaning;
-  if (beside('count', 'difference')) return meaning;
-  return isStep || beside('measure', 'total') || countsOf(sample).some((count) => count < 0)
+  if (meaning !== 'count' || beside('change', 'added', 'count', 'difference')) return meaning;
+  return beside('measure', 'total', 'sum') || countsOf(sample).some((count) => count < 0)
     ? 'change'
     : meaning;
 }
@@ -148,15 +134,7 @@ function guess(sample: Sample, all: Sample[]): Role[] {
   switch (meaning) {
     case 'start':
     case 'end':
-      // 1400 may be a time or a count.
-      if (
-        !/time/i.test(name) &&
-        [columnOf(all, 'start'), columnOf(all, 'end')].every((each) =>
-          (each ?? sample).values.every((text) => /^[1-9]\d{2,3}$/.test(text)),
-        )
-      )
-        return [meaning, meaning === 'start' ? 'wordsStart' : 'total'];
-      return [mostly(values, isTime) ? meaning : 'unused'];
+      return guessStartOrEnd(sample, all);
     case 'length':
       return guessLength(sample);
     case 'time':
@@ -168,6 +146,7 @@ function guess(sample: Sample, all: Sample[]): Role[] {
     case 'count':
       return guessCount(sample, all);
     case 'difference':
+      // It may be how far the words are from a goal.
       return ['change', 'unused'];
     case 'title':
       return ['project', 'notes'];
@@ -217,26 +196,24 @@ function settleRepeats(all: Guessed[]): void {
 
 /** Asks about the columns whose headings say nothing, where they may be the words or tell works apart. */
 function askAboutUnknown(all: Guessed[]): void {
-  const holding = (roles: Role[]) =>
-    all.filter(({ guesses }) => guesses.some((role) => roles.includes(role)));
-  const unknown = all.filter(({ meaning, guesses }) => !meaning && guesses[0] === 'unused');
-  const [hasWords, hasLength] = [
-    holding(WORDS).some(({ meaning }) => meaning !== 'difference'),
-    holding([...LENGTHS, 'end']).length > 0,
-  ];
-  for (const column of hasWords ? [] : unknown.filter(({ values }) => mostly(values, isCount))) {
-    // A time tracker has many columns of small or decimal numbers.
-    const mayBeWords =
-      !hasLength ||
-      mostly(column.values, (text) => /^[1-9][\d,.]+\d$/.test(text) && !/[.,]\d\d?$/.test(text));
-    if (mayBeWords) column.guesses = hasLength ? ['change', 'total'] : ['change', 'total', 'minutes'];
+  const known = all.filter(({ meaning }) => meaning !== 'difference');
+  const holding = (...roles: Role[]) =>
+    known.find(({ guesses }) => guesses.some((role) => roles.includes(role)));
+  const unknown = () => all.filter(({ meaning, guesses }) => !meaning && guesses[0] === 'unused');
+  const length = holding(...LENGTHS, 'end');
+  // A time tracker has many columns of small or decimal numbers.
+  const mayBeWords = (text: string) => isCount(text) && !(length && /^.{1,2}$|[.,]\d\d?$/.test(text));
+  for (const column of holding(...WORDS)
+    ? []
+    : unknown().filter(({ values }) => mostly(values, mayBeWords))) {
+    column.guesses = length ? ['change', 'total'] : ['change', 'total', 'minutes'];
   }
-  const [total] = columnOf(all, 'project') ? [] : holding(['total']);
-  for (const column of total ? unknown : []) {
+  const total = holding('total');
+  for (const column of unknown()) {
     const { name, values } = column;
-    const kinds = new Set(values).size;
-    const names = kinds > 1 && kinds < values.length && !mostly(values, isBare);
-    if (names && (name === '' || keepsLeaping(total!, all))) column.guesses = ['project', 'phase', 'notes'];
+    const repeats = new Set(values).size > 1 && new Set(values).size < values.length;
+    const tellsApart = total && ((name === '' && !mostly(values, isBare)) || keepsFalling(total, all, 0.95));
+    if (repeats && tellsApart) column.guesses = ['project', 'phase', 'notes'];
   }
 }
 
@@ -247,7 +224,11 @@ export function guessColumns({ header, sample, laterValues, width }: Table): Col
     const values = (cells.some(Boolean) ? cells : [laterValues[index] ?? '']).filter(Boolean).slice(0, 100);
     return { name, meaning: meaningWithValues(name, values), cells, values, guesses: ['unused'] };
   });
-  const used = columns.filter(({ values }) => values.length > 0);
+  // A few cells beyond a blank column are a box of goals or sums.
+  const gap = columns.findIndex(({ name, values }, index) => index > 1 && !name && values.length === 0);
+  const isBox = ({ values }: Sample, index: number) =>
+    gap > 0 && index > gap && values.length <= Math.min(10, sample.length / 2);
+  const used = columns.filter((column, index) => column.values.length > 0 && !isBox(column, index));
   for (const column of used) column.meaning = meaningAmong(column, used);
   for (const column of used) column.guesses = guess(column, used);
   settleRepeats(used);

@@ -33,7 +33,7 @@ const MONEY =
 /** The first that matches wins. */
 const MEANINGS: [RegExp, Meaning][] = [
   [any(`${GOAL}|${MONEY}`), 'unused'],
-  [any('ids?|uuid|due|deadline|remaining|left|to go|ahead|behind|best|note words'), 'unused'],
+  [any('ids?|uuid|code|due|deadline|remaining|left|to go|ahead|behind|best|note words'), 'unused'],
   [
     any('average|avg|mean|wph|wpm|speed|rate|pace|percent|streak|updated|zone|per (hour|min|minute)'),
     'unused',
@@ -62,6 +62,7 @@ const MEANINGS: [RegExp, Meaning][] = [
   [both('daily|today|day|session|new', WORDS), 'change'],
   [both('total', 'written|added'), 'count'],
   [any('written|wrote|you write|added|wordswritten|wordsadded|geschrieben|ecrits|escritas'), 'added'],
+  [/^words (draft|other)$/, 'count'],
   [both('manuscript|novel|draft|book|project|current', WORDS), 'total'],
   [any('total|totalwords|gesamt'), 'sum'],
   [any(WORDS), 'count'],

@@ -27,7 +27,7 @@ export interface LogRow extends Pick<RowTimes, 'day' | 'at' | 'key'> {
   /** The change that the row itself gives. */
   change: number | null;
   /** Its own start is not the log's count before it, as with a new chapter's file. */
-  isOtherText: boolean;
+  isOtherText?: boolean;
   session: Session;
 }
 
@@ -58,17 +58,8 @@ function datesOnly(dates: string[], read: ReturnType<typeof momentReader>): type
 }
 
 /** The fields that a row could get wrong. The whole schema takes several times the time and memory. */
-const GIVEN = [
-  'startAt',
-  'endAt',
-  'wordsStart',
-  'wordsEnd',
-  'wordsAdded',
-  'wordsCut',
-  'wordsRevised',
-  'notes',
-  'placeName',
-] as const;
+const COUNTS = ['wordsStart', 'wordsEnd', 'wordsAdded', 'wordsCut', 'wordsRevised'] as const;
+const GIVEN = ['startAt', 'endAt', ...COUNTS, 'notes', 'placeName'] as const;
 
 const LENGTH_COLUMNS = [
   ['hours', 'hours'],
@@ -164,23 +155,11 @@ export async function readLogRows(
     for (const reason of [noLength, dropped, unknownPhase])
       if (reason) notices.adjusted.push({ row: row.number, reason });
     const short = cells.shortNumber(row);
-    if (short)
-      notices.doubtful.push({
-        row: row.number,
-        reason: `${quoted(short)} is read as ${readWholeNumber(short)}. Is a digit missing?`,
-      });
+    const doubt = short && `${quoted(short)} is read as ${readWholeNumber(short)}. Is a digit missing?`;
+    if (doubt) notices.doubtful.push({ row: row.number, reason: doubt });
     sumOfChanges += change ?? 0;
     const content = [key, counts.wordsEnd === null ? change : `=${counts.wordsEnd}`].join();
-    found.push({
-      number: row.number,
-      projectTitle,
-      day,
-      at,
-      key: content,
-      change,
-      isOtherText: false,
-      session,
-    });
+    found.push({ number: row.number, projectTitle, day, at, key: content, change, session });
   });
   if (countsNotes) {
     const first = found.reduce((a, b) => (b.session.startAt < a.session.startAt ? b : a), found[0]!);

@@ -78,13 +78,8 @@ async function placeRows(
     const afterKnown = (lastOnDay.get(row.day) ?? 0) + 1;
     const own = timing === 'clock' ? endAt : (row.at ?? Math.max(Math.min(endAt, clock.now), afterKnown));
     previous = Math.max(own, previous + 1, isSkipped ? afterKnown : 0);
-    const session = {
-      ...row.session,
-      id,
-      projectId,
-      updatedAt,
-      countedAt: previous === endAt ? null : previous,
-    };
+    const countedAt = previous === endAt ? null : previous;
+    const session = { ...row.session, id, projectId, updatedAt, countedAt };
     if (!isSkipped) rows.set(session, row);
     if (wordsEnd !== null) last = { row, session, isSkipped };
   });
@@ -144,11 +139,14 @@ export async function planHistory(
   const { rows, last } = await placeRows(planning, stored.id, history, known);
   const isWordless =
     stored.startCount === 0 && known.every(({ wordsAdded, wordsEnd }) => wordsAdded === 0 && !wordsEnd);
-  const { asksStartCount, startCountAt } = startCountAnswer(planning, stored, known, rows);
-  const project =
-    isWordless && history.opening
-      ? { ...stored, startCount: history.opening, startCountAt: null }
-      : { ...stored, startCountAt };
+  const opening = isWordless && history.opening;
+  const { asksStartCount, startCountAt } = startCountAnswer(
+    planning,
+    opening ? { ...stored, startCountAt: null } : stored,
+    known,
+    rows,
+  );
+  const project = { ...stored, startCount: opening || stored.startCount, startCountAt };
 
   const asJump = (session: Session) =>
     rows.get(session)?.isOtherText ? session : { ...session, ...jumpOf(session) };
@@ -183,17 +181,9 @@ export async function planHistory(
     countedAt: place,
     updatedAt,
   };
-  const basis = {
-    ...project,
-    startCountAt: project.startCountAt && Math.min(project.startCountAt, place - 1),
-  };
+  const basis = { ...project, startCountAt: startCountAt && Math.min(startCountAt, place - 1) };
   const byFile = await planWith(asJump, basis, isSkipped ? [closing] : []);
   if (byFile.total === byProject.total) return byProject;
-  const asksTotal = {
-    lastTotal: session.wordsEnd!,
-    day: row.day,
-    file: byFile.total,
-    project: byProject.total,
-  };
+  const asksTotal = { lastTotal: session.wordsEnd!, day: row.day, file: byFile.total, own: byProject.total };
   return { ...(choices.byProject?.[stored.id]?.rightTotal === 'file' ? byFile : byProject), asksTotal };
 }

@@ -49,7 +49,7 @@ export interface ProjectPlan {
   /** Asked if the earliest rows may be in the start count. */
   asksStartCount?: boolean;
   /** Asked if the file's last total would give the project another total than its words do. */
-  asksTotal?: { lastTotal: number; day: Day; file: number; project: number };
+  asksTotal?: { lastTotal: number; day: Day; file: number; own: number };
 }
 
 /** All that an import would do. */

@@ -28,7 +28,7 @@ export function utcOffsetOf({ startAt, timeZone }: Pick<Session, 'startAt' | 'ti
   return isKnownZone(timeZone) ? zoneOffsetMs(startAt, timeZone) : null;
 }
 
-function rowOfRecord(userId: string, record: Version): Tables[Kind] {
+export function rowOfRecord(userId: string, record: Version): Tables[Kind] {
   const row: Record<string, unknown> = {
     ...record,
     userId,

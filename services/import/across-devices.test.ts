@@ -4,6 +4,7 @@ import { aProject, aSession } from '@/testing/records';
 import { serverForSuite } from '@/testing/server/test-server';
 import { openDevices } from '@/testing/device/synced-device';
 
+import { moveAccountRows } from '../database/account-rows';
 import { inTransaction } from '../database/store';
 import { readExport } from '../export/read-export';
 import { adoptRecords } from '../sync/adopt';
@@ -138,6 +139,8 @@ test.each(['before', 'after'])(
     const [edited, untouched] = [aSession(project), aSession(project)];
     await lost.save('projects', project);
     for (const session of [edited, untouched]) await lost.save('sessions', session);
+    await lost.sync();
+    await importCsv(lost.store, longLog(2));
     const csv = await readExport(lost.store, 'UTC');
     server.clock.now += 1000;
     await lost.save('sessions', { ...edited, notes: 'Later' });
@@ -146,9 +149,17 @@ test.each(['before', 'after'])(
     const store = await openDownloadedStore({ ...lost.store, userId: 'new' });
     const receipt = await importCsv(store, csv);
     if (when === 'before') await undoImport(store, receipt);
-    await inTransaction(store, (transaction) => adoptRecords(transaction, lost.store.userId));
+    await inTransaction(store, async (transaction) => {
+      await adoptRecords(transaction, lost.store.userId);
+      await moveAccountRows(lost.store.userId, transaction);
+    });
     if (when === 'after') await undoImport(store, receipt);
-    const [{ sessions }] = await manuscriptsOf(store);
-    expect(sessions.map(({ noteStart }) => noteStart).sort()).toEqual(['', 'Later']);
+    const sessions = (await manuscriptsOf(store)).flatMap((each) => each.sessions);
+    expect(sessions.map(({ noteStart }) => noteStart).sort()).toEqual([
+      '',
+      'Later',
+      'Scene 0, again',
+      'Scene 1, again',
+    ]);
   },
 );

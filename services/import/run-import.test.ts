@@ -165,7 +165,7 @@ describe('into a project that has words', () => {
       await updateRecord(store, 'projects', project.id, { startCountAt });
       const csv = log('Total', [8, 42_000], [9, 42_600], [10, 43_210], ...weekTotals);
       const [{ asksTotal }] = (await previewCsv(store, csv, answering(YES))).projects;
-      expect(asksTotal).toMatchObject({ lastTotal: 46_710, file: 46_710, project: 46_500 });
+      expect(asksTotal).toMatchObject({ lastTotal: 46_710, file: 46_710, own: 46_500 });
       await expect(importCsv(store, csv, answering(YES))).rejects.toThrow('Answer the questions');
 
       await importCsv(store, csv, answering({ ...YES, rightTotal: 'file' }));

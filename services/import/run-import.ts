@@ -10,11 +10,17 @@ import { storableChange } from '@/domain/sessions/storable-change';
 
 import { writeSetting } from '../database/settings';
 import { inTransaction, type Store } from '../database/store';
-import type { RecordWriter } from '../database/write';
 import { requireWholeAccount } from '../export/whole-account';
 import { readAccount } from './read-account';
 import { countHeld, LAST_IMPORT, type ImportReceipt } from './undo-import';
-import { changeAsImport, forgetImported, putImported, putPreferences, queueImported } from './write-imported';
+import {
+  changeAsImport,
+  forgetImported,
+  putImported,
+  putPreferences,
+  queueImported,
+  type ImportWriter,
+} from './write-imported';
 
 export interface ImportRequest {
   fileName: string;
@@ -25,7 +31,7 @@ export interface ImportRequest {
 
 export const UNANSWERED = 'Answer the questions above first.';
 
-/** Few enough for one statement. */
+/** Progress is told after this many sessions. */
 const STEP_ROWS = 1000;
 
 /** What the import would do now. It stores nothing. */
@@ -46,14 +52,11 @@ const storable = (record: Records[(typeof CHILD_KINDS)[number]]) =>
     ? { ...record, wordsAdded: storableChange(record.wordsAdded) }
     : record;
 
-async function writeProject(
-  { transaction, update }: RecordWriter,
-  plan: ProjectPlan,
-  onWritten: (sessions: number) => void,
-) {
+async function writeProject(writer: ImportWriter, plan: ProjectPlan, onWritten: (sessions: number) => void) {
+  const { update } = writer;
   const { drafts: _drafts, ...project } = plan.project;
   const { id, startCount, startCountAt } = project;
-  if (!plan.before) await putImported(transaction, 'projects', [project]);
+  if (!plan.before) await putImported(writer, 'projects', [project]);
   else if (plan.before.startCount !== startCount || plan.before.startCountAt !== startCountAt) {
     await update('projects', id, { startCount, startCountAt });
   }
@@ -61,7 +64,7 @@ async function writeProject(
   for (const kind of CHILD_KINDS) {
     for (let start = 0; start < plan[kind].length; start += STEP_ROWS) {
       const step = plan[kind].slice(start, start + STEP_ROWS).map(storable);
-      await putImported(transaction, kind, step);
+      await putImported(writer, kind, step);
       if (kind === 'sessions') onWritten(step.length);
     }
   }
@@ -82,16 +85,17 @@ export function runImport(
     if (isUnanswered) throw new Error(UNANSWERED);
     if (isEmpty) return null;
 
+    const importer = { ...writer, writtenAt: store.now(), isLog: 'histories' in content };
     await forgetImported(transaction);
     await withLargeCache(transaction, async () => {
       let written = 0;
       for (const each of projects)
-        await writeProject(writer, each, (count) => onProgress((written += count) / sessions));
+        await writeProject(importer, each, (count) => onProgress((written += count) / sessions));
       await queueImported(transaction);
     });
     const receipt = {
       fileName,
-      writtenAt: store.now(),
+      writtenAt: importer.writtenAt,
       sessions,
       preferencesBefore: await putPreferences(transaction, plan.preferences),
       projects: projects.map(({ project, before, marks, knockOns }) => ({

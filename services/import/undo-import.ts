@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import type { Preferences } from '@/domain/account/preferences';
 import type { DraftedProject } from '@/domain/drafts/drafts';
 import { jumpsKeepingChanges, type Mark } from '@/domain/import/jumps';
-import { FIRST_REAL_VERSION } from '@/domain/imported-versions';
 import { CHILD_KINDS, type Kind, type LoggedSession } from '@/domain/records';
 import { countedAtOf } from '@/domain/sessions/counts';
 import { workOutManuscript } from '@/domain/sessions/manuscript';
@@ -41,12 +40,11 @@ export interface ImportReceipt {
 
 export const LAST_IMPORT = defineSetting<ImportReceipt | null>('lastImport', null);
 
-/** The last import's records that nobody has edited, though another device may have imported them again. */
-async function readUnedited({ db, userId }: Store, kind: Kind): Promise<string[]> {
+async function readUnedited({ db, userId }: Store, kind: Kind, writtenAt: number): Promise<string[]> {
   const { rows } = await sql<{ packed: string }>`
-    select json_group_array(id) as packed from importedRecords as imported join ${sql.table(kind)} as record using (userId, id)
-    where userId = ${userId} and kind = ${kind} and deletedAt is null
-      and (record.updatedAt = imported.updatedAt or record.updatedAt < ${FIRST_REAL_VERSION})`.execute(db);
+    select json_group_array(id) as packed from importedRecords join ${sql.table(kind)} using (userId, id)
+    where userId = ${userId} and writtenAt = ${writtenAt} and kind = ${kind}
+      and deletedAt is null and updatedAt <= uneditedThrough`.execute(db);
   return JSON.parse(rows[0]!.packed);
 }
 
@@ -97,11 +95,15 @@ async function readManuscripts(transaction: Store) {
 }
 
 /** Returns how many sessions it removed. */
-async function undoRecords({ transaction, update, remove }: RecordWriter, projects: ImportedProject[]) {
+async function undoRecords(
+  { transaction, update, remove }: RecordWriter,
+  { projects, writtenAt }: ImportReceipt,
+) {
   const before = await readManuscripts(transaction);
-  const removed = await readUnedited(transaction, 'sessions');
+  const removed = await readUnedited(transaction, 'sessions', writtenAt);
   await remove('sessions', removed);
-  for (const kind of ['tasks', 'drafts'] as const) await remove(kind, await readUnedited(transaction, kind));
+  for (const kind of ['tasks', 'drafts'] as const)
+    await remove(kind, await readUnedited(transaction, kind, writtenAt));
   const after = await readManuscripts(transaction);
 
   for (const imported of projects.filter(({ id }) => after.has(id))) {
@@ -122,7 +124,7 @@ async function undoRecords({ transaction, update, remove }: RecordWriter, projec
         await update('sessions', id, { wordsStart: null, countJumped: false });
     }
   }
-  for (const id of await readUnedited(transaction, 'projects')) {
+  for (const id of await readUnedited(transaction, 'projects', writtenAt)) {
     if (await isEmpty(transaction, id)) await remove('projects', [id]);
   }
   return removed.length;
@@ -134,7 +136,7 @@ export function undoImport(store: Store, { writtenAt }: Pick<ImportReceipt, 'wri
     const receipt = await readSetting(transaction, LAST_IMPORT);
     if (receipt?.writtenAt !== writtenAt)
       throw new Error('Only the last import can be undone, and only once.');
-    const removed = await undoRecords(writer, receipt.projects);
+    const removed = await undoRecords(writer, receipt);
     await putPreferences(transaction, receipt.preferencesBefore ?? {});
     await forgetImported(transaction);
     await writeSetting(transaction, LAST_IMPORT, null);

@@ -16,7 +16,7 @@ export function purgeOldTombstones(store: Store): Promise<void> {
   return inTransaction(store, async (transaction) => {
     for (const kind of KINDS) {
       const queued = queueOf(transaction).select('id').where('kind', '=', kind);
-      // The Undo of an import is dated on a clock of its own.
+      // An Undo is dated like its import, in seconds.
       const old = sql`${sql.table(kind)} where userId = ${store.userId} and deletedAt < ${cutoff}
         and deletedAt not between ${importedVersion(cutoff)} and ${FIRST_REAL_VERSION} and id not in ${queued}`;
       await sql`replace into purgedIds select userId, id, max(updatedAt, deletedAt) from ${old}`.execute(
