@@ -57,7 +57,7 @@ export function Questions({
           isAsked(columns[index]!, index) && (
             <Question
               key={index}
-              label={`What is ${example} in ${quoted(name)}?`}
+              label={`What is ${quoted(example)} in ${quoted(name)}?`}
               choices={guesses.map(choiceOf)}
               value={roles[index] ?? null}
               onChange={(role) => onAnswer({ ...answers, roles: withRole(answers.roles, index, role) })}

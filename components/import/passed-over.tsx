@@ -33,8 +33,8 @@ export function DifferingRows({ days, onUndone }: { days: Day[]; onUndone: () =>
       </AppText>
       <Days days={days} />
       <AppText>
-        Importing changes no session that you have. If you have corrected the file, undo that import first, or
-        edit the sessions of these days.
+        An import replaces no session. If you have corrected the file, undo that import first, or edit the
+        sessions of these days.
       </AppText>
       {last && (
         <UndoButton label={`Undo the import of ${last.fileName}`} receipt={last} onUndone={onUndone} />

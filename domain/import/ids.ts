@@ -4,10 +4,11 @@ import { importedVersion, isImported } from '../imported-versions';
 
 /** Changing it would let every file that was ever imported come in again. */
 const NAMESPACE = parse('6f1d0c52-8a43-4b7e-9d35-2c7be1a4f980');
+const UTF_8 = new TextEncoder();
 
 /** The same on every device, so that importing a row again finds its record. */
 export function idOfContent(content: string): string {
-  return v5(content, NAMESPACE);
+  return v5(UTF_8.encode(content), NAMESPACE);
 }
 
 /** The app's own sessions have random ids, of version 4. */

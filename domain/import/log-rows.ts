@@ -135,15 +135,13 @@ export async function readLogRows(
 
     const phaseText = text(row, 'phase');
     const phase = phaseNamedIn(phaseText);
-    const session: Session = {
-      ...blank,
-      ...times,
-      ...counts,
+    // Spreading three objects into one is several times slower.
+    const session: Session = Object.assign({ ...blank }, times, counts, {
       phase: phase ?? 'writing',
       wordsAdded: change ?? 0,
       notes: raw(row, 'notes').trim(),
       placeName: nameCell(raw(row, 'place')) || null,
-    };
+    });
     for (const name of GIVEN) {
       if (session[name])
         Object.assign(session, { [name]: validated<unknown>(sessionFields.shape[name], session[name]) });
@@ -151,7 +149,7 @@ export async function readLogRows(
     const title = nameCell(raw(row, 'project'));
     const projectTitle = title && validated(projectSchema.shape.title, title);
     const unknownPhase = phaseText && !phase && `${quoted(phaseText)} names no phase, so it is Writing.`;
-    const noLength = unread && `${quoted(text(row, unread))} is not a length like 1h 30m, so it is left out.`;
+    const noLength = unread && `${quoted(text(row, unread))} is not a length, so the row comes without it.`;
     for (const reason of [noLength, dropped, unknownPhase])
       if (reason) notices.adjusted.push({ row: row.number, reason });
     const short = cells.shortNumber(row);

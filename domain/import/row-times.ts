@@ -70,7 +70,7 @@ export function readRowTimes(cells: TimeCells, readMoment: ReadMoment, rules: Da
   if (!date && (cells.date || !(cells.start ? start : end)))
     throw new RowProblem(whyNoDate(cells.date || cells.start || cells.end));
   const unread = (!given && cells.start) || (!end && cells.end);
-  let dropped = unread ? `${quoted(unread)} is not a time like 14:30, so it is left out.` : undefined;
+  let dropped = unread ? `${quoted(unread)} is not a time, so the row comes without it.` : undefined;
   if (start?.hasTime && end && end.wall < start.wall && !Number.isNaN(readTimeOfDay(cells.end))) {
     end = mayBeAfternoon(cells) ? null : { ...end, wall: end.wall + DAY_MS };
     if (!end && cells.seconds === null)

@@ -418,11 +418,12 @@ describe('Undo', () => {
     expect(await stateOf(store)).toMatchObject([{ startCount: 4200, changes: [] }]);
   });
 
-  test('takes back an import that format 2 made', async () => {
+  test('knows the rows of an import that format 2 made, and takes it back', async () => {
     const made = readFileSync(join(__dirname, '../../fixtures/import/receipt-1.1.0.sql'), 'utf8');
     const store = await openDownloadedStore({
       db: await openTestDatabase(sqliteFileFrom(FORMAT_2.deviceSql + made, newFolder())),
     });
+    expect(await previewCsv(store, log('Net,Project', [3, 50, 'Essays']))).toMatchObject({ alreadyThere: 1 });
     expect(await undoImport(store, await readSetting(store, LAST_IMPORT))).toBe(3);
     expect(await stateOf(store)).toMatchObject([
       { title: 'Novel', startCount: 500, total: 900, sessions: [{ wordsStart: null, wordsAdded: 400 }] },
