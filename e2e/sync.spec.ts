@@ -1,4 +1,6 @@
+import { HOUR_MS } from '@/domain/time-units';
 import { AFTER_EVERYTHING } from '@/domain/wire/sync';
+import { seedAccount } from '@/scripts/seed-account';
 import { aProject, aSession } from '@/testing/records';
 import { callerOf } from '@/testing/server/test-server';
 
@@ -12,6 +14,7 @@ import {
   openProject,
   openTab,
   press,
+  signIn,
   text,
   waitForSync,
   WRITER,
@@ -49,6 +52,38 @@ test('a deleted project comes back with work from another device, and says why',
   await page.screenshot({ path: testInfo.outputPath('returned.png') });
   await page.goto('/');
   await press(page, 'Got it');
+  await expect(notice).toBeHidden();
+});
+
+test('totals are not called final while the first download is cut off', async ({
+  page,
+  server,
+}, testInfo) => {
+  const sessions = Array.from({ length: 640 }, (_, back) =>
+    aSession(novel, { startAt: NOW - (back + 1) * HOUR_MS, wordsAdded: 50 }),
+  );
+  await seedAccount(server.url, { ...WRITER, records: { projects: [novel], sessions }, entitlement: {} });
+  await page.route('**/sync', (route) =>
+    route.request().postDataJSON().lastPulledAt ? route.abort() : route.continue(),
+  );
+  await page.clock.setFixedTime(NOW);
+  await page.goto('/');
+  await signIn(page);
+
+  const notice = text(page, /not all arrived, so totals are not final/);
+  const steps = {
+    projects: () => openTab(page, 'Projects'),
+    overview: () => press(page, /^Novel/),
+    statistics: () => openTab(page, 'Statistics'),
+  };
+  for (const [name, open] of Object.entries(steps)) {
+    await open();
+    await expect(notice).toBeInViewport();
+    await page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
+  }
+  await page.unroute('**/sync');
+  await page.goto('/projects');
+  await expect(button(page, /^Novel.*33,000/)).toBeVisible();
   await expect(notice).toBeHidden();
 });
 

@@ -1,7 +1,7 @@
 import { sql, Kysely } from 'kysely';
 
 import { temporaryFolders } from '@/testing/files/folders';
-import { FORMAT_1, FORMAT_2, sqliteFileFrom } from '@/testing/files/released-formats';
+import { FORMAT_1, FORMAT_2, FORMAT_3, sqliteFileFrom } from '@/testing/files/released-formats';
 import {
   aSupportRequest,
   createPostgresDatabase,
@@ -34,6 +34,7 @@ describe.each(ENGINES)('on %s', (engine) => {
   test.each([
     [1, FORMAT_1],
     [2, FORMAT_2],
+    [3, FORMAT_3],
   ])('a database of format %i opens whole', async (_, format) => {
     const server = await startTestServer('SQLite', { dialect: (await restore(format.serverSql))() });
     try {

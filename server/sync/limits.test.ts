@@ -8,7 +8,7 @@ import { encodeSync } from '@/domain/wire/sync';
 import { readFailedChanges, retryFailedChanges } from '@/services/sync/failed-changes';
 import { NOON } from '@/testing/device/store';
 import { aProject, aSession } from '@/testing/records';
-import { ENGINES, iso } from '@/testing/server/test-server';
+import { ENGINES, iso, onWire, runOnPostgres } from '@/testing/server/test-server';
 import { builtServerForSuite } from '@/testing/server/build';
 import { expectAllToHold, inTurn, openDevices, saveSessions } from '@/testing/device/synced-device';
 
@@ -45,6 +45,37 @@ describe('under a 256 MB heap', () => {
     for (const make of BODIES) expect(await statusOf(make(2 ** 24)).catch(() => 413)).toBe(413);
     expect((await sync()).status).toBe(200);
   });
+
+  // SQLite finishes each call before the next is read, so only on PostgreSQL do calls wait.
+  (ENGINES.includes('PostgreSQL') ? test : test.skip)(
+    'calls that wait for their turn keep no unknown or invalid field',
+    async () => {
+      const storage = await built.storageOn('PostgreSQL');
+      const server = await start(storage);
+      const { token, sync } = await server.signUp();
+      const large = Array(100_000).fill({});
+      const bodies = [{ unknown: large }, { title: large }].map((field) =>
+        JSON.stringify({
+          format: 3,
+          lastPulledAt: null,
+          changes: { projects: [{ ...onWire(aProject()), ...field }] },
+        }),
+      );
+      const holding = runOnPostgres(
+        'begin; select from users for update; select pg_sleep(3); commit',
+        storage.DATABASE_URL,
+      );
+      const answers = await Promise.all(
+        Array(40)
+          .fill(bodies)
+          .flat()
+          .map((body) => server.call('POST /sync', body, token)),
+      );
+      await holding;
+      expect(answers.map(({ status }) => status)).toEqual(Array(40).fill([200, 422]).flat());
+      expect((await sync()).body.changes.projects).toEqual([expect.not.objectContaining({ unknown: large })]);
+    },
+  );
 
   test('the largest pages that a device can make fit', async () => {
     const server = await start();

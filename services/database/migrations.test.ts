@@ -2,13 +2,14 @@ import { readFileSync } from 'node:fs';
 
 import { NEWER_SESSION_DEFAULTS } from '@/domain/records';
 import { DAY_MS, HOUR_MS } from '@/domain/time-units';
+import { elapsedSeconds } from '@/domain/timer/state';
 import { sqliteDialect } from '@/server/database/sqlite';
 import { NOON, openTestDatabase } from '@/testing/device/store';
 import { temporaryFolders } from '@/testing/files/folders';
-import { FORMAT_1, FORMAT_2, sqliteFileFrom } from '@/testing/files/released-formats';
+import { FORMAT_1, FORMAT_2, FORMAT_3, sqliteFileFrom } from '@/testing/files/released-formats';
 import { aSession } from '@/testing/records';
 import { startTestServer } from '@/testing/server/test-server';
-import { openDevice } from '@/testing/device/synced-device';
+import { inTurn, openDevice } from '@/testing/device/synced-device';
 
 import { readProfile } from '../account/profile';
 import { readSignIn } from '../account/sign-in';
@@ -17,78 +18,81 @@ import { SUPPORT_MESSAGES } from '../support/messages';
 import { readFailedChanges } from '../sync/failed-changes';
 import { TIMER } from '../timer/timer';
 import { readProjects } from './reads';
-import { readSessionLog, sessionsOfProject } from './session-log';
+import { manuscriptOf, readSessionLog, sessionsOfProject } from './session-log';
 import { readSetting } from './settings';
 
 const newFolder = temporaryFolders();
-let server;
 
-beforeAll(async () => {
-  server = await startTestServer('SQLite', {
-    dialect: sqliteDialect(sqliteFileFrom(FORMAT_1.serverSql, newFolder())),
+async function countsOf(store) {
+  const log = await readSessionLog(store, 'UTC');
+  return (await readProjects(store)).map((project) => {
+    const { total, sessions } = manuscriptOf(log, project);
+    return { title: project.title, total, changes: sessions.map(({ wordsAdded }) => wordsAdded) };
   });
-});
-afterAll(() => server.close());
+}
 
-test('a database of format 1 opens whole, still signed in, and sends what it was holding', async () => {
-  const db = await openTestDatabase(sqliteFileFrom(FORMAT_1.deviceSql, newFolder()));
-  const device = (await openDevice(server, { db })).adopt(await readSignIn(db));
-  const { store } = device;
+const TIMER_START = NOON + 25 * 60_000;
+const PART = { startAt: NOON, endAt: TIMER_START };
+const TYPED_IN_FORMAT_2 = [
+  { session: PART, typed: { wordsEnd: '2,750' } },
+  { form: 'projects', typed: { title: 'The Salt Roads' } },
+];
 
-  expect(await device.records()).toMatchObject(FORMAT_1.onDevice);
-  expect(await readProfile(store)).toMatchObject({
-    email: 'writer@example.com',
-    weekStart: 'sun',
-    entitlement: { active: true },
-  });
-  expect(await readSetting(store, TIMER)).toMatchObject({ status: 'running', startedAt: NOON + 25 * 60_000 });
-  expect((await readUnsavedForms(store)).map(({ session }) => session)).toMatchObject([
-    { startAt: NOON, endAt: NOON + 25 * 60_000 },
-  ]);
-  expect(await readFailedChanges(store)).toMatchObject([
-    { record: { notes: 'Refused' }, reason: 'Not today.' },
-  ]);
-
-  await device.sync();
-  const { sessions } = await (await server.signIn('writer@example.com')).everything();
-  expect(sessions.map(({ notes }) => notes)).toContain('Not sent yet');
-  expect(await readSetting(store, SUPPORT_MESSAGES)).toMatchObject([
-    { ticketId: 'WS-1001' },
-    { status: 'sent' },
-  ]);
-});
-
-test('a database of format 2 opens whole, and sends what it was holding', async () => {
-  const own = await startTestServer('SQLite', {
-    dialect: sqliteDialect(sqliteFileFrom(FORMAT_2.serverSql, newFolder())),
+test.each([
+  {
+    name: 'format 1',
+    format: FORMAT_1,
+    profile: { email: 'writer@example.com', weekStart: 'sun', entitlement: { active: true } },
+    notes: '',
+    unsaved: [{ session: PART }],
+    failed: [{ record: { notes: 'Refused' }, reason: 'Not today.' }],
+  },
+  {
+    name: 'format 2',
+    format: FORMAT_2,
+    profile: { weekStart: 'sun', dayEndHour: 3 },
+    notes: 'Jotted while timing',
+    unsaved: TYPED_IN_FORMAT_2,
+    failed: [],
+  },
+  {
+    name: 'format 3',
+    format: FORMAT_3,
+    profile: { weekStart: 'sun', dayEndHour: 3, daysOff: [0, 6], weeklyGoalHours: 8 },
+    notes: 'Jotted while timing',
+    unsaved: [...TYPED_IN_FORMAT_2, { form: 'drafts', typed: { dailyGoalWords: '250' } }],
+    failed: [],
+  },
+])('$name opens whole, still signed in, and sends what it was holding', async ({ format, ...held }) => {
+  const server = await startTestServer('SQLite', {
+    dialect: sqliteDialect(sqliteFileFrom(format.serverSql, newFolder())),
   });
   try {
-    const db = await openTestDatabase(sqliteFileFrom(FORMAT_2.deviceSql, newFolder()));
-    const device = (await openDevice(own, { db })).adopt(await readSignIn(db));
+    const db = await openTestDatabase(sqliteFileFrom(format.deviceSql, newFolder()));
+    const device = (await openDevice(server, { db })).adopt(await readSignIn(db));
     const { store } = device;
 
-    expect(await device.records()).toMatchObject(FORMAT_2.onDevice);
-    expect(await readProfile(store)).toMatchObject({ weekStart: 'sun', dayEndHour: 3 });
-    expect(await readSetting(store, TIMER)).toMatchObject({
-      status: 'running',
-      notes: 'Jotted while timing',
-    });
-    expect(await readUnsavedForms(store)).toMatchObject([
-      { session: { startAt: NOON }, typed: { wordsEnd: '2,750' } },
-      { form: 'projects', typed: { title: 'The Salt Roads' } },
-    ]);
-    const [project] = await readProjects(store);
-    expect(sessionsOfProject(await readSessionLog(store, 'UTC'), project).slice(0, 2)).toMatchObject([
-      { timing: 'none', wordsEnd: 900, wordsAdded: -100 },
-      { timing: 'length', wordsCut: 300, wordsRevised: 2500 },
-    ]);
+    expect(await device.records()).toMatchObject(format.onDevice);
+    expect(await countsOf(store)).toEqual(format.counts);
+    expect(await readProfile(store)).toMatchObject(held.profile);
+    const timer = await readSetting(store, TIMER);
+    expect(timer).toMatchObject({ status: 'running', notes: held.notes });
+    expect(elapsedSeconds(timer, TIMER_START + HOUR_MS)).toBe(3600);
+    expect(await readUnsavedForms(store)).toMatchObject(held.unsaved);
+    expect(await readFailedChanges(store)).toMatchObject(held.failed);
+    expect((await device.queue()).waiting).toBeGreaterThan(0);
 
-    await device.sync();
-    const { sessions } = await (await own.signIn('writer@example.com')).everything();
-    expect(sessions.map(({ notes }) => notes)).toContain('Still to send');
+    const newcomer = await (await openDevice(server)).signIn('writer@example.com');
+    await inTurn(device, newcomer);
+    for (const each of [device, newcomer]) expect(await countsOf(each.store)).toEqual(format.counts);
+    const live = (records) =>
+      Object.values(records)
+        .flat()
+        .filter(({ deletedAt }) => deletedAt === null);
+    expect(live(await newcomer.records())).toMatchObject(live(format.onDevice));
     expect((await readSetting(store, SUPPORT_MESSAGES)).at(-1)).toMatchObject({ status: 'sent' });
   } finally {
-    await own.close();
+    await server.close();
   }
 });
 

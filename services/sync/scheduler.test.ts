@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@/domain/time-units';
 import { aProject } from '@/testing/records';
+import { backUp } from '@/testing/server/backups';
 import { serverForSuite } from '@/testing/server/test-server';
 import { openDevices } from '@/testing/device/synced-device';
 
@@ -41,6 +42,18 @@ async function projectsOnTablet() {
   await tablet.sync();
   return (await tablet.records()).projects.length;
 }
+
+test('a device that is healing a restore is not called synced until it has finished', async () => {
+  const restore = await backUp(server, phone.store.userId);
+  await phone.save('projects', aProject());
+  scheduler.start();
+  await nextDelay();
+  await restore();
+  const states = [];
+  phone.aroundSync = (send) => states.push(scheduler.getStatus().state) && send();
+  await fireTimer();
+  expect([states, scheduler.getStatus().state]).toEqual([['synced', 'waiting'], 'synced']);
+});
 
 describe('rule 10: retrying', () => {
   test('syncs on coming to the foreground, then pulls now and again', async () => {

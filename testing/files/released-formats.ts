@@ -9,12 +9,15 @@ function readFormat(format: number) {
   return {
     deviceSql: read('device.sql'),
     serverSql: read('server.sql'),
+    /** Each live project's total, and its sessions' changes, as the release of this format showed them. */
+    counts: JSON.parse(read('counts.json')),
     ...JSON.parse(read('expected.json')),
   };
 }
 
 export const FORMAT_1 = readFormat(1);
 export const FORMAT_2 = readFormat(2);
+export const FORMAT_3 = readFormat(3);
 
 /** Makes a SQLite file in `folder` from a dump, and returns its path. */
 export function sqliteFileFrom(dump: string, folder: string): string {

@@ -1,4 +1,4 @@
-/** `npx tsx testing/simulation/main.ts SCHEDULES FIRST_SEED`: a long run, bundled because that is quicker. */
+/** `npx tsx testing/simulation/main.ts SCHEDULES FIRST_SEED [MOST_STEPS]`: a long run, bundled because that is quicker. */
 import { resolve } from 'node:path';
 
 import { buildSync } from 'esbuild';

@@ -10,10 +10,10 @@ import { openDeviceDatabase, openServer } from './wiring';
 import { createWorld } from './world';
 
 const skew = fc.constantFrom(0, 0, 1, -HOUR_MS, HOUR_MS, -40 * DAY_MS, 400 * DAY_MS);
-const schedule = fc.noBias(fc.array(stepArbitrary, { minLength: 1, maxLength: 60, size: 'max' }));
 
 /** Rejects with the shortest schedule that breaks a rule. Otherwise gives how often each hard case came up. */
-export async function simulate(parameters: fc.Parameters, dialect?) {
+export async function simulate({ mostSteps = 60, ...parameters }, dialect?) {
+  const schedule = fc.noBias(fc.array(stepArbitrary, { minLength: 1, maxLength: mostSteps, size: 'max' }));
   const server = await openServer(dialect);
   const databases = await Promise.all(Array.from({ length: 4 }, openDeviceDatabase));
   const seen: Record<string, number> = {};
