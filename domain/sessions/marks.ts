@@ -55,7 +55,9 @@ export function markPassedOn(history: CountHistory): LoggedSession | undefined {
   // After a jump the next count keeps its own change. In another file it takes the words, as any next count does.
   const wordsStart = omitted.countJumped ? nextStart : omitted.wordsStart! + between;
   const wordsAdded = next.wordsEnd! - wordsStart;
-  if (wordsStart < 0 || wordsAdded !== storableChange(wordsAdded))
+  // The same count again is a double entry, whose change is as unknown as the first one's.
+  const double = omitted.changeUnknown && wordsAdded === 0;
+  if (double || wordsStart < 0 || wordsAdded !== storableChange(wordsAdded))
     return { ...following(next), countJumped: true };
   return { ...next, wordsStart, wordsAdded, countJumped: omitted.countJumped };
 }

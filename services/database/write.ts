@@ -24,6 +24,8 @@ export interface RecordWriter {
   put<K extends Kind>(kind: K, inputs: readonly RecordInput<Records[K]>[]): Promise<void>;
   /** Writes only these fields, onto the record as it is now. Throws `RecordDeleted` if it is gone. */
   update<K extends Kind>(kind: K, id: string, changes: Changes<K>): Promise<void>;
+  /** As `update`, for what the app changes by itself: it yields to any edit or deletion on another device. */
+  amend: RecordWriter['update'];
   remove(kind: Kind, ids: readonly string[]): Promise<void>;
 }
 
@@ -37,6 +39,7 @@ export async function changeRecords<T>(store: Store, work: (writer: RecordWriter
       transaction,
       put: (kind, inputs) => put(transaction, kind, inputs),
       update: (kind, id, changes) => update(transaction, kind, id, changes),
+      amend: (kind, id, changes) => update({ ...transaction, now: () => 0 }, kind, id, changes),
       remove: (kind, ids) => remove(transaction, kind, ids),
     });
   });

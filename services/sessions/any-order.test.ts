@@ -278,3 +278,29 @@ test('two offline devices that back-fill words of the start count leave the tota
     expect(await readProject(store, projectId)).toMatchObject({ total: 10_000, changes: [500, 800] });
   }
 });
+
+test.each(['corrected', 'deleted'])(
+  'a count %s on one device stays so when another takes its jump',
+  async (fate) => {
+    const projectId = await newProject(10_000);
+    const open = (index, which) => {
+      server.clock.now += 5000;
+      return openSessionForm(devices[index].store, which);
+    };
+    const jump = async (index, daysAgo, wordsEnd) =>
+      (await open(index, { projectId }))
+        .type({ day: isoOfDay(yesterday() - daysAgo), wordsEnd })
+        .tap('Not all written in this session')
+        .save();
+    const { id } = await jump(0, 0, '90,500');
+    await syncAll();
+    const form = await open(0, { id });
+    await (fate === 'deleted' ? form.remove() : form.type({ wordsEnd: '90,900' }).save());
+    await jump(1, 1, '90,000');
+    await syncAll();
+    for (const { store } of devices)
+      expect((await readProject(store, projectId)).total).toBe(fate === 'deleted' ? 90_000 : 90_900);
+    await devices[0].remove('projects', { id: projectId });
+    await syncAll();
+  },
+);

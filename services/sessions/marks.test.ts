@@ -155,6 +155,15 @@ describe('a jump', () => {
     },
   );
 
+  test('that was entered twice leaves no change of 0 behind', async () => {
+    const { count, remove, shown } = await writerAt(20_000);
+    const first = await count(TUESDAY, '30,500', JUMP);
+    await count(TUESDAY, '30,500');
+    await remove(first);
+    await count(MONDAY, '30,000', JUMP);
+    expect(await shown()).toMatchObject({ total: 30_500, changes: [0, 500] });
+  });
+
   test('that was only a stray count goes with it, and so does the one that came back from it', async () => {
     const { count, remove, shown } = await writerAt(20_000);
     const stray = await count(MONDAY, '28,000', JUMP);

@@ -17,9 +17,9 @@ const storable = <S extends { wordsAdded: number }>(session: S): S => ({
   wordsAdded: storableChange(session.wordsAdded),
 });
 
-async function storeSideEffects({ put, update, transaction }: RecordWriter, { marked, entry }: SideEffects) {
+async function storeSideEffects({ put, amend, transaction }: RecordWriter, { marked, entry }: SideEffects) {
   for (const { id, wordsStart, wordsEnd, wordsAdded, countJumped } of marked)
-    await update('sessions', id, storable({ wordsStart, wordsEnd, wordsAdded, countJumped }));
+    await amend('sessions', id, storable({ wordsStart, wordsEnd, wordsAdded, countJumped }));
   if (entry) await put('sessions', [storable({ ...entry, id: transaction.newId() })]);
 }
 
