@@ -96,9 +96,9 @@ async function writerOf(history, deviceCount = 1) {
   }
   const enter = async (device, which, entry, cameFirst) =>
     save(device, fillInTruly((await open(device, which)).type({ projectId }), entry, history, cameFirst));
-  const logCount = async (device, id, { day, place }, count) => {
+  const logCount = async (device, id, { day }, count) => {
     const form = await open(device, { projectId: id });
-    const fields = { timeBy: 'minutes', day: isoOfDay(day), wordsEnd: String(count), notes: String(place) };
+    const fields = { timeBy: 'minutes', day: isoOfDay(day), wordsEnd: String(count), notes: 'Astray' };
     return save(device, form.type(fields));
   };
 

@@ -12,12 +12,15 @@ export function fillInTruly(form, entry, history, cameFirst = (other) => other.p
   if (entry.afresh) form.type({ wordsStart: '', countJumped: false });
   const { project } = form.read().counting;
   const logged = [...form.context.sessionsOf(project.id)].sort((a, b) => countedAtOf(a) - countedAtOf(b));
+  // A session that belongs to another project has no place in it.
   const truthOf = (session) => history[Number(session.noteStart)];
   // A draft on record stands for that of the session that began it.
   const trueDraft = (draft) =>
     draft?.id
       ? truthOf(
-          logged.find((session) => countedAtOf(session) >= draft.startedAt) ?? { noteStart: entry.place },
+          logged.find((session) => truthOf(session) && countedAtOf(session) >= draft.startedAt) ?? {
+            noteStart: entry.place,
+          },
         ).draft
       : 1;
 
