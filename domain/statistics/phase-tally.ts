@@ -1,5 +1,5 @@
 import type { SessionFacts } from '../records';
-import { noHourSums, noWork, workByHour, type Work } from './hours';
+import { noWork } from './hours';
 import { noSessionCounts } from './measure';
 import type { PlaceKey, PlaceLog } from './places';
 import { noDayTotals, sumOf, type DayTotals, type Totals } from './totals';
@@ -30,7 +30,8 @@ export const noPhaseSums = () => ({
   places: new Map<PlaceKey, { cells: Totals[]; latest: SessionFacts }>(),
   /** From Sunday on. */
   weekdays: noWork(7),
-  hours: noHourSums(),
+  /** Each hour's share of the sessions that lie in it. */
+  hours: noWork(24),
   /** Of the timed sessions, in milliseconds. */
   lengths: [] as number[],
   /** Of single sessions, and infinite while there is none. */
@@ -58,16 +59,14 @@ export function copyPhaseSums(sums: PhaseSums): PhaseSums {
       Array.from(sums.places, ([key, { cells, latest }]) => [key, { cells: cells.map(copyOf), latest }]),
     ),
     weekdays: sums.weekdays.map(copyOf),
-    hours: { started: sums.hours.started.map(copyOf), carried: sums.hours.carried.map(copyOf) },
+    hours: sums.hours.map(copyOf),
     lengths: sums.lengths.slice(),
     paces: { words: copyOf(words), revised: copyOf(revised), changed: copyOf(changed) },
     counts: copyOf(sums.counts),
   };
 }
 
-export interface PhaseTally extends Omit<PhaseSums, 'places' | 'hours'> {
-  /** Each hour's share of the sessions that lie in it. */
-  hours: Work[];
+export interface PhaseTally extends Omit<PhaseSums, 'places'> {
   totals: Totals;
   places: PlaceLog;
   /** Whole sessions, by their middle, in the order of `TIMES_OF_DAY`. */
@@ -86,5 +85,5 @@ export function phaseTallyOf(sums: PhaseSums): PhaseTally {
   const anywhere = byCell.map(sumOf);
   const dayTypes = [anywhere.slice(0, CELLS_IN_DAY), anywhere.slice(CELLS_IN_DAY)].map(sumOf);
   const timesOfDay = TIMES_OF_DAY.map((_, time) => sumOf([anywhere[time]!, anywhere[CELLS_IN_DAY + time]!]));
-  return { ...sums, totals: sumOf(dayTypes), places, hours: workByHour(sums.hours), timesOfDay, dayTypes };
+  return { ...sums, totals: sumOf(dayTypes), places, timesOfDay, dayTypes };
 }

@@ -4,7 +4,7 @@ import type { SessionFacts } from '../records';
 import { checkpointsThatHold, nextCheckpoint } from '../sessions/checkpoints';
 import { cutOf } from '../sessions/counts';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../time-units';
-import { addToHours } from './hours';
+import { spreadOverHours } from './hours';
 import { addToCounts, chooseMeasure, type Measures } from './measure';
 import {
   CELLS_IN_DAY,
@@ -98,7 +98,7 @@ function addSessions(sums: Sums, sessions: readonly SessionFacts[], end: number,
       if (timing === 'clock') {
         const start = (wallStart - midnight) | 0;
         const span = ms + pausedMs;
-        addToHours(phase.hours, start, span, words, ms);
+        spreadOverHours(phase.hours, start, span, words, ms);
         timeOfDay = TIME_OF_DAY_BY_HOUR[(((start + start + span) / (2 * HOUR_MS)) | 0) % 24]!;
       }
     }
