@@ -32,7 +32,7 @@ export type FactTimes = Partial<Record<string, number>>;
 /** A record as sync holds it. */
 export type Version<K extends Kind = Kind> = Records[K] & { factTimes?: FactTimes };
 
-const timeOf = ({ factTimes, updatedAt }: Version, { name }: Fact) =>
+const timeOf = ({ factTimes, updatedAt }: Version, { name }: Pick<Fact, 'name'>) =>
   Math.min(factTimes?.[name] ?? factTimes?.others ?? updatedAt, updatedAt);
 
 function withTimes<V extends Version>(kind: Kind, record: V, timeFor: (fact: Fact) => number): V {
@@ -51,12 +51,25 @@ export function nextVersion<V extends Version>(kind: Kind, record: V, previous: 
   );
 }
 
-const laterFacts = (kind: Kind, version: Version, other: Version) =>
-  FACTS[kind].filter((fact) => timeOf(version, fact) > timeOf(other, fact));
+/** A live draft's start, unless it has been changed since the draft was made, when its project was set too. */
+function startAsMade(version: Version, fact: Fact): number | undefined {
+  if (!('startedAt' in version) || version.deletedAt !== null || fact.name !== 'start') return undefined;
+  return timeOf(version, fact) === timeOf(version, { name: 'projectId' }) ? version.startedAt : undefined;
+}
+
+/** The later write wins, but a draft that two devices each made begins early enough to hold the work of both. */
+function wins(fact: Fact, version: Version, other: Version): boolean {
+  const [start, otherStart] = [startAsMade(version, fact), startAsMade(other, fact)];
+  if (start !== undefined && otherStart !== undefined && start !== otherStart) return start < otherStart;
+  return timeOf(version, fact) > timeOf(other, fact);
+}
+
+const winningFacts = (kind: Kind, version: Version, other: Version) =>
+  FACTS[kind].filter((fact) => wins(fact, version, other));
 
 /** Whether `version` holds a write that `other` has neither seen nor outranked. */
 export const addsTo = (kind: Kind, version: Version, other: Version) =>
-  version.updatedAt > other.updatedAt || laterFacts(kind, version, other).length > 0;
+  version.updatedAt > other.updatedAt || winningFacts(kind, version, other).length > 0;
 
 /**
  * The later write wins for each fact, and for whether the record is deleted. A tie goes to `held`. Versions may
@@ -64,7 +77,7 @@ export const addsTo = (kind: Kind, version: Version, other: Version) =>
  */
 export function mergeVersions<V extends Version>(kind: Kind, held: V, offered: V): V {
   const { updatedAt, deletedAt } = offered.updatedAt > held.updatedAt ? offered : held;
-  const record = { ...held, ...fieldsOf(offered, laterFacts(kind, offered, held)), updatedAt, deletedAt };
+  const record = { ...held, ...fieldsOf(offered, winningFacts(kind, offered, held)), updatedAt, deletedAt };
   return withTimes(kind, record, (fact) => Math.max(timeOf(held, fact), timeOf(offered, fact)));
 }
 

@@ -1,5 +1,6 @@
 import { newDraft } from '@/domain/drafts/new-draft';
 import { DAY_MS } from '@/domain/time-units';
+import { updateRecord } from '@/testing/device/store';
 import { expectAllToHold, inTurn, openDevices } from '@/testing/device/synced-device';
 import { aProject, aSession } from '@/testing/records';
 import { serverForSuite } from '@/testing/server/test-server';
@@ -43,6 +44,22 @@ describe('two offline devices that both start the next draft make one', () => {
   }
 
   test('as draft 2', () => bothStart([]));
+
+  test.each([0, 1])('from the earlier start, when device %i syncs first', async (first) => {
+    const { startedAt } = await start(phone, 'write');
+    await start(tablet, 'write');
+    await inTurn(devices[first], devices[1 - first], devices[first]);
+    for (const device of devices) expect((await projectOn(device)).drafts).toMatchObject([{ startedAt }]);
+  });
+
+  test('whose start can then be moved later', async () => {
+    const { id, startedAt } = await start(phone, 'write');
+    await start(tablet, 'write');
+    await inTurn(phone, tablet, phone);
+    await updateRecord(tablet.store, 'drafts', id, { startedAt: startedAt + 500 });
+    await inTurn(tablet, phone);
+    expect((await projectOn(phone)).drafts).toMatchObject([{ startedAt: startedAt + 500 }]);
+  });
 
   test('after a draft was removed', async () => {
     await phone.remove('drafts', await start(phone, 'write'));

@@ -32,7 +32,16 @@ const describe = (edits) =>
 const shows = (record, fact, edit, edits) =>
   edits.some(
     (other) => changed(fact, other) && timeOf(other) >= timeOf(edit) && agree(fact, record, other.after),
+  ) || beganWithEarlierTwin(record, fact, edit, edits);
+
+/** A draft that was made more than once, the last time no earlier than `edit`, may begin where any of them did. */
+function beganWithEarlierTwin(record, fact, edit, edits) {
+  const made = fact.includes('startedAt') ? edits.filter(({ before }) => !before) : [];
+  return (
+    made.some((twin) => timeOf(twin) >= timeOf(edit) && record.startedAt < twin.after.startedAt) &&
+    made.some((twin) => agree(fact, record, twin.after))
   );
+}
 
 /** Whether the deleting device held this write, or had replaced it. */
 function knewOf(deletion, edit, edits) {
