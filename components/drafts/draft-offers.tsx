@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/button';
 import { Row } from '@/components/common/row';
+import { space } from '@/constants/tokens';
 import type { DraftedProject } from '@/domain/drafts/drafts';
 import { draftOffersOf } from '@/domain/drafts/offers';
 import { DRAFT_WORDING } from '@/domain/drafts/wording';
@@ -18,7 +19,7 @@ export function DraftOffers({ project }: { project: DraftedProject }) {
   const { next, cut } = draftOffersOf(project, { ...work, sessions: useSessionLog()(projectId) });
   if (!next && !cut) return null;
   return (
-    <Row wrap>
+    <Row wrap style={styles.offers}>
       {cut && (
         <Button
           label={DRAFT_WORDING.cut.choice}
@@ -41,5 +42,6 @@ export function DraftOffers({ project }: { project: DraftedProject }) {
 }
 
 const styles = StyleSheet.create({
+  offers: { rowGap: space.md },
   offer: { flexGrow: 1 },
 });

@@ -5,6 +5,7 @@ import { ProgressBar } from '@/components/common/progress-bar';
 import { Row } from '@/components/common/row';
 import { color, space } from '@/constants/tokens';
 import { currentDraftOf, draftProgressOf, type DraftedProject } from '@/domain/drafts/drafts';
+import { beganOverTarget } from '@/domain/drafts/offers';
 import { describeProgress } from '@/domain/drafts/wording';
 import { formatProgress } from '@/domain/format';
 import { useRecentWork } from '@/hooks/records';
@@ -15,6 +16,8 @@ export function ProgressLine({ project, large }: { project: DraftedProject; larg
   const progress = draftProgressOf(draft, useRecentWork()(project.id));
   const { figure, rest } = describeProgress(draft, progress);
   const { percent } = progress;
+  // A target that was under the length from the start was never reached, so it earns no green.
+  const over = percent === 100 && beganOverTarget(draft);
   return (
     <View style={styles.line}>
       <Row wrap gap="xs" style={styles.figures} testID="draft-progress">
@@ -28,12 +31,16 @@ export function ProgressLine({ project, large }: { project: DraftedProject; larg
           {rest}
         </AppText>
         {percent !== null && (
-          <AppText testID="value" variant="strong" color={percent === 100 ? color.success : color.brandDark}>
+          <AppText
+            testID="value"
+            variant="strong"
+            color={percent === 100 && !over ? color.success : color.brandDark}
+          >
             {formatProgress(percent)}
           </AppText>
         )}
       </Row>
-      {percent !== null && <ProgressBar percent={percent} />}
+      {percent !== null && !over && <ProgressBar percent={percent} />}
     </View>
   );
 }
