@@ -5,7 +5,7 @@ import { useStore } from '@/contexts/store-context';
 import { logQuery, projectsQuery, settingQuery, tasksQuery } from '@/services/cache/queries';
 import type { DraftedProject } from '@/domain/drafts/drafts';
 import type { Kind, LoggedSession, Records, Task } from '@/domain/records';
-import { measuresOf } from '@/domain/statistics/measure';
+import { MEASURES_OF_NO_SESSIONS } from '@/domain/statistics/measure';
 import type { RecentWork } from '@/domain/statistics/recent-work';
 import { readLiveRecord } from '@/services/database/reads';
 import { sessionsOfProject } from '@/services/database/session-log';
@@ -15,7 +15,7 @@ const NO_SESSIONS: readonly LoggedSession[] = [];
 const NO_WORK: RecentWork<LoggedSession> = {
   total: 0,
   gained: 0,
-  measures: measuresOf([]),
+  measures: MEASURES_OF_NO_SESSIONS,
   activeDays: [],
   sessions: [],
 };

@@ -6,7 +6,6 @@ import { useStore } from '@/contexts/store-context';
 import type { DraftedProject } from '@/domain/drafts/drafts';
 import type { LoggedSession, Project } from '@/domain/records';
 import type { Manuscript } from '@/domain/sessions/manuscript';
-import { measuresOf, type Measures } from '@/domain/statistics/measure';
 import { projectStatisticsOf, type ProjectStatistics } from '@/domain/statistics/project-statistics';
 import { keepingTallies, tallyOf, type Tally } from '@/domain/statistics/tally';
 import { logQuery } from '@/services/cache/queries';
@@ -45,16 +44,5 @@ export function useProjectStatistics(project: DraftedProject): ProjectStatistics
     () =>
       projectStatisticsOf(tally, project, manuscript, calendar, (filter) => heldDaysOf(project.id, filter)),
     [tally, project, manuscript, calendar, heldDaysOf],
-  );
-}
-
-/** Each phase's measure in one project, or with null in all of them. It waits for the session log. */
-export function useMeasures(projectId: string | null): Measures {
-  const projects = useProjects();
-  const sessionsOf = useSessionLog();
-  return useMemo(
-    () =>
-      measuresOf(projectId === null ? projects.flatMap(({ id }) => sessionsOf(id)) : sessionsOf(projectId)),
-    [projectId, projects, sessionsOf],
   );
 }

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import type { SessionContext, SessionFormValues } from '@/domain/forms/session-form';
 import { readSessionForm, type SessionReading } from '@/domain/forms/session-reading';
 import type { Measure } from '@/domain/statistics/measure';
-import { useMeasures } from '@/hooks/use-statistics';
+import { useRecentWork } from '@/hooks/records';
 
 interface Read {
   values: SessionFormValues;
@@ -29,7 +29,7 @@ export function SessionReadingProvider({
   children: ReactNode;
 }) {
   const values = useWatch() as SessionFormValues;
-  const measure = useMeasures(values.projectId)[values.phase];
+  const measure = useRecentWork()(values.projectId).measures[values.phase];
   const reading = readSessionForm(values, context);
   return <ReadingContext value={{ values, reading, context, measure }}>{children}</ReadingContext>;
 }

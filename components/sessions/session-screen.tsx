@@ -38,9 +38,8 @@ import { sessionAmountOf, sessionPaceOf, type Measure } from '@/domain/statistic
 import { MEASURE_NAMES } from '@/domain/statistics/measure-wording';
 import { reportFailure } from '@/hooks/failures';
 import { goBack } from '@/hooks/navigation';
-import { useProject, useProjects, useRecord, useSessionLog } from '@/hooks/records';
+import { useProject, useProjects, useRecord, useSessionLog, useRecentWork } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
-import { useMeasures } from '@/hooks/use-statistics';
 import { deleteSession } from '@/services/sessions/store-session';
 
 export function SessionScreen({ id }: { id: string }) {
@@ -54,7 +53,7 @@ export function SessionScreen({ id }: { id: string }) {
   const sessionsOf = useSessionLog();
   const sessions = sessionsOf(project?.id ?? '');
   const logged = sessions.find((other) => other.id === id);
-  const measures = useMeasures(project?.id ?? '');
+  const measures = useRecentWork()(project?.id ?? '').measures;
   if (stored === undefined) return <LoadingCards />;
   if (!stored || !project) return <NotFoundScreen what="session" />;
   if (!logged) return <LoadingCards />;

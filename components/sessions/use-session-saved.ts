@@ -3,10 +3,11 @@ import { toast } from 'sonner-native';
 
 import { showActionToast } from '@/components/common/action-toast';
 import { useTaskActions } from '@/components/tasks/use-task-actions';
+import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
 import type { SessionInput } from '@/domain/forms/session-form';
 import { describePace, joinDetails, sessionLead } from '@/domain/sessions/list-wording';
-import { measuresOf } from '@/domain/statistics/measure';
+import { tallyOf } from '@/domain/statistics/tally';
 import { shortTitle } from '@/domain/today/agenda';
 import { useTasks } from '@/hooks/records';
 import { logQuery, projectsQuery } from '@/services/cache/queries';
@@ -16,6 +17,7 @@ import { hapticSuccess } from '@/services/haptics';
 /** Confirms new sessions, and offers to tick the tasks that they were started from. */
 export function useSessionsSaved() {
   const store = useStore();
+  const calendar = useCalendar();
   const cache = useQueryClient();
   const tasks = useTasks();
   const { tick } = useTaskActions();
@@ -26,7 +28,7 @@ export function useSessionsSaved() {
     const sessions = project ? sessionsOfProject(cache.getQueryData(logQuery(store).queryKey)!, project) : [];
     const session = sessions.findLast((one) => one.id === id);
     if (!session) return '';
-    const measure = measuresOf(sessions)[session.phase];
+    const measure = tallyOf(sessions, calendar).measures[session.phase];
     return joinDetails(sessionLead(session, measure), withPace && describePace(session, measure));
   };
 

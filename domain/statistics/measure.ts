@@ -29,12 +29,7 @@ export function chooseMeasure(phase: Phase, { sessions, changing, revising }: Se
   return isHalf(changing) ? 'changed' : 'time';
 }
 
-/** Give all the sessions in view, with their changes worked out, so that no period changes a measure. */
-export function measuresOf(sessions: readonly SessionFacts[]): Measures {
-  const counts = byPhase(noSessionCounts);
-  for (const session of sessions) addToCounts(counts[session.phase], session);
-  return byPhase((phase) => chooseMeasure(phase, counts[phase]));
-}
+export const MEASURES_OF_NO_SESSIONS = byPhase((phase) => chooseMeasure(phase, noSessionCounts()));
 
 type Measured = Omit<SessionFacts, 'phase' | 'wallStart' | 'placeName' | 'latitude' | 'longitude'>;
 

@@ -1,9 +1,10 @@
 import { wallStartOfDay, type Calendar } from '../calendar';
 import type { SessionFacts } from '../records';
-import { sessionDay } from '../sessions/days';
+import { bisect } from '../sessions/bisect';
 import type { Manuscript } from '../sessions/manuscript';
-import { measuresOf, type Measures } from './measure';
+import type { Measures } from './measure';
 import type { ActiveDay } from './streaks';
+import { tallyOf } from './tally';
 import { USUAL_WEEKS } from './usual-week';
 
 /** All that Today needs of one project's history. It stays true on later days, until a session changes. */
@@ -15,22 +16,18 @@ export interface RecentWork<S> extends Pick<Manuscript<S>, 'total' | 'gained'> {
   sessions: S[];
 }
 
-/** `sessions` are in the order of their days. */
+/** `sessions` are in the order of their days. It reads the tally that Overview does, so a save costs both one update. */
 export function recentWorkOf<S extends SessionFacts>(
   { sessions, total, gained }: Manuscript<S>,
   calendar: Calendar,
 ): RecentWork<S> {
-  const work: RecentWork<S> = { total, gained, measures: measuresOf(sessions), activeDays: [], sessions: [] };
+  const { days, measures } = tallyOf(sessions, calendar);
   const recentFrom = wallStartOfDay(calendar.today - 7 * (USUAL_WEEKS + 1), calendar.dayEndHour);
-  let dayEnd = -Infinity;
-  for (const session of sessions) {
-    const { wallStart, startAt } = session;
-    if (wallStart >= dayEnd) {
-      const day = sessionDay(session, calendar);
-      work.activeDays.push({ day, utcOffset: wallStart - startAt });
-      dayEnd = wallStartOfDay(day + 1, calendar.dayEndHour);
-    }
-    if (wallStart >= recentFrom) work.sessions.push(session);
-  }
-  return work;
+  return {
+    total,
+    gained,
+    measures,
+    activeDays: days.map(({ day, utcOffset }) => ({ day, utcOffset })),
+    sessions: sessions.slice(bisect(sessions, ({ wallStart }) => wallStart >= recentFrom)),
+  };
 }
