@@ -8,6 +8,7 @@ import {
   session,
 } from '@/testing/statistics/hard-histories';
 
+import { scrollToCharts } from './support/charts';
 import { expect, test } from './support/fixtures';
 import { button, byTestId, choose, field, fill, heading, openTab, press, text } from './support/steps';
 
@@ -38,6 +39,7 @@ test.describe('the novel', () => {
     await expect(headline(page)).toHaveText(['16,801', /^\d{3}$/, '36h 34m', '40']);
     await expect(byTestId(page, 'stat-periodWords')).toContainText('20,342 added · 3,541 cut');
     await expect(byTestId(page, 'stat-periodSeconds')).toContainText(/4h 57m more than the 30\sdays before/);
+    await scrollToCharts(page);
     await expect(text(page, /most words on Tuesdays, and in the hour from/)).toBeVisible();
     await expect(byTestId(page, 'verdict')).toContainText('On track: 21 Jan');
     await expect(byTestId(page, 'card-progress')).toContainText(
@@ -135,6 +137,7 @@ test.describe('the novel', () => {
   });
 
   test('the calendar leads to a day’s sessions, and follows the keys back a year', async ({ page }) => {
+    await scrollToCharts(page);
     const days = chartIn(page, 'calendar');
     const { width } = await days.boundingBox();
     await days.tap({ position: { x: width - 36, y: 150 } });
@@ -160,6 +163,7 @@ test('the calendar and the progress chart reach every day of a long project', as
   await openApp(
     opening(recordsOf({}, [session('writing', 800, 500), session('writing', 799, 70)]), '/statistics'),
   );
+  await scrollToCharts(page);
   for (let step = 0; step < 2; step++) await press(page, 'Earlier year');
   await expect(button(page, 'Earlier year')).toBeDisabled();
   await chartIn(page, 'calendar').press('Home');
@@ -211,6 +215,7 @@ test('the bottom bar’s tab shows the latest project, or all of them with no go
     sessions: [...essay.sessions, ...novel.sessions],
   });
   await openTab(page, 'Statistics');
+  await scrollToCharts(page);
   await expect(heading(page, 'Road to 9,000')).toBeVisible();
   await expect(text(page, /Daily goal now: 750/)).toBeVisible();
 
@@ -220,6 +225,7 @@ test('the bottom bar’s tab shows the latest project, or all of them with no go
     /Novel\s*33%\s*500 words · 40m/,
   ]);
   await expect(headline(page).first()).toHaveText('680');
+  await scrollToCharts(page);
   await expect(byTestId(page, 'card-progress')).toBeHidden();
   await expect(text(page, /Daily goal/)).toBeHidden();
   await choose(page, 'Editing');

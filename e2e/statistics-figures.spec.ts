@@ -1,5 +1,6 @@
 import { NOVEL_CASE, novelRecords, opening, recordsOf, session } from '@/testing/statistics/hard-histories';
 
+import { scrollToCharts } from './support/charts';
 import { expect, test } from './support/fixtures';
 import { answer, button, byTestId, choose, field, fill, openTab, press, text } from './support/steps';
 
@@ -131,6 +132,7 @@ test('left open over midnight, figures and charts move on to the new day', async
   await expect(byTestId(page, 'period-range')).toHaveText('9 Dec 2026 – 7 Jan 2027');
   await page.clock.fastForward('24:00:00');
   await expect(byTestId(page, 'period-range')).toHaveText('10 Dec 2026 – 8 Jan 2027');
+  await scrollToCharts(page);
   await expect(byTestId(page, 'card-calendar')).toContainText('Streak 0 days');
 });
 
@@ -170,6 +172,7 @@ test('editing and deleting a session update figures and charts', async ({ page, 
   });
   await openTab(page, 'Statistics');
   await expectValues(page, { periodWords: '400', periodSessions: '1' });
+  await scrollToCharts(page);
   await expect(byTestId(page, 'card-progress')).toContainText('400 words in all');
 });
 
@@ -186,6 +189,7 @@ test('a timer that runs past midnight holds the streak', async ({ page, openApp 
   await page.goto(opening(records).path);
   await expectValues(page, { currentStreak: '3 days' });
   await openTab(page, 'Statistics');
+  await scrollToCharts(page);
   await expect(byTestId(page, 'card-calendar')).toContainText('Streak 3 days');
 });
 
@@ -206,6 +210,7 @@ for (const locale of ['fa-IR', 'de-DE']) {
       await expect(byTestId(page, 'stat-bestDayByWords')).toContainText(/Dec.*2026/);
       await expectValues(page, { longestSessionSeconds: '2h 00m', mostProductiveWeekday: 'Monday' });
       await openTab(page, 'Statistics');
+      await scrollToCharts(page);
       await expect(
         text(page, /^You add the most words on Mondays, and in the hour from \d+:00\.$/),
       ).toBeVisible();

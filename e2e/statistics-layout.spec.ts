@@ -2,6 +2,7 @@ import { sampleNovel } from '@/scripts/sample-data';
 import { HARD_RECORDS, NOVEL_CASE, NOW, opening } from '@/testing/statistics/hard-histories';
 import { SAMPLE_WRITERS } from '@/testing/statistics/sample-writers';
 
+import { scrollToCharts } from './support/charts';
 import { expectToFit } from './support/fit';
 import { expect, test } from './support/fixtures';
 import { choose, expectAccessible, byTestId, openTab, text } from './support/steps';
@@ -87,7 +88,7 @@ for (const [name, records] of Object.entries({ ...HARD_RECORDS, revising, cuttin
     await choose(page, 'All');
     await openTab(page, 'Statistics');
     if (name === 'no data') return expect(text(page, /^No sessions yet/)).toBeVisible();
-    await expect(byTestId(page, 'card-progress')).toBeVisible();
+    await scrollToCharts(page);
     for (const width of WIDTHS) {
       await page.setViewportSize({ width, height: 800 });
       await expectTidy(page, `Statistics at ${width} px`);

@@ -19,6 +19,7 @@ import { ALL_TIME } from '@/domain/statistics/periods';
 import { activeDaysOf } from '@/domain/statistics/tally';
 import { useSessionLog } from '@/hooks/records';
 import { useContentWidth } from '@/hooks/use-content-width';
+import { useEndInReach } from '@/hooks/use-end-in-reach';
 import { useKeptScroll } from '@/hooks/use-kept-scroll';
 import { usePeriod, type PeriodChoice } from '@/hooks/use-period';
 import { useTally } from '@/hooks/use-statistics';
@@ -93,6 +94,7 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
     setFocus({ ...finding });
   };
 
+  const end = useEndInReach(scroll.contentOffset!.y > 0 || focus !== undefined);
   const width = columnWidth - 2 * CARD_INSET;
   const scope = typeof period === 'number' ? `draft ${period}` : periodName(report, calendar.today);
   const card = { report, filter, scope, width };
@@ -100,7 +102,16 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
   const hasWork = report.totals[filter].sessions > 0;
 
   return (
-    <PageBody {...scroll} maintainVisibleContentPosition={HOLD_VIEW} contentContainerStyle={styles.body}>
+    <PageBody
+      {...scroll}
+      onScroll={(event) => {
+        scroll.onScroll?.(event);
+        end.onScroll();
+      }}
+      onContentSizeChange={end.onContentSizeChange}
+      maintainVisibleContentPosition={HOLD_VIEW}
+      contentContainerStyle={styles.body}
+    >
       <DownloadNotice />
       {days.length > 0 ? (
         <FindingsCard {...findings[filter]} filter={filter} onOpen={openFinding} />
@@ -136,8 +147,8 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
           <PaceCard {...card} factor={focus?.factor ?? keptFactor} onFactor={chooseFactor} focus={focus} />
         </View>
       )}
-      {hasWork && <WorkTimesCard {...card} />}
-      {days.length > 0 && (
+      {end.inReach && hasWork && <WorkTimesCard {...card} />}
+      {end.inReach && days.length > 0 && (
         <CalendarCard
           days={days}
           heldDays={heldDays}
@@ -147,7 +158,9 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
           width={width}
         />
       )}
-      {project && tally.days.length > 0 && <ProgressChartCard project={project} width={width} />}
+      {end.inReach && project && tally.days.length > 0 && (
+        <ProgressChartCard project={project} width={width} />
+      )}
     </PageBody>
   );
 }
