@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@/domain/time-units';
 import { NOW, opening, recordsOf } from '@/testing/statistics/hard-histories';
 
+import { scrollToCharts } from './support/charts';
 import { expect, test } from './support/fixtures';
 import { byTestId, choose, expectAccessible, press } from './support/steps';
 
@@ -43,6 +44,7 @@ test('a finding leads to its bar, and each card says truly what it lacks', async
 
   await choose(page, 'Editing');
   await expect(byTestId(page, 'card-pace')).toContainText('Revised an hour');
+  await scrollToCharts(page);
   await expect(byTestId(page, 'card-work-times')).toContainText('You put in the most time on');
   await expect(byTestId(page, 'card-work-times')).not.toContainText('word');
 

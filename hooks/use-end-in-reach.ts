@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 /**
@@ -8,12 +8,14 @@ import { useWindowDimensions } from 'react-native';
 export function useEndInReach(opensScrolled: boolean) {
   const [inReach, setInReach] = useState(opensScrolled);
   const { height } = useWindowDimensions();
-  return {
-    inReach,
-    onScroll: () => setInReach(true),
-    onContentSizeChange: (_: number, contentHeight: number) => {
-      // A screen that is out of sight measures zero.
-      if (contentHeight > 0 && contentHeight < height) setInReach(true);
-    },
+  const contentHeight = useRef(0);
+  const onLayout = () => {
+    // A screen that is out of sight measures zero.
+    if (contentHeight.current > 0 && contentHeight.current < height) setInReach(true);
   };
+  const onContentSizeChange = (_: number, measured: number) => {
+    contentHeight.current = measured;
+    onLayout();
+  };
+  return { inReach, onScroll: () => setInReach(true), onLayout, onContentSizeChange };
 }

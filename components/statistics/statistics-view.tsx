@@ -62,7 +62,6 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
   }, [tally, period, project, sessionsOf, calendar]);
   const findings = useMemo(() => findingsOf(tally), [tally]);
   const heldDays = useHeldDays()(project?.id ?? null, filter);
-  const [factor, setFactor] = useState<Factor>('timeOfDay');
   const scroll = useKeptScroll('statistics scroll');
   const [columnWidth, onLayout] = useContentWidth();
 
@@ -108,6 +107,7 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
         scroll.onScroll?.(event);
         end.onScroll();
       }}
+      onLayout={end.onLayout}
       onContentSizeChange={end.onContentSizeChange}
       maintainVisibleContentPosition={HOLD_VIEW}
       contentContainerStyle={styles.body}

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LineKey, PhaseKey, PhaseMark } from '@/components/charts/chart-key';
@@ -54,25 +53,25 @@ interface Chart {
   data: ColumnData;
 }
 
+function chartsOf({ report, filter, project, tally }: Props, view: DailyView, today: Day): Chart[] {
+  const guide = project && goalLineOf(currentDraftOf(project), view, report, filter, today);
+  if (view === 'words') return [{ filter, data: { ...wordColumns(report, filter), guide } }];
+  if (view === 'revised') return [{ filter, data: { ...revisedColumns(report), guide } }];
+  if (view === 'minutes') return [{ filter, data: timeColumns(report, phasesOf(filter), filter) }];
+  // Each phase's pace has its own unit, and so its own chart.
+  return phasesOf(filter)
+    .filter((phase) => paceOf(report.measures[phase], report.totals[phase]) !== null)
+    .map((phase) => ({ filter: phase, data: paceColumns(report, phase, tally.phases[phase].days) }));
+}
+
 export function DailyCard(props: Props) {
-  const { report, filter, scope, project, tally } = props;
+  const { report, filter, scope } = props;
   const { today } = useCalendar();
   const [picked, pick] = useKeptPick<{ view: DailyView; under: PhaseFilter }>('daily view');
   const { views, opening } = viewsOf(report, filter);
   // Time and speed suit every phase. A choice of words holds only where it was made.
   const holds = picked && (picked.under === filter || picked.view === 'minutes' || picked.view === 'speed');
   const view = holds && views.includes(picked.view) ? picked.view : opening;
-  const guide = project && goalLineOf(currentDraftOf(project), view, report, filter, today);
-
-  const charts = useMemo((): Chart[] => {
-    if (view === 'words') return [{ filter, data: { ...wordColumns(report, filter), guide } }];
-    if (view === 'revised') return [{ filter, data: { ...revisedColumns(report), guide } }];
-    if (view === 'minutes') return [{ filter, data: timeColumns(report, phasesOf(filter), filter) }];
-    // Each phase's pace has its own unit, and so its own chart.
-    return phasesOf(filter)
-      .filter((phase) => paceOf(report.measures[phase], report.totals[phase]) !== null)
-      .map((phase) => ({ filter: phase, data: paceColumns(report, phase, tally.phases[phase].days) }));
-  }, [report, filter, view, guide, tally]);
   const paceIsTime = filter !== 'all' && report.measures[filter] === 'time';
   const labels = paceIsTime ? { ...VIEW_LABELS, speed: 'Session length' } : VIEW_LABELS;
   const name = { ...labels, revised: 'Words revised', minutes: timeUnitOf(report.bars, filter) }[view];
@@ -91,7 +90,7 @@ export function DailyCard(props: Props) {
           onChange={(value) => pick({ view: value, under: filter })}
         />
       )}
-      <Bars {...props} charts={charts} view={view} title={title} />
+      <Bars {...props} charts={chartsOf(props, view, today)} view={view} title={title} />
     </ChartCard>
   );
 }

@@ -40,7 +40,6 @@ export function verdictWording(
   });
 
   switch (verdict.kind) {
-    case 'notActive':
     case 'noTarget':
     case 'notActive':
       return null;
