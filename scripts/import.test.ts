@@ -50,6 +50,10 @@ describe('the same two sessions, as people save them', () => {
     ['tabs', lines(HEADER, ...ROWS).replaceAll(',', '\t')],
     ['semicolons', lines('sep=;', 'DATE;WORDS WRITTEN;HOURS', '14.03.26;1.200;1,5', '15.03.26;−300;0,75')],
     ['padding', lines('Date, Words written, Minutes', '2026-03-14, "1,200", 90', '2026-03-15, (300), 45')],
+    [
+      'a unit of time in the heading of the words',
+      lines('Date,Words written in second draft,Minutes', ...ROWS),
+    ],
     ['a title', lines('My book, second draft', 'Started,2026-01-01', '', HEADER, ROWS[0], ',,', ROWS[1])],
     ['sums below', lines(HEADER, ...ROWS, ',900,135', 'Average,450,67.5', 'Grand total,900,135')],
     ['two files joined', lines(HEADER, ROWS[0], HEADER, ROWS[1])],

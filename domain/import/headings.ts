@@ -18,6 +18,8 @@ export function headingWords(heading: string): string {
 
 const any = (words: string) => new RegExp(`\\b(${words})\\b`);
 const both = (first: string, second: string) => new RegExp(`^(?=.*\\b(${first})\\b)(?=.*\\b(${second})\\b)`);
+/** "Words, second draft" is no length. */
+const unit = (words: string) => new RegExp(`^(?!.*\\bwords\\b).*\\b(${words})\\b`);
 
 const WORDS = 'words?|wordcount|count|wc|total|worter|woerter|mots|palabras';
 const START = 'start|starting|started|starttime|begin|began|beginning|from|before|opening|initial|beginn';
@@ -47,9 +49,9 @@ const MEANINGS: [RegExp, Meaning][] = [
   [both(END, WORDS), 'total'],
   [any(`${START}|time in`), 'start'],
   [any(`${END}|time out|^to$`), 'end'],
-  [any('hours|hrs?|h|stunden|heures|horas'), 'hours'],
-  [any('minutes?|mins?|minuten|minutos'), 'minutes'],
-  [any(`(?<!(today|day) )(${SECONDS})|(?<!hh )mm ss`), 'seconds'],
+  [unit('hours|hrs?|h|stunden|heures|horas'), 'hours'],
+  [unit('minutes?|mins?|minuten|minutos'), 'minutes'],
+  [unit(`(?<!(today|day) )(${SECONDS})|(?<!hh )mm ss`), 'seconds'],
   [/\b(manuscript|draft|novel|book) length\b/, 'total'],
   [any(`${LENGTH}|(total|writing|session|editing) time|time (writing|written|taken|worked)`), 'length'],
   [any(RUNNING), 'total'],

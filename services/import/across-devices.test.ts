@@ -163,3 +163,22 @@ test.each(['before', 'after'])(
     ]);
   },
 );
+
+test('a device that never knew a purged project is told of its deletion, and can bring it back', async () => {
+  const [phone, tablet] = await openDevices(server, 2);
+  await importCsv(phone.store, LOG);
+  const csv = await readExport(phone.store, 'UTC');
+  await settle(phone);
+  await phone.remove('projects', (await liveOn(phone, 'projects'))[0]);
+  await settle(phone);
+  server.clock.now += 40 * DAY_MS;
+  await server.runMaintenance();
+
+  await tablet.sync();
+  await importCsv(tablet.store, csv);
+  await tablet.sync();
+  expect(await tablet.queue()).toMatchObject({ waiting: 0, failed: 31 });
+  await tablet.save('projects', (await liveOn(tablet, 'projects'))[0]);
+  await settle(tablet, phone);
+  expect(await liveOn(phone, 'sessions')).toHaveLength(30);
+});
