@@ -1,5 +1,5 @@
 import { Navigator, router, Slot, useLocalSearchParams } from 'expo-router';
-import { createContext, use, useState } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/app-text';
@@ -42,10 +42,18 @@ export function ProjectLayout() {
   return (
     <KeptStateProvider key={id}>
       <Navigator>
-        <ProjectFrame id={id} />
+        <NavigatorContent>
+          <ProjectFrame id={id} />
+        </NavigatorContent>
       </Navigator>
     </KeptStateProvider>
   );
+}
+
+/** The router's wrapper throws if it renders without its navigator, so it stays above any state of ours. */
+function NavigatorContent({ children }: { children: ReactNode }) {
+  const { NavigationContent } = Navigator.useContext();
+  return <NavigationContent>{children}</NavigationContent>;
 }
 
 /** "Draft 2 · due 29 Jan". A project in its first draft gives its status instead. */
@@ -61,7 +69,7 @@ function subtitleOf(project: DraftedProject, today: Day): string {
 
 /** The header, the tabs and the phase filter, which stay mounted while the tabs come and go. */
 function ProjectFrame({ id }: { id: string }) {
-  const { state, NavigationContent } = Navigator.useContext();
+  const { state } = Navigator.useContext();
   const { name: shown, params } = state.routes[state.index]!;
   const project = useProject(id);
   // A link may name the phase. It stays out of the route after that, as a change there renders every navigator.
@@ -99,9 +107,7 @@ function ProjectFrame({ id }: { id: string }) {
     >
       <PhaseFilterBar value={filter} onChange={onFilter} />
       <TabProps value={{ project, filter, onFilter }}>
-        <NavigationContent>
-          <Slot />
-        </NavigationContent>
+        <Slot />
       </TabProps>
     </Page>
   );
