@@ -88,6 +88,9 @@ for (const width of [320, 390, 768]) {
     await fill(page, { 'Words at end': '500' });
     await inspect('log-a-session');
 
+    await page.goto(`/draft-form?projectId=${sample.projects[0].id}`);
+    await inspect('draft-form');
+
     await page.goto('/import');
     await inspect('import');
     const chooser = page.waitForEvent('filechooser');
@@ -112,8 +115,8 @@ for (const width of [320, 390, 768]) {
 test('a heading too wide for the screen is noticed inside a scroll view', async ({ page, openApp }) => {
   await openApp({ ...sample, path: `/project/${sample.projects[0].id}` });
   await expectToFit(page, 'Overview');
-  const inner = page.getByRole('heading', { level: 2, name: 'Words' });
+  const inner = page.getByRole('heading', { level: 2, name: 'Net words' });
   await inner.evaluate(({ style }) => (style.minWidth = '2000px'));
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(390);
-  expect(await overflowsOf(page)).toContain('Words');
+  expect(await overflowsOf(page)).toContain('Net words');
 });

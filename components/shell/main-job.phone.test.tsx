@@ -80,7 +80,7 @@ test(
     await press('button', /^Novel/);
     await expectFigure('project-total', '1,600');
     await press('radio', 'Writing');
-    await expectFigure('stat-totalWords', /600/);
+    await expectFigure('stat-amount', /600/);
     await expectFigure('stat-totalSeconds', /30m/);
     await press('tab', 'Statistics');
     await screen.findByRole('adjustable', { name: /words by weekday/ });
