@@ -27,12 +27,18 @@ const draftTargets = {
   deadline: calendarDate('Deadline').nullable(),
 };
 
+/** A record stored before one of these existed takes its default. */
+const projectFieldsWithDefaults = {
+  /** When the start count was true. Null is before everything and not yet asked; 0 is the same, but answered. */
+  startCountAt: instant('The time of the start count').nullable().default(null),
+};
+export const PROJECT_DEFAULTS = z.object(projectFieldsWithDefaults).parse({});
+
 export const projectSchema = z.object({
   id,
   title: requiredText('Title', 80),
   ...draftTargets,
-  /** When the start count was true. Null is before everything and not yet asked; 0 is the same, but answered. */
-  startCountAt: instant('The time of the start count').nullable().default(null),
+  ...projectFieldsWithDefaults,
   status: z.enum(PROJECT_STATUSES, 'Choose a status.'),
   createdAt: instant('The time of creation'),
   ...changeTimes,
@@ -77,8 +83,7 @@ export const taskSchema = z.object({
 export const TIMINGS = ['clock', 'length', 'none'] as const;
 export type Timing = (typeof TIMINGS)[number];
 
-/** Added since format 1. Each has a default, which a session from an older app or file takes. */
-const newerSessionFields = {
+const sessionFieldsWithDefaults = {
   wordsCut: wholeNumberBetween('Words cut', 0, MOST_SESSION_WORDS).nullable().default(null),
   wordsRevised: wholeNumberBetween('Words revised', 1, MOST_REVISED_WORDS).nullable().default(null),
   timing: z.enum(TIMINGS, 'The timing must be clock, length or none.').default('clock'),
@@ -87,7 +92,7 @@ const newerSessionFields = {
   /** The closing count is true, but not all of the step up to it was written in this session. */
   countJumped: z.boolean('Count jumped must be true or false.').default(false),
 };
-export const NEWER_SESSION_DEFAULTS = z.object(newerSessionFields).parse({});
+export const SESSION_DEFAULTS = z.object(sessionFieldsWithDefaults).parse({});
 
 export const sessionFields = z.object({
   id,
@@ -101,7 +106,7 @@ export const sessionFields = z.object({
   wordsEnd: wholeNumberBetween('Words at end', 0, LARGEST_WORD_COUNT).nullable(),
   /** Of a session that follows, only what it was when saved: see sessions/manuscript.ts. */
   wordsAdded: wholeNumberBetween('The change in words', -MOST_SESSION_WORDS, MOST_SESSION_WORDS),
-  ...newerSessionFields,
+  ...sessionFieldsWithDefaults,
   notes: limitedText('Notes', MOST_NOTE_CHARACTERS),
   latitude: z.number().min(-90).max(90).nullable(),
   longitude: z.number().min(-180).max(180).nullable(),

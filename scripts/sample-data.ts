@@ -2,7 +2,7 @@
 import { dateOf, isoOfDay, wallStartOfDay } from '../domain/calendar';
 import type { DraftGoal } from '../domain/drafts/drafts';
 import type { Phase } from '../domain/phases';
-import type { Draft, Project, Session, Task } from '../domain/records';
+import { PROJECT_DEFAULTS, type Draft, type Project, type Session, type Task } from '../domain/records';
 import { DAY_MS, MINUTE_MS } from '../domain/time-units';
 import { deviceTimeZone, instantOfWallTime } from '../domain/time-zones';
 import { seededChance, type Chance } from './sample-chance';
@@ -32,7 +32,7 @@ export function makeProject(
   const goals = {
     targetWords: null,
     startCount: 0,
-    startCountAt: null,
+    ...PROJECT_DEFAULTS,
     dailyGoalWords: null,
     deadline: null,
   };

@@ -1,5 +1,5 @@
 /** Single sessions of the imaginary writer in sample-writer.ts. */
-import { NEWER_SESSION_DEFAULTS } from '@/domain/records';
+import { SESSION_DEFAULTS } from '@/domain/records';
 
 import type { Day } from '../domain/calendar';
 import type { Phase } from '../domain/phases';
@@ -47,7 +47,7 @@ export function timedSession(
     wordsStart: null,
     wordsEnd: null,
     wordsAdded: added - cut,
-    ...NEWER_SESSION_DEFAULTS,
+    ...SESSION_DEFAULTS,
     wordsCut: cut > 0 && chance.happens(phase === 'editing' ? 0.6 : 0.15) ? cut : null,
     wordsRevised:
       revisedPerHour && chance.happens(0.9)

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { NEWER_SESSION_DEFAULTS, type Draft, type Project, type Session, type Task } from '@/domain/records';
+import {
+  PROJECT_DEFAULTS,
+  SESSION_DEFAULTS,
+  type Draft,
+  type Project,
+  type Session,
+  type Task,
+} from '@/domain/records';
 
 const MORNING = Date.parse('2027-01-06T09:00:00Z');
 const changeTimes = { updatedAt: MORNING, deletedAt: null };
@@ -10,7 +17,7 @@ export const aProject = (fields: Partial<Project> = {}): Project => ({
   title: 'Novel',
   targetWords: 80_000,
   startCount: 1000,
-  startCountAt: null,
+  ...PROJECT_DEFAULTS,
   dailyGoalWords: null,
   deadline: null,
   status: 'active',
@@ -58,7 +65,7 @@ export const aSession = (project: { id: string }, fields: Partial<Session> = {})
   wordsStart: null,
   wordsEnd: null,
   wordsAdded: 600,
-  ...NEWER_SESSION_DEFAULTS,
+  ...SESSION_DEFAULTS,
   notes: '',
   latitude: null,
   longitude: null,

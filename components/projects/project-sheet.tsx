@@ -20,7 +20,7 @@ import { currentDraftOf, type DraftedProject } from '@/domain/drafts/drafts';
 import { draftName } from '@/domain/drafts/wording';
 import { capitalise, formatCount } from '@/domain/format';
 import { projectForm, projectFormValues } from '@/domain/forms/project-form';
-import { PROJECT_STATUSES } from '@/domain/records';
+import { PROJECT_DEFAULTS, PROJECT_STATUSES } from '@/domain/records';
 import { reportFailure } from '@/hooks/failures';
 import { useProject, useRecentWork, useSessionLog } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
@@ -68,7 +68,7 @@ function ProjectFields({ saved }: { saved?: DraftedProject }) {
     await unsaved.save((writer) =>
       saved
         ? updateProject(writer, saved, fields)
-        : writer.put('projects', [{ ...fields, id, createdAt: store.now() }]),
+        : writer.put('projects', [{ ...PROJECT_DEFAULTS, ...fields, id, createdAt: store.now() }]),
     );
     const next = nextForm.current;
     leave(next && (() => openDraftForm(next, 'replace')));

@@ -1,7 +1,7 @@
 import { PREFERENCE_NAMES, updatedAtOf } from '../account/preferences';
 import { byDraftOrder, type DraftedProject } from '../drafts/drafts';
 import { isImported } from '../imported-versions';
-import type { Draft, Project, Session, Task } from '../records';
+import { PROJECT_DEFAULTS, type Draft, type Project, type Session, type Task } from '../records';
 import { titleKey, type History } from './history';
 import { idOfContent } from './ids';
 import type { Clock } from './log-rows';
@@ -19,7 +19,7 @@ export function projectTitled<P extends Project>(projects: P[], title: string): 
 const NO_TARGETS = {
   targetWords: null,
   startCount: 0,
-  startCountAt: null,
+  ...PROJECT_DEFAULTS,
   dailyGoalWords: null,
   deadline: null,
 };

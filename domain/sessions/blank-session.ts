@@ -1,5 +1,5 @@
 import type { Phase } from '../phases';
-import { NEWER_SESSION_DEFAULTS } from '../records';
+import { SESSION_DEFAULTS } from '../records';
 
 export function blankSession(id: string, projectId: string, phase: Phase, timeZone: string) {
   return {
@@ -11,7 +11,7 @@ export function blankSession(id: string, projectId: string, phase: Phase, timeZo
     wordsStart: null,
     wordsEnd: null,
     wordsAdded: 0,
-    ...NEWER_SESSION_DEFAULTS,
+    ...SESSION_DEFAULTS,
     notes: '',
     latitude: null,
     longitude: null,

@@ -153,7 +153,7 @@ describe('deleting the account that was made after the loss', () => {
       'a form that was not saved',
       () => writeTyping(tablet.store, { form: 'projects', id: 'new' }, { title: 'Sequel' }),
     ],
-    ['a running timer', () => startTimer(tablet.store, project.id, tablet.store.newId())],
+    ['a running timer', () => startTimer(tablet.store, project.id, () => undefined)],
   ])('leaves the history on another device that has %s', async (_, work) => {
     await work();
     const before = await tablet.records();

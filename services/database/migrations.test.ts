@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { NEWER_SESSION_DEFAULTS } from '@/domain/records';
+import { SESSION_DEFAULTS } from '@/domain/records';
 import { DAY_MS, HOUR_MS } from '@/domain/time-units';
 import { elapsedSeconds } from '@/domain/timer/state';
 import { sqliteDialect } from '@/server/database/sqlite';
@@ -110,7 +110,7 @@ describe('no total or change moves on upgrade', () => {
       { id: projectId },
       { ...words, startAt: NOON - (9 - day) * DAY_MS, timeZone: 'America/New_York' },
     );
-    return Object.fromEntries(Object.entries(all).filter(([name]) => !(name in NEWER_SESSION_DEFAULTS)));
+    return Object.fromEntries(Object.entries(all).filter(([name]) => !(name in SESSION_DEFAULTS)));
   });
   const insert = (table, row) =>
     `insert into ${table} (${Object.keys(row).map((name) => `"${name}"`)})
