@@ -5,7 +5,10 @@ import 'expo';
 
 import { openStorage } from '@/services/database/open-storage';
 
-// SQLite starts in its worker while the screens load. They ask for the same opening, and show its failure.
+/** A browser starts a worker only while the page is idle. */
+const WORKER_START_MS = 35;
+
+// SQLite then opens while the screens load. They ask for the same opening, and show its failure.
 openStorage().catch(() => {});
 // @ts-expect-error The package has no types for its entry.
-void import('expo-router/entry');
+setTimeout(() => import('expo-router/entry'), WORKER_START_MS);

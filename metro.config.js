@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -12,8 +15,13 @@ config.resolver.resolveRequest = (context, name, platform) =>
     : context.resolveRequest(context, name, platform);
 // A module runs when it is first used, so start-up does not pay for import, export or the charts. Unlike a chunk
 // that is fetched on demand, it is still there offline.
+// Each use then costs a call, which the loops over every session in domain/ cannot afford.
+const domain = join(__dirname, 'domain');
+const blockList = Object.fromEntries(
+  readdirSync(domain, { recursive: true }).map((name) => [join(domain, name), true]),
+);
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 module.exports = config;

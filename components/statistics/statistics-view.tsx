@@ -12,7 +12,7 @@ import { useKeptState } from '@/contexts/kept-state';
 import { draftsOf, type DraftedProject } from '@/domain/drafts/drafts';
 import { PHASE_NAMES } from '@/domain/phases';
 import { draftReportOf } from '@/domain/statistics/draft-report';
-import { findingsOf, type Finding } from '@/domain/statistics/findings';
+import { keptFindingsOf, type Finding } from '@/domain/statistics/findings';
 import type { Factor } from '@/domain/statistics/pace-groups';
 import { periodReportOf } from '@/domain/statistics/period-report';
 import { ALL_TIME } from '@/domain/statistics/periods';
@@ -60,7 +60,7 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
     const drafts = draftsOf(project!);
     return draftReportOf(drafts[period - 1]!, drafts, sessionsOf(project!.id), tally, calendar);
   }, [tally, period, project, sessionsOf, calendar]);
-  const findings = useMemo(() => findingsOf(tally), [tally]);
+  const findings = keptFindingsOf(tally);
   const heldDays = useHeldDays()(project?.id ?? null, filter);
   const scroll = useKeptScroll('statistics scroll');
   const [columnWidth, onLayout] = useContentWidth();

@@ -181,3 +181,9 @@ export function findingsOf(tally: Tally): Record<PhaseFilter, Findings> {
   const strongest = each.flatMap(({ findings }) => findings.slice(0, 1)).sort(strongestFirst);
   return { all: { ...fullest, findings: strongest }, ...phases };
 }
+
+const kept = new WeakMap<Tally, Record<PhaseFilter, Findings>>();
+
+/** Overview and Statistics share one working out for each tally. */
+export const keptFindingsOf = (tally: Tally) =>
+  kept.get(tally) ?? kept.set(tally, findingsOf(tally)).get(tally)!;

@@ -9,7 +9,7 @@ import { Tappable } from '@/components/common/tappable';
 import { color, phaseLook, space } from '@/constants/tokens';
 import type { DraftedProject } from '@/domain/drafts/drafts';
 import { PHASE_NAMES, type Phase } from '@/domain/phases';
-import { findingsOf, type Finding } from '@/domain/statistics/findings';
+import { keptFindingsOf, type Finding } from '@/domain/statistics/findings';
 import { useTally } from '@/hooks/use-statistics';
 
 import { FigureLines } from '../figure-lines';
@@ -32,7 +32,7 @@ interface Props {
 
 /** Overview's top card under a phase: its work in its own measure. */
 export function PhaseCard({ project, source, phase, layout, onShowDraft, children }: Props) {
-  const [finding] = findingsOf(useTally(project))[phase].findings;
+  const [finding] = keptFindingsOf(useTally(project))[phase].findings;
   const verdict = verdictWording(source.statistics.project, source.calendar.today);
   return (
     <Card testID="card-phase" style={styles.card}>
