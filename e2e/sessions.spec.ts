@@ -163,6 +163,7 @@ test('Save asks once about the start count, and a slip is reached from the next 
     [text(page, 'By hand'), byTestId(page, 'preview-total')].map((each) => each.boundingBox()),
   );
   expect(foot.y - title.y - title.height).toBeGreaterThan(568 / 2);
+  await expect(field(page, 'Words at end')).toBeInViewport({ ratio: 0.9 });
   await press(page, 'Open that session');
   await expect(field(page, 'Words at end')).toHaveValue('52,600');
   await fill(page, { 'Words at end': '22,600' });

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useEffect, type ReactNode, type Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -67,7 +67,11 @@ export function PageBody({ ref, keyboardGap, contentContainerStyle, ...rest }: B
     contentContainerStyle: [column.centred, styles.cards, { paddingBottom }, contentContainerStyle],
     ...rest,
   };
-  // A browser keeps the focused field in view by itself.
+  // A browser keeps the focused field clear of the keyboard by itself, but not of a foot that grows.
+  useEffect(() => {
+    if (Platform.OS === 'web' && keyboardGap && document.activeElement instanceof HTMLInputElement)
+      document.activeElement.scrollIntoView({ block: 'nearest' });
+  }, [keyboardGap]);
   return keyboardGap === undefined || Platform.OS === 'web' ? (
     <ScrollView {...props} ref={ref} />
   ) : (
