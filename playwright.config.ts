@@ -5,7 +5,7 @@ import { LAUNCH_OPTIONS } from './testing/setup/browser';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
