@@ -56,7 +56,7 @@ export const draftFields = z.object({
 });
 
 /** A draft after the first. */
-export const draftSchema = draftFields.refine(
+const draftSchema = draftFields.refine(
   ({ goal, targetWords }) => goal === 'write' || targetWords !== null,
   {
     path: ['targetWords'],
@@ -80,7 +80,7 @@ export const taskSchema = z.object({
 });
 
 /** What is known of a session's time: its start and end, only its day and length, or only its day. */
-export const TIMINGS = ['clock', 'length', 'none'] as const;
+const TIMINGS = ['clock', 'length', 'none'] as const;
 export type Timing = (typeof TIMINGS)[number];
 
 const sessionFieldsWithDefaults = {

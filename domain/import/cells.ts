@@ -50,7 +50,7 @@ export function readTimeOfDay(text: string): number {
   return time <= 24 * HOUR_MS ? time : NaN;
 }
 
-export const UNIT_SECONDS = { hours: 3600, minutes: 60, seconds: 1 };
+const UNIT_SECONDS = { hours: 3600, minutes: 60, seconds: 1 };
 export type LengthUnit = keyof typeof UNIT_SECONDS;
 
 const LONGEST_LENGTH = 40;

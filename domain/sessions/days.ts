@@ -10,7 +10,7 @@ export function zoneOf({ timeZone }: Pick<Session, 'timeZone'>, deviceZone: stri
   return isKnownZone(timeZone) ? timeZone : deviceZone;
 }
 
-export function wallStartOf(session: Started, deviceZone: string): number {
+function wallStartOf(session: Started, deviceZone: string): number {
   return wallTime(session.startAt, zoneOf(session, deviceZone));
 }
 

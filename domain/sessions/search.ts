@@ -47,7 +47,7 @@ function foldRun(run: string): string {
   return folded;
 }
 
-export const foldForSearch = (text: string) => text.replace(BEYOND_ASCII, foldRun).toLowerCase();
+const foldForSearch = (text: string) => text.replace(BEYOND_ASCII, foldRun).toLowerCase();
 
 export function searchTextOf(notes: string, placeName: string | null): SearchText {
   return { notes, folded: foldForSearch(placeName === null ? notes : `${notes}\n${placeName}`) };

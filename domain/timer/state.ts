@@ -63,7 +63,7 @@ export type TimerState = ActiveTimer | IdleTimer;
 export const IDLE_TIMER: TimerState = { status: 'idle', projectId: null, phase: 'writing', taskId: null };
 
 /** The timer works in whole seconds, so pauses add up with no rounding. */
-export const wholeSecond = (instant: number) => Math.floor(instant / SECOND_MS) * SECOND_MS;
+const wholeSecond = (instant: number) => Math.floor(instant / SECOND_MS) * SECOND_MS;
 export const timerNow = (timer: ActiveTimer, now: number) => Math.max(wholeSecond(now), timer.seenAt);
 
 /** Where the counted time ends: now, or where the open pause began. */

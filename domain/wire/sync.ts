@@ -12,7 +12,7 @@ import { encodeUser, wirePreferencesSchema, wireUserSchema } from './user';
 /** An app and a server sync only if they agree on this, as either would drop the fields that it does not know. */
 export const SYNC_FORMAT = 3;
 
-export const OUTDATED_APP = 'Update this app to sync. Your changes are kept on this device.';
+const OUTDATED_APP = 'Update this app to sync. Your changes are kept on this device.';
 export const OUTDATED_SERVER =
   'The server must be updated before this app can sync. Your changes are kept on this device.';
 

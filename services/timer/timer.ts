@@ -73,7 +73,7 @@ export function storeTransition(store: Store, change: Transition<TimerState>): P
   });
 }
 
-export async function changeTimer(store: Store, change: Transition<TimerState>, ...alsoChanged: Topic[]) {
+async function changeTimer(store: Store, change: Transition<TimerState>, ...alsoChanged: Topic[]) {
   const timer = await storeTransition(store, change);
   await store.invalidate(TIMER, ...alsoChanged);
   return timer;
