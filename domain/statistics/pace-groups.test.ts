@@ -6,7 +6,7 @@ import { aCase, anyCase, nearly } from '@/testing/statistics/cases';
 import { PHASES } from '../phases';
 import { paceOf, sessionPaceOf } from './measure';
 import { SPLITS } from './pace-groups';
-import { sumOf, totalsOfSessions } from './totals';
+import { rollingTotals, sumOf, totalsOfSessions, totalsWithin } from './totals';
 
 const FACTORS = Object.keys(SPLITS);
 const splitOf = (tally, phase, factor) => SPLITS[factor](tally, phase, tally.measures[phase]);
@@ -38,6 +38,20 @@ test('every group’s pace agrees with the naive statistics', () => {
       }
     }),
     { numRuns: 200 },
+  );
+});
+
+test('rolling totals are those of each window', () => {
+  const steps = fc.array(fc.integer({ min: 1, max: 12 }), { maxLength: 8 });
+  fc.assert(
+    fc.property(anyCase(), steps, fc.integer({ min: 1, max: 20 }), (input, gaps, span) => {
+      const { days } = tallyCase(input).tally;
+      let end = (days[0]?.day ?? 0) - 2;
+      const ends = gaps.map((gap) => (end += gap));
+      expect(rollingTotals(days, ends, span)).toEqual(
+        nearly(ends.map((last) => totalsWithin(days, { first: last - span + 1, last }))),
+      );
+    }),
   );
 });
 

@@ -129,3 +129,17 @@ export function daysWithin(days: readonly DayTotals[], range: DayRange): DayTota
 export function totalsWithin(days: readonly DayTotals[], range: DayRange): Totals {
   return sumOf(daysWithin(days, range));
 }
+
+/** The totals of the `span` days up to each of `ends`, which are in order. Windows overlap, so each builds on the last. */
+export function rollingTotals(days: readonly DayTotals[], ends: readonly Day[], span: number): Totals[] {
+  let totals = noTotals();
+  let first = (ends[0] ?? 0) - span + 1;
+  let last = first - 1;
+  return ends.map((end) => {
+    const leaving = totalsWithin(days, { first, last: end - span });
+    totals = sumOf([totals, ...daysWithin(days, { first: last + 1, last: end })]);
+    for (const name of SUMS) totals[name] -= leaving[name];
+    [first, last] = [end - span + 1, end];
+    return totals;
+  });
+}

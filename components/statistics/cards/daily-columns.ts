@@ -10,7 +10,7 @@ import { paceOf, type Measure } from '@/domain/statistics/measure';
 import type { Bar, PeriodReport } from '@/domain/statistics/period-report';
 import type { BarUnit } from '@/domain/statistics/periods';
 import { phasesOf } from '@/domain/statistics/tally';
-import { changesWords, gainedOf, totalsWithin, type DayTotals } from '@/domain/statistics/totals';
+import { changesWords, gainedOf, rollingTotals, type DayTotals } from '@/domain/statistics/totals';
 import { MINUTE_MS } from '@/domain/time-units';
 
 import { leadingPhaseOf } from './leading-phase';
@@ -143,13 +143,12 @@ export function paceColumns(report: PeriodReport, phase: Phase, days: readonly D
   // Net cuts are a sliver: the read-out tells of them as cuts, and the axis has no negative speeds.
   const drawn = (pace: number | null) => pace && Math.max(0, pace);
   const paces = report.bars.map(({ totals }) => drawn(paceOf(measure, totals[phase])));
+  const ends = report.bars.map(({ range }) => range.last);
   const { days: span } = ROLLING_AVERAGES[report.barUnit];
   return {
     columns: paces.map((value) => (value === null ? [] : [{ phase, value, faded: true }])),
-    trend: report.bars.map(({ range: { last } }, index) =>
-      paces[index] === null
-        ? null
-        : drawn(paceOf(measure, totalsWithin(days, { first: last - span + 1, last }))),
+    trend: rollingTotals(days, ends, span).map((totals, index) =>
+      paces[index] === null ? null : drawn(paceOf(measure, totals)),
     ),
     labelling: labellingOf(report),
     isTime: measure === 'time',
