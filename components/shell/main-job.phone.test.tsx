@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Alert } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/time-units';
@@ -83,6 +83,9 @@ test(
     await expectFigure('stat-amount', /600/);
     await expectFigure('stat-totalSeconds', /30m/);
     await press('tab', 'Statistics');
+    fireEvent.scroll(await screen.findByTestId('card-headline'), {
+      nativeEvent: { contentOffset: { y: 400 } },
+    });
     await screen.findByRole('adjustable', { name: /words by weekday/ });
     await press('radio', 'Research');
     await screen.findByText(/^No Research sessions yet/);
