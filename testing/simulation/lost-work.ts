@@ -50,6 +50,10 @@ function knewOf(deletion, edit, edits) {
   return factsOf(edit).every((fact) => !changed(fact, edit) || shows(held, fact, edit, edits));
 }
 
+/** The deleting device's own making of a draft does not replace one with an earlier start. */
+const beginsBeforeHeldTwin = ({ knew }, { before, after }) =>
+  !before && after.startedAt < knew.find(({ id }) => id === after.id)?.startedAt;
+
 const editsOf = (world, id) => world.edits.filter(({ after }) => after.id === id);
 const deletionsOf = (world, id) => editsOf(world, id).filter(({ after }) => !isLive(after));
 
@@ -117,7 +121,8 @@ function checkDeletionsHadEffect(world, final, edits) {
       editsOf(world, id).some(
         (edit, _, all) =>
           edit.device !== deletion.device &&
-          !knewOf(deletion, edit, [edit, ...all.filter((other) => timeOf(other) > timeOf(edit))]),
+          (beginsBeforeHeldTwin(deletion, edit) ||
+            !knewOf(deletion, edit, [edit, ...all.filter((other) => timeOf(other) > timeOf(edit))])),
       ),
     );
   // A project that came back brings its children anew, and a deletion already on its way has not seen that.
