@@ -86,7 +86,7 @@ function cells(row: Record<string, unknown>, timeZone: string): unknown[] {
   });
 }
 
-function sessionFigures(session: Session & WorkedOutFacts) {
+function workedOutCells(session: Session & WorkedOutFacts) {
   const speed = speedOf(session);
   return {
     wordsStart: session.changeUnknown ? null : wordsStartOf(session),
@@ -133,7 +133,7 @@ export function exportCsv({ projects, tasks, sessions, preferences }: Exported, 
       return cells(
         {
           ...session,
-          ...sessionFigures(session),
+          ...workedOutCells(session),
           type: 'session',
           projectTitle: titles.get(session.projectId),
         },

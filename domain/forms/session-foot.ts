@@ -3,7 +3,7 @@ import { describeProgress } from '../drafts/wording';
 import { formatNumber, formatProgress, NO_VALUE } from '../format';
 import { describeKnockOn, describeOutcome, describeTotals, formatTotals } from '../sessions/count-wording';
 import { countedAtOf } from '../sessions/counts';
-import { sessionFigures, type Figure } from '../sessions/figures';
+import { sessionFigures, type SessionFigure } from '../sessions/figures';
 import type { Measure } from '../statistics/measure';
 import type { Counting } from './session-counting';
 import type { SessionContext, SessionFormValues } from './session-form';
@@ -24,7 +24,11 @@ export function leadingField(
 }
 
 /** The session's amount and pace, and where it leaves the current draft. */
-export function footFigures(values: SessionFormValues, reading: SessionReading, measure: Measure): Figure[] {
+export function footFigures(
+  values: SessionFormValues,
+  reading: SessionReading,
+  measure: Measure,
+): SessionFigure[] {
   const { counting, words, times } = reading;
   if (!counting) return [];
   const lead = leadingField(values, reading, measure);
@@ -35,7 +39,7 @@ export function footFigures(values: SessionFormValues, reading: SessionReading, 
   return [...sessionFigures(shown, session), words ? progress : { ...progress, value: NO_VALUE }];
 }
 
-function progressFigure({ project, outcome }: Counting): Figure {
+function progressFigure({ project, outcome }: Counting): SessionFigure {
   const draft = currentDraftOf(project);
   const progress = draftProgressOf(draft, outcome);
   const name = draft.number === 1 ? 'target' : `draft ${draft.number}`;

@@ -14,7 +14,7 @@ import { calendarDate, wholeNumberBetween } from '../field-rules';
 import { LONGEST_SESSION_SECONDS, sessionFields, timingProblem, type Session } from '../records';
 import { timesWithoutClock } from '../sessions/days';
 import { knownSeconds, type Timed } from '../sessions/measures';
-import { pausedMs, type Pause } from '../sessions/pauses';
+import { pausedMs, type PausedSpan } from '../sessions/pauses';
 import { DAY_MS, SECOND_MS } from '../time-units';
 import { instantOfWallTime, wallTime } from '../time-zones';
 import { countText, countTextOrZero, textOfCount } from './count-text';
@@ -41,7 +41,7 @@ export interface TimeTexts {
 /** What the time fields are read by. `timeZone` is the session's own. */
 export interface TimeContext extends DayRules {
   /** The timer also knows when it was paused. */
-  original: Times & { pauses?: Pause[] };
+  original: Times & { pauses?: PausedSpan[] };
   now: number;
 }
 

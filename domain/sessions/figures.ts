@@ -4,7 +4,7 @@ import { sessionAmountOf, sessionPaceOf, type Measure } from '../statistics/meas
 import { formatAmountValue, MEASURE_NAMES, paceParts } from '../statistics/measure-wording';
 import { changesCount } from './count-history';
 
-export interface Figure {
+export interface SessionFigure {
   id: 'amount' | 'pace' | 'total';
   value: string;
   label: string;
@@ -13,14 +13,14 @@ export interface Figure {
 type Measured = Parameters<typeof sessionAmountOf>[1] & Pick<Session, 'phase' | 'wordsEnd'>;
 
 /** A session's amount and pace. */
-export function sessionFigures(phaseMeasure: Measure, session: Measured): Figure[] {
+export function sessionFigures(phaseMeasure: Measure, session: Measured): SessionFigure[] {
   const measure = measureGiven(phaseMeasure, session);
   if (measure !== 'revised' && measure !== 'time' && session.changeUnknown)
     return [{ id: 'amount', value: formatNumber(session.wordsEnd!), label: 'count' }];
 
   const amount = sessionAmountOf(measure, session);
   const format = measure === 'words' ? formatSigned : (value: number) => formatAmountValue(measure, value);
-  const figures: Figure[] = [
+  const figures: SessionFigure[] = [
     {
       id: 'amount',
       value: amount === null ? NO_VALUE : format(amount),

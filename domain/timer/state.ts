@@ -2,7 +2,7 @@ import type { Phase } from '../phases';
 import type { RecordInput, Session } from '../records';
 import { blankSession } from '../sessions/blank-session';
 import type { Fix } from '../sessions/fix';
-import { pausedMs, type Pause } from '../sessions/pauses';
+import { pausedMs, type PausedSpan } from '../sessions/pauses';
 import { SECOND_MS } from '../time-units';
 import { deviceTimeZone } from '../time-zones';
 
@@ -18,7 +18,7 @@ export type ChosenSubject = Subject & { projectId: string };
 /** What the timer measured of one session, until that is saved. */
 export interface TimedPart extends RecordInput<Session> {
   /** Left out by format 2 and earlier. */
-  pauses?: Pause[];
+  pauses?: PausedSpan[];
   /** Why the run went on in another part. */
   endedBy?: 'switch' | 'pause';
 }
@@ -30,7 +30,7 @@ export interface ActiveTimer extends ChosenSubject {
   startedAt: number;
   timeZone: string;
   /** Those that are over. Each keeps its times, so that a corrected start or end leaves out the right ones. */
-  pauses: Pause[];
+  pauses: PausedSpan[];
   pauseStartedAt: number | null;
   /** The clock's last reading. A clock that steps back cannot undo the time counted up to here. */
   seenAt: number;
