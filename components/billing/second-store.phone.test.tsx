@@ -44,7 +44,7 @@ async function skipTo(date: string) {
 
 // The long limit is for the first run, which compiles every screen from inside the test.
 test('on another store, a subscription is bought, renews, lapses and is bought again', async () => {
-  const db = await openDatabase(() => {});
+  const db = await openDatabase();
   await writeSignIn(db, { userId: 'writer', token: 'token' });
   await writeSetting({ db, userId: 'writer' }, FIRST_DOWNLOAD_ENDED, true);
   jest.useFakeTimers({ now: NOON });

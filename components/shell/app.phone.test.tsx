@@ -59,7 +59,7 @@ beforeEach(async () => {
   resetLocationSystem();
   alert.mockClear();
   project = aProject();
-  store = await openTestStore({ db: await openDatabase(() => {}), userId: project.id });
+  store = await openTestStore({ db: await openDatabase(), userId: project.id });
   await writeSignIn(store.db, { userId: store.userId, token: project.id });
   await writeSetting(store, FIRST_DOWNLOAD_ENDED, true);
   await writeRecord(store, 'projects', project);

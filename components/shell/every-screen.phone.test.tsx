@@ -73,7 +73,7 @@ function inspect(address: string) {
 }
 
 async function signIn(userId: string, records = {}) {
-  const store = await openTestStore({ db: await openDatabase(() => {}), userId });
+  const store = await openTestStore({ db: await openDatabase(), userId });
   await writeSignIn(store.db, { userId, token: userId });
   await writeSetting(store, FIRST_DOWNLOAD_ENDED, true);
   await changeRecords(store, async ({ put }) => {

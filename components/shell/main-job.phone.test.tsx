@@ -116,7 +116,7 @@ test(
     const writer = { ...WRITER, email: 'forgetful@example.com' };
     const backend = connectBackend(server.url);
     await backend.signUp(writer);
-    await writeSignIn(await openDatabase(() => {}), null);
+    await writeSignIn(await openDatabase(), null);
     launchApp(Date.now());
 
     await fill({ 'E-mail': writer.email });

@@ -1,10 +1,13 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, PinnedText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { Tappable } from '@/components/common/tappable';
 import { TimerTabButton } from '@/components/timer/timer-tab-button';
+// Loads while the database opens, which the router would leave until afterwards.
+import '@/components/today/today-screen';
 import { color, radius, shadow, size, space } from '@/constants/tokens';
 
 const SLOTS = [
@@ -32,36 +35,46 @@ function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
       <View role="tablist" style={styles.slots}>
-        {SLOTS.map(({ route, label, icon }) => {
-          const current = state.routes[state.index]?.name === route;
-          const textColor = current ? color.brandDark : color.secondary;
-          return (
-            <Tappable
-              key={route}
-              role="tab"
-              aria-selected={current}
-              onPress={() => navigation.navigate(route)}
-              style={styles.slot}
-            >
-              {route === 'timer' ? (
-                <TimerTabButton textColor={textColor} />
-              ) : (
-                <>
-                  <View style={[styles.pill, current && styles.currentPill]}>
-                    <Icon name={current ? icon : `${icon}-outline`} size={22} color={textColor} />
-                  </View>
-                  <AppText variant="tag" color={textColor} numberOfLines={1} adjustsFontSizeToFit>
-                    {label}
-                  </AppText>
-                </>
-              )}
-            </Tappable>
-          );
-        })}
+        {SLOTS.map((slot) => (
+          <MainTab
+            key={slot.route}
+            {...slot}
+            current={state.routes[state.index]?.name === slot.route}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
 }
+
+type TabProps = (typeof SLOTS)[number] & Pick<BottomTabBarProps, 'navigation'> & { current: boolean };
+
+/** Every navigation renders the bar, and changes two tabs at most. */
+const MainTab = memo(function MainTab({ route, label, icon, current, navigation }: TabProps) {
+  const textColor = current ? color.brandDark : color.secondary;
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={current}
+      onPress={() => navigation.navigate(route)}
+      style={styles.slot}
+    >
+      {route === 'timer' ? (
+        <TimerTabButton textColor={textColor} />
+      ) : (
+        <>
+          <View style={[styles.pill, current && styles.currentPill]}>
+            <Icon name={current ? icon : `${icon}-outline`} size={22} color={textColor} />
+          </View>
+          <AppText variant="tag" color={textColor} numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </AppText>
+        </>
+      )}
+    </Tappable>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: {

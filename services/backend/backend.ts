@@ -1,23 +1,11 @@
-import { z } from 'zod';
-
-import {
-  ACCOUNT_STATES,
-  type Credentials,
-  type FromDevice,
-  type PasswordReset,
-} from '@/domain/account/credentials';
+import type { Credentials, FromDevice, PasswordReset } from '@/domain/account/credentials';
 import type { SupportRequest } from '@/domain/support';
 import { MINUTE_MS } from '@/domain/time-units';
 import { encodeSync, olderResponseSchema, syncResponseSchema, type SyncRequest } from '@/domain/wire/sync';
 import { signInResponseSchema } from '@/domain/wire/user';
 
 import { createClient } from './client';
-
-// Strict, so that some network's "200 OK" page is never taken for a deleted account or a changed password.
-const emptyResponse = z.literal('').transform((): void => undefined);
-const userResponse = signInResponseSchema.pick({ user: true }).transform(({ user }) => user);
-const stateResponse = z.object({ state: z.enum(ACCOUNT_STATES) }).transform(({ state }) => state);
-const ticketResponse = z.object({ ticketId: z.string() });
+import { emptyResponse, stateResponse, ticketResponse, userResponse } from './responses';
 
 /** The server rewrites its whole database before it answers. */
 const DELETION_LIMIT_MS = 2 * MINUTE_MS;

@@ -1,14 +1,12 @@
 import { create, isAxiosError } from 'axios';
-import { z } from 'zod';
-
-import { refusalSchema } from '@/domain/wire/sync';
+import type { z } from 'zod';
 
 import { BackendError } from './failure';
+import { errorResponse } from './responses';
 
 const CALL_LIMIT_MS = 15_000;
 
 const REFUSING_STATUSES = [400, 403, 409, 413, 422];
-const errorResponseSchema = z.object({ message: z.string(), refused: z.array(refusalSchema).default([]) });
 
 const unavailable = (message = 'The server is not available. Try again in a moment.') =>
   new BackendError({ kind: 'unavailable' }, message);
@@ -22,7 +20,7 @@ function explain(error: unknown): unknown {
     return new BackendError({ kind: 'unreachable' }, 'The server cannot be reached. Check your connection.');
   }
   const { status, data } = error.response;
-  const body = errorResponseSchema.safeParse(data).data;
+  const body = errorResponse.safeParse(data).data;
   if (!body) return unavailable();
   if (status === 401) return new BackendError({ kind: 'unauthorised' }, body.message);
   if (!REFUSING_STATUSES.includes(status)) return unavailable(body.message);
@@ -37,23 +35,17 @@ interface Call<Body> {
 }
 
 export function createClient(baseURL: string) {
-  const http = create({
-    baseURL,
-    // Only read under Node, where the tests' server must not be sought through a proxy.
-    proxy: false,
-    headers: { 'Content-Type': 'application/json' },
-  });
-
   return async function call<Body>(
     route: `${'POST' | 'DELETE'} /${string}`,
     { token, body = {}, responseSchema, limitMs = CALL_LIMIT_MS }: Call<Body>,
   ): Promise<Body> {
     const [method, url] = route.split(' ');
-    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const headers = { 'Content-Type': 'application/json', Authorization: token && `Bearer ${token}` };
     // Android reports the end of a request's own time limit as a plain network error.
     const controller = new AbortController();
     const limit = setTimeout(() => controller.abort(), limitMs);
-    const response = await http
+    // `proxy` is only read under Node, where the tests' server must not be sought through one.
+    const response = await create({ baseURL, proxy: false })
       .request({ method, url, headers, data: body, signal: controller.signal })
       .catch((error: unknown) => {
         throw explain(error);

@@ -2,6 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { claimStorage } from './claim-storage';
 import type { RunSql } from './dialect';
 
 const POOL_FOLDER = 'expo-sqlite';
@@ -27,7 +28,7 @@ export async function openFile(name: string): Promise<RunSql> {
   // expo-sqlite's worker stays broken once it has failed to start, so a second try needs a new page.
   if (tried) return new Promise(() => location.reload());
   tried = true;
-  await completePool();
+  await Promise.all([claimStorage(), completePool()]);
   const file = await openDatabaseAsync(name);
 
   return async (sql, parameters) => {

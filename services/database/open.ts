@@ -1,25 +1,18 @@
-import { claimStorage } from './claim-storage';
+import { DEMO_PORT } from '../demo';
 import { connectDatabase } from './connect';
-import { forgetOpening, openStorage } from './open-storage';
+import { openFile } from './open-file';
+import { explainStorageFailure } from './storage-failure';
 import type { Database } from './tables';
 
-/** A reload frees the storage within moments; only a longer wait means another tab. */
-const OTHER_TAB_MS = 500;
+const FILE_NAME = DEMO_PORT ? 'demo.db' : 'writing.db';
 
-let connecting: Promise<Database> | undefined;
+let opening: Promise<Database> | undefined;
 
-/** `onWaiting` is called while another browser tab has the database. */
-export function openDatabase(onWaiting: () => void): Promise<Database> {
-  connecting ??= connect(onWaiting).catch((error: unknown) => {
-    connecting = undefined;
-    forgetOpening();
-    throw error;
-  });
-  return connecting;
+/** Every call gives the same opening, or the same failure, until it is forgotten. */
+export function openDatabase(): Promise<Database> {
+  return (opening ??= openFile(FILE_NAME).then((runSql) => connectDatabase(runSql), explainStorageFailure));
 }
 
-async function connect(onWaiting: () => void): Promise<Database> {
-  const notice = setTimeout(onWaiting, OTHER_TAB_MS);
-  await claimStorage().finally(() => clearTimeout(notice));
-  return connectDatabase(await openStorage());
+export function forgetOpening(): void {
+  opening = undefined;
 }

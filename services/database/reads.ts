@@ -7,18 +7,20 @@ import type { Scope } from './store';
 
 export async function readProjects({ db, userId }: Scope): Promise<DraftedProject[]> {
   const live = { userId, deletedAt: null };
-  const projects = await db
-    .selectFrom('projects')
-    .selectAll()
-    .where((where) => where.and(live))
-    .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
-  const drafts = await db
-    .selectFrom('drafts')
-    .selectAll()
-    .where((where) => where.and(live))
-    .execute();
+  const [projects, drafts] = await Promise.all([
+    db
+      .selectFrom('projects')
+      .selectAll()
+      .where((where) => where.and(live))
+      .orderBy('createdAt')
+      .orderBy('id')
+      .execute(),
+    db
+      .selectFrom('drafts')
+      .selectAll()
+      .where((where) => where.and(live))
+      .execute(),
+  ]);
   const inOrder = drafts.map(recordOfRow<'drafts'>).sort(byDraftOrder);
   return projects.map((row) => ({
     ...recordOfRow<'projects'>(row),
