@@ -15,7 +15,7 @@ import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { formatCount, formatDate } from '@/domain/format';
 import { PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
-import { narrowSessions, sessionRows, type SessionListRow } from '@/domain/sessions/list-rows';
+import { narrowSessions, sessionRows } from '@/domain/sessions/list-rows';
 import { describeDay } from '@/domain/sessions/list-wording';
 import { sessionsOn } from '@/domain/statistics/day-totals';
 import { useRecentWork, useSessionLog } from '@/hooks/records';
@@ -26,11 +26,11 @@ import { DayHeading, SessionRow } from './session-row';
 import { useSessionSearch, type SessionSearch } from './session-search';
 
 /** The list lays out every row that it is given, so it gets more only as it nears its end. */
-const FIRST_ROWS = 60;
+const FIRST_ROWS = 40;
 /** Left to itself it draws the first screen two rows at a time, and lays the list out after each pair. */
 const ONE_PASS = { initialDrawBatchSize: FIRST_ROWS };
-/** As on a phone. In a browser it would draw twice as far beyond the screen. */
-const DRAW_DISTANCE = 250;
+/** How far it draws beyond the screen. Each letter of a search redraws that too, so it is one row until a scroll. */
+const DRAW_DISTANCE = { unscrolled: 40, scrolled: 250 };
 const SEARCH_LABEL = 'Search notes and places';
 
 export function SessionsTab({ project, filter }: ProjectTabProps) {
@@ -60,6 +60,7 @@ function SessionList({ projectId, filter, search, hasSessions }: Props) {
   const [range, clearRange] = useDayRange();
   const { measures } = useRecentWork()(projectId);
   const [limit, setLimit] = useState(FIRST_ROWS);
+  const [scrolled, setScrolled] = useState(false);
   const sessions = narrowSessions(search.sessions, filter, range, calendar);
   // The sum of a day's matches would pass for the day's.
   const totalsOn = (day: number) =>
@@ -120,19 +121,16 @@ function SessionList({ projectId, filter, search, hasSessions }: Props) {
     <FlashList
       testID="session-list"
       data={sessionRows(sessions, limit, calendar)}
-      keyExtractor={(row) => (isDay(row) ? String(row) : row.id)}
-      getItemType={(row) => typeof row}
-      renderItem={({ item }) => (
+      keyExtractor={({ session }) => session.id}
+      renderItem={({ item: { session, heads } }) => (
         <View style={column.centred}>
-          {isDay(item) ? (
-            <DayHeading day={item} totals={totalsOn(item)} />
-          ) : (
-            <SessionRow session={item} measure={measures[item.phase]} note={search.noteOf(item)} />
-          )}
+          {heads !== undefined && <DayHeading day={heads} totals={totalsOn(heads)} />}
+          <SessionRow session={session} measure={measures[session.phase]} note={search.noteOf(session)} />
         </View>
       )}
       overrideProps={ONE_PASS}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={scrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.unscrolled}
+      onScroll={() => setScrolled(true)}
       CellRendererComponent={ListCell}
       automaticallyAdjustKeyboardInsets
       onEndReached={() => setLimit(Math.min(limit * 2, Math.max(sessions.length, FIRST_ROWS)))}
@@ -147,8 +145,6 @@ function SessionList({ projectId, filter, search, hasSessions }: Props) {
     />
   );
 }
-
-const isDay = (row: SessionListRow) => typeof row === 'number';
 
 const styles = StyleSheet.create({
   header: { gap: space.sm, paddingTop: space.xs },

@@ -4,8 +4,11 @@ import type { LoggedSession } from '../records';
 import { itemsWithin } from '../statistics/totals';
 import { sessionDay } from './days';
 
-/** A day's heading, or one of its sessions. */
-export type SessionListRow = Day | LoggedSession;
+export interface SessionListRow {
+  session: LoggedSession;
+  /** The day whose heading stands above it, if it is that day's newest. */
+  heads?: Day;
+}
 
 /** `sessions` are in the order of their days, here and below. */
 export function narrowSessions(
@@ -24,12 +27,7 @@ export function sessionRows(
   limit: number,
   rules: DayRules,
 ): SessionListRow[] {
-  const rows: SessionListRow[] = [];
-  let heading: Day | undefined;
-  for (const session of sessions.slice(-limit).reverse()) {
-    const day = sessionDay(session, rules);
-    if (day !== heading) rows.push((heading = day));
-    rows.push(session);
-  }
-  return rows;
+  const newest = sessions.slice(-limit).reverse();
+  const days = newest.map((session) => sessionDay(session, rules));
+  return newest.map((session, at) => ({ session, heads: days[at] === days[at - 1] ? undefined : days[at] }));
 }
