@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
 import { FormText } from '@/components/forms/form-fields';
+import { KeyboardAwareScrollView } from '@/components/common/keyboard';
 import { color, radius, size, space } from '@/constants/tokens';
 
 /** Leaves room for the button under the last field. */

@@ -54,8 +54,8 @@ export function AppText({ variant = 'body', color, centred, tabular, fill, style
 const variants = StyleSheet.create(typeScale);
 
 const styles = StyleSheet.create({
-  // A browser would let a long word, such as a link, make centred text wider than its parent.
-  text: Platform.OS === 'web' ? { maxWidth: '100%' } : {},
+  // A browser would let a long word make centred text wider than its parent, and paint each text as a layer.
+  text: Platform.OS === 'web' ? { maxWidth: '100%', position: 'static' } : {},
   centred: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
   fill: { flex: 1, minWidth: 0 },

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { color as colors, radius } from '@/constants/tokens';
 
@@ -13,7 +13,12 @@ interface Props {
 
 /** An icon. It is decoration: the control or text beside it carries the name. */
 export function Icon({ name, size = 20, color = colors.text }: Props) {
-  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+  // The library's component would check, for every icon, on a font that the app has loaded before any screen.
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { fontSize: size, color }]}>
+      {String.fromCodePoint(Ionicons.glyphMap[name] as number)}
+    </Text>
+  );
 }
 
 /** An icon on a tinted square. */
@@ -33,6 +38,7 @@ export function IconBadge({
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
   badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.chip },
   large: { borderRadius: radius.tile },
 });

@@ -1,12 +1,13 @@
 import { useEffect, type ReactNode, type Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, line, size, space } from '@/constants/tokens';
 
 import { AppText, PinnedText } from './app-text';
 import { IconButton } from './button';
+import { KeyboardAwareScrollView } from './keyboard';
 import { Row } from './row';
 import { SHEETS_FLOAT } from './sheet-presentation';
 
@@ -72,7 +73,7 @@ export function PageBody({ ref, keyboardGap, contentContainerStyle, ...rest }: B
     if (Platform.OS === 'web' && keyboardGap && document.activeElement instanceof HTMLInputElement)
       document.activeElement.scrollIntoView({ block: 'nearest' });
   }, [keyboardGap]);
-  return keyboardGap === undefined || Platform.OS === 'web' ? (
+  return keyboardGap === undefined ? (
     <ScrollView {...props} ref={ref} />
   ) : (
     <KeyboardAwareScrollView

@@ -8,8 +8,12 @@ interface Props extends ViewProps {
 }
 
 export function Row({ gap = 'sm', wrap, style, ...props }: Props) {
-  return <View {...props} style={[styles.row, { columnGap: space[gap] }, wrap && styles.wrap, style]} />;
+  return <View {...props} style={[styles.row, gaps[gap], wrap && styles.wrap, style]} />;
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, columnGap]) => [name, { columnGap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

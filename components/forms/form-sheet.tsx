@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PinnedText } from '@/components/common/app-text';
 import { useToastsAbove } from '@/components/common/foot-height';
+import { KeyboardStickyView } from '@/components/common/keyboard';
 import { column, Page, PageBody } from '@/components/common/page';
 import { color, line, space } from '@/constants/tokens';
 import { goBack } from '@/hooks/navigation';

@@ -1,8 +1,8 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/common/app-text';
+import { useKeyboardHeight } from '@/components/common/keyboard';
 import { color, space } from '@/constants/tokens';
 
 const SHARE_ABOVE_KEYBOARD = 0.3;
@@ -10,7 +10,7 @@ const SHARE_ABOVE_KEYBOARD = 0.3;
 /** With the keyboard up on a small phone it scrolls, showing its end, so that the field stays in view. */
 export function SummaryArea({ children }: { children: ReactNode }) {
   const { height } = useWindowDimensions();
-  const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboard = useKeyboardHeight();
   const scroller = useRef<ScrollView>(null);
   return (
     <ScrollView

@@ -9,9 +9,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { EmptyNotice } from '@/components/common/empty-notice';
+import { KeyboardProvider } from '@/components/common/keyboard';
 import { LoadingCards } from '@/components/common/loading-cards';
 import { QuestionHost } from '@/components/common/question-host';
 import { TapShield } from '@/components/common/tap-shield';

@@ -1,6 +1,5 @@
 import { isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -8,6 +7,7 @@ import { toast, Toaster, type ToastProps } from 'sonner-native';
 
 import { Announcement } from '@/components/common/announcement';
 import { useFootHeight } from '@/components/common/foot-height';
+import { useKeyboardHeight } from '@/components/common/keyboard';
 import { color, line, radius, size, space, typeScale } from '@/constants/tokens';
 
 const TAB_BAR_HEIGHT = size.raisedTab + space.xl;
@@ -17,7 +17,7 @@ const ANIMATION = { enter: FadeInDown, exit: FadeOut };
 
 export function Toasts() {
   const { bottom } = useSafeAreaInsets();
-  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboard = useKeyboardHeight();
   const covered = Math.max(bottom + TAB_BAR_HEIGHT, keyboard + useFootHeight());
   return (
     <Toaster
