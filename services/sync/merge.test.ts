@@ -181,6 +181,18 @@ describe.each(ENGINES)('on %s', (engine) => {
         await expectItWhole();
       });
 
+      test('deleting it there too takes its earlier edit, but not the sessions, if it is ever brought back', async () => {
+        await deleteAndWork({ title: 'Renamed' });
+        tablet.skew = -40 * DAY_MS;
+        await tablet.remove('projects', records.projects);
+        await tablet.sync();
+        await phone.save('projects', records.projects);
+        await inTurn(phone, tablet);
+        await expectOnBoth('projects', { title: 'Novel' });
+        const sessions = (await phone.records()).sessions.filter(({ notes }) => notes === 'new');
+        expect(sessions).toMatchObject(Array(4).fill({ deletedAt: null }));
+      });
+
       test('discarding it leaves only the new work to decide on', async () => {
         await deleteAndWork();
         await tablet.sync();

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/domain/time-units';
 import { postgresDialect } from '@/server/database/postgres';
 import { createPostgresDatabase, ENGINES } from '@/testing/server/test-server';
 import { simulate } from '@/testing/simulation/simulate';
@@ -22,6 +23,17 @@ test('three devices converge, and no changed field is lost except to a later cha
     'schedules',
     'sign-ins lost to a restore',
   ]);
+});
+
+test('an edit is not owed if its own device deleted the record, and both came after a purge', async () => {
+  const steps = [
+    ['workInLongDeletedProject', 1],
+    ['editProject', 0],
+    ['deleteWhileOtherWorks', 0],
+    ['editProject', 2],
+  ].map(([name, device]) => ({ name, device, pick: 0, online: false, wait: 0 }));
+  const seen = await simulate({ numRuns: 1, endOnFailure: true, examples: [[[-40 * DAY_MS, 0, 0], steps]] });
+  expect(seen).toMatchObject({ schedules: 1 });
 });
 
 (ENGINES.includes('PostgreSQL') ? test : test.skip)('so they do with the server on PostgreSQL', async () => {

@@ -10,7 +10,7 @@ import { backUp } from '../server/backups';
 import { choose, edit, EDITS } from './edits';
 import { IMPORT_EVENTS } from './imports';
 import { Killed } from './wiring';
-import { recordsOn } from './world';
+import { purgedOn, recordsOn } from './world';
 
 /** A sync in which `mishap` takes the place of one call to the server. */
 async function syncWith(world, device, callsBefore, mishap) {
@@ -109,7 +109,7 @@ const EVENTS = {
     const before = await recordsOn(device);
     await purgeOldTombstones(device.store);
     const kept = new Set((await recordsOn(device)).map(({ id }) => id));
-    const onServer = await server.db.selectFrom('purgedIds').select('id').execute();
+    const onServer = await purgedOn(server);
     for (const { id } of [...before.filter(({ id }) => !kept.has(id)), ...onServer]) purgedIds.add(id);
     for (const edit of edits.filter(({ accepted, perhapsAccepted }) => accepted || perhapsAccepted)) {
       edit.purged ||= onServer.some(({ id }) => id === edit.after.id);

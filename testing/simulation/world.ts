@@ -16,6 +16,8 @@ export function check(holds, rule: string, about) {
 
 export const recordsOn = async (device) => Object.values(await device.records()).flat();
 
+export const purgedOn = ({ db }) => db.selectFrom('purgedIds').select(['id', 'updatedAt']).execute();
+
 async function joinWorld(world, { db, fuse, empty }, skew: number) {
   const { server, user } = world;
   await empty();
@@ -35,7 +37,9 @@ async function joinWorld(world, { db, fuse, empty }, skew: number) {
 
   /** Returns the function that hands the request to the server, which may be called much later. */
   function post(send, request) {
-    const ids = listChanges(request.changes).map(({ record }) => record.id);
+    const records = listChanges(request.changes).map(({ record }) => record);
+    const ids = records.map(({ id }) => id);
+    const tombstones = records.filter((record) => !isLive(record));
     const carried = world.edits.filter((edit) => edit.device === device && ids.includes(edit.after.id));
     return async () => {
       const answer = await send().catch((error) => {
@@ -45,6 +49,11 @@ async function joinWorld(world, { db, fuse, empty }, skew: number) {
       });
       // A push that meets a fresh start may not have been applied.
       for (const edit of carried) edit[answer.startOver ? 'perhapsAccepted' : 'accepted'] = true;
+      // Edits inside a tombstone that a purged deletion outranks go with it, as they would have had it come in time.
+      for (const { id, updatedAt } of tombstones.length > 0 ? await purgedOn(server) : []) {
+        if (!tombstones.some((each) => each.id === id && each.updatedAt <= updatedAt)) continue;
+        for (const edit of carried) edit.purged ||= edit.after.id === id;
+      }
       if (ids.length > 0) world.pushes++;
       if (answer.startOver) world.note('fresh starts');
       if (answer.hasMore) world.note('paged pulls');
