@@ -1,4 +1,4 @@
-import type { LoggedSession, Session } from '../records';
+import type { Session, WorkedOutFacts } from '../records';
 import { byCountOrder, countedAtOf, countSession, type Counted, type RunningCount } from '../sessions/counts';
 import { statedCountsOf, type CountBasis } from '../sessions/manuscript';
 import { storableChange } from '../sessions/storable-change';
@@ -45,8 +45,8 @@ export function joinTotals(
 
 /** The marks that keep each remaining session's change as it was before. Both lists are worked out. */
 export function jumpsKeepingChanges(
-  before: readonly LoggedSession[],
-  remaining: readonly LoggedSession[],
+  before: readonly (Counted & WorkedOutFacts)[],
+  remaining: readonly (Counted & WorkedOutFacts)[],
 ): Mark[] {
   const now = new Map(remaining.map((session) => [session.id, session]));
   return before.flatMap((session) => {

@@ -2,12 +2,13 @@ import { DAY_MS } from '@/domain/time-units';
 import { importCsv, longLog, manuscriptsOf, openDownloadedStore } from '@/testing/import/import-csv';
 import { aProject, aSession } from '@/testing/records';
 import { serverForSuite } from '@/testing/server/test-server';
-import { openDevices } from '@/testing/device/synced-device';
+import { inTurn, openDevices } from '@/testing/device/synced-device';
 
 import { moveAccountRows } from '../database/account-rows';
 import { inTransaction } from '../database/store';
 import { readExport } from '../export/read-export';
 import { adoptRecords } from '../sync/adopt';
+import { readFailedChanges } from '../sync/failed-changes';
 import { purgeOldTombstones } from '../sync/purge';
 import { undoImport } from './undo-import';
 
@@ -117,6 +118,75 @@ test('an Undo that has not pulled spares what another device has edited', async 
     [{}],
     [{ notes: 'Mine' }],
   ]);
+});
+
+describe.each(['before the Undo', 'just after it', 'once the Undo has synced'])(
+  'work from another device that arrives %s',
+  (when) => {
+    const TOTALS = 'Date,Total\n2026-03-01,20000\n2026-03-02,20700\n2026-03-03,21000\n2026-03-04,21050';
+    const WORDS = 'Date,Net\n2026-03-01,500\n2026-03-02,300';
+
+    /** `work` gets the imported sessions, and gives one to save. With no start count, the import makes the project. */
+    async function undoBeside(work, csv: string, startCount: number | null) {
+      const [phone, tablet] = await openDevices(server, 2);
+      const project = aProject({ title: 'Log', startCount });
+      if (startCount !== null) await phone.save('projects', project);
+      const receipt = await importCsv(phone.store, csv, {
+        byProject: { [project.id]: { inStartCount: true } },
+      });
+      await settle(phone, tablet);
+      const [{ id, sessions }] = await manuscriptsOf(tablet.store);
+      const rows = await Promise.all(sessions.map((session) => tablet.find('sessions', session)));
+      await tablet.save('sessions', work(rows, { id }));
+
+      if (when !== 'once the Undo has synced') await tablet.sync();
+      if (when === 'before the Undo') await phone.sync();
+      await undoImport(phone.store, receipt);
+      await inTurn(phone, tablet);
+      const [failed] = await readFailedChanges(tablet.store);
+      if (failed) await tablet.save('projects', failed.project);
+      await inTurn(tablet, phone, tablet);
+      expect(await manuscriptsOf(tablet.store)).toEqual(await manuscriptsOf(phone.store));
+      return manuscriptsOf(phone.store);
+    }
+
+    describe.each([null, 0])('in a project whose start count was %s', (startCount) => {
+      test.each([
+        ['a note on the first count', (rows) => ({ ...rows[0], notes: 'Mine' }), 20_700, 700],
+        ['a note on a later count', (rows) => ({ ...rows[1], notes: 'Mine' }), 21_000, 300],
+        ['a corrected count', (rows) => ({ ...rows[1], wordsEnd: 21_010, wordsAdded: 310 }), 21_010, 310],
+        [
+          'a new count',
+          (_, project) => aSession(project, { wordsEnd: 21_450, wordsAdded: 400 }),
+          21_450,
+          400,
+        ],
+      ])('keeps its change: %s', async (_name, work, total, change) => {
+        expect(await undoBeside(work, TOTALS, startCount)).toMatchObject([{ total, changes: [change] }]);
+      });
+    });
+
+    test.each([
+      ['an edited row', (rows) => ({ ...rows[0], notes: 'Mine' })],
+      [
+        'a back-fill',
+        (_, project) => aSession(project, { startAt: Date.parse('2026-03-05'), wordsAdded: 500 }),
+      ],
+    ])('stays inside the start count: %s', async (_name, work) => {
+      expect(await undoBeside(work, WORDS, 20_000)).toMatchObject([{ total: 20_000, changes: [500] }]);
+    });
+  },
+);
+
+test('a count that was logged in view of an Undo goes on following', async () => {
+  const [phone, tablet] = await openDevices(server, 2);
+  const project = aProject({ title: 'Log', startCount: 0 });
+  await phone.save('projects', project);
+  await undoImport(phone.store, await importCsv(phone.store, LOG));
+  await settle(phone, tablet);
+  await tablet.save('sessions', aSession(project, { wordsEnd: 9000, wordsAdded: 9000 }));
+  await settle(tablet, phone);
+  expect(await liveOn(phone, 'sessions')).toMatchObject([{ wordsStart: null, countJumped: false }]);
 });
 
 test('a new device imports a log again, long after its Undo', async () => {

@@ -12,10 +12,9 @@ import { writeSetting } from '../database/settings';
 import { inTransaction, type Store } from '../database/store';
 import { requireWholeAccount } from '../export/whole-account';
 import { readAccount } from './read-account';
-import { countHeld, LAST_IMPORT, type ImportReceipt } from './undo-import';
+import { countHeld, LAST_IMPORT, LAST_UNDO, type ImportReceipt } from './undo-import';
 import {
   changeAsImport,
-  forgetImported,
   putImported,
   putPreferences,
   queueImported,
@@ -86,7 +85,8 @@ export function runImport(
     if (isEmpty) return null;
 
     const importer = { ...writer, writtenAt: store.now(), isLog: 'histories' in content };
-    await forgetImported(transaction);
+    await transaction.db.deleteFrom('importedRecords').where('userId', '=', store.userId).execute();
+    await writeSetting(transaction, LAST_UNDO, null);
     await withLargeCache(transaction, async () => {
       let written = 0;
       for (const each of projects)

@@ -12,10 +12,10 @@ import { readSessionsByProject } from '../database/session-log';
 import { defineSetting, readSetting, writeSetting } from '../database/settings';
 import type { Store } from '../database/store';
 import type { RecordWriter } from '../database/write';
-import { changeAsImport, forgetImported, putPreferences } from './write-imported';
+import { changeAsImport, putPreferences } from './write-imported';
 
 /** What an import changed of a project, besides adding to it. Format 2 lacks the optional fields. */
-interface ImportedProject {
+export interface ImportedProject {
   id: string;
   /** Null if the import made the project. */
   startCountBefore: number | null;
@@ -39,6 +39,12 @@ export interface ImportReceipt {
 }
 
 export const LAST_IMPORT = defineSetting<ImportReceipt | null>('lastImport', null);
+
+/** Kept until the next import, with the sessions from other devices that `finishUndo` has yet to look at. */
+export const LAST_UNDO = defineSetting<{ receipt: ImportReceipt; arrived: string[] } | null>(
+  'lastUndo',
+  null,
+);
 
 async function readUnedited({ db, userId }: Store, kind: Kind, writtenAt: number): Promise<string[]> {
   const { rows } = await sql<{ packed: string }>`
@@ -85,7 +91,7 @@ function startCountRestored(
   };
 }
 
-async function readManuscripts(transaction: Store) {
+export async function readManuscripts(transaction: Store) {
   // Only the order of counts matters here, which no zone changes.
   const sessions = await readSessionsByProject(transaction, 'UTC');
   const projects = await readProjects(transaction);
@@ -138,7 +144,7 @@ export function undoImport(store: Store, { writtenAt }: Pick<ImportReceipt, 'wri
       throw new Error('Only the last import can be undone, and only once.');
     const removed = await undoRecords(writer, receipt);
     await putPreferences(transaction, receipt.preferencesBefore ?? {});
-    await forgetImported(transaction);
+    await writeSetting(transaction, LAST_UNDO, { receipt, arrived: [] });
     await writeSetting(transaction, LAST_IMPORT, null);
     await transaction.invalidate(LAST_IMPORT);
     return removed;

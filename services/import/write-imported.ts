@@ -28,9 +28,6 @@ export function changeAsImport<T>(
   });
 }
 
-export const forgetImported = ({ db, userId }: Store) =>
-  db.deleteFrom('importedRecords').where('userId', '=', userId).execute();
-
 export interface ImportWriter extends RecordWriter {
   /** Tells this import from one that comes along with another account's history. */
   writtenAt: number;

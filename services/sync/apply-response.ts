@@ -4,6 +4,7 @@ import type { Cursor, SyncResponse } from '@/domain/wire/sync';
 import { applyServerProfile, PROFILE } from '../account/profile';
 import { defineSetting, readSetting, writeSetting } from '../database/settings';
 import type { Scope, Topic } from '../database/store';
+import { noteArrivals } from '../import/finish-undo';
 import { FIRST_DOWNLOAD_ENDED } from './first-download';
 import { RETURNED_PROJECTS } from './project-deletions';
 import { idsOf, requeueChildren } from './queue';
@@ -33,6 +34,10 @@ export async function applySyncResponse(transaction: Scope, response: SyncRespon
   for (const kind of [...CHILD_KINDS, 'projects'] as const) {
     taken.push(await takeRecords(transaction, kind, response.changes[kind]));
   }
+  await noteArrivals(
+    transaction,
+    taken.flatMap(({ stored }) => stored),
+  );
   // What was refused for want of its project may now be taken.
   const live = response.changes.projects.filter(({ deletedAt }) => deletedAt === null);
   const requeued = await requeueChildren(transaction, idsOf(live));

@@ -14,6 +14,7 @@ import type { Backend } from '../backend/backend';
 import { failureOf } from '../backend/failure';
 import { amendSetting, readSetting } from '../database/settings';
 import type { Store } from '../database/store';
+import { finishUndo } from '../import/finish-undo';
 import { applySyncResponse, CURSOR } from './apply-response';
 import { WITH_UNSEEN_WORK } from './project-deletions';
 import { hasWaitingChanges, idsOf, markAccepted, markRefused, nextPage } from './queue';
@@ -57,6 +58,7 @@ async function exchangePages(
 ): Promise<void> {
   for (let pulledAll = false; ;) {
     const outgoing = await whileSignedIn(store, token, (transaction) => readOutgoing(transaction, pulledAll));
+    if (!outgoing && pulledAll && (await finishUndo(store))) continue;
     if (!outgoing) return;
     const { sent, request } = outgoing;
 

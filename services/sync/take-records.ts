@@ -35,7 +35,7 @@ async function queueOver({ db, userId }: Scope, kind: Kind, pulled: Version[]): 
 
 /** Stores pulled rows, merged with what is unsent or what the server may have lost. No others are compared. */
 export async function takeRecords(transaction: Scope, kind: Kind, records: Version[]) {
-  if (records.length === 0) return { changed: false, returned: false };
+  if (records.length === 0) return { stored: [], changed: false, returned: false };
   const ids = idsOf(records);
   const stored = await findVersions(transaction, kind, ids);
   const confirmed = new Set(idsOf(await confirmRecords(transaction, kind, ids)));
@@ -65,5 +65,9 @@ export async function takeRecords(transaction: Scope, kind: Kind, records: Versi
   await dequeue(transaction, kind, settled);
   await noteUnseenWork(transaction, gaining);
   if (returned.length > 0) await noteReturned(transaction, returned);
-  return { changed: toStore.length + addedTo.length + settled.length > 0, returned: returned.length > 0 };
+  return {
+    stored: toStore,
+    changed: toStore.length + addedTo.length + settled.length > 0,
+    returned: returned.length > 0,
+  };
 }

@@ -1,0 +1,85 @@
+import type { DraftedProject } from '@/domain/drafts/drafts';
+import { jumpsKeepingChanges } from '@/domain/import/jumps';
+import { isImported } from '@/domain/imported-versions';
+import type { LoggedSession, Session } from '@/domain/records';
+import { workOutManuscript } from '@/domain/sessions/manuscript';
+import type { Version } from '@/domain/versions';
+
+import { SubscriptionNeeded } from '../account/access';
+import { recordOfRow } from '../database/rows';
+import { readSetting, writeSetting } from '../database/settings';
+import type { Scope, Store } from '../database/store';
+import { changeRecords, type RecordWriter } from '../database/write';
+import { countHeld, LAST_UNDO, readManuscripts, type ImportedProject } from './undo-import';
+
+// An Undo cannot see what other devices have built on the import. It keeps the figures of that work as it arrives.
+
+export async function noteArrivals(transaction: Scope, pulled: Version[]): Promise<void> {
+  const work = pulled
+    .filter((record) => 'wordsEnd' in record)
+    .filter(({ updatedAt }) => !isImported(updatedAt));
+  const undo = work.length > 0 && (await readSetting(transaction, LAST_UNDO));
+  if (!undo) return;
+  const late = work.filter(({ projectId }) => undo.receipt.projects.some(({ id }) => id === projectId));
+  await writeSetting(transaction, LAST_UNDO, {
+    ...undo,
+    arrived: [...undo.arrived, ...late.map(({ id }) => id)],
+  });
+}
+
+async function readRemoved({ db, userId }: Scope): Promise<Session[]> {
+  const rows = await db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('id', 'in', db.selectFrom('importedRecords').select('id').where('userId', '=', userId))
+    .where('deletedAt', 'is not', null)
+    .execute();
+  return rows.map(recordOfRow<'sessions'>);
+}
+
+/** With the start count that the import gave it, unless the writer has changed that. */
+function asImported(project: DraftedProject, imported: ImportedProject): DraftedProject {
+  const { startCount, startCountAt = null, startCountBefore, startCountAtBefore = null } = imported;
+  if (project.startCount !== startCountBefore) return project;
+  return { ...project, startCount, ...(project.startCountAt === startCountAtBefore && { startCountAt }) };
+}
+
+async function keepFigures({ transaction, amend }: RecordWriter): Promise<void> {
+  const undo = await readSetting(transaction, LAST_UNDO);
+  if (!undo) return;
+  const arrived = new Set(undo.arrived);
+  const removed = await readRemoved(transaction);
+  const manuscripts = await readManuscripts(transaction);
+
+  for (const imported of undo.receipt.projects.filter(({ id }) => manuscripts.has(id))) {
+    const { project, sessions } = manuscripts.get(imported.id)!;
+    const before = asImported(project, imported);
+    const held = (among: LoggedSession[]) => countHeld(among, project.startCountAt, before.startCountAt);
+    const holdsMore =
+      held(sessions.filter(({ id }) => arrived.has(id))) > 0 && held(sessions) > (imported.held ?? 0);
+    const { startCountAt } = holdsMore ? before : project;
+    if (holdsMore) await amend('projects', project.id, { startCountAt });
+
+    const withRemoved = [...sessions, ...removed.filter(({ projectId }) => projectId === project.id)];
+    const was = workOutManuscript(before, withRemoved).sessions;
+    const is = workOutManuscript({ ...project, startCountAt }, sessions).sessions;
+    // A count is stored with the change that its writer saw, which tells whether the import was there for them.
+    const builtOnImport = sessions.flatMap(({ id, wordsAdded: seen }, at) =>
+      arrived.has(id) && Math.abs(seen - was[at]!.wordsAdded) < Math.abs(seen - is[at]!.wordsAdded)
+        ? was[at]!
+        : [],
+    );
+    for (const { id, ...mark } of jumpsKeepingChanges(builtOnImport, is)) await amend('sessions', id, mark);
+  }
+  await writeSetting(transaction, LAST_UNDO, removed.length > 0 ? { ...undo, arrived: [] } : null);
+}
+
+/** For after a whole pull. True if it may have left changes to send. Without a subscription, it waits for one. */
+export async function finishUndo(store: Store): Promise<boolean> {
+  if (!(await readSetting(store, LAST_UNDO))?.arrived.length) return false;
+  return changeRecords(store, keepFigures).then(
+    () => true,
+    (error: unknown) => (error instanceof SubscriptionNeeded ? false : Promise.reject(error)),
+  );
+}
