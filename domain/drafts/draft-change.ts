@@ -1,13 +1,14 @@
 import type { Calendar } from '../calendar';
-import { formatCount, formatNumber } from '../format';
+import { formatCount } from '../format';
 import type { Draft, LoggedSession } from '../records';
 import { countHistory, outcomeOf } from '../sessions/count-history';
-import { describeKnockOn } from '../sessions/count-wording';
+import { describeKnockOn, describeTotals } from '../sessions/count-wording';
 import { countedAtOf } from '../sessions/counts';
 import {
   byDraftOrder,
   draftAt,
   draftsOf,
+  NO_TARGETS,
   type DraftedProject,
   type LaterDraft,
   type NumberedDraft,
@@ -21,8 +22,6 @@ export interface Book {
   sessions: readonly LoggedSession[];
   calendar: Calendar;
 }
-
-const NO_TARGETS = { targetWords: null, deadline: null, dailyGoalWords: null };
 
 /** What saving a draft with this start would do. With no `savedId` it is a new one. */
 export function previewDraft(
@@ -53,12 +52,11 @@ function describeMoves(
   drafts: readonly LaterDraft[],
 ): string[] {
   const after = { ...before, drafts };
-  const { totalBefore, total, knockOns } = outcomeOf(countHistory(before, sessions), [], after);
-  const totals = `The total goes from ${formatNumber(totalBefore)} to ${formatNumber(total)}.`;
+  const outcome = outcomeOf(countHistory(before, sessions), [], after);
   return [
-    ...(total === totalBefore ? [] : [totals]),
+    ...(outcome.total === outcome.totalBefore ? [] : [describeTotals(outcome)]),
     ...describeRegrouping(draftsOf(before), draftsOf(after), sessions),
-    ...knockOns.map((knockOn) => describeKnockOn(knockOn, calendar)),
+    ...outcome.knockOns.map((knockOn) => describeKnockOn(knockOn, calendar)),
   ];
 }
 

@@ -4,6 +4,8 @@ export type DraftGoal = Draft['goal'];
 type Targets = Pick<Draft, 'startCount' | 'targetWords' | 'deadline' | 'dailyGoalWords'>;
 export type LaterDraft = Targets & Pick<Draft, 'id' | 'goal' | 'startedAt'>;
 
+export const NO_TARGETS: Targets = { startCount: 0, targetWords: null, deadline: null, dailyGoalWords: null };
+
 /** A project as screens read it: with its later drafts, in order. */
 export type DraftedProject = Project & { drafts: readonly Draft[] };
 

@@ -1,5 +1,5 @@
 import { dayOfIso } from '../calendar';
-import { draftAt, draftsOf, type DraftedProject } from '../drafts/drafts';
+import { draftAt, draftsOf, NO_TARGETS, type DraftedProject } from '../drafts/drafts';
 import { newDraft } from '../drafts/new-draft';
 import { changedFacts } from '../facts';
 import type { Draft, RecordInput } from '../records';
@@ -90,14 +90,7 @@ export function draftBegunBy(
   const startedAt = justBefore(history, session);
   if (begins === 'newDraft') {
     const { targetWords, dailyGoalWords } = draftAt(draftsOf(project), startedAt);
-    return newDraft(project, {
-      goal: 'write',
-      startedAt,
-      startCount: 0,
-      targetWords,
-      dailyGoalWords,
-      deadline: null,
-    });
+    return newDraft(project, { ...NO_TARGETS, goal: 'write', startedAt, targetWords, dailyGoalWords });
   }
   const redated = changesCount(session) && session.endAt !== original.endAt;
   const moved =

@@ -18,7 +18,7 @@ export function plainCell(cell = ''): string {
 }
 
 /** A title or a place, as it is written. */
-export function nameCell(cell = ''): string {
+export function nameCell(cell: string): string {
   return /^\s*[-–—]*\s*$/.test(cell) ? '' : cell.trim();
 }
 
@@ -66,7 +66,7 @@ export const WITH_COLONS = /^(\d+):([0-5]\d)(?::([0-5]\d(?:[.,]\d+)?))?(?:\s*h(?
  * Seconds, or NaN. A bare number is in `unit`. 1:30 is an hour and a half, unless the column is known to hold
  * minutes and seconds.
  */
-export function readLength(text: string, unit: LengthUnit, minutesFirst = unit === 'seconds'): number {
+export function readLength(text: string, unit: LengthUnit, minutesFirst = false): number {
   if (text.length > LONGEST_LENGTH) return NaN;
   // Only seconds reach the thousands: elsewhere 1.250 has decimals.
   const grouped = unit === 'seconds' ? readCount(text) : NaN;

@@ -3,13 +3,21 @@ import { byCountOrder, countedAtOf, countSession, type Counted, type RunningCoun
 import { statedCountsOf, type CountBasis } from '../sessions/manuscript';
 import { storableChange } from '../sessions/storable-change';
 
+type WorkedOut = Counted & WorkedOutFacts;
 export type Mark = Pick<Session, 'id' | 'wordsStart' | 'wordsAdded' | 'countJumped'>;
 
 /** Makes a closing count a jump, which keeps its change whatever comes before it. */
-export function jumpOf({ id, wordsEnd, wordsAdded, countJumped, wordsStart }: Counted): Mark {
+export function jumpOf({
+  id,
+  wordsEnd,
+  wordsAdded,
+  countJumped,
+  wordsStart,
+  changeUnknown,
+}: WorkedOut): Mark {
   const start = wordsEnd! - wordsAdded;
-  const isKnown =
-    (!countJumped || wordsStart !== null) && start >= 0 && wordsAdded === storableChange(wordsAdded);
+  const hasChange = !changeUnknown && (!countJumped || wordsStart !== null);
+  const isKnown = hasChange && start >= 0 && wordsAdded === storableChange(wordsAdded);
   return { id, countJumped: true, wordsStart: isKnown ? start : null, wordsAdded: isKnown ? wordsAdded : 0 };
 }
 
@@ -43,15 +51,11 @@ export function joinTotals(
   });
 }
 
-/** The marks that keep each remaining session's change as it was before. Both lists are worked out. */
-export function jumpsKeepingChanges(
-  before: readonly (Counted & WorkedOutFacts)[],
-  remaining: readonly (Counted & WorkedOutFacts)[],
-): Mark[] {
-  const now = new Map(remaining.map((session) => [session.id, session]));
-  return before.flatMap((session) => {
-    const { wordsAdded, changeUnknown } = now.get(session.id) ?? session;
-    const isSame = wordsAdded === session.wordsAdded && changeUnknown === session.changeUnknown;
-    return isSame ? [] : jumpOf({ ...session, countJumped: session.changeUnknown ?? false });
+/** The sessions whose change has moved. Both lists are worked out, and `after` begins with those of `before`. */
+export function knockOnsBetween<S extends WorkedOut>(before: readonly S[], after: readonly WorkedOut[]) {
+  return before.flatMap((session, index) => {
+    const { wordsAdded, changeUnknown } = after[index]!;
+    const moves = wordsAdded !== session.wordsAdded || changeUnknown !== session.changeUnknown;
+    return moves ? { session, change: changeUnknown ? null : wordsAdded } : [];
   });
 }

@@ -1,5 +1,5 @@
 import { PREFERENCE_NAMES, updatedAtOf } from '../account/preferences';
-import { byDraftOrder, type DraftedProject } from '../drafts/drafts';
+import { byDraftOrder, NO_TARGETS, type DraftedProject } from '../drafts/drafts';
 import { isImported } from '../imported-versions';
 import { PROJECT_DEFAULTS, type Draft, type Project, type Session, type Task } from '../records';
 import { titleKey, type History } from './history';
@@ -15,14 +15,6 @@ export function projectTitled<P extends Project>(projects: P[], title: string): 
   const same = projects.filter((project) => titleKey(project.title) === titleKey(title));
   return same.find(({ status }) => status !== 'archived') ?? same[0];
 }
-
-const NO_TARGETS = {
-  targetWords: null,
-  startCount: 0,
-  ...PROJECT_DEFAULTS,
-  dailyGoalWords: null,
-  deadline: null,
-};
 
 /** Null for a project that the file names and the writer has deleted. */
 function projectFor({ plan, account, choices, clock }: Planning, history: History): DraftedProject | null {
@@ -41,7 +33,8 @@ function projectFor({ plan, account, choices, clock }: Planning, history: Histor
     if (!choices.bringBack) return null;
   }
   const createdAt = Math.min(history.entries[0]?.session.startAt ?? Infinity, clock.now);
-  return { ...NO_TARGETS, id, title, status: 'active', createdAt, updatedAt, deletedAt: null, drafts: [] };
+  const times = { createdAt, updatedAt, deletedAt: null };
+  return { ...NO_TARGETS, ...PROJECT_DEFAULTS, ...times, id, title, status: 'active', drafts: [] };
 }
 
 /** Rows that name the chosen project and rows that name none are one history of it. */

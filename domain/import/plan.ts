@@ -5,7 +5,7 @@ import type { Draft, LoggedSession, Project, Session, Task } from '../records';
 import type { KnockOn } from '../sessions/count-history';
 import { workOutManuscript } from '../sessions/manuscript';
 import type { Resolved } from './ids';
-import type { Mark } from './jumps';
+import { knockOnsBetween, type Mark } from './jumps';
 import type { Notices } from './problems';
 
 /** What an import needs to know of the account. */
@@ -75,16 +75,11 @@ export function planProject(
   const known = account.sessions.get(added.project.id) ?? [];
   const before = stored && workOutManuscript(stored, known);
   const after = workOutManuscript(added.project, [...known, ...added.sessions]);
-  const knockOns = (before?.sessions ?? []).flatMap((session, index) => {
-    const { wordsAdded, changeUnknown } = after.sessions[index]!;
-    const moves = wordsAdded !== session.wordsAdded || changeUnknown !== session.changeUnknown;
-    return moves ? { session, change: changeUnknown ? null : wordsAdded } : [];
-  });
   return {
     ...added,
     before: before ? { ...stored, total: before.total } : null,
     total: after.total,
-    knockOns,
+    knockOns: knockOnsBetween(before?.sessions ?? [], after.sessions),
     marks: [],
   };
 }

@@ -4,3 +4,8 @@ import { MOST_SESSION_WORDS } from '../records';
 export function storableChange(change: number): number {
   return Math.max(-MOST_SESSION_WORDS, Math.min(MOST_SESSION_WORDS, change));
 }
+
+export function storable<S extends { wordsAdded: number }>(session: S): S {
+  const wordsAdded = storableChange(session.wordsAdded);
+  return wordsAdded === session.wordsAdded ? session : { ...session, wordsAdded };
+}

@@ -178,6 +178,20 @@ describe.each(['before the Undo', 'just after it', 'once the Undo has synced'])(
   },
 );
 
+test('without a subscription, sync goes on, and the rest of an Undo waits for one', async () => {
+  const [phone, tablet] = await openDevices(server, 2);
+  const receipt = await importCsv(phone.store, longLog(2));
+  await settle(phone, tablet);
+  const [{ sessions }] = await manuscriptsOf(tablet.store);
+  await tablet.save('sessions', { ...(await tablet.find('sessions', sessions[1])), notes: 'Mine' });
+  await undoImport(phone.store, receipt);
+  await phone.billing.expireNow();
+  await settle(tablet, phone);
+  await phone.billing.purchase('yearly');
+  await settle(phone, tablet);
+  expect(await manuscriptsOf(tablet.store)).toMatchObject([{ changes: [sessions[1].wordsAdded] }]);
+});
+
 test('a count that was logged in view of an Undo goes on following', async () => {
   const [phone, tablet] = await openDevices(server, 2);
   const project = aProject({ title: 'Log', startCount: 0 });

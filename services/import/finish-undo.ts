@@ -1,5 +1,5 @@
 import type { DraftedProject } from '@/domain/drafts/drafts';
-import { jumpsKeepingChanges } from '@/domain/import/jumps';
+import { jumpOf, knockOnsBetween } from '@/domain/import/jumps';
 import { isImported } from '@/domain/imported-versions';
 import type { LoggedSession, Session } from '@/domain/records';
 import { workOutManuscript } from '@/domain/sessions/manuscript';
@@ -10,7 +10,7 @@ import { recordOfRow } from '../database/rows';
 import { readSetting, writeSetting } from '../database/settings';
 import type { Scope, Store } from '../database/store';
 import { changeRecords, type RecordWriter } from '../database/write';
-import { countHeld, LAST_UNDO, readManuscripts, type ImportedProject } from './undo-import';
+import { countHeld, LAST_UNDO, readImportedProjects, type ImportedProject } from './undo-import';
 
 // An Undo cannot see what other devices have built on the import. It keeps the figures of that work as it arrives.
 
@@ -50,27 +50,26 @@ async function keepFigures({ transaction, amend }: RecordWriter): Promise<void> 
   if (!undo) return;
   const arrived = new Set(undo.arrived);
   const removed = await readRemoved(transaction);
-  const manuscripts = await readManuscripts(transaction);
 
-  for (const imported of undo.receipt.projects.filter(({ id }) => manuscripts.has(id))) {
-    const { project, sessions } = manuscripts.get(imported.id)!;
+  for (const { imported, project, sessions } of await readImportedProjects(transaction, undo.receipt)) {
+    const late = sessions.filter(({ id }) => arrived.has(id));
     const before = asImported(project, imported);
     const held = (among: LoggedSession[]) => countHeld(among, project.startCountAt, before.startCountAt);
-    const holdsMore =
-      held(sessions.filter(({ id }) => arrived.has(id))) > 0 && held(sessions) > (imported.held ?? 0);
+    const holdsMore = held(late) > 0 && held(sessions) > (imported.held ?? 0);
     const { startCountAt } = holdsMore ? before : project;
     if (holdsMore) await amend('projects', project.id, { startCountAt });
 
     const withRemoved = [...sessions, ...removed.filter(({ projectId }) => projectId === project.id)];
-    const was = workOutManuscript(before, withRemoved).sessions;
-    const is = workOutManuscript({ ...project, startCountAt }, sessions).sessions;
-    // A count is stored with the change that its writer saw, which tells whether the import was there for them.
-    const builtOnImport = sessions.flatMap(({ id, wordsAdded: seen }, at) =>
-      arrived.has(id) && Math.abs(seen - was[at]!.wordsAdded) < Math.abs(seen - is[at]!.wordsAdded)
-        ? was[at]!
-        : [],
+    const knockOns = knockOnsBetween(
+      workOutManuscript(before, withRemoved).sessions.slice(0, sessions.length),
+      workOutManuscript({ ...project, startCountAt }, sessions).sessions,
     );
-    for (const { id, ...mark } of jumpsKeepingChanges(builtOnImport, is)) await amend('sessions', id, mark);
+    for (const { session, change } of knockOns) {
+      // A count is stored with the change that its writer saw, which tells whether the import was there for them.
+      const seen = late.find(({ id }) => id === session.id)?.wordsAdded;
+      if (seen !== undefined && Math.abs(seen - session.wordsAdded) < Math.abs(seen - (change ?? 0)))
+        await amend('sessions', session.id, jumpOf(session));
+    }
   }
   await writeSetting(transaction, LAST_UNDO, removed.length > 0 ? { ...undo, arrived: [] } : null);
 }

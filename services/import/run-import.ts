@@ -5,21 +5,16 @@ import type { Pause } from '@/domain/import/pause';
 import { agreedOf, type Choices, type ProjectPlan } from '@/domain/import/plan';
 import { planImport } from '@/domain/import/plan-import';
 import type { Content } from '@/domain/import/read-file';
-import { CHILD_KINDS, type Records } from '@/domain/records';
-import { storableChange } from '@/domain/sessions/storable-change';
+import { CHILD_KINDS } from '@/domain/records';
+import { storable } from '@/domain/sessions/storable-change';
 
 import { writeSetting } from '../database/settings';
 import { inTransaction, type Store } from '../database/store';
+import { changeRecords } from '../database/write';
 import { requireWholeAccount } from '../export/whole-account';
 import { readAccount } from './read-account';
 import { countHeld, LAST_IMPORT, LAST_UNDO, type ImportReceipt } from './undo-import';
-import {
-  changeAsImport,
-  putImported,
-  putPreferences,
-  queueImported,
-  type ImportWriter,
-} from './write-imported';
+import { putImported, putPreferences, queueImported, type ImportWriter } from './write-imported';
 
 export interface ImportRequest {
   fileName: string;
@@ -46,23 +41,20 @@ async function withLargeCache({ db }: Store, work: () => Promise<void>) {
   await work().finally(() => sql`pragma cache_size = ${sql.lit(rows[0]!.cache_size)}`.execute(db));
 }
 
-const storable = (record: Records[(typeof CHILD_KINDS)[number]]) =>
-  'wordsAdded' in record && record.wordsAdded !== storableChange(record.wordsAdded)
-    ? { ...record, wordsAdded: storableChange(record.wordsAdded) }
-    : record;
-
 async function writeProject(writer: ImportWriter, plan: ProjectPlan, onWritten: (sessions: number) => void) {
-  const { update } = writer;
+  const { amend } = writer;
   const { drafts: _drafts, ...project } = plan.project;
   const { id, startCount, startCountAt } = project;
   if (!plan.before) await putImported(writer, 'projects', [project]);
   else if (plan.before.startCount !== startCount || plan.before.startCountAt !== startCountAt) {
-    await update('projects', id, { startCount, startCountAt });
+    await amend('projects', id, { startCount, startCountAt });
   }
-  for (const { id: sessionId, ...mark } of plan.marks) await update('sessions', sessionId, mark);
+  for (const mark of plan.marks) await amend('sessions', mark.id, mark);
   for (const kind of CHILD_KINDS) {
     for (let start = 0; start < plan[kind].length; start += STEP_ROWS) {
-      const step = plan[kind].slice(start, start + STEP_ROWS).map(storable);
+      const step = plan[kind]
+        .slice(start, start + STEP_ROWS)
+        .map((each) => ('wordsAdded' in each ? storable(each) : each));
       await putImported(writer, kind, step);
       if (kind === 'sessions') onWritten(step.length);
     }
@@ -76,7 +68,8 @@ export function runImport(
   pause: Pause,
   onProgress: (share: number) => void = () => {},
 ): Promise<ImportReceipt | null> {
-  return changeAsImport(store, async (writer, transaction) => {
+  return changeRecords(store, async (writer) => {
+    const { transaction } = writer;
     await requireWholeAccount(transaction);
     const account = await readAccount(transaction, rules.timeZone);
     const plan = await planImport(content, account, choices, { ...rules, now: store.now() }, pause);

@@ -2,17 +2,18 @@ import { sql } from 'kysely';
 
 import type { Preferences } from '@/domain/account/preferences';
 import type { DraftedProject } from '@/domain/drafts/drafts';
-import { jumpsKeepingChanges, type Mark } from '@/domain/import/jumps';
+import { jumpOf, knockOnsBetween, type Mark } from '@/domain/import/jumps';
 import { CHILD_KINDS, type Kind, type LoggedSession } from '@/domain/records';
 import { countedAtOf } from '@/domain/sessions/counts';
 import { workOutManuscript } from '@/domain/sessions/manuscript';
 
+import { requireSubscription } from '../account/access';
 import { readProjects } from '../database/reads';
 import { readSessionsByProject } from '../database/session-log';
 import { defineSetting, readSetting, writeSetting } from '../database/settings';
 import type { Store } from '../database/store';
-import type { RecordWriter } from '../database/write';
-import { changeAsImport, putPreferences } from './write-imported';
+import { changeRecords, type RecordWriter } from '../database/write';
+import { putPreferences } from './write-imported';
 
 /** What an import changed of a project, besides adding to it. Format 2 lacks the optional fields. */
 export interface ImportedProject {
@@ -91,54 +92,58 @@ function startCountRestored(
   };
 }
 
-export async function readManuscripts(transaction: Store) {
+/** Those of the import's projects that are still there. */
+export async function readImportedProjects(transaction: Store, receipt: ImportReceipt) {
   // Only the order of counts matters here, which no zone changes.
   const sessions = await readSessionsByProject(transaction, 'UTC');
-  const projects = await readProjects(transaction);
-  return new Map(
-    projects.map((project) => [project.id, { project, sessions: sessions.get(project.id) ?? [] }]),
-  );
+  return (await readProjects(transaction)).flatMap((project) => {
+    const imported = receipt.projects.find(({ id }) => id === project.id);
+    return imported ? { imported, project, sessions: sessions.get(project.id) ?? [] } : [];
+  });
 }
 
 /** Returns how many sessions it removed. */
-async function undoRecords(
-  { transaction, update, remove }: RecordWriter,
-  { projects, writtenAt }: ImportReceipt,
-) {
-  const before = await readManuscripts(transaction);
-  const removed = await readUnedited(transaction, 'sessions', writtenAt);
-  await remove('sessions', removed);
-  for (const kind of ['tasks', 'drafts'] as const)
-    await remove(kind, await readUnedited(transaction, kind, writtenAt));
-  const after = await readManuscripts(transaction);
+async function undoRecords({ transaction, update, remove }: RecordWriter, receipt: ImportReceipt) {
+  const projects = await readImportedProjects(transaction, receipt);
+  async function removeUnedited(kind: Kind) {
+    const ids = await readUnedited(transaction, kind, receipt.writtenAt);
+    await remove(kind, ids);
+    return new Set(ids);
+  }
+  await removeUnedited('tasks');
+  const removedDrafts = await removeUnedited('drafts');
+  const removed = await removeUnedited('sessions');
 
-  for (const imported of projects.filter(({ id }) => after.has(id))) {
-    const { project, sessions } = after.get(imported.id)!;
-    const restored = startCountRestored(project, imported, sessions);
+  for (const { imported, project, sessions } of projects) {
+    const remaining = sessions.filter(({ id }) => !removed.has(id));
+    const restored = startCountRestored(project, imported, remaining);
     if (Object.keys(restored).length > 0) await update('projects', project.id, restored);
-    const was = before.get(project.id)!;
-    const marks = jumpsKeepingChanges(
-      workOutManuscript(was.project, was.sessions).sessions,
-      workOutManuscript({ ...project, ...restored }, sessions).sessions,
+    const drafts = project.drafts.filter(({ id }) => !removedDrafts.has(id));
+    const knockOns = knockOnsBetween(
+      workOutManuscript(project, sessions).sessions.filter(({ id }) => !removed.has(id)),
+      workOutManuscript({ ...project, ...restored, drafts }, remaining).sessions,
     );
-    // What the import moved goes back to what it was before.
-    const moved = new Set(imported.moved);
-    for (const { id, ...mark } of marks) if (!moved.has(id)) await update('sessions', id, mark);
-    const starts = new Map(sessions.map(({ id, wordsStart }) => [id, wordsStart]));
+    for (const { session } of knockOns) {
+      // What the import moved goes back to what it was before.
+      if (!imported.moved?.includes(session.id)) await update('sessions', session.id, jumpOf(session));
+    }
     for (const { id, wordsStart } of imported.fixedStarts) {
-      if (starts.get(id) === wordsStart)
+      if (remaining.some((session) => session.id === id && session.wordsStart === wordsStart))
         await update('sessions', id, { wordsStart: null, countJumped: false });
     }
   }
-  for (const id of await readUnedited(transaction, 'projects', writtenAt)) {
+  for (const id of await readUnedited(transaction, 'projects', receipt.writtenAt)) {
     if (await isEmpty(transaction, id)) await remove('projects', [id]);
   }
-  return removed.length;
+  return removed.size;
 }
 
 /** Takes back what the last import added and nobody has edited, and returns how many sessions that was. */
 export function undoImport(store: Store, { writtenAt }: Pick<ImportReceipt, 'writtenAt'>): Promise<number> {
-  return changeAsImport(store, async (writer, transaction) => {
+  // With no clock, each change outranks only the version that it is made to.
+  return changeRecords({ ...store, now: () => 0 }, async (writer) => {
+    const { transaction } = writer;
+    await requireSubscription({ ...transaction, now: store.now });
     const receipt = await readSetting(transaction, LAST_IMPORT);
     if (receipt?.writtenAt !== writtenAt)
       throw new Error('Only the last import can be undone, and only once.');

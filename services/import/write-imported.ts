@@ -9,24 +9,11 @@ import {
 import { FIRST_REAL_VERSION, isImported } from '@/domain/imported-versions';
 import type { Kind, Records } from '@/domain/records';
 
-import { requireSubscription } from '../account/access';
 import { PROFILE, readProfile } from '../account/profile';
 import { rowOfRecord } from '../database/rows';
 import { writeSetting } from '../database/settings';
 import type { Store } from '../database/store';
-import { changeRecords, type RecordWriter } from '../database/write';
-
-/** The write path with no clock, so that a change outranks only the version that it is made to. */
-export function changeAsImport<T>(
-  store: Store,
-  work: (writer: RecordWriter, transaction: Store) => Promise<T>,
-) {
-  return changeRecords({ ...store, now: () => 0 }, async (writer) => {
-    const transaction = { ...writer.transaction, now: store.now };
-    await requireSubscription(transaction);
-    return work(writer, transaction);
-  });
-}
+import type { RecordWriter } from '../database/write';
 
 export interface ImportWriter extends RecordWriter {
   /** Tells this import from one that comes along with another account's history. */

@@ -2,7 +2,7 @@ import { changesByFact } from '@/domain/facts';
 import type { SessionContext, SessionFormValues } from '@/domain/forms/session-form';
 import type { SessionSave } from '@/domain/forms/session-reading';
 import type { SideEffects } from '@/domain/sessions/marks';
-import { storableChange } from '@/domain/sessions/storable-change';
+import { storable } from '@/domain/sessions/storable-change';
 
 import { defineSetting, writeSetting } from '../database/settings';
 import type { Store } from '../database/store';
@@ -11,11 +11,6 @@ import { UNSAVED, removeUnsaved } from '../unsaved/unsaved-forms';
 import { rememberSubject, TIMER } from '../timer/timer';
 
 export const LAST_TIME_WAY = defineSetting<SessionFormValues['timeBy']>('lastTimeWay', 'minutes');
-
-const storable = <S extends { wordsAdded: number }>(session: S): S => ({
-  ...session,
-  wordsAdded: storableChange(session.wordsAdded),
-});
 
 async function storeSideEffects({ put, amend, transaction }: RecordWriter, { marked, entry }: SideEffects) {
   for (const { id, wordsStart, wordsEnd, wordsAdded, countJumped } of marked)
