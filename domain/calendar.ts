@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from './time-units';
-import { wallTime } from './time-zones';
+import { instantOfWallTime, wallTime } from './time-zones';
 
 /** A calendar date, counted from 1970-01-01. Tomorrow is `day + 1`, however long today lasts. */
 export type Day = number;
@@ -36,6 +36,9 @@ export function dayOfWallTime(wall: number, dayEndHour: number): Day {
 export function wallStartOfDay(day: Day, dayEndHour: number): number {
   return day * DAY_MS + dayEndHour * HOUR_MS;
 }
+
+export const startOfDay = (day: Day, { timeZone, dayEndHour }: DayRules) =>
+  instantOfWallTime(wallStartOfDay(day, dayEndHour), timeZone);
 
 export function dayOf(instant: number, { timeZone, dayEndHour }: DayRules): Day {
   return dayOfWallTime(wallTime(instant, timeZone), dayEndHour);

@@ -1,4 +1,4 @@
-import { KINDS, RECORD_FIELDS, type Kind, type RecordInput, type Records } from './records';
+import { byKind, RECORD_FIELDS, type Kind, type RecordInput, type Records } from './records';
 
 /** Fields that state one fact together: two devices' halves of it would make a third, perhaps an invalid one. */
 const JOINT_FACTS: { [K in Kind]: Record<string, (keyof Records[K])[]> } = {
@@ -26,7 +26,7 @@ function listFacts(kind: Kind): Fact[] {
 }
 
 /** What an edit changes, and sync merges, as a whole. A field that is not joined to others is a fact by itself. */
-export const FACTS = Object.fromEntries(KINDS.map((kind) => [kind, listFacts(kind)])) as Record<Kind, Fact[]>;
+export const FACTS = byKind(listFacts);
 
 type Fields = Record<string, unknown>;
 

@@ -4,14 +4,7 @@ import { DAY_MS, HOUR_MS } from './time-units';
  * All that the device's locale decides. Names, the calendar and digits are the app's own, since its sentences
  * are English and its months Gregorian. Each habit is read from a sample, as Hermes ignores some `Intl` options.
  */
-export interface LocaleHabits {
-  wholeNumber: Intl.NumberFormat;
-  twoDecimals: Intl.NumberFormat;
-  monthFirst: boolean;
-  twelveHours: boolean;
-}
-
-function readHabits(): LocaleHabits {
+function readHabits() {
   const sample = (options: Intl.DateTimeFormatOptions, wall: number) =>
     new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' }).format(wall);
   const thirteen = new Intl.NumberFormat().format(13);
@@ -24,9 +17,9 @@ function readHabits(): LocaleHabits {
   };
 }
 
-let habits: LocaleHabits | undefined;
+let habits: ReturnType<typeof readHabits> | undefined;
 
 /** Formatters are slow to build on a phone, so this is done once, when first needed. */
-export function localeHabits(): LocaleHabits {
+export function localeHabits() {
   return (habits ??= readHabits());
 }

@@ -55,14 +55,17 @@ export const draftFields = z.object({
   ...changeTimes,
 });
 
+export function checkDraft(draft: { goal: string; targetWords: number | null }, context: z.RefinementCtx) {
+  if (draft.goal !== 'write' && draft.targetWords === null)
+    context.addIssue({
+      code: 'custom',
+      path: ['targetWords'],
+      message: 'A revision or a cut needs a target.',
+    });
+}
+
 /** A draft after the first. */
-const draftSchema = draftFields.refine(
-  ({ goal, targetWords }) => goal === 'write' || targetWords !== null,
-  {
-    path: ['targetWords'],
-    error: 'A revision or a cut needs a target.',
-  },
-);
+const draftSchema = draftFields.superRefine(checkDraft);
 
 export const taskSchema = z.object({
   id,
@@ -129,7 +132,10 @@ export function timingProblem(times: Timed): { field: keyof Timed; message: stri
   return null;
 }
 
-export const sessionSchema = sessionFields.superRefine((session, context) => {
+type TiedField = 'wordsStart' | 'wordsEnd' | 'wordsAdded' | 'countJumped' | 'latitude' | 'longitude';
+
+/** The rules that span fields. */
+export function checkSession(session: Timed & Pick<Session, TiedField>, context: z.RefinementCtx) {
   const complain = (field: string, message: string) =>
     context.addIssue({ code: 'custom', path: [field], message });
   const timing = timingProblem(session);
@@ -142,7 +148,9 @@ export const sessionSchema = sessionFields.superRefine((session, context) => {
   if ((session.latitude === null) !== (session.longitude === null)) {
     complain('latitude', 'A location needs both a latitude and a longitude.');
   }
-});
+}
+
+export const sessionSchema = sessionFields.superRefine(checkSession);
 
 export type Project = z.output<typeof projectSchema>;
 export type Draft = z.output<typeof draftSchema>;
@@ -160,6 +168,9 @@ export type Kind = keyof Records;
 /** Parents first. */
 export const KINDS = ['projects', 'drafts', 'tasks', 'sessions'] as const;
 export const CHILD_KINDS = ['drafts', 'tasks', 'sessions'] as const;
+
+export const byKind = <T>(make: (kind: Kind) => T) =>
+  Object.fromEntries(KINDS.map((kind) => [kind, make(kind)])) as Record<Kind, T>;
 
 export const RECORD_NOUNS = {
   projects: 'project',
@@ -181,6 +192,8 @@ export const RECORD_SCHEMAS: { [K in Kind]: z.ZodType<Records[K]> } = {
   tasks: taskSchema,
   sessions: sessionSchema,
 };
+
+export const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
 
 /** A record as the writer states it; the write path adds the times of change. */
 export type RecordInput<R> = Omit<R, 'updatedAt' | 'deletedAt'>;

@@ -30,8 +30,7 @@ export type SupportForm = z.output<typeof supportFormSchema>;
 export type Diagnostics = z.output<typeof diagnosticsSchema>;
 export type SupportRequest = z.output<typeof supportRequestSchema>;
 
-export interface SupportMessage extends SupportForm {
-  id: string;
+export interface SupportMessage extends SupportRequest {
   status: 'queued' | 'sent' | 'failed';
   ticketId: string | null;
   /** Why the server refused a failed message. */

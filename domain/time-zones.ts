@@ -1,3 +1,4 @@
+import { bisect } from './sessions/bisect';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './time-units';
 import { namesOfZone } from './zone-names';
 
@@ -68,15 +69,11 @@ function changeWithin(zone: Zone, span: number): number {
   const known = zone.changes.get(span);
   if (known !== undefined) return known;
   const before = offsetAtSpan(zone, span);
-  let low = span * SPAN_MS;
-  let high = low + SPAN_MS;
-  while (high - low > SECOND_MS) {
-    const middle = low + Math.floor((high - low) / 2 / SECOND_MS) * SECOND_MS;
-    if (lookUpOffset(zone, middle) === before) low = middle;
-    else high = middle;
-  }
-  zone.changes.set(span, high);
-  return high;
+  const instantAt = (second: number) => span * SPAN_MS + second * SECOND_MS;
+  const seconds = { length: SPAN_MS / SECOND_MS };
+  const change = instantAt(bisect(seconds, (_, second) => lookUpOffset(zone, instantAt(second)) !== before));
+  zone.changes.set(span, change);
+  return change;
 }
 
 /** Follows travel, since each new formatter asks the system. The name is a known zone from then on. */

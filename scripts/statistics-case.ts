@@ -6,7 +6,7 @@ import { WEEK_STARTS, calendarAt, isoOfDay, type Day } from '../domain/calendar'
 import { byDraftOrder } from '../domain/drafts/drafts';
 import { instant } from '../domain/field-rules';
 import { byPhase } from '../domain/phases';
-import { draftFields, projectSchema, sessionFields, timingProblem } from '../domain/records';
+import { checkDraft, checkSession, draftFields, projectSchema, sessionFields } from '../domain/records';
 import { withWallStart } from '../domain/sessions/days';
 import { workOutManuscript } from '../domain/sessions/manuscript';
 import { findingsOf } from '../domain/statistics/findings';
@@ -59,18 +59,9 @@ const caseSession = z
     longitude: session.longitude.default(null),
     deletedAt: time.nullable().default(null),
   })
-  .refine(({ latitude, longitude }) => (latitude === null) === (longitude === null), {
-    path: ['latitude'],
-    error: 'Give both a latitude and a longitude, or neither.',
-  })
-  .refine(({ countJumped, wordsEnd }) => !countJumped || wordsEnd !== null, {
-    path: ['countJumped'],
-    error: 'A jump needs words at end.',
-  })
   .superRefine(
-    (times, context) => {
-      const problem = times.deletedAt === null && timingProblem(times);
-      if (problem) context.addIssue({ code: 'custom', path: [problem.field], message: problem.message });
+    (session, context) => {
+      if (session.deletedAt === null) checkSession(withTypedChange(session), context);
     },
     { when: ({ issues }) => issues.length === 0 },
   );
@@ -89,10 +80,7 @@ const caseDraft = z
     startedAt: time,
     deletedAt: time.nullable().default(null),
   })
-  .refine(({ goal, targetWords }) => goal === 'write' || targetWords !== null, {
-    path: ['targetWords'],
-    error: 'A revision or a cut needs a target.',
-  });
+  .superRefine(checkDraft);
 
 const listOf = <Item extends z.ZodType>(item: Item) =>
   z
@@ -147,7 +135,7 @@ const live = <R extends { id?: string; deletedAt: number | null }>(records: R[])
     .map((record, index) => ({ ...record, id: record.id ?? String(index).padStart(9, '0') }))
     .filter(({ deletedAt }) => deletedAt === null);
 
-function withTypedChange<S extends StatisticsCase['sessions'][number]>(session: S): S {
+function withTypedChange<S extends Record<'wordsStart' | 'wordsEnd', number | null>>(session: S): S {
   const { wordsStart, wordsEnd } = session;
   return wordsStart === null || wordsEnd === null
     ? session

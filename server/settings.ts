@@ -18,18 +18,15 @@ export const SETTINGS_HELP = `  PORT                Default ${DEFAULT_BACKEND_PO
   TRUST_PROXY         The addresses of your reverse proxies, separated by commas
   ACCOUNT_STORAGE_MB  How much one account may store; default ${DEFAULT_ACCOUNT_STORAGE_MB}`;
 
-const NOT_A_PORT = 'must be a whole number from 0 to 65535';
-const NOT_A_SIZE = 'must be a whole number, 1 or more';
-
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const settingsSchema = z
   .object({
     PORT: z.coerce
-      .number(NOT_A_PORT)
-      .int(NOT_A_PORT)
-      .min(0, NOT_A_PORT)
-      .max(65535, NOT_A_PORT)
+      .number('must be a whole number from 0 to 65535')
+      .int()
+      .min(0)
+      .max(65535)
       .default(DEFAULT_BACKEND_PORT),
     HOST: z.string().default('localhost'),
     DATA_DIR: z
@@ -49,9 +46,9 @@ const settingsSchema = z
       .refine((text) => emailSchema.safeParse(text).success, 'must be an e-mail address')
       .optional(),
     ACCOUNT_STORAGE_MB: z.coerce
-      .number(NOT_A_SIZE)
-      .int(NOT_A_SIZE)
-      .min(1, NOT_A_SIZE)
+      .number('must be a whole number, 1 or more')
+      .int()
+      .min(1)
       .default(DEFAULT_ACCOUNT_STORAGE_MB),
     TRUST_PROXY: z
       .string()

@@ -8,8 +8,7 @@ import { postgresDialect } from './database/postgres';
 import { sqliteDialect } from './database/sqlite';
 import { sqliteStorage, STORAGE_ELSEWHERE } from './database/storage';
 import { buildApp, listen } from './http/app';
-import { createMailer, mailBySmtp } from './mail/mail';
-import { mailToFiles } from './mail/mail-files';
+import { createMailer } from './mail/mail';
 import { scheduleMaintenance } from './maintenance';
 import { MB, type Settings } from './settings';
 
@@ -28,19 +27,15 @@ async function openStorage({ DATABASE_URL, DATA_DIR }: Settings) {
   return { db, storage: sqliteStorage(db, DATA_DIR), place: file };
 }
 
-function chooseMail({ SMTP_URL, DATA_DIR, SUPPORT_EMAIL: supportEmail = 'support@localhost' }: Settings) {
-  const folder = join(DATA_DIR, 'mail');
-  const deliver = SMTP_URL ? mailBySmtp(SMTP_URL, supportEmail) : mailToFiles(folder);
-  const way = SMTP_URL ? 'sent by SMTP' : `written to ${folder}`;
-  return { supportEmail, mailer: createMailer(deliver, folder), way };
-}
-
 export async function startServer(settings: Settings, webRoot?: string) {
   const { place, ...stored } = await openStorage(settings);
-  const { way, ...mail } = chooseMail(settings);
+  const { SMTP_URL, SUPPORT_EMAIL: supportEmail = 'support@localhost' } = settings;
+  const mailFolder = join(settings.DATA_DIR, 'mail');
+  const way = SMTP_URL ? 'sent by SMTP' : `written to ${mailFolder}`;
   const context: Context = {
     ...stored,
-    ...mail,
+    supportEmail,
+    mailer: createMailer(SMTP_URL, supportEmail, mailFolder),
     storageLimitBytes: settings.ACCOUNT_STORAGE_MB * MB,
     now: Date.now,
   };

@@ -4,13 +4,14 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useUnsavedForm } from '@/components/unsaved/use-unsaved-form';
 import { useCalendar } from '@/contexts/calendar-context';
 import { useStore } from '@/contexts/store-context';
-import type {
-  SessionContext,
-  SessionFormValues,
-  SessionInput,
-  SessionOrigin,
+import {
+  sessionFormValues,
+  type SessionContext,
+  type SessionFormValues,
+  type SessionInput,
+  type SessionOrigin,
 } from '@/domain/forms/session-form';
-import { linkedChanges, openingValues } from '@/domain/forms/session-links';
+import { linkedChanges } from '@/domain/forms/session-links';
 import { sessionForm } from '@/domain/forms/session-reading';
 import { useProjects, useSessionLog, useSetting } from '@/hooks/records';
 import { LAST_TIME_WAY } from '@/services/sessions/store-session';
@@ -35,7 +36,7 @@ export function useSessionForm(origin: SessionOrigin, original: SessionInput) {
     name: 'sessions',
     id: origin === 'manual' ? undefined : original.id,
     schema: sessionForm(context),
-    values: openingValues(context),
+    values: sessionFormValues(context),
   });
   useLinkedFields(unsaved.form, context);
   return { context, unsaved };

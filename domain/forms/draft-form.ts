@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dayOf, dayOfIso, wallStartOfDay, type Calendar, type Day } from '../calendar';
+import { dayOf, dayOfIso, startOfDay, type Calendar, type Day } from '../calendar';
 import { currentDraftOf, draftsOf, type DraftedProject, type DraftGoal } from '../drafts/drafts';
 import type { DraftFields } from '../drafts/new-draft';
 import { beganOverTarget } from '../drafts/offers';
@@ -9,7 +9,6 @@ import { formatCount } from '../format';
 import { draftFields, type Draft, type LoggedSession } from '../records';
 import { countedAtOf } from '../sessions/counts';
 import { MINUTE_MS } from '../time-units';
-import { instantOfWallTime } from '../time-zones';
 import { textOfCount } from './count-text';
 import { optionalDayUpTo, startCountText, TARGET_NEEDED, targetFields, targetTexts } from './target-fields';
 
@@ -36,10 +35,8 @@ function startNow({ project, sessions, now }: DraftContext): number {
 /** What the draft is and when it starts, which is all that can move a session or the total. */
 export function draftStartForm(context: DraftContext) {
   const { project, saved, calendar } = context;
-  const startOn = (day: Day | null) => {
-    if (day !== null) return instantOfWallTime(wallStartOfDay(day, calendar.dayEndHour), calendar.timeZone);
-    return saved?.startedAt ?? startNow(context);
-  };
+  const startOn = (day: Day | null) =>
+    day === null ? (saved?.startedAt ?? startNow(context)) : startOfDay(day, calendar);
   const others = draftsOf(project).filter(({ id }) => id !== saved?.id);
   return z.object({
     goal: draftFields.shape.goal,

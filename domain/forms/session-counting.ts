@@ -38,7 +38,9 @@ export interface Counting {
   outcome: CountOutcome;
   marked: LoggedSession[];
   start?: Pick<Project, 'startCount' | 'startCountAt'>;
+  /** The draft that begins with it. */
   draft?: RecordInput<Draft>;
+  /** Nothing is to be stored before the writer has said whether the words are in this start count. */
   askAbout?: number;
 }
 

@@ -78,9 +78,10 @@ export const NO_ANSWERS = {
 };
 
 export function sessionFormValues(context: SessionContext): SessionFormValues {
-  const { original } = context;
+  const { origin, original, lastTimeWay } = context;
   return {
     ...timeTexts(original, timeContextOf(context)),
+    ...(origin === 'manual' && { timeBy: lastTimeWay }),
     ...wordTexts(original),
     projectId: original.projectId,
     phase: original.phase,

@@ -1,12 +1,8 @@
-import { NO_ANSWERS, sessionFormValues, type SessionContext, type SessionFormValues } from './session-form';
+import { fieldReader } from './field-reader';
+import { NO_ANSWERS, timeContextOf, type SessionContext, type SessionFormValues } from './session-form';
 import { readSessionForm } from './session-reading';
+import { minuteTexts, readTimes, type TimeTexts } from './session-times';
 import { asChange, asTotals } from './session-words';
-import { linkedTimes, openingTimes } from './time-links';
-
-export function openingValues(context: SessionContext): SessionFormValues {
-  const values = sessionFormValues(context);
-  return { ...values, ...openingTimes(values, context) };
-}
 
 /** The other fields that move when the writer changes one, from `before` to `after`. */
 export function linkedChanges(
@@ -25,5 +21,9 @@ export function linkedChanges(
   }
   if (after.wordsEnd !== before.wordsEnd) return { startCount: null };
   if (after.wordsStart !== before.wordsStart && after.begins === 'file') return { begins: null };
-  return linkedTimes(before, after, context);
+  if (after.day !== before.day) return { endDate: null };
+  if (before.timeBy !== 'clock' || after.timeBy !== 'minutes') return {};
+  const clock = timeContextOf(context);
+  const times = readTimes(fieldReader<TimeTexts>(before), clock);
+  return times ? { minutes: minuteTexts(times, clock).minutes } : {};
 }

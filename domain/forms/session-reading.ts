@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import { sessionFields, type Draft, type LoggedSession, type Project, type RecordInput } from '../records';
+import { sessionFields, type LoggedSession, type Project } from '../records';
+import { NO_WORDS, type Words } from '../sessions/blank-session';
 import { countHistory, type CountOutcome } from '../sessions/count-history';
 import { removalOf, type SideEffects } from '../sessions/marks';
 import { wordsLeftBy } from '../sessions/untimed-entry';
 import { countText } from './count-text';
 import { fieldReader, type FieldReader } from './field-reader';
-import { countInProject, type Counting, type WorkedOutInput } from './session-counting';
+import { countInProject, type Counting } from './session-counting';
 import {
   chosenFix,
   timeContextOf,
@@ -15,20 +16,14 @@ import {
   type SessionInput,
 } from './session-form';
 import { readTimes, type Times } from './session-times';
-import { NO_WORDS, readWordFields, wordsField, wordsOf, wordsUntouched, type Words } from './session-words';
+import { readWordFields, wordsField, wordsOf, wordsUntouched } from './session-words';
 
 const rules = sessionFields.shape;
 
 /** All that Save stores. */
-export interface SessionSave extends SideEffects {
-  session: WorkedOutInput;
-  start?: Pick<Project, 'startCount' | 'startCountAt'>;
-  /** The draft that begins with it. */
-  draft?: RecordInput<Draft>;
+export interface SessionSave extends SideEffects, Pick<Counting, 'session' | 'start' | 'draft' | 'askAbout'> {
   /** The way for the next form to open in, if that has changed. */
   timeBy?: SessionFormValues['timeBy'];
-  /** Nothing is to be stored before the writer has said whether the words are in this start count. */
-  askAbout?: number;
 }
 
 /** The form as it stands. A part is missing while its fields cannot be read. */

@@ -4,8 +4,8 @@ import { calendarAt } from '../calendar';
 import { durationSeconds, knownSeconds } from '../sessions/measures';
 import { fieldReader } from './field-reader';
 import { manualSession, timeContextOf } from './session-form';
+import { linkedChanges } from './session-links';
 import { readTimes, timeTexts } from './session-times';
-import { linkedTimes } from './time-links';
 
 const at = Date.parse;
 const NOW = at('2027-01-06T12:00:00Z');
@@ -22,7 +22,7 @@ function open(original = morning, dayEndHour = 0) {
     type(fields) {
       for (const [name, value] of Object.entries(fields)) {
         const after = { ...form.values, [name]: value };
-        form.values = { ...after, ...linkedTimes(form.values, after, context) };
+        form.values = { ...after, ...linkedChanges(form.values, after, context) };
       }
       return form;
     },

@@ -1,22 +1,13 @@
 import { z } from 'zod';
 
-import { sessionFields, type Session } from '../records';
+import { sessionFields } from '../records';
+import { NO_WORDS, type Words } from '../sessions/blank-session';
 import { addedOf, cutOf } from '../sessions/counts';
 import { changedFields } from './changed-fields';
 import { countText, readCount, textOfCount } from './count-text';
 import type { FieldReader } from './field-reader';
 
 const rules = sessionFields.shape;
-
-export type Words = Pick<Session, 'wordsStart' | 'wordsEnd' | 'wordsAdded' | 'wordsCut' | 'countJumped'>;
-
-export const NO_WORDS: Words = {
-  wordsStart: null,
-  wordsEnd: null,
-  wordsAdded: 0,
-  wordsCut: null,
-  countJumped: false,
-};
 
 export function wordsOf({ wordsStart, wordsEnd, wordsAdded, wordsCut, countJumped }: Words): Words {
   return { wordsStart, wordsEnd, wordsAdded, wordsCut, countJumped };

@@ -29,7 +29,7 @@ export interface Planning {
 /** Hashing is the slowest part of planning, which each answer repeats. */
 const hashed = new WeakMap<History, { projectId: string; ids: string[] }>();
 
-async function idsOf(history: History, projectId: string, pause: Pause): Promise<string[]> {
+async function rowIdsOf(history: History, projectId: string, pause: Pause): Promise<string[]> {
   if (hashed.get(history)?.projectId !== projectId) {
     const ids: string[] = [];
     await forEachWithPauses(history.entries, pause, ({ key }) =>
@@ -48,7 +48,7 @@ async function placeRows(
   known: readonly LoggedSession[],
 ) {
   const resolved: Resolved[] = [];
-  await forEachWithPauses(await idsOf(history, projectId, pause), pause, (id) =>
+  await forEachWithPauses(await rowIdsOf(history, projectId, pause), pause, (id) =>
     resolved.push(account.resolve(id)),
   );
   const matched = new Set(resolved.filter(({ status }) => status === 'there').map(({ id }) => id));

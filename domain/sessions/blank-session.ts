@@ -1,5 +1,15 @@
 import type { Phase } from '../phases';
-import { SESSION_DEFAULTS } from '../records';
+import { SESSION_DEFAULTS, type Session } from '../records';
+
+export type Words = Pick<Session, 'wordsStart' | 'wordsEnd' | 'wordsAdded' | 'wordsCut' | 'countJumped'>;
+
+export const NO_WORDS: Words = {
+  wordsStart: null,
+  wordsEnd: null,
+  wordsAdded: 0,
+  wordsCut: null,
+  countJumped: false,
+};
 
 export function blankSession(id: string, projectId: string, phase: Phase, timeZone: string) {
   return {
@@ -8,9 +18,7 @@ export function blankSession(id: string, projectId: string, phase: Phase, timeZo
     taskId: null,
     phase,
     pausedSeconds: 0,
-    wordsStart: null,
-    wordsEnd: null,
-    wordsAdded: 0,
+    ...NO_WORDS,
     ...SESSION_DEFAULTS,
     notes: '',
     latitude: null,

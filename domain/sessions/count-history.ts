@@ -1,6 +1,7 @@
 import { gainOf } from '../drafts/drafts';
 import type { LoggedSession, Session } from '../records';
 import { bisect } from './bisect';
+import { NO_WORDS } from './blank-session';
 import {
   byCountOrder,
   countedAtOf,
@@ -143,8 +144,6 @@ function walk(history: CountHistory, added: readonly Placed[], watched: Place[] 
   skipTo(sessions.length);
   return { total: count.total, gained: gainOf(current.goal, draft), steps, reached: [...new Set(reached)] };
 }
-
-const NO_WORDS = { wordsStart: null, wordsEnd: null, wordsAdded: 0, countJumped: false };
 
 /** The count that a session there would follow from, with `added` put in, or null if none is known by then. */
 export function runningCountAt(history: CountHistory, place: Place, added: readonly Counted[] = []) {

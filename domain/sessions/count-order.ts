@@ -1,7 +1,6 @@
-import { dayOf, wallStartOfDay, type Day, type DayRules } from '../calendar';
+import { dayOf, startOfDay, type Day, type DayRules } from '../calendar';
 import type { LoggedSession, Session } from '../records';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time-units';
-import { instantOfWallTime } from '../time-zones';
 import { bisect } from './bisect';
 import { changesCount, placeAt, runningCountAt, slotOf, type CountHistory } from './count-history';
 import { byCountOrder, countedAtOf, type Counted, type Place } from './counts';
@@ -149,8 +148,8 @@ function risingSlot(
  * An entry with no clock counts as late as it can have been: now, or in its day's last hour. There it is a
  * millisecond later for each second since, so that entries made on two offline devices keep their order.
  */
-function latestOnDay(day: Day, { dayEndHour, timeZone }: DayRules, now: number): number {
-  const dayEnd = instantOfWallTime(wallStartOfDay(day + 1, dayEndHour), timeZone);
+function latestOnDay(day: Day, rules: DayRules, now: number): number {
+  const dayEnd = startOfDay(day + 1, rules);
   if (now < dayEnd) return now;
   return dayEnd - HOUR_MS + Math.min(Math.floor((now - dayEnd) / SECOND_MS), HOUR_MS / 2);
 }

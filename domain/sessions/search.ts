@@ -1,4 +1,5 @@
 import type { LoggedSession } from '../records';
+import { bisect } from './bisect';
 
 /** A session's whole note, and its note and place in the form that searches compare. */
 export interface SearchText {
@@ -85,13 +86,5 @@ export function excerptOf(notes: string, terms: readonly string[]): string {
 }
 
 /** Folding changes a text's length, so the place is found again by halving. */
-function unfoldedIndex(text: string, foldedIndex: number): number {
-  let low = 0;
-  let high = text.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (foldForSearch(text.slice(0, middle)).length < foldedIndex) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+const unfoldedIndex = (text: string, foldedIndex: number) =>
+  bisect(text, (_, index) => foldForSearch(text.slice(0, index)).length >= foldedIndex);

@@ -1,7 +1,6 @@
-import { dayOf, wallStartOfDay, type Day, type DayRules } from '../calendar';
+import { dayOf, startOfDay, type Day, type DayRules } from '../calendar';
 import { formatNumber } from '../format';
 import type { Project, Session } from '../records';
-import { instantOfWallTime } from '../time-zones';
 import { changesCount } from './count-history';
 import { countedAtOf } from './counts';
 
@@ -46,6 +45,6 @@ export function startCountHolding(
 }
 
 /** The `startCountAt` of "It was my count on…": the end of that day, unless that is still to come. */
-export function startCountOn(day: Day, { dayEndHour, timeZone }: DayRules, now: number): number {
-  return Math.min(now, instantOfWallTime(wallStartOfDay(day + 1, dayEndHour), timeZone) - 1);
+export function startCountOn(day: Day, rules: DayRules, now: number): number {
+  return Math.min(now, startOfDay(day + 1, rules) - 1);
 }

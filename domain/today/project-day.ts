@@ -1,7 +1,7 @@
 import { dayOfIso, isDayOff, type Calendar, type Day } from '../calendar';
 import { currentDraftOf, type DraftedProject, type DraftGoal } from '../drafts/drafts';
 import { DRAFT_WORDING, formatGain } from '../drafts/wording';
-import { formatCount, formatDate, formatDuration, formatNumber, nearDayName } from '../format';
+import { formatCount, formatDuration, formatNearDate, formatNumber } from '../format';
 import { PHASES, type Phase } from '../phases';
 import type { LoggedSession } from '../records';
 import { joinDetails } from '../sessions/list-wording';
@@ -87,7 +87,7 @@ function describeTrim(goal: DraftGoal, sessions: LoggedSession[]): string | null
 }
 
 function describeDeadline(deadline: Day, today: Day): string {
-  const date = nearDayName(deadline, today) ?? formatDate(deadline, today);
+  const date = formatNearDate(deadline, today);
   if (deadline < today) return `draft was due ${date}`;
   const days = deadline - today;
   return `draft due ${days > 1 && days <= 60 ? `in ${formatCount(days, 'day')}` : date}`;

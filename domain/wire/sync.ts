@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Preferences } from '../account/preferences';
 import { FACTS } from '../facts';
 import { firstMessage, instant, LATEST_DATE } from '../field-rules';
-import { KINDS, RECORD_FIELDS, RECORD_SCHEMAS, type Kind, type Records } from '../records';
+import { byKind, KINDS, RECORD_FIELDS, RECORD_SCHEMAS, type Kind, type Records } from '../records';
 import { TOMBSTONE_DAYS, type Version } from '../versions';
 import { bytesOfText, PAGE_ROWS } from './pages';
 import { decodeTime, encodeTime, timeCodec } from './times';
@@ -23,11 +23,8 @@ export interface Change {
   record: Version;
 }
 
-export function groupChanges(list: readonly Change[]): Changes {
-  const changes: Record<Kind, Version[]> = { projects: [], drafts: [], tasks: [], sessions: [] };
-  for (const { kind, record } of list) changes[kind].push(record);
-  return changes as Changes;
-}
+export const groupChanges = (list: readonly Change[]) =>
+  byKind((kind) => list.flatMap((change) => (change.kind === kind ? change.record : []))) as Changes;
 
 /** Parents first. */
 export function listChanges(changes: Partial<Changes>): Change[] {
@@ -41,7 +38,7 @@ export interface Cursor {
   checkpoint?: string;
 }
 
-/** A cursor that pulls nothing, for a call that only pushes or only wants the user. */
+/** A cursor that pulls nothing, for a call that only pushes. */
 export const AFTER_EVERYTHING: Cursor = { lastPulledAt: Date.parse(LATEST_DATE), purgedThrough: null };
 
 export interface SyncRequest extends Cursor {
@@ -61,12 +58,6 @@ const cursorFields = {
 
 const cursorTimes = timeCodec(cursorFields);
 
-const byKind = <T>(make: (kind: Kind) => T) => ({
-  projects: make('projects'),
-  drafts: make('drafts'),
-  tasks: make('tasks'),
-  sessions: make('sessions'),
-});
 const recordTimes = byKind((kind) => timeCodec(RECORD_FIELDS[kind]));
 
 function encodeVersion(kind: Kind, version: Version) {
@@ -151,7 +142,7 @@ export const syncRequestSchema = cursorTimes.decoding(
 );
 export type ReceivedSync = z.output<typeof syncRequestSchema>;
 
-const pulledRows = <K extends Kind>(kind: K) =>
+const pulledRows = (kind: Kind) =>
   z.array(
     recordTimes[kind].decoding(RECORD_SCHEMAS[kind].and(z.object({ factTimes: factTimesSchema(kind) }))),
   );
@@ -160,12 +151,7 @@ export const syncResponseSchema = cursorTimes.decoding(
   z.object({
     format: z.literal(SYNC_FORMAT),
     ...cursorFields,
-    changes: z.object({
-      projects: pulledRows('projects'),
-      drafts: pulledRows('drafts'),
-      tasks: pulledRows('tasks'),
-      sessions: pulledRows('sessions'),
-    }),
+    changes: z.object(byKind(pulledRows)) as z.ZodType<Changes>,
     hasMore: z.boolean(),
     /** The device missed a restore or purged tombstones, so this is the first page of everything. */
     startOver: z.boolean(),

@@ -6,8 +6,7 @@ import { LATEST_DATE } from '@/domain/field-rules';
 import { encodeUser } from '@/domain/wire/user';
 
 import type { Context } from '../context';
-import { NEW_USER_SYNC_COLUMNS } from '../database/sync-tables';
-import type { Database, UserRow } from '../database/tables';
+import { NEW_USER_SYNC_COLUMNS, type Database, type UserRow } from '../database/tables';
 import { Rejection, signedOut } from '../http/errors';
 import { countAttempt, uncountAttempt } from './attempts';
 import { callerOf, rememberDevice } from './known-devices';

@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
 
 import {
   accountDeletionSchema,
@@ -31,6 +32,10 @@ declare module 'fastify' {
 const bearerToken = (request: FastifyRequest) =>
   request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
 
+const fromDevice = <Shape extends z.ZodRawShape>(body: z.ZodObject<Shape>) => ({
+  schema: { body: body.extend(deviceKeySchema.shape) },
+});
+
 export function addRoutes(instance: FastifyInstance, context: Context): void {
   const app = instance.withTypeProvider<ZodTypeProvider>();
   const limited = { config: { rateLimit: {} } };
@@ -42,56 +47,37 @@ export function addRoutes(instance: FastifyInstance, context: Context): void {
       request.userId = await userIdOfToken(context.db, bearerToken(request));
     },
   };
+  const accountCall = <Body>(body: Body) => ({ ...limited, ...signedIn, schema: { body } });
   app.decorateRequest('userId', '');
 
   addHealthRoute(app, context);
 
-  const credentials = { body: credentialsSchema.extend(deviceKeySchema.shape) };
-  app.post('/auth/signup', { ...limited, schema: credentials }, async ({ body }, reply) =>
+  app.post('/auth/signup', { ...limited, ...fromDevice(credentialsSchema) }, async ({ body }, reply) =>
     reply.code(201).send(await signUp(context, body)),
   );
-  app.post('/auth/login', { ...limited, schema: credentials }, ({ body }) => signIn(context, body));
-  app.post(
-    '/auth/forgot',
-    { ...mailing, schema: { body: forgotPasswordSchema.extend(deviceKeySchema.shape) } },
-    async ({ body }, reply) => {
-      await mailResetCode(context, body);
-      return reply.code(202).send();
-    },
+  app.post('/auth/login', { ...limited, ...fromDevice(credentialsSchema) }, ({ body }) =>
+    signIn(context, body),
   );
-  app.post(
-    '/auth/reset',
-    { ...limited, schema: { body: passwordResetSchema.extend(deviceKeySchema.shape) } },
-    async ({ body }, reply) => {
-      await resetPassword(context, body);
-      return reply.code(204).send();
-    },
+  app.post('/auth/forgot', { ...mailing, ...fromDevice(forgotPasswordSchema) }, async ({ body }, reply) =>
+    reply.code(202).send(await mailResetCode(context, body)),
   );
-  app.post(
-    '/auth/logout',
-    { ...limited, ...signedIn, schema: { body: deviceKeySchema.nullish() } },
-    async (request, reply) => {
-      await signOut(context, request.userId, { ...request.body, token: bearerToken(request) });
-      return reply.code(204).send();
-    },
+  app.post('/auth/reset', { ...limited, ...fromDevice(passwordResetSchema) }, async ({ body }, reply) =>
+    reply.code(204).send(await resetPassword(context, body)),
   );
+  app.post('/auth/logout', accountCall(deviceKeySchema.nullish()), async (request, reply) => {
+    await signOut(context, request.userId, { ...request.body, token: bearerToken(request) });
+    return reply.code(204).send();
+  });
   app.post('/auth/user', { ...limited, ...signedIn }, ({ userId }) => readUser(context, userId));
   // Needs no token, which a deleted account cannot have. Only the account's own devices know its id.
   app.post('/auth/state', { schema: { body: accountStateRequestSchema } }, ({ body }) =>
     accountState(context, body.userId),
   );
-  app.post(
-    '/auth/claim',
-    { ...limited, ...signedIn, schema: { body: accountStateRequestSchema } },
-    ({ userId, body }) => claimLostAccount(context, userId, body.userId),
+  app.post('/auth/claim', accountCall(accountStateRequestSchema), ({ userId, body }) =>
+    claimLostAccount(context, userId, body.userId),
   );
-  app.delete(
-    '/auth/account',
-    { ...limited, ...signedIn, schema: { body: accountDeletionSchema } },
-    async ({ userId, body }, reply) => {
-      await deleteAccount(context, userId, body.password);
-      return reply.code(204).send();
-    },
+  app.delete('/auth/account', accountCall(accountDeletionSchema), async ({ userId, body }, reply) =>
+    reply.code(204).send(await deleteAccount(context, userId, body.password)),
   );
 
   app.post(

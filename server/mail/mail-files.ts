@@ -10,14 +10,12 @@ export type IsGone = (email: string) => boolean | Promise<boolean>;
 const HEAD = /^To: (.+)\n(?:Reply-To: (.+)\n)?Subject: /;
 
 /** Plain text, not MIME, so that a reset code or a ticket can be read with any editor. */
-export function mailToFiles(folder: string) {
-  return async ({ to, replyTo, subject, text }: Mail): Promise<void> => {
-    const head = [`To: ${to}`, replyTo && `Reply-To: ${replyTo}`, `Subject: ${subject}`].filter(Boolean);
-    const name = `${new Date().toISOString().replaceAll(':', '-')}-${randomUUID().slice(0, 8)}.txt`;
-    // At once, so that the file cannot appear after a deletion of its account has looked for it.
-    mkdirSync(folder, { recursive: true, mode: 0o700 });
-    writeFileSync(join(folder, name), `${head.join('\n')}\n\n${text}\n`, { mode: 0o600 });
-  };
+export function writeMailFile(folder: string, { to, replyTo, subject, text }: Mail): void {
+  const head = [`To: ${to}`, replyTo && `Reply-To: ${replyTo}`, `Subject: ${subject}`].filter(Boolean);
+  const name = `${new Date().toISOString().replaceAll(':', '-')}-${randomUUID().slice(0, 8)}.txt`;
+  // At once, so that the file cannot appear after a deletion of its account has looked for it.
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  writeFileSync(join(folder, name), `${head.join('\n')}\n\n${text}\n`, { mode: 0o600 });
 }
 
 /** A ticket belongs to whoever the reply goes to, and any other mail to its recipient. */

@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 
-import { removeMailFiles, type IsGone } from './mail-files';
+import { removeMailFiles, writeMailFile, type IsGone } from './mail-files';
 
 export interface Mail {
   to: string;
@@ -8,27 +8,20 @@ export interface Mail {
   subject: string;
   text: string;
 }
-export type SendMail = (mail: Mail) => Promise<void>;
 
 export interface Mailer {
-  send: SendMail;
+  send(mail: Mail): Promise<void>;
   /** Removes the mail kept on this machine that is to or from a writer who is gone. */
   removeCopies(isGone: IsGone): Promise<void>;
   /** Resolves once the mail now under way has been sent or has failed. */
   settled(): Promise<void>;
 }
 
-const sender = (address: string) => ({ name: 'Writing Statistics Tracker', address });
-
-export function mailBySmtp(url: string, from: string): SendMail {
-  const transport = createTransport(url, { from: sender(from) });
-  return async (mail) => {
-    await transport.sendMail(mail);
-  };
-}
-
-/** `folder` can hold mail even when `deliver` writes none, from the time before SMTP was set up. */
-export function createMailer(deliver: SendMail, folder: string): Mailer {
+/** `folder` can hold mail even with SMTP, from the time before that was set up. */
+export function createMailer(smtpUrl: string | undefined, address: string, folder: string): Mailer {
+  const smtp = smtpUrl && createTransport(smtpUrl, { from: { name: 'Writing Statistics Tracker', address } });
+  const deliver = async (mail: Mail) =>
+    smtp ? void (await smtp.sendMail(mail)) : writeMailFile(folder, mail);
   const underWay = new Set<Promise<void>>();
   return {
     send(mail) {

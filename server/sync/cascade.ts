@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { idsOf } from '@/domain/records';
 import { PAGE_ROWS } from '@/domain/wire/pages';
 
 import type { RecordStore } from './record-store';
@@ -36,11 +37,7 @@ async function cascadeTo(store: RecordStore, projectId: string, most: number): P
 
   const ranked = records
     .select(['id as childId', sql<number>`row_number() over (order by id) - 1`.as('place')])
-    .where(
-      'id',
-      'in',
-      page.map(({ id }) => id),
-    );
+    .where('id', 'in', idsOf(page));
   await db
     .updateTable('records')
     .from(ranked.as('ranked'))

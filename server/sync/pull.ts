@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { idsOf } from '@/domain/records';
 import { bytesOfText, firstPage, PAGE_ROWS } from '@/domain/wire/pages';
 import { groupChanges } from '@/domain/wire/sync';
 
@@ -28,7 +29,7 @@ export async function pull(store: RecordStore, cursor: number | null, lostIds: s
   const { length } = firstPage(waiting, ({ bytes }) => bytes);
   const page = length > 0 ? await later.selectAll().limit(length).execute() : [];
 
-  const paged = new Set(page.map(({ id }) => id));
+  const paged = new Set(idsOf(page));
   return {
     changes: groupChanges([...page, ...winners.filter(({ id }) => !paged.has(id))].map(changeOfRow)),
     lastPulledAt: page.at(-1)?.stamp ?? cursor,

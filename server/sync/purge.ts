@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { idsOf } from '@/domain/records';
 import { TOMBSTONE_MS } from '@/domain/versions';
 import { PAGE_ROWS } from '@/domain/wire/pages';
 
@@ -42,15 +43,7 @@ async function purgePage(store: RecordStore): Promise<boolean> {
       })),
     )
     .execute();
-  await db
-    .deleteFrom('records')
-    .where('userId', '=', userId)
-    .where(
-      'id',
-      'in',
-      old.map(({ id }) => id),
-    )
-    .execute();
+  await db.deleteFrom('records').where('userId', '=', userId).where('id', 'in', idsOf(old)).execute();
   user.purgedThrough = newest.stamp;
   user.deletedBytes -= totalBytes(old) - old.length * PURGED_ID_BYTES;
   return old.length < PAGE_ROWS;

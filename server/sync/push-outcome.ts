@@ -3,7 +3,7 @@ import type { Kind } from '@/domain/records';
 import { addsTo, mergeVersions, type Version } from '@/domain/versions';
 import { DELETED_LONG_AGO, type PushedRow, type Refusal } from '@/domain/wire/sync';
 
-import type { PurgedRow } from '../database/sync-tables';
+import type { PurgedRow } from '../database/tables';
 import { changeOfRow, rowOfRecord } from './record-rows';
 import type { RecordStore, UnstampedRow } from './record-store';
 

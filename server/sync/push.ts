@@ -1,20 +1,18 @@
 import { FIRST_REAL_VERSION } from '@/domain/imported-versions';
-import { CHILD_KINDS, type Kind } from '@/domain/records';
+import { CHILD_KINDS, idsOf, type Kind } from '@/domain/records';
 import { beforeDeletion } from '@/domain/versions';
 import type { PushedRow, ReceivedSync, Refusal } from '@/domain/wire/sync';
 
+import { Rejection } from '../http/errors';
 import { queueCascades } from './cascade';
 import { forgetPurged } from './purge';
 import { resolvePush } from './push-outcome';
 import type { RecordStore, UnstampedRow } from './record-store';
 
-export interface PushResult {
+interface Push {
   /** The device is sent the server's copy of each of these. */
   lostIds: string[];
   refused: Refusal[];
-}
-
-interface Push extends PushResult {
   store: RecordStore;
   request: ReceivedSync;
   /** The newest stamp that this push did not give. */
@@ -35,9 +33,9 @@ async function projectsOf(store: RecordStore, children: PushedRow[], stored: Uns
 /** Writes the rows that win, and notes the others. */
 async function applyRows({ store, request, lostIds, refused }: Push, kind: Kind, pushed: PushedRow[]) {
   if (pushed.length === 0) return;
-  const found = await store.find(pushed.map(({ id }) => id));
+  const found = await store.find(idsOf(pushed));
   const stored = new Map(found.map((row) => [row.id, row]));
-  const purged = await store.purgedAmong(pushed.map(({ id }) => id).filter((id) => !stored.has(id)));
+  const purged = await store.purgedAmong(idsOf(pushed).filter((id) => !stored.has(id)));
   const projects = await projectsOf(store, pushed, found);
   const withProject = new Set(kind === 'projects' ? [] : request.deletedWithProject);
 
@@ -56,17 +54,11 @@ async function applyRows({ store, request, lostIds, refused }: Push, kind: Kind,
     else refused.push({ id, reason: resolved.reason, purged: resolved.purged });
   }
 
-  const ids = [...winners.keys()];
-  await store.write([...winners.values()]);
-  await forgetPurged(
-    store,
-    ids.filter((id) => purged.has(id)),
-  );
-  if (kind !== 'projects') return;
-  await queueCascades(
-    store,
-    ids.filter((id) => isLive(winners.get(id)) !== isLive(stored.get(id))),
-  );
+  const rows = [...winners.values()];
+  await store.write(rows);
+  await forgetPurged(store, idsOf(rows.filter(({ id }) => purged.has(id))));
+  if (kind === 'projects')
+    await queueCascades(store, idsOf(rows.filter((row) => isLive(row) !== isLive(stored.get(row.id)))));
 }
 
 /** Goes by the order in which the server took things, which no device's clock can bend. */
@@ -93,8 +85,8 @@ async function withoutDeletion(
   return [];
 }
 
-/** Applies a push. If anything was refused, the caller must roll the transaction back. */
-export async function applyPush(store: RecordStore, request: ReceivedSync): Promise<PushResult> {
+/** Returns the ids of the rows that lost. Throws if any was refused, which rolls the transaction back. */
+export async function applyPush(store: RecordStore, request: ReceivedSync): Promise<string[]> {
   const push: Push = { store, request, stampBefore: store.user.lastStamp, lostIds: [], refused: [] };
   const { projects } = request.changes;
   await applyRows(push, 'projects', projects.filter(isLive));
@@ -107,5 +99,7 @@ export async function applyPush(store: RecordStore, request: ReceivedSync): Prom
     else last.push(deletion);
   }
   await applyRows(push, 'projects', last);
-  return push;
+  const { refused, lostIds } = push;
+  if (refused.length === 0) return lostIds;
+  throw new Rejection(422, 'Some changes were refused, so none was saved.', { refused });
 }

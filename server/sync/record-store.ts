@@ -1,7 +1,6 @@
 import { withUserLocked } from '../accounts/users';
 import type { Context } from '../context';
-import type { PurgedRow, RecordRow } from '../database/sync-tables';
-import type { Database, UserRow } from '../database/tables';
+import type { Database, PurgedRow, RecordRow, UserRow } from '../database/tables';
 import { meterStorage } from './storage';
 
 export type UnstampedRow = Omit<RecordRow, 'userId' | 'stamp'>;

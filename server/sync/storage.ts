@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 
 import { formatNumber } from '@/domain/format';
 
-import type { RecordRow, UserSyncColumns } from '../database/sync-tables';
+import type { RecordRow, UserRow } from '../database/tables';
 
 type Sized = Pick<RecordRow, 'fields' | 'deletedAt'>;
-type Usage = Pick<UserSyncColumns, 'liveBytes' | 'deletedBytes'>;
+type Usage = Pick<UserRow, 'liveBytes' | 'deletedBytes'>;
 
 /** About what a row's keys and indexes take, and what is left of it once it has been purged. */
 const ROW_BYTES = 400;

@@ -3,23 +3,14 @@ import type { Cursor, ReceivedSync, SyncResponse } from '@/domain/wire/sync';
 
 import { preferencesOf, profileOf } from '../accounts/users';
 import type { Context } from '../context';
-import { Rejection } from '../http/errors';
 import { hasCheckpoint, newestCheckpoint } from './checkpoints';
 import { pull } from './pull';
 import { applyPush } from './push';
-import { withRecordStore, type RecordStore } from './record-store';
+import { withRecordStore } from './record-store';
 
 /** Whether a tombstone was purged that the device has neither pulled nor already made up for. */
 function missedPurge({ lastPulledAt, purgedThrough }: Cursor, newestPurged: number | null): boolean {
   return lastPulledAt !== null && (newestPurged ?? 0) > Math.max(lastPulledAt, purgedThrough ?? 0);
-}
-
-/** Returns the ids of the rows that lost. */
-async function push(store: RecordStore, request: ReceivedSync): Promise<string[]> {
-  const { lostIds, refused } = await applyPush(store, request);
-  if (refused.length > 0)
-    throw new Rejection(422, 'Some changes were refused, so none was saved.', { refused });
-  return lostIds;
 }
 
 export function sync(
@@ -31,7 +22,7 @@ export function sync(
     const { user } = store;
     // Such a device's changes may build on records that are no longer here, so they wait until it has compared.
     const restored = request.checkpoint !== undefined && !(await hasCheckpoint(store, request.checkpoint));
-    const lostIds = restored ? [] : await push(store, request);
+    const lostIds = restored ? [] : await applyPush(store, request);
 
     const stored = preferencesOf(user);
     user.preferences = JSON.stringify(mergePreferences(stored, request.user ?? stored));

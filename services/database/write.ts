@@ -1,10 +1,17 @@
 import { firstMessage } from '@/domain/field-rules';
-import { RECORD_NOUNS, RECORD_SCHEMAS, type Kind, type RecordInput, type Records } from '@/domain/records';
+import {
+  idsOf,
+  RECORD_NOUNS,
+  RECORD_SCHEMAS,
+  type Kind,
+  type RecordInput,
+  type Records,
+} from '@/domain/records';
 import { nextUpdatedAt, nextVersion, type Version } from '@/domain/versions';
 
 import { requireSubscription } from '../account/access';
 import { tombstoneUnsettledChildren } from '../sync/project-deletions';
-import { idsOf, queueOf } from '../sync/queue';
+import { queueOf } from '../sync/queue';
 import { findRecord, findVersions, putRecords } from './rows';
 import { inTransaction, type Store, type Topic } from './store';
 

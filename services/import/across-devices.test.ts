@@ -1,6 +1,6 @@
 import { DAY_MS } from '@/domain/time-units';
 import { importCsv, longLog, manuscriptsOf, openDownloadedStore } from '@/testing/import/import-csv';
-import { aProject, aSession } from '@/testing/records';
+import { aDraft, aProject, aSession } from '@/testing/records';
 import { serverForSuite } from '@/testing/server/test-server';
 import { inTurn, openDevices } from '@/testing/device/synced-device';
 
@@ -177,6 +177,23 @@ describe.each(['before the Undo', 'just after it', 'once the Undo has synced'])(
     });
   },
 );
+
+test('a late edit keeps its change where the Undo took the draft that it began', async () => {
+  const [other] = await openDevices(server, 1);
+  const project = aProject({ startCount: 60_000 });
+  const session = aSession(project, { wordsEnd: 1200, wordsAdded: 1200 });
+  await other.save('projects', project);
+  await other.save('drafts', aDraft(project, { goal: 'write', startCount: 0, startedAt: session.startAt }));
+  await other.save('sessions', session);
+
+  const [phone, tablet] = await openDevices(server, 2);
+  const receipt = await importCsv(phone.store, await readExport(other.store, 'UTC'));
+  await settle(phone, tablet);
+  await tablet.save('sessions', { ...session, notes: 'Mine' });
+  await undoImport(phone.store, receipt);
+  await settle(tablet, phone);
+  expect(await manuscriptsOf(tablet.store)).toMatchObject([{ total: 1200, changes: [1200] }]);
+});
 
 test('without a subscription, sync goes on, and the rest of an Undo waits for one', async () => {
   const [phone, tablet] = await openDevices(server, 2);

@@ -1,7 +1,7 @@
-import type { DraftedProject } from '@/domain/drafts/drafts';
+import { byDraftOrder, type DraftedProject } from '@/domain/drafts/drafts';
 import { jumpOf, knockOnsBetween } from '@/domain/import/jumps';
 import { isImported } from '@/domain/imported-versions';
-import type { LoggedSession, Session } from '@/domain/records';
+import { idsOf, type Kind, type LoggedSession } from '@/domain/records';
 import { workOutManuscript } from '@/domain/sessions/manuscript';
 import type { Version } from '@/domain/versions';
 
@@ -9,6 +9,7 @@ import { SubscriptionNeeded } from '../account/access';
 import { recordOfRow } from '../database/rows';
 import { readSetting, writeSetting } from '../database/settings';
 import type { Scope, Store } from '../database/store';
+import type { Tables } from '../database/tables';
 import { changeRecords, type RecordWriter } from '../database/write';
 import { countHeld, LAST_UNDO, readImportedProjects, type ImportedProject } from './undo-import';
 
@@ -21,21 +22,18 @@ export async function noteArrivals(transaction: Scope, pulled: Version[]): Promi
   const undo = work.length > 0 && (await readSetting(transaction, LAST_UNDO));
   if (!undo) return;
   const late = work.filter(({ projectId }) => undo.receipt.projects.some(({ id }) => id === projectId));
-  await writeSetting(transaction, LAST_UNDO, {
-    ...undo,
-    arrived: [...undo.arrived, ...late.map(({ id }) => id)],
-  });
+  await writeSetting(transaction, LAST_UNDO, { ...undo, arrived: [...undo.arrived, ...idsOf(late)] });
 }
 
-async function readRemoved({ db, userId }: Scope): Promise<Session[]> {
+async function readRemoved<K extends Kind>({ db, userId }: Scope, kind: K) {
   const rows = await db
-    .selectFrom('sessions')
+    .selectFrom(kind as Kind)
     .selectAll()
     .where('userId', '=', userId)
     .where('id', 'in', db.selectFrom('importedRecords').select('id').where('userId', '=', userId))
     .where('deletedAt', 'is not', null)
     .execute();
-  return rows.map(recordOfRow<'sessions'>);
+  return (rows as Tables[K][]).map(recordOfRow<K>);
 }
 
 /** With the start count that the import gave it, unless the writer has changed that. */
@@ -49,7 +47,8 @@ async function keepFigures({ transaction, amend }: RecordWriter): Promise<void> 
   const undo = await readSetting(transaction, LAST_UNDO);
   if (!undo) return;
   const arrived = new Set(undo.arrived);
-  const removed = await readRemoved(transaction);
+  const removed = await readRemoved(transaction, 'sessions');
+  const removedDrafts = await readRemoved(transaction, 'drafts');
 
   for (const { imported, project, sessions } of await readImportedProjects(transaction, undo.receipt)) {
     const late = sessions.filter(({ id }) => arrived.has(id));
@@ -59,9 +58,11 @@ async function keepFigures({ transaction, amend }: RecordWriter): Promise<void> 
     const { startCountAt } = holdsMore ? before : project;
     if (holdsMore) await amend('projects', project.id, { startCountAt });
 
-    const withRemoved = [...sessions, ...removed.filter(({ projectId }) => projectId === project.id)];
+    const isOwn = ({ projectId }: { projectId: string }) => projectId === project.id;
+    const drafts = [...project.drafts, ...removedDrafts.filter(isOwn)].sort(byDraftOrder);
+    const withImport = workOutManuscript({ ...before, drafts }, [...sessions, ...removed.filter(isOwn)]);
     const knockOns = knockOnsBetween(
-      workOutManuscript(before, withRemoved).sessions.slice(0, sessions.length),
+      withImport.sessions.slice(0, sessions.length),
       workOutManuscript({ ...project, startCountAt }, sessions).sessions,
     );
     for (const { session, change } of knockOns) {

@@ -123,12 +123,13 @@ async function undoRecords({ transaction, update, remove }: RecordWriter, receip
       workOutManuscript(project, sessions).sessions.filter(({ id }) => !removed.has(id)),
       workOutManuscript({ ...project, ...restored, drafts }, remaining).sessions,
     );
-    for (const { session } of knockOns) {
-      // What the import moved goes back to what it was before.
-      if (!imported.moved?.includes(session.id)) await update('sessions', session.id, jumpOf(session));
-    }
+    // What the import moved goes back to what it was before.
+    const moved = new Set(imported.moved);
+    for (const { session } of knockOns)
+      if (!moved.has(session.id)) await update('sessions', session.id, jumpOf(session));
+    const starts = new Map(remaining.map(({ id, wordsStart }) => [id, wordsStart]));
     for (const { id, wordsStart } of imported.fixedStarts) {
-      if (remaining.some((session) => session.id === id && session.wordsStart === wordsStart))
+      if (starts.get(id) === wordsStart)
         await update('sessions', id, { wordsStart: null, countJumped: false });
     }
   }

@@ -4,7 +4,6 @@ import {
   type Diagnostics,
   type SupportForm,
   type SupportMessage,
-  type SupportRequest,
 } from '@/domain/support';
 
 import { whileSignedIn } from '../account/sign-in';
@@ -13,10 +12,8 @@ import { BackendError } from '../backend/failure';
 import { amendSetting, defineSetting, readSetting } from '../database/settings';
 import { inTransaction, type Store } from '../database/store';
 
-type StoredMessage = SupportMessage & SupportRequest;
-
 /** The account's messages, oldest first. */
-export const SUPPORT_MESSAGES = defineSetting<StoredMessage[]>('supportMessages', [], { synced: true });
+export const SUPPORT_MESSAGES = defineSetting<SupportMessage[]>('supportMessages', [], { synced: true });
 
 /** Stores the message for the next sync to send, and returns its id. Needs no subscription. */
 export async function queueSupportMessage(store: Store, form: SupportForm, diagnostics: Diagnostics) {
@@ -26,7 +23,7 @@ export async function queueSupportMessage(store: Store, form: SupportForm, diagn
     diagnostics: form.includeDiagnostics ? diagnostics : undefined,
   });
   if (!checked.success) throw new Error(firstMessage(checked.error));
-  const message: StoredMessage = {
+  const message: SupportMessage = {
     ...checked.data,
     status: 'queued',
     ticketId: null,
@@ -37,12 +34,12 @@ export async function queueSupportMessage(store: Store, form: SupportForm, diagn
   return message.id;
 }
 
-async function amendMessages(store: Store, change: (messages: StoredMessage[]) => StoredMessage[]) {
+async function amendMessages(store: Store, change: (messages: SupportMessage[]) => SupportMessage[]) {
   await inTransaction(store, (transaction) => amendSetting(transaction, SUPPORT_MESSAGES, change));
   await store.invalidate(SUPPORT_MESSAGES);
 }
 
-const changing = (id: string, change: Partial<SupportMessage>) => (messages: StoredMessage[]) =>
+const changing = (id: string, change: Partial<SupportMessage>) => (messages: SupportMessage[]) =>
   messages.map((each) => (each.id === id ? { ...each, ...change } : each));
 
 /** Queues a refused message again. */

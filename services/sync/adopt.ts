@@ -1,4 +1,4 @@
-import { KINDS, type Kind } from '@/domain/records';
+import { idsOf, KINDS, type Kind } from '@/domain/records';
 import { PAGE_ROWS } from '@/domain/wire/pages';
 
 import { findVersions, putRecords } from '../database/rows';
@@ -7,7 +7,7 @@ import type { Scope } from '../database/store';
 import { CURSOR } from './apply-response';
 import { FIRST_DOWNLOAD_ENDED } from './first-download';
 import { noteUnseenWork, projectGaining, RETURNED_PROJECTS, WITH_UNSEEN_WORK } from './project-deletions';
-import { forgetRecords, idsOf } from './queue';
+import { forgetRecords } from './queue';
 import { markAllUnconfirmed, resendUnconfirmed } from './start-over';
 import { mergeOwn } from './take-records';
 

@@ -1,4 +1,4 @@
-import { CHILD_KINDS } from '@/domain/records';
+import { CHILD_KINDS, idsOf } from '@/domain/records';
 import type { Cursor, SyncResponse } from '@/domain/wire/sync';
 
 import { applyServerProfile, PROFILE } from '../account/profile';
@@ -7,7 +7,7 @@ import type { Scope, Topic } from '../database/store';
 import { noteArrivals } from '../import/finish-undo';
 import { FIRST_DOWNLOAD_ENDED } from './first-download';
 import { RETURNED_PROJECTS } from './project-deletions';
-import { idsOf, requeueChildren } from './queue';
+import { requeueChildren } from './queue';
 import { markAllUnconfirmed, resendUnconfirmed } from './start-over';
 import { takeRecords } from './take-records';
 
@@ -20,7 +20,7 @@ export const CURSOR = defineSetting<Cursor & { format?: number }>('syncCursor', 
 async function moveCursor(
   transaction: Scope,
   { lastPulledAt, purgedThrough, checkpoint, format }: SyncResponse,
-): Promise<void> {
+) {
   const cursor = { lastPulledAt, purgedThrough, checkpoint, format };
   const stored = await readSetting(transaction, CURSOR);
   if (JSON.stringify(stored) !== JSON.stringify(cursor)) await writeSetting(transaction, CURSOR, cursor);

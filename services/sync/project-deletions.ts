@@ -2,12 +2,12 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { changedFacts } from '@/domain/facts';
 import { FIRST_REAL_VERSION, isImported } from '@/domain/imported-versions';
-import { CHILD_KINDS, type Kind, type Project } from '@/domain/records';
+import { CHILD_KINDS, idsOf, type Kind, type Project } from '@/domain/records';
 import { apartFromProject, mergeVersions, type Version } from '@/domain/versions';
 
 import { amendSetting, defineSetting, readSetting, type Setting } from '../database/settings';
 import { inTransaction, type Scope, type Store } from '../database/store';
-import { idsOf, queueOf, requeueChildren, unconfirmedOf } from './queue';
+import { queuedIds, requeueChildren, unconfirmedOf } from './queue';
 
 type ChildKind = (typeof CHILD_KINDS)[number];
 type Deletion = Pick<Project, 'id' | 'deletedAt'>;
@@ -56,7 +56,7 @@ export async function dismissReturned(store: Store, projectId: string): Promise<
 
 /** Of a child: the server is not known to have this version. */
 function isUnsettled(scope: Scope, kind: ChildKind) {
-  const queued = queueOf(scope).select('id').where('kind', '=', kind);
+  const queued = queuedIds(scope, kind);
   return sql<SqlBool>`id in ${queued.union(unconfirmedOf(scope).select('id').where('kind', '=', kind))}`;
 }
 

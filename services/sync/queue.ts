@@ -1,4 +1,4 @@
-import { CHILD_KINDS, KINDS, type Kind } from '@/domain/records';
+import { CHILD_KINDS, idsOf, KINDS, type Kind } from '@/domain/records';
 import { isSameVersion } from '@/domain/versions';
 import { firstPage, PAGE_ROWS } from '@/domain/wire/pages';
 import { bytesOfChange, groupChanges, type Change, type Refusal } from '@/domain/wire/sync';
@@ -8,6 +8,9 @@ import type { Scope } from '../database/store';
 
 export const queueOf = ({ db, userId }: Scope) =>
   db.selectFrom('pendingChanges').where('userId', '=', userId);
+
+export const queuedIds = (scope: Scope, kind: Kind) => queueOf(scope).select('id').where('kind', '=', kind);
+const failedIds = (scope: Scope, kind: Kind) => queuedIds(scope, kind).where('failure', 'is not', null);
 
 export const unconfirmedOf = ({ db, userId }: Scope) =>
   db.selectFrom('unconfirmedRecords').where('userId', '=', userId);
@@ -39,10 +42,6 @@ export async function countQueue(scope: Scope): Promise<{ waiting: number; faile
   return { waiting: all - failed, failed };
 }
 
-export async function hasWaitingChanges(scope: Scope): Promise<boolean> {
-  return (await queueOf(scope).select('id').where('failure', 'is', null).limit(1).execute()).length > 0;
-}
-
 async function waitingChanges(transaction: Scope, kind: Kind, most: number, projects: 'live' | 'deleted') {
   const { db, userId } = transaction;
   const chosen = db
@@ -50,9 +49,7 @@ async function waitingChanges(transaction: Scope, kind: Kind, most: number, proj
     .select('id')
     .where('userId', '=', userId)
     .where('deletedAt', projects === 'live' ? 'is' : 'is not', null);
-  const queued = await queueOf(transaction)
-    .select('id')
-    .where('kind', '=', kind)
+  const queued = await queuedIds(transaction, kind)
     .where('failure', 'is', null)
     .$if(kind === 'projects', (query) => query.where('id', 'in', chosen))
     .limit(most)
@@ -75,8 +72,6 @@ export async function nextPage(transaction: Scope, pulledAll: boolean): Promise<
     waiting.push(...(await waitingChanges(transaction, 'projects', PAGE_ROWS, 'deleted')));
   return firstPage(waiting, bytesOfChange);
 }
-
-export const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
 
 /** A row that was edited while the call was under way is left out, and so stays queued. */
 async function unchangedAmong(transaction: Scope, kind: Kind, sent: Change[]): Promise<string[]> {
@@ -107,7 +102,7 @@ const queuedRows = (scope: Scope, kind: Kind, resent: 0 | 1) =>
   scope.db
     .selectFrom(kind as 'tasks')
     .where('userId', '=', scope.userId)
-    .where('id', 'in', queueOf(scope).select('id').where('kind', '=', kind).where('resent', '=', resent));
+    .where('id', 'in', queuedIds(scope, kind).where('resent', '=', resent));
 
 /**
  * A record that was only sent again, and turns out to have been deleted long ago, is no failure: it goes. But a
@@ -121,11 +116,7 @@ async function forgetPurged(transaction: Scope, kind: Kind, ids: string[]): Prom
       unwanted = unwanted.where('id', 'not in', work);
     }
   } else {
-    const failed = queueOf(transaction)
-      .select('id')
-      .where('kind', '=', 'projects')
-      .where('failure', 'is not', null);
-    unwanted = unwanted.where('projectId', 'not in', failed);
+    unwanted = unwanted.where('projectId', 'not in', failedIds(transaction, 'projects'));
   }
   await forgetRecords(transaction, kind, idsOf(await unwanted.execute()));
 }
@@ -136,10 +127,7 @@ export async function requeueChildren(transaction: Scope, projectIds: string[]):
   let requeued = 0;
   for (const kind of CHILD_KINDS) {
     const child = transaction.db.selectFrom(kind).select('id').where('userId', '=', transaction.userId);
-    const failed = queueOf(transaction)
-      .select('id')
-      .where('kind', '=', kind)
-      .where('failure', 'is not', null);
+    const failed = failedIds(transaction, kind);
     const rows = await updateQueue(transaction, kind)
       .set({ failure: null })
       .where('id', 'in', child.where('id', 'in', failed).where('projectId', 'in', projectIds))

@@ -9,7 +9,7 @@ export interface SyncStatus {
   /** Null until a sync has finished since the app was opened, and while a long one is under way. */
   lastSyncedAt: number | null;
 }
-export type SyncFacts = Omit<SyncStatus, 'state'>;
+type SyncFacts = Omit<SyncStatus, 'state'>;
 
 function stateOf({ waiting, failed, problem, lastSyncedAt }: SyncFacts): SyncStatus['state'] {
   if (failed > 0) return 'failed';

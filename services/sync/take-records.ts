@@ -1,10 +1,10 @@
-import type { Kind } from '@/domain/records';
+import { idsOf, type Kind } from '@/domain/records';
 import { addsTo, apartFromProject, isSameVersion, mergeVersions, type Version } from '@/domain/versions';
 
 import { findVersions, putRecords } from '../database/rows';
 import type { Scope } from '../database/store';
 import { noteReturned, noteUnseenWork, projectGaining } from './project-deletions';
-import { dequeue, idsOf, queueOf } from './queue';
+import { dequeue, queuedIds } from './queue';
 import { confirmRecords } from './start-over';
 
 /** Undefined if `own` adds nothing. Live work stays live, to be refused aloud if its project has been deleted. */
@@ -39,8 +39,7 @@ export async function takeRecords(transaction: Scope, kind: Kind, records: Versi
   const ids = idsOf(records);
   const stored = await findVersions(transaction, kind, ids);
   const confirmed = new Set(idsOf(await confirmRecords(transaction, kind, ids)));
-  const entries = queueOf(transaction).select('id').where('kind', '=', kind).where('id', 'in', ids);
-  const queued = new Set(idsOf(await entries.execute()));
+  const queued = new Set(idsOf(await queuedIds(transaction, kind).where('id', 'in', ids).execute()));
 
   const toStore: Version[] = [];
   const addedTo: Version[] = [];

@@ -45,7 +45,7 @@ import {
   addUnsavedPart,
   attachPartFix,
   readUnsavedForms,
-  removeUnsavedPart,
+  removeUnsaved,
   UNSAVED,
 } from '../unsaved/unsaved-forms';
 import { shownSoFar } from './shown-time';
@@ -230,7 +230,7 @@ export function continueTiming(store: Store, shownId: string, shown?: Partial<Se
     const part = await readPart(transaction, run.sessionId, run.sessionId === shownId ? shown : undefined);
     // The last part has been saved or discarded, so its time is not counted again.
     if (!part) return nextPart(withClockReading(run, now), run, store.newId(), now);
-    await removeUnsavedPart(transaction, run.sessionId);
+    await removeUnsaved(transaction, { form: 'sessions', id: run.sessionId });
     const restored = withClockReading(withFormChanges(run, part, part.locationOff), now);
     return resumed(confirmed(restored, now), now, transaction);
   };

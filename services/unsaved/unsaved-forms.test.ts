@@ -10,7 +10,7 @@ import { openSessionForm } from '@/testing/forms/session-form';
 import { readSignIn } from '../account/sign-in';
 import { WRITE_INTERVAL_MS } from '../throttle';
 import { typingKeeper } from './typing-keeper';
-import { addUnsavedPart, readUnsavedForms, removeUnsavedPart } from './unsaved-forms';
+import { addUnsavedPart, readUnsavedForms, removeUnsaved } from './unsaved-forms';
 
 const newFolder = temporaryFolders();
 const KEY = { form: 'projects', id: 'new' };
@@ -64,7 +64,7 @@ describe('typing', () => {
     const session = aSession(aProject());
     const { store, keeper, stored } = await openKeeper({ form: 'sessions', id: session.id }, true);
     await addUnsavedPart(store, session);
-    await removeUnsavedPart(store, session.id);
+    await removeUnsaved(store, { form: 'sessions', id: session.id });
     keeper.keep({ notes: 'Late' });
     expect(await stored()).toEqual([]);
   });

@@ -64,10 +64,6 @@ export async function addUnsavedPart({ db, userId }: Scope, session: TimedPart):
     .execute();
 }
 
-export function removeUnsavedPart(transaction: Scope, id: string): Promise<void> {
-  return removeUnsaved(transaction, sessionKey(id));
-}
-
 /** The first fix to arrive stays. */
 export async function attachPartFix({ db, userId }: Scope, id: string, fix: Fix): Promise<void> {
   await db

@@ -1,8 +1,8 @@
 import { calendarAt } from '@/domain/calendar';
 import { sessionCaution } from '@/domain/forms/session-cautions';
 import { knockOnSentences } from '@/domain/forms/session-foot';
-import { manualSession, type SessionContext } from '@/domain/forms/session-form';
-import { linkedChanges, openingValues } from '@/domain/forms/session-links';
+import { manualSession, sessionFormValues, type SessionContext } from '@/domain/forms/session-form';
+import { linkedChanges } from '@/domain/forms/session-links';
 import { readSessionForm, sessionForm } from '@/domain/forms/session-reading';
 import { countHistory } from '@/domain/sessions/count-history';
 import { removalOf } from '@/domain/sessions/marks';
@@ -18,7 +18,7 @@ import { deleteSession, LAST_TIME_WAY, storeSession } from '@/services/sessions/
 export function formOn(context: SessionContext, typed = {}) {
   const form = {
     context,
-    values: { ...openingValues(context), ...typed },
+    values: { ...sessionFormValues(context), ...typed },
     /** One field after another, as a writer would, with whatever each one moves. */
     type(fields) {
       for (const [name, value] of Object.entries(fields)) {

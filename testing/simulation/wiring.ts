@@ -7,7 +7,7 @@ import { FIRST_PREFERENCES } from '@/domain/account/preferences';
 import { encodeSync, syncRequestSchema, syncResponseSchema } from '@/domain/wire/sync';
 import { userIdOfToken } from '@/server/accounts/tokens';
 import { openDatabase } from '@/server/database/open';
-import { NEW_USER_SYNC_COLUMNS } from '@/server/database/sync-tables';
+import { NEW_USER_SYNC_COLUMNS } from '@/server/database/tables';
 import { Rejection } from '@/server/http/errors';
 import { sync } from '@/server/sync/sync';
 import { BackendError } from '@/services/backend/failure';
