@@ -25,14 +25,29 @@ test('three devices converge, and no changed field is lost except to a later cha
   ]);
 });
 
-test('an edit is not owed if its own device deleted the record, and both came after a purge', async () => {
-  const steps = [
-    ['workInLongDeletedProject', 1],
-    ['editProject', 0],
-    ['deleteWhileOtherWorks', 0],
-    ['editProject', 2],
-  ].map(([name, device]) => ({ name, device, pick: 0, online: false, wait: 0 }));
-  const seen = await simulate({ numRuns: 1, endOnFailure: true, examples: [[[-40 * DAY_MS, 0, 0], steps]] });
+test.each([
+  [
+    'an edit is not owed if its own device deleted the record, and both came after a purge',
+    -40 * DAY_MS,
+    [
+      ['workInLongDeletedProject', 1],
+      ['editProject', 0],
+      ['deleteWhileOtherWorks', 0],
+      ['editProject', 2],
+    ],
+  ],
+  [
+    'a deleter who imports the project again needs no notice that it is back',
+    0,
+    [
+      ['deleteWhileOtherWorks', 1, 640],
+      ['importExport', 0],
+      ['importExport', 1],
+    ],
+  ],
+])('%s', async (_name, skew, schedule) => {
+  const steps = schedule.map(([name, device, pick = 0]) => ({ name, device, pick, online: false, wait: 0 }));
+  const seen = await simulate({ numRuns: 1, endOnFailure: true, examples: [[[skew, 0, 0], steps]] });
   expect(seen).toMatchObject({ schedules: 1 });
 });
 

@@ -25,6 +25,8 @@ async function importFile(world, device, csv: string, bringBack: boolean) {
   if (!(await importCsv(device.store, csv, choices))) return;
   for (const { id, projectId } of projects.flatMap(({ sessions }) => sessions))
     world.imported.push({ id, projectId });
+  for (const edit of world.edits.filter((each) => each.device === device))
+    edit.importedSince ||= projects.some(({ project, before }) => !before && project.id === edit.after.id);
   world.broughtBack ||= bringBack;
   world.note('imports');
 }
