@@ -1,10 +1,10 @@
-import type { Kind } from '@/domain/records';
+import { idsOf, type Kind } from '@/domain/records';
 import { addsTo, apartFromProject, isSameVersion, mergeVersions, type Version } from '@/domain/versions';
 
 import { findVersions, putRecords } from '../database/rows';
 import type { Scope } from '../database/store';
 import { noteReturned, noteUnseenWork, projectGaining } from './project-deletions';
-import { dequeue, idsOf, queueOf } from './queue';
+import { dequeue, queuedIds } from './queue';
 import { confirmRecords } from './start-over';
 
 /** Undefined if `own` adds nothing. Live work stays live, to be refused aloud if its project has been deleted. */
@@ -35,12 +35,11 @@ async function queueOver({ db, userId }: Scope, kind: Kind, pulled: Version[]): 
 
 /** Stores pulled rows, merged with what is unsent or what the server may have lost. No others are compared. */
 export async function takeRecords(transaction: Scope, kind: Kind, records: Version[]) {
-  if (records.length === 0) return { changed: false, returned: false };
+  if (records.length === 0) return { stored: [], changed: false, returned: false };
   const ids = idsOf(records);
   const stored = await findVersions(transaction, kind, ids);
   const confirmed = new Set(idsOf(await confirmRecords(transaction, kind, ids)));
-  const entries = queueOf(transaction).select('id').where('kind', '=', kind).where('id', 'in', ids);
-  const queued = new Set(idsOf(await entries.execute()));
+  const queued = new Set(idsOf(await queuedIds(transaction, kind).where('id', 'in', ids).execute()));
 
   const toStore: Version[] = [];
   const addedTo: Version[] = [];
@@ -65,5 +64,9 @@ export async function takeRecords(transaction: Scope, kind: Kind, records: Versi
   await dequeue(transaction, kind, settled);
   await noteUnseenWork(transaction, gaining);
   if (returned.length > 0) await noteReturned(transaction, returned);
-  return { changed: toStore.length + addedTo.length + settled.length > 0, returned: returned.length > 0 };
+  return {
+    stored: toStore,
+    changed: toStore.length + addedTo.length + settled.length > 0,
+    returned: returned.length > 0,
+  };
 }
