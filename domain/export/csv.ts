@@ -1,5 +1,3 @@
-import { unparse } from 'papaparse';
-
 import { PREFERENCE_NAMES, type Preferences } from '../account/preferences';
 import type { DraftedProject } from '../drafts/drafts';
 import { isInstant } from '../field-rules';
@@ -65,6 +63,7 @@ const FIELDS = Object.values(RECORD_FIELDS)
   .flatMap((fields) => Object.entries(fields))
   .filter(([name]) => name !== 'deletedAt');
 const COLUMNS = [...new Set([...RELEASED_COLUMNS, ...FIELDS.map(([name]) => name), ...PREFERENCE_NAMES])];
+const PLACES = new Map(COLUMNS.map((name, place) => [name, place]));
 const INSTANTS = new Set(FIELDS.filter(([, rule]) => isInstant(rule)).map(([name]) => name));
 
 /** Spreadsheets need this to read the file as UTF-8. */
@@ -77,13 +76,29 @@ function isoWithOffset(instant: number, timeZone: string): string {
   return new Date(instant + minutes * MINUTE_MS).toISOString().replace(/(\.000)?Z$/, zone);
 }
 
-function cells(row: Record<string, unknown>, timeZone: string): unknown[] {
-  return COLUMNS.map((column) => {
-    const value = row[column];
-    // A spreadsheet would take 0,6 for a number.
-    if (Array.isArray(value)) return JSON.stringify(value);
-    return INSTANTS.has(column) && typeof value === 'number' ? isoWithOffset(value, timeZone) : value;
-  });
+/** Spreadsheets also split at semicolons and tabs, so all text is quoted. */
+function cellOf(value: unknown): string {
+  if (value === null || value === undefined || value === '') return '';
+  if (typeof value === 'number' || typeof value === 'boolean') return String(value);
+  // A spreadsheet would take the list 0,6 for a number.
+  const text = typeof value === 'string' ? value : JSON.stringify(value);
+  return `"${FORMULA.test(text) ? "'" : ''}${text.replaceAll('"', '""')}"`;
+}
+
+/** Where `parts` share a field, the last of them fills the cell. */
+function lineOf(timeZone: string, ...parts: object[]): string {
+  const cells = Array<string>(COLUMNS.length).fill('');
+  for (const part of parts as Record<string, unknown>[]) {
+    for (const name in part) {
+      const place = PLACES.get(name);
+      if (place === undefined) continue;
+      const value = part[name];
+      cells[place] = cellOf(
+        typeof value === 'number' && INSTANTS.has(name) ? isoWithOffset(value, timeZone) : value,
+      );
+    }
+  }
+  return cells.join(',');
 }
 
 function workedOutCells(session: Session & WorkedOutFacts) {
@@ -118,34 +133,24 @@ interface Exported {
 export function exportCsv({ projects, tasks, sessions, preferences }: Exported, deviceZone: string): string {
   const titles = new Map(projects.map(({ id, title }) => [id, title]));
   const workedOut = workedOutById(projects, sessions);
-  const rows = [
+  return [
+    BYTE_ORDER_MARK + COLUMNS.map(cellOf).join(','),
     ...projects.map((project) =>
-      cells({ ...project, type: 'project', projectTitle: project.title, projectId: project.id }, deviceZone),
+      lineOf(deviceZone, project, { type: 'project', projectTitle: project.title, projectId: project.id }),
     ),
     ...projects.flatMap(({ title, drafts }) =>
-      drafts.map((draft) => cells({ ...draft, type: 'draft', projectTitle: title }, deviceZone)),
+      drafts.map((draft) => lineOf(deviceZone, draft, { type: 'draft', projectTitle: title })),
     ),
     ...tasks.map((task) =>
-      cells({ ...task, type: 'task', projectTitle: titles.get(task.projectId) }, deviceZone),
+      lineOf(deviceZone, task, { type: 'task', projectTitle: titles.get(task.projectId) }),
     ),
     ...sessions.map((stored) => {
       const session = workedOut.get(stored.id) ?? stored;
-      return cells(
-        {
-          ...session,
-          ...workedOutCells(session),
-          type: 'session',
-          projectTitle: titles.get(session.projectId),
-        },
-        zoneOf(session, deviceZone),
-      );
+      const heading = { type: 'session', projectTitle: titles.get(session.projectId) };
+      return lineOf(zoneOf(session, deviceZone), session, workedOutCells(session), heading);
     }),
-    cells(
-      { ...Object.fromEntries(PREFERENCE_NAMES.map((name) => [name, preferences[name]])), type: 'settings' },
-      deviceZone,
-    ),
-  ];
-  // Spreadsheets also split at semicolons and tabs, so all text is quoted.
-  const quotes = (value: unknown) => typeof value === 'string' && value !== '';
-  return BYTE_ORDER_MARK + unparse([COLUMNS, ...rows], { quotes, escapeFormulae: FORMULA });
+    lineOf(deviceZone, ...PREFERENCE_NAMES.map((name) => ({ [name]: preferences[name] })), {
+      type: 'settings',
+    }),
+  ].join('\r\n');
 }

@@ -1,9 +1,11 @@
-import type { Kind, Records, Session } from '@/domain/records';
+import { sql, type AliasableExpression } from 'kysely';
+
+import { RECORD_FIELDS, type Kind, type Records, type Session } from '@/domain/records';
 import { isKnownZone, zoneOffsetMs } from '@/domain/time-zones';
 import type { Version } from '@/domain/versions';
 
 import type { Scope } from './store';
-import type { Tables } from './tables';
+import type { Database, Tables } from './tables';
 
 /** SQLite holds these as 0 or 1. */
 const FLAGS = ['done', 'countJumped'];
@@ -17,6 +19,28 @@ export function recordOfRow<K extends Kind>(row: Tables[K]): Records[K] {
   } = row as unknown as Record<string, unknown>;
   for (const flag of FLAGS) if (flag in record) record[flag] = record[flag] === 1;
   return record as Records[K];
+}
+
+/** Left to itself, SQLite's JSON gives a real only 15 digits, which would move a coordinate. */
+function jsonOfField(name: string) {
+  const column = sql.ref(name);
+  return FLAGS.includes(name)
+    ? sql`json(iif(${column} = 1, 'true', 'false'))`
+    : sql`case typeof(${column}) when 'real' then json(printf('%!.20e', ${column})) else ${column} end`;
+}
+
+/** For thousands of `rows`, which cross from SQLite several times quicker as one JSON text. It keeps their order. */
+export async function readRecords<K extends Kind>(
+  db: Database,
+  kind: K,
+  rows: AliasableExpression<unknown>,
+): Promise<Records[K][]> {
+  const fields = Object.keys(RECORD_FIELDS[kind]).flatMap((name) => [sql.lit(name), jsonOfField(name)]);
+  const { packed } = await db
+    .selectFrom(rows.as('chosen'))
+    .select(sql<string>`json_group_array(json_object(${sql.join(fields)}))`.as('packed'))
+    .executeTakeFirstOrThrow();
+  return JSON.parse(packed);
 }
 
 export const versionOfRow = <K extends Kind>(row: Tables[K]): Version<K> => ({

@@ -3,6 +3,7 @@ import { parse } from 'papaparse';
 
 import { timesWithoutClock } from '@/domain/sessions/days';
 import { deviceTimeZone } from '@/domain/time-zones';
+import { seededChance } from '@/scripts/sample-chance';
 import { NOON, openTestStore } from '@/testing/device/store';
 import { aProject, aSession, aTask } from '@/testing/records';
 
@@ -131,4 +132,19 @@ test('deleted work and other accounts stay out, and unsent work whose project is
 
   await putRecords(store, 'projects', [{ ...project, deletedAt: NOON }]);
   expect(await rowsOf(store)).toMatchObject([{ id: unsent.id }]);
+});
+
+test('coordinates keep every digit, and sessions come in the order of their starts', async () => {
+  const chance = seededChance(1);
+  const project = aProject();
+  const sessions = Array.from({ length: 300 }, (_, index) =>
+    aSession(project, {
+      startAt: NOON - index * 1000,
+      latitude: chance.between(-1e6, 1e6) / 11_117,
+      longitude: chance.between(-180, 180) / 7 ** (index % 20),
+    }),
+  );
+  const rows = (await rowsOf(await storeWith(project, sessions))).slice(1);
+  const placeOf = ({ latitude, longitude }) => `${latitude} ${longitude}`;
+  expect(rows.map(placeOf)).toEqual(sessions.map(placeOf).reverse());
 });

@@ -3,7 +3,7 @@ import type { Kind } from '@/domain/records';
 
 import { readProfile } from '../account/profile';
 import { readProjects } from '../database/reads';
-import { recordOfRow } from '../database/rows';
+import { readRecords } from '../database/rows';
 import { inTransaction, type Scope } from '../database/store';
 import { requireWholeAccount } from './whole-account';
 
@@ -31,8 +31,8 @@ export function readExport(scope: Scope, timeZone: string): Promise<string> {
       {
         preferences: await readProfile(transaction),
         projects: await readProjects(transaction),
-        tasks: (await children('tasks').orderBy('dueDate').execute()).map(recordOfRow<'tasks'>),
-        sessions: (await children('sessions').orderBy('startAt').execute()).map(recordOfRow<'sessions'>),
+        tasks: await readRecords(db, 'tasks', children('tasks').orderBy('dueDate')),
+        sessions: await readRecords(db, 'sessions', children('sessions').orderBy('startAt')),
       },
       timeZone,
     );
