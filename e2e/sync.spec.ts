@@ -74,6 +74,7 @@ test('totals are not called final while the first download is cut off', async ({
   const steps = {
     projects: () => openTab(page, 'Projects'),
     overview: () => press(page, /^Novel/),
+    sessions: () => openTab(page, 'Sessions'),
     statistics: () => openTab(page, 'Statistics'),
   };
   for (const [name, open] of Object.entries(steps)) {

@@ -11,6 +11,7 @@ import { column } from '@/components/common/page';
 import { TextField } from '@/components/forms/text-field';
 import { ImportOffer } from '@/components/import/import-offer';
 import type { ProjectTabProps } from '@/components/projects/project-frame';
+import { DownloadNotice } from '@/components/sync/download-notice';
 import { space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { formatCount, formatDate } from '@/domain/format';
@@ -73,6 +74,7 @@ function SessionList({ projectId, filter, search, hasSessions }: Props) {
     range && [...new Set([range.first, range.last])].map((day) => formatDate(day, calendar.today));
   const header = (
     <View style={[column.centred, styles.header]}>
+      <DownloadNotice />
       <LogSessionButton tone="soft" projectId={projectId} phase={phaseParam(filter)} />
       {hasSessions && (
         <TextField
