@@ -3,25 +3,17 @@ import type { SessionFacts } from '../records';
 import { cutOf } from '../sessions/counts';
 import { SHORTEST_SECONDS_WITH_SPEED, knownSeconds, speedOf, wordsPerHour } from '../sessions/measures';
 import { HOUR_MS, MINUTE_MS } from '../time-units';
-import { secondsOf, type Totals } from './totals';
+import { noTotals, secondsOf, type Amounts, type Totals } from './totals';
 
 /** What a phase's work is counted in: net words, words revised, words added plus words cut, or time. */
 export type Measure = 'words' | 'revised' | 'changed' | 'time';
 export type Measures = Record<Phase, Measure>;
 
-/** How many sessions a phase has, how many of them added or cut, and how many give words revised. */
-export const noSessionCounts = () => ({ sessions: 0, changing: 0, revising: 0 });
-type SessionCounts = ReturnType<typeof noSessionCounts>;
-
-export function addToCounts(counts: SessionCounts, session: SessionFacts): void {
-  counts.sessions++;
-  if (session.wordsAdded || session.wordsCut) counts.changing++;
-  if (session.wordsRevised) counts.revising++;
-}
-
 const ENOUGH_REVISING_SESSIONS = 8;
 
-export function chooseMeasure(phase: Phase, { sessions, changing, revising }: SessionCounts): Measure {
+export function chooseMeasure(phase: Phase, totals: Totals): Measure {
+  const { sessions, sessionsWithRevised: revising } = totals;
+  const changing = sessions - totals.wordlessSessions;
   const isHalf = (count: number) => count > 0 && 2 * count >= sessions;
   if (phase === 'writing' || (phase === 'outlining' && isHalf(changing))) return 'words';
   if (phase !== 'editing') return 'time';
@@ -29,7 +21,7 @@ export function chooseMeasure(phase: Phase, { sessions, changing, revising }: Se
   return isHalf(changing) ? 'changed' : 'time';
 }
 
-export const MEASURES_OF_NO_SESSIONS = byPhase((phase) => chooseMeasure(phase, noSessionCounts()));
+export const MEASURES_OF_NO_SESSIONS = byPhase((phase) => chooseMeasure(phase, noTotals()));
 
 type Measured = Omit<SessionFacts, 'phase' | 'wallStart' | 'placeName' | 'latitude' | 'longitude'>;
 
@@ -52,7 +44,7 @@ export function sessionPaceOf(measure: Measure, session: Measured): number | nul
 }
 
 /** Words, or seconds. */
-export function amountOf(measure: Measure, totals: Totals): number {
+export function amountOf(measure: Measure, totals: Amounts): number {
   if (measure === 'words') return totals.words;
   if (measure === 'time') return secondsOf(totals);
   return measure === 'revised' ? totals.revised : totals.words + 2 * totals.cut;
@@ -83,6 +75,12 @@ export function paceSumsOf(measure: Measure, totals: Totals): PaceSums {
     sessions: totals.sessions - totals.speedlessSessions,
   };
 }
+
+export const paceSumsWithout = (whole: PaceSums, part: PaceSums): PaceSums => ({
+  work: whole.work - part.work,
+  base: whole.base - part.base,
+  sessions: whole.sessions - part.sessions,
+});
 
 export const paceOfSums = ({ work, base }: PaceSums) => (base === 0 ? null : work / base);
 

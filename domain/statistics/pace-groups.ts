@@ -2,7 +2,7 @@ import { weekdayOf, dayOfWallTime } from '../calendar';
 import type { Phase } from '../phases';
 import type { SessionFacts } from '../records';
 import { HOUR_MS, MINUTE_MS } from '../time-units';
-import { paceOfSums, paceSumsOf, type Measure } from './measure';
+import { paceOfSums, paceSumsOf, paceSumsWithout, type Measure } from './measure';
 import { DAY_TYPES, TIMES_OF_DAY, dayTypeOn, timeOfDayAt } from './phase-tally';
 import { mapSquare, nameOf, placesOf } from './places';
 import type { Tally } from './tally';
@@ -49,11 +49,7 @@ function groupsOf(
   const all = paceSumsOf(measure, whole);
   return parts.map((part, index) => {
     const own = paceSumsOf(measure, part);
-    const rest = {
-      work: all.work - own.work,
-      base: all.base - own.base,
-      sessions: all.sessions - own.sessions,
-    };
+    const rest = paceSumsWithout(all, own);
     return {
       group: names[index]!,
       pace: paceOfSums(own),

@@ -4,14 +4,22 @@ import { sessionDay } from '../sessions/days';
 import type { Measures } from './measure';
 import { barUnitFor, rangeOf, rangeToCompare, splitRange, type BarUnit, type Period } from './periods';
 import { activeDaysOf, tallySessions, type Tally } from './tally';
-import { itemsWithin, sumOf, totalsWithin, type Totals } from './totals';
+import {
+  itemsWithin,
+  sumOf,
+  sumOfAmounts,
+  totalsOfSessions,
+  totalsWithin,
+  type Amounts,
+  type Totals,
+} from './totals';
 import { workTimesOf, type WorkTimes } from './work-times';
 
 export type TotalsByFilter = Record<PhaseFilter, Totals>;
 
 export interface Bar {
   range: DayRange;
-  totals: TotalsByFilter;
+  totals: Record<PhaseFilter, Amounts>;
 }
 
 /** All that the charts draw for one period, under every filter. */
@@ -32,31 +40,31 @@ export interface PeriodReport {
   workTimes: Record<PhaseFilter, WorkTimes>;
 }
 
-function totalsByFilter(tally: Tally, range: DayRange): TotalsByFilter {
+function amountsByFilter(tally: Tally, range: DayRange): Bar['totals'] {
   const phases = byPhase((phase) => totalsWithin(tally.phases[phase].days, range));
+  return { all: sumOfAmounts(PHASES.map((phase) => phases[phase])), ...phases };
+}
+
+function totalsByFilter(sessions: Tally['sessions']): TotalsByFilter {
+  const phases = byPhase((phase) => totalsOfSessions(sessions.filter((session) => session.phase === phase)));
   return { all: sumOf(PHASES.map((phase) => phases[phase])), ...phases };
 }
 
 export function barsOf(tally: Tally, range: DayRange, unit: BarUnit, weekStart: WeekStart): Bar[] {
   return splitRange(range, unit, weekStart).map((piece) => ({
     range: piece,
-    totals: totalsByFilter(tally, piece),
+    totals: amountsByFilter(tally, piece),
   }));
-}
-
-/** Day totals have lost the hour, so a shorter period tallies its own sessions again. */
-function tallyWithin(tally: Tally, range: DayRange, calendar: Calendar): Tally {
-  return tallySessions(
-    itemsWithin(tally.sessions, range, (session) => sessionDay(session, calendar)),
-    calendar,
-  );
 }
 
 export function periodReportOf(tally: Tally, period: Period, calendar: Calendar): PeriodReport {
   const { weekStart } = calendar;
   const range = rangeOf(period, tally.days, calendar);
   const before = rangeToCompare(period, tally.days, calendar);
-  const ownTally = period.length === 'all' ? tally : tallyWithin(tally, range, calendar);
+  const sessionsWithin = (days: DayRange) =>
+    itemsWithin(tally.sessions, days, (session) => sessionDay(session, calendar));
+  // Days have lost the hours and the paces, so a shorter period tallies its own sessions again.
+  const ownTally = period.length === 'all' ? tally : tallySessions(sessionsWithin(range), calendar);
   const workTimes = byFilter((filter) => workTimesOf(ownTally, filter, weekStart, tally.measures));
   const barUnit = barUnitFor(range);
   return {
@@ -64,7 +72,7 @@ export function periodReportOf(tally: Tally, period: Period, calendar: Calendar)
     range,
     hasEarlierWork: (tally.days[0]?.day ?? Infinity) < range.first,
     totals: byFilter((filter) => workTimes[filter].totals),
-    totalsBefore: before && totalsByFilter(tally, before),
+    totalsBefore: before && totalsByFilter(sessionsWithin(before)),
     tally: ownTally,
     measures: tally.measures,
     activeDays: byFilter((filter) => activeDaysOf(ownTally, filter).length),

@@ -1,12 +1,12 @@
 import { monthOf, weekOf, yearOf, type Calendar, type Day, type DayRange } from '../calendar';
 import type { PhaseFilter } from '../phases';
 import { MINUTE_MS, SECOND_MS } from '../time-units';
+import { longestOf, medianLengthOf, shortestFrom, type Lengths } from './lengths';
 import { amountOf, paceOf, type Measure } from './measure';
-import { medianOf } from './median';
 import type { PaceRange, PhaseTally } from './phase-tally';
 import { mostFrequentPlace, type FrequentPlace } from './places';
 import { streaksOf, type Streaks } from './streaks';
-import { activeDaysOf, phasesOf, type Tally } from './tally';
+import { phasesOf, type Tally } from './tally';
 import {
   SHORTEST_MS_WITH_PACE,
   averageSecondsOf,
@@ -71,30 +71,10 @@ export interface PhaseStatistics extends Streaks {
 const finiteOrNull = (value: number) => (Number.isFinite(value) ? value : null);
 const bestSlot = (slot: Slot | null, by: RankedBy) => slot && { value: slot.value, by };
 
-/** The earliest of equal days is the best. Only net words have a best day that is no gain. */
-function bestDaysOf(days: readonly DayTotals[], measure: Measure) {
-  let [byWords, byTime, byAmount]: (DayTotals | undefined)[] = [];
-  let [mostWords, mostMs, mostAmount] = [-Infinity, 0, 0];
-  const hasOwnAmount = measure === 'revised' || measure === 'changed';
-  for (let index = 0, count = days.length; index < count; index++) {
-    const totals = days[index]!;
-    if (totals.words > mostWords) mostWords = (byWords = totals).words;
-    if (totals.ms > mostMs) mostMs = (byTime = totals).ms;
-    if (hasOwnAmount && amountOf(measure, totals) > mostAmount)
-      mostAmount = amountOf(measure, (byAmount = totals));
-  }
-  return {
-    bestDayByWords: byWords ?? null,
-    bestDayByTime: byTime ?? null,
-    bestDayByAmount: (hasOwnAmount ? byAmount : measure === 'words' ? byWords : byTime) ?? null,
-  };
-}
-
-/** `lengths` are in order. */
-function paceRangeOf(measure: Measure, phases: readonly PhaseTally[], lengths: Uint32Array): PaceRange {
+function paceRangeOf(measure: Measure, phases: readonly PhaseTally[], lengths: Lengths): PaceRange {
   if (measure === 'time') {
-    const shortest = lengths.find((ms) => ms >= SHORTEST_MS_WITH_PACE) ?? NaN;
-    return { top: Math.max(shortest, lengths.at(-1) ?? NaN) / MINUTE_MS, lowest: shortest / MINUTE_MS };
+    const shortest = shortestFrom(SHORTEST_MS_WITH_PACE, lengths);
+    return { top: Math.max(shortest, longestOf(lengths)) / MINUTE_MS, lowest: shortest / MINUTE_MS };
   }
   return {
     top: Math.max(...phases.map(({ paces }) => paces[measure].top)),
@@ -113,15 +93,14 @@ export function phaseStatisticsOf(
   const { today, weekStart } = calendar;
   const measure = filter === 'all' ? 'words' : tally.measures[filter];
   const phases = phasesOf(filter).map((phase) => tally.phases[phase]);
-  const days = activeDaysOf(tally, filter);
+  const { days, runEnds, bestDays } = filter === 'all' ? tally : tally.phases[filter];
   const sumWithin = (range: DayRange, name: 'words' | 'ms') =>
     daysWithin(days, range).reduce((sum, totals) => sum + totals[name], 0);
   const times = workTimesOf(tally, filter, weekStart);
   const { totals } = times;
   const thisDay = totalsWithin(days, { first: today, last: today });
   const thisWeek = totalsWithin(days, weekOf(today, weekStart));
-  // A typed array sorts with no call back into JavaScript for each comparison.
-  const lengths = new Uint32Array(([] as number[]).concat(...phases.map((phase) => phase.lengths))).sort();
+  const lengths = phases.flatMap((phase) => phase.lengths);
   const paces = paceRangeOf(measure, phases, lengths);
   const speeds = paceRangeOf('words', phases, lengths);
   return {
@@ -141,8 +120,8 @@ export function phaseStatisticsOf(
     totalSeconds: secondsOf(totals),
     sessionCount: totals.sessions,
     averageSessionSeconds: averageSecondsOf(totals),
-    medianSessionSeconds: lengths.length === 0 ? null : medianOf(lengths) / SECOND_MS,
-    longestSessionSeconds: lengths.length === 0 ? null : lengths[lengths.length - 1]! / SECOND_MS,
+    medianSessionSeconds: finiteOrNull(medianLengthOf(lengths) / SECOND_MS),
+    longestSessionSeconds: finiteOrNull(longestOf(lengths) / SECOND_MS),
     averageWordsPerHour: paceOf('words', totals),
     bestWordsPerHour: finiteOrNull(speeds.top),
     worstWordsPerHour: finiteOrNull(speeds.lowest),
@@ -158,8 +137,10 @@ export function phaseStatisticsOf(
       calendar,
     ),
     sessionsToday: thisDay.sessions,
-    ...streaksOf(days, calendar, heldDays),
-    ...bestDaysOf(days, measure),
+    ...streaksOf(days, calendar, heldDays, runEnds),
+    bestDayByWords: bestDays.words ?? null,
+    bestDayByTime: bestDays.time ?? null,
+    bestDayByAmount: bestDays[measure] ?? null,
     activeDays: days.length,
     lastActiveDay: days.at(-1)?.day ?? null,
     averageWordsPerActiveDay: days.length === 0 ? null : totals.words / days.length,

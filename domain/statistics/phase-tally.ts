@@ -1,8 +1,9 @@
 import type { SessionFacts } from '../records';
+import { copyDayLog, noDayLog, type DayLog } from './day-log';
 import { noWork } from './hours';
-import { noSessionCounts } from './measure';
+import type { Lengths } from './lengths';
 import type { PlaceKey, PlaceLog } from './places';
-import { noDayTotals, sumOf, type DayTotals, type Totals } from './totals';
+import { sumOf, type Totals } from './totals';
 
 export const TIMES_OF_DAY = ['morning', 'afternoon', 'evening', 'night'] as const;
 export const DAY_TYPES = ['weekday', 'weekend'] as const;
@@ -24,49 +25,41 @@ const noPaces = (): PaceRange => ({ top: -Infinity, lowest: Infinity });
 
 /** What the tally adds to as it reads one phase's sessions. */
 export const noPhaseSums = () => ({
-  /** The active days, in order. */
-  days: [] as DayTotals[],
+  log: noDayLog(),
+  lengths: [] as Lengths,
+  /** Those of the latest stretch, as they came. */
+  newLengths: [] as number[],
   /** Cells with no session are holes. */
   places: new Map<PlaceKey, { cells: Totals[]; latest: SessionFacts }>(),
   /** From Sunday on. */
   weekdays: noWork(7),
   /** Each hour's share of the sessions that lie in it. */
   hours: noWork(24),
-  /** Of the timed sessions, in milliseconds. */
-  lengths: [] as number[],
   /** Of single sessions, and infinite while there is none. */
   paces: { words: noPaces(), revised: noPaces(), changed: noPaces() },
-  counts: noSessionCounts(),
 });
 
 export type PhaseSums = ReturnType<typeof noPhaseSums>;
 
 const copyOf = <T extends object>(sums: T) => ({ ...sums });
 
-/** Only the last day can still be added to. Its copy is made like any other day, which keeps reading them quick. */
-export function copyDays(days: readonly DayTotals[]): DayTotals[] {
-  const copy = days.slice();
-  const last = copy.pop();
-  if (last) copy.push(Object.assign(noDayTotals(last.day), last));
-  return copy;
-}
-
+/** For the next stretch to add to. */
 export function copyPhaseSums(sums: PhaseSums): PhaseSums {
   const { words, revised, changed } = sums.paces;
   return {
-    days: copyDays(sums.days),
+    log: copyDayLog(sums.log),
+    lengths: sums.lengths,
+    newLengths: [],
     places: new Map(
       Array.from(sums.places, ([key, { cells, latest }]) => [key, { cells: cells.map(copyOf), latest }]),
     ),
     weekdays: sums.weekdays.map(copyOf),
     hours: sums.hours.map(copyOf),
-    lengths: sums.lengths.slice(),
     paces: { words: copyOf(words), revised: copyOf(revised), changed: copyOf(changed) },
-    counts: copyOf(sums.counts),
   };
 }
 
-export interface PhaseTally extends Omit<PhaseSums, 'places'> {
+export interface PhaseTally extends DayLog, Pick<PhaseSums, 'lengths' | 'weekdays' | 'hours' | 'paces'> {
   totals: Totals;
   places: PlaceLog;
   /** Whole sessions, by their middle, in the order of `TIMES_OF_DAY`. */
@@ -85,5 +78,6 @@ export function phaseTallyOf(sums: PhaseSums): PhaseTally {
   const anywhere = byCell.map(sumOf);
   const dayTypes = [anywhere.slice(0, CELLS_IN_DAY), anywhere.slice(CELLS_IN_DAY)].map(sumOf);
   const timesOfDay = TIMES_OF_DAY.map((_, time) => sumOf([anywhere[time]!, anywhere[CELLS_IN_DAY + time]!]));
-  return { ...sums, totals: sumOf(dayTypes), places, timesOfDay, dayTypes };
+  const { log, lengths, weekdays, hours, paces } = sums;
+  return { ...log, lengths, weekdays, hours, paces, totals: sumOf(dayTypes), places, timesOfDay, dayTypes };
 }

@@ -42,11 +42,22 @@ function weekStreakOf(weeks: readonly Day[], thisWeek: Day, heldDays: readonly D
   }
 }
 
+function runEndsOf(days: readonly ActiveDay[]): number[] {
+  const ends: number[] = [];
+  for (let end = 1; end < days.length; end++) if (days[end]!.day > days[end - 1]!.day + 1) ends.push(end);
+  return [...ends, days.length];
+}
+
 /**
  * `days` are the active ones, in order. A held day has timed work that is not saved yet: it keeps a run alive, and
- * counts once it is saved.
+ * counts once it is saved. A tally has its `runEnds` at hand.
  */
-export function streaksOf(days: readonly ActiveDay[], calendar: Calendar, heldDays: readonly Day[]): Streaks {
+export function streaksOf(
+  days: readonly ActiveDay[],
+  calendar: Calendar,
+  heldDays: readonly Day[],
+  runEnds: readonly number[] = runEndsOf(days),
+): Streaks {
   if (days.length === 0) return { currentStreak: 0, longestStreak: 0, weekStreak: 0, activeWeeks: 0 };
   const latest = latestDayOf(days, calendar);
   const held = latest.day > calendar.today ? [...heldDays, calendar.today] : heldDays;
@@ -54,29 +65,23 @@ export function streaksOf(days: readonly ActiveDay[], calendar: Calendar, heldDa
 
   const weeks: Day[] = [];
   let nextWeek = weekOf(days[0]!.day, calendar.weekStart).first;
-  let nextDay = days[0]!.day;
-  let runStart = 0;
+  let streakStart = 0;
   let currentStart = 0;
   let longestStreak = 0;
-  for (let index = 0, count = days.length; index < count; index++) {
-    const { day } = days[index]!;
-    if (day !== nextDay && !isUnbroken(days[index - 1]!, days[index]!, calendar, held)) {
-      if (index - runStart > longestStreak) longestStreak = index - runStart;
-      runStart = index;
-      if (index <= current) currentStart = index;
-    }
-    nextDay = day + 1;
-    if (day >= nextWeek) {
-      const week = day - ((day - nextWeek) % 7);
-      weeks.push(week);
-      nextWeek = week + 7;
-    }
+  for (let run = 0, runs = runEnds.length, start = 0; run < runs; run++) {
+    const first = days[start]!;
+    if (start > 0 && !isUnbroken(days[start - 1]!, first, calendar, held)) streakStart = start;
+    if (start <= current) currentStart = streakStart;
+    start = runEnds[run]!;
+    if (start - streakStart > longestStreak) longestStreak = start - streakStart;
+    for (const last = days[start - 1]!.day; nextWeek <= last; nextWeek += 7)
+      if (nextWeek + 7 > first.day) weeks.push(nextWeek);
   }
 
   return {
     currentStreak:
       current >= 0 && isUnbroken(days[current]!, latest, calendar, held) ? current - currentStart + 1 : 0,
-    longestStreak: Math.max(longestStreak, days.length - runStart),
+    longestStreak,
     weekStreak: weekStreakOf(weeks, weekOf(latest.day, calendar.weekStart).first, held),
     activeWeeks: weeks.length,
   };

@@ -3,11 +3,15 @@ import fc from 'fast-check';
 import { seededChance } from '@/scripts/sample-chance';
 import { aCalendar } from '@/testing/calendar';
 
-import { PHASES } from '../phases';
+import { PHASES, PHASE_FILTERS } from '../phases';
 import { DRAFT_GOALS } from '../records';
 import { workOutManuscript } from '../sessions/manuscript';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time-units';
+import { medianOf } from './median';
+import { phaseStatisticsOf } from './phase-statistics';
+import { streaksOf } from './streaks';
 import { keepingTallies, tallySessions } from './tally';
+import { msOf } from './totals';
 
 const NOW = Date.parse('2027-01-06T18:00Z');
 const CALENDAR = aCalendar(NOW, { timeZone: 'UTC' });
@@ -49,9 +53,17 @@ function workOut(basis, sessions, before) {
   return { manuscript, tally: tallySessions(manuscript.sessions, CALENDAR, before?.tally) };
 }
 
+/** Where runs of lengths or of days are divided depends on the checkpoints. */
+function undivided(name, value) {
+  if (name === 'lengths') return value.flatMap((run) => [...run]).sort((a, b) => a - b);
+  if (name === 'runEnds') return value.filter((end) => this.days[end]?.day !== this.days[end - 1].day + 1);
+  if (name === 'bestDays') return [value.words, value.time, value.revised, value.changed];
+  return value instanceof Map ? [...value] : value;
+}
+
 /** All but the checkpoints, as text, which is much quicker to compare. */
 const textOf = ({ manuscript: { total, gained }, tally: { checkpoints, ...tally } }) =>
-  JSON.stringify({ total, gained, tally }, (_, value) => (value instanceof Map ? [...value] : value));
+  JSON.stringify({ total, gained, tally }, undivided);
 
 test('the result after any series of saves is that from cold, and leaves earlier results alone', () => {
   fc.assert(
@@ -104,4 +116,31 @@ test('a new session leaves older history unread', () => {
   expect(tallyOf(after.sessions, { ...CALENDAR, dayEndHour: 3 }).days).toEqual(
     tallySessions(after.sessions, { ...CALENDAR, dayEndHour: 3 }).days,
   );
+});
+
+test('a session that is new just after a checkpoint joins the day before it', () => {
+  const sessions = historyOf(seededChance(2), 0.1);
+  const before = tallySessions(sessions, CALENDAR);
+  const { walked } = before.checkpoints.at(-1);
+  const saved = sessions.toSpliced(walked, 0, { ...sessions[walked - 1] });
+  expect(tallySessions(saved, CALENDAR, before).days).toEqual(tallySessions(saved, CALENDAR).days);
+});
+
+test.each([3, 4, 5])('medians, streaks and best days take no notice of checkpoints (seed %i)', (seed) => {
+  const tally = tallySessions(historyOf(seededChance(seed), 0.1), CALENDAR);
+  expect(tally.checkpoints.length).toBeGreaterThan(1);
+  for (const filter of PHASE_FILTERS) {
+    const { days, ...figures } = phaseStatisticsOf(tally, filter, 0, CALENDAR, []);
+    const own = tally.sessions.filter(({ phase }) => [phase, 'all'].includes(filter));
+    const lengths = own
+      .map(msOf)
+      .filter(Boolean)
+      .sort((a, b) => a - b);
+    expect(figures).toMatchObject({
+      ...streaksOf(days, CALENDAR, []),
+      medianSessionSeconds: medianOf(lengths) / 1000,
+      longestSessionSeconds: lengths.at(-1) / 1000,
+      bestDayByWords: days.toSorted((a, b) => b.words - a.words)[0],
+    });
+  }
 });

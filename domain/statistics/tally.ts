@@ -4,12 +4,12 @@ import type { SessionFacts } from '../records';
 import { checkpointsThatHold, nextCheckpoint } from '../sessions/checkpoints';
 import { cutOf } from '../sessions/counts';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../time-units';
+import { copyDayLog, noDayLog, turnDay, type DayLog } from './day-log';
 import { spreadOverHours } from './hours';
-import { addToCounts, chooseMeasure, type Measures } from './measure';
+import { chooseMeasure, type Measures } from './measure';
 import {
   CELLS_IN_DAY,
   NO_CLOCK,
-  copyDays,
   copyPhaseSums,
   dayTypeOn,
   noPhaseSums,
@@ -24,35 +24,28 @@ import {
   SHORTEST_MS_WITH_PACE,
   addBasics,
   addDetails,
+  addEdits,
   noDayTotals,
   noTotals,
   type DayTotals,
 } from './totals';
 
-/** The sums of the first `walked` sessions. */
+/** The sums of the first `walked` sessions, which end with a day. */
 interface Sums {
   walked: number;
-  days: DayTotals[];
+  log: DayLog;
   phases: Record<Phase, PhaseSums>;
 }
 
-/** What one pass over the sessions learns. Every figure and chart is read from this. */
-export interface Tally {
+/** What one pass over the sessions learns. Every figure and chart is read from this. Its own days are of all phases. */
+export interface Tally extends DayLog {
   /** In the order of their days. */
   sessions: readonly SessionFacts[];
   dayEndHour: number;
-  /** The active days of all phases together, in order. */
-  days: DayTotals[];
   phases: Record<Phase, PhaseTally>;
   measures: Measures;
   checkpoints: readonly Sums[];
 }
-
-const copySums = ({ walked, days, phases }: Sums): Sums => ({
-  walked,
-  days: copyDays(days),
-  phases: byPhase((phase) => copyPhaseSums(phases[phase])),
-});
 
 function widen(range: PaceRange, pace: number): void {
   if (pace > range.top) range.top = pace;
@@ -62,39 +55,43 @@ function widen(range: PaceRange, pace: number): void {
 const TIME_OF_DAY_BY_HOUR = Array.from({ length: 24 }, (_, hour) => timeOfDayAt(hour));
 
 /**
- * Adds each session to its day, to that day in its phase, and to one cell of its place. Phones interpret this loop,
- * so it works out a day's facts once, and turns times into small integers with `| 0`, which add without allocating.
+ * Goes on from `before` up to the day of the session at `until`, and for one day at least. It adds each session to its
+ * day, to that day in its phase, and to one cell of its place. Phones interpret this loop, so it works out a day's
+ * facts once, and turns times into small integers with `| 0`, which add without allocating.
  */
-function addSessions(sums: Sums, sessions: readonly SessionFacts[], end: number, dayEndHour: number): void {
-  const { days, phases } = sums;
-  let wholeDay = days.at(-1)!;
+function sumsUpTo(until: number, before: Sums, sessions: readonly SessionFacts[], dayEndHour: number): Sums {
+  const phases = byPhase((phase) => copyPhaseSums(before.phases[phase]));
+  const log = copyDayLog(before.log);
+  const stop = sessions[until]?.wallStart ?? Infinity;
+  let wholeDay = noDayTotals(0);
   let day = 0;
   let dayEnd = -Infinity;
   let midnight = 0;
   let weekday = 0;
   let firstCell = 0;
 
-  for (let index = sums.walked; index < end; index++) {
-    const session = sessions[index]!;
-    const { wallStart, startAt, timing, wordsAdded: words, speedWords } = session;
+  let { walked } = before;
+  for (const end = sessions.length; walked < end; walked++) {
+    const session = sessions[walked]!;
+    const { wallStart, startAt, timing, wordsAdded: words, wordsRevised: revised, speedWords } = session;
     if (wallStart >= dayEnd) {
       day = dayOfWallTime(wallStart, dayEndHour);
       midnight = day * DAY_MS;
       dayEnd = wallStartOfDay(day + 1, dayEndHour);
+      if (dayEnd > stop && walked > before.walked) break;
       weekday = weekdayOf(day);
       firstCell = dayTypeOn(weekday) * CELLS_IN_DAY;
-      if (days.length === 0 || wholeDay.day !== day)
-        days.push((wholeDay = noDayTotals(day, (wallStart - startAt) | 0)));
+      turnDay(log, (wholeDay = noDayTotals(day, (wallStart - startAt) | 0)));
     }
     const phase = phases[session.phase];
-    let phaseDay = phase.days[phase.days.length - 1];
-    if (phaseDay?.day !== day) phase.days.push((phaseDay = noDayTotals(day, wholeDay.utcOffset)));
+    let phaseDay = phase.log.open;
+    if (phaseDay?.day !== day) turnDay(phase.log, (phaseDay = noDayTotals(day, wholeDay.utcOffset)));
 
     let ms = 0;
     let timeOfDay: number = NO_CLOCK;
     if (timing !== 'none') {
       const pausedMs = session.pausedSeconds * SECOND_MS;
-      phase.lengths.push((ms = (session.endAt - startAt - pausedMs) | 0));
+      phase.newLengths.push((ms = (session.endAt - startAt - pausedMs) | 0));
       if (timing === 'clock') {
         const start = (wallStart - midnight) | 0;
         const span = ms + pausedMs;
@@ -115,23 +112,28 @@ function addSessions(sums: Sums, sessions: readonly SessionFacts[], end: number,
     addBasics(wholeDay, words, ms);
     addBasics(phaseDay, words, ms);
     addBasics(cell, words, ms);
-    addToCounts(phase.counts, session);
     const isBrief = ms < SHORTEST_MS_WITH_PACE;
-    const revised = session.wordsRevised;
-    const cut = words < 0 || session.wordsCut !== null ? cutOf(session) : 0;
-    if (isBrief || cut !== 0 || revised !== null || speedWords !== undefined) {
-      addDetails(wholeDay, session, ms, cut);
-      addDetails(phaseDay, session, ms, cut);
+    let cut = 0;
+    if (revised !== null || words <= 0 || session.wordsCut !== null || isBrief || speedWords !== undefined) {
+      cut = cutOf(session);
+      addEdits(wholeDay, cut, revised);
+      addEdits(phaseDay, cut, revised);
       addDetails(cell, session, ms, cut);
+      if (isBrief) continue;
+      if (revised !== null) widen(phase.paces.revised, (revised * HOUR_MS) / ms);
+      if (speedWords === null) continue;
     }
-
-    if (isBrief) continue;
-    if (revised !== null) widen(phase.paces.revised, (revised * HOUR_MS) / ms);
-    if (speedWords === null) continue;
     widen(phase.paces.words, ((speedWords ?? words) * HOUR_MS) / ms);
     if (phase === phases.editing) widen(phase.paces.changed, ((words + 2 * cut) * HOUR_MS) / ms);
   }
-  sums.walked = end;
+
+  turnDay(log, null);
+  for (const phase of Object.values(phases)) {
+    turnDay(phase.log, null);
+    // A typed array sorts with no call back into JavaScript for each comparison.
+    phase.lengths = [...phase.lengths, new Uint32Array(phase.newLengths.splice(0)).sort()];
+  }
+  return { walked, log, phases };
 }
 
 /** `sessions` are in the order of their days. With the tally from before a save, older history is not read again. */
@@ -140,19 +142,21 @@ export function tallySessions(
   { dayEndHour }: DayRules,
   before?: Tally,
 ): Tally {
+  // A session that is new just after a checkpoint may belong to its last day.
+  const endsItsDay = ({ walked, log }: Sums) =>
+    dayOfWallTime(sessions[walked]?.wallStart ?? Infinity, dayEndHour) > log.days.at(-1)!.day;
   const checkpoints =
     before?.dayEndHour === dayEndHour
-      ? checkpointsThatHold(before.checkpoints, before.sessions, sessions)
+      ? checkpointsThatHold(before.checkpoints, before.sessions, sessions).filter(endsItsDay)
       : [];
-  const last = checkpoints.at(-1);
-  const sums = last ? copySums(last) : { walked: 0, days: [], phases: byPhase(noPhaseSums) };
+  let sums = checkpoints.at(-1) ?? { walked: 0, log: noDayLog(), phases: byPhase(noPhaseSums) };
   while (sums.walked < sessions.length) {
-    addSessions(sums, sessions, nextCheckpoint(sums.walked, sessions.length), dayEndHour);
-    if (sums.walked < sessions.length) checkpoints.push(copySums(sums));
+    sums = sumsUpTo(nextCheckpoint(sums.walked, sessions.length), sums, sessions, dayEndHour);
+    if (sums.walked < sessions.length) checkpoints.push(sums);
   }
   const phases = byPhase((phase) => phaseTallyOf(sums.phases[phase]));
-  const measures = byPhase((phase) => chooseMeasure(phase, phases[phase].counts));
-  return { sessions, dayEndHour, days: sums.days, phases, measures, checkpoints };
+  const measures = byPhase((phase) => chooseMeasure(phase, phases[phase].totals));
+  return { sessions, dayEndHour, ...sums.log, phases, measures, checkpoints };
 }
 
 /** Makes a `tallySessions` that keeps each history's latest tally. It knows a history by its first session. */

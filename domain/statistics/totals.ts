@@ -7,10 +7,7 @@ import { SECOND_MS } from '../time-units';
 
 export const SHORTEST_MS_WITH_PACE = SHORTEST_SECONDS_WITH_SPEED * SECOND_MS;
 
-/**
- * To add a sum, give it a zero here and a line in `addDetails`. Paces keep the sessions that they leave out, rather
- * than those that they use, so that the usual session touches only the first three.
- */
+/** Every day of every phase has these few sums. */
 export const noDayTotals = (day: Day, utcOffset = 0) => ({
   day,
   /** Of the clock by which the day's first session began. */
@@ -22,7 +19,19 @@ export const noDayTotals = (day: Day, utcOffset = 0) => ({
   ms: 0,
   cut: 0,
   revised: 0,
+});
 
+const { day: _day, utcOffset: _utcOffset, ...NO_AMOUNTS } = noDayTotals(0);
+
+/**
+ * To add a sum, give it a zero here and a line in `addDetails`. Paces keep the sessions that they leave out, rather
+ * than those that they use, so that the usual session touches none of these.
+ */
+const NO_TOTALS = {
+  ...NO_AMOUNTS,
+  /** With nothing added or cut. */
+  wordlessSessions: 0,
+  sessionsWithRevised: 0,
   untimedSessions: 0,
   /** Under a minute, or untimed. */
   briefSessions: 0,
@@ -37,31 +46,35 @@ export const noDayTotals = (day: Day, utcOffset = 0) => ({
   revisingSessions: 0,
   revisingMs: 0,
   revisingWords: 0,
-});
+};
 
 export type DayTotals = ReturnType<typeof noDayTotals>;
-export type Totals = Omit<DayTotals, 'day' | 'utcOffset'>;
-
-const { day: _day, utcOffset: _utcOffset, ...NO_TOTALS } = noDayTotals(0);
-const SUMS = Object.keys(NO_TOTALS) as (keyof Totals)[];
+export type Amounts = typeof NO_AMOUNTS;
+export type Totals = typeof NO_TOTALS;
 
 export const noTotals = (): Totals => ({ ...NO_TOTALS });
 
 export const msOf = (session: SessionFacts) => (session.timing === 'none' ? 0 : durationMs(session));
 
-export function addBasics(totals: Totals, words: number, ms: number): void {
+export function addBasics(totals: Amounts, words: number, ms: number): void {
   totals.sessions++;
   totals.words += words;
   totals.ms += ms;
 }
 
-/** Adds nothing for a session with a speed and no words revised or cut, so the tally passes over those. */
+export function addEdits(totals: Amounts, cut: number, revised: number | null): void {
+  totals.cut += cut;
+  totals.revised += revised ?? 0;
+}
+
+/** Adds nothing for a session that has a speed and only adds words, so the tally passes over those. */
 export function addDetails(totals: Totals, session: SessionFacts, ms: number, cut: number): void {
   const { wordsRevised, speedWords } = session;
   const isBrief = ms < SHORTEST_MS_WITH_PACE;
-  totals.cut += cut;
+  addEdits(totals, cut, wordsRevised);
+  if (cut === 0 && session.wordsAdded === 0) totals.wordlessSessions++;
   if (wordsRevised !== null) {
-    totals.revised += wordsRevised;
+    totals.sessionsWithRevised++;
     if (!isBrief) {
       totals.revisingSessions++;
       totals.revisingMs += ms;
@@ -93,9 +106,9 @@ export function totalsOfSessions(sessions: readonly SessionFacts[]): Totals {
   return totals;
 }
 
-export function sumOf(parts: readonly Totals[]): Totals {
-  const totals = noTotals();
-  for (const name of SUMS) {
+function sumLike<Name extends string>(zeros: Record<Name, number>, parts: readonly Record<Name, number>[]) {
+  const totals = { ...zeros };
+  for (const name in zeros) {
     let sum = 0;
     for (let index = 0, count = parts.length; index < count; index++) sum += parts[index]![name];
     totals[name] = sum;
@@ -103,11 +116,14 @@ export function sumOf(parts: readonly Totals[]): Totals {
   return totals;
 }
 
+export const sumOf = (parts: readonly Totals[]): Totals => sumLike(NO_TOTALS, parts);
+export const sumOfAmounts = (parts: readonly Amounts[]): Amounts => sumLike(NO_AMOUNTS, parts);
+
 export const secondsOf = (totals: Pick<Totals, 'ms'>) => totals.ms / SECOND_MS;
-export const gainedOf = (totals: Totals) => totals.words + totals.cut;
+export const gainedOf = (totals: Amounts) => totals.words + totals.cut;
 
 /** False when nothing was added or cut, as in most research. */
-export const changesWords = (totals: Totals) => totals.words !== 0 || totals.cut > 0;
+export const changesWords = (totals: Amounts) => totals.words !== 0 || totals.cut > 0;
 
 export function averageSecondsOf(totals: Totals): number | null {
   const timed = totals.sessions - totals.untimedSessions;
@@ -126,20 +142,6 @@ export function daysWithin(days: readonly DayTotals[], range: DayRange): DayTota
   return itemsWithin(days, range, ({ day }) => day);
 }
 
-export function totalsWithin(days: readonly DayTotals[], range: DayRange): Totals {
-  return sumOf(daysWithin(days, range));
-}
-
-/** The totals of the `span` days up to each of `ends`, which are in order. Windows overlap, so each builds on the last. */
-export function rollingTotals(days: readonly DayTotals[], ends: readonly Day[], span: number): Totals[] {
-  let totals = noTotals();
-  let first = (ends[0] ?? 0) - span + 1;
-  let last = first - 1;
-  return ends.map((end) => {
-    const leaving = totalsWithin(days, { first, last: end - span });
-    totals = sumOf([totals, ...daysWithin(days, { first: last + 1, last: end })]);
-    for (const name of SUMS) totals[name] -= leaving[name];
-    [first, last] = [end - span + 1, end];
-    return totals;
-  });
+export function totalsWithin(days: readonly DayTotals[], range: DayRange): Amounts {
+  return sumOfAmounts(daysWithin(days, range));
 }

@@ -16,6 +16,7 @@ import { PHASES, PHASE_NAMES, type PhaseFilter } from '@/domain/phases';
 import { formatRange } from '@/domain/statistics/format';
 import { paceOf } from '@/domain/statistics/measure';
 import { MEASURE_NAMES, formatPace } from '@/domain/statistics/measure-wording';
+import { pacesOver } from '@/domain/statistics/range-paces';
 import { phasesOf, type Tally } from '@/domain/statistics/tally';
 
 import { NO_TIME } from '../figures/figure';
@@ -61,7 +62,7 @@ function chartsOf({ report, filter, project, tally }: Props, view: DailyView, to
   // Each phase's pace has its own unit, and so its own chart.
   return phasesOf(filter)
     .filter((phase) => paceOf(report.measures[phase], report.totals[phase]) !== null)
-    .map((phase) => ({ filter: phase, data: paceColumns(report, phase, tally.phases[phase].days) }));
+    .map((phase) => ({ filter: phase, data: paceColumns(report, phase, tally) }));
 }
 
 export function DailyCard(props: Props) {
@@ -111,7 +112,8 @@ function Bars({ report, filter, scope, width, project, charts, view, title }: Ba
   const { range, totals } = bars[selected]!;
   const readingOf = (some: PhaseFilter) => {
     if (some === 'all') return workDone(totals.all);
-    const pace = view === 'speed' ? paceOf(measures[some], totals[some]) : null;
+    const pace =
+      view === 'speed' ? (pacesOver(report.tally, some, measures[some], [range])[0] ?? null) : null;
     return pace === null
       ? workDone(totals[some], view === 'words' ? 'words' : measures[some])
       : formatPace(measures[some], pace);

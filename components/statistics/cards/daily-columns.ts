@@ -1,4 +1,4 @@
-import { yearOf, type Day } from '@/domain/calendar';
+import { yearOf, type Day, type DayRange } from '@/domain/calendar';
 import type { ColumnData, Segment } from '@/domain/charts/columns';
 import type { Labelling } from '@/domain/charts/labels';
 import { MOST_MINUTES_ON_AXIS } from '@/domain/charts/value-axis';
@@ -9,8 +9,9 @@ import type { Phase, PhaseFilter } from '@/domain/phases';
 import { paceOf, type Measure } from '@/domain/statistics/measure';
 import type { Bar, PeriodReport } from '@/domain/statistics/period-report';
 import type { BarUnit } from '@/domain/statistics/periods';
-import { phasesOf } from '@/domain/statistics/tally';
-import { changesWords, gainedOf, rollingTotals, type DayTotals } from '@/domain/statistics/totals';
+import { pacesOver } from '@/domain/statistics/range-paces';
+import { phasesOf, type Tally } from '@/domain/statistics/tally';
+import { changesWords, gainedOf } from '@/domain/statistics/totals';
 import { MINUTE_MS } from '@/domain/time-units';
 
 import { leadingPhaseOf } from './leading-phase';
@@ -137,19 +138,24 @@ export function timeColumns(report: Bars, phases: readonly Phase[], standsOut: P
 export const timeUnitOf = (bars: readonly Bar[], filter: PhaseFilter) =>
   bars.some(({ totals }) => totals[filter].ms > MOST_MINUTES_ON_AXIS * MINUTE_MS) ? 'Hours' : 'Minutes';
 
-/** The phase's own pace. `days` is its whole history, so that the average is full from the first bar. */
-export function paceColumns(report: PeriodReport, phase: Phase, days: readonly DayTotals[]): ColumnData {
+/** The phase's own pace. The average is of the `whole` history, so that it is full from the first bar. */
+export function paceColumns(report: PeriodReport, phase: Phase, whole: Tally): ColumnData {
   const measure = report.measures[phase];
   // Net cuts are a sliver: the read-out tells of them as cuts, and the axis has no negative speeds.
   const drawn = (pace: number | null) => pace && Math.max(0, pace);
-  const paces = report.bars.map(({ totals }) => drawn(paceOf(measure, totals[phase])));
-  const ends = report.bars.map(({ range }) => range.last);
-  const { days: span } = ROLLING_AVERAGES[report.barUnit];
+  const pacesIn = (tally: Tally, ranges: DayRange[]) => pacesOver(tally, phase, measure, ranges).map(drawn);
+  const { days } = ROLLING_AVERAGES[report.barUnit];
+  const bars = report.bars.map(({ range }) => range);
+  const windows = bars.map(({ last }) => ({ first: last - days + 1, last }));
+  // For all time, one reading of the sessions serves both.
+  const both =
+    report.tally === whole
+      ? pacesIn(whole, [...bars, ...windows])
+      : [...pacesIn(report.tally, bars), ...pacesIn(whole, windows)];
+  const paces = both.slice(0, bars.length);
   return {
     columns: paces.map((value) => (value === null ? [] : [{ phase, value, faded: true }])),
-    trend: rollingTotals(days, ends, span).map((totals, index) =>
-      paces[index] === null ? null : drawn(paceOf(measure, totals)),
-    ),
+    trend: both.slice(bars.length).map((average, index) => (paces[index] === null ? null : average)),
     labelling: labellingOf(report),
     isTime: measure === 'time',
   };

@@ -7,7 +7,7 @@ import { color, phaseLook, radius, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { NO_VALUE } from '@/domain/format';
 import { activeDaysOf, tallyOf } from '@/domain/statistics/tally';
-import { gainedOf, totalsWithin, type Totals } from '@/domain/statistics/totals';
+import { gainedOf, totalsWithin, type Amounts } from '@/domain/statistics/totals';
 import { useProjects, useSessionLog } from '@/hooks/records';
 
 import { formatShare } from '../figures/share-figures';
@@ -19,7 +19,7 @@ export function ProjectsCard({ report, filter, scope }: PeriodCardProps) {
   const sessionsOf = useSessionLog();
   const whole = report.totals[filter];
   const byTime = whole.ms > 0;
-  const sizeOf = (totals: Totals) => (byTime ? totals.ms : gainedOf(totals) + totals.cut);
+  const sizeOf = (totals: Amounts) => (byTime ? totals.ms : gainedOf(totals) + totals.cut);
   const rows = useProjects()
     .map(({ id, title }) => ({
       id,

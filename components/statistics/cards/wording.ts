@@ -13,7 +13,7 @@ import { amountOf, type Measure } from '@/domain/statistics/measure';
 import { formatAmount } from '@/domain/statistics/measure-wording';
 import type { PeriodReport } from '@/domain/statistics/period-report';
 import { isCalendarUnit } from '@/domain/statistics/periods';
-import { changesWords, secondsOf, type Totals } from '@/domain/statistics/totals';
+import { changesWords, secondsOf, type Amounts } from '@/domain/statistics/totals';
 
 export function periodName({ period, range }: PeriodReport, today: Day): string {
   if (period.length === 'all') return 'all time';
@@ -27,7 +27,7 @@ export const scopeOf = (filter: PhaseFilter, period: string) =>
 
 /** "705 words · 1h 12m", leaving out whichever the work did not have. */
 export function wordsAndTime(
-  { words, ms }: Pick<Totals, 'words' | 'ms'>,
+  { words, ms }: Pick<Amounts, 'words' | 'ms'>,
   showWords = Math.round(words) !== 0,
 ): string {
   const parts = [showWords && formatCount(words, 'word'), ms > 0 && formatDuration(secondsOf({ ms }))];
@@ -39,7 +39,7 @@ export const joinFacts = (...facts: (string | false)[]) =>
   facts.flatMap((fact) => (fact ? fact.replaceAll(' ', '\u00a0') : [])).join(' · ');
 
 /** "2,600 revised · 2h 00m": in a phase's measure if one is given, and otherwise all that there is. */
-export function workDone(totals: Totals, measure?: Measure): string {
+export function workDone(totals: Amounts, measure?: Measure): string {
   if (totals.sessions === 0) return 'No sessions';
   const { words, cut, revised, ms } = totals;
   const netWords = cut > 0 ? `${formatNumber(words)} net words` : formatCount(words, 'word');
@@ -53,7 +53,7 @@ export function workDone(totals: Totals, measure?: Measure): string {
   return facts.filter(Boolean).join(' · ') || 'No words or time logged';
 }
 
-export function workAndSessions(totals: Totals, measure?: Measure): string {
+export function workAndSessions(totals: Amounts, measure?: Measure): string {
   return (
     workDone(totals, measure) + (totals.sessions > 0 ? ` · ${formatCount(totals.sessions, 'session')}` : '')
   );
