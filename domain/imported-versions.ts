@@ -1,4 +1,5 @@
 import { SECOND_MS } from './time-units';
+import type { FactTimes, Version } from './versions';
 
 // An import and its Undo are dated below every real edit or deletion, so that they outrank none on any device.
 
@@ -17,4 +18,15 @@ export const isImported = (updatedAt: number) => updatedAt < FIRST_REAL_VERSION;
  */
 export function importedVersion(now: number, own = 0): number {
   return own > BELOW_OWN_VERSION ? own - BELOW_OWN_VERSION : Math.floor(now / SECOND_MS);
+}
+
+/**
+ * An export's facts go as far below their own times as the row, at `updatedAt`, is below its own version.
+ * Where the file does not date them, any may be old: they go above a log's rows, and below every real edit.
+ */
+export function importedFactTimes(own: Version, updatedAt: number): FactTimes {
+  if (isImported(updatedAt)) return {};
+  const times = own.factTimes ?? { others: FIRST_REAL_VERSION + Math.floor(own.updatedAt / SECOND_MS) };
+  const below = own.updatedAt - updatedAt;
+  return Object.fromEntries(Object.entries(times).map(([name, time]) => [name, Math.max(time! - below, 0)]));
 }

@@ -58,6 +58,7 @@ const RELEASED_COLUMNS = [
   'dayEndHour',
   'daysOff',
   'weeklyGoalHours',
+  'factTimes',
 ];
 const FIELDS = Object.values(RECORD_FIELDS)
   .flatMap((fields) => Object.entries(fields))
@@ -128,25 +129,30 @@ interface Exported {
   tasks: Task[];
   sessions: Session[];
   preferences: Preferences;
+  /** As JSON, by id, for the records that have been edited. */
+  factTimes: Record<string, string>;
 }
 
-export function exportCsv({ projects, tasks, sessions, preferences }: Exported, deviceZone: string): string {
+export function exportCsv(exported: Exported, deviceZone: string): string {
+  const { projects, tasks, sessions, preferences, factTimes } = exported;
   const titles = new Map(projects.map(({ id, title }) => [id, title]));
   const workedOut = workedOutById(projects, sessions);
+  const headingOf = (type: string, id: string, projectId: string) => ({
+    type,
+    projectId,
+    projectTitle: titles.get(projectId),
+    factTimes: factTimes[id],
+  });
   return [
     BYTE_ORDER_MARK + COLUMNS.map(cellOf).join(','),
-    ...projects.map((project) =>
-      lineOf(deviceZone, project, { type: 'project', projectTitle: project.title, projectId: project.id }),
+    ...projects.map((project) => lineOf(deviceZone, project, headingOf('project', project.id, project.id))),
+    ...projects.flatMap(({ drafts }) =>
+      drafts.map((draft) => lineOf(deviceZone, draft, headingOf('draft', draft.id, draft.projectId))),
     ),
-    ...projects.flatMap(({ title, drafts }) =>
-      drafts.map((draft) => lineOf(deviceZone, draft, { type: 'draft', projectTitle: title })),
-    ),
-    ...tasks.map((task) =>
-      lineOf(deviceZone, task, { type: 'task', projectTitle: titles.get(task.projectId) }),
-    ),
+    ...tasks.map((task) => lineOf(deviceZone, task, headingOf('task', task.id, task.projectId))),
     ...sessions.map((stored) => {
       const session = workedOut.get(stored.id) ?? stored;
-      const heading = { type: 'session', projectTitle: titles.get(session.projectId) };
+      const heading = headingOf('session', session.id, session.projectId);
       return lineOf(zoneOf(session, deviceZone), session, workedOutCells(session), heading);
     }),
     lineOf(deviceZone, ...PREFERENCE_NAMES.map((name) => ({ [name]: preferences[name] })), {

@@ -1,10 +1,12 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { PREFERENCE_NAMES, preferenceFields, type Preferences } from '../account/preferences';
 import { dateOfWallTime, isoOfDay } from '../calendar';
 import { withoutFormulaGuard } from '../export/formula-guard';
-import { isInstant } from '../field-rules';
+import { FACTS } from '../facts';
+import { instant, isInstant } from '../field-rules';
 import {
+  byKind,
   KINDS,
   LARGEST_WORD_COUNT,
   RECORD_FIELDS,
@@ -15,6 +17,7 @@ import {
 } from '../records';
 import { zoneOf } from '../sessions/days';
 import { storableChange } from '../sessions/storable-change';
+import type { FactTimes, Version } from '../versions';
 import { plainCell, readDecimal, readWholeNumber } from './cells';
 import { instantOf, momentReader, type DateOrder } from './dates';
 import { headingWords } from './headings';
@@ -23,8 +26,8 @@ import { quoted, RowProblem, validated, type Notices, type Row } from './problem
 import { readEachRow, requireAligned, type Table } from './table';
 
 export interface Backup {
-  /** Each with its change as the file gives it. */
-  records: { row: number; kind: Kind; record: Records[Kind] }[];
+  /** Each with its change and the times of its facts as the file gives them. */
+  records: { row: number; kind: Kind; record: Version }[];
   preferences: Partial<Preferences>;
 }
 
@@ -69,6 +72,20 @@ function countsOf(fields: Record<string, unknown>, follows: boolean) {
   return start >= 0 && start <= LARGEST_WORD_COUNT ? { wordsStart: start } : { wordsEnd: null };
 }
 
+/** The server would refuse a whole sync for one name that is not a fact's. */
+const FACT_TIMES = byKind((kind) =>
+  z.partialRecord(z.enum(['others', ...FACTS[kind].map(({ name }) => name)]), instant('The time of a fact')),
+);
+
+/** Undefined for a cell that is spoiled. */
+function factTimesOf(kind: Kind, cell: string): FactTimes | undefined {
+  try {
+    return cell === '' ? {} : FACT_TIMES[kind].parse(JSON.parse(cell));
+  } catch {
+    return undefined;
+  }
+}
+
 export async function readBackup(
   table: Table,
   { dateOrder, timeZone }: { dateOrder: DateOrder; timeZone: string },
@@ -101,7 +118,7 @@ export async function readBackup(
 
   const unreadable = (row: Row, name: string) => `${quoted(cell(row, name))} cannot be its ${name}`;
 
-  function recordOf(kind: Kind, row: Row): Records[Kind] {
+  function recordOf(kind: Kind, row: Row): Version {
     const rules: [string, z.ZodType][] = Object.entries(RECORD_FIELDS[kind]);
     const fields = Object.fromEntries(rules.map(([name, field]) => [name, valueOf(row, name, field)]));
     const follows = readYesOrNo(plainCell(cell(row, 'follows')));
@@ -110,9 +127,11 @@ export async function readBackup(
       updatedAt: fields.updatedAt || 0,
       deletedAt: null,
     });
+    const factTimes =
+      columnOf('factTimes') < 0 ? undefined : factTimesOf(kind, plainCell(cell(row, 'factTimes')));
     const whole = RECORD_SCHEMAS[kind].safeParse(fields);
     // A copy takes a quarter of the memory of the library's own object.
-    if (whole.success) return { ...whole.data };
+    if (whole.success) return { factTimes, ...whole.data };
 
     const spoiled = rules.filter(([name, field]) => !field.safeParse(fields[name]).success);
     const needed = spoiled.find(([name, field]) => !isSpare(name, field));
@@ -122,7 +141,7 @@ export async function readBackup(
     const record = validated<Records[Kind]>(RECORD_SCHEMAS[kind], fields);
     const cause = spoiled[0] ? unreadable(row, spoiled[0][0]) : 'It has half of a location';
     notices.adjusted.push({ row: row.number, reason: `${cause}, so it comes in without that.` });
-    return record;
+    return { factTimes, ...record };
   }
 
   const backup: Backup = { records: [], preferences: {} };

@@ -1,7 +1,8 @@
 import { PREFERENCE_NAMES, updatedAtOf } from '../account/preferences';
 import { byDraftOrder, NO_TARGETS, type DraftedProject } from '../drafts/drafts';
-import { isImported } from '../imported-versions';
+import { importedFactTimes, isImported } from '../imported-versions';
 import { PROJECT_DEFAULTS, type Draft, type Project, type Session, type Task } from '../records';
+import type { Version } from '../versions';
 import { titleKey, type History } from './history';
 import { idOfContent } from './ids';
 import type { Clock } from './log-rows';
@@ -65,7 +66,7 @@ async function planRestore({ plan, account, choices, pause }: Planning, { record
     resolved.set(record.id, account.resolve(record.id, record.updatedAt)),
   );
   const idOf = (id: string) => (resolved.get(id) ?? account.resolve(id)).id;
-  const blank = (project: DraftedProject) => ({
+  const blank = (project: DraftedProject & Version<'projects'>) => ({
     project,
     drafts: [] as Draft[],
     tasks: [] as Task[],
@@ -83,7 +84,9 @@ async function planRestore({ plan, account, choices, pause }: Planning, { record
       status === 'deleted' || ('projectId' in record && resolved.get(record.projectId)?.status === 'deleted');
     if (isDeleted) plan.deleted++;
     if (isDeleted && !choices.bringBack) return;
-    if (!('projectId' in record)) return void added.set(id, blank({ ...record, id, updatedAt, drafts: [] }));
+    const factTimes = importedFactTimes(record, updatedAt);
+    if (!('projectId' in record))
+      return void added.set(id, blank({ ...record, id, updatedAt, factTimes, drafts: [] }));
     const projectId = idOf(record.projectId);
     const siblings: object[] | undefined = added.get(projectId)?.[kind as 'tasks'];
     if (!siblings) return void plan.skipped.push({ row, reason: 'Its project is not in the file.' });
@@ -92,6 +95,7 @@ async function planRestore({ plan, account, choices, pause }: Planning, { record
       id,
       projectId,
       updatedAt,
+      factTimes,
       ...('taskId' in record && record.taskId && { taskId: idOf(record.taskId) }),
     });
   });

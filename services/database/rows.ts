@@ -1,6 +1,6 @@
 import { sql, type AliasableExpression } from 'kysely';
 
-import { RECORD_FIELDS, type Kind, type Records, type Session } from '@/domain/records';
+import { KINDS, RECORD_FIELDS, type Kind, type Records, type Session } from '@/domain/records';
 import { isKnownZone, zoneOffsetMs } from '@/domain/time-zones';
 import type { Version } from '@/domain/versions';
 
@@ -43,6 +43,19 @@ export async function readRecords<K extends Kind>(
   return JSON.parse(packed);
 }
 
+/** As JSON, by id, for the live records that have been edited. */
+export async function readFactTimes({ db, userId }: Scope): Promise<Record<string, string>> {
+  const ofKinds = KINDS.map(
+    (kind) => sql`select id, factTimes from ${sql.table(kind)}
+      where userId = ${userId} and deletedAt is null and factTimes != '{}'`,
+  );
+  const { rows } = await sql<{ packed: string }>`
+    select json_group_object(id, factTimes) as packed from (${sql.join(ofKinds, sql` union all `)})`.execute(
+    db,
+  );
+  return JSON.parse(rows[0]!.packed);
+}
+
 export const versionOfRow = <K extends Kind>(row: Tables[K]): Version<K> => ({
   ...recordOfRow<K>(row),
   factTimes: JSON.parse(row.factTimes),
@@ -78,7 +91,7 @@ export async function findRecord<K extends Kind>(scope: Scope, kind: K, id: stri
   return (await findRows(scope, kind, [id])).map(recordOfRow<K>)[0];
 }
 
-/** By id, tombstones included. For the write path and sync, which alone need the times of facts. */
+/** By id, tombstones included. For the write path and sync, which need the times of facts. */
 export async function findVersions<K extends Kind>(scope: Scope, kind: K, ids: readonly string[]) {
   return new Map((await findRows(scope, kind, ids)).map((row) => [row.id, versionOfRow<K>(row)]));
 }

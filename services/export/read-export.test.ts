@@ -106,7 +106,7 @@ test('all text is quoted, and numbers are not', async () => {
   const [, , row] = (await readExport(await storeWith(project, [session]), 'UTC')).split('\r\n');
   expect(row).toBe(
     '"session","Salt;Road",,"writing","2027-01-06T09:00:00+00:00","2027-01-06T09:30:00+00:00",0,1800,,,-5,-10,' +
-      `"a;=3+3;b\tc","'=1+1",,,,"manual",,,,,,,,,,,"2027-01-06T09:00:00+00:00","s","p",,"clock",,,,false,,,,false,,,,`,
+      `"a;=3+3;b\tc","'=1+1",,,,"manual",,,,,,,,,,,"2027-01-06T09:00:00+00:00","s","p",,"clock",,,,false,,,,false,,,,,`,
   );
 });
 

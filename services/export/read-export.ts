@@ -3,7 +3,7 @@ import type { Kind } from '@/domain/records';
 
 import { readProfile } from '../account/profile';
 import { readProjects } from '../database/reads';
-import { readRecords } from '../database/rows';
+import { readFactTimes, readRecords } from '../database/rows';
 import { inTransaction, type Scope } from '../database/store';
 import { requireWholeAccount } from './whole-account';
 
@@ -33,6 +33,7 @@ export function readExport(scope: Scope, timeZone: string): Promise<string> {
         projects: await readProjects(transaction),
         tasks: await readRecords(db, 'tasks', children('tasks').orderBy('dueDate')),
         sessions: await readRecords(db, 'sessions', children('sessions').orderBy('startAt')),
+        factTimes: await readFactTimes(transaction),
       },
       timeZone,
     );

@@ -214,15 +214,18 @@ test('settings come with an export, unless the writer has chosen their own, and 
   });
 });
 
-test('an export of 1.2.0 comes in with its drafts, jumps and settings', async () => {
-  const store = await openDownloadedStore();
-  await importCsv(store, frozen('1.2.0'));
-  expect(await manuscriptsOf(store)).toMatchObject([
-    { total: 1000, changes: [500, null, 0, 400, 1200, -200] },
-  ]);
-  expect(await recordsOf(store)).toMatchObject({
-    drafts: [{}, {}],
-    tasks: [{ createdAt: Date.UTC(2026, 9, 2) }],
-  });
-  expect(await readProfile(store)).toMatchObject({ dayEndHour: 4, daysOff: [0, 6], weeklyGoalHours: 10 });
-});
+test.each(['1.2.0', '1.2.0-fact-times'])(
+  'the export %s comes in with its drafts, jumps and settings',
+  async (release) => {
+    const store = await openDownloadedStore();
+    await importCsv(store, frozen(release));
+    expect(await manuscriptsOf(store)).toMatchObject([
+      { total: 1000, changes: [500, null, 0, 400, 1200, -200] },
+    ]);
+    expect(await recordsOf(store)).toMatchObject({
+      drafts: [{}, {}],
+      tasks: [{ createdAt: Date.UTC(2026, 9, 2) }],
+    });
+    expect(await readProfile(store)).toMatchObject({ dayEndHour: 4, daysOff: [0, 6], weeklyGoalHours: 10 });
+  },
+);

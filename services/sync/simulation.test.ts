@@ -45,6 +45,18 @@ test.each([
       ['importExport', 1],
     ],
   ],
+  [
+    'an export’s row outranks no earlier edit of another fact',
+    0,
+    [
+      ['addProject', 0],
+      ['bothEdit', 2, 902],
+      ['deleteWhileOtherWorks', 1, 642],
+      ['importExport', 0],
+      ['importExport', 1],
+      ['addProject', 0],
+    ],
+  ],
 ])('%s', async (_name, skew, schedule) => {
   const steps = schedule.map(([name, device, pick = 0]) => ({ name, device, pick, online: false, wait: 0 }));
   const seen = await simulate({ numRuns: 1, endOnFailure: true, examples: [[[skew, 0, 0], steps]] });
