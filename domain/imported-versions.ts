@@ -20,13 +20,10 @@ export function importedVersion(now: number, own = 0): number {
   return own > BELOW_OWN_VERSION ? own - BELOW_OWN_VERSION : Math.floor(now / SECOND_MS);
 }
 
-/**
- * An export's facts go as far below their own times as the row, at `updatedAt`, is below its own version.
- * Where the file does not date them, any may be old: they go above a log's rows, and below every real edit.
- */
+/** An export's facts go as far below their own times as the row, at `updatedAt`, is below its own version. */
 export function importedFactTimes(own: Version, updatedAt: number): FactTimes {
   if (isImported(updatedAt)) return {};
-  const times = own.factTimes ?? { others: FIRST_REAL_VERSION + Math.floor(own.updatedAt / SECOND_MS) };
+  const times = Object.entries(own.factTimes ?? {});
   const below = own.updatedAt - updatedAt;
-  return Object.fromEntries(Object.entries(times).map(([name, time]) => [name, Math.max(time! - below, 0)]));
+  return Object.fromEntries(times.map(([name, time]) => [name, Math.max(time! - below, 0)]));
 }

@@ -77,12 +77,12 @@ const FACT_TIMES = byKind((kind) =>
   z.partialRecord(z.enum(['others', ...FACTS[kind].map(({ name }) => name)]), instant('The time of a fact')),
 );
 
-/** Undefined for a cell that is spoiled. */
-function factTimesOf(kind: Kind, cell: string): FactTimes | undefined {
+/** Without them, all of a row's facts are as old as the row. */
+function factTimesOf(kind: Kind, cell: string): FactTimes {
   try {
     return cell === '' ? {} : FACT_TIMES[kind].parse(JSON.parse(cell));
   } catch {
-    return undefined;
+    return {};
   }
 }
 
@@ -127,8 +127,7 @@ export async function readBackup(
       updatedAt: fields.updatedAt || 0,
       deletedAt: null,
     });
-    const factTimes =
-      columnOf('factTimes') < 0 ? undefined : factTimesOf(kind, plainCell(cell(row, 'factTimes')));
+    const factTimes = factTimesOf(kind, plainCell(cell(row, 'factTimes')));
     const whole = RECORD_SCHEMAS[kind].safeParse(fields);
     // A copy takes a quarter of the memory of the library's own object.
     if (whole.success) return { factTimes, ...whole.data };
