@@ -3,6 +3,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { color, phaseLook } from '@/constants/tokens';
 import { columnAt, layOutColumns, pathsByPhase, type ColumnData } from '@/domain/charts/columns';
+import type { PhaseFilter } from '@/domain/phases';
 
 import { Axes, ChartText, levelPath, useLabelSize } from './axes';
 import { FADED, STROKES } from './chart-key';
@@ -16,6 +17,8 @@ interface Props extends Stepping {
   whenEmpty?: string;
   /** False until a column is picked, where the chart has nothing to say of one at first. */
   highlighted?: boolean;
+  /** The other phases are drawn paler. It is no part of `data`, so a change lays nothing out again. */
+  standsOut?: PhaseFilter;
   trendColor?: string;
 }
 
@@ -27,6 +30,7 @@ export function ColumnChart({
   height,
   whenEmpty,
   highlighted = true,
+  standsOut = 'all',
   trendColor,
   ...stepping
 }: Props) {
@@ -34,7 +38,8 @@ export function ColumnChart({
   const canvas = useMemo(() => ({ width, height, fontSize }), [width, height, fontSize]);
   const layout = useMemo(() => layOutColumns(data, canvas), [data, canvas]);
   const { plot, slotWidth } = layout;
-  const bars = pathsByPhase(layout.boxes).map(({ phase, faded, path }, index) => (
+  const paths = useMemo(() => pathsByPhase(layout.boxes), [layout]);
+  const bars = paths.map(({ phase, faded = standsOut !== 'all' && standsOut !== phase, path }, index) => (
     <Path key={index} d={path} fill={phaseLook[phase].chart} fillOpacity={faded ? FADED : 1} />
   ));
   const highlight = Math.max(slotWidth, NARROWEST_HIGHLIGHT);

@@ -52,7 +52,10 @@ export function countHistory(
 }
 
 function indexCounts(logged: readonly LoggedSession[], omitId?: string): Index {
-  const sessions = logged.filter(({ id }) => id !== omitId).sort(byCountOrder);
+  const sessions = logged.slice().sort(byCountOrder);
+  const omittedAt = sessions.findLastIndex(({ id }) => id === omitId);
+  const [omitted] = omittedAt < 0 ? [] : sessions.splice(omittedAt, 1);
+  const uncounted: LoggedSession[] = [];
   const slots = sessions.length + 1;
   const column = () => new Float64Array(slots);
   const [running, total, changes, revised, preparation] = [column(), column(), column(), column(), column()];
@@ -69,10 +72,10 @@ function indexCounts(logged: readonly LoggedSession[], omitId?: string): Index {
     preparation[index + 1] = preparation[index]! + (prepares ? session.wordsAdded : 0);
     if (session.wordsEnd !== null) while (open <= index) nextCount[open++] = index;
     lastCount[index + 1] = open - 1;
+    if (isUncounted(session)) uncounted.push(session);
   }
-  const omitted = logged.find(({ id }) => id === omitId);
   const sums = { running, total, changes, revised, preparation };
-  return { sessions, uncounted: sessions.filter(isUncounted), omitted, nextCount, lastCount, sums };
+  return { sessions, uncounted, omitted, nextCount, lastCount, sums };
 }
 
 /** The place before every session that is counted at `instant` or later. */

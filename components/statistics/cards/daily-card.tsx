@@ -58,7 +58,7 @@ function chartsOf({ report, filter, project, tally }: Props, view: DailyView, to
   const guide = project && goalLineOf(currentDraftOf(project), view, report, filter, today);
   if (view === 'words') return [{ filter, data: { ...wordColumns(report, filter), guide } }];
   if (view === 'revised') return [{ filter, data: { ...revisedColumns(report), guide } }];
-  if (view === 'minutes') return [{ filter, data: timeColumns(report, phasesOf(filter), filter) }];
+  if (view === 'minutes') return [{ filter, data: timeColumns(report, phasesOf(filter)) }];
   // Each phase's pace has its own unit, and so its own chart.
   return phasesOf(filter)
     .filter((phase) => paceOf(report.measures[phase], report.totals[phase]) !== null)

@@ -119,14 +119,10 @@ export function revisedColumns(report: Bars): ColumnData {
   };
 }
 
-export function timeColumns(report: Bars, phases: readonly Phase[], standsOut: PhaseFilter): ColumnData {
+export function timeColumns(report: Bars, phases: readonly Phase[]): ColumnData {
   const isTimed = report.bars.some(({ totals }) => phases.some((phase) => totals[phase].ms > 0));
   const segmentsOf = (bar: Bar) =>
-    workedIn(bar, phases).map((phase) => ({
-      phase,
-      value: bar.totals[phase].ms / MINUTE_MS,
-      faded: standsOut !== 'all' && standsOut !== phase,
-    }));
+    workedIn(bar, phases).map((phase) => ({ phase, value: bar.totals[phase].ms / MINUTE_MS }));
   return {
     columns: report.bars.map((bar) => (isTimed ? orSliver(segmentsOf(bar)) : [])),
     labelling: labellingOf(report),

@@ -58,8 +58,8 @@ export function PhasesOverTimeCard({ project, source, filter }: Props) {
     return { barUnit, bars: barsOf(tally, range, barUnit, calendar.weekStart) };
   }, [tally, calendar]);
   const data = useMemo(
-    () => ({ ...timeColumns(life, PHASES, filter), sections: draftSections(project, life.bars, calendar) }),
-    [life, filter, project, calendar],
+    () => ({ ...timeColumns(life, PHASES), sections: draftSections(project, life.bars, calendar) }),
+    [life, project, calendar],
   );
   const [columnWidth, onLayout] = useContentWidth();
   const [pickedDay, pickDay] = useState<Day>();
@@ -90,6 +90,7 @@ export function PhasesOverTimeCard({ project, source, filter }: Props) {
           width={columnWidth - 2 * CARD_INSET}
           height={(columnWidth > 500 ? 150 : 100) + (data.sections.length > 0 ? space.lg : 0)}
           summary={`${subtitle} in each phase, over the whole project`}
+          standsOut={filter}
           highlighted={picked !== undefined}
           selected={selected}
           reading={`${dates}: ${timeByPhase(bar)}`}

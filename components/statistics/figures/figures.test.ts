@@ -336,7 +336,7 @@ describe('each phase in its own measure', () => {
   test('a day’s gains and cuts are drawn apart, and research is a sliver', () => {
     const { report } = screenOf(mixed);
     expect(lastDays(wordColumns(report, 'all'))).toEqual([[], [0], [700, -400]]);
-    expect(lastDays(timeColumns(report, PHASES, 'all'))).toEqual([[], [60], [60, 30]]);
+    expect(lastDays(timeColumns(report, PHASES))).toEqual([[], [60], [60, 30]]);
   });
 
   test('a pace’s average reaches back before the period', () => {
