@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/common/app-text';
 import { Card } from '@/components/common/card';
@@ -15,7 +14,7 @@ import type { Week } from '@/domain/today/week';
 import { useSetting } from '@/hooks/records';
 import { PROFILE } from '@/services/account/profile';
 
-const BAR = { width: 26, height: 52, least: line.thick };
+const BAR_HEIGHT = 52;
 
 export function WeekCard({ week: { days, seconds, usualSeconds } }: { week: Week }) {
   const { today } = useCalendar();
@@ -52,11 +51,6 @@ function DayBar({ day, byPhase, most }: Week['days'][number] & { most: number })
   const weekday = weekdayOf(day);
   const off = isDayOff(day, calendar);
   const worked = PHASES.filter((phase) => byPhase[phase] > 0);
-  const heights = worked.map((phase) => Math.max(BAR.least, (byPhase[phase] * BAR.height) / most));
-  const tops = heights.map((_, index) =>
-    heights.slice(0, index + 1).reduce((sum, each) => sum + each + 1, 0),
-  );
-  const height = tops.at(-1) ?? BAR.least;
   const times = worked.map((phase) => `${formatDuration(byPhase[phase])} of ${phase}`);
   const isToday = day === calendar.today;
   return (
@@ -66,21 +60,18 @@ function DayBar({ day, byPhase, most }: Week['days'][number] & { most: number })
       aria-label={`${formatWeekday(weekday)}: ${joinDetails(...times) || (off ? 'day off' : 'no time')}`}
       style={styles.day}
     >
-      <Svg width={BAR.width} height={height}>
-        {worked.length === 0 && !off && (
-          <Rect width={BAR.width} height={height} rx={1.5} fill={color.border} />
-        )}
-        {worked.map((phase, index) => (
-          <Rect
+      <View style={styles.bar}>
+        {worked.length === 0 && !off && <View style={styles.part} />}
+        {worked.map((phase) => (
+          <View
             key={phase}
-            y={height - tops[index]! + 1}
-            width={BAR.width}
-            height={heights[index]}
-            rx={line.thick}
-            fill={phaseLook[phase].chart}
+            style={[
+              styles.part,
+              { height: (byPhase[phase] * BAR_HEIGHT) / most, backgroundColor: phaseLook[phase].chart },
+            ]}
           />
         ))}
-      </Svg>
+      </View>
       <AppText variant="tag" color={isToday ? color.textStrong : undefined} numberOfLines={1}>
         {formatShortWeekday(weekday)}
       </AppText>
@@ -92,4 +83,6 @@ const styles = StyleSheet.create({
   head: { justifyContent: 'space-between', alignItems: 'baseline' },
   days: { flexDirection: 'row', alignItems: 'flex-end' },
   day: { flex: 1, alignItems: 'center', gap: space.xs },
+  bar: { width: 26, flexDirection: 'column-reverse', gap: line.thin },
+  part: { minHeight: line.thick, borderRadius: line.thick, backgroundColor: color.border },
 });
