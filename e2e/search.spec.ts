@@ -20,6 +20,7 @@ test('whole notes and places are searched, within the phase and the days chosen'
   await openProject(page, 'Novel', 'Sessions');
   const rows = byTestId(page, 'session-row');
   await expect(rows.last()).toHaveText(/Writing\+50 words$/);
+  await expect(rows.first()).toHaveText(/goes on\. The s…$/);
 
   await field(page, 'Search notes and places').pressSequentially('INES');
   await expect(byTestId(page, 'search-count')).toHaveText('2 sessions found');

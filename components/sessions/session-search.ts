@@ -3,9 +3,12 @@ import { useEffect, useState } from 'react';
 import { useStore } from '@/contexts/store-context';
 import type { LoggedSession } from '@/domain/records';
 import { excerptOf, searchTerms, sessionsMatching, type SearchText } from '@/domain/sessions/search';
+import { NOTE_START_CHARACTERS } from '@/services/database/session-log';
 import { readSearchTexts } from '@/services/sessions/search';
 
 export type SessionSearch = ReturnType<typeof useSessionSearch>;
+
+const withEllipsis = (start: string) => ([...start].length < NOTE_START_CHARACTERS ? start : `${start}…`);
 
 /** Reads no note until `prepare` or the first letter, so a list that is not searched pays nothing. */
 export function useSessionSearch(projectId: string, sessions: readonly LoggedSession[]) {
@@ -29,6 +32,6 @@ export function useSessionSearch(projectId: string, sessions: readonly LoggedSes
     searching,
     sessions: searching ? sessionsMatching(sessions, terms, texts) : sessions,
     noteOf: ({ id, noteStart }: LoggedSession) =>
-      searching ? excerptOf(texts.get(id)?.notes ?? noteStart, terms) : noteStart,
+      searching ? excerptOf(texts.get(id)?.notes ?? noteStart, terms) : withEllipsis(noteStart),
   };
 }

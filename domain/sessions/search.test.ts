@@ -33,4 +33,5 @@ test('the excerpt begins at a word shortly before the match, though folding move
   const notes = `${'Straße été '.repeat(100)}then Inês reads the letter`;
   expect(excerptOf(notes, ['ines'])).toMatch(/^…(été |Straße ){1,4}then Inês reads the letter$/);
   expect(excerptOf('Short note', ['library'])).toBe('Short note');
+  expect(excerptOf('word '.repeat(100), ['word'])).toBe(`${'word '.repeat(60)}…`);
 });

@@ -78,9 +78,10 @@ export function excerptOf(notes: string, terms: readonly string[]): string {
   const folded = foldForSearch(notes);
   const first = Math.min(...terms.map((term) => folded.indexOf(term)).filter((index) => index >= 0));
   const from = first === Infinity ? 0 : unfoldedIndex(notes, first) - CHARACTERS_BEFORE;
-  if (from <= 0) return notes.slice(0, EXCERPT_CHARACTERS);
+  const end = Math.max(from, 0) + EXCERPT_CHARACTERS;
+  const part = notes.slice(end - EXCERPT_CHARACTERS, end) + (end < notes.length ? '…' : '');
+  if (from <= 0) return part;
   // Begins at a word where the script has spaces, and never within an emoji.
-  const part = notes.slice(from, from + EXCERPT_CHARACTERS);
   const space = part.slice(0, CHARACTERS_BEFORE).search(/\s/);
   return `…${part.slice(space + 1).replace(/^[\uDC00-\uDFFF]/, '')}`;
 }

@@ -103,7 +103,7 @@ export function readSessionLog(scope: Scope, deviceZone: string, previous?: Sess
 }
 
 /** How much of each note the log holds. The `sessionLog` index was made with the same length. */
-const NOTE_START_CHARACTERS = 100;
+export const NOTE_START_CHARACTERS = 100;
 
 /** All that statistics and lists read. The `sessionLog` index holds these, so no note is touched. */
 const COLUMNS = sql`id, projectId, phase, startAt, endAt, pausedSeconds, wordsAdded, placeName, latitude, longitude,
