@@ -11,8 +11,6 @@ import { LoadingCards } from './loading-cards';
 import { LocationHint } from './location-hint';
 import { Page } from './page';
 
-jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
-
 jest.useFakeTimers();
 
 const onIos = Platform.OS === 'ios';

@@ -10,8 +10,6 @@ import { DateField } from './date-field';
 import { TextField } from './text-field';
 import { Toggle } from './toggle';
 
-jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
-
 jest.useFakeTimers();
 
 const onAndroid = Platform.OS === 'android';
