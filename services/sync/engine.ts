@@ -18,21 +18,25 @@ import type { Store } from '../database/store';
 import { finishUndo } from '../import/finish-undo';
 import { applySyncResponse, CURSOR } from './apply-response';
 import { WITH_UNSEEN_WORK } from './project-deletions';
-import { markAccepted, markRefused, nextPage } from './queue';
+import { hasWaitingChanges, markAccepted, markRefused, nextPage } from './queue';
 import { isStartingOver } from './start-over';
 
 /** Undefined when nothing is left to push or pull. */
 async function readOutgoing(transaction: Store, pulledAll: boolean) {
+  // Most syncs have nothing to send, and one query tells that.
+  const waiting = await hasWaitingChanges(transaction);
+  if (pulledAll && !waiting) return undefined;
   const { format, ...cursor } = await readSetting(transaction, CURSOR);
   // Nothing goes to a server that has yet to answer with this format.
   if (format !== SYNC_FORMAT)
     return { sent: [], request: { ...cursor, changes: groupChanges([]) } as SyncRequest };
   // Nor does a change go before what the server has lost can go too.
-  const sent = (await isStartingOver(transaction)) ? [] : await nextPage(transaction, pulledAll);
+  const mayPush = waiting && !(await isStartingOver(transaction));
+  const sent = mayPush ? await nextPage(transaction, pulledAll) : [];
   if (pulledAll && sent.length === 0) return undefined;
 
   const changes = groupChanges(sent);
-  const withUnseenWork = await readSetting(transaction, WITH_UNSEEN_WORK);
+  const withUnseenWork = changes.projects.length > 0 ? await readSetting(transaction, WITH_UNSEEN_WORK) : [];
   const request: SyncRequest = {
     ...cursor,
     changes,

@@ -42,6 +42,10 @@ export async function countQueue(scope: Scope): Promise<{ waiting: number; faile
   return { waiting: all - failed, failed };
 }
 
+export async function hasWaitingChanges(scope: Scope): Promise<boolean> {
+  return (await queueOf(scope).select('id').where('failure', 'is', null).limit(1).execute()).length > 0;
+}
+
 async function waitingChanges(transaction: Scope, kind: Kind, most: number, projects: 'live' | 'deleted') {
   const { db, userId } = transaction;
   const chosen = db
