@@ -88,7 +88,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['components/common/{app-text,icon}.tsx', 'components/forms/text-field.tsx'],
+    files: ['components/common/elements.tsx', 'components/forms/text-field.tsx'],
     rules: banImports(secondHttpClient),
   },
   { files: ['services/backend/client.ts'], rules: banImports(rawText) },

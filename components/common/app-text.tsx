@@ -1,9 +1,11 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { typeScale } from '@/constants/tokens';
 
 import { Announcement, textOf } from './announcement';
+import type { TextProps } from './element-props';
+import { Text } from './elements';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -34,7 +36,6 @@ export function AppText({ variant = 'body', color, centred, tabular, fill, style
         maxFontSizeMultiplier={use(LargestScale)}
         {...props}
         style={[
-          styles.text,
           variants[variant],
           centred && styles.centred,
           tabular && styles.tabular,
@@ -54,8 +55,6 @@ export function AppText({ variant = 'body', color, centred, tabular, fill, style
 const variants = StyleSheet.create(typeScale);
 
 const styles = StyleSheet.create({
-  // A browser would let a long word make centred text wider than its parent, and paint each text as a layer.
-  text: Platform.OS === 'web' ? { maxWidth: '100%', position: 'static' } : {},
   centred: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
   fill: { flex: 1, minWidth: 0 },

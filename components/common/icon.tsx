@@ -1,7 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { color as colors, radius } from '@/constants/tokens';
+
+import { Text } from './elements';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

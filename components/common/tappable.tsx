@@ -1,11 +1,12 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { opacity, size } from '@/constants/tokens';
 
+import type { PressableProps } from './element-props';
+import { Pressable } from './elements';
 import { shieldTap } from './tap-shield';
 
-export interface TappableProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
+export interface TappableProps extends PressableProps {
   /** For a button that is meant to be tapped quickly again. Any other takes a double tap as one. */
   repeatable?: boolean;
 }
@@ -20,13 +21,12 @@ export function Tappable({ role = 'button', repeatable, onPress, style, ...props
         if (role === 'button' && !repeatable) shieldTap(event);
         onPress?.(event);
       }}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.off]}
+      style={[styles.target, style, props.disabled && styles.off]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: size.target, minWidth: size.target },
-  pressed: { opacity: opacity.pressed },
   off: { opacity: opacity.disabled },
 });
