@@ -1,10 +1,11 @@
 import type { KeyboardEvent, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { color, radius } from '@/constants/tokens';
 import { clamp, type Point } from '@/domain/charts/shapes';
 import { hapticStep } from '@/services/haptics';
+
+import { TouchArea } from './touch-area';
 
 /** What a chart needs in order to be read one item at a time. */
 export interface Stepping {
@@ -24,7 +25,6 @@ interface Props extends Stepping {
   children: ReactNode;
 }
 
-const DRAG_SLOP = 8;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Selects within a chart by tap, drag, screen reader or keyboard. */
@@ -41,21 +41,12 @@ export function Scrubber({
   const isGrid = rows > 1;
   const step = (by: number) => onSelect(clamp(selected + by, 0, count - 1));
 
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(DRAG_SLOP)
-    .onStart((touch) => onSelect(indexAt(touch)));
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .enabled(!isGrid)
-    .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
-    .failOffsetY([-2 * DRAG_SLOP, 2 * DRAG_SLOP])
-    .onUpdate((touch) => {
-      const index = indexAt(touch);
-      if (index === selected) return;
-      onSelect(index);
-      hapticStep();
-    });
+  const onDrag = (point: Point) => {
+    const index = indexAt(point);
+    if (index === selected) return;
+    onSelect(index);
+    hapticStep();
+  };
 
   const onKeyDown = (event: KeyboardEvent) => {
     const up = isGrid ? -1 : 1;
@@ -68,7 +59,7 @@ export function Scrubber({
   };
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction={isGrid ? 'manipulation' : 'pan-y'}>
+    <TouchArea onTap={(point) => onSelect(indexAt(point))} onDrag={isGrid ? undefined : onDrag}>
       <View
         accessible
         tabIndex={0}
@@ -87,7 +78,7 @@ export function Scrubber({
           {children}
         </View>
       </View>
-    </GestureDetector>
+    </TouchArea>
   );
 }
 
