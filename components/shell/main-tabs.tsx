@@ -6,8 +6,6 @@ import { AppText, PinnedText } from '@/components/common/app-text';
 import { Icon } from '@/components/common/icon';
 import { Tappable } from '@/components/common/tappable';
 import { TimerTabButton } from '@/components/timer/timer-tab-button';
-// Loads while the database opens, which the router would leave until afterwards.
-import '@/components/today/today-screen';
 import { color, radius, shadow, size, space } from '@/constants/tokens';
 
 const SLOTS = [

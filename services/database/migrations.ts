@@ -20,7 +20,7 @@ const MIGRATIONS: ((transaction: Database) => Promise<void>)[][] = [
 ];
 
 export async function migrate(db: Database): Promise<void> {
-  const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
+  const { rows } = await sql<{ user_version: number }>`select * from pragma_user_version`.execute(db);
   const format = rows[0]?.user_version ?? 0;
   if (format > MIGRATIONS.length) {
     throw new Error('Your data was saved by a newer version of this app. Update the app to open it.');

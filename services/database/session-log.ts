@@ -13,7 +13,6 @@ import {
 import { wallTime } from '@/domain/time-zones';
 
 import { inTransaction, type Scope } from './store';
-import type { Database } from './tables';
 
 /**
  * Every live session of an account, by project and in the order of their days. It is read once and then patched,
@@ -54,23 +53,20 @@ export const sessionsOfProject = (log: SessionLog, project: DraftedProject) =>
 
 export const LOG_SUMMARY_KEY = 'logSummary';
 
+const triggerAfter = (event: string, row: string) =>
+  `create temp trigger "session ${event}" after ${event} on sessions begin
+    insert into touchedSessions (userId, id) values (${row}.userId, ${row}.id);
+    delete from settings where userId = ${row}.userId and key = '${LOG_SUMMARY_KEY}';
+  end`;
+
 /** Triggers see every write, whether it comes from the writer, from sync or from a purge. */
-export async function trackTouchedSessions(db: Database): Promise<void> {
-  const note = (event: string, row: string) =>
-    `create temp trigger "session ${event}" after ${event} on sessions begin
-      insert into touchedSessions (userId, id) values (${row}.userId, ${row}.id);
-      delete from settings where userId = ${row}.userId and key = '${LOG_SUMMARY_KEY}';
-    end`;
-  for (const statement of [
-    'pragma temp_store = memory',
-    'create temp table touchedSessions (serial integer primary key autoincrement, userId text, id text)',
-    note('insert', 'new'),
-    note('update', 'new'),
-    note('delete', 'old'),
-  ]) {
-    await sql.raw(statement).execute(db);
-  }
-}
+export const TRACK_TOUCHED_SESSIONS = [
+  'pragma temp_store = memory',
+  'create temp table touchedSessions (serial integer primary key autoincrement, userId text, id text)',
+  triggerAfter('insert', 'new'),
+  triggerAfter('update', 'new'),
+  triggerAfter('delete', 'old'),
+];
 
 const touchedSince = ({ db, userId }: Scope, serial: number) =>
   db
