@@ -16,7 +16,8 @@ const NO_WORK: RecentWork<LoggedSession> = {
   total: 0,
   gained: 0,
   measures: MEASURES_OF_NO_SESSIONS,
-  activeDays: [],
+  runs: [],
+  days: [],
   sessions: [],
 };
 

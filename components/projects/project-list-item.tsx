@@ -26,8 +26,8 @@ const STATUS_LOOK = {
 
 export function ProjectListItem({ project }: { project: DraftedProject }) {
   const { today } = useCalendar();
-  const { total, activeDays } = useRecentWork()(project.id);
-  const lastDay = activeDays.at(-1)?.day;
+  const { total, runs } = useRecentWork()(project.id);
+  const lastDay = runs.at(-1)?.last;
   const draft = currentDraftOf(project);
   const { accent, text, tint } = STATUS_LOOK[project.status];
 

@@ -8,7 +8,6 @@ import { DownloadNotice } from '@/components/sync/download-notice';
 import { ReturnedProjectNotices } from '@/components/sync/returned-project-notices';
 import { formatCount, formatNumber } from '@/domain/format';
 import type { Project } from '@/domain/records';
-import { DAY_MS } from '@/domain/time-units';
 import { useProjects, useRecentWork } from '@/hooks/records';
 import { useAccessGate } from '@/hooks/use-access-gate';
 
@@ -20,10 +19,8 @@ export function ProjectListScreen() {
   const workOf = useRecentWork();
   const [showArchived, setShowArchived] = useState(false);
 
-  const lastTouched = ({ id, createdAt }: Project) => {
-    const { sessions, activeDays } = workOf(id);
-    return Math.max(createdAt, sessions.at(-1)?.startAt ?? (activeDays.at(-1)?.day ?? 0) * DAY_MS);
-  };
+  const lastTouched = ({ id, createdAt }: Project) =>
+    Math.max(createdAt, workOf(id).sessions.at(-1)?.startAt ?? 0);
   const projects = [...useProjects()].sort((a, b) => lastTouched(b) - lastTouched(a));
   const current = projects.filter(({ status }) => status !== 'archived');
   const archived = projects.filter(({ status }) => status === 'archived');

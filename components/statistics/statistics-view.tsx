@@ -16,7 +16,7 @@ import { keptFindingsOf, type Finding } from '@/domain/statistics/findings';
 import type { Factor } from '@/domain/statistics/pace-groups';
 import { periodReportOf } from '@/domain/statistics/period-report';
 import { ALL_TIME } from '@/domain/statistics/periods';
-import { activeDaysOf } from '@/domain/statistics/tally';
+import { dayLogOf } from '@/domain/statistics/tally';
 import { useSessionLog } from '@/hooks/records';
 import { useContentWidth } from '@/hooks/use-content-width';
 import { useEndInReach } from '@/hooks/use-end-in-reach';
@@ -51,7 +51,7 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
   const calendar = useCalendar();
   const tally = useTally(project);
   const sessionsOf = useSessionLog();
-  const days = activeDaysOf(tally, filter);
+  const { days, runs } = dayLogOf(tally, filter);
   const draftCount = project?.drafts.length ? project.drafts.length + 1 : 0;
   const [period, setPeriod] = usePeriod(days, draftCount);
   // It holds all five filters, so a change of phase only redraws.
@@ -151,6 +151,7 @@ export function StatisticsView({ project, filter, onFilter }: Props) {
       {end.inReach && days.length > 0 && (
         <CalendarCard
           days={days}
+          runs={runs}
           heldDays={heldDays}
           project={project}
           filter={filter}

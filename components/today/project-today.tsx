@@ -31,7 +31,7 @@ export function ProjectToday({ project, tasks }: { project: DraftedProject; task
   const heldDays = useHeldDays()(id);
   const day = projectDayOf(project, work, calendar, tasks.length > 0);
   if (!day && tasks.length === 0) return null;
-  const { currentStreak } = streaksOf(work.activeDays, calendar, heldDays);
+  const { currentStreak } = streaksOf(work.runs, calendar, heldDays);
   return (
     <TaskCard tasks={tasks}>
       <View testID="today-project" style={day && styles.head}>

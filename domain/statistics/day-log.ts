@@ -1,28 +1,34 @@
+import type { DayRange } from '../calendar';
 import type { Measure } from './measure';
 import type { DayTotals } from './totals';
+
+/** Consecutive active days on one clock. Another run may begin on the very next day. */
+export type Run = DayRange & Pick<DayTotals, 'utcOffset'>;
 
 /** One filter's days. Runs and best days are noted as each day ends, so that no figure reads every day. */
 export const noDayLog = () => ({
   /** The active days, in order. */
   days: [] as DayTotals[],
-  /** One past the index of the last day of each run of consecutive days. */
-  runEnds: [] as number[],
+  runs: [] as Run[],
   /** The earliest of equal days is the best. */
   bestDays: {} as Partial<Record<Measure, DayTotals>>,
   /** What a day has to beat. Only net words have a best day that is no gain. */
   most: { words: -Infinity, time: 0, revised: 0, changed: 0 },
   /** The day that is being added to. */
   open: null as DayTotals | null,
+  /** How many of the latest days are in no run yet. */
+  running: 0,
 });
 
 export type DayLog = ReturnType<typeof noDayLog>;
 
-export const copyDayLog = ({ days, runEnds, bestDays, most }: DayLog): DayLog => ({
+export const copyDayLog = ({ days, runs, bestDays, most }: DayLog): DayLog => ({
   days: days.slice(),
-  runEnds: runEnds.slice(),
+  runs: runs.slice(),
   bestDays: { ...bestDays },
   most: { ...most },
   open: null,
+  running: 0,
 });
 
 function keepBest(log: DayLog, measure: Measure, amount: number): void {
@@ -34,9 +40,13 @@ function keepBest(log: DayLog, measure: Measure, amount: number): void {
 export function turnDay(log: DayLog, next: DayTotals | null): void {
   const { open, most } = log;
   if (open !== null) {
-    const { words, ms, revised, cut } = open;
-    const count = log.days.push(open);
-    if (next?.day !== open.day + 1) log.runEnds.push(count);
+    const { day, utcOffset, words, ms, revised, cut } = open;
+    log.days.push(open);
+    if (next?.day === day + 1 && next.utcOffset === utcOffset) log.running++;
+    else {
+      log.runs.push({ first: day - log.running, last: day, utcOffset });
+      log.running = 0;
+    }
     if (words > most.words) keepBest(log, 'words', words);
     if (ms > most.time) keepBest(log, 'time', ms);
     if (revised > most.revised) keepBest(log, 'revised', revised);

@@ -3,7 +3,7 @@ import { byFilter, byPhase, PHASES, type PhaseFilter } from '../phases';
 import { sessionDay } from '../sessions/days';
 import type { Measures } from './measure';
 import { barUnitFor, rangeOf, rangeToCompare, splitRange, type BarUnit, type Period } from './periods';
-import { activeDaysOf, tallySessions, type Tally } from './tally';
+import { dayLogOf, tallySessions, type Tally } from './tally';
 import {
   itemsWithin,
   sumOf,
@@ -75,7 +75,7 @@ export function periodReportOf(tally: Tally, period: Period, calendar: Calendar)
     totalsBefore: before && totalsByFilter(sessionsWithin(before)),
     tally: ownTally,
     measures: tally.measures,
-    activeDays: byFilter((filter) => activeDaysOf(ownTally, filter).length),
+    activeDays: byFilter((filter) => dayLogOf(ownTally, filter).days.length),
     barUnit,
     bars: barsOf(tally, range, barUnit, weekStart),
     workTimes,

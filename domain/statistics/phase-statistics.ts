@@ -6,7 +6,7 @@ import { amountOf, paceOf, type Measure } from './measure';
 import type { PaceRange, PhaseTally } from './phase-tally';
 import { mostFrequentPlace, type FrequentPlace } from './places';
 import { streaksOf, type Streaks } from './streaks';
-import { phasesOf, type Tally } from './tally';
+import { dayLogOf, phasesOf, type Tally } from './tally';
 import {
   SHORTEST_MS_WITH_PACE,
   averageSecondsOf,
@@ -93,7 +93,7 @@ export function phaseStatisticsOf(
   const { today, weekStart } = calendar;
   const measure = filter === 'all' ? 'words' : tally.measures[filter];
   const phases = phasesOf(filter).map((phase) => tally.phases[phase]);
-  const { days, runEnds, bestDays } = filter === 'all' ? tally : tally.phases[filter];
+  const { days, runs, bestDays } = dayLogOf(tally, filter);
   const sumWithin = (range: DayRange, name: 'words' | 'ms') =>
     daysWithin(days, range).reduce((sum, totals) => sum + totals[name], 0);
   const times = workTimesOf(tally, filter, weekStart);
@@ -137,7 +137,7 @@ export function phaseStatisticsOf(
       calendar,
     ),
     sessionsToday: thisDay.sessions,
-    ...streaksOf(days, calendar, heldDays, runEnds),
+    ...streaksOf(runs, calendar, heldDays),
     bestDayByWords: bestDays.words ?? null,
     bestDayByTime: bestDays.time ?? null,
     bestDayByAmount: bestDays[measure] ?? null,

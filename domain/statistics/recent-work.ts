@@ -2,17 +2,19 @@ import { wallStartOfDay, type Calendar } from '../calendar';
 import type { SessionFacts } from '../records';
 import { bisect } from '../sessions/bisect';
 import type { Manuscript } from '../sessions/manuscript';
+import type { Run } from './day-log';
 import type { Measures } from './measure';
-import type { ActiveDay } from './streaks';
 import { tallyOf } from './tally';
+import { daysWithin, type DayTotals } from './totals';
 import { USUAL_WEEKS } from './usual-week';
 
 /** All that Today needs of one project's history. It stays true on later days, until a session changes. */
 export interface RecentWork<S> extends Pick<Manuscript<S>, 'total' | 'gained'> {
   measures: Measures;
-  /** In order. */
-  activeDays: ActiveDay[];
+  runs: readonly Run[];
   /** Of this week, and of those that say what is usual. */
+  days: DayTotals[];
+  /** Of the past seven days, or else the latest one. */
   sessions: S[];
 }
 
@@ -21,13 +23,15 @@ export function recentWorkOf<S extends SessionFacts>(
   { sessions, total, gained }: Manuscript<S>,
   calendar: Calendar,
 ): RecentWork<S> {
-  const { days, measures } = tallyOf(sessions, calendar);
-  const recentFrom = wallStartOfDay(calendar.today - 7 * (USUAL_WEEKS + 1), calendar.dayEndHour);
+  const { days, runs, measures } = tallyOf(sessions, calendar);
+  const recentFrom = wallStartOfDay(calendar.today - 6, calendar.dayEndHour);
+  const firstRecent = bisect(sessions, ({ wallStart }) => wallStart >= recentFrom);
   return {
     total,
     gained,
     measures,
-    activeDays: days.map(({ day, utcOffset }) => ({ day, utcOffset })),
-    sessions: sessions.slice(bisect(sessions, ({ wallStart }) => wallStart >= recentFrom)),
+    runs,
+    days: daysWithin(days, { first: calendar.today - 7 * (USUAL_WEEKS + 1), last: Infinity }),
+    sessions: sessions.slice(Math.min(firstRecent, sessions.length - 1)),
   };
 }

@@ -3,7 +3,9 @@ import fc from 'fast-check';
 import { answerCase, tallyCase } from '../../scripts/statistics-case';
 import { aCase, startsUpTo } from '@/testing/statistics/cases';
 import { dayOfIso, weekOf, weekdayOf } from '../calendar';
+import { noDayLog, turnDay } from './day-log';
 import { streaksOf } from './streaks';
+import { noDayTotals } from './totals';
 
 test('a 20-day streak made in New York is still 20 in London', () => {
   // At 08:00 and at 21:00 by turns, so that London's dates would pair them up.
@@ -47,7 +49,7 @@ test('flying west over the date line skips one day, and no more, without breakin
 test('a timer started at 23:51 on Sunday holds both streaks at 00:21', () => {
   const streaksAfter = (last, held) => {
     const { tally, calendar } = tallyCase(aCase('2027-01-04T00:21Z', {}, daily(last, 5)));
-    const { currentStreak, weekStreak } = streaksOf(tally.days, calendar, held);
+    const { currentStreak, weekStreak } = streaksOf(tally.runs, calendar, held);
     return [currentStreak, weekStreak];
   };
   const sunday = [dayOfIso('2027-01-03')];
@@ -78,8 +80,11 @@ test('long runs, with days off and days held, agree with counting back one at a 
             if (has(active, start)) run++;
           return run;
         };
-        const days = active.map((each) => ({ day: each, utcOffset: 0 }));
-        expect(streaksOf(days, { today, daysOff, weekStart: 'sun', timeZone: 'UTC' }, held)).toMatchObject({
+        const log = noDayLog();
+        for (const each of [...active.map((each) => noDayTotals(each)), null]) turnDay(log, each);
+        expect(
+          streaksOf(log.runs, { today, daysOff, weekStart: 'sun', timeZone: 'UTC' }, held),
+        ).toMatchObject({
           currentStreak: countBack(today, 1),
           weekStreak: countBack(weekOf(today, 'sun').first, 7),
         });

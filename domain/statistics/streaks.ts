@@ -2,9 +2,7 @@ import { isDayOff, wallStartOfDay, weekOf, type Calendar, type Day } from '../ca
 import { bisect } from '../sessions/bisect';
 import { HOUR_MS } from '../time-units';
 import { zoneOffsetMs } from '../time-zones';
-import type { DayTotals } from './totals';
-
-export type ActiveDay = Pick<DayTotals, 'day' | 'utcOffset'>;
+import type { Run } from './day-log';
 
 export interface Streaks {
   currentStreak: number;
@@ -15,19 +13,21 @@ export interface Streaks {
 
 /** Clocks that are further apart than this lie on either side of the date line. */
 const DATE_LINE_MS = 12 * HOUR_MS;
-const isOverDateLine = (from: ActiveDay, to: ActiveDay) => to.utcOffset - from.utcOffset > DATE_LINE_MS;
+const isOverDateLine = (from: Run, to: Run) => to.utcOffset - from.utcOffset > DATE_LINE_MS;
 
 /** Today, or tomorrow for a writer who has worked on it already and then flown back over the date line. */
-function latestDayOf(days: readonly ActiveDay[], { today, timeZone }: Calendar): ActiveDay {
-  const here = { day: today, utcOffset: zoneOffsetMs(wallStartOfDay(today, 12), timeZone) };
-  const next = days.findLast(({ day }) => day <= today + 1);
-  return next && next.day > today && isOverDateLine(here, next) ? next : here;
+function latestDayOf(runs: readonly Run[], { today, timeZone }: Calendar): Run {
+  const here = { first: today, last: today, utcOffset: zoneOffsetMs(wallStartOfDay(today, 12), timeZone) };
+  const run = runs.findLast(({ first }) => first <= today + 1);
+  return run && run.last > today && isOverDateLine(here, run)
+    ? { ...run, first: today + 1, last: today + 1 }
+    : here;
 }
 
 /** Whether every day between the two was a day off, was held, or was the one that a flight skipped. */
-function isUnbroken(from: ActiveDay, to: ActiveDay, calendar: Calendar, heldDays: readonly Day[]): boolean {
+function isUnbroken(from: Run, to: Run, calendar: Calendar, heldDays: readonly Day[]): boolean {
   let skipped = isOverDateLine(from, to) ? 1 : 0;
-  for (let day = from.day + 1; day < to.day; day++) {
+  for (let day = from.last + 1; day < to.first; day++) {
     if (!isDayOff(day, calendar) && !heldDays.includes(day) && skipped-- === 0) return false;
   }
   return true;
@@ -42,47 +42,38 @@ function weekStreakOf(weeks: readonly Day[], thisWeek: Day, heldDays: readonly D
   }
 }
 
-function runEndsOf(days: readonly ActiveDay[]): number[] {
-  const ends: number[] = [];
-  for (let end = 1; end < days.length; end++) if (days[end]!.day > days[end - 1]!.day + 1) ends.push(end);
-  return [...ends, days.length];
-}
-
-/**
- * `days` are the active ones, in order. A held day has timed work that is not saved yet: it keeps a run alive, and
- * counts once it is saved. A tally has its `runEnds` at hand.
- */
-export function streaksOf(
-  days: readonly ActiveDay[],
-  calendar: Calendar,
-  heldDays: readonly Day[],
-  runEnds: readonly number[] = runEndsOf(days),
-): Streaks {
-  if (days.length === 0) return { currentStreak: 0, longestStreak: 0, weekStreak: 0, activeWeeks: 0 };
-  const latest = latestDayOf(days, calendar);
-  const held = latest.day > calendar.today ? [...heldDays, calendar.today] : heldDays;
-  const current = bisect(days, ({ day }) => day > latest.day) - 1;
+/** `runs` are in order. A held day has timed work that is not saved yet: it keeps a streak alive, and counts once saved. */
+export function streaksOf(runs: readonly Run[], calendar: Calendar, heldDays: readonly Day[]): Streaks {
+  const now = latestDayOf(runs, calendar);
+  const today = now.first;
+  const held = today > calendar.today ? [...heldDays, calendar.today] : heldDays;
 
   const weeks: Day[] = [];
-  let nextWeek = weekOf(days[0]!.day, calendar.weekStart).first;
-  let streakStart = 0;
-  let currentStart = 0;
+  let nextWeek = weekOf(runs[0]?.first ?? today, calendar.weekStart).first;
+  let streak = 0;
   let longestStreak = 0;
-  for (let run = 0, runs = runEnds.length, start = 0; run < runs; run++) {
-    const first = days[start]!;
-    if (start > 0 && !isUnbroken(days[start - 1]!, first, calendar, held)) streakStart = start;
-    if (start <= current) currentStart = streakStart;
-    start = runEnds[run]!;
-    if (start - streakStart > longestStreak) longestStreak = start - streakStart;
-    for (const last = days[start - 1]!.day; nextWeek <= last; nextWeek += 7)
-      if (nextWeek + 7 > first.day) weeks.push(nextWeek);
+  let before: Run | undefined;
+  // A wrong clock can leave days ahead, which are no part of the current streak.
+  let current: Run | undefined;
+  let currentStreak = 0;
+  for (let index = 0, count = runs.length; index < count; index++) {
+    const run = runs[index]!;
+    const { first, last } = run;
+    if (before && !isUnbroken(before, run, calendar, held)) streak = 0;
+    streak += last - first + 1;
+    if (streak > longestStreak) longestStreak = streak;
+    if (first <= today) {
+      current = run;
+      currentStreak = last > today ? streak - (last - today) : streak;
+    }
+    for (; nextWeek <= last; nextWeek += 7) if (nextWeek + 7 > first) weeks.push(nextWeek);
+    before = run;
   }
 
   return {
-    currentStreak:
-      current >= 0 && isUnbroken(days[current]!, latest, calendar, held) ? current - currentStart + 1 : 0,
+    currentStreak: current && isUnbroken(current, now, calendar, held) ? currentStreak : 0,
     longestStreak,
-    weekStreak: weekStreakOf(weeks, weekOf(latest.day, calendar.weekStart).first, held),
+    weekStreak: weekStreakOf(weeks, weekOf(today, calendar.weekStart).first, held),
     activeWeeks: weeks.length,
   };
 }

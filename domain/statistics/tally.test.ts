@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { seededChance } from '@/scripts/sample-chance';
 import { aCalendar } from '@/testing/calendar';
 
+import { dayCount } from '../calendar';
 import { PHASES, PHASE_FILTERS } from '../phases';
 import { DRAFT_GOALS } from '../records';
 import { workOutManuscript } from '../sessions/manuscript';
@@ -56,7 +57,10 @@ function workOut(basis, sessions, before) {
 /** Where runs of lengths or of days are divided depends on the checkpoints. */
 function undivided(name, value) {
   if (name === 'lengths') return value.flatMap((run) => [...run]).sort((a, b) => a - b);
-  if (name === 'runEnds') return value.filter((end) => this.days[end]?.day !== this.days[end - 1].day + 1);
+  if (name === 'runs')
+    return value.flatMap((run) =>
+      Array.from({ length: dayCount(run) }, (_, day) => [run.first + day, run.utcOffset]),
+    );
   if (name === 'bestDays') return [value.words, value.time, value.revised, value.changed];
   return value instanceof Map ? [...value] : value;
 }
@@ -137,7 +141,11 @@ test.each([3, 4, 5])('medians, streaks and best days take no notice of checkpoin
       .filter(Boolean)
       .sort((a, b) => a - b);
     expect(figures).toMatchObject({
-      ...streaksOf(days, CALENDAR, []),
+      ...streaksOf(
+        days.map(({ day, utcOffset }) => ({ first: day, last: day, utcOffset })),
+        CALENDAR,
+        [],
+      ),
       medianSessionSeconds: medianOf(lengths) / 1000,
       longestSessionSeconds: lengths.at(-1) / 1000,
       bestDayByWords: days.toSorted((a, b) => b.words - a.words)[0],

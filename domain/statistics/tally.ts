@@ -20,15 +20,7 @@ import {
   type PhaseTally,
 } from './phase-tally';
 import { mapSquare } from './places';
-import {
-  SHORTEST_MS_WITH_PACE,
-  addBasics,
-  addDetails,
-  addEdits,
-  noDayTotals,
-  noTotals,
-  type DayTotals,
-} from './totals';
+import { SHORTEST_MS_WITH_PACE, addBasics, addDetails, addEdits, noDayTotals, noTotals } from './totals';
 
 /** The sums of the first `walked` sessions, which end with a day. */
 interface Sums {
@@ -179,6 +171,6 @@ export function phasesOf(filter: PhaseFilter): readonly Phase[] {
   return filter === 'all' ? PHASES : [filter];
 }
 
-export function activeDaysOf(tally: Tally, filter: PhaseFilter): readonly DayTotals[] {
-  return filter === 'all' ? tally.days : tally.phases[filter].days;
+export function dayLogOf(tally: Tally, filter: PhaseFilter): DayLog {
+  return filter === 'all' ? tally : tally.phases[filter];
 }

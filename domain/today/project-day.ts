@@ -39,8 +39,7 @@ export function projectDayOf(
   const due = unfinished ? deadline : null;
   // Writing can go on past its target, but a revision or a cut has an end.
   const dailyGoal = unfinished || (active && goal === 'write') ? dailyGoalWords : null;
-  const workedLately =
-    active && !hasTasks && (work.activeDays.at(-1)?.day ?? 0) >= calendar.today - LATELY_DAYS;
+  const workedLately = active && !hasTasks && (work.runs.at(-1)?.last ?? 0) >= calendar.today - LATELY_DAYS;
   if (sessions.length === 0 && due === null && dailyGoal === null && !workedLately) return null;
 
   const dayOff = isDayOff(calendar.today, calendar);

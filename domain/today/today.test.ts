@@ -143,7 +143,7 @@ test.each(Object.keys(SAMPLE_WRITERS))(
       const overview = projectStatisticsOf(tally, project, manuscript, rules);
       expect(overview.project).toMatchObject(targetFiguresOf(project, stored, rules));
       expect(stored.measures).toEqual(tally.measures);
-      expect(streaksOf(stored.activeDays, rules, []).currentStreak).toBe(overview.all.currentStreak);
+      expect(streaksOf(stored.runs, rules, []).currentStreak).toBe(overview.all.currentStreak);
       expect(thisWeekOf([stored], rules).usualSeconds).toBe(overview.all.usualWeekSeconds);
     }
   },

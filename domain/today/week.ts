@@ -3,7 +3,7 @@ import { byPhase, type Phase } from '../phases';
 import type { SessionFacts } from '../records';
 import { sessionDay } from '../sessions/days';
 import type { RecentWork } from '../statistics/recent-work';
-import { itemsWithin, secondsOf, totalsOfSessions } from '../statistics/totals';
+import { itemsWithin, secondsOf, totalsOfSessions, totalsWithin } from '../statistics/totals';
 import { usualWeekSecondsOf } from '../statistics/usual-week';
 
 export interface Week {
@@ -25,10 +25,12 @@ export function thisWeekOf(works: readonly RecentWork<SessionFacts>[], calendar:
     const secondsIn = (phase: Phase) => timeOf(sessions.filter((session) => session.phase === phase));
     return { day, seconds: timeOf(sessions), byPhase: byPhase(secondsIn) };
   });
-  const firstDay = Math.min(...works.map(({ activeDays }) => activeDays[0]?.day ?? Infinity));
+  const firstDay = Math.min(...works.map(({ runs }) => runs[0]?.first ?? Infinity));
+  const secondsWithin = (range: DayRange) =>
+    works.reduce((sum, work) => sum + secondsOf(totalsWithin(work.days, range)), 0);
   return {
     days,
-    seconds: timeOf(within(week)),
-    usualSeconds: usualWeekSecondsOf((range) => timeOf(within(range)), firstDay, calendar),
+    seconds: secondsWithin(week),
+    usualSeconds: usualWeekSecondsOf(secondsWithin, firstDay, calendar),
   };
 }

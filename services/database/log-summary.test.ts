@@ -26,9 +26,19 @@ test('it holds the total, the active days and the latest sessions, with their ch
   await storeLogSummary(store, log, summary);
   expect((await readSetting(store, LOG_SUMMARY)).projects[project.id]).toMatchObject({
     total: 3000,
-    activeDays: [90, 2, 1].map((days) => ({ day: calendar.today - days })),
+    runs: [
+      { first: calendar.today - 90, last: calendar.today - 90 },
+      { first: calendar.today - 2, last: calendar.today - 1 },
+    ],
+    days: [{ words: 1200 }, { words: 200 }],
     sessions: [{ wordsAdded: 600 }, { wordsAdded: 600 }, { wordsAdded: 200 }],
   });
+});
+
+test('a project left for months keeps its latest session, which orders the projects list', async () => {
+  const { log } = await summarised();
+  const { projects } = summariseLog(log, [project], { ...calendar, today: calendar.today + 100 });
+  expect(projects[project.id]).toMatchObject({ days: [], sessions: [{ wordsEnd: 3000 }] });
 });
 
 test('a change to a session removes it, and one made from an older log is not stored', async () => {

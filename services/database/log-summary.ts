@@ -11,7 +11,7 @@ import { inTransaction, type Scope } from './store';
 /** What Today shows, stored so that start-up need not wait for the whole session log. */
 export interface LogSummary {
   calendar: Calendar;
-  projects: Record<string, RecentWork<LoggedSession> & { basis: string }>;
+  projects: Record<string, RecentWork<LoggedSession> & { basisKey: string }>;
 }
 
 /** Removed by the triggers of session-log.ts, in the transaction of any change to a session. */
@@ -20,7 +20,7 @@ export const LOG_SUMMARY = defineSetting<LogSummary | null>(LOG_SUMMARY_KEY, nul
 export function summariseLog(log: SessionLog, projects: DraftedProject[], calendar: Calendar): LogSummary {
   const entries = projects.map((project) => [
     project.id,
-    { ...recentWorkOf(manuscriptOf(log, project), calendar), basis: basisKeyOf(project) },
+    { ...recentWorkOf(manuscriptOf(log, project), calendar), basisKey: basisKeyOf(project) },
   ]);
   return { calendar, projects: Object.fromEntries(entries) };
 }
@@ -32,7 +32,7 @@ export function summaryHolds(summary: LogSummary, projects: DraftedProject[], ca
     then.today <= calendar.today &&
     then.dayEndHour === calendar.dayEndHour &&
     then.timeZone === calendar.timeZone &&
-    projects.every((project) => summary.projects[project.id]?.basis === basisKeyOf(project))
+    projects.every((project) => summary.projects[project.id]?.basisKey === basisKeyOf(project))
   );
 }
 

@@ -16,6 +16,7 @@ import type { PhaseFilter } from '@/domain/phases';
 import type { Project } from '@/domain/records';
 import { formatRange } from '@/domain/statistics/format';
 import type { Measure } from '@/domain/statistics/measure';
+import type { Run } from '@/domain/statistics/day-log';
 import { streaksOf } from '@/domain/statistics/streaks';
 import { totalsWithin, type DayTotals } from '@/domain/statistics/totals';
 
@@ -26,6 +27,7 @@ import { scopeOf, workAndSessions, workDone } from './wording';
 
 interface Props {
   days: readonly DayTotals[];
+  runs: readonly Run[];
   /** Days on which unsaved work holds the streak. */
   heldDays: readonly Day[];
   project: Project | null;
@@ -35,7 +37,7 @@ interface Props {
   width: number;
 }
 
-export function CalendarCard({ days, heldDays, project, filter, measure, width }: Props) {
+export function CalendarCard({ days, runs, heldDays, project, filter, measure, width }: Props) {
   const calendar = useCalendar();
   const { today, weekStart } = calendar;
   const bounds = heatBoundsOf(days, calendar);
@@ -48,8 +50,8 @@ export function CalendarCard({ days, heldDays, project, filter, measure, width }
     keep({ day: next, inYear: next < year.first || next > year.last ? next : inYear });
 
   const { currentStreak, longestStreak } = useMemo(
-    () => streaksOf(days, calendar, heldDays),
-    [days, calendar, heldDays],
+    () => streaksOf(runs, calendar, heldDays),
+    [runs, calendar, heldDays],
   );
   const streaks = `Streak ${formatCount(currentStreak, 'day')} · longest ${formatNumber(longestStreak)}`;
   const range = { first: day, last: day };

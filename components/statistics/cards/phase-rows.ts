@@ -35,7 +35,7 @@ export function phaseRowsOf(report: PeriodReport, whole: Tally, calendar: Calend
 
     const measure = report.measures[phase];
     const pace = paceOf(measure, totals);
-    const { activeWeeks } = streaksOf(report.tally.phases[phase].days, calendar, []);
+    const { activeWeeks } = streaksOf(report.tally.phases[phase].runs, calendar, []);
     return {
       phase,
       time:

@@ -6,7 +6,7 @@ import { Row } from '@/components/common/row';
 import { color, phaseLook, radius, space } from '@/constants/tokens';
 import { useCalendar } from '@/contexts/calendar-context';
 import { NO_VALUE } from '@/domain/format';
-import { activeDaysOf, tallyOf } from '@/domain/statistics/tally';
+import { dayLogOf, tallyOf } from '@/domain/statistics/tally';
 import { gainedOf, totalsWithin, type Amounts } from '@/domain/statistics/totals';
 import { useProjects, useSessionLog } from '@/hooks/records';
 
@@ -24,7 +24,7 @@ export function ProjectsCard({ report, filter, scope }: PeriodCardProps) {
     .map(({ id, title }) => ({
       id,
       title,
-      totals: totalsWithin(activeDaysOf(tallyOf(sessionsOf(id), calendar), filter), report.range),
+      totals: totalsWithin(dayLogOf(tallyOf(sessionsOf(id), calendar), filter).days, report.range),
     }))
     .filter(({ totals }) => totals.sessions > 0)
     .sort((a, b) => sizeOf(b.totals) - sizeOf(a.totals));

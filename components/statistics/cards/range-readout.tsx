@@ -13,7 +13,7 @@ import { formatCount } from '@/domain/format';
 import type { PhaseFilter } from '@/domain/phases';
 import type { Project } from '@/domain/records';
 import { formatRange } from '@/domain/statistics/format';
-import { activeDaysOf, tallyOf } from '@/domain/statistics/tally';
+import { dayLogOf, tallyOf } from '@/domain/statistics/tally';
 import { totalsWithin } from '@/domain/statistics/totals';
 import { useProjects, useSessionLog } from '@/hooks/records';
 import { phaseParam } from '@/hooks/use-project-route';
@@ -61,7 +61,7 @@ interface LinkProps extends Pick<Props, 'range' | 'filter'> {
 
 function SessionsLink({ project: { id, title }, range, filter, named }: LinkProps) {
   const tally = tallyOf(useSessionLog()(id), useCalendar());
-  const { sessions } = totalsWithin(activeDaysOf(tally, filter), range);
+  const { sessions } = totalsWithin(dayLogOf(tally, filter).days, range);
   if (sessions === 0) return null;
   const params = { id, phase: phaseParam(filter), from: isoOfDay(range.first), to: isoOfDay(range.last) };
   return (
