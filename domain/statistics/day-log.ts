@@ -16,8 +16,8 @@ export const noDayLog = () => ({
   most: { words: -Infinity, time: 0, revised: 0, changed: 0 },
   /** The day that is being added to. */
   open: null as DayTotals | null,
-  /** How many of the latest days are in no run yet. */
-  running: 0,
+  /** The run that the next day may lengthen. A copy begins another, so that the original stays as it was. */
+  openRun: null as Run | null,
 });
 
 export type DayLog = ReturnType<typeof noDayLog>;
@@ -28,7 +28,7 @@ export const copyDayLog = ({ days, runs, bestDays, most }: DayLog): DayLog => ({
   bestDays: { ...bestDays },
   most: { ...most },
   open: null,
-  running: 0,
+  openRun: null,
 });
 
 function keepBest(log: DayLog, measure: Measure, amount: number): void {
@@ -38,15 +38,12 @@ function keepBest(log: DayLog, measure: Measure, amount: number): void {
 
 /** Ends the open day, and opens the `next`. */
 export function turnDay(log: DayLog, next: DayTotals | null): void {
-  const { open, most } = log;
+  const { open, openRun, most } = log;
   if (open !== null) {
     const { day, utcOffset, words, ms, revised, cut } = open;
     log.days.push(open);
-    if (next?.day === day + 1 && next.utcOffset === utcOffset) log.running++;
-    else {
-      log.runs.push({ first: day - log.running, last: day, utcOffset });
-      log.running = 0;
-    }
+    if (openRun?.last === day - 1 && openRun.utcOffset === utcOffset) openRun.last = day;
+    else log.runs.push((log.openRun = { first: day, last: day, utcOffset }));
     if (words > most.words) keepBest(log, 'words', words);
     if (ms > most.time) keepBest(log, 'time', ms);
     if (revised > most.revised) keepBest(log, 'revised', revised);

@@ -53,7 +53,7 @@ test('the paces over ranges that overlap are those of each one’s sessions', ()
       const own = tally.sessions.filter((session) => session.phase === phase);
       const within = (range) => itemsWithin(own, range, (session) => sessionDay(session, calendar));
       const measure = tally.measures[phase];
-      expect(pacesOver(tally, phase, measure, ranges)).toEqual(
+      expect(pacesOver(tally, tally.measures, ranges).map((paces) => paces[phase])).toEqual(
         nearly(ranges.map((range) => paceOf(measure, totalsOfSessions(within(range))))),
       );
     }),

@@ -60,9 +60,10 @@ function chartsOf({ report, filter, project, tally }: Props, view: DailyView, to
   if (view === 'revised') return [{ filter, data: { ...revisedColumns(report), guide } }];
   if (view === 'minutes') return [{ filter, data: timeColumns(report, phasesOf(filter)) }];
   // Each phase's pace has its own unit, and so its own chart.
+  const paces = paceColumns(report, tally);
   return phasesOf(filter)
     .filter((phase) => paceOf(report.measures[phase], report.totals[phase]) !== null)
-    .map((phase) => ({ filter: phase, data: paceColumns(report, phase, tally) }));
+    .map((phase) => ({ filter: phase, data: paces[phase] }));
 }
 
 export function DailyCard(props: Props) {
@@ -110,10 +111,10 @@ function Bars({ report, filter, scope, width, project, charts, view, title }: Ba
   const selected =
     barHolding(pickedDay, bars) ?? bars.findLastIndex(({ totals }) => totals[filter].sessions > 0);
   const { range, totals } = bars[selected]!;
+  const [paces] = view === 'speed' ? pacesOver(report.tally, measures, [range]) : [];
   const readingOf = (some: PhaseFilter) => {
     if (some === 'all') return workDone(totals.all);
-    const pace =
-      view === 'speed' ? (pacesOver(report.tally, some, measures[some], [range])[0] ?? null) : null;
+    const pace = paces?.[some] ?? null;
     return pace === null
       ? workDone(totals[some], view === 'words' ? 'words' : measures[some])
       : formatPace(measures[some], pace);

@@ -1,11 +1,11 @@
-import { yearOf, type Day, type DayRange } from '@/domain/calendar';
+import { yearOf, type Day } from '@/domain/calendar';
 import type { ColumnData, Segment } from '@/domain/charts/columns';
 import type { Labelling } from '@/domain/charts/labels';
 import { MOST_MINUTES_ON_AXIS } from '@/domain/charts/value-axis';
 import type { NumberedDraft } from '@/domain/drafts/drafts';
 import { DRAFT_WORDING } from '@/domain/drafts/wording';
 import { formatDayMonth, formatShortMonth, formatYear } from '@/domain/format';
-import type { Phase, PhaseFilter } from '@/domain/phases';
+import { byPhase, type Phase, type PhaseFilter } from '@/domain/phases';
 import { paceOf, type Measure } from '@/domain/statistics/measure';
 import type { Bar, PeriodReport } from '@/domain/statistics/period-report';
 import type { BarUnit } from '@/domain/statistics/periods';
@@ -134,25 +134,27 @@ export function timeColumns(report: Bars, phases: readonly Phase[]): ColumnData 
 export const timeUnitOf = (bars: readonly Bar[], filter: PhaseFilter) =>
   bars.some(({ totals }) => totals[filter].ms > MOST_MINUTES_ON_AXIS * MINUTE_MS) ? 'Hours' : 'Minutes';
 
-/** The phase's own pace. The average is of the `whole` history, so that it is full from the first bar. */
-export function paceColumns(report: PeriodReport, phase: Phase, whole: Tally): ColumnData {
-  const measure = report.measures[phase];
-  // Net cuts are a sliver: the read-out tells of them as cuts, and the axis has no negative speeds.
-  const drawn = (pace: number | null) => pace && Math.max(0, pace);
-  const pacesIn = (tally: Tally, ranges: DayRange[]) => pacesOver(tally, phase, measure, ranges).map(drawn);
+/** Each phase's own pace. The average is of the `whole` history, so that it is full from the first bar. */
+export function paceColumns(report: PeriodReport, whole: Tally): Record<Phase, ColumnData> {
+  const { tally, measures } = report;
   const { days } = ROLLING_AVERAGES[report.barUnit];
   const bars = report.bars.map(({ range }) => range);
   const windows = bars.map(({ last }) => ({ first: last - days + 1, last }));
   // For all time, one reading of the sessions serves both.
   const both =
-    report.tally === whole
-      ? pacesIn(whole, [...bars, ...windows])
-      : [...pacesIn(report.tally, bars), ...pacesIn(whole, windows)];
-  const paces = both.slice(0, bars.length);
-  return {
-    columns: paces.map((value) => (value === null ? [] : [{ phase, value, faded: true }])),
-    trend: both.slice(bars.length).map((average, index) => (paces[index] === null ? null : average)),
-    labelling: labellingOf(report),
-    isTime: measure === 'time',
-  };
+    tally === whole
+      ? pacesOver(whole, measures, [...bars, ...windows])
+      : [...pacesOver(tally, measures, bars), ...pacesOver(whole, measures, windows)];
+  const labelling = labellingOf(report);
+  return byPhase((phase) => {
+    // Net cuts are a sliver: the read-out tells of them as cuts, and the axis has no negative speeds.
+    const drawn = both.map(({ [phase]: pace }) => pace && Math.max(0, pace));
+    const paces = drawn.slice(0, bars.length);
+    return {
+      columns: paces.map((value) => (value === null ? [] : [{ phase, value, faded: true }])),
+      trend: drawn.slice(bars.length).map((average, index) => (paces[index] === null ? null : average)),
+      labelling,
+      isTime: measures[phase] === 'time',
+    };
+  });
 }

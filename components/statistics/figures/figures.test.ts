@@ -346,7 +346,7 @@ describe('each phase in its own measure', () => {
         [7, 6, 0].map((ago, index) => session('writing', ago, [100, 500, 700][index])),
       ),
     );
-    expect(paceColumns(report, 'writing', tally).trend).toEqual([300, null, null, null, null, null, 600]);
+    expect(paceColumns(report, tally).writing.trend).toEqual([300, null, null, null, null, null, 600]);
   });
 
   test('the daily goal is drawn only on days up to today, in the draft’s own unit and phase', () => {
