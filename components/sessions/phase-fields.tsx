@@ -5,7 +5,7 @@ import { Card } from '@/components/common/card';
 import { FormText, useBoundField } from '@/components/forms/form-fields';
 import { leadingField } from '@/domain/forms/session-foot';
 import { wordsField } from '@/domain/forms/session-words';
-import { changesCount } from '@/domain/sessions/count-history';
+import { changesCount } from '@/domain/sessions/counts';
 
 import { LocationFields } from './location-fields';
 import { useSessionReading } from './session-reading-context';

@@ -2,7 +2,6 @@ import { dayOf } from '../calendar';
 import { byDraftOrder, type DraftedProject } from '../drafts/drafts';
 import type { Draft, LoggedSession, Project, RecordInput, WorkedOutFacts } from '../records';
 import {
-  changesCount,
   countHistory,
   countsAround,
   outcomeOf,
@@ -12,7 +11,7 @@ import {
   type CountOutcome,
 } from '../sessions/count-history';
 import { placeInOrder, type OrderQuestion } from '../sessions/count-order';
-import { byCountOrder, countedAtOf } from '../sessions/counts';
+import { byCountOrder, changesCount, countedAtOf } from '../sessions/counts';
 import { workOutManuscript } from '../sessions/manuscript';
 import { following, isSpentJump, jumpEndedAfter, markPassedOn, nextInFile } from '../sessions/marks';
 import { changesFact, draftBegunBy, startCountWith } from './session-answers';

@@ -32,10 +32,6 @@ export interface CountHistory {
   sums: Record<'running' | 'total' | 'changes' | 'revised' | 'preparation', ArrayLike<number>>;
 }
 
-export function changesCount({ wordsEnd, wordsAdded }: Pick<Counted, 'wordsEnd' | 'wordsAdded'>): boolean {
-  return wordsEnd !== null || wordsAdded !== 0;
-}
-
 type Index = Omit<CountHistory, 'basis'>;
 const latest = new WeakMap<readonly LoggedSession[], { omitId?: string; index: Index }>();
 

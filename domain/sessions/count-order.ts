@@ -2,8 +2,8 @@ import { dayOf, startOfDay, type Day, type DayRules } from '../calendar';
 import type { LoggedSession, Session } from '../records';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time-units';
 import { bisect } from './bisect';
-import { changesCount, placeAt, runningCountAt, slotOf, type CountHistory } from './count-history';
-import { byCountOrder, countedAtOf, type Counted, type Place } from './counts';
+import { placeAt, runningCountAt, slotOf, type CountHistory } from './count-history';
+import { byCountOrder, changesCount, countedAtOf, type Counted, type Place } from './counts';
 import { sessionDay } from './days';
 import { statedCountsOf } from './manuscript';
 

@@ -10,6 +10,10 @@ export function follows({ wordsStart, wordsEnd }: Pick<Session, 'wordsStart' | '
   return wordsEnd !== null && wordsStart === null;
 }
 
+export function changesCount({ wordsEnd, wordsAdded }: Pick<Counted, 'wordsEnd' | 'wordsAdded'>): boolean {
+  return wordsEnd !== null || wordsAdded !== 0;
+}
+
 export type Place = Pick<Session, 'id' | 'endAt' | 'countedAt'>;
 
 /** The session's place in the order of counts. */

@@ -2,7 +2,7 @@ import { formatNumber, formatSigned, NO_VALUE } from '../format';
 import type { Session } from '../records';
 import { sessionAmountOf, sessionPaceOf, type Measure } from '../statistics/measure';
 import { formatAmountValue, MEASURE_NAMES, paceParts } from '../statistics/measure-wording';
-import { changesCount } from './count-history';
+import { changesCount } from './counts';
 
 export interface SessionFigure {
   id: 'amount' | 'pace' | 'total';

@@ -6,7 +6,6 @@ import type { DayRules } from '../calendar';
 import type { Draft, LoggedSession, RecordInput, Session } from '../records';
 import { SECOND_MS } from '../time-units';
 import {
-  changesCount,
   countsAround,
   outcomeOf,
   placeAt,
@@ -15,7 +14,7 @@ import {
   type CountHistory,
   type CountOutcome,
 } from './count-history';
-import { byCountOrder, countedAtOf, follows, type Counted, type Place } from './counts';
+import { byCountOrder, changesCount, countedAtOf, follows, type Counted, type Place } from './counts';
 import { sessionDay } from './days';
 import { isLeap, isUnderHalf } from './plausibility';
 import { storableChange } from './storable-change';

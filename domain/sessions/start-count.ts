@@ -1,8 +1,7 @@
 import { dayOf, startOfDay, type Day, type DayRules } from '../calendar';
 import { formatNumber } from '../format';
 import type { Project, Session } from '../records';
-import { changesCount } from './count-history';
-import { countedAtOf } from './counts';
+import { changesCount, countedAtOf } from './counts';
 
 type Worked = Pick<Session, 'phase' | 'endAt' | 'countedAt' | 'wordsEnd' | 'wordsAdded'>;
 
