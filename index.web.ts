@@ -4,26 +4,20 @@ import '@expo/metro-runtime';
 
 import { openDatabase } from '@/services/database/open';
 
-/** What Today needs, in parts of like size. The router would load it all in one go. */
-const PARTS = [
-  () => require('expo-sqlite'),
-  () => require('@/services/account/profile'),
-  () => require('react-native'),
-  () => require('@/components/shell/app-root'),
-  () => require('@/components/shell/signed-in-stack'),
-  () => require('@/components/today/today-screen'),
-  () => require('expo-router/entry'),
-];
+const WORKER_START_MS = 30;
 
-/** SQLite's worker starts and opens its file meanwhile, but only while the page keeps answering it. */
-function loadInTurn([load, ...later]: typeof PARTS): void {
-  if (!load) return;
-  setTimeout(() => {
-    load();
-    loadInTurn(later);
-  });
+const pause = (ms = 0) => new Promise((resume) => setTimeout(resume, ms));
+
+/** SQLite's worker opens the file while Today's code loads. It gets on only if the page pauses to answer it. */
+async function start(): Promise<void> {
+  // The screens ask for the same opening, and show its failure.
+  openDatabase().catch(() => {});
+  await pause(WORKER_START_MS);
+  require('react-native');
+  await pause();
+  require('@/components/today/today-screen');
+  await pause();
+  require('expo-router/entry');
 }
 
-// The screens ask for the same opening, and show its failure.
-openDatabase().catch(() => {});
-loadInTurn(PARTS);
+void start();
