@@ -49,7 +49,7 @@ export function countHistory(
 
 function indexCounts(logged: readonly LoggedSession[], omitId?: string): Index {
   const sessions = logged.slice().sort(byCountOrder);
-  const omittedAt = sessions.findLastIndex(({ id }) => id === omitId);
+  const omittedAt = omitId === undefined ? -1 : sessions.findLastIndex(({ id }) => id === omitId);
   const [omitted] = omittedAt < 0 ? [] : sessions.splice(omittedAt, 1);
   const uncounted: LoggedSession[] = [];
   const slots = sessions.length + 1;
