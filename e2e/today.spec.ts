@@ -52,6 +52,18 @@ test('due tasks are listed, overdue in red, and later ones wait on their project
   await expect(byTestId(page, 'today-words')).toHaveText('0');
 });
 
+test('a control dims while it is pressed, and works by the space bar', async ({ page }) => {
+  const tideTables = box(page, 'Read the tide tables');
+  await tideTables.hover();
+  await page.mouse.down();
+  await expect(tideTables).not.toHaveCSS('opacity', '1');
+  await page.mouse.up();
+  await expect(byTestId(page, 'today-tasks')).toHaveText('1 of 2');
+
+  await box(page, 'Tighten chapter 11').press('Space');
+  await expect(byTestId(page, 'today-tasks')).toHaveText('2 of 2');
+});
+
 test('a ticked task holds its place, then waits under Done today, and a swipe can be undone', async ({
   page,
 }) => {

@@ -1,5 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { CalendarProvider } from '@/contexts/calendar-context';
 import { periodReportOf } from '@/domain/statistics/period-report';
@@ -46,8 +48,18 @@ test('a screen reader hears a chart’s summary and steps through its bars', asy
   expect(weekdays).toHaveAccessibilityValue({ text: 'Tuesday: −200 words · 20m' });
 });
 
+test('a bar is picked by a tap, and by a drag', async () => {
+  await show(<WorkTimesCard {...card} />);
+  const weekdays = screen.getByRole('adjustable', { name: /words by weekday/ });
+  const [drag, tap] = screen.UNSAFE_getAllByType(GestureDetector)[0].props.gesture.toGestureArray();
+  await act(async () => fireGestureHandler(tap, [{ x: 0, y: 20 }]));
+  expect(weekdays).toHaveAccessibilityValue({ text: /^Monday/ });
+  await act(async () => fireGestureHandler(drag, [{ x: 0 }, { x: 100 }, { x: 254 }]));
+  expect(weekdays).toHaveAccessibilityValue({ text: /^Sunday/ });
+});
+
 test('the calendar steps by day and stops at today', async () => {
-  await show(<CalendarCard days={tally.days} heldDays={[]} project={null} filter="all" width={254} />);
+  await show(<CalendarCard {...tally} heldDays={[]} project={null} filter="all" width={254} />);
   const days = screen.getByRole('adjustable', { name: /Streak 2 days/ });
   swipe(days, 'increment');
   swipe(days, 'decrement');
