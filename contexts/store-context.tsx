@@ -3,13 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
 import type { Backend } from '@/services/backend/backend';
-import type { Scope, Store } from '@/services/database/store';
+import type { AccountCache } from '@/services/cache/open-cache';
+import type { Store } from '@/services/database/store';
 import { syncWhileInUse } from '@/services/sync/device-events';
 import { createSyncScheduler, type SyncScheduler } from '@/services/sync/scheduler';
 
 import { useSignIn } from './sign-in-context';
-import { openCache } from '@/services/cache/open-cache';
-import { openingSettingsQuery, projectsQuery, tasksQuery, unsavedQuery } from '@/services/cache/queries';
 
 const StoreContext = createContext<{ store: Store; scheduler: SyncScheduler } | null>(null);
 
@@ -22,8 +21,7 @@ function useOpenAccount() {
 export const useStore = () => useOpenAccount().store;
 export const useSyncScheduler = () => useOpenAccount().scheduler;
 
-function openAccount(scope: Scope, backend: Backend, onSignedOut: () => void) {
-  const { cache, refresh } = openCache(scope);
+function connectAccount({ scope, refresh }: AccountCache, backend: Backend, onSignedOut: () => void) {
   const syncStore: Store = { ...scope, now: () => Date.now(), newId: randomUUID, invalidate: refresh };
   const scheduler = createSyncScheduler(syncStore, backend, onSignedOut);
   const store: Store = {
@@ -34,36 +32,17 @@ function openAccount(scope: Scope, backend: Backend, onSignedOut: () => void) {
         scheduler.requestSync('edit');
     },
   };
-  return { cache, store, scheduler };
+  return { store, scheduler };
 }
 
-interface Props {
-  userId: string;
-  fallback: ReactNode;
-  children: ReactNode;
-}
-
-/** Opens one account: reads what every screen needs, so that none of them waits, then keeps it in sync. */
-export function StoreProvider({ userId, fallback, children }: Props) {
-  const { db, backend, onEndedByServer } = useSignIn();
-  const [account] = useState(() => openAccount({ db, userId }, backend, onEndedByServer));
-  const { cache, store, scheduler } = account;
-  const [ready, setReady] = useState(false);
-
-  useEffect(() => {
-    void Promise.all([
-      cache.prefetchQuery(openingSettingsQuery(store)),
-      cache.prefetchQuery(projectsQuery(store)),
-      cache.prefetchQuery(tasksQuery(store)),
-      cache.prefetchQuery(unsavedQuery(store)),
-    ]).then(() => setReady(true));
-  }, [cache, store]);
-
-  useEffect(() => (ready ? syncWhileInUse(scheduler) : undefined), [ready, scheduler]);
-
+/** Gives screens the open account, and keeps it in sync. */
+export function StoreProvider({ opened, children }: { opened: AccountCache; children: ReactNode }) {
+  const { backend, onEndedByServer } = useSignIn();
+  const [account] = useState(() => connectAccount(opened, backend, onEndedByServer));
+  useEffect(() => syncWhileInUse(account.scheduler), [account]);
   return (
-    <QueryClientProvider client={cache}>
-      <StoreContext value={account}>{ready ? children : fallback}</StoreContext>
+    <QueryClientProvider client={opened.cache}>
+      <StoreContext value={account}>{children}</StoreContext>
     </QueryClientProvider>
   );
 }

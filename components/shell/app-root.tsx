@@ -53,7 +53,7 @@ export function AppRoot() {
             message="Carry on there, or close that tab and the app will open here."
           />
         ) : (
-          <SignInProvider db={database}>
+          <SignInProvider db={database} fallback={<LoadingCards />}>
             <RootStack />
           </SignInProvider>
         )}

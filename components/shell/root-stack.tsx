@@ -12,7 +12,7 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 export function RootStack() {
   const { signIn, cause } = useSignIn();
   const signedIn = signIn !== null;
-  // Until the account has opened, the router would put the group's first route in the address bar.
+  // For a moment after signing in, the router would put the group's first route in the address bar.
   const firstScreen = cause === 'launch' ? undefined : { screen: '(tabs)' };
   return (
     <ThemeProvider value={THEME}>

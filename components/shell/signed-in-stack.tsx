@@ -34,7 +34,7 @@ export function SignedInStack() {
   const { signIn } = useSignIn();
   if (!signIn) return null;
   return (
-    <StoreProvider key={signIn.token} userId={signIn.userId} fallback={<LoadingCards />}>
+    <StoreProvider key={signIn.token} opened={signIn.opened}>
       <SignedInScreens />
     </StoreProvider>
   );

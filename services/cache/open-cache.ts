@@ -3,10 +3,12 @@ import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { readSetting } from '../database/settings';
 import type { Scope, Topic } from '../database/store';
 
-import { settingKey } from './queries';
+import { openingSettingsQuery, projectsQuery, settingKey, tasksQuery, unsavedQuery } from './queries';
 
-/** What screens read of one account, and how to read part of it again. */
-export function openCache(scope: Scope) {
+export type AccountCache = Awaited<ReturnType<typeof openCache>>;
+
+/** Reads what every screen needs of one account, so that none of them waits, and gives the way to read part again. */
+export async function openCache(scope: Scope) {
   let refreshing: Promise<unknown> = Promise.resolve();
   // Screens hear of a change once all of it has been read, so they are drawn once and never from half of it.
   // The library has one scheduler, and one account is open at a time.
@@ -30,5 +32,12 @@ export function openCache(scope: Scope) {
     refreshing = Promise.allSettled([refreshing, reading]).then(() => {});
     await reading;
   }
-  return { cache, refresh };
+
+  await Promise.all([
+    cache.prefetchQuery(openingSettingsQuery(scope)),
+    cache.prefetchQuery(projectsQuery(scope)),
+    cache.prefetchQuery(tasksQuery(scope)),
+    cache.prefetchQuery(unsavedQuery(scope)),
+  ]);
+  return { scope, cache, refresh };
 }

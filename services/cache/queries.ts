@@ -5,46 +5,46 @@ import { deviceTimeZone } from '@/domain/time-zones';
 import { readCurrentTasks, readProjects } from '../database/reads';
 import { readSessionLog, type SessionLog } from '../database/session-log';
 import { readAllSettings, readSetting, settingOfJson, type Setting } from '../database/settings';
-import type { Store } from '../database/store';
+import type { Scope } from '../database/store';
 import { readUnsavedForms, UNSAVED } from '../unsaved/unsaved-forms';
 
 // A key that starts with `records` is read again whenever that topic is invalidated.
 
 /** Read once, on opening the account. After that each setting has its own entry, and is read again alone. */
-export const openingSettingsQuery = (store: Store) =>
-  queryOptions({ queryKey: ['opening settings'], queryFn: () => readAllSettings(store), gcTime: Infinity });
+export const openingSettingsQuery = (scope: Scope) =>
+  queryOptions({ queryKey: ['opening settings'], queryFn: () => readAllSettings(scope), gcTime: Infinity });
 
-export const openingSetting = <T>(store: Store, cache: QueryClient, setting: Setting<T>) =>
-  settingOfJson(setting, cache.getQueryData(openingSettingsQuery(store).queryKey)?.get(setting.key));
+export const openingSetting = <T>(scope: Scope, cache: QueryClient, setting: Setting<T>) =>
+  settingOfJson(setting, cache.getQueryData(openingSettingsQuery(scope).queryKey)?.get(setting.key));
 
 export const settingKey = ({ key }: Setting<unknown>) => ['setting', key];
 
-export const settingQuery = <T>(store: Store, cache: QueryClient, setting: Setting<T>) =>
+export const settingQuery = <T>(scope: Scope, cache: QueryClient, setting: Setting<T>) =>
   queryOptions({
     queryKey: settingKey(setting),
-    queryFn: () => readSetting(store, setting),
-    initialData: () => openingSetting(store, cache, setting),
+    queryFn: () => readSetting(scope, setting),
+    initialData: () => openingSetting(scope, cache, setting),
   });
 
-export const projectsQuery = (store: Store) =>
-  queryOptions({ queryKey: ['records', 'projects'], queryFn: () => readProjects(store), gcTime: Infinity });
+export const projectsQuery = (scope: Scope) =>
+  queryOptions({ queryKey: ['records', 'projects'], queryFn: () => readProjects(scope), gcTime: Infinity });
 
-export const tasksQuery = (store: Store) =>
+export const tasksQuery = (scope: Scope) =>
   queryOptions({
     queryKey: ['records', 'tasks'],
     // Two days hold all of today in any time zone.
-    queryFn: () => readCurrentTasks(store, store.now() - 2 * DAY_MS),
+    queryFn: () => readCurrentTasks(scope, Date.now() - 2 * DAY_MS),
     gcTime: Infinity,
   });
 
-export const logQuery = (store: Store) =>
+export const logQuery = (scope: Scope) =>
   queryOptions({
     queryKey: ['records', 'log'],
     queryFn: ({ client, queryKey }): Promise<SessionLog> =>
-      readSessionLog(store, deviceTimeZone(), client.getQueryData(queryKey)),
+      readSessionLog(scope, deviceTimeZone(), client.getQueryData(queryKey)),
     structuralSharing: false,
     gcTime: Infinity,
   });
 
-export const unsavedQuery = (store: Store) =>
-  queryOptions({ queryKey: [UNSAVED], queryFn: () => readUnsavedForms(store), gcTime: Infinity });
+export const unsavedQuery = (scope: Scope) =>
+  queryOptions({ queryKey: [UNSAVED], queryFn: () => readUnsavedForms(scope), gcTime: Infinity });
