@@ -4,6 +4,9 @@ import { instantOfWallTime, wallTime } from './time-zones';
 /** A calendar date, counted from 1970-01-01. Tomorrow is `day + 1`, however long today lasts. */
 export type Day = number;
 
+export const EARLIEST_DATE = '1970-01-01';
+export const LATEST_DATE = '2199-12-31';
+
 export const WEEK_STARTS = ['mon', 'sun'] as const;
 export type WeekStart = (typeof WEEK_STARTS)[number];
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { EARLIEST_DATE, LATEST_DATE } from './calendar';
 import { formatNumber } from './format';
 
 // zod would compile its parsers with `eval`, which the web app's content policy forbids and Hermes runs slowly.
@@ -42,8 +43,6 @@ export function wholeNumberBetween(label: string, min: number, max: number) {
     .refine(Number.isInteger, `${label} must be a whole number.`);
 }
 
-export const EARLIEST_DATE = '1970-01-01';
-export const LATEST_DATE = '2199-12-31';
 const outsideYears = (label: string) => `${label} must be between the years 1970 and 2199.`;
 
 const instants = z.registry();

@@ -1,7 +1,7 @@
 /** The file format of fixtures/statistics/: a project and its sessions in, every figure out. */
 import { z } from 'zod';
 
-import { preferenceFields } from '../domain/account/preferences';
+import { preferenceRules } from '../domain/account/preferences';
 import { WEEK_STARTS, calendarAt, isoOfDay, type Day } from '../domain/calendar';
 import { byDraftOrder } from '../domain/drafts/drafts';
 import { instant } from '../domain/field-rules';
@@ -93,9 +93,9 @@ export const caseSchema = z.object({
   now: time,
   weekStart: z.enum(WEEK_STARTS).default('mon'),
   daysOff: listOf(z.enum(WEEKDAY_KEYS).transform((key) => WEEKDAY_KEYS.indexOf(key))).pipe(
-    preferenceFields.daysOff.unwrap(),
+    preferenceRules().daysOff.unwrap(),
   ),
-  dayEndHour: preferenceFields.dayEndHour,
+  dayEndHour: preferenceRules().dayEndHour,
   project: z.object({
     ...targets,
     startCountAt: time.nullable().default(null),

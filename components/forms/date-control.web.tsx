@@ -1,5 +1,5 @@
 import { color, line, size, space, typeScale } from '@/constants/tokens';
-import { EARLIEST_DATE, LATEST_DATE } from '@/domain/field-rules';
+import { EARLIEST_DATE, LATEST_DATE } from '@/domain/calendar';
 
 import type { DateControlProps } from './date-props';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PREFERENCE_NAMES, preferenceFields, type Preferences } from '../account/preferences';
+import { PREFERENCE_NAMES, preferenceRules, type Preferences } from '../account/preferences';
 import { dateOfWallTime, isoOfDay } from '../calendar';
 import { withoutFormulaGuard } from '../export/formula-guard';
 import { FACTS } from '../facts';
@@ -145,8 +145,9 @@ export async function readBackup(
 
   const backup: Backup = { records: [], preferences: {} };
   function takePreferences(row: Row) {
+    const rules = preferenceRules();
     for (const name of PREFERENCE_NAMES.filter((each) => columnOf(each) >= 0)) {
-      const { success, data } = preferenceFields[name].safeParse(valueOf(row, name, preferenceFields[name]));
+      const { success, data } = rules[name].safeParse(valueOf(row, name, rules[name]));
       if (success) backup.preferences = { ...backup.preferences, [name]: data };
       else notices.adjusted.push({ row: row.number, reason: `${unreadable(row, name)}.` });
     }

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import type { Preferences } from '../account/preferences';
 import { FACTS } from '../facts';
-import { firstMessage, instant, LATEST_DATE } from '../field-rules';
+import { LATEST_DATE } from '../calendar';
+import { firstMessage, instant } from '../field-rules';
 import { byKind, KINDS, RECORD_FIELDS, RECORD_SCHEMAS, type Kind, type Records } from '../records';
 import { TOMBSTONE_DAYS, type Version } from '../versions';
 import { bytesOfText, PAGE_ROWS } from './pages';

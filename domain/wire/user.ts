@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { ENTITLEMENT_SOURCES } from '../account/entitlement';
-import { preferenceFields, type Preferences } from '../account/preferences';
+import { preferenceRules, type Preferences } from '../account/preferences';
 import { instant } from '../field-rules';
 import { timeCodec } from './times';
 
 /** On the wire a user is flat. */
 const flatPreferences = z.object({
-  ...preferenceFields,
+  ...preferenceRules(),
   entitlementActive: z.boolean(),
   entitlementExpiresAt: instant('The end of the subscription').nullable(),
   trialUsed: z.boolean(),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Credentials, FromDevice } from '@/domain/account/credentials';
 import { FIRST_PREFERENCES } from '@/domain/account/preferences';
-import { LATEST_DATE } from '@/domain/field-rules';
+import { LATEST_DATE } from '@/domain/calendar';
 import { encodeUser } from '@/domain/wire/user';
 
 import type { Context } from '../context';

@@ -170,6 +170,14 @@ describe('rule 8: accounts stay apart on a device', () => {
   });
 });
 
+test('a preference is stored as its rule tidies it, and one that breaks the rule changes nothing', async () => {
+  await setPreference(phone.store, 'daysOff', [6, 0, 6]);
+  await expect(setPreference(phone.store, 'daysOff', [0, 1, 2, 3, 4, 5, 6])).rejects.toThrow(
+    'Leave at least one working day.',
+  );
+  expect((await readProfile(phone.store)).daysOff).toEqual([0, 6]);
+});
+
 test('rule 9: the later week start wins, and one set during a sync survives it', async () => {
   const weekStarts = async () => {
     for (const device of [tablet, phone, tablet]) await device.sync();
