@@ -9,13 +9,12 @@ const TRY_AGAIN_MS = 15 * SECOND_MS;
 
 /**
  * Settles the accounts that are not signed in: at launch, on returning to the app and whenever the sign-in
- * changes. Returns what the server has said of them since that change. `token` is undefined until it has been read.
+ * changes. Returns what the server has said of them since that change.
  */
-export function useKeptAccounts(account: AccountActions, token: string | null | undefined): KeptAccount[] {
+export function useKeptAccounts(account: AccountActions, token: string | undefined): KeptAccount[] {
   const [heard, setHeard] = useState<KeptAccount[]>([]);
 
   useEffect(() => {
-    if (token === undefined) return;
     let current = true;
     let retry: ReturnType<typeof setTimeout> | undefined;
     async function settle() {

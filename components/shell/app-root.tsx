@@ -17,7 +17,7 @@ import { QuestionHost } from '@/components/common/question-host';
 import { TapShield } from '@/components/common/tap-shield';
 import { color, font } from '@/constants/tokens';
 import { SignInProvider } from '@/contexts/sign-in-context';
-import { useDatabase } from '@/hooks/use-database';
+import { useLaunch } from '@/hooks/use-launch';
 
 import { RootStack } from './root-stack';
 import { Toasts } from './toasts';
@@ -34,7 +34,7 @@ const FONTS = {
 
 export function AppRoot() {
   const [fontsLoaded, fontFailure] = useFonts(FONTS);
-  const database = useDatabase();
+  const launch = useLaunch();
   const fontsSettled = fontsLoaded || fontFailure !== null;
   useEffect(() => {
     if (fontsSettled) hide();
@@ -44,16 +44,16 @@ export function AppRoot() {
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
         <StatusBar style="dark" />
-        {!fontsSettled || database === 'opening' ? (
+        {!fontsSettled || launch === 'opening' ? (
           <LoadingCards />
-        ) : database === 'open elsewhere' ? (
+        ) : launch === 'open elsewhere' ? (
           <EmptyNotice
             icon="browsers"
             title="Open in another tab"
             message="Carry on there, or close that tab and the app will open here."
           />
         ) : (
-          <SignInProvider db={database} fallback={<LoadingCards />}>
+          <SignInProvider {...launch}>
             <RootStack />
           </SignInProvider>
         )}
