@@ -10,30 +10,28 @@ const POOL_FILES = 6;
 
 /**
  * expo-sqlite keeps a database and its journal in a pool of files, which it makes one by one and only when there
- * are none. A first start that is interrupted would leave too few for good. True if any were missing.
+ * are none. A first start that is interrupted would leave too few for good. Only a new page takes new files.
  */
-async function completePool(): Promise<boolean> {
+async function completePool(): Promise<void> {
   const root = await navigator.storage.getDirectory();
   const folder = await root.getDirectoryHandle(POOL_FOLDER, { create: true });
   const names = [];
   for await (const name of folder.keys()) names.push(name);
-  if (names.length === 0) return false;
+  if (names.length >= POOL_FILES) return;
   for (let made = names.length; made < POOL_FILES; made++)
     await folder.getFileHandle(randomUUID(), { create: true });
-  return names.length < POOL_FILES;
+  location.reload();
 }
-
-/** expo-sqlite's worker looks at its files once, and stays broken if that fails. */
-const startNewWorker = () => new Promise<never>(() => location.reload());
 
 let tried = false;
 
 export async function openFile(name: string): Promise<RunSql> {
-  if (tried) return startNewWorker();
+  // expo-sqlite's worker stays broken once it has failed to start, so a second try needs a new page.
+  if (tried) return new Promise(() => location.reload());
   tried = true;
   await claimStorage();
-  const [file, wasIncomplete] = await Promise.all([openDatabaseAsync(name), completePool()]);
-  if (wasIncomplete) return startNewWorker();
+  const file = await openDatabaseAsync(name);
+  void completePool();
 
   return async (sql, parameters) => {
     const statement = await file.prepareAsync(sql);
