@@ -48,6 +48,10 @@ export function SignInProvider({ db, signIn: atLaunch, children }: Launch & { ch
   const keptAccounts = useKeptAccounts(account, token);
   // A toast can name an account's work, and its button can change it.
   useEffect(() => () => void toast.dismiss(), [token]);
+  // The launch would otherwise hold its account's work in memory for good.
+  useEffect(() => {
+    if (state.signIn !== atLaunch) atLaunch?.opened.cache.clear();
+  }, [state.signIn, atLaunch]);
 
   const follow = (signIn: OpenSignIn | null, cause: SignInState['cause']) =>
     setState((last) => ({ signIn, cause, lastUserId: last.signIn?.userId ?? last.lastUserId }));
