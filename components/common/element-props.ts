@@ -1,11 +1,15 @@
-import type * as Native from 'react-native';
+import type {
+  PressableProps as NativePressableProps,
+  TextProps as NativeTextProps,
+  ViewProps,
+} from 'react-native';
 
 type Shared = 'children' | 'style' | 'testID' | 'role' | 'aria-label';
 type TextScaling = 'allowFontScaling' | 'maxFontSizeMultiplier' | 'adjustsFontSizeToFit';
 
 /** These list only what `elements.web.tsx` passes on, or what means nothing in a browser. */
 export interface TextProps extends Pick<
-  Native.TextProps,
+  NativeTextProps,
   Shared | TextScaling | 'numberOfLines' | 'selectable' | 'onPress' | 'aria-live' | 'aria-hidden'
 > {
   'aria-level'?: 1 | 2;
@@ -13,8 +17,8 @@ export interface TextProps extends Pick<
 
 export interface PressableProps
   extends
-    Pick<Native.PressableProps, 'onPress' | 'disabled'>,
+    Pick<NativePressableProps, 'onPress' | 'disabled'>,
     Pick<
-      Native.ViewProps,
+      ViewProps,
       Shared | 'accessibilityHint' | 'aria-checked' | 'aria-expanded' | 'aria-selected' | 'aria-valuetext'
     > {}

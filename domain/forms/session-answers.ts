@@ -3,7 +3,7 @@ import { draftAt, draftsOf, NO_TARGETS, type DraftedProject } from '../drafts/dr
 import { newDraft } from '../drafts/new-draft';
 import { changedFacts } from '../facts';
 import type { Draft, RecordInput } from '../records';
-import { type CountHistory } from '../sessions/count-history';
+import type { CountHistory } from '../sessions/count-history';
 import type { OrderQuestion } from '../sessions/count-order';
 import { byCountOrder, changesCount, countedAtOf } from '../sessions/counts';
 import { sessionDay } from '../sessions/days';
