@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useStore } from '@/contexts/store-context';
+import { characterCount } from '@/domain/field-rules';
 import type { LoggedSession } from '@/domain/records';
 import { excerptOf, searchTerms, sessionsMatching, type SearchText } from '@/domain/sessions/search';
 import { NOTE_START_CHARACTERS } from '@/services/database/session-log';
@@ -8,7 +9,7 @@ import { readSearchTexts } from '@/services/sessions/search';
 
 export type SessionSearch = ReturnType<typeof useSessionSearch>;
 
-const withEllipsis = (start: string) => ([...start].length < NOTE_START_CHARACTERS ? start : `${start}…`);
+const withEllipsis = (start: string) => (characterCount(start) < NOTE_START_CHARACTERS ? start : `${start}…`);
 
 /** Reads no note until `prepare` or the first letter, so a list that is not searched pays nothing. */
 export function useSessionSearch(projectId: string, sessions: readonly LoggedSession[]) {
